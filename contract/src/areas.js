@@ -1,0 +1,20 @@
+import * as z from 'zod';
+import { id, pageInput, pageOf, searchText } from './fields.js';
+
+/** An area's id serves as `constituencyId` wherever a home, complaint, survey or alert names one. */
+const Area = z.object({ id, code: z.string(), name: z.string(), setId: id, setName: z.string() });
+
+export const calls = {
+  listAreas: {
+    route: 'GET /areas',
+    summary: 'Search the current constituencies, each listed once however many elections use it',
+    access: 'public',
+    cache: 'official',
+    input: z.object({ q: searchText, ...pageInput }),
+    output: pageOf(Area),
+  },
+};
+
+export const errors = {
+  unknown_constituency: [422, 'Choose a constituency from the list.'],
+};

@@ -1,0 +1,52 @@
+import * as accounts from './accounts.js';
+import * as admin from './admin.js';
+import * as alerts from './alerts.js';
+import * as areas from './areas.js';
+import * as complaints from './complaints.js';
+import * as elections from './elections.js';
+import * as general from './general.js';
+import * as gigs from './gigs.js';
+import * as guides from './guides.js';
+import * as home from './home.js';
+import * as imports from './imports.js';
+import * as inbox from './inbox.js';
+import * as media from './media.js';
+import * as moderation from './moderation.js';
+import * as news from './news.js';
+import * as notifications from './notifications.js';
+import * as officialData from './official-data.js';
+import * as profiles from './profiles.js';
+import * as reports from './reports.js';
+import * as roleRequests from './role-requests.js';
+import * as surveys from './surveys.js';
+import * as tasks from './tasks.js';
+import * as teams from './teams.js';
+import * as voters from './voters.js';
+
+/** Each feature exports its `calls` and the `errors` that they can answer with. */
+export const features = {
+  accounts,
+  admin,
+  alerts,
+  areas,
+  complaints,
+  elections,
+  general,
+  gigs,
+  guides,
+  home,
+  imports,
+  inbox,
+  media,
+  moderation,
+  news,
+  notifications,
+  officialData,
+  profiles,
+  reports,
+  roleRequests,
+  surveys,
+  tasks,
+  teams,
+  voters,
+};

@@ -1,0 +1,29 @@
+import * as z from 'zod';
+import { flag, replayId } from './fields.js';
+import { LIMITS } from './limits.js';
+
+export const calls = {
+  uploadMedia: {
+    route: 'POST /media',
+    summary: 'Upload a photo, or a PDF as proof',
+    upload: LIMITS.mediaBytes,
+    rate: 'upload',
+    input: z.object({ id: replayId, purpose: z.enum(['complaint', 'report', 'proof', 'profile']) }),
+    output: z.object({ url: z.string() }),
+  },
+  getMedia: {
+    route: 'GET /media/:mediaId',
+    summary: 'Download a file that you may see; `small` gives a photo 320 pixels wide',
+    access: 'public',
+    input: z.object({ small: flag.default(false) }),
+    produces: 'image/jpeg',
+  },
+};
+
+export const errors = {
+  unsupported_photo: [422, 'Use a JPEG, PNG or WebP photo.'],
+  unsupported_proof: [422, 'Use a JPEG, PNG or WebP photo, or a PDF.'],
+  too_many_pixels: [422, 'That photo is too large. The limit is 100 megapixels.'],
+  unknown_media: [422, 'That file is not one that you uploaded for this. Upload it again.'],
+  too_many_photos: [422, 'An item takes at most {{maximum}} photos.'],
+};
