@@ -1,0 +1,24 @@
+import { vars } from 'nativewind';
+import { useColorScheme, useWindowDimensions } from 'react-native';
+import { usePreferences } from '../preferences';
+import { cssName, palettes } from './palette';
+
+const WIDE_FROM = 900;
+
+const variablesOf = (palette) =>
+  vars(Object.fromEntries(Object.entries(palette).map(([name, value]) => [`--${cssName(name)}`, value])));
+const variables = { light: variablesOf(palettes.light), dark: variablesOf(palettes.dark) };
+
+/** 'light' or 'dark': the stored choice, or else the system's. */
+export function useScheme() {
+  const choice = usePreferences((preferences) => preferences.theme);
+  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return choice === 'system' ? system : choice;
+}
+
+export const useColors = () => palettes[useScheme()];
+
+/** The style that gives colour classes their values. A browser draws modals outside the root, so each needs it too. */
+export const useThemeVariables = () => variables[useScheme()];
+
+export const useIsWide = () => useWindowDimensions().width >= WIDE_FROM;
