@@ -1,0 +1,42 @@
+import { errors } from '@election-platform/contract/errors';
+import i18next from 'i18next';
+
+const NO_REPLY = 0;
+
+/** A refusal by the server or, with `offline` set, a request that got no reply. */
+export class ApiError extends Error {
+  constructor({ status = NO_REPLY, body, retryAfter } = {}) {
+    const code = body?.error?.code ?? codeWithoutBody(status);
+    super(body?.error?.message ?? errors[code]?.message ?? code);
+    this.name = 'ApiError';
+    this.status = status;
+    this.code = code;
+    this.fields = body?.error?.fields;
+    this.body = body;
+    this.offline = status === NO_REPLY;
+    this.retryAfterMs = Number(retryAfter) * 1000 || 0;
+    // A reply without our error body came from a proxy or a Wi-Fi portal, and says nothing about the request.
+    this.temporary = !body?.error || status === 429 || status >= 500;
+    if (code === 'refused_as_large') this.temporary = false;
+  }
+}
+
+function codeWithoutBody(status) {
+  if (status === NO_REPLY) return 'offline';
+  return status === 413 ? 'refused_as_large' : 'unavailable';
+}
+
+/** An error in the reader's language. Never the text of an exception. */
+export function errorMessage(error) {
+  if (!Object.hasOwn(errors, error?.code ?? '')) {
+    return i18next.t([`outbox:failure.${error?.code}`, 'outbox:failure.unexpected']);
+  }
+  return i18next.t(`errors:${error.code}`, {
+    defaultValue: error.message,
+    replace: error.body?.error?.values,
+  });
+}
+
+/** Puts a problem that the contract's `validate` found into the reader's language. */
+export const describeProblem = (code, values) =>
+  i18next.t(`errors:${code}`, { defaultValue: errors[code].message, replace: values });

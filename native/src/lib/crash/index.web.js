@@ -1,0 +1,2 @@
+export const startCrashReports = () => {};
+export const reportCrash = (error) => console.error(error);

@@ -1,0 +1,36 @@
+import { useEffect } from 'react';
+import { watchConnection } from './connection';
+import { startCrashReports } from './crash';
+import { onOtherTabChange } from './other-tabs';
+import { startOutbox } from './outbox/sender';
+import { startPush } from './push';
+import { QueryProvider, useCall } from './query';
+import { restoreSession, setUser } from './session';
+import { startSocket } from './socket';
+
+// Roles change on the server, so the saved account is refreshed with everything else.
+function FreshAccount() {
+  const { data: user } = useCall('getMe', {}, { persist: false });
+  useEffect(() => {
+    if (user) setUser(user);
+  }, [user]);
+  return null;
+}
+
+/** Starts the session, the read cache, the queue, the socket, pushes and crash reports. */
+export function DataProvider({ children }) {
+  useEffect(() => {
+    startCrashReports();
+    watchConnection();
+    const stops = [startOutbox(), startSocket(), startPush(), onOtherTabChange('session-', restoreSession)];
+    restoreSession();
+    return () => stops.forEach((stop) => stop());
+  }, []);
+
+  return (
+    <QueryProvider>
+      <FreshAccount />
+      {children}
+    </QueryProvider>
+  );
+}

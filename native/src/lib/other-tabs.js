@@ -1,0 +1,3 @@
+/** A phone runs one copy of the app, so nothing else changes its storage. */
+export const onOtherTabChange = () => () => {};
+export const inOneTab = (_name, work) => work();

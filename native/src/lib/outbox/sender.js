@@ -1,0 +1,111 @@
+import { MINUTE } from '@election-platform/contract/limits';
+import { backoff } from '../backoff';
+import { isOnline, onWake } from '../connection';
+import { reportCrash } from '../crash';
+import { inOneTab, onOtherTabChange } from '../other-tabs';
+import { refreshAll } from '../query/client';
+import { onUserChange } from '../session';
+import { deliverPhoto, deliverText, reasonOf, willPass } from './deliver';
+import { changeItem, KEY_PREFIX, loadItems, removeItem, storedItems, useOutboxStore } from './store';
+
+// After this many faults of the server on one item, later items pass it. It is still retried.
+const FAULTS_BEFORE_PASSING = 3;
+
+/** The people still waiting on a screen for an item's first answer, by the item's id. */
+export const waiting = new Map();
+
+async function sendText(item, lane) {
+  try {
+    const { reply, finish } = await deliverText(item);
+    const waiter = waiting.get(item.id);
+    waiter?.hold();
+    await finish(storedItems().filter(lane.holds).length === 1);
+    waiter?.resolve(reply);
+  } catch (error) {
+    if (willPass(error)) throw error;
+    const waiter = waiting.get(item.id);
+    waiter?.hold();
+    // A form that is still open shows the refusal itself, and still holds the text.
+    if (waiter) await removeItem(item);
+    else await changeItem(item, { state: 'refused', error: reasonOf(error) });
+    waiter?.reject(error);
+    refreshAll();
+  }
+}
+
+const isText = (item) => item.state === 'pending';
+const hasPhotoToSend = (item) => item.state === 'photos' && item.photos.some(({ error }) => !error);
+
+// Lanes run side by side, so that an emergency waits for no other text, and no text waits for a photo.
+const lanes = [
+  { name: 'urgent', holds: (item) => isText(item) && item.urgent, send: sendText, longestWait: 10_000 },
+  { name: 'text', holds: (item) => isText(item) && !item.urgent, send: sendText, longestWait: MINUTE },
+  { name: 'photos', holds: hasPhotoToSend, send: deliverPhoto, longestWait: 5 * MINUTE },
+].map((lane) => ({ ...lane, failures: 0, notBefore: 0, timer: null, run: null }));
+
+/** Sends a lane's items in order. Gives the failure that stopped it or left an item behind, if any. */
+async function drain(lane) {
+  const passed = new Set();
+  const next = () => storedItems().find((item) => lane.holds(item) && !passed.has(item.id));
+  let failure;
+  await loadItems();
+  for (let item = next(); item; item = next()) {
+    try {
+      await lane.send(item, lane);
+      lane.failures = 0;
+    } catch (error) {
+      failure = error;
+      const faults = item.faults + (error.status === 500 ? 1 : 0);
+      await changeItem(item, { faults, error: reasonOf(error) });
+      if (error.status !== 500 || faults < FAULTS_BEFORE_PASSING) break;
+      passed.add(item.id);
+    }
+  }
+  return failure;
+}
+
+function releaseWaiting(lane) {
+  for (const item of storedItems().filter(lane.holds)) waiting.get(item.id)?.giveUp();
+}
+
+async function run(lane) {
+  clearTimeout(lane.timer);
+  if (isOnline() && Date.now() >= lane.notBefore) {
+    const failure = await inOneTab(`outbox-${lane.name}`, () => drain(lane)).catch(reportCrash);
+    if (failure) lane.failures += 1;
+    lane.notBefore = Date.now() + (failure?.retryAfterMs ?? 0);
+  }
+  releaseWaiting(lane);
+  if (!isOnline() || !storedItems().some(lane.holds)) return;
+  // A weak signal raises no reconnect event, so a timer tries again too.
+  const wait = Math.max(lane.notBefore - Date.now(), backoff(lane.failures, lane.longestWait));
+  lane.timer = setTimeout(() => flushLane(lane), wait);
+}
+
+async function flushLane(lane) {
+  if (!storedItems().some(lane.holds)) return;
+  await (lane.run ??= run(lane).finally(() => (lane.run = null)));
+  if (lane.send === sendText) await flushLane(lanes.at(-1));
+}
+
+/** Tries everything that can be sent now. Calls that overlap share one run. */
+export const flush = () => Promise.all(lanes.map(flushLane));
+
+/** Sends the signed-in user's items from now on. Gives the function that stops it. */
+export function startOutbox() {
+  const reload = () => loadItems().then(flush).catch(reportCrash);
+  const stops = [
+    onWake(reload),
+    onOtherTabChange(KEY_PREFIX, loadItems),
+    onUserChange(() => {
+      useOutboxStore.setState({ items: [] });
+      lanes.forEach((lane) => Object.assign(lane, { failures: 0, notBefore: 0 }));
+      reload();
+    }),
+  ];
+  reload();
+  return () => {
+    stops.forEach((stop) => stop());
+    lanes.forEach((lane) => clearTimeout(lane.timer));
+  };
+}

@@ -1,0 +1,55 @@
+import { LIMITS } from '@election-platform/contract/limits';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
+import { newId } from '../ids';
+import { photoAt } from './kept-photo';
+
+const LONGEST_SIDE = 1280;
+const QUALITY = 0.72;
+
+const failure = (code) => Object.assign(new Error(code), { code });
+
+async function shrink({ uri, width, height }) {
+  const context = ImageManipulator.manipulate(uri);
+  if (Math.max(width, height) > LONGEST_SIDE) {
+    context.resize(width > height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE });
+  }
+  const image = await context.renderAsync();
+  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: QUALITY });
+  context.release();
+  image.release();
+  return photoAt(newId(), saved.uri);
+}
+
+async function launch(source, limit) {
+  const options = { mediaTypes: ['images'] };
+  if (source !== 'camera') {
+    // The system's picker needs no permission.
+    return ImagePicker.launchImageLibraryAsync({
+      ...options,
+      allowsMultipleSelection: limit > 1,
+      selectionLimit: limit,
+    });
+  }
+  if (Platform.OS !== 'web' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
+    throw failure('camera_denied');
+  }
+  return ImagePicker.launchCameraAsync(options);
+}
+
+/**
+ * Photos from the `library` or the `camera`, shrunk, as `{ id, uri, name, type }`; none if the person backs out.
+ * Throws an error for `errorMessage` when the camera is refused or a file is not a picture.
+ */
+export async function pickPhotos({ source = 'library', limit = LIMITS.photosPerItem } = {}) {
+  const photos = [];
+  try {
+    const { assets } = await launch(source, limit);
+    // Browsers ignore the limit. One at a time, since a decoded photo can fill a cheap phone's memory.
+    for (const asset of (assets ?? []).slice(0, limit)) photos.push(await shrink(asset));
+  } catch (error) {
+    throw error?.code === 'camera_denied' ? error : failure('unreadable_photo');
+  }
+  return photos;
+}

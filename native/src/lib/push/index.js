@@ -1,0 +1,96 @@
+import Constants from 'expo-constants';
+import * as Device from 'expo-device';
+import * as Notifications from 'expo-notifications';
+import i18next from 'i18next';
+import { useEffect } from 'react';
+import { Linking, Platform } from 'react-native';
+import { api } from '../api';
+import { onWake } from '../connection';
+import { onUserChange, useSession } from '../session';
+import { refreshSoon } from '../socket';
+
+const projectId = () => Constants.expoConfig?.extra?.eas?.projectId;
+const isPossible = () =>
+  Device.isDevice && Constants.executionEnvironment !== 'storeClient' && Boolean(projectId());
+
+let registeredSession = null;
+
+// Android 13 shows its permission prompt only once a channel exists.
+async function createChannels() {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync('default', {
+    name: i18next.t('notifications:channel.default'),
+    importance: Notifications.AndroidImportance.DEFAULT,
+  });
+  await Notifications.setNotificationChannelAsync('emergency', {
+    name: i18next.t('notifications:channel.emergency'),
+    importance: Notifications.AndroidImportance.MAX,
+    vibrationPattern: [0, 600, 200, 600, 200, 600],
+  });
+}
+
+/** `on`, `off` (not asked yet), `blocked` (only the phone's settings can allow it) or `unavailable`. */
+export async function pushStatus() {
+  if (!isPossible()) return 'unavailable';
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted) return 'on';
+  return canAskAgain ? 'off' : 'blocked';
+}
+
+async function registerDevice() {
+  const { token: session } = useSession.getState();
+  try {
+    if (!session || session === registeredSession || (await pushStatus()) !== 'on') return;
+    await createChannels();
+    const { data } = await Notifications.getExpoPushTokenAsync({ projectId: projectId() });
+    await api.registerDevice({ token: data, platform: Platform.OS });
+    registeredSession = session;
+  } catch {
+    // The feed works without pushes, and the next wake tries again.
+  }
+}
+
+/** Asks for permission, or opens the phone's settings after a final refusal. Gives the status after that. */
+export async function enablePush() {
+  const status = await pushStatus();
+  if (status === 'blocked') await Linking.openSettings();
+  if (status === 'off') {
+    await createChannels();
+    await Notifications.requestPermissionsAsync();
+  }
+  await registerDevice();
+  return pushStatus();
+}
+
+/** Registers this phone for each session once permission is given. It never prompts. */
+export function startPush() {
+  if (!isPossible()) return () => {};
+  Notifications.setNotificationHandler({
+    async handleNotification({ request }) {
+      refreshSoon();
+      const shouldPlaySound = Boolean(request.content.data?.urgent);
+      return { shouldShowBanner: true, shouldShowList: true, shouldPlaySound, shouldSetBadge: false };
+    },
+  });
+  const stops = [
+    onWake(registerDevice),
+    onUserChange((userId) => (userId ? registerDevice() : Notifications.dismissAllNotificationsAsync())),
+  ];
+  registerDevice();
+  return () => stops.forEach((stop) => stop());
+}
+
+/** Calls back once with the data of each tapped push, including the one that launched the app. */
+export function usePushTaps(onTap) {
+  useEffect(() => {
+    if (!isPossible()) return undefined;
+    function handle(response) {
+      if (!response) return;
+      Notifications.clearLastNotificationResponse();
+      onTap(response.notification.request.content.data ?? {});
+    }
+    handle(Notifications.getLastNotificationResponse());
+    const subscription = Notifications.addNotificationResponseReceivedListener(handle);
+    return () => subscription.remove();
+  }, [onTap]);
+}

@@ -1,0 +1,4 @@
+export { callKey, queryClient, refreshAll } from './client';
+export { QueryProvider } from './provider';
+export { useCall, usePagedCall } from './reads';
+export { useAction } from './use-action';

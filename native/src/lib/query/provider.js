@@ -1,0 +1,24 @@
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useEffect } from 'react';
+import { onUserChange } from '../session';
+import { ownerOf, queryClient, refreshAll } from './client';
+import { forgetStoredReplies, persistOptions } from './persister';
+
+function forgetFormerUser(_userId, formerId) {
+  if (!formerId) return;
+  forgetStoredReplies();
+  queryClient.removeQueries({ predicate: (query) => ownerOf(query) === formerId });
+}
+
+export function QueryProvider({ children }) {
+  useEffect(() => onUserChange(forgetFormerUser), []);
+  return (
+    <PersistQueryClientProvider
+      client={queryClient}
+      persistOptions={persistOptions}
+      onSuccess={() => void refreshAll()}
+    >
+      {children}
+    </PersistQueryClientProvider>
+  );
+}
