@@ -9,7 +9,6 @@ export function startCrashReports() {
   try {
     const showError = global.ErrorUtils.getGlobalHandler();
     // Loading the package throws in a build without its native half.
-    // eslint-disable-next-line @typescript-eslint/no-require-imports
     const { getCrashlytics, recordError } = require('@react-native-firebase/crashlytics');
     const crashlytics = getCrashlytics();
     record = (error) => recordError(crashlytics, scrubbed(error));

@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+import * as z from 'zod';
+
+const TEXT = {
+  uuid: randomUUID,
+  'date-time': () => '2030-05-01T10:00:00.000Z',
+  date: () => '2030-05-01',
+  uri: () => 'https://example.org/',
+};
+
+// Fields whose schema says only "text" or "anything", but which screens read as something narrower.
+const NAMED = [
+  [/^nextCursor$/, null],
+  [/^timeZone$/, 'UTC'],
+  [/^currency$/, 'EUR'],
+  [/^fee$/, '12.50'],
+  [/(At|Time)$/, TEXT['date-time']()],
+  [/^date$|On$/, TEXT.date()],
+  [/Urls?$|^url$/, `/api/media/${randomUUID()}`],
+];
+
+function sample(schema, name = '') {
+  if (name === 'nextCursor') return null;
+  if ('const' in schema) return schema.const;
+  if (schema.enum) return schema.enum[0];
+  if (schema.anyOf ?? schema.oneOf) return sample((schema.anyOf ?? schema.oneOf)[0], name);
+  if (schema.allOf && !schema.type) return Object.assign({}, ...schema.allOf.map((part) => sample(part)));
+
+  switch ([schema.type].flat()[0]) {
+    case 'object':
+      return Object.fromEntries(
+        Object.entries(schema.properties ?? {}).map(([key, part]) => [key, sample(part, key)]),
+      );
+    case 'array':
+      return (schema.prefixItems ?? [schema.items ?? {}])
+        .map((part) => sample(part, name))
+        .filter((item) => item !== null);
+    case 'string':
+      return (
+        TEXT[schema.format]?.() ?? NAMED.find(([pattern]) => pattern.test(name))?.[1] ?? `Fictional ${name}`
+      );
+    case 'integer':
+    case 'number':
+      return 1;
+    case 'boolean':
+      return !/suspended|hidden|removed/i.test(name);
+    default:
+      return null;
+  }
+}
+
+/** A reply of the shape that the contract promises, with every list and optional field filled in. */
+export const fixtureFor = (schema) => sample(z.toJSONSchema(schema, { unrepresentable: 'any' }));

@@ -1,0 +1,33 @@
+import { User } from '@election-platform/contract/accounts';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Directory, File, Paths } from 'expo-file-system';
+import { randomUUID } from 'node:crypto';
+import { fixtureFor } from './fixtures';
+import { resetStandIn } from './stand-in';
+
+/** What signing in gives. */
+export const sessionOf = (name, roles = ['citizen']) => ({
+  token: `token-of-${name}`,
+  user: { ...fixtureFor(User), name, roles },
+});
+
+/** A phone on which the app has just been installed. */
+export async function wipePhone() {
+  await AsyncStorage.clear();
+  global.keychain?.clear();
+  for (const folder of [Paths.cache, Paths.document]) empty(folder);
+  resetStandIn();
+}
+
+export const empty = (folder) => folder.list().forEach((entry) => entry.delete());
+
+export const filesIn = (folder) =>
+  folder.list().flatMap((entry) => (entry instanceof Directory ? filesIn(entry) : [entry]));
+
+/** A photo as the picker leaves it, in the cache folder. */
+export function pickedPhoto(content) {
+  const file = new File(Paths.cache, `${randomUUID()}.jpg`);
+  file.create();
+  file.write(content);
+  return { id: randomUUID(), uri: file.uri, name: 'photo.jpg', type: 'image/jpeg' };
+}

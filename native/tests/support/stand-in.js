@@ -1,0 +1,32 @@
+import { calls } from '@election-platform/contract/calls';
+import { errors } from '@election-platform/contract/errors';
+import { fixtureFor } from './fixtures';
+
+/** The server, in memory: one mock function for each call, answering from fixtures. It holds no rules. */
+export const standIn = (global.standIn ??= {});
+
+export function resetStandIn() {
+  for (const { name, output } of Object.values(calls)) {
+    let fixture;
+    standIn[name] = jest.fn(async () => (fixture ??= fixtureFor(output)));
+  }
+}
+
+/** Any error of the contract, to reject with: `standIn.supportComplaint.mockRejectedValue(refusal('not_allowed'))`. */
+export function refusal(code, { fields, retryAfter, ...body } = {}) {
+  const { status, message } = errors[code];
+  return { status, retryAfter, body: { ...body, error: { code, message, fields } } };
+}
+
+/** A timeout or a lost connection. */
+export const NO_REPLY = { status: 0 };
+
+/** Takes the place of the app's one function that touches the network. */
+export async function exchange(call, input, { token }) {
+  try {
+    return { status: 200, body: await standIn[call.name](input, token) };
+  } catch (reply) {
+    if (reply instanceof Error) throw reply;
+    return reply;
+  }
+}
