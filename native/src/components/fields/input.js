@@ -1,0 +1,37 @@
+import { TextInput, View } from 'react-native';
+import { directionStyle } from '@/lib/direction';
+import { formatNumber } from '@/lib/format';
+import { useColors } from '@/lib/theme';
+import { boxClasses, Field } from './field';
+
+const exact = { autoCapitalize: 'none', autoCorrect: false };
+const KINDS = {
+  email: { ...exact, inputMode: 'email', autoComplete: 'email' },
+  phone: { ...exact, inputMode: 'tel', autoComplete: 'tel' },
+  url: { ...exact, inputMode: 'url' },
+  code: { ...exact, autoCapitalize: 'characters', autoComplete: 'off' },
+};
+
+export function Input({ label, hint, error, kind, right, value, multiline, maxLength, ...props }) {
+  const colors = useColors();
+  const count = multiline && maxLength && `${formatNumber(value?.length ?? 0)} / ${formatNumber(maxLength)}`;
+  return (
+    <Field label={label} aside={count} hint={hint} error={error}>
+      <View className="justify-center">
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          accessibilityHint={error ?? hint}
+          placeholderTextColor={colors.muted}
+          textAlignVertical={multiline ? 'top' : 'center'}
+          className={`font-normal text-[16px] text-ink ${boxClasses(error)} ${right ? 'pr-12' : ''}`}
+          style={[directionStyle(value), multiline && { minHeight: 120 }]}
+          {...{ value, multiline, maxLength }}
+          {...KINDS[kind]}
+          {...props}
+        />
+        {right ? <View className="absolute right-1">{right}</View> : null}
+      </View>
+    </Field>
+  );
+}

@@ -1,0 +1,6 @@
+import { Image } from 'expo-image';
+import logo from '../../assets/logo.png';
+
+export function Logo({ size }) {
+  return <Image source={logo} accessibilityLabel="" aria-hidden style={{ width: size, height: size }} />;
+}

@@ -1,0 +1,72 @@
+import { Children } from 'react';
+import { View } from 'react-native';
+import { Card, Section, Surface } from './card';
+import { Icon, IconDisc } from './icon';
+import { Text } from './text';
+
+export function MenuGroup({ title, children }) {
+  const rows = Children.toArray(children);
+  if (rows.length === 0) return null;
+  const card = (
+    <Card padded={false}>
+      {rows.map((row, index) => (
+        <View key={row.key} className={index ? 'border-t border-line' : ''}>
+          {row}
+        </View>
+      ))}
+    </Card>
+  );
+  return title ? <Section title={title}>{card}</Section> : card;
+}
+
+export function Row({ icon, label, hint, value, right, tone, ...props }) {
+  return (
+    <Surface className="min-h-[52px] flex-row items-center gap-3 px-4 py-3" {...props}>
+      {icon && <Icon name={icon} size={17} tone={tone ?? 'positive'} />}
+      <View className="flex-1 gap-0.5">
+        <Text variant="label" tone={tone === 'danger' ? 'danger' : 'ink'}>
+          {label}
+        </Text>
+        {hint ? (
+          <Text variant="caption" tone="muted">
+            {hint}
+          </Text>
+        ) : null}
+      </View>
+      {value != null && (
+        <Text tone="muted" className="max-w-[50%] text-right">
+          {value}
+        </Text>
+      )}
+      {right ?? ((props.href || props.onPress) && <Icon name="chevron-right" tone="faint" />)}
+    </Surface>
+  );
+}
+
+export function FeedRow({ icon, tone, left, title, detail, meta, unread, children, ...props }) {
+  return (
+    <Surface className={`flex-row gap-3 rounded-2xl p-4 ${unread ? 'border border-positive bg-positive-fill' : 'bg-card'}`} {...props}>
+      {left ?? (icon && <IconDisc name={icon} tone={tone} />)}
+      <View className="flex-1 justify-center gap-1">
+        <View className="flex-row items-start gap-2">
+          <Text variant="strong" numberOfLines={3} className="flex-1">
+            {title}
+          </Text>
+          {meta ? (
+            <Text variant="caption" tone="muted" className="max-w-[40%] pt-[3px] text-right">
+              {meta}
+            </Text>
+          ) : null}
+        </View>
+        {detail ? (
+          <Text tone="muted" numberOfLines={2}>
+            {detail}
+          </Text>
+        ) : null}
+        {Children.toArray(children).length > 0 && (
+          <View className="mt-1 flex-row flex-wrap items-center gap-2">{children}</View>
+        )}
+      </View>
+    </Surface>
+  );
+}

@@ -1,0 +1,41 @@
+import { isValidElement } from 'react';
+import { View } from 'react-native';
+import { formatNumber } from '@/lib/format';
+import { Text } from './text';
+
+function Cell({ column, header, value }) {
+  const text = (
+    <Text
+      variant={header ? 'tag' : 'body'}
+      tone={header ? 'muted' : 'ink'}
+      className={column.numeric ? 'text-right' : ''}
+      style={column.numeric && { fontVariant: ['tabular-nums'] }}
+    >
+      {typeof value === 'number' ? formatNumber(value) : value}
+    </Text>
+  );
+  return (
+    <View role={header ? 'columnheader' : 'cell'} className={column.numeric ? 'items-end' : ''} style={{ flex: column.flex ?? 1 }}>
+      {isValidElement(value) ? value : text}
+    </View>
+  );
+}
+
+export function Table({ label, columns, rows, rowKey }) {
+  return (
+    <View role="table" aria-label={label} className="rounded-2xl bg-card">
+      <View role="row" className="flex-row items-end gap-2 px-4 pb-2 pt-3">
+        {columns.map((column) => (
+          <Cell key={column.key} header column={column} value={column.title} />
+        ))}
+      </View>
+      {rows.map((row, index) => (
+        <View key={rowKey?.(row) ?? index} role="row" className="flex-row items-center gap-2 border-t border-line px-4 py-3">
+          {columns.map((column) => (
+            <Cell key={column.key} column={column} value={column.render ? column.render(row) : row[column.key]} />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
