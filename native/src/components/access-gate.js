@@ -1,6 +1,7 @@
 import { Redirect } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSession } from '@/lib/session';
 import { useSignInHref } from '@/lib/sign-in-gate';
 import { Empty } from './states';
 
@@ -11,7 +12,9 @@ export const mayEnter = (access, user) =>
 export function AccessGate({ user, access, stays }) {
   const { t } = useTranslation();
   const href = useSignInHref();
-  if (!user && !stays) return <Redirect href={href} />;
+  // After an expiry the root layout is already opening sign-in.
+  const expired = useSession((session) => session.expired);
+  if (!user && !stays && !expired) return <Redirect href={href} />;
   const askable = user && access.some((role) => role !== 'admin');
   return (
     <View className="p-4">
@@ -23,7 +26,12 @@ export function AccessGate({ user, access, stays }) {
           action={askable ? { label: t('gate.ask'), href: '/role-request' } : undefined}
         />
       ) : (
-        <Empty icon="log-in" title={t('gate.signInTitle')} text={t('gate.signInText')} action={{ label: t('signIn'), href }} />
+        <Empty
+          icon="log-in"
+          title={t('gate.signInTitle')}
+          text={t('gate.signInText')}
+          action={{ label: t('signIn'), href }}
+        />
       )}
     </View>
   );

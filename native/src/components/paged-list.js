@@ -1,18 +1,24 @@
 import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
-import { hasData, QueryState } from './query-state';
+import { QueryState } from './query-state';
 import { Empty, Failed, Loading } from './states';
 import { useRefresh } from './use-refresh';
 
 const byId = (item, index) => String(item.id ?? index);
 
-export function PagedList({ query, items, renderItem, header, footer, empty, keyExtractor = byId, gap = 8, ...props }) {
+export function PagedList({
+  query,
+  items,
+  renderItem,
+  header,
+  footer,
+  empty,
+  keyExtractor = byId,
+  gap = 8,
+  ...props
+}) {
   const refresh = useRefresh(query.refetch);
-  const loaded = hasData(query) ? (query.data.pages ?? [query.data]).flatMap((page) => page.items) : [];
-
-  function loadMore() {
-    if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
-  }
+  const loaded = query.items ?? query.data?.items ?? [];
 
   return (
     <FlashList
@@ -20,15 +26,17 @@ export function PagedList({ query, items, renderItem, header, footer, empty, key
       keyExtractor={keyExtractor}
       renderItem={(info) => <View style={{ paddingBottom: gap }}>{renderItem(info)}</View>}
       ListHeaderComponent={header ? <View className="gap-3 pb-3">{header}</View> : null}
-      ListEmptyComponent={<QueryState query={query}>{() => (empty ? <Empty {...empty} /> : null)}</QueryState>}
+      ListEmptyComponent={
+        <QueryState query={query}>{() => (empty ? <Empty {...empty} /> : null)}</QueryState>
+      }
       ListFooterComponent={
         <View className="gap-3 pt-1">
           {query.isFetchingNextPage && <Loading />}
-          {query.isFetchNextPageError && <Failed error={query.error} onRetry={loadMore} />}
+          {query.isFetchNextPageError && <Failed error={query.error} onRetry={query.loadMore} />}
           {footer}
         </View>
       }
-      onEndReached={loadMore}
+      onEndReached={query.loadMore}
       onEndReachedThreshold={1}
       // New items arrive at the top, where they must be seen.
       maintainVisibleContentPosition={{ disabled: true }}

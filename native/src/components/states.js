@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
+import { errorMessage } from '@/lib/api';
 import { useColors } from '@/lib/theme';
 import { Button } from './button';
 import { IconDisc } from './icon';
@@ -8,7 +9,14 @@ import { Text } from './text';
 export function Loading() {
   const { t } = useTranslation();
   const colors = useColors();
-  return <ActivityIndicator aria-label={t('loading')} size="large" color={colors.positive} style={{ padding: 32 }} />;
+  return (
+    <ActivityIndicator
+      aria-label={t('loading')}
+      size="large"
+      color={colors.positive}
+      style={{ padding: 32 }}
+    />
+  );
 }
 
 export function Empty({ title, text, icon, tone, action, compact, children }) {
@@ -23,7 +31,9 @@ export function Empty({ title, text, icon, tone, action, compact, children }) {
           {text}
         </Text>
       ) : null}
-      {action && <Button small className="mt-2 max-w-full" variant={compact ? 'secondary' : 'primary'} {...action} />}
+      {action && (
+        <Button small className="mt-2 max-w-full" variant={compact ? 'secondary' : 'primary'} {...action} />
+      )}
       {children}
     </View>
   );
@@ -36,14 +46,29 @@ function useRetry(onRetry) {
 
 export function Offline({ onRetry }) {
   const { t } = useTranslation();
-  return <Empty icon="wifi-off" tone="attention" title={t('offline.title')} text={t('offline.text')} action={useRetry(onRetry)} />;
+  return (
+    <Empty
+      icon="wifi-off"
+      tone="attention"
+      title={t('offline.title')}
+      text={t('offline.text')}
+      action={useRetry(onRetry)}
+    />
+  );
 }
 
 export function Failed({ error, onRetry }) {
   const { t } = useTranslation();
-  // Only the server's refusals are written for people; an exception's message is not.
-  const text = error?.status ? error.message : t('failed.text');
-  return <Empty icon="alert-circle" tone="danger" title={t('failed.title')} text={text} action={useRetry(onRetry)} />;
+  const text = errorMessage(error);
+  return (
+    <Empty
+      icon="alert-circle"
+      tone="danger"
+      title={t('failed.title')}
+      text={text}
+      action={useRetry(onRetry)}
+    />
+  );
 }
 
 export function Done({ title, text, queued, children }) {

@@ -10,7 +10,7 @@ export function useRequireUser() {
   const { user } = useSession();
   const href = useSignInHref();
   return () => {
-    if (!user) router.push({ ...href, params: { ...href.params, over: 'true' } });
+    if (!user) router.push(href);
     return Boolean(user);
   };
 }

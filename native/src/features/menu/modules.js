@@ -1,0 +1,64 @@
+import { useSession } from '@/lib/session';
+
+const POLLSTERS = ['candidate', 'organisation', 'observer', 'news'];
+
+// `needs` lists roles, any of which opens the module. Every account holds `citizen`.
+const GROUPS = {
+  work: [
+    { key: 'inbox', icon: 'inbox', href: '/inbox', needs: ['candidate', 'aide'] },
+    { key: 'dashboard', icon: 'bar-chart-2', href: '/inbox/dashboard', needs: ['candidate', 'aide'] },
+    { key: 'team', icon: 'users', href: '/teams', needs: ['candidate', 'member'] },
+    { key: 'tasks', icon: 'check-square', href: '/tasks', needs: ['candidate', 'member'] },
+    { key: 'reports', icon: 'radio', href: '/reports', needs: ['candidate', 'member'] },
+    { key: 'voters', icon: 'list', href: '/voters', needs: ['candidate', 'canvasser'] },
+    { key: 'mySurveys', icon: 'pie-chart', href: '/surveys/mine', needs: POLLSTERS },
+    { key: 'myProfile', icon: 'award', href: '/profiles/me', needs: POLLSTERS },
+    { key: 'admin', icon: 'shield', href: '/admin', needs: ['admin'] },
+  ],
+  takePart: [
+    { key: 'complaints', icon: 'flag', href: '/complaints' },
+    { key: 'surveys', icon: 'clipboard', href: '/surveys' },
+    { key: 'gigs', icon: 'briefcase', href: '/gigs' },
+  ],
+  learn: [
+    { key: 'vote', icon: 'book-open', href: '/vote' },
+    { key: 'dates', icon: 'calendar', href: '/vote/dates' },
+    { key: 'day', icon: 'sun', href: '/vote/day' },
+    { key: 'map', icon: 'map', href: '/map' },
+    { key: 'profiles', icon: 'user', href: '/profiles' },
+    { key: 'news', icon: 'rss', href: '/news' },
+  ],
+};
+
+const ACTIONS = [
+  {
+    key: 'emergency',
+    icon: 'alert-triangle',
+    href: '/reports/new?type=emergency',
+    needs: ['member'],
+    tone: 'danger',
+  },
+  { key: 'complaint', icon: 'flag', href: '/complaints/new' },
+  { key: 'report', icon: 'radio', href: '/reports/new', needs: ['member'] },
+  { key: 'alert', icon: 'volume-2', href: '/alerts/new', needs: ['candidate', 'lead', 'admin'] },
+  { key: 'newSurvey', icon: 'pie-chart', href: '/surveys/new', needs: POLLSTERS },
+  { key: 'answer', icon: 'clipboard', href: '/surveys' },
+];
+
+/** A person's roles, and the parts that they play in teams. */
+function useStanding() {
+  const { user } = useSession();
+  return user?.roles ?? [];
+}
+
+const openTo = (standing, entries) =>
+  entries.filter(({ needs }) => !needs || needs.some((role) => standing.includes(role)));
+
+export function useModules() {
+  const standing = useStanding();
+  return Object.entries(GROUPS)
+    .map(([key, entries]) => ({ key, entries: openTo(standing, entries) }))
+    .filter(({ entries }) => entries.length > 0);
+}
+
+export const useActions = () => openTo(useStanding(), ACTIONS);

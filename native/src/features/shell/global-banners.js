@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon, Text } from '@/components';
+import { useOnline } from '@/lib/connection';
+
+export function GlobalBanners() {
+  const { t } = useTranslation();
+  const online = useOnline();
+  return (
+    <>
+      {!online && (
+        <View role="status" className="flex-row items-center gap-2 bg-attention-fill px-4 py-2">
+          <Icon name="wifi-off" size={14} tone="attention" />
+          <Text variant="caption" tone="attention" className="flex-1">
+            {t('offline.banner')}
+          </Text>
+        </View>
+      )}
+    </>
+  );
+}
