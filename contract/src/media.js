@@ -21,6 +21,7 @@ export const calls = {
 };
 
 export const errors = {
+  upload_quota: [413, 'You have reached the limit of {{limit}} MB of uploads in 30 days.'],
   unsupported_photo: [422, 'Use a JPEG, PNG or WebP photo.'],
   unsupported_proof: [422, 'Use a JPEG, PNG or WebP photo, or a PDF.'],
   too_many_pixels: [422, 'That photo is too large. The limit is 100 megapixels.'],

@@ -11,7 +11,6 @@ export function latinDigits(text) {
 
 // Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel points, and apostrophes. Indic vowel signs are
 // marks too, but they spell the word, so they stay.
-// eslint-disable-next-line no-misleading-character-class
 const IGNORED = /[\u0300-\u036f\u0591-\u05c7\u064b-\u065f\u0670\u0640'’‘ʼ`]/g;
 const LOOKALIKES = { ß: 'ss', ø: 'o', ł: 'l', đ: 'd', æ: 'ae', œ: 'oe', ı: 'i', ς: 'σ', ي: 'ی', ك: 'ک' };
 

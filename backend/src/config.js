@@ -1,0 +1,49 @@
+import path from 'node:path';
+import { isSupportedCountry } from 'libphonenumber-js';
+import * as z from 'zod';
+import { validate } from '@election-platform/contract/errors';
+import { flag, integer, webUrl } from '@election-platform/contract/fields';
+import { UsageError } from './platform/refusal.js';
+
+// Express takes a count of proxies or a list of their addresses. "true" means one proxy, since trusting
+// every hop would let a client choose its own address.
+function trustedProxies(value) {
+  if (/^\d+$/.test(value)) return Number(value);
+  const on = flag.safeParse(value);
+  return on.success ? Number(on.data) : value;
+}
+
+const Settings = z.object({
+  PORT: integer(0, 65535).default(4000),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: z.string().default('./data'),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//)
+    .optional(),
+  PUBLIC_URL: webUrl.optional(),
+  TRUST_PROXY: z.string().transform(trustedProxies).default(0),
+  DEFAULT_COUNTRY: z.string().toUpperCase().refine(isSupportedCountry).optional(),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  EXPO_ACCESS_TOKEN: z.string().optional(),
+});
+
+export function readConfig(env = process.env) {
+  const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value !== ''));
+  const { data, problems } = validate(Settings, given);
+  if (problems) {
+    const lines = Object.entries(problems).map(([name, problem]) => `${name}: ${problem}`);
+    throw new UsageError(lines.join('\n'));
+  }
+  return {
+    port: data.PORT,
+    host: data.HOST,
+    dataDir: path.resolve(data.DATA_DIR),
+    databaseUrl: data.DATABASE_URL,
+    publicUrl: data.PUBLIC_URL?.replace(/\/+$/, ''),
+    trustProxy: data.TRUST_PROXY,
+    defaultCountry: data.DEFAULT_COUNTRY,
+    logLevel: data.LOG_LEVEL,
+    expoAccessToken: data.EXPO_ACCESS_TOKEN,
+  };
+}

@@ -1,0 +1,45 @@
+import { migrate } from './migrate.js';
+
+async function openEngine(parts) {
+  if (parts.config.databaseUrl) return (await import('./postgres.js')).openPostgres(parts);
+  return (await import('./sqlite.js')).openSqlite(parts);
+}
+
+/**
+ * `db.read` is a Kysely for queries. `db.write(work)` runs `work(tx)` in a transaction and resolves after the
+ * commit. Besides queries, `tx` offers:
+ *
+ * - `tx.now`: the clock's time, in milliseconds.
+ * - `tx.publish(name, detail)`: an event for every process, sent only if the write commits. Under 7 KB.
+ * - `tx.signal(name, detail)`: the same for this process alone.
+ *
+ * `work` awaits nothing but `tx`, never calls `db.write`, and may run twice after a deadlock.
+ */
+export async function openDatabase(parts) {
+  const { clock, events } = parts;
+  const { transact, broadcast, migrating, ...engine } = await openEngine(parts);
+  try {
+    await migrate(migrating, engine.engine);
+  } catch (error) {
+    await engine.close();
+    throw error;
+  }
+
+  async function write(work) {
+    let messages;
+    const result = await transact(async (tx) => {
+      messages = [];
+      tx.now = clock.now();
+      tx.publish = (name, detail) => messages.push({ name, detail, shared: true });
+      tx.signal = (name, detail) => messages.push({ name, detail });
+      const value = await work(tx);
+      const shared = messages.filter((message) => message.shared);
+      if (shared.length) await broadcast(tx, shared);
+      return value;
+    });
+    for (const { name, detail } of messages) events.emit(name, detail);
+    return result;
+  }
+
+  return { ...engine, write };
+}

@@ -1,0 +1,70 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+const GROUP_MS = 10;
+
+/**
+ * Runs SQLite writes one after another, each under its own savepoint, and commits those that arrived
+ * together with one sync to disk. No write is answered before that commit.
+ */
+export function groupCommits(database, tx) {
+  const [begin, commit, rollback, mark, release, undo] = [
+    'begin immediate',
+    'commit',
+    'rollback',
+    'savepoint one',
+    'release one',
+    'rollback to one',
+  ].map((sql) => database.prepare(sql));
+  const waiting = [];
+  let draining = null;
+
+  async function runOne(write) {
+    mark.run();
+    try {
+      const result = await write.work(tx);
+      write.settle = () => write.resolve(result);
+    } catch (error) {
+      // Lets any query that the failed write had already started finish inside its savepoint.
+      await new Promise(process.nextTick);
+      // A full disk makes SQLite roll the whole group back by itself.
+      if (!database.inTransaction) throw error;
+      undo.run();
+      write.settle = () => write.reject(error);
+    }
+    release.run();
+  }
+
+  async function runGroup() {
+    const group = [waiting.shift()];
+    const deadline = performance.now() + GROUP_MS;
+    try {
+      begin.run();
+      for (const write of group) {
+        await runOne(write);
+        if (waiting.length && performance.now() < deadline) group.push(waiting.shift());
+      }
+      commit.run();
+      for (const write of group) write.settle();
+    } catch (error) {
+      if (database.inTransaction) rollback.run();
+      for (const write of group) write.reject(error);
+    }
+  }
+
+  async function drain() {
+    do {
+      await nextTurn();
+      await runGroup();
+    } while (waiting.length);
+    draining = null;
+  }
+
+  return {
+    transact: (work) =>
+      new Promise((resolve, reject) => {
+        waiting.push({ work, resolve, reject });
+        draining ??= drain();
+      }),
+    settled: () => draining,
+  };
+}

@@ -1,0 +1,34 @@
+import { flag, integer, key, nullable, partOf, reference, text, time, withDefault } from '../schema.js';
+
+export async function up({ table }) {
+  await table(
+    'users',
+    {
+      id: key,
+      name: text,
+      phone: nullable(text),
+      email: nullable(text),
+      passwordHash: text,
+      birthYear: nullable(integer),
+      gender: nullable(text),
+      themes: withDefault(text, '[]'),
+      suspendedAt: nullable(time),
+      createdAt: time,
+    },
+    { unique: [['phone'], ['email']] },
+  );
+  // Everyone is a citizen; only further roles have rows.
+  await table(
+    'userRoles',
+    { userId: partOf('users'), role: text },
+    { primaryKey: ['userId', 'role'], indexes: [['role']] },
+  );
+  // A person's home, and the other areas that they belong to.
+  await table(
+    'residences',
+    { userId: partOf('users'), areaId: reference('areas'), isHome: flag },
+    { primaryKey: ['userId', 'areaId'], indexes: [['areaId', 'userId']] },
+  );
+  // A session's id is the hash of its token.
+  await table('sessions', { id: key, userId: partOf('users'), createdAt: time }, { indexes: [['userId']] });
+}

@@ -1,0 +1,60 @@
+import { sql } from 'kysely';
+
+// Column kinds. Every column is NOT NULL unless wrapped in `nullable`.
+export const text = { type: 'text' };
+export const key = { type: 'text', primary: true };
+/** Whole numbers, and times in milliseconds. */
+export const integer = { type: 'bigint' };
+export const time = integer;
+export const real = { type: 'double precision' };
+/** Booleans are 0 or 1, since SQLite cannot bind any other kind. */
+export const flag = { type: 'smallint', initial: 0 };
+export const counter = { type: 'bigint', initial: 0 };
+export const nullable = (column) => ({ ...column, nullable: true });
+export const withDefault = (column, initial) => ({ ...column, initial });
+export const reference = (table, onDelete = 'no action') => ({ type: 'text', table, onDelete });
+/** A reference whose row goes when the other row does. */
+export const partOf = (table) => reference(table, 'cascade');
+/** A reference that becomes null when the other row goes. */
+export const looseReference = (table) => nullable(reference(table, 'set null'));
+
+function describeColumn(builder, column) {
+  let result = column.nullable ? builder : builder.notNull();
+  if (column.primary) result = result.primaryKey();
+  if (column.initial !== undefined) result = result.defaultTo(column.initial);
+  if (!column.table) return result;
+  // Deferrable, so that a restore can load rows in any order.
+  return result
+    .references(`${column.table}.id`)
+    .onDelete(column.onDelete)
+    .modifyEnd(sql`deferrable`);
+}
+
+/** What a migration's `up` receives. `db` is there for anything that `table` and `index` cannot say. */
+export function schemaFor(db, engine) {
+  // Text sorts by its bytes on both engines, so that prefix ranges and pages agree.
+  const typeOf = ({ type }) => (type === 'text' && engine === 'postgres' ? sql`text collate "C"` : type);
+
+  /** `where` makes a partial index, as SQL with quoted column names. */
+  async function index(table, columns, { unique, where, name = `${table}_${columns.join('_')}` } = {}) {
+    let builder = db.schema.createIndex(name).on(table).columns(columns);
+    if (unique) builder = builder.unique();
+    if (where) builder = builder.where(sql.raw(where));
+    await builder.execute();
+  }
+
+  async function table(name, columns, { primaryKey, unique = [], indexes = [] } = {}) {
+    let builder = db.schema.createTable(name);
+    for (const [columnName, column] of Object.entries(columns)) {
+      builder = builder.addColumn(columnName, typeOf(column), (added) => describeColumn(added, column));
+    }
+    if (primaryKey) builder = builder.addPrimaryKeyConstraint(`${name}_key`, primaryKey);
+    // Rows of a link table are small, so SQLite keeps them in the key's own tree.
+    if (primaryKey && engine === 'sqlite') builder = builder.modifyEnd(sql`without rowid`);
+    await builder.execute();
+    for (const fields of unique) await index(name, fields, { unique: true });
+    for (const fields of indexes) await index(name, fields);
+  }
+
+  return { db, engine, table, index };
+}

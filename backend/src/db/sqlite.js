@@ -1,0 +1,79 @@
+import path from 'node:path';
+import Database from 'better-sqlite3';
+import { Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import { groupCommits } from './group-commit.js';
+
+const OTHER_WRITERS_POLL_MS = 200;
+
+class TransactionalAdapter extends SqliteAdapter {
+  get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+// Kysely's own driver prepares every statement afresh and queues all callers behind one lock.
+function kyselyOn(database) {
+  const statements = new LRUCache({ max: 500, memoMethod: (sql) => database.prepare(sql) });
+  const connection = {
+    async executeQuery({ sql, parameters }) {
+      const statement = statements.memo(sql);
+      if (statement.reader) return { rows: statement.all(parameters) };
+      return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
+    },
+  };
+  const driver = {
+    init: async () => {},
+    acquireConnection: async () => connection,
+    releaseConnection: async () => {},
+    beginTransaction: async () => database.exec('begin immediate'),
+    commitTransaction: async () => database.exec('commit'),
+    rollbackTransaction: async () => database.inTransaction && database.exec('rollback'),
+    destroy: async () => {},
+  };
+  return new Kysely({
+    dialect: {
+      createDriver: () => driver,
+      createAdapter: () => new TransactionalAdapter(),
+      createQueryCompiler: () => new SqliteQueryCompiler(),
+      createIntrospector: (db) => new SqliteIntrospector(db),
+    },
+  });
+}
+
+/** One connection writes and another reads, so a read never waits and never sees an uncommitted row. */
+export function openSqlite({ config, events }) {
+  const file = path.join(config.dataDir, 'platform.sqlite');
+  const writing = new Database(file);
+  writing.pragma('journal_mode = WAL');
+  writing.pragma('synchronous = FULL');
+  writing.pragma('foreign_keys = ON');
+  // Erased personal data must not linger in free pages.
+  writing.pragma('secure_delete = ON');
+  const reading = new Database(file, { readonly: true });
+  const writer = kyselyOn(writing);
+  const commits = groupCommits(writing, writer);
+
+  // The command line can write while a server runs. SQLite counts other connections' commits.
+  const dataVersion = writing.prepare('pragma data_version').pluck();
+  let seen = dataVersion.get();
+  const watch = setInterval(() => {
+    const previous = seen;
+    seen = dataVersion.get();
+    if (seen !== previous) events.emit('outsideWrite');
+  }, OTHER_WRITERS_POLL_MS).unref();
+
+  return {
+    engine: 'sqlite',
+    read: kyselyOn(reading),
+    migrating: writer,
+    transact: commits.transact,
+    broadcast: async () => {},
+    async close() {
+      clearInterval(watch);
+      await commits.settled();
+      reading.close();
+      writing.close();
+    },
+  };
+}

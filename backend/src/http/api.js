@@ -1,0 +1,79 @@
+import express from 'express';
+import { accessBlocker, calls } from '@election-platform/contract/calls';
+import { id } from '@election-platform/contract/fields';
+import { parseInput, refuse, refuseIf } from '../platform/refusal.js';
+import { bearerToken, userOfToken } from '../services/accounts/sessions.js';
+import { inputReader } from './bodies.js';
+import { handlers } from './handlers.js';
+import { freezeReply, sendFile, sendFrozen, sendJson } from './replies.js';
+
+const firstSegment = (path) => /^\/([^/?]*)/.exec(path)[1];
+
+function readParams(call, req) {
+  const entries = call.params.map((name) => {
+    const value = req.params[name];
+    if (name.endsWith('Id')) return [name, id.safeParse(value).data ?? refuse('not_found')];
+    return [name, value.includes('\0') ? refuse('not_found') : value];
+  });
+  return Object.fromEntries(entries);
+}
+
+function spendRate({ rates }, call, user, input, req) {
+  if (call.access === 'public') return rates.spend('address', req.ip);
+  const rate = typeof call.rate === 'function' ? call.rate(input) : call.rate;
+  return rates.spend(rate ?? 'write', user.id);
+}
+
+async function callerOf(ctx, call, req) {
+  const token = bearerToken(req);
+  const user = token ? await userOfToken(ctx, token) : null;
+  // A public read must tell the app that its token has died, or it would quietly show a visitor's view.
+  if (token && !user && call.method === 'GET') refuse('sign_in_needed');
+  refuseIf(accessBlocker(call, user));
+  return user ?? null;
+}
+
+function answer(ctx, call) {
+  const readInput = inputReader(call);
+
+  async function run(user, req, res) {
+    const { values, file, discard } = await readInput(req, res);
+    try {
+      const input = { ...parseInput(call.input, values), ...readParams(call, req), ...(file && { file }) };
+      if (call.method !== 'GET') await spendRate(ctx, call, user, input, req);
+      const reply = (await handlers[call.name](ctx, user, input, req)) ?? { ok: true };
+      ctx.checkReply?.(call, reply);
+      return reply;
+    } finally {
+      await discard?.();
+    }
+  }
+
+  if (call.cache) {
+    const options = { tag: call.cache, size: (reply) => 500 + reply.body.length * 2 };
+    return async (req, res) => {
+      const load = async () => freezeReply(await run(null, req, res));
+      await sendFrozen(req, res, await ctx.cache.get(req.originalUrl, options, load));
+    };
+  }
+  return async (req, res) => {
+    const reply = await run(await callerOf(ctx, call, req), req, res);
+    if (call.produces) await sendFile(res, call, reply);
+    else sendJson(res, 200, reply);
+  };
+}
+
+/** Serves the table of calls, with one router a resource so that a request is tried against few routes. */
+export function apiRouter(ctx) {
+  const routers = new Map();
+  for (const call of Object.values(calls).sort((a, b) => a.params.length - b.params.length)) {
+    if (call.cache && call.access !== 'public') throw new Error(`${call.name} is cached but not public`);
+    const resource = firstSegment(call.path);
+    if (!routers.has(resource)) routers.set(resource, express.Router());
+    routers.get(resource)[call.method.toLowerCase()](call.path, answer(ctx, call));
+  }
+  return (req, res, next) => {
+    const router = routers.get(firstSegment(req.url));
+    return router ? router(req, res, next) : next();
+  };
+}

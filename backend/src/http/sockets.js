@@ -1,0 +1,103 @@
+import { WebSocketServer } from 'ws';
+import * as z from 'zod';
+import { id } from '@election-platform/contract/fields';
+import { bearerToken, userOfToken } from '../services/accounts/sessions.js';
+
+const HEARTBEAT_MS = 30_000;
+const MOST_WATCHED = 20;
+const SIGNED_OUT = 4401;
+const TRY_LATER = 1013;
+const GOING_AWAY = 1001;
+const BAD_MESSAGE = 1008;
+
+const Message = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('auth'), token: z.string() }),
+  z.object({ type: z.enum(['watch', 'unwatch']), subjectId: id }),
+  z.object({ type: z.literal('ping') }),
+]);
+
+/** Serves `/ws`. A socket listens on keys: its user's id, and `watch:<id>` for each public subject it has open. */
+export function attachSockets(ctx, server) {
+  const sockets = new WebSocketServer({ server, path: '/ws', maxPayload: 1024 });
+  const listeners = new Map();
+  const send = (socket, message) => socket.send(JSON.stringify(message));
+
+  function join(socket, key) {
+    if (socket.readyState !== socket.OPEN) return;
+    socket.keys.add(key);
+    listeners.set(key, (listeners.get(key) ?? new Set()).add(socket));
+  }
+
+  function leave(socket, key) {
+    socket.keys.delete(key);
+    listeners.get(key)?.delete(socket);
+    if (!listeners.get(key)?.size) listeners.delete(key);
+  }
+
+  async function userOf(socket) {
+    try {
+      return (await userOfToken(ctx, socket.token)) ?? socket.close(SIGNED_OUT);
+    } catch {
+      return socket.close(TRY_LATER);
+    }
+  }
+
+  async function signIn(socket, token) {
+    if (socket.token) return;
+    socket.token = token;
+    const user = await userOf(socket);
+    if (!user) return;
+    join(socket, user.id);
+    send(socket, { type: 'ready' });
+  }
+
+  function receive(socket, data) {
+    const message = Message.parse(JSON.parse(data));
+    if (message.type === 'auth') signIn(socket, message.token);
+    if (message.type === 'ping') send(socket, { type: 'pong' });
+    if (message.type === 'unwatch') leave(socket, `watch:${message.subjectId}`);
+    if (message.type === 'watch' && socket.keys.size <= MOST_WATCHED)
+      join(socket, `watch:${message.subjectId}`);
+  }
+
+  sockets.on('error', () => {});
+  sockets.on('connection', (socket, req) => {
+    Object.assign(socket, { keys: new Set(), answered: true });
+    socket.on('error', () => socket.terminate());
+    socket.on('pong', () => (socket.answered = true));
+    socket.on('close', () => socket.keys.forEach((key) => leave(socket, key)));
+    socket.on('message', (data) => {
+      try {
+        receive(socket, data);
+      } catch {
+        socket.close(BAD_MESSAGE);
+      }
+    });
+    if (bearerToken(req)) signIn(socket, bearerToken(req));
+  });
+
+  ctx.events.on('live', ({ keys, event }) => {
+    const text = JSON.stringify(event);
+    for (const key of keys) listeners.get(key)?.forEach((socket) => socket.send(text));
+  });
+  // A user's cache tag is their id, so a sign-out anywhere arrives here.
+  ctx.events.on('invalidate', (tag) => listeners.get(tag)?.forEach(userOf));
+  // Events may have been missed, and an app refetches when it reconnects.
+  ctx.events.on('reset', () => sockets.clients.forEach((socket) => socket.close(TRY_LATER)));
+
+  const heartbeat = setInterval(() => {
+    for (const socket of sockets.clients) {
+      if (socket.answered) socket.ping();
+      else socket.terminate();
+      socket.answered = false;
+    }
+  }, HEARTBEAT_MS).unref();
+
+  return () => {
+    clearInterval(heartbeat);
+    for (const socket of sockets.clients) {
+      socket.close(GOING_AWAY);
+      setTimeout(() => socket.terminate(), 500).unref();
+    }
+  };
+}

@@ -1,0 +1,62 @@
+import { LRUCache } from 'lru-cache';
+import { MINUTE } from '@election-platform/contract/limits';
+
+const MOST_BYTES = 64 * 1024 * 1024;
+const MOST_TAGS = 50_000;
+
+/** Drops, in every process, what was cached under a tag, once this write commits. */
+export function invalidate(tx, tag) {
+  tx.publish('invalidate', tag);
+}
+
+export function createCache({ events, clock }) {
+  const entries = new LRUCache({ maxSize: MOST_BYTES });
+  const loading = new Map();
+  const changedAt = new Map();
+  let tick = 0;
+  let resetAt = 0;
+
+  function reset() {
+    resetAt = ++tick;
+    entries.clear();
+    changedAt.clear();
+  }
+  events.on('reset', reset).on('outsideWrite', reset);
+  events.on('invalidate', (tag) => (changedAt.size < MOST_TAGS ? changedAt.set(tag, ++tick) : reset()));
+
+  // An entry is stamped before its load starts, so a write that lands during the load still outdates it.
+  const isFresh = (entry) =>
+    entry.stamp >= resetAt && entry.stamp >= (changedAt.get(entry.tag) ?? 0) && clock.now() < entry.expiresAt;
+
+  async function fill(key, entry, load, { tag, size }) {
+    try {
+      const value = await load();
+      if (value === undefined) return value;
+      entry.tag ??= tag(value);
+      entries.set(key, { ...entry, value }, { size: key.length + (size?.(value) ?? 1000) });
+      return value;
+    } finally {
+      if (loading.get(key)?.entry === entry) loading.delete(key);
+    }
+  }
+
+  return {
+    /**
+     * The value kept under `key`, or else `load()`'s. `tag` is a text, or a function of the value. An entry ends
+     * at a whole multiple of `lifetime`, so by default nothing outlives the minute in which a day turns.
+     */
+    get(key, options, load) {
+      const kept = entries.get(key);
+      if (kept && isFresh(kept)) return kept.value;
+      const shared = loading.get(key);
+      if (shared?.entry.tag && isFresh(shared.entry)) return shared.promise;
+
+      const { tag, lifetime = MINUTE } = options;
+      const expiresAt = (Math.floor(clock.now() / lifetime) + 1) * lifetime;
+      const entry = { stamp: tick, expiresAt, tag: typeof tag === 'string' ? tag : undefined };
+      const promise = Promise.resolve().then(() => fill(key, entry, load, options));
+      loading.set(key, { entry, promise });
+      return promise;
+    },
+  };
+}

@@ -1,0 +1,34 @@
+import { Readable } from 'node:stream';
+import { stringify } from 'csv-stringify';
+
+/**
+ * The reply of a call that produces a spreadsheet. `rows` is any iterable, or async iterable, of objects, and
+ * `columns` maps their keys to headers. Text that a spreadsheet would run as a formula stays text.
+ */
+export function csvFile(name, columns, rows) {
+  const cast = {
+    boolean: (value) => (value ? 'yes' : 'no'),
+    number: (value) => ({ value: String(value), escape_formulas: false }),
+  };
+  const options = {
+    header: true,
+    columns,
+    bom: true,
+    escape_formulas: true,
+    record_delimiter: 'windows',
+    quoted_match: /[\r\n;\t]/,
+    cast,
+  };
+  return { name, body: Readable.from(rows).compose(stringify(options)) };
+}
+
+/** Every item of a list, a page at a time, for an export too large to hold. */
+export async function* everyItem(loadPage) {
+  let cursor = null;
+  do {
+    const page = await loadPage({ cursor, limit: 500 });
+    yield* page.items;
+    cursor = page.nextCursor;
+    await new Promise(setImmediate);
+  } while (cursor);
+}

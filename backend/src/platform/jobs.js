@@ -1,0 +1,116 @@
+import { sql } from 'kysely';
+import { HOUR } from '@election-platform/contract/limits';
+import { insertRows, newId, skipExisting } from '../db/rows.js';
+
+const POLL_MS = 1000;
+const LEASE_MS = 20_000;
+
+/**
+ * Stores a job with the write that calls for it. A job can run more than once, so its handler must be safe to
+ * repeat. Waiting jobs with the same `uniqueKey` merge into one, at the earlier time.
+ */
+export async function enqueue(tx, name, payload = {}, { runAt = tx.now, uniqueKey = null } = {}) {
+  const earlier = sql`case when jobs."runAt" < excluded."runAt" then jobs."runAt" else excluded."runAt" end`;
+  await tx
+    .insertInto('jobs')
+    .values({ id: newId(), name, payload: JSON.stringify(payload), uniqueKey, runAt })
+    .onConflict((conflict) => conflict.column('uniqueKey').doUpdateSet({ runAt: earlier }))
+    .execute();
+  if (runAt <= tx.now) tx.signal('job', name);
+}
+
+export function cancelJob(tx, uniqueKey) {
+  return tx.deleteFrom('jobs').where('uniqueKey', '=', uniqueKey).execute();
+}
+
+/**
+ * `definitions` maps a name to `{ run(ctx, payload, { attempts }), every? }`. Each name has a lane of its own, so
+ * a slow feed never holds up a push. A job that throws is tried again later, for as long as it takes.
+ */
+export async function startJobs(ctx, definitions) {
+  const { db, clock, events, log } = ctx;
+  const lanes = new Map();
+  const woken = new Set();
+  let stopped = false;
+
+  const dueJobs = (q, name) =>
+    q.selectFrom('jobs').select('id').where('name', '=', name).where('runAt', '<=', clock.now());
+  const change = (job, values) =>
+    db.write((tx) => tx.updateTable('jobs').set(values).where('id', '=', job.id).execute());
+
+  // Moving `runAt` is the lease: if this process dies, the job falls due again.
+  async function claim(name) {
+    if (!(await dueJobs(db.read, name).limit(1).executeTakeFirst())) return undefined;
+    return db.write((tx) =>
+      tx
+        .updateTable('jobs')
+        .set((eb) => ({ runAt: tx.now + LEASE_MS, uniqueKey: null, attempts: eb('attempts', '+', 1) }))
+        .where('id', '=', dueJobs(tx, name).orderBy('runAt').limit(1))
+        .where('runAt', '<=', tx.now)
+        .returningAll()
+        .executeTakeFirst(),
+    );
+  }
+
+  async function perform(job) {
+    const { run, every } = definitions[job.name];
+    const renew = () => change(job, { runAt: clock.now() + LEASE_MS }).catch(() => {});
+    const renewal = setInterval(renew, LEASE_MS / 4);
+    try {
+      await run(ctx, JSON.parse(job.payload), job).finally(() => clearInterval(renewal));
+    } catch (err) {
+      log.error({ err, job: job.name, attempts: job.attempts }, 'A job failed and will be tried again');
+      return change(job, { runAt: clock.now() + Math.min(1000 * 2 ** job.attempts, every ?? HOUR) });
+    }
+    if (every) return change(job, { runAt: clock.now() + every, attempts: 0 });
+    return db.write((tx) => tx.deleteFrom('jobs').where('id', '=', job.id).execute());
+  }
+
+  async function runLane(name) {
+    try {
+      while (!stopped && woken.delete(name)) {
+        const job = await claim(name);
+        if (job) await perform(job).then(() => woken.add(name));
+      }
+    } catch (err) {
+      log.warn({ err, job: name }, 'Could not reach the job table');
+    }
+    lanes.delete(name);
+  }
+
+  function wake(name) {
+    if (stopped) return;
+    woken.add(name);
+    if (!lanes.has(name)) lanes.set(name, runLane(name));
+  }
+
+  const wakeAll = () => Object.keys(definitions).forEach(wake);
+  async function idle() {
+    while (lanes.size) await Promise.all(lanes.values());
+  }
+
+  const recurring = Object.keys(definitions).filter((name) => definitions[name].every);
+  await db.write((tx) =>
+    insertRows(
+      tx,
+      'jobs',
+      recurring.map((name) => ({ id: name, name, payload: '{}', runAt: tx.now })),
+      skipExisting,
+    ),
+  );
+  events.on('job', wake);
+  const poll = setInterval(wakeAll, POLL_MS);
+
+  return {
+    /** Resolves once nothing more is due. */
+    runDue() {
+      wakeAll();
+      return idle();
+    },
+    stop() {
+      stopped = true;
+      clearInterval(poll);
+      return idle();
+    },
+  };
+}

@@ -1,0 +1,28 @@
+import { createHash, randomBytes, randomInt } from 'node:crypto';
+import argon2 from 'argon2';
+import pLimit from 'p-limit';
+
+const ARGON = { type: argon2.argon2id, memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
+// No 0, O, 1, I or L: codes are read aloud and typed.
+const CODE_LETTERS = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+// Leaves threads free for files and photos during a burst of sign-ins.
+const inTurn = pLimit(2);
+
+export const newToken = () => randomBytes(32).toString('base64url');
+export const hashToken = (token) => createHash('sha256').update(token).digest('base64url');
+
+/** A code for people to type, in groups of four. */
+export function newCode(groups) {
+  const letter = () => CODE_LETTERS[randomInt(CODE_LETTERS.length)];
+  return Array.from({ length: groups }, () => Array.from({ length: 4 }, letter).join('')).join('-');
+}
+export const hashCode = (code) => hashToken(code.toUpperCase().replace(/[^0-9A-Z]/g, ''));
+
+export const hashPassword = (password) => inTurn(() => argon2.hash(password.normalize('NFKC'), ARGON));
+
+/** Takes as long without a hash as with one, so that timing does not tell who is registered. */
+export async function passwordMatches(hash, password) {
+  if (hash) return inTurn(() => argon2.verify(hash, password.normalize('NFKC')));
+  await hashPassword(password);
+  return false;
+}

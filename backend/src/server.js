@@ -1,0 +1,35 @@
+import { once } from 'node:events';
+import { createHttpServer } from './http/app.js';
+import { attachSockets } from './http/sockets.js';
+import { startJobs } from './platform/jobs.js';
+import { featureModules } from './platform/modules.js';
+
+const DRAIN_MS = 10_000;
+
+export async function jobDefinitions() {
+  return Object.assign({}, ...(await featureModules('jobs.js')).map((module) => module.jobs));
+}
+
+/** Serves the API, the socket and the web app, and runs jobs. Closing it closes the context's database. */
+export async function startServer(ctx) {
+  const { config } = ctx;
+  const server = createHttpServer(ctx);
+  const closeSockets = attachSockets(ctx, server);
+  await once(server.listen({ port: config.port, host: config.host, backlog: 4096 }), 'listening');
+  const url = `http://${config.host.includes(':') ? `[${config.host}]` : config.host}:${server.address().port}`;
+  config.publicUrl ??= url;
+  const jobs = await startJobs(ctx, await jobDefinitions());
+
+  async function close() {
+    ctx.draining = true;
+    closeSockets();
+    const sweep = setInterval(() => server.closeIdleConnections(), 50);
+    const deadline = setTimeout(() => server.closeAllConnections(), DRAIN_MS);
+    await Promise.all([once(server.close(), 'close'), jobs.stop()]);
+    clearInterval(sweep);
+    clearTimeout(deadline);
+    await ctx.db.close();
+  }
+
+  return { url, jobs, close };
+}

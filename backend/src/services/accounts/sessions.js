@@ -1,0 +1,30 @@
+import { HOUR } from '@election-platform/contract/limits';
+import { hashToken, newToken } from '../../platform/secrets.js';
+import { loadUser, viewOfUser } from './users.js';
+
+const KEEP = { tag: (user) => user.id, lifetime: HOUR };
+
+export const bearerToken = (req) => /^Bearer +(\S+)$/i.exec(req.headers.authorization ?? '')?.[1];
+
+/** The user whom a token belongs to, with its `sessionId`, or undefined. */
+export function userOfToken({ db, cache }, token) {
+  return cache.get(`token ${token}`, KEEP, async () => {
+    const sessionId = hashToken(token);
+    const session = await db.read
+      .selectFrom('sessions')
+      .select('userId')
+      .where('id', '=', sessionId)
+      .executeTakeFirst();
+    const user = session && (await loadUser(db.read, session.userId));
+    return user && { ...user, sessionId };
+  });
+}
+
+export async function startSession(tx, userId) {
+  const token = newToken();
+  await tx
+    .insertInto('sessions')
+    .values({ id: hashToken(token), userId, createdAt: tx.now })
+    .execute();
+  return { token, user: viewOfUser(await loadUser(tx, userId)) };
+}

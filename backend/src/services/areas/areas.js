@@ -1,0 +1,33 @@
+import { pageOf } from '../../platform/paging.js';
+import { refuse } from '../../platform/refusal.js';
+import { matchingWords } from '../../platform/search.js';
+
+/** The lasting area that an area's or any constituency's id stands for, or undefined. */
+export function findArea(q, id) {
+  const ofConstituency = q.selectFrom('constituencies').select('areaId').where('id', '=', id);
+  return q
+    .selectFrom('areas')
+    .selectAll()
+    .where('id', '=', (eb) => eb.fn.coalesce(ofConstituency, eb.val(id)))
+    .executeTakeFirst();
+}
+
+/** The same for a write, which refuses an unknown or redrawn area and names the input's field. */
+export async function currentArea(q, id, field = 'constituencyId') {
+  const area = await findArea(q, id);
+  return area && !area.retired ? area : refuse('unknown_constituency', { field });
+}
+
+export function listAreas({ db }, _visitor, input) {
+  const areas = db.read
+    .selectFrom('areas')
+    .innerJoin('areaSets', 'areaSets.id', 'areas.setId')
+    .select(['areas.id', 'code', 'areas.name', 'sortName', 'setId', 'areaSets.name as setName'])
+    .where('retired', '=', 0);
+  return pageOf(
+    matchingWords(areas, 'area', 'areas.id', input.q),
+    input,
+    { by: ['sortName', 'areas.id'], direction: 'asc' },
+    (rows) => rows.map(({ sortName, ...area }) => area),
+  );
+}

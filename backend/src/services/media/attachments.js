@@ -1,0 +1,53 @@
+import { LIMITS } from '@election-platform/contract/limits';
+import { chunksOf, groupBy } from '../../db/rows.js';
+import { enqueue } from '../../platform/jobs.js';
+import { refuse } from '../../platform/refusal.js';
+
+export const mediaUrlOf = (mediaId) => `/api/media/${mediaId}`;
+export const mediaIdOf = (url) => url.slice(-36);
+
+/** Adds a user's own uploads to a subject, after any that it has. Adding the same one again changes nothing. */
+export async function attachMedia(tx, user, { purpose, subjectId, urls, field = 'photoUrls' }) {
+  if (!urls.length) return;
+  const attached = await tx
+    .selectFrom('media')
+    .select(['id', 'position'])
+    .where('subjectId', '=', subjectId)
+    .execute();
+  const ids = [...new Set(urls.map(mediaIdOf))].filter((id) => !attached.some((row) => row.id === id));
+  const maximum = LIMITS.photosPerItem;
+  if (attached.length + ids.length > maximum) refuse('too_many_photos', { field, values: { maximum } });
+
+  let position = Math.max(0, ...attached.map((row) => row.position));
+  for (const id of ids) {
+    const { numUpdatedRows } = await tx
+      .updateTable('media')
+      .set({ subjectId, position: ++position })
+      .where((eb) => eb.and({ id, purpose, ownerId: user.id }))
+      .where('subjectId', 'is', null)
+      .executeTakeFirst();
+    if (!numUpdatedRows) refuse('unknown_media', { field });
+  }
+}
+
+/** Gives a function from each of these subjects' ids to its URLs, less those that a moderator hid. */
+export async function mediaUrlsOf(q, subjectIds) {
+  if (!subjectIds.length) return () => [];
+  const rows = await q
+    .selectFrom('media')
+    .select(['id', 'subjectId'])
+    .where('subjectId', 'in', subjectIds)
+    .where('hiddenAt', 'is', null)
+    .orderBy('subjectId')
+    .orderBy('position')
+    .execute();
+  const bySubject = groupBy(rows, 'subjectId');
+  return (subjectId) => bySubject.get(subjectId)?.map((row) => mediaUrlOf(row.id)) ?? [];
+}
+
+/** Deletes the media rows that `narrow(query)` picks, and their files soon after. */
+export async function deleteMedia(tx, narrow) {
+  const rows = await narrow(tx.deleteFrom('media')).returning('fileKey').execute();
+  for (const chunk of chunksOf(rows))
+    await enqueue(tx, 'removeFiles', { keys: chunk.map((row) => row.fileKey) });
+}
