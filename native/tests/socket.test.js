@@ -1,0 +1,76 @@
+import { focusManager } from '@tanstack/react-query';
+import { renderHook } from '@testing-library/react-native';
+import { queryClient } from '@/lib/query/client';
+import { endSession, startSession, useSession } from '@/lib/session';
+import { startSocket, useWatch } from '@/lib/socket';
+import { FakeSocket } from './support/fake-socket';
+import { sessionOf } from './support/phone';
+
+const ada = sessionOf('Ada');
+const latest = () => FakeSocket.all.at(-1);
+const wait = (seconds) => jest.advanceTimersByTimeAsync(seconds * 1000);
+const refetch = jest.spyOn(queryClient, 'invalidateQueries');
+let stop;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  refetch.mockClear();
+  FakeSocket.all = [];
+  await startSession(ada);
+  stop = startSocket();
+  latest().accept();
+});
+afterEach(async () => {
+  stop();
+  await wait(5);
+});
+
+test('the token goes in the first message, never in the address', () => {
+  expect(latest().url).toMatch(/^ws.*\/ws$/);
+  expect(latest().sent).toEqual([{ type: 'auth', token: ada.token }]);
+});
+
+test('a hundred events in a burst cost two refreshes', async () => {
+  for (let event = 0; event < 100; event++) latest().say({ type: 'report.created' });
+  await wait(5);
+  expect(refetch).toHaveBeenCalledTimes(2);
+});
+
+test('after a drop it reconnects, follows the same subjects and refetches what it missed', async () => {
+  renderHook(() => useWatch('petition'));
+  latest().drop();
+  await wait(1);
+  latest().accept();
+
+  expect(FakeSocket.all).toHaveLength(2);
+  expect(latest().sent).toContainEqual({ type: 'watch', subjectId: 'petition' });
+  expect(refetch).toHaveBeenCalled();
+});
+
+test('a socket that has gone silent is replaced', async () => {
+  await wait(52);
+  expect(FakeSocket.all[0].sent).toContainEqual({ type: 'ping' });
+  expect(FakeSocket.all).toHaveLength(2);
+});
+
+test('being signed out by the server ends the session, with no reconnecting', async () => {
+  latest().drop(4401);
+  await wait(120);
+  expect(useSession.getState().expired).toBe(true);
+  expect(FakeSocket.all).toHaveLength(1);
+});
+
+test('a visitor can follow a petition', async () => {
+  await endSession();
+  renderHook(() => useWatch('petition'));
+  latest().accept();
+  expect(latest().sent[0]).toEqual({ type: 'watch', subjectId: 'petition' });
+});
+
+test('the socket rests while the app is in the background', async () => {
+  focusManager.setFocused(false);
+  await wait(120);
+  expect(FakeSocket.all).toMatchObject([{ readyState: 3 }]);
+  focusManager.setFocused(true);
+  expect(FakeSocket.all).toHaveLength(2);
+});
