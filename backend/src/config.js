@@ -25,6 +25,8 @@ const Settings = z.object({
   TRUST_PROXY: z.string().transform(trustedProxies).default(0),
   DEFAULT_COUNTRY: z.string().toUpperCase().refine(isSupportedCountry).optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  PUSH: flag.default(true),
+  EXPO_BASE_URL: webUrl.default('https://exp.host'),
   EXPO_ACCESS_TOKEN: z.string().optional(),
 });
 
@@ -44,6 +46,7 @@ export function readConfig(env = process.env) {
     trustProxy: data.TRUST_PROXY,
     defaultCountry: data.DEFAULT_COUNTRY,
     logLevel: data.LOG_LEVEL,
+    pushUrl: data.PUSH ? data.EXPO_BASE_URL : undefined,
     expoAccessToken: data.EXPO_ACCESS_TOKEN,
   };
 }

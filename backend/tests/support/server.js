@@ -35,6 +35,7 @@ export async function startTestServer({ env, parts } = {}) {
     DATA_DIR: dataDir,
     DATABASE_URL: database.url,
     LOG_LEVEL: 'error',
+    PUSH: 'off',
     ...env,
   });
   const ctx = await openContext(config, { clock: movableClock(), checkReply, ...parts });

@@ -1,14 +1,49 @@
-import { insertRows, newId } from '../../db/rows.js';
+import { chunksOf, insertRows, newId } from '../../db/rows.js';
 import { tellUsers } from '../../platform/live.js';
+import { queuePushes } from './push-queue.js';
 
-/** Gives each user a feed entry and a socket event. `detail` holds ids and codes, never names or contacts. */
-export async function notify(tx, userIds, { kind, subjectId, detail = {} }) {
-  const recipients = [...new Set(userIds)];
-  const entry = { kind, subjectId, detail: JSON.stringify(detail), createdAt: tx.now };
-  await insertRows(
-    tx,
-    'notifications',
-    recipients.map((userId) => ({ id: newId(), userId, ...entry })),
-  );
-  tellUsers(tx, recipients, { type: kind, subjectId });
+async function whoMuted(tx, senderId, userIds) {
+  const rows = await tx
+    .selectFrom('mutedSenders')
+    .select('userId')
+    .where('senderId', '=', senderId)
+    .where('userId', 'in', userIds)
+    .execute();
+  return new Set(rows.map(({ userId }) => userId));
+}
+
+/**
+ * Gives each user a feed entry, a socket event and a push. For more than a few hundred people, use `notifyMany`.
+ *
+ * - `kind`: a row of the contract's NOTICE_KINDS.
+ * - `detail`: ids and codes, never names or contacts.
+ * - `urgent`: an emergency, whose push goes ahead of all others and ignores toggles.
+ * - `senderId`: leaves out those who muted this user.
+ */
+export async function notify(tx, userIds, notice) {
+  const { kind, subjectId, detail = {}, urgent = false, senderId } = notice;
+  const entry = {
+    kind,
+    subjectId,
+    detail: JSON.stringify(detail),
+    urgent: Number(urgent),
+    createdAt: tx.now,
+  };
+  for (const chunk of chunksOf([...new Set(userIds)].filter(Boolean))) {
+    const muted = senderId ? await whoMuted(tx, senderId, chunk) : new Set();
+    const recipients = chunk.filter((userId) => !muted.has(userId));
+    await insertRows(
+      tx,
+      'notifications',
+      recipients.map((userId) => ({ id: newId(), userId, ...entry })),
+    );
+    tellUsers(tx, recipients, { type: kind, subjectId });
+    await queuePushes(tx, recipients, notice);
+  }
+}
+
+/** Pushes an emergency again, with no second feed entry. */
+export async function repeatPush(tx, userIds, notice) {
+  for (const chunk of chunksOf([...new Set(userIds)]))
+    await queuePushes(tx, chunk, { ...notice, urgent: true });
 }

@@ -1,0 +1,64 @@
+import { DAY, HOUR, MINUTE } from '@election-platform/contract/limits';
+import { describeNotice } from '@election-platform/contract/notice-kinds';
+import { insertRows, newId } from '../../db/rows.js';
+import { enqueue } from '../../platform/jobs.js';
+import { fitsInPush } from '../../platform/push.js';
+
+/** Expo allows 600 pushes a second. Emergencies keep a share and a job of their own, so they never queue behind others. */
+export const LANES = {
+  emergency: { job: 'sendEmergencyPushes', perSecond: 100, lifetime: HOUR, longestWait: MINUTE / 2 },
+  ordinary: { job: 'sendPushes', perSecond: 500, lifetime: DAY, longestWait: 30 * MINUTE },
+};
+/** Where a push that Expo has accepted waits for its receipt. */
+export const AWAITING_RECEIPT = 'receipt';
+
+const EMERGENCY = { priority: 'high', channelId: 'emergency', interruptionLevel: 'time-sensitive' };
+
+export function wakeLane(tx, lane, runAt = tx.now) {
+  return enqueue(tx, LANES[lane].job, {}, { runAt, uniqueKey: LANES[lane].job });
+}
+
+function messageFor(notice, lane) {
+  const { kind, subjectId, detail, urgent } = notice;
+  const message = {
+    body: describeNotice(notice).text,
+    sound: 'default',
+    channelId: 'default',
+    ttl: LANES[lane].lifetime / 1000,
+    ...(urgent && EMERGENCY),
+  };
+  const whole = JSON.stringify({ ...message, data: { kind, subjectId, detail, urgent } });
+  return fitsInPush(whole) ? whole : JSON.stringify({ ...message, data: { urgent } });
+}
+
+/** Stores a push for each phone of these users, who number 500 at most. */
+export async function queuePushes(tx, userIds, notice) {
+  if (!userIds.length) return;
+  const muted = tx
+    .selectFrom('mutedTopics')
+    .select('topic')
+    .whereRef('mutedTopics.userId', '=', 'devices.userId')
+    .where('topic', '=', describeNotice(notice).topic);
+  const devices = await tx
+    .selectFrom('devices')
+    .select('id')
+    .where('userId', 'in', userIds)
+    .$if(!notice.urgent, (query) => query.where((eb) => eb.not(eb.exists(muted))))
+    .execute();
+  if (!devices.length) return;
+
+  const lane = notice.urgent ? 'emergency' : 'ordinary';
+  const push = {
+    lane,
+    message: messageFor(notice, lane),
+    dueAt: tx.now,
+    expiresAt: tx.now + LANES[lane].lifetime,
+  };
+  await insertRows(
+    tx,
+    'pushes',
+    devices.map(({ id }) => ({ id: newId(), deviceId: id, ...push })),
+  );
+  // No unique key here: on PostgreSQL, every write that notifies would wait on that one row.
+  await enqueue(tx, LANES[lane].job);
+}

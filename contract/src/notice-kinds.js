@@ -1,0 +1,54 @@
+/** What a person can switch pushes off for. */
+export const TOPICS = ['petitions', 'tasks', 'reports', 'team', 'alerts', 'surveys', 'gigs', 'account'];
+
+const kind = (topic, path, text, events = {}) => ({ topic, path, text, events });
+
+/**
+ * Every kind of notification: its toggle, the screen that it opens, and its English words. The words are also the
+ * push, which a locked screen shows to anyone, so they have no gaps for names or places.
+ * In a path, `:id` is the subject and any other parameter comes from the notice's `detail`.
+ * `detail.event` chooses narrower words from `events`.
+ */
+export const NOTICE_KINDS = {
+  'petition.updated': kind('petitions', '/complaints/:id', 'A complaint that you follow has changed', {
+    petition: 'A complaint has become a petition',
+    acknowledge: 'A representative acknowledged a petition',
+    assign: 'A representative put someone to work on it',
+    respond: 'A representative responded',
+    resolve: 'A complaint was marked resolved',
+    reject: 'A petition was rejected',
+    reopen: 'A complaint was reopened',
+  }),
+  'task.assigned': kind('tasks', '/tasks/:id', 'You have a new task'),
+  'task.updated': kind('tasks', '/tasks/:id', 'A task has changed'),
+  'task.commented': kind('tasks', '/tasks/:id', 'A task has a new comment'),
+  'task.overdue': kind('tasks', '/tasks/:id', 'A task is overdue'),
+  'report.created': kind('reports', '/reports/:id', 'You have a new report', {
+    emergency: 'Emergency: someone needs help now',
+  }),
+  'report.escalated': kind('reports', '/reports/:id', 'A report was escalated to you'),
+  'report.commented': kind('reports', '/reports/:id', 'A report has a new comment'),
+  'report.taken': kind('reports', '/reports/:id', 'Someone is handling the emergency'),
+  'team.updated': kind('team', '/teams/:id', 'Your team has changed'),
+  'alert.sent': kind('alerts', '/alerts/:id', 'You have a new campaign message', {
+    official: 'You have a new official alert',
+  }),
+  'survey.published': kind('surveys', '/surveys/:id', 'A new survey is open to you'),
+  'gig.updated': kind('gigs', '/gigs/:id', 'A gig has changed'),
+  'role.decided': kind('account', '/role-request', 'Your role request has an answer'),
+};
+
+const UNKNOWN = kind('account', '/alerts', 'Something has changed');
+
+/** A notice's topic, screen and words, with the key that translates them. An older app may meet a newer kind. */
+export function describeNotice({ kind: name, subjectId, detail = {}, urgent }) {
+  const { topic, path, text, events } = NOTICE_KINDS[name] ?? UNKNOWN;
+  const event = urgent && events.emergency ? 'emergency' : detail.event;
+  const values = { ...detail, id: subjectId };
+  return {
+    topic,
+    path: path.replace(/:(\w+)/g, (_, param) => encodeURIComponent(values[param])),
+    text: events[event] ?? text,
+    textKey: `${name}.${events[event] ? event : 'default'}`,
+  };
+}
