@@ -1,3 +1,231 @@
-export const calls = {};
+import * as z from 'zod';
+import { CATEGORIES, STATUSES } from './complaint-rules.js';
+import {
+  day,
+  done,
+  flag,
+  id,
+  optional,
+  pageInput,
+  pageOf,
+  photoUrls,
+  position,
+  replayId,
+  searchText,
+  text,
+  time,
+  wholePosition,
+} from './fields.js';
 
-export const errors = {};
+const category = z.enum(CATEGORIES);
+const status = z.enum(STATUSES);
+
+export const Complaint = z.object({
+  id,
+  /** Both are null for a former user, and to everyone else when the author hid their name. */
+  authorId: id.nullable(),
+  authorName: z.string().nullable(),
+  hideName: z.boolean(),
+  constituencyId: id,
+  constituencyName: z.string(),
+  title: z.string(),
+  body: z.string(),
+  category,
+  photoUrls: z.array(z.string()),
+  place: z.string().nullable(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  status,
+  supportCount: z.int(),
+  residentCount: z.int(),
+  trendCount: z.int(),
+  promotedAt: time.nullable(),
+  closedAt: time.nullable(),
+  reopenedAt: time.nullable(),
+  duplicateOfId: id.nullable(),
+  hiddenReason: z.string().nullable(),
+  createdAt: time,
+});
+
+const Response = z.object({
+  id,
+  complaintId: id,
+  action: z.enum(['acknowledge', 'assign', 'respond', 'resolve', 'reject', 'duplicate', 'update', 'reopen']),
+  /** Null once a moderator has hidden it, except to its writer. */
+  text: z.string().nullable(),
+  photoUrls: z.array(z.string()),
+  /** Whether the complaint's author wrote it, rather than a representative. */
+  byAuthor: z.boolean(),
+  authorId: id.nullable(),
+  authorName: z.string().nullable(),
+  profileId: id.nullable(),
+  holdsOffice: z.boolean(),
+  /** Known only to the representative who assigned it. */
+  assignedMemberId: id.nullable(),
+  assignedArea: z.string().nullable(),
+  taskStatus: z.string().nullable(),
+  hiddenReason: z.string().nullable(),
+  createdAt: time,
+});
+
+const Recipient = z.object({ profileId: id, name: z.string(), holdsOffice: z.boolean() });
+
+export const ComplaintDetail = Complaint.extend({
+  responses: z.array(Response),
+  recipients: z.array(Recipient),
+  supportByDay: z.array(z.object({ day, count: z.int() })),
+  fixVotes: z.object({ fixed: z.int(), notFixed: z.int() }),
+  /** What the caller has done and may do. A blocker is the code of the error that the action would meet. */
+  viewer: z.object({
+    isAuthor: z.boolean(),
+    isRepresentative: z.boolean(),
+    supported: z.boolean(),
+    muted: z.boolean(),
+    fixVote: z.boolean().nullable(),
+    supportBlocker: z.string().nullable(),
+    reopenBlocker: z.string().nullable(),
+    reopenUntil: time.nullable(),
+    canEdit: z.boolean(),
+    canUpdate: z.boolean(),
+    canVoteOnFix: z.boolean(),
+  }),
+});
+
+const content = { title: text(5, 120), body: text(0, 2000), category, place: optional(text(1, 200)) };
+const statement = z.object({ id: replayId, text: text(1, 2000) });
+
+export const calls = {
+  createComplaint: {
+    route: 'POST /complaints',
+    summary: 'File a public complaint',
+    input: z
+      .object({
+        id: replayId,
+        ...content,
+        body: content.body.default(''),
+        constituencyId: id,
+        photoUrls,
+        ...position,
+        hideName: flag.default(false),
+      })
+      .check(wholePosition),
+    output: ComplaintDetail,
+  },
+  listComplaints: {
+    route: 'GET /complaints',
+    summary: 'Browse and search complaints and petitions; a `scope` needs an account',
+    access: 'public',
+    input: z.object({
+      constituencyId: optional(id),
+      scope: optional(z.enum(['areas', 'mine', 'supported'])),
+      q: searchText,
+      status: optional(status),
+      category: optional(category),
+      located: flag.default(false),
+      sort: z.enum(['newest', 'trending', 'supported']).default('newest'),
+      ...pageInput,
+    }),
+    output: pageOf(Complaint),
+  },
+  findSimilarComplaints: {
+    route: 'GET /complaints/similar',
+    summary: 'Unclosed complaints in a constituency that resemble a new one by words, category and distance',
+    input: z
+      .object({ constituencyId: id, title: content.title, category: optional(category), ...position })
+      .check(wholePosition),
+    output: z.object({
+      items: z.array(Complaint.extend({ metres: z.int().nullable(), supportBlocker: z.string().nullable() })),
+    }),
+  },
+  listComplaintRecipients: {
+    route: 'GET /complaints/recipients',
+    summary: 'The representatives who receive the complaints of a constituency',
+    access: 'public',
+    cache: 'official',
+    input: z.object({ constituencyId: id }),
+    output: z.object({ constituencyName: z.string(), items: z.array(Recipient) }),
+  },
+  getComplaint: {
+    route: 'GET /complaints/:complaintId',
+    summary: 'A complaint with its responses, its support over time and what you may do',
+    access: 'public',
+    output: ComplaintDetail,
+  },
+  editComplaint: {
+    route: 'PATCH /complaints/:complaintId',
+    summary: 'Change your complaint, until its first support',
+    input: z
+      .object({ ...content, ...position })
+      .partial()
+      .check(wholePosition),
+    output: ComplaintDetail,
+  },
+  hideComplaintName: {
+    route: 'POST /complaints/:complaintId/name',
+    summary: 'Hide or show your name on your complaint, at any time',
+    whileSuspended: true,
+    input: z.object({ hideName: flag }),
+    output: done,
+  },
+  addComplaintPhotos: {
+    route: 'POST /complaints/:complaintId/photos',
+    summary: 'Add uploaded photos to your complaint',
+    input: z.object({ id: replayId, photoUrls }),
+    output: ComplaintDetail,
+  },
+  supportComplaint: {
+    route: 'POST /complaints/:complaintId/support',
+    summary: 'Support a complaint, once. The 50th support makes it a petition',
+    input: z.object({ id: replayId }),
+    output: z.object({ supportCount: z.int(), status }),
+  },
+  postComplaintUpdate: {
+    route: 'POST /complaints/:complaintId/updates',
+    summary: 'Post a public update on your complaint',
+    input: statement,
+    output: ComplaintDetail,
+  },
+  resolveOwnComplaint: {
+    route: 'POST /complaints/:complaintId/resolve',
+    summary: 'Mark your complaint resolved, with a public reason',
+    input: statement,
+    output: ComplaintDetail,
+  },
+  reopenComplaint: {
+    route: 'POST /complaints/:complaintId/reopen',
+    summary: 'Reopen your closed complaint, once, within 14 days',
+    input: statement,
+    output: ComplaintDetail,
+  },
+  muteComplaint: {
+    route: 'POST /complaints/:complaintId/mute',
+    summary: 'Stop or resume your notifications about a complaint',
+    whileSuspended: true,
+    input: z.object({ muted: flag }),
+    output: done,
+  },
+  voteOnFix: {
+    route: 'POST /complaints/:complaintId/fix-vote',
+    summary: 'Say, as a supporter, whether a resolved complaint is really fixed',
+    input: z.object({ isFixed: flag }),
+    output: done,
+  },
+};
+
+export const errors = {
+  own_complaint: [403, 'You cannot support your own complaint.'],
+  not_the_author: [403, 'Only the person who filed this complaint can do that.'],
+  supporters_only: [403, 'Only people who supported this can answer.'],
+  already_supported: [409, 'You already support this.'],
+  complaint_closed: [409, 'This has been closed.'],
+  complaint_hidden: [409, 'A moderator has hidden this complaint.'],
+  complaint_frozen: [
+    409,
+    'People have supported these words, so they cannot change. Post an update instead.',
+  ],
+  complaint_not_closed: [409, 'Only a resolved or rejected complaint can be reopened.'],
+  complaint_not_resolved: [409, 'You can answer once this is marked resolved.'],
+  already_reopened: [409, 'A complaint can be reopened only once.'],
+  reopen_too_late: [409, 'The 14 days for reopening have passed. File a new complaint instead.'],
+  too_many_updates: [409, 'A complaint takes at most {{maximum}} updates from its author.'],
+};

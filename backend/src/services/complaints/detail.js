@@ -1,0 +1,86 @@
+import {
+  authorBlocker,
+  editBlocker,
+  fixVoteBlocker,
+  isAuthor,
+  isClosed,
+  reopenBlocker,
+  reopenDeadline,
+  supportBlocker,
+} from '@election-platform/contract/complaint-rules';
+import { DAY } from '@election-platform/contract/limits';
+import { isoTime } from '../../db/rows.js';
+import { representativesOf, viewOfRecipient } from './recipients.js';
+import { findComplaint, visible } from './records.js';
+import { viewsOfComplaints, viewsOfResponses } from './views.js';
+
+async function supportByDay(q, complaintId) {
+  const rows = await q
+    .selectFrom('supportDays')
+    .select(['day', 'supportCount'])
+    .where('complaintId', '=', complaintId)
+    .where('supportCount', '>', 0)
+    .orderBy('day')
+    .execute();
+  return rows.map(({ day, supportCount }) => ({ day: isoTime(day * DAY).slice(0, 10), count: supportCount }));
+}
+
+async function involvementOf(q, complaintId, user) {
+  if (!user) return { supportedAt: null, mutedBy: null, isFixed: null };
+  const own = (table, column) =>
+    q
+      .selectFrom(table)
+      .select(column)
+      .where((eb) => eb.and({ complaintId, userId: user.id }));
+  return q
+    .selectNoFrom([
+      own('supports', 'createdAt').as('supportedAt'),
+      own('complaintMutes', 'userId').as('mutedBy'),
+      own('fixVotes', 'isFixed').as('isFixed'),
+    ])
+    .executeTakeFirst();
+}
+
+function viewerOf(row, user, { supportedAt, mutedBy, isFixed }, now) {
+  const supported = supportedAt !== null;
+  const mayReopenOnce = isAuthor(row, user) && isClosed(row) && !row.reopenedAt;
+  return {
+    isAuthor: isAuthor(row, user),
+    supported,
+    muted: mutedBy !== null,
+    fixVote: isFixed === null ? null : Boolean(isFixed),
+    supportBlocker: supportBlocker(row, user, supported),
+    reopenBlocker: reopenBlocker(row, user, now),
+    reopenUntil: mayReopenOnce ? isoTime(reopenDeadline(row)) : null,
+    canEdit: !editBlocker(row, user),
+    canUpdate: !authorBlocker(row, user),
+    canVoteOnFix: !fixVoteBlocker(row, supported),
+  };
+}
+
+/** The contract's ComplaintDetail. Inside a write, pass `tx` and no `now`. */
+export async function detailOfComplaint(q, complaintId, user, now = q.now) {
+  const row = visible(await findComplaint(q, complaintId), user);
+  const [complaint] = await viewsOfComplaints(q, [row], user);
+  const [responses, recipients, days, involvement] = await Promise.all([
+    viewsOfResponses(q, complaint, user),
+    representativesOf(q, row.areaId),
+    supportByDay(q, row.id),
+    involvementOf(q, row.id, user),
+  ]);
+  return {
+    ...complaint,
+    responses,
+    recipients: recipients.map(viewOfRecipient),
+    supportByDay: days,
+    fixVotes: { fixed: row.fixedCount, notFixed: row.notFixedCount },
+    viewer: {
+      ...viewerOf(row, user, involvement, now),
+      isRepresentative: recipients.some(({ userId }) => userId === user?.id),
+    },
+  };
+}
+
+export function getComplaint({ db, clock }, user, { complaintId }) {
+  return detailOfComplaint(db.read, complaintId, user, clock.now());
+}

@@ -1,0 +1,95 @@
+import { isAuthor } from '@election-platform/contract/complaint-rules';
+import { isoTime } from '../../db/rows.js';
+import { mediaUrlsOf } from '../media/attachments.js';
+
+async function namesIn(q, table, ids) {
+  const wanted = [...new Set(ids)].filter(Boolean);
+  if (!wanted.length) return new Map();
+  const rows = await q.selectFrom(table).select(['id', 'name']).where('id', 'in', wanted).execute();
+  return new Map(rows.map(({ id, name }) => [id, name]));
+}
+
+/** The one place that decides who learns an author's identity. */
+const shownAuthorId = (row, user) => (row.hideName && !isAuthor(row, user) ? null : row.authorId);
+
+/** Turns whole rows of `complaints` into the contract's Complaint, as `user` (null for a visitor) sees it. */
+export async function viewsOfComplaints(q, rows, user) {
+  const [authors, areas, photosOf] = await Promise.all([
+    namesIn(
+      q,
+      'users',
+      rows.map((row) => shownAuthorId(row, user)),
+    ),
+    namesIn(
+      q,
+      'areas',
+      rows.map((row) => row.areaId),
+    ),
+    mediaUrlsOf(
+      q,
+      rows.map((row) => row.id),
+    ),
+  ]);
+  return rows.map((row) => ({
+    id: row.id,
+    authorId: shownAuthorId(row, user),
+    authorName: authors.get(shownAuthorId(row, user)) ?? null,
+    hideName: Boolean(row.hideName),
+    constituencyId: row.areaId,
+    constituencyName: areas.get(row.areaId),
+    title: row.title,
+    body: row.body,
+    category: row.category,
+    photoUrls: photosOf(row.id),
+    place: row.place,
+    lat: row.lat,
+    lng: row.lng,
+    status: row.status,
+    supportCount: row.supportCount,
+    residentCount: row.residentCount,
+    trendCount: row.trendCount,
+    promotedAt: isoTime(row.promotedAt),
+    closedAt: isoTime(row.closedAt),
+    reopenedAt: isoTime(row.reopenedAt),
+    duplicateOfId: row.duplicateOfId,
+    hiddenReason: row.hiddenReason,
+    createdAt: isoTime(row.createdAt),
+  }));
+}
+
+/** The timeline's entries, oldest first. `complaint` is already a view, so a hidden name stays hidden. */
+export async function viewsOfResponses(q, complaint, user) {
+  const rows = await q
+    .selectFrom('responses')
+    .selectAll()
+    .where('complaintId', '=', complaint.id)
+    .orderBy('createdAt')
+    .orderBy('id')
+    .execute();
+  const photosOf = await mediaUrlsOf(
+    q,
+    rows.map((row) => row.id),
+  );
+  return rows.map((row) => {
+    const byAuthor = row.signedName === null;
+    const isWriter = isAuthor(row, user);
+    const readable = !row.hiddenAt || isWriter;
+    return {
+      id: row.id,
+      complaintId: row.complaintId,
+      action: row.action,
+      text: readable ? row.text : null,
+      photoUrls: readable ? photosOf(row.id) : [],
+      byAuthor,
+      authorId: byAuthor ? complaint.authorId : row.authorId,
+      authorName: byAuthor ? complaint.authorName : row.signedName,
+      profileId: row.profileId,
+      holdsOffice: Boolean(row.holdsOffice),
+      assignedMemberId: isWriter ? row.assignedMemberId : null,
+      assignedArea: row.assignedArea,
+      taskStatus: row.taskStatus,
+      hiddenReason: isWriter ? row.hiddenReason : null,
+      createdAt: isoTime(row.createdAt),
+    };
+  });
+}
