@@ -1,3 +1,134 @@
-export const calls = {};
+import * as z from 'zod';
+import { done, id, optional, pageInput, pageOf, replayId, text, time } from './fields.js';
 
-export const errors = {};
+export const REPORT_REASONS = ['abuse', 'untrue', 'privacy', 'other'];
+export const CASE_STATUSES = ['open', 'hidden', 'kept'];
+export const LONGEST_REASON = 500;
+
+const kind = z.enum(['complaint', 'response', 'photo', 'profile']);
+const subject = { kind, subjectId: id };
+const reason = text(3, LONGEST_REASON);
+const maybeText = z.string().nullable();
+const admin = ['admin'];
+
+/** Where a piece of content is shown: on a complaint's page or a profile's. */
+const Page = z.object({ kind: z.enum(['complaint', 'profile']), id, title: z.string() });
+
+const Case = z.object({
+  id,
+  kind,
+  status: z.enum(CASE_STATUSES),
+  page: Page.nullable(),
+  text: maybeText,
+  photoUrls: z.array(z.string()),
+  author: z.object({ name: maybeText, suspended: z.boolean() }).nullable(),
+  reportCount: z.int(),
+  reports: z.array(z.object({ id, reason: z.enum(REPORT_REASONS), note: maybeText, createdAt: time })),
+  reason: maybeText,
+  createdAt: time,
+});
+
+export const calls = {
+  reportContent: {
+    route: 'POST /moderation/reports',
+    summary: 'Report a complaint, response, photo or profile. No number of reports hides anything',
+    access: 'public',
+    input: z.object({ ...subject, reason: z.enum(REPORT_REASONS), note: optional(text(1, LONGEST_REASON)) }),
+    output: done,
+  },
+  listModerationNotices: {
+    route: 'GET /moderation/notices',
+    summary: 'List what a moderator hid of yours and why, everywhere or on one page, and any suspension',
+    input: z.object({ pageId: optional(id), ...pageInput }),
+    output: pageOf(z.object({ id, kind, page: Page.nullable(), reason: z.string(), createdAt: time }), {
+      suspension: z.object({ reason: z.string(), createdAt: time }).nullable(),
+    }),
+  },
+  blockAuthor: {
+    route: 'POST /blocks',
+    summary: 'Block the author of some content; where their name is hidden, that complaint alone',
+    whileSuspended: true,
+    input: z.object({ id: replayId, ...subject }),
+    output: z.object({ itemOnly: z.boolean() }),
+  },
+  listBlocks: {
+    route: 'GET /blocks',
+    summary: 'List the people, and the complaints without a name, that you blocked',
+    input: z.object(pageInput),
+    output: pageOf(z.object({ id, name: maybeText, title: maybeText, createdAt: time })),
+  },
+  unblock: { route: 'DELETE /blocks/:blockId', summary: 'Undo a block', whileSuspended: true, output: done },
+  listModerationCases: {
+    route: 'GET /admin/moderation/cases',
+    summary: 'List reported content: open cases oldest first, decided ones newest first',
+    access: admin,
+    input: z.object({ status: z.enum(CASE_STATUSES).default('open'), ...pageInput }),
+    output: pageOf(Case),
+  },
+  moderateContent: {
+    route: 'POST /admin/moderation/decisions',
+    summary: 'Hide content with a reason that its author sees, restore it, or keep it and close its reports',
+    access: admin,
+    input: z
+      .object({ ...subject, decision: z.enum(['hide', 'restore', 'keep']), reason: optional(reason) })
+      .refine((input) => input.decision === 'keep' || input.reason, { path: ['reason'], error: 'required' }),
+    output: done,
+  },
+  suspendAccount: {
+    route: 'POST /admin/suspensions',
+    summary:
+      'Suspend an account, given its `userId` or some content of its own, and perhaps void its supports',
+    access: admin,
+    input: z
+      .object({
+        userId: optional(id),
+        content: z.object(subject).optional(),
+        reason,
+        voidSupports: z.boolean().default(false),
+      })
+      .refine((input) => input.userId || input.content, { path: ['userId'], error: 'required' }),
+    output: z.object({ voidedSupports: z.int() }),
+  },
+  listSuspensions: {
+    route: 'GET /admin/suspensions',
+    summary: 'List suspended accounts. One suspended over a complaint without a name stays unnamed',
+    access: admin,
+    input: z.object(pageInput),
+    output: pageOf(
+      z.object({ id, name: maybeText, reason: z.string(), voidedSupports: z.int(), createdAt: time }),
+    ),
+  },
+  liftSuspension: {
+    route: 'POST /admin/suspensions/:suspensionId/lift',
+    summary: 'End a suspension. Voided supports stay void',
+    access: admin,
+    input: z.object({ reason }),
+    output: done,
+  },
+  listAuditEntries: {
+    route: 'GET /admin/audit',
+    summary: 'List what administrators did, newest first',
+    access: admin,
+    input: z.object({ actorId: optional(id), ...pageInput }),
+    output: pageOf(
+      z.object({
+        id,
+        action: z.string(),
+        actorId: id.nullable(),
+        actorName: maybeText,
+        subjectId: maybeText,
+        subjectName: maybeText,
+        reason: maybeText,
+        createdAt: time,
+      }),
+    ),
+  },
+};
+
+export const errors = {
+  cannot_block_yourself: [409, 'This is your own, so there is nobody to block.'],
+  no_account_behind_it: [409, 'No account stands behind this.'],
+  content_is_hidden: [409, 'This is hidden already.'],
+  content_is_not_hidden: [409, 'This is not hidden.'],
+  cannot_suspend_admin: [409, 'An administrator cannot be suspended. Take away the role first.'],
+};

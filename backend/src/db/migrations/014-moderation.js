@@ -1,7 +1,7 @@
 import { counter, key, looseReference, nullable, partOf, text, time } from '../schema.js';
 
 export async function up({ table }) {
-  // `targetId` is the blocked author's id, or the item's when its author's name is hidden.
+  // `targetId` is the blocked author's id, or the complaint's when its author's name is hidden.
   await table(
     'blocks',
     {
@@ -19,13 +19,14 @@ export async function up({ table }) {
     {
       id: key,
       kind: text,
+      pageId: text,
       authorId: looseReference('users'),
       status: text,
       reportCount: counter,
       reason: nullable(text),
-      createdAt: time,
+      changedAt: time,
     },
-    { indexes: [['status', 'createdAt', 'id'], ['authorId']] },
+    { indexes: [['status', 'changedAt', 'id'], ['authorId']] },
   );
   await table(
     'contentReports',
@@ -39,9 +40,17 @@ export async function up({ table }) {
     },
     { unique: [['reporterId', 'caseId']], indexes: [['caseId', 'createdAt']] },
   );
+  // With `unsignedId`, the account was reached through that complaint, and is never named beside it.
   await table(
     'suspensions',
-    { userId: partOf('users'), reason: text, voidedSupports: counter, createdAt: time },
-    { primaryKey: ['userId'], indexes: [['createdAt', 'userId']] },
+    {
+      id: key,
+      userId: partOf('users'),
+      unsignedId: nullable(text),
+      reason: text,
+      voidedSupports: counter,
+      createdAt: time,
+    },
+    { unique: [['userId']], indexes: [['createdAt', 'id']] },
   );
 }
