@@ -1,3 +1,112 @@
-export const calls = {};
+import * as z from 'zod';
+import { id, integer, pageInput, pageOf, replayId, text, time } from './fields.js';
+import { latinDigits } from './text.js';
 
-export const errors = {};
+export const GIG_POSTERS = ['organisation', 'observer', 'news'];
+export const GIG_TASK_LENGTH = 2000;
+
+// Kept as text from end to end, so that no fee is ever rounded.
+const fee = z.preprocess(
+  (value) => (['string', 'number'].includes(typeof value) ? latinDigits(String(value)).trim() : value),
+  z.string().regex(/^\d{1,12}(\.\d{1,3})?$/, 'bad_fee'),
+);
+const currency = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .regex(/^[A-Z]{3}$/, 'bad_currency');
+
+const applicationStatus = z.enum(['applied', 'accepted', 'declined']);
+const contact = z.object({ phone: z.string().nullable(), email: z.string().nullable() }).nullable();
+
+const gig = z.object({
+  id,
+  posterId: id,
+  posterName: z.string(),
+  area: z.string(),
+  task: z.string(),
+  fee: z.string(),
+  currency: z.string(),
+  slots: z.int(),
+  acceptedCount: z.int(),
+  status: z.enum(['open', 'filled', 'closed']),
+  createdAt: time,
+  myApplication: applicationStatus.nullable(),
+  posterContact: contact,
+});
+
+const application = z.object({
+  gigId: id,
+  userId: id,
+  name: z.string(),
+  status: applicationStatus,
+  contact,
+  createdAt: time,
+});
+
+const replayable = z.object({ id: replayId });
+
+export const calls = {
+  createGig: {
+    route: 'POST /gigs',
+    summary: 'Post a gig',
+    access: GIG_POSTERS,
+    input: replayable.extend({
+      area: text(1, 120),
+      task: text(1, GIG_TASK_LENGTH),
+      fee,
+      currency,
+      slots: integer(1, 10_000),
+    }),
+    output: gig,
+  },
+  listGigs: {
+    route: 'GET /gigs',
+    summary: 'List the open gigs, those that you applied for, or those that you posted',
+    input: z.object({ show: z.enum(['open', 'applied', 'posted']).default('open'), ...pageInput }),
+    output: pageOf(gig),
+  },
+  getGig: { route: 'GET /gigs/:gigId', summary: 'Read a gig', output: gig },
+  closeGig: { route: 'POST /gigs/:gigId/close', summary: 'Close your gig', input: replayable, output: gig },
+  applyForGig: {
+    route: 'POST /gigs/:gigId/applications',
+    summary: 'Apply for a gig',
+    input: replayable,
+    output: application,
+  },
+  listGigApplications: {
+    route: 'GET /gigs/:gigId/applications',
+    summary: 'List the applications for your gig, oldest first',
+    input: z.object(pageInput),
+    output: pageOf(application),
+  },
+  acceptGigApplication: {
+    route: 'POST /gigs/:gigId/applications/:userId/accept',
+    summary: 'Give an applicant a slot, and share your contacts with each other',
+    access: GIG_POSTERS,
+    input: replayable,
+    output: application,
+  },
+  declineGigApplication: {
+    route: 'POST /gigs/:gigId/applications/:userId/decline',
+    summary: 'Decline an applicant',
+    input: replayable,
+    output: application,
+  },
+};
+
+export const errors = {
+  own_gig: [403, 'You cannot apply for your own gig.'],
+  not_gig_poster: [403, 'Only the person who posted this gig can do that.'],
+  not_gig_worker: [403, 'Only an accepted worker can report on this gig.'],
+  gig_filled: [409, 'This gig is filled: every slot is taken.'],
+  gig_closed: [409, 'This gig is closed.'],
+  already_applied: [409, 'You have already applied for this gig.'],
+  application_decided: [409, 'This application has already been answered.'],
+  bad_fee: [422, 'Enter an amount such as 25 or 25.50.'],
+  bad_currency: [422, 'Enter the three letters of a currency, such as USD.'],
+};
+
+/** Why a gig can take nobody more, if it cannot. */
+export const vacancyBlocker = ({ status }) =>
+  ({ filled: 'gig_filled', closed: 'gig_closed' })[status] ?? null;

@@ -1,0 +1,96 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { after, before, test } from 'node:test';
+import { refused } from './support/client.js';
+import { startTestServer } from './support/server.js';
+
+let server;
+before(async () => (server = await startTestServer()));
+after(() => server.close());
+
+const GIG = { area: 'North ward', task: 'Count the queue at noon', fee: '25.50', currency: 'usd', slots: 1 };
+
+async function postedGig(applicants = 0, fields = {}) {
+  const poster = await server.person({ roles: ['observer'] });
+  const { id: gigId } = await poster.createGig({ ...GIG, ...fields });
+  const workers = await server.people(applicants);
+  for (const worker of workers) await worker.applyForGig({ gigId });
+  return { poster, gigId, workers };
+}
+
+test('an observer posts a gig with an exact fee, and a citizen cannot', async () => {
+  const { poster, gigId } = await postedGig(0, { fee: '999999999999.105' });
+  const citizen = await server.person();
+  const gig = (await citizen.listGigs()).items.find(({ id }) => id === gigId);
+  assert.deepEqual([gig.fee, gig.currency, gig.status], ['999999999999.105', 'USD', 'open']);
+  assert.equal((await poster.createGig({ ...GIG, fee: 19.99 })).fee, '19.99');
+  await refused(citizen.createGig(GIG), 'not_allowed');
+
+  const { fields } = await refused(
+    poster.createGig({ ...GIG, fee: -1, currency: '$', slots: 0 }),
+    'invalid_input',
+  );
+  assert.deepEqual(Object.keys(fields), ['fee', 'currency', 'slots']);
+});
+
+test('a person applies once, never for their own gig, and a replay changes nothing', async () => {
+  const { poster, gigId } = await postedGig();
+  const worker = await server.person();
+  const input = { gigId, id: randomUUID() };
+  assert.deepEqual(await worker.applyForGig(input), await worker.applyForGig(input));
+  await refused(worker.applyForGig({ gigId }), 'already_applied');
+  await refused(poster.applyForGig({ gigId }), 'own_gig');
+  assert.equal((await poster.listGigApplications({ gigId })).items.length, 1);
+  assert.deepEqual(
+    (await worker.listGigs({ show: 'applied' })).items.map((gig) => gig.myApplication),
+    ['applied'],
+  );
+});
+
+test('32 simultaneous acceptances for one slot admit one', async () => {
+  const { poster, gigId, workers } = await postedGig(32);
+  const replies = await Promise.all(
+    workers.map(({ id: userId }) => poster.attempt('acceptGigApplication', { gigId, userId })),
+  );
+  assert.equal(replies.filter(({ status }) => status === 200).length, 1);
+  assert.equal(
+    replies.filter(({ status, body }) => status === 409 && body.error.code === 'gig_filled').length,
+    31,
+  );
+
+  const { items } = await poster.listGigApplications({ gigId, limit: 100 });
+  assert.equal(items.filter(({ status }) => status === 'accepted').length, 1);
+  const gig = await poster.getGig({ gigId });
+  assert.deepEqual([gig.status, gig.acceptedCount], ['filled', 1]);
+  await refused((await server.person()).applyForGig({ gigId }), 'gig_filled');
+});
+
+test('accepting one applicant twice takes one slot', async () => {
+  const { poster, gigId, workers } = await postedGig(1, { slots: 2 });
+  await poster.acceptGigApplication({ gigId, userId: workers[0].id });
+  await refused(poster.acceptGigApplication({ gigId, userId: workers[0].id }), 'application_decided');
+  assert.equal((await poster.getGig({ gigId })).status, 'open');
+});
+
+test('only the poster sees and answers applicants, and contacts are shared only on acceptance', async () => {
+  const { poster, gigId, workers } = await postedGig(2);
+  const [chosen, other] = workers;
+  const stranger = await server.person({ roles: ['observer'] });
+  await refused(stranger.listGigApplications({ gigId }), 'not_gig_poster');
+  await refused(stranger.acceptGigApplication({ gigId, userId: chosen.id }), 'not_gig_poster');
+  await refused(stranger.closeGig({ gigId }), 'not_gig_poster');
+
+  const accepted = await poster.acceptGigApplication({ gigId, userId: chosen.id });
+  const declined = await poster.declineGigApplication({ gigId, userId: other.id });
+  assert.deepEqual([accepted.contact.email, declined.contact], [chosen.user.email, null]);
+  assert.equal((await chosen.getGig({ gigId })).posterContact.email, poster.user.email);
+  assert.equal((await other.getGig({ gigId })).posterContact, null);
+});
+
+test('a closed gig leaves the list and takes nobody', async () => {
+  const { poster, gigId, workers } = await postedGig(1);
+  assert.equal((await poster.closeGig({ gigId })).status, 'closed');
+  await refused(poster.acceptGigApplication({ gigId, userId: workers[0].id }), 'gig_closed');
+  assert.ok(!(await workers[0].listGigs()).items.some(({ id }) => id === gigId));
+  assert.equal((await poster.listGigs({ show: 'posted' })).items[0].id, gigId);
+});
