@@ -57,6 +57,17 @@ function compress(file) {
   writeFileSync(`${file}.br`, brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } }));
 }
 
+function fillServiceWorker(version) {
+  const worker = path.join(staging, 'sw.js');
+  const files = filesUnder(staging)
+    .filter((file) => file !== worker && /\.(html|js|css|ttf|png)$/.test(file))
+    .map((file) => `/${path.relative(staging, file).replaceAll(path.sep, '/')}`);
+  writeFileSync(
+    worker,
+    readFileSync(worker, 'utf8').replace('self.BUILD', JSON.stringify({ version, files })),
+  );
+}
+
 function build() {
   const sources = fingerprint();
   const stamp = path.join(dist, STAMP);
@@ -64,6 +75,7 @@ function build() {
 
   console.log('Building the web app. The first build takes a minute or two.');
   exportWeb();
+  fillServiceWorker(sources);
   filesUnder(staging)
     .filter((file) => /\.(js|css|ttf)$/.test(file))
     .forEach(compress);

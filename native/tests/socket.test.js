@@ -72,5 +72,7 @@ test('the socket rests while the app is in the background', async () => {
   await wait(120);
   expect(FakeSocket.all).toMatchObject([{ readyState: 3 }]);
   focusManager.setFocused(true);
+  latest().accept();
   expect(FakeSocket.all).toHaveLength(2);
+  expect(refetch).toHaveBeenCalled();
 });

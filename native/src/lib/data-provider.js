@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { watchConnection } from './connection';
 import { startCrashReports } from './crash';
+import { keepAppOffline } from './offline-shell';
 import { onOtherTabChange } from './other-tabs';
 import { startOutbox } from './outbox/sender';
 import { startPush } from './push';
@@ -22,6 +23,7 @@ export function DataProvider({ children }) {
   useEffect(() => {
     startCrashReports();
     watchConnection();
+    keepAppOffline();
     const stops = [startOutbox(), startSocket(), startPush(), onOtherTabChange('session-', restoreSession)];
     restoreSession();
     return () => stops.forEach((stop) => stop());

@@ -10,6 +10,7 @@ import { useEffect } from 'react';
 import { Platform, View } from 'react-native';
 import { Banners, ConfirmHost, ToastHost } from '@/components';
 import { useShowsWelcome } from '@/features/accounts/use-shows-welcome';
+import { NoticeRouting } from '@/features/notifications/notice-routing';
 import { DataProvider } from '@/lib/data-provider';
 import { loadPreferences, usePreferences } from '@/lib/preferences';
 import { useSession } from '@/lib/session';
@@ -62,6 +63,7 @@ function Frame() {
         </Banners>
         <ToastHost />
       </View>
+      <NoticeRouting />
       <Chooser />
       <ConfirmHost />
     </View>

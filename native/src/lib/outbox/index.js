@@ -74,6 +74,7 @@ export async function retryItem(item) {
   await flush();
 }
 
+export const sendNow = flush;
 export const discardItem = removeItem;
 
 export async function forgetOutbox(userId) {

@@ -7,10 +7,9 @@ const SIGNED_OUT = 4401;
 const HEARTBEAT = 25_000;
 
 /** Keeps one socket open for a token, or for a visitor, until `close`. `onReady(isReturn)` follows each connect. */
-export function keepSocketOpen({ token, onReady, onEvent }) {
+export function keepSocketOpen({ token, isReturn, onReady, onEvent }) {
   let socket, heartbeat, retry;
   let failures = 0;
-  let isReturn = false;
   let heard = false;
 
   const send = (message) => socket?.readyState === WebSocket.OPEN && socket.send(JSON.stringify(message));

@@ -46,8 +46,9 @@ export function startSocket() {
     const wanted = Boolean(token || watchers.size) && onlineManager.isOnline() && awake;
     if (link && wanted && token === linkedToken) return;
     link?.close();
-    linkedToken = token;
-    link = wanted ? keepSocketOpen({ token, onReady, onEvent: refreshSoon }) : null;
+    const isReturn = token === linkedToken;
+    if (wanted) linkedToken = token;
+    link = wanted ? keepSocketOpen({ token, isReturn, onReady, onEvent: refreshSoon }) : null;
   };
   const stops = [useSession, onlineManager, focusManager].map((source) =>
     source.subscribe(() => reconsider()),

@@ -1,0 +1,28 @@
+import { describeNotice } from '@election-platform/contract/notice-kinds';
+import { useTranslation } from 'react-i18next';
+import { FeedRow, StatusBadge } from '@/components';
+import { AlertLabel } from '@/features/alerts/alert-label';
+import { formatAge } from '@/lib/format';
+import { markRead } from './open-notice';
+import { TOPIC_ICONS } from './topic-icons';
+
+export function NotificationRow({ notice }) {
+  const { t } = useTranslation('notifications');
+  const { topic, path, text, textKey } = describeNotice(notice);
+  const isAlert = notice.kind === 'alert.sent';
+  return (
+    <FeedRow
+      href={path}
+      onPress={() => notice.read || markRead(notice)}
+      icon={notice.urgent ? 'alert-triangle' : TOPIC_ICONS[topic]}
+      tone={notice.urgent ? 'danger' : 'positive'}
+      title={(isAlert && notice.from) || t(`kinds.${textKey}`, { defaultValue: text })}
+      detail={isAlert ? notice.title : [notice.from, notice.title].filter(Boolean).join(': ')}
+      meta={formatAge(notice.createdAt)}
+      unread={!notice.read}
+    >
+      {isAlert && <AlertLabel official={notice.detail.event === 'official'} />}
+      {!notice.read && <StatusBadge tone="attention" label={t('new')} />}
+    </FeedRow>
+  );
+}

@@ -1,0 +1,80 @@
+import { TOPICS } from '@election-platform/contract/notice-kinds';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  Callout,
+  MenuGroup,
+  QueryState,
+  Row,
+  Screen,
+  Section,
+  Text,
+  toast,
+  Toggle,
+} from '@/components';
+import { errorMessage } from '@/lib/api';
+import { callKey, queryClient, useAction, useCall } from '@/lib/query';
+import { PushOffer } from './push-offer';
+import { TOPIC_ICONS } from './topic-icons';
+import { usePushStatus } from './use-push-status';
+
+const onError = (error) => toast(errorMessage(error), 'danger');
+const onSuccess = (settings) => queryClient.setQueryData(callKey('getNotificationSettings'), settings);
+
+function TopicToggle({ topic, saved }) {
+  const { t } = useTranslation('notifications');
+  const update = useAction('updateNotificationSettings', { onSuccess, onError, scope: { id: 'toggles' } });
+  return (
+    <Toggle
+      icon={TOPIC_ICONS[topic]}
+      label={t(`topics.${topic}`)}
+      value={update.isPending ? update.variables.push[topic] : saved}
+      onChange={(on) => update.mutate({ push: { [topic]: on } })}
+    />
+  );
+}
+
+function MutedSender({ sender }) {
+  const { t } = useTranslation('notifications');
+  const unmute = useAction('unmuteSender', { onError });
+  const button = (
+    <Button
+      small
+      variant="secondary"
+      label={t('settings.unmute')}
+      aria-label={t('settings.unmuteNamed', { name: sender.name })}
+      busy={unmute.isPending}
+      onPress={() => unmute.mutate({ senderId: sender.id })}
+    />
+  );
+  return <Row icon="volume-x" label={sender.name} right={button} />;
+}
+
+export function NotificationSettingsScreen() {
+  const { t } = useTranslation('notifications');
+  const settings = useCall('getNotificationSettings');
+  const { status } = usePushStatus();
+  return (
+    <Screen title={t('settings.title')} access="user" onRefresh={settings.refetch}>
+      <PushOffer />
+      {status === 'unavailable' && <Callout text={t('settings.unavailable')} />}
+      <QueryState query={settings}>
+        {({ push, mutedSenders }) => (
+          <>
+            <Section title={t('settings.push')}>
+              {TOPICS.map((topic) => (
+                <TopicToggle key={topic} topic={topic} saved={push[topic]} />
+              ))}
+              <Text tone="muted">{t('settings.always')}</Text>
+            </Section>
+            <MenuGroup title={t('settings.muted')}>
+              {mutedSenders.map((sender) => (
+                <MutedSender key={sender.id} sender={sender} />
+              ))}
+            </MenuGroup>
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+/** On a phone the app's code is installed already. */
+export const keepAppOffline = () => {};
