@@ -1,4 +1,4 @@
-import { createHash, randomBytes, randomInt } from 'node:crypto';
+import { createHash, createHmac, randomBytes, randomInt } from 'node:crypto';
 import argon2 from 'argon2';
 import pLimit from 'p-limit';
 
@@ -11,11 +11,20 @@ const inTurn = pLimit(2);
 export const newToken = () => randomBytes(32).toString('base64url');
 export const hashToken = (token) => createHash('sha256').update(token).digest('base64url');
 
-/** A code for people to type, in groups of four. */
-export function newCode(groups) {
-  const letter = () => CODE_LETTERS[randomInt(CODE_LETTERS.length)];
-  return Array.from({ length: groups }, () => Array.from({ length: 4 }, letter).join('')).join('-');
+function spellCode(groups, pick) {
+  const letters = Array.from({ length: groups * 4 }, (_, place) => CODE_LETTERS[pick(place)]);
+  return letters.join('').match(/.{4}/g).join('-');
 }
+
+/** A code for people to type, in groups of four. */
+export const newCode = (groups) => spellCode(groups, () => randomInt(CODE_LETTERS.length));
+
+/** The same kind of code, which only a holder of `secret` can make again. Up to four groups. */
+export function derivedCode(groups, secret, label) {
+  const bytes = createHmac('sha512', secret).update(label).digest();
+  return spellCode(groups, (place) => bytes.readUInt32BE(place * 4) % CODE_LETTERS.length);
+}
+
 export const hashCode = (code) => hashToken(code.toUpperCase().replace(/[^0-9A-Z]/g, ''));
 
 export const hashPassword = (password) => inTurn(() => argon2.hash(password.normalize('NFKC'), ARGON));

@@ -1,0 +1,74 @@
+import { TEAM_LIMITS } from '@election-platform/contract/teams';
+import { fold } from '@election-platform/contract/text';
+import { insertRows } from '../../db/rows.js';
+import { refuse } from '../../platform/refusal.js';
+import { indexWords, reindexWords } from '../../platform/search.js';
+import { inBranch, levelOf, pathUnder } from './paths.js';
+
+export const searchScope = (teamId) => `team:${teamId}`;
+
+const wordsEntry = ({ id, name, areaName, phone, email }) => [id, [name, areaName, phone, email].join(' ')];
+const sortKeys = ({ name, areaName }) => ({ sortName: fold(name), areaKey: fold(areaName) });
+
+export async function countSeats(q, branch) {
+  const { count } = await q
+    .selectFrom('teamMembers')
+    .select((eb) => eb.fn.countAll().as('count'))
+    .where(inBranch(branch))
+    .executeTakeFirst();
+  return count;
+}
+
+/**
+ * Adds pending seats to a locked team. Each is `{ id, name, phone, email, areaName, lead }`, where `lead` is
+ * null, a stored seat, or an earlier one of the list.
+ */
+export async function insertSeats(tx, team, seats) {
+  // No team holds more seats than it ever made, so most never need counting.
+  const room = TEAM_LIMITS.members - seats.length;
+  if (team.seatsMade > room && (await countSeats(tx, { teamId: team.id, path: '' })) > room)
+    refuse('team_full');
+
+  const paths = new Map();
+  const rows = seats.map(({ id, name, phone, email, areaName, lead }, index) => {
+    const path = pathUnder(lead ? (paths.get(lead.id) ?? lead.path) : '', team.seatsMade + index);
+    if (levelOf(path.length) > TEAM_LIMITS.levels) refuse('team_too_deep', { field: 'parentMemberId' });
+    paths.set(id, path);
+    const place = { teamId: team.id, parentMemberId: lead?.id ?? null, path };
+    const invited = { invitation: 'open', invitedAt: tx.now, createdAt: tx.now };
+    return { id, name, phone, email, areaName, ...sortKeys({ name, areaName }), ...place, ...invited };
+  });
+  await insertRows(tx, 'teamMembers', rows);
+  await indexWords(tx, searchScope(team.id), rows.map(wordsEntry));
+  await tx
+    .updateTable('teams')
+    .set({ seatsMade: team.seatsMade + rows.length })
+    .where('id', '=', team.id)
+    .execute();
+  return rows;
+}
+
+/** Changes anything of a seat but its place, and gives the new row. */
+export async function changeSeat(tx, seat, changes) {
+  const changed = await tx
+    .updateTable('teamMembers')
+    .set({
+      ...changes,
+      ...sortKeys({ name: changes.name ?? seat.name, areaName: changes.areaName ?? seat.areaName }),
+    })
+    .where('id', '=', seat.id)
+    .returningAll()
+    .executeTakeFirst();
+  await reindexWords(tx, searchScope(seat.teamId), [wordsEntry(changed)]);
+  return changed;
+}
+
+/** A `where` condition for the seats that hold either of these contacts. */
+export const holdsContact =
+  ({ phone, email }) =>
+  (eb) =>
+    eb.or(
+      Object.entries({ phone, email })
+        .filter(([, value]) => value)
+        .map(([column, value]) => eb(column, '=', value)),
+    );
