@@ -34,7 +34,9 @@ export const NOTICE_KINDS = {
     official: 'You have a new official alert',
   }),
   'survey.published': kind('surveys', '/surveys/:id', 'A new survey is open to you'),
-  'gig.updated': kind('gigs', '/gigs/:id', 'A gig has changed'),
+  'gig.applied': kind('gigs', '/gigs/:id', 'Someone applied for your gig'),
+  'gig.accepted': kind('gigs', '/gigs/:id', 'You were accepted for a gig'),
+  'gig.declined': kind('gigs', '/gigs/:id', 'Your application for a gig was declined'),
   'role.decided': kind('account', '/role-request', 'Your role request has an answer'),
 };
 

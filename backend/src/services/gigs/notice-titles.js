@@ -1,0 +1,4 @@
+export const noticeTitles = {
+  gig: (q, _user, ids) =>
+    q.selectFrom('gigs').select(['id', 'task as title']).where('id', 'in', ids).execute(),
+};

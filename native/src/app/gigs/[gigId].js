@@ -1,0 +1,1 @@
+export { GigScreen as default } from '@/features/gigs/gig-screen';

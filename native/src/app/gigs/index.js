@@ -1,0 +1,1 @@
+export { GigsScreen as default } from '@/features/gigs/gigs-screen';

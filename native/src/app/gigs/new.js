@@ -1,0 +1,1 @@
+export { NewGigScreen as default } from '@/features/gigs/new-gig-screen';
