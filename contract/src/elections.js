@@ -1,3 +1,139 @@
-export const calls = {};
+import * as z from 'zod';
+import { Candidate, Constituency, Election, LEVELS, Race, Station, Summary } from './election-records.js';
+import { id, integer, latitude, longitude, optional, pageInput, pageOf, searchText } from './fields.js';
+
+const open = { access: 'public', cache: 'official' };
+// A reply to someone's position is never cached, so that the position is kept nowhere.
+const fromPosition = { access: 'public', input: z.object({ lat: latitude, lng: longitude }) };
+const Bounds = z.array(z.number()).length(4).describe('West, south, east and north');
+
+export const calls = {
+  listElections: {
+    route: 'GET /elections',
+    summary: 'List elections, latest first, or the upcoming ones soonest first',
+    ...open,
+    input: z.object({
+      status: optional(Election.shape.status),
+      level: optional(z.enum(LEVELS)),
+      ...pageInput,
+    }),
+    output: pageOf(Election.extend({ hasResults: z.boolean() })),
+  },
+  getElection: {
+    route: 'GET /elections/:electionId',
+    summary: 'Read an election with its seats, votes and turnout',
+    ...open,
+    output: Election.extend({ summary: Summary }),
+  },
+  listConstituencies: {
+    route: 'GET /elections/:electionId/constituencies',
+    summary: "Search an election's constituencies by name or code",
+    ...open,
+    input: z.object({ q: searchText, ...pageInput }),
+    output: pageOf(Constituency.extend({ winners: z.array(Candidate) })),
+  },
+  locateConstituency: {
+    route: 'GET /elections/:electionId/locate',
+    summary: 'Find the constituency whose exact boundary holds a point',
+    ...fromPosition,
+    output: z.object({ constituency: Constituency.nullable() }),
+  },
+  getResults: {
+    route: 'GET /constituencies/:constituencyId/results',
+    summary: "Read a constituency's candidates, votes, turnout, change and corrections",
+    ...open,
+    output: Race,
+  },
+  listStations: {
+    route: 'GET /constituencies/:constituencyId/stations',
+    summary: "Search a constituency's polling stations by name or address",
+    ...open,
+    input: z.object({ q: searchText, ...pageInput }),
+    output: pageOf(Station),
+  },
+  listNearestStations: {
+    route: 'GET /elections/:electionId/nearest-stations',
+    summary: 'List the polling stations nearest to a point, whichever constituency they serve',
+    ...fromPosition,
+    input: fromPosition.input.extend({ limit: pageInput.limit }),
+    output: z.object({ items: z.array(Station.extend({ constituencyName: z.string(), metres: z.int() })) }),
+  },
+  getStationPins: {
+    route: 'GET /elections/:electionId/station-pins',
+    summary: 'Read where the polling stations are, within whole degrees. A crowd of them comes merged',
+    ...open,
+    input: z.object({
+      west: integer(-180, 180).default(-180),
+      south: integer(-90, 90).default(-90),
+      east: integer(-180, 180).default(180),
+      north: integer(-90, 90).default(90),
+    }),
+    output: z.object({
+      merged: z.boolean(),
+      pins: z.array(z.array(z.number()).describe('Longitude, latitude and the number of stations')),
+    }),
+  },
+  getBoundary: {
+    route: 'GET /constituencies/:constituencyId/boundary',
+    summary: "Read a constituency's exact boundary as a GeoJSON feature",
+    ...open,
+    output: z.object({
+      type: z.literal('Feature'),
+      properties: Constituency,
+      geometry: z.object({ type: z.string(), coordinates: z.array(z.unknown()) }).nullable(),
+    }),
+  },
+  getOverview: {
+    route: 'GET /elections/:electionId/overview',
+    summary: 'Read every boundary, simplified, as TopoJSON, and who won within each',
+    ...open,
+    output: z.object({
+      topology: z
+        .looseObject({})
+        .nullable()
+        .describe('Its object "areas" is in the order of `constituencies`'),
+      constituencies: z.array(
+        z.object({
+          id,
+          name: z.string(),
+          wonBy: z
+            .string()
+            .nullable()
+            .describe('The id of the party with most seats, "no-party" or "shared"'),
+        }),
+      ),
+    }),
+  },
+  getMapStart: {
+    route: 'GET /map',
+    summary: "Choose the election and place that a map opens on, from a voter's constituency",
+    ...open,
+    input: z.object({ electionId: optional(id), constituencyId: optional(id) }),
+    output: z.object({
+      election: Election.nullable(),
+      constituency: Constituency.nullable(),
+      bounds: Bounds.nullable(),
+    }),
+  },
+  downloadResults: {
+    route: 'GET /elections/:electionId/results.csv',
+    summary: "Download an election's candidates and votes",
+    access: 'public',
+    input: z.object({ constituencyId: optional(id) }),
+    produces: 'text/csv',
+  },
+  downloadStations: {
+    route: 'GET /elections/:electionId/stations.csv',
+    summary: "Download an election's polling stations",
+    access: 'public',
+    produces: 'text/csv',
+  },
+  downloadBoundaries: {
+    route: 'GET /elections/:electionId/boundaries.geojson',
+    summary: "Download an election's exact boundaries with their winners",
+    access: 'public',
+    produces: 'application/geo+json',
+  },
+};
 
 export const errors = {};
