@@ -10,6 +10,7 @@ import { standIn } from './support/stand-in';
 
 jest.mock('expo-device', () => ({ isDevice: true }));
 jest.mock('expo-constants', () => ({ expoConfig: { extra: { eas: { projectId: 'project' } } } }));
+jest.mock('expo-notifications/build/warnOfExpoGoPushUsage');
 // Every function of the real package, doing nothing: one that it lacks cannot be called here either.
 jest.mock('expo-notifications', () => jest.createMockFromModule('expo-notifications/build/index'));
 

@@ -14,8 +14,8 @@ const show = (hook) => renderHook(hook, { wrapper: QueryProvider });
 const settle = () => act(() => jest.advanceTimersByTimeAsync(5000));
 const onDisk = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 
+jest.useFakeTimers();
 beforeEach(async () => {
-  jest.useFakeTimers();
   queryClient.clear();
   await wipePhone();
   await startSession(ada);

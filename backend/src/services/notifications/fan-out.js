@@ -2,7 +2,7 @@ import { setImmediate as breathe } from 'node:timers/promises';
 import { enqueue } from '../../platform/jobs.js';
 import { notify } from './notify.js';
 
-const PEOPLE_PER_STEP = 500;
+export const PEOPLE_PER_STEP = 500;
 
 /**
  * Notifies any number of people, a step at a time after this write commits. The audience is `{ userIds }`, or

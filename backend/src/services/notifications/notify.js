@@ -8,6 +8,13 @@ async function whoMuted(tx, senderId, userIds) {
     .select('userId')
     .where('senderId', '=', senderId)
     .where('userId', 'in', userIds)
+    .union(
+      tx
+        .selectFrom('blocks')
+        .select('userId')
+        .where('userId', 'in', userIds)
+        .where('targetId', '=', senderId),
+    )
     .execute();
   return new Set(rows.map(({ userId }) => userId));
 }
@@ -18,7 +25,7 @@ async function whoMuted(tx, senderId, userIds) {
  * - `kind`: a row of the contract's NOTICE_KINDS.
  * - `detail`: ids and codes, never names or contacts.
  * - `urgent`: an emergency, whose push goes ahead of all others and ignores toggles.
- * - `senderId`: leaves out those who muted this user.
+ * - `senderId`: leaves out those who muted or blocked this user.
  */
 export async function notify(tx, userIds, notice) {
   const { kind, subjectId, detail = {}, urgent = false, senderId } = notice;

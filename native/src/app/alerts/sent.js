@@ -1,0 +1,1 @@
+export { SentAlertsScreen as default } from '@/features/alerts/sent-alerts-screen';
