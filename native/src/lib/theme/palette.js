@@ -7,6 +7,7 @@ const fixed = {
   onAccent: '#10221a',
   destructive: '#dc2626',
   hazard: '#ffd60a',
+  mapMe: '#1a73e8',
   scrim: 'rgba(0, 0, 0, 0.45)',
 };
 

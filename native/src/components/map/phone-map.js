@@ -1,0 +1,143 @@
+import { feature, featureCollection } from '@turf/helpers';
+import { memo, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import MapView, { Geojson, Marker } from 'react-native-maps';
+import Svg from 'react-native-svg';
+import { useColors, useScheme } from '@/lib/theme';
+import { boundsOfView, fitView, viewAt, zoomed, zoomOf } from './camera';
+import { Controls } from './controls';
+import { MARK_SIZE, MeMark, PinMark, SelectedMark } from './marks';
+
+const FIRST_PAINT = 500;
+const CENTRE = { x: MARK_SIZE / 2, y: MARK_SIZE / 2 };
+const PLAIN = {
+  rotateEnabled: false,
+  pitchEnabled: false,
+  toolbarEnabled: false,
+  moveOnMarkerPress: false,
+  showsPointsOfInterests: false,
+};
+
+function regionOf(view, size) {
+  const [west, south, east, north] = boundsOfView(view, size);
+  return {
+    latitude: (south + north) / 2,
+    longitude: (west + east) / 2,
+    latitudeDelta: north - south,
+    longitudeDelta: east - west,
+  };
+}
+
+const viewOfRegion = ({ latitude, longitude, longitudeDelta }, size) => ({
+  ...viewAt({ lat: latitude, lng: longitude }, 0),
+  scale: (size.width * 360) / Math.abs(longitudeDelta),
+});
+
+// A marker that keeps tracking its view is drawn again on every frame.
+function Mark({ at, children, ...props }) {
+  const [painted, setPainted] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setPainted(true), FIRST_PAINT);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <Marker
+      coordinate={{ latitude: at.lat, longitude: at.lng }}
+      anchor={{ x: 0.5, y: 0.5 }}
+      tracksViewChanges={!painted}
+      {...props}
+    >
+      <Svg width={MARK_SIZE} height={MARK_SIZE}>
+        {children}
+      </Svg>
+    </Marker>
+  );
+}
+
+const Areas = memo(function Areas({ areas, opacity, onPressArea, ...stroke }) {
+  const colors = useColors();
+  const features = areas.map((area) =>
+    feature(area.geometry, {
+      area,
+      fill: area.fill ?? colors.positive,
+      'fill-opacity': area.fill ? 0.7 : opacity,
+    }),
+  );
+  const press = (pressed) => onPressArea?.(pressed.feature.properties.area);
+  return <Geojson tappable geojson={featureCollection(features)} onPress={press} {...stroke} />;
+});
+
+export function PhoneMap({
+  size,
+  bounds,
+  cameraKey,
+  areas,
+  selectedArea,
+  clusters,
+  selectedPin,
+  me,
+  ...events
+}) {
+  const { onReady, onPressArea, onPressPin, onViewChange } = events;
+  const colors = useColors();
+  const map = useRef(null);
+  const [moved, setMoved] = useState(null);
+  const fitted = fitView(bounds, size);
+  const view = moved ?? fitted;
+  const selected = useMemo(() => (selectedArea ? [selectedArea] : []), [selectedArea]);
+
+  const goTo = (next) => map.current.animateToRegion(regionOf(next, size));
+  const refit = useEffectEvent(() => goTo(fitted));
+  const isEmpty = !bounds;
+  useEffect(() => void refit(), [cameraKey, isEmpty]);
+
+  function settle(region) {
+    const next = viewOfRegion(region, size);
+    setMoved(next);
+    onViewChange?.(boundsOfView(next, size));
+  }
+
+  function press(marker) {
+    const { zoom, pins } = clusters.open(marker);
+    return pins ? onPressPin?.(pins[0], pins) : goTo(viewAt(marker, zoom));
+  }
+
+  return (
+    <>
+      <MapView
+        ref={map}
+        style={StyleSheet.absoluteFill}
+        initialRegion={regionOf(fitted, size)}
+        userInterfaceStyle={useScheme()}
+        onMapReady={onReady}
+        onRegionChangeComplete={settle}
+        {...PLAIN}
+      >
+        <Areas
+          areas={areas}
+          opacity={0.04}
+          strokeColor={colors.faint}
+          strokeWidth={1}
+          onPressArea={onPressArea}
+        />
+        <Areas areas={selected} opacity={0.15} strokeColor={colors.positive} strokeWidth={3} zIndex={1} />
+        {clusters.within(boundsOfView(view, size), zoomOf(view)).map((marker) => (
+          <Mark key={marker.key} at={marker} stopPropagation onPress={() => press(marker)}>
+            <PinMark count={marker.count} pin={marker.pin} {...CENTRE} />
+          </Mark>
+        ))}
+        {selectedPin && (
+          <Mark at={selectedPin} zIndex={2}>
+            <SelectedMark {...CENTRE} />
+          </Mark>
+        )}
+        {me && (
+          <Mark at={me} zIndex={3}>
+            <MeMark {...CENTRE} />
+          </Mark>
+        )}
+      </MapView>
+      <Controls onZoom={(factor) => goTo(zoomed(view, size, factor))} onFit={() => goTo(fitted)} />
+    </>
+  );
+}

@@ -1,0 +1,106 @@
+import { boundsOfPoints, toWorld, worldX, worldY } from './camera';
+
+const LABEL = { characterWidth: 6.4, height: 18, most: 30 };
+const projected = new WeakMap();
+
+const boxSize = ([left, top, right, bottom]) => (right - left) * (bottom - top);
+
+/** A geometry's rings in world coordinates, largest first. They are filled even-odd, so their winding is of no matter. */
+function ringsOf(geometry) {
+  if (!projected.has(geometry)) {
+    const rings = (geometry.type === 'Polygon' ? geometry.coordinates : geometry.coordinates.flat()).map(
+      (ring) => {
+        const points = ring.map(([lng, lat]) => [worldX(lng), worldY(lat)]);
+        return { points, box: boundsOfPoints(points) };
+      },
+    );
+    projected.set(
+      geometry,
+      rings.sort((a, b) => boxSize(b.box) - boxSize(a.box)),
+    );
+  }
+  return projected.get(geometry);
+}
+
+/** Where a level line at `y` crosses a ring. */
+function crossings({ points, box }, y) {
+  const xs = [];
+  if (y < box[1] || y > box[3]) return xs;
+  for (let index = 1; index < points.length; index++) {
+    const [[x1, y1], [x2, y2]] = [points[index - 1], points[index]];
+    if (y1 > y !== y2 > y) xs.push(x1 + ((y - y1) / (y2 - y1)) * (x2 - x1));
+  }
+  return xs;
+}
+
+export function holds(geometry, { x, y }) {
+  return (
+    ringsOf(geometry)
+      .flatMap((ring) => crossings(ring, y))
+      .filter((crossing) => crossing < x).length %
+      2 ===
+    1
+  );
+}
+
+export function frameOf(view, size) {
+  const { x: left, y: top } = toWorld(view, size, { x: 0, y: 0 });
+  return {
+    left,
+    top,
+    right: left + size.width / view.scale,
+    bottom: top + size.height / view.scale,
+    scale: view.scale,
+  };
+}
+
+const isSeen = ({ box }, frame) =>
+  box[2] > frame.left && box[0] < frame.right && box[3] > frame.top && box[1] < frame.bottom;
+
+/** SVG path data for the rings in the frame, without the points that fall within half a pixel of the one before. */
+export function pathOf(geometry, frame) {
+  let path = '';
+  for (const ring of ringsOf(geometry)) {
+    if (!isSeen(ring, frame)) continue;
+    let lastX, lastY;
+    for (const point of ring.points) {
+      const x = Math.round((point[0] - frame.left) * frame.scale * 2) / 2;
+      const y = Math.round((point[1] - frame.top) * frame.scale * 2) / 2;
+      if (x !== lastX || y !== lastY) path += `${lastX === undefined ? 'M' : 'L'}${x} ${y}`;
+      lastX = x;
+      lastY = y;
+    }
+    path += 'Z';
+  }
+  return path;
+}
+
+/** The middle of the widest stretch across an area, halfway down what is seen of it, if its label fits there. */
+function placeLabel({ id, geometry, label }, frame) {
+  const rings = ringsOf(geometry);
+  const width = label.length * LABEL.characterWidth;
+  if (!rings.length || !isSeen(rings[0], frame)) return null;
+  const [left, top, right, bottom] = rings[0].box;
+  if ((right - left) * frame.scale < width) return null;
+
+  const y = (Math.max(top, frame.top) + Math.min(bottom, frame.bottom)) / 2;
+  const xs = rings.flatMap((ring) => crossings(ring, y)).sort((a, b) => a - b);
+  let widest = { span: 0 };
+  for (let index = 0; index < xs.length; index += 2) {
+    const [from, to] = [Math.max(xs[index], frame.left), Math.min(xs[index + 1], frame.right)];
+    if (to - from > widest.span) widest = { span: to - from, x: (from + to) / 2 };
+  }
+  if (widest.span * frame.scale < width * 0.8) return null;
+  return { id, label, width, x: (widest.x - frame.left) * frame.scale, y: (y - frame.top) * frame.scale };
+}
+
+export function labelsOf(areas, frame) {
+  const placed = [];
+  const overlap = (a, b) =>
+    Math.abs(a.y - b.y) < LABEL.height && Math.abs(a.x - b.x) < (a.width + b.width) / 2;
+  for (const area of areas) {
+    const label = area.label && placed.length < LABEL.most && placeLabel(area, frame);
+    if (label && !placed.some((other) => other.id === label.id || overlap(other, label))) placed.push(label);
+  }
+  return placed;
+}

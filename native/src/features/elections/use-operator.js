@@ -1,0 +1,4 @@
+import { HOUR } from '@election-platform/contract/limits';
+import { useCall } from '@/lib/query';
+
+export const useOperator = () => useCall('getOperator', {}, { staleTime: HOUR }).data;
