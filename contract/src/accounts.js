@@ -1,49 +1,94 @@
 import * as z from 'zod';
-import { contact, done, id, optional, someContact, text, time } from './fields.js';
+import {
+  contact,
+  done,
+  id,
+  integer,
+  optional,
+  pageInput,
+  pageOf,
+  searchText,
+  someContact,
+  text,
+  time,
+} from './fields.js';
 
 export const ROLES = ['citizen', 'candidate', 'organisation', 'observer', 'news', 'admin'];
 export const GENDERS = ['female', 'male', 'other'];
 
-export const password = z.string().min(8).max(200);
-export const personName = text(1, 100);
+export const THEMES = [
+  'economy',
+  'jobs',
+  'health',
+  'education',
+  'housing',
+  'transport',
+  'environment',
+  'safety',
+  'farming',
+  'rights',
+];
+export const MOST_OTHER_AREAS = 10;
+export const DAYS_BETWEEN_MOVES = 30;
 
-export const User = z.object({
+const password = z.string().min(8).max(200);
+const currentPassword = z.string().min(1).max(200);
+export const personName = text(1, 100);
+const grantedRole = z.enum(ROLES).exclude(['citizen']);
+
+const User = z.object({
   id,
   name: z.string(),
   phone: z.string().nullable(),
   email: z.string().nullable(),
   constituencyId: id.nullable(),
   constituencyName: z.string().nullable(),
+  constituencyRedrawn: z.boolean(),
+  otherConstituencies: z.array(z.object({ id, name: z.string(), redrawn: z.boolean() })),
   roles: z.array(z.enum(ROLES)),
   birthYear: z.int().nullable(),
   gender: z.enum(GENDERS).nullable(),
+  themes: z.array(z.string()),
+  hasRecoveryCode: z.boolean(),
   suspended: z.boolean(),
   createdAt: time,
 });
 
 const Session = z.object({ token: z.string(), user: User });
+const Code = z.object({ code: z.string() });
+// Demographics and interests are not an administrator's business.
+const Account = User.pick({
+  id: true,
+  name: true,
+  phone: true,
+  email: true,
+  roles: true,
+  suspended: true,
+  createdAt: true,
+});
+
+const newAccount = {
+  name: personName,
+  ...contact,
+  password,
+  constituencyId: optional(id),
+  acceptTerms: z.literal(true, 'terms_needed'),
+};
+const birthYear = integer(1900, 9999).refine((year) => year <= new Date().getFullYear(), 'future_year');
 
 export const calls = {
   register: {
     route: 'POST /auth/register',
     summary: 'Create a citizen account and sign in',
     access: 'public',
-    input: z
-      .object({
-        name: personName,
-        ...contact,
-        password,
-        constituencyId: optional(id),
-        acceptTerms: z.literal(true, 'terms_needed'),
-      })
-      .check(someContact),
+    input: z.object(newAccount).check(someContact),
     output: Session,
   },
   login: {
     route: 'POST /auth/login',
     summary: 'Sign in',
     access: 'public',
-    input: z.object({ ...contact, password: z.string().min(1).max(200) }).check(someContact),
+    input: z.object({ ...contact, password: currentPassword }).check(someContact),
     output: Session,
   },
   logout: {
@@ -52,12 +97,131 @@ export const calls = {
     whileSuspended: true,
     output: done,
   },
+  resetPassword: {
+    route: 'POST /auth/reset',
+    summary: "Set a new password with your recovery code or an administrator's reset code",
+    access: 'public',
+    input: z.object({ ...contact, code: text(1, 100), password }).check(someContact),
+    output: Session,
+  },
+  setUpAdmin: {
+    route: 'POST /auth/setup',
+    summary: 'Create the first administrator, with the code that the server printed',
+    access: 'public',
+    input: z.object({ ...newAccount, code: text(1, 100) }).check(someContact),
+    output: Session,
+  },
   getMe: { route: 'GET /me', summary: 'Read your account', output: User },
+  updateMe: {
+    route: 'PATCH /me',
+    summary: 'Change your name, home constituency, demographics or themes',
+    input: z.object({
+      name: personName.optional(),
+      constituencyId: optional(id),
+      birthYear: optional(birthYear),
+      gender: optional(z.enum(GENDERS)),
+      themes: z.array(z.enum(THEMES)).max(THEMES.length).optional(),
+    }),
+    output: User,
+  },
+  deleteMe: {
+    route: 'DELETE /me',
+    summary: 'Delete your account and personal data',
+    whileSuspended: true,
+    input: z.object({ password: currentPassword }),
+    output: done,
+  },
+  exportMe: {
+    route: 'GET /me/data',
+    summary: 'Download what is stored about you',
+    produces: 'application/json',
+  },
+  changeContacts: {
+    route: 'POST /me/contacts',
+    summary: 'Replace your phone number and e-mail address',
+    input: z.object({ ...contact, password: currentPassword }).check(someContact),
+    output: User,
+  },
+  changePassword: {
+    route: 'POST /me/password',
+    summary: 'Change your password, and sign out your other devices',
+    whileSuspended: true,
+    input: z.object({ password: currentPassword, newPassword: password }),
+    output: done,
+  },
+  makeRecoveryCode: {
+    route: 'POST /me/recovery-code',
+    summary: 'Make a recovery code, in place of any earlier one',
+    whileSuspended: true,
+    input: z.object({ password: currentPassword }),
+    output: Code,
+  },
+  joinConstituency: {
+    route: 'POST /me/constituencies',
+    summary: 'Belong to another constituency, in place of any that you have in the same set of areas',
+    input: z.object({ constituencyId: id }),
+    output: User,
+  },
+  leaveConstituency: {
+    route: 'DELETE /me/constituencies/:constituencyId',
+    summary: 'Leave one of your other constituencies',
+    output: User,
+  },
+  listUsers: {
+    route: 'GET /admin/users',
+    summary: 'Find accounts by name, whole e-mail address or whole phone number',
+    access: ['admin'],
+    input: z.object({ q: searchText, role: optional(grantedRole), ...pageInput }),
+    output: pageOf(Account),
+  },
+  getUser: {
+    route: 'GET /admin/users/:userId',
+    summary: 'Read an account',
+    access: ['admin'],
+    output: Account,
+  },
+  issueResetCode: {
+    route: 'POST /admin/users/:userId/reset-code',
+    summary: "Issue a code that resets this person's password once, within 24 hours",
+    access: ['admin'],
+    input: z.object({ reason: text(1, 500) }),
+    output: Code,
+  },
+  releaseContact: {
+    route: 'POST /admin/users/:userId/release-contact',
+    summary: 'Take a contact off this account, so that its real owner can register',
+    access: ['admin'],
+    input: z.object({ contact: z.enum(['email', 'phone']), reason: text(1, 500) }),
+    output: Account,
+  },
+  setUserRole: {
+    route: 'POST /admin/users/:userId/roles',
+    summary: 'Grant or remove a role',
+    access: ['admin'],
+    input: z.object({ role: grantedRole, held: z.boolean(), reason: text(1, 500) }),
+    output: Account,
+  },
 };
 
 export const errors = {
   wrong_sign_in: [401, 'That contact and password do not match.'],
   account_suspended: [403, 'Your account is suspended, so you cannot do that.'],
+  wrong_code: [401, 'That contact and code do not match, or the code was used or has expired.'],
+  wrong_password: [403, 'That is not your password.'],
+  setup_closed: [
+    403,
+    'This set-up link no longer works. A server without an administrator prints a new one when it starts.',
+  ],
+  last_admin: [409, 'The last administrator must stay. Make someone else an administrator first.'],
+  admin_contact: [409, "An administrator's contact cannot be released. Remove the role first."],
+  moved_too_soon: [409, 'You can change this constituency once in 30 days. Days left: {{days}}.'],
+  same_set_as_home: [409, 'Your home is already in this set of constituencies. Change your home instead.'],
+  too_many_constituencies: [422, 'You can belong to at most {{maximum}} constituencies besides your home.'],
+  contact_in_use: [409, 'Another account uses this. If it is yours, ask an administrator to release it.'],
+  future_year: [422, 'Enter a year that is not in the future.'],
   contact_taken: [409, 'An account already uses this. Sign in instead.'],
   terms_needed: [422, 'Accept the terms to continue.'],
 };
+
+/** One box takes either kind of contact. Anything with a letter or an @ is meant as an e-mail address. */
+export const contactOf = (typed = '') => (/[a-z@]/i.test(typed) ? { email: typed } : { phone: typed });

@@ -1,12 +1,16 @@
 import { readConfig } from '../config.js';
 import { openContext } from '../context.js';
 import { startServer } from '../server.js';
+import { setupLink } from '../services/accounts/setup.js';
 
 export async function serve(ctx) {
   const server = await startServer(ctx);
   for (const signal of ['SIGINT', 'SIGTERM'])
     process.once(signal, () => server.close().then(() => process.exit()));
   console.log(`Election platform is running at ${server.url}`);
+  const link = await setupLink(ctx);
+  if (link)
+    console.log(`It has no administrator yet. Become the first with this link, which works once:\n${link}`);
 }
 
 export function addCommand(program) {

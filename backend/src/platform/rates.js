@@ -8,6 +8,7 @@ const RATES = {
   upload: { limit: 200, minutes: 10 },
   emergency: { limit: 60, minutes: 1 },
   address: { limit: 3000, minutes: 10 },
+  export: { limit: 10, minutes: 10 },
   wrongSecret: { limit: 10, minutes: 15 },
 };
 

@@ -9,6 +9,9 @@ export async function up({ table }) {
       phone: nullable(text),
       email: nullable(text),
       passwordHash: text,
+      recoveryCodeHash: nullable(text),
+      resetCodeHash: nullable(text),
+      resetExpiresAt: nullable(time),
       birthYear: nullable(integer),
       gender: nullable(text),
       themes: withDefault(text, '[]'),
@@ -21,7 +24,7 @@ export async function up({ table }) {
   await table(
     'userRoles',
     { userId: partOf('users'), role: text },
-    { primaryKey: ['userId', 'role'], indexes: [['role']] },
+    { primaryKey: ['userId', 'role'], indexes: [['role', 'userId']] },
   );
   // A person's home, and the other areas that they belong to.
   await table(
@@ -29,6 +32,14 @@ export async function up({ table }) {
     { userId: partOf('users'), areaId: reference('areas'), isHome: flag },
     { primaryKey: ['userId', 'areaId'], indexes: [['areaId', 'userId']] },
   );
+  // The area that a person last had in each set. It outlasts leaving, so that leaving does not lift the wait.
+  await table(
+    'areaChoices',
+    { userId: partOf('users'), setId: partOf('areaSets'), areaId: text, changedAt: nullable(time) },
+    { primaryKey: ['userId', 'setId'], indexes: [['setId']] },
+  );
+  // An id is the hash of a code that a server without an administrator printed.
+  await table('setupCodes', { id: key });
   // A session's id is the hash of its token.
   await table('sessions', { id: key, userId: partOf('users'), createdAt: time }, { indexes: [['userId']] });
 }

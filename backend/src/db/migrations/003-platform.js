@@ -43,7 +43,7 @@ export async function up({ table, index }) {
       reason: nullable(text),
       createdAt: time,
     },
-    { indexes: [['createdAt', 'id'], ['actorId']] },
+    { indexes: [['createdAt', 'id'], ['actorId'], ['subjectId']] },
   );
   // The columns that rate-limiter-flexible expects, in its order.
   await table('rateCounts', { key, points: counter, expire: nullable(time) });

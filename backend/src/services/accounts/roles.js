@@ -1,4 +1,5 @@
 import { insertRows, skipExisting } from '../../db/rows.js';
+import { refuse } from '../../platform/refusal.js';
 import { userChanged } from './users.js';
 
 export async function grantRoles(tx, userId, roles) {
@@ -9,4 +10,21 @@ export async function grantRoles(tx, userId, roles) {
     skipExisting,
   );
   if (roles.length) userChanged(tx, userId);
+}
+
+/** Locks every administrator's row, so that two cannot remove each other at once. */
+export async function refuseLastAdmin(tx, userId) {
+  const admins = await tx
+    .updateTable('userRoles')
+    .set({ role: 'admin' })
+    .where('role', '=', 'admin')
+    .returning('userId')
+    .execute();
+  if (admins.length === 1 && admins[0].userId === userId) refuse('last_admin');
+}
+
+export async function removeRole(tx, userId, role) {
+  if (role === 'admin') await refuseLastAdmin(tx, userId);
+  await tx.deleteFrom('userRoles').where('userId', '=', userId).where('role', '=', role).execute();
+  userChanged(tx, userId);
 }

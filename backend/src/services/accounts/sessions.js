@@ -1,6 +1,6 @@
 import { HOUR } from '@election-platform/contract/limits';
 import { hashToken, newToken } from '../../platform/secrets.js';
-import { loadUser, viewOfUser } from './users.js';
+import { loadUser, userChanged, viewOfUser } from './users.js';
 
 const KEEP = { tag: (user) => user.id, lifetime: HOUR };
 
@@ -27,4 +27,9 @@ export async function startSession(tx, userId) {
     .values({ id: hashToken(token), userId, createdAt: tx.now })
     .execute();
   return { token, user: viewOfUser(await loadUser(tx, userId)) };
+}
+
+export async function endSessions(tx, userId, { except = '' } = {}) {
+  await tx.deleteFrom('sessions').where('userId', '=', userId).where('id', '!=', except).execute();
+  userChanged(tx, userId);
 }

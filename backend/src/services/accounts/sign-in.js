@@ -2,20 +2,27 @@ import { readContact } from '../../platform/contacts.js';
 import { refuse } from '../../platform/refusal.js';
 import { passwordMatches } from '../../platform/secrets.js';
 import { startSession } from './sessions.js';
-import { userChanged } from './users.js';
+import { byContact, userChanged } from './users.js';
 
-export async function login({ db, config, rates }, _visitor, input, { ip }) {
-  const { email, phone } = readContact(config, input);
+/** Runs `attempt(account)` for the account of the input's contact, or undefined, counting it as a guess. */
+export function guessAt({ db, config, rates }, input, ip, attempt) {
+  const contact = readContact(config, input);
   // Counted per contact and address together, so that a stranger elsewhere cannot lock the owner out.
-  return rates.guessing(`${email ?? phone} ${ip}`, async () => {
-    const account = await db.read
-      .selectFrom('users')
-      .select(['id', 'passwordHash'])
-      .where(email ? 'email' : 'phone', '=', email ?? phone)
-      .executeTakeFirst();
-    if (!(await passwordMatches(account?.passwordHash, input.password))) refuse('wrong_sign_in');
-    return db.write((tx) => startSession(tx, account.id));
-  });
+  return rates.guessing(`${contact.email ?? contact.phone} ${ip}`, async () =>
+    attempt(await db.read.selectFrom('users').selectAll().where(byContact(contact)).executeTakeFirst()),
+  );
+}
+
+/** The id of the account that this contact and password open. */
+export function authenticate(ctx, input, ip) {
+  return guessAt(ctx, input, ip, async (account) =>
+    (await passwordMatches(account?.passwordHash, input.password)) ? account.id : refuse('wrong_sign_in'),
+  );
+}
+
+export async function login(ctx, _visitor, input, { ip }) {
+  const userId = await authenticate(ctx, input, ip);
+  return ctx.db.write((tx) => startSession(tx, userId));
 }
 
 export function logout({ db }, user) {

@@ -11,12 +11,15 @@ export async function loadUser(q, userId) {
     .leftJoin('residences', 'residences.userId', 'users.id')
     .leftJoin('areas', 'areas.id', 'residences.areaId')
     .selectAll('users')
-    .select(['role', 'areaId', 'isHome', 'areas.name as areaName'])
+    .select(['role', 'areaId', 'isHome', 'areas.name as areaName', 'retired'])
     .where('users.id', '=', userId)
     .execute();
   if (!rows.length) return undefined;
-  const { id, name, phone, email, birthYear, gender, themes, suspendedAt, createdAt } = rows[0];
-  const home = rows.find((row) => row.isHome);
+  const { id, name, phone, email, birthYear, gender, themes, recoveryCodeHash, suspendedAt, createdAt } =
+    rows[0];
+  const areaIds = distinct(rows, 'areaId').sort();
+  const residences = areaIds.map((areaId) => rows.find((row) => row.areaId === areaId));
+  const home = residences.find((row) => row.isHome);
   return {
     id,
     name,
@@ -27,10 +30,15 @@ export async function loadUser(q, userId) {
     createdAt,
     themes: JSON.parse(themes),
     suspended: suspendedAt !== null,
-    roles: ['citizen', ...distinct(rows, 'role')],
+    roles: ['citizen', ...distinct(rows, 'role').sort()],
     areaId: home?.areaId ?? null,
     areaName: home?.areaName ?? null,
-    areaIds: distinct(rows, 'areaId'),
+    areaIds,
+    homeRedrawn: Boolean(home?.retired),
+    otherAreas: residences
+      .filter((row) => !row.isHome)
+      .map((row) => ({ id: row.areaId, name: row.areaName, redrawn: Boolean(row.retired) })),
+    hasRecoveryCode: recoveryCodeHash !== null,
   };
 }
 
@@ -40,7 +48,7 @@ export function userChanged(tx, userId) {
 }
 
 export function viewOfUser(user) {
-  const { id, name, phone, email, roles, birthYear, gender, suspended } = user;
+  const { id, name, phone, email, roles, birthYear, gender, themes, hasRecoveryCode, suspended } = user;
   return {
     id,
     name,
@@ -49,11 +57,42 @@ export function viewOfUser(user) {
     roles,
     birthYear,
     gender,
+    themes,
+    hasRecoveryCode,
     suspended,
     constituencyId: user.areaId,
     constituencyName: user.areaName,
+    constituencyRedrawn: user.homeRedrawn,
+    otherConstituencies: user.otherAreas,
     createdAt: isoTime(user.createdAt),
   };
 }
 
-export const getMe = (_ctx, user) => viewOfUser(user);
+export async function changedUser(tx, userId) {
+  userChanged(tx, userId);
+  return viewOfUser(await loadUser(tx, userId));
+}
+
+export const updateUser = (tx, userId, changes) =>
+  tx.updateTable('users').set(changes).where('id', '=', userId).execute();
+
+export const byContact =
+  ({ email, phone }) =>
+  (eb) =>
+    email ? eb('email', '=', email) : eb('phone', '=', phone);
+
+/** Which of these contacts another account holds, `email` or `phone`, if either. */
+export async function takenContact(q, userId, contacts) {
+  for (const field of ['email', 'phone'].filter((name) => contacts[name])) {
+    const holder = await q
+      .selectFrom('users')
+      .select('id')
+      .where(field, '=', contacts[field])
+      .executeTakeFirst();
+    if (holder && holder.id !== userId) return field;
+  }
+  return undefined;
+}
+
+// Read afresh, because a redraw changes many people at once and tells none of their cached sessions.
+export const getMe = async ({ db }, user) => viewOfUser(await loadUser(db.read, user.id));

@@ -45,7 +45,7 @@ export function MenuScreen() {
         </MenuGroup>
       ))}
       <MenuGroup title={t('groups.account')}>
-        {user && <Row icon="user-plus" label={t('menu.joinTeam')} href="/teams/join" />}
+        {user && <Row icon="user-plus" label={t('menu.joinTeam')} href="/join" />}
         {user && <Row icon="key" label={t('menu.roleRequest')} href="/role-request" />}
         {user && (
           <Row

@@ -1,0 +1,3 @@
+export const mediaAccess = {
+  proof: (_ctx, user, media) => user && (media.ownerId === user.id || user.roles.includes('admin')),
+};
