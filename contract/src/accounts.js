@@ -13,7 +13,8 @@ import {
   time,
 } from './fields.js';
 
-export const ROLES = ['citizen', 'candidate', 'organisation', 'observer', 'news', 'admin'];
+export const GRANTED_ROLES = ['candidate', 'organisation', 'observer', 'news', 'admin'];
+export const ROLES = ['citizen', ...GRANTED_ROLES];
 export const GENDERS = ['female', 'male', 'other'];
 
 export const THEMES = [
@@ -34,7 +35,7 @@ export const DAYS_BETWEEN_MOVES = 30;
 const password = z.string().min(8).max(200);
 const currentPassword = z.string().min(1).max(200);
 export const personName = text(1, 100);
-const grantedRole = z.enum(ROLES).exclude(['citizen']);
+const grantedRole = z.enum(GRANTED_ROLES);
 
 const User = z.object({
   id,

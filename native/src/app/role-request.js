@@ -1,0 +1,1 @@
+export { RoleRequestScreen as default } from '@/features/role-requests/request-screen';

@@ -1,0 +1,1 @@
+export { ConstituenciesScreen as default } from '@/features/settings/constituencies-screen';

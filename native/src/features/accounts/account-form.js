@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, CheckboxField, FormError, PasswordField, Screen, TextField } from '@/components';
+import { AreaField } from '@/features/areas/area-field';
+import { api } from '@/lib/api';
+import { useCallForm } from '@/lib/form';
+import { ContactField, ONE_CONTACT } from './contact-field';
+
+const BLANK = { name: '', contact: '', password: '', constituencyId: '', acceptTerms: false };
+
+/** The screen that makes an account. With a set-up `code` it makes the first administrator's. */
+export function AccountForm({ title, action, code, intro, onSession, children }) {
+  const { t } = useTranslation('accounts');
+  const call = code === undefined ? 'register' : 'setUpAdmin';
+  const form = useCallForm(call, {
+    ...ONE_CONTACT,
+    defaultValues: BLANK,
+    toInput: (values) => ({ ...ONE_CONTACT.toInput(values), code }),
+  });
+  const { control } = form;
+  const submit = form.submit(async (input) => onSession(await api[call](input)));
+
+  const footer = (
+    <>
+      <FormError form={form} />
+      <Button label={action} busy={form.submitting} onPress={submit} />
+    </>
+  );
+  return (
+    <Screen title={title} footer={footer}>
+      {intro}
+      <TextField control={control} name="name" label={t('name')} autoComplete="name" autoCapitalize="words" />
+      <ContactField control={control} hint={t('register.contactHint')} />
+      <PasswordField isNew control={control} name="password" label={t('password')} hint={t('passwordHint')} />
+      {call === 'register' && (
+        <AreaField
+          allowNone
+          control={control}
+          name="constituencyId"
+          label={t('home')}
+          hint={t('register.homeHint')}
+        />
+      )}
+      <CheckboxField control={control} name="acceptTerms" label={t('register.accept')} />
+      <View className="flex-row flex-wrap justify-center">
+        <Button small variant="quiet" label={t('terms.title')} href="/terms" />
+        <Button small variant="quiet" label={t('privacy.title')} href="/privacy" />
+      </View>
+      {children}
+    </Screen>
+  );
+}

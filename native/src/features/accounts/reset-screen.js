@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { Button, Callout, FormError, PasswordField, Screen, TextField, toast } from '@/components';
+import { api } from '@/lib/api';
+import { useCallForm } from '@/lib/form';
+import { startSession } from '@/lib/session';
+import { ContactField, ONE_CONTACT } from './contact-field';
+import { useReturn } from './use-return';
+
+export function ResetScreen() {
+  const { t } = useTranslation('accounts');
+  const switchTo = useReturn();
+  const form = useCallForm('resetPassword', {
+    ...ONE_CONTACT,
+    defaultValues: { contact: '', code: '', password: '' },
+  });
+  const submit = form.submit(async (input) => {
+    await startSession(await api.resetPassword(input));
+    toast(t('reset.done'));
+  });
+
+  const footer = (
+    <>
+      <FormError form={form} />
+      <Button label={t('reset.action')} busy={form.submitting} onPress={submit} />
+    </>
+  );
+  return (
+    <Screen title={t('reset.title')} onBack={() => switchTo('/sign-in')} footer={footer}>
+      <Callout text={t('reset.intro')} />
+      <ContactField control={form.control} />
+      <TextField control={form.control} name="code" kind="code" label={t('reset.code')} />
+      <PasswordField
+        isNew
+        control={form.control}
+        name="password"
+        label={t('newPassword')}
+        hint={t('passwordHint')}
+        onSubmitEditing={submit}
+      />
+      <Button small variant="quiet" label={t('reset.operator')} href="/about" />
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { Button, FormError, goBack, Screen, toast, useLeaveGuard } from '@/components';
+import { useAction } from '@/lib/query';
+import { setUser } from '@/lib/session';
+
+/** A settings screen that sends its form to one call, says so, and goes back. */
+export function SettingsForm({ form, call, title, action, saved, children }) {
+  const { t } = useTranslation('settings');
+  const save = useAction(call);
+  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  const submit = form.submit(async (input) => {
+    const reply = await save.mutateAsync(input);
+    if (reply.id) await setUser(reply);
+    toast(saved ?? t('saved'));
+    allowLeaving();
+    goBack();
+  });
+
+  const footer = (
+    <>
+      <FormError form={form} />
+      <Button label={action ?? t('save')} busy={form.submitting} onPress={submit} />
+    </>
+  );
+  return (
+    <Screen title={title} access="user" footer={footer}>
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { Button, Callout, FormError, PasswordField, Screen } from '@/components';
+import { api } from '@/lib/api';
+import { useCallForm } from '@/lib/form';
+import { startSession, useSession } from '@/lib/session';
+import { ContactField, ONE_CONTACT } from './contact-field';
+import { useReturn } from './use-return';
+
+export function SignInScreen() {
+  const { t } = useTranslation('accounts');
+  const expired = useSession((session) => session.expired);
+  const switchTo = useReturn();
+  const form = useCallForm('login', { ...ONE_CONTACT, defaultValues: { contact: '', password: '' } });
+  const submit = form.submit(async (input) => startSession(await api.login(input)));
+
+  const footer = (
+    <>
+      <FormError form={form} />
+      <Button label={t('common:signIn')} busy={form.submitting} onPress={submit} />
+    </>
+  );
+  return (
+    <Screen title={t('common:signIn')} footer={footer}>
+      {expired && <Callout tone="attention" text={t('signIn.expired')} />}
+      <ContactField
+        control={form.control}
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label={t('password')}
+        enterKeyHint="go"
+        onSubmitEditing={submit}
+      />
+      <Button small variant="quiet" label={t('signIn.forgot')} onPress={() => switchTo('/reset')} />
+      <Button variant="secondary" label={t('register.title')} onPress={() => switchTo('/register')} />
+    </Screen>
+  );
+}
