@@ -1,3 +1,34 @@
-export const calls = {};
+import * as z from 'zod';
+import { flag, optional, text, webUrl } from './fields.js';
+
+/** Who runs this service. The name is null until an administrator gives it. */
+export const Operator = z.object({
+  name: z.string().nullable(),
+  isAuthority: z.boolean(),
+  contact: z.string().nullable(),
+  url: z.string().nullable(),
+});
+
+export const calls = {
+  getOperator: {
+    route: 'GET /operator',
+    summary: 'Say who runs this service, and whether that is the election authority',
+    access: 'public',
+    cache: 'official',
+    output: Operator,
+  },
+  saveOperator: {
+    route: 'PUT /admin/operator',
+    summary: 'Say who runs this service',
+    access: ['admin'],
+    input: z.object({
+      name: text(2, 120),
+      isAuthority: flag.default(false),
+      contact: optional(text(3, 200)),
+      url: optional(webUrl),
+    }),
+    output: Operator,
+  },
+};
 
 export const errors = {};

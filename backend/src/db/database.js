@@ -1,8 +1,15 @@
+import { EventEmitter } from 'node:events';
 import { migrate } from './migrate.js';
 
 async function openEngine(parts) {
   if (parts.config.databaseUrl) return (await import('./postgres.js')).openPostgres(parts);
   return (await import('./sqlite.js')).openSqlite(parts);
+}
+
+/** A connection of its own for a worker thread, which reads and never writes. */
+export async function openReader(config) {
+  const { read, close } = await openEngine({ config, events: new EventEmitter(), log: console });
+  return { read, close };
 }
 
 /**

@@ -1,4 +1,6 @@
+import { sql } from 'kysely';
 import {
+  counter,
   flag,
   integer,
   key,
@@ -12,7 +14,97 @@ import {
   withDefault,
 } from '../schema.js';
 
-export async function up({ table }) {
+const CONSTITUENCY = {
+  id: key,
+  electionId: partOf('elections'),
+  areaId: reference('areas'),
+  code: text,
+  name: text,
+  sortName: text,
+  registeredVoters: nullable(integer),
+  ballotsCast: nullable(integer),
+  spoiltBallots: nullable(integer),
+  statedSeats: nullable(integer),
+  // The stated seats, else the number of winners, else 1.
+  seats: nullable(integer),
+  schedule: withDefault(text, 'scheduled'),
+};
+// `geometry` is a GeoJSON Polygon or MultiPolygon.
+const BOUNDARY = {
+  constituencyId: { ...partOf('constituencies'), primary: true },
+  geometry: text,
+  west: real,
+  south: real,
+  east: real,
+  north: real,
+};
+// The imported names let a file find its party again after an administrator renames it.
+const PARTY = {
+  id: key,
+  name: text,
+  sortName: text,
+  shortName: nullable(text),
+  importedName: nullable(text),
+  importedShortName: nullable(text),
+};
+const CANDIDACY = {
+  id: key,
+  profileId: partOf('profiles'),
+  areaId: reference('areas'),
+  holdsOffice: flag,
+  createdAt: time,
+};
+// A row without votes is a name on the ballot.
+const RESULT = {
+  id: key,
+  constituencyId: partOf('constituencies'),
+  candidateProfileId: looseReference('profiles'),
+  candidateCode: nullable(text),
+  partyId: looseReference('parties'),
+  name: text,
+  votes: nullable(integer),
+  isWinner: flag,
+};
+// `previous` and `corrected` hold the figures as JSON.
+const CORRECTION = {
+  id: key,
+  constituencyId: partOf('constituencies'),
+  reason: text,
+  previous: text,
+  corrected: text,
+  createdAt: time,
+};
+const STATION = {
+  id: text,
+  electionId: partOf('elections'),
+  constituencyId: text,
+  code: nullable(text),
+  name: text,
+  sortName: text,
+  address: nullable(text),
+  lat: nullable(real),
+  lng: nullable(real),
+  booths: nullable(integer),
+  opens: nullable(text),
+  closes: nullable(text),
+  accessibility: nullable(text),
+};
+
+// An import fills a twin of each table in chunks, then moves the rows across in one write.
+const STAGED = {
+  stagedAreas: { id: key, setId: text, code: text, name: text, sortName: text },
+  stagedConstituencies: { ...CONSTITUENCY, electionId: text, areaId: text },
+  stagedBoundaries: { ...BOUNDARY, constituencyId: key },
+  stagedParties: PARTY,
+  stagedProfiles: { id: key, partyId: nullable(text), name: text, sortName: text, createdAt: time },
+  stagedCandidacies: { ...CANDIDACY, profileId: text, areaId: text },
+  stagedResults: { ...RESULT, constituencyId: text, candidateProfileId: nullable(text), partyId: nullable(text) },
+  stagedCorrections: { ...CORRECTION, constituencyId: text },
+  stagedSearchTerms: { scope: text, term: text, subjectId: text },
+};
+
+async function addElections({ table }) {
+  await table('operators', { id: key, name: text, isAuthority: flag, contact: nullable(text), url: nullable(text) });
   await table('elections', {
     id: key,
     setId: reference('areaSets'),
@@ -27,41 +119,15 @@ export async function up({ table }) {
     createdAt: time,
     updatedAt: time,
   });
-  await table(
-    'constituencies',
-    {
-      id: key,
-      electionId: partOf('elections'),
-      areaId: reference('areas'),
-      code: text,
-      name: text,
-      sortName: text,
-      registeredVoters: nullable(integer),
-      ballotsCast: nullable(integer),
-      spoiltBallots: nullable(integer),
-      seats: nullable(integer),
-      schedule: withDefault(text, 'scheduled'),
-    },
-    { unique: [['electionId', 'code']], indexes: [['electionId', 'sortName', 'id'], ['areaId']] },
-  );
-  // `geometry` is a GeoJSON Polygon or MultiPolygon.
-  await table('boundaries', {
-    constituencyId: { ...partOf('constituencies'), primary: true },
-    geometry: text,
-    west: real,
-    south: real,
-    east: real,
-    north: real,
+  await table('constituencies', CONSTITUENCY, {
+    unique: [['electionId', 'code']],
+    indexes: [['electionId', 'sortName', 'id'], ['areaId']],
   });
-  await table('parties', {
-    id: key,
-    name: text,
-    sortName: text,
-    shortName: nullable(text),
-    colour: nullable(text),
-    symbolUrl: nullable(text),
-    bio: withDefault(text, ''),
-  });
+  await table('boundaries', BOUNDARY);
+}
+
+async function addPeople({ table }) {
+  await table('parties', { ...PARTY, colour: nullable(text), symbolUrl: nullable(text), bio: withDefault(text, '') });
   await table(
     'profiles',
     {
@@ -86,61 +152,49 @@ export async function up({ table }) {
       ],
     },
   );
+  await table('candidacies', CANDIDACY, { unique: [['profileId', 'areaId']], indexes: [['areaId']] });
+  await table('results', RESULT, { indexes: [['constituencyId'], ['candidateProfileId'], ['partyId']] });
+  await table('corrections', CORRECTION, { indexes: [['constituencyId']] });
+}
+
+async function addImports({ table }) {
+  // `running` is 1 or null, and unique, so imports take turns. A published one has the next `edition`.
   await table(
-    'candidacies',
+    'imports',
     {
       id: key,
-      profileId: partOf('profiles'),
-      areaId: reference('areas'),
-      holdsOffice: flag,
-      createdAt: time,
+      electionId: looseReference('elections'),
+      actorId: looseReference('users'),
+      kind: text,
+      fileName: text,
+      holder: text,
+      running: nullable(integer),
+      progress: withDefault(real, 0),
+      edition: nullable(integer),
+      report: nullable(text),
+      updatedAt: time,
     },
-    { unique: [['profileId', 'areaId']], indexes: [['areaId']] },
+    { unique: [['running'], ['edition']], indexes: [['electionId', 'edition'], ['actorId']] },
   );
-  // A row without votes is a name on the ballot.
+  for (const [name, columns] of Object.entries(STAGED)) await table(name, columns);
+}
+
+// Stations are too many to move in one write. Each row belongs to a range of editions, and readers use the view.
+async function addStations({ db, table, index }) {
   await table(
-    'results',
-    {
-      id: key,
-      constituencyId: partOf('constituencies'),
-      candidateProfileId: looseReference('profiles'),
-      partyId: looseReference('parties'),
-      name: text,
-      votes: nullable(integer),
-      isWinner: flag,
-    },
-    { indexes: [['constituencyId'], ['candidateProfileId'], ['partyId']] },
+    'stationRows',
+    { ...STATION, addedIn: counter, replacedIn: nullable(integer) },
+    { unique: [['id', 'addedIn']], indexes: [['constituencyId', 'sortName', 'id'], ['electionId'], ['addedIn']] },
   );
-  // `previous` and `corrected` hold the figures as JSON.
-  await table(
-    'corrections',
-    {
-      id: key,
-      constituencyId: partOf('constituencies'),
-      reason: text,
-      previous: text,
-      corrected: text,
-      createdAt: time,
-    },
-    { indexes: [['constituencyId']] },
-  );
-  await table(
-    'stations',
-    {
-      id: key,
-      electionId: partOf('elections'),
-      constituencyId: partOf('constituencies'),
-      code: nullable(text),
-      name: text,
-      sortName: text,
-      address: nullable(text),
-      lat: nullable(real),
-      lng: nullable(real),
-      booths: nullable(integer),
-      opens: nullable(text),
-      closes: nullable(text),
-      accessibility: nullable(text),
-    },
-    { indexes: [['constituencyId', 'sortName', 'id'], ['electionId']] },
-  );
+  await index('stationRows', ['replacedIn'], { where: '"replacedIn" is not null' });
+  const edition = sql`(select coalesce(max(edition), 0) from imports)`;
+  const published = db
+    .selectFrom('stationRows')
+    .select(Object.keys(STATION))
+    .where(sql`"addedIn" + 0 <= ${edition} and coalesce("replacedIn" > ${edition}, true)`);
+  await db.schema.createView('stations').as(published).execute();
+}
+
+export async function up(schema) {
+  for (const add of [addElections, addPeople, addImports, addStations]) await add(schema);
 }

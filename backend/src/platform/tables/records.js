@@ -74,7 +74,7 @@ function recordOf({ row, cells, geometry, problem }, readers, width) {
   return record;
 }
 
-/** Opens a table in this thread, as `{ format, total, present, records }`. `readTable` describes the options. */
+/** Opens a table in this thread, as `{ format, headers, total, present, records }`. `readTable` describes the options. */
 export async function openRecords(path, { fields, ...options }) {
   const chosen = Object.values(options.columns ?? {}).flat();
   const expected = [...Object.entries(fields).flatMap(namesOf), ...chosen.filter(Boolean)];
@@ -89,7 +89,7 @@ export async function openRecords(path, { fields, ...options }) {
       if (row.problem || (isFilled && isWanted(row.cells))) yield recordOf(row, readers, width);
     }
   }
-  return { format, total, present: readers.map(({ name }) => name), records: records() };
+  return { format, headers, total, present: readers.map(({ name }) => name), records: records() };
 }
 
 export async function* recordChunks({ path, ...options }) {

@@ -1,0 +1,1 @@
+export { getOperator, saveOperator } from '../services/admin/operator.js';

@@ -1,0 +1,2 @@
+export { getImportProgress, importFile } from '../services/imports/import-file.js';
+export { inspectImport } from '../services/imports/inspect.js';

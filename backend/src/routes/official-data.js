@@ -1,0 +1,1 @@
+export { createElection } from '../services/official-data/elections.js';

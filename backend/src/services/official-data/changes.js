@@ -1,0 +1,60 @@
+import { sql } from 'kysely';
+import { insertRows } from '../../db/rows.js';
+import { reindexWords, wordsOf } from '../../platform/search.js';
+
+const RESULT = ['id', 'constituencyId', 'candidateProfileId', 'candidateCode', 'partyId', 'name', 'votes', 'isWinner'];
+const FIGURES = ['registeredVoters', 'ballotsCast', 'spoiltBallots', 'statedSeats', 'seats'];
+
+/** The columns that imports and edits write, with each table after those that it refers to. */
+export const COLUMNS = {
+  areas: ['id', 'setId', 'code', 'name', 'sortName'],
+  constituencies: ['id', 'electionId', 'areaId', 'code', 'name', 'sortName', 'schedule', ...FIGURES],
+  boundaries: ['constituencyId', 'geometry', 'west', 'south', 'east', 'north'],
+  parties: ['id', 'name', 'sortName', 'shortName', 'importedName', 'importedShortName'],
+  profiles: ['id', 'partyId', 'name', 'sortName', 'createdAt'],
+  candidacies: ['id', 'profileId', 'areaId', 'holdsOffice', 'createdAt'],
+  results: RESULT,
+  corrections: ['id', 'constituencyId', 'reason', 'previous', 'corrected', 'createdAt'],
+};
+const KEYS = { boundaries: ['constituencyId'], candidacies: ['profileId', 'areaId'] };
+const SEARCHED = {
+  areas: { scope: 'area', textOf: ({ name, code }) => `${name} ${code}` },
+  profiles: { scope: 'profile', textOf: ({ name }) => name },
+};
+
+/** Makes an insert replace the row that is there already. */
+export function replacing(table) {
+  const key = KEYS[table] ?? ['id'];
+  const changed = COLUMNS[table].filter((column) => ![...key, 'id', 'createdAt'].includes(column));
+  const values = Object.fromEntries(changed.map((column) => [column, sql.ref(`excluded.${column}`)]));
+  return (insert) => insert.onConflict((conflict) => conflict.columns(key).doUpdateSet(values));
+}
+
+/** Gathers the rows that a plan writes, by table. A later row replaces an earlier one with the same key. */
+export function createChanges() {
+  const tables = Object.fromEntries(Object.keys(COLUMNS).map((table) => [table, new Map()]));
+  return {
+    put(table, row) {
+      const stored = Object.fromEntries(COLUMNS[table].map((column) => [column, row[column] ?? null]));
+      tables[table].set(row.id ?? row.constituencyId, stored);
+    },
+    byTable: () => Object.entries(tables).map(([table, rows]) => [table, [...rows.values()]]),
+  };
+}
+
+export const differ = (table, before, after) =>
+  !before || COLUMNS[table].some((column) => (before[column] ?? null) !== (after[column] ?? null));
+
+export function searchTermsOf(table, rows) {
+  const { scope, textOf } = SEARCHED[table] ?? {};
+  return scope ? rows.flatMap((row) => wordsOf(textOf(row)).map((term) => ({ scope, term, subjectId: row.id }))) : [];
+}
+
+/** Writes a small plan at once. An import stages its rows instead. */
+export async function writeChanges(tx, changes) {
+  for (const [table, rows] of changes.byTable()) {
+    await insertRows(tx, table, rows, replacing(table));
+    const { scope, textOf } = SEARCHED[table] ?? {};
+    if (scope) await reindexWords(tx, scope, rows.map((row) => [row.id, textOf(row)]));
+  }
+}

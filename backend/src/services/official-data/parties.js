@@ -1,0 +1,52 @@
+import { fold } from '@election-platform/contract/text';
+import { groupBy, newId } from '../../db/rows.js';
+
+function commonest(texts) {
+  const counts = new Map();
+  for (const text of texts) if (text) counts.set(text, (counts.get(text) ?? 0) + 1);
+  return [...counts].sort((a, b) => b[1] - a[1])[0]?.[0] ?? null;
+}
+
+const labelOf = ({ party, partyShort }) => `${partyShort ?? ''}\n${party ?? ''}`;
+
+// Lines group by short name. One without it joins the group that has its full name.
+function groupLines(lines) {
+  const shortOf = new Map(lines.filter((line) => line.partyShort).map((line) => [line.party, line.partyShort]));
+  const keyed = lines.map((line) => {
+    const short = line.partyShort ?? shortOf.get(line.party);
+    return { ...line, key: short ? `short ${fold(short)}` : `name ${fold(line.party)}` };
+  });
+  return [...groupBy(keyed, 'key').values()];
+}
+
+// Unrelated elections may give one short name to different parties, so outside the set the full name must agree.
+function knownParty(parties, usedIds, lines, shortName) {
+  const names = new Set(lines.map((line) => fold(line.party ?? line.partyShort)));
+  const shortsOf = (party) => [party.shortName, party.importedShortName].filter(Boolean);
+  const isUsed = (party) => usedIds.has(party.id);
+  const named = parties.filter((party) => names.has(party.sortName) || names.has(party.importedName));
+  if (!shortName) return named.find(isUsed) ?? named[0];
+  return (
+    parties.find((party) => isUsed(party) && shortsOf(party).map(fold).includes(fold(shortName))) ??
+    named.find((party) => shortsOf(party).includes(shortName)) ??
+    named.find((party) => !shortsOf(party).length)
+  );
+}
+
+/** Gives `partyOf(line)` for lines with `party` and `partyShort`. A party with `unsaved` has yet to be stored. */
+export function resolveParties(parties, usedIds, lines) {
+  const byLabel = new Map();
+  let pool = parties;
+  for (const group of groupLines(lines.filter((line) => line.party || line.partyShort))) {
+    const shortName = commonest(group.map((line) => line.partyShort));
+    const name = commonest(group.map((line) => line.party)) ?? shortName;
+    let party = knownParty(pool, usedIds, group, shortName);
+    party ??= { id: newId(), name, sortName: fold(name), importedName: fold(name), unsaved: true };
+    if (shortName && !party.shortName && !party.importedShortName) {
+      pool = pool.filter(({ id }) => id !== party.id);
+      party = { ...party, shortName, importedShortName: shortName, unsaved: true };
+    }
+    for (const line of group) byLabel.set(labelOf(line), party);
+  }
+  return (line) => byLabel.get(labelOf(line));
+}
