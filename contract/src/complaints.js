@@ -173,6 +173,12 @@ export const calls = {
     input: z.object({ id: replayId, photoUrls }),
     output: ComplaintDetail,
   },
+  removeComplaintPhoto: {
+    route: 'DELETE /complaints/:complaintId/photos/:mediaId',
+    summary: 'Take a photo off your complaint',
+    whileSuspended: true,
+    output: done,
+  },
   supportComplaint: {
     route: 'POST /complaints/:complaintId/support',
     summary: 'Support a complaint, once. The 50th support makes it a petition',
@@ -215,7 +221,7 @@ export const calls = {
 export const errors = {
   own_complaint: [403, 'You cannot support your own complaint.'],
   not_the_author: [403, 'Only the person who filed this complaint can do that.'],
-  supporters_only: [403, 'Only people who supported this can answer.'],
+  supporters_only: [403, 'Only people who support this can do that.'],
   already_supported: [409, 'You already support this.'],
   complaint_closed: [409, 'This has been closed.'],
   complaint_hidden: [409, 'A moderator has hidden this complaint.'],

@@ -23,6 +23,7 @@ export async function up({ table, index }) {
       id: key,
       authorId: looseReference('users'),
       hideName: flag,
+      authorMuted: flag,
       areaId: reference('areas'),
       title: text,
       body: text,
@@ -53,16 +54,12 @@ export async function up({ table, index }) {
   await index('complaints', ['duplicateOfId'], { where: '"duplicateOfId" is not null' });
   // The filters trail each sort, so that a rare status or category is skipped without reading its row.
   for (const sort of ['createdAt', 'supportCount', 'trendCount']) {
-    const columns = [sort, 'id', 'status', 'category'];
+    const columns = [...new Set([sort, 'createdAt', 'id', 'status', 'category'])];
     await index('complaints', columns, { name: `complaints_by_${sort}` });
     await index('complaints', ['areaId', ...columns], { name: `complaints_in_area_by_${sort}` });
   }
 
-  await table(
-    'supports',
-    { ...person, isResident: flag, createdAt: time },
-    { ...oneEach, indexes: [['userId', 'createdAt', 'complaintId']] },
-  );
+  await table('supports', { ...person, isResident: flag, muted: flag, createdAt: time }, oneEach);
   // `day` counts days since 1970 in UTC. `trending` is 1 while the day is part of `trendCount`.
   await table(
     'supportDays',
@@ -100,6 +97,5 @@ export async function up({ table, index }) {
     },
     { indexes: [['complaintId', 'createdAt', 'id'], ['authorId'], ['profileId', 'complaintId'], ['taskId']] },
   );
-  await table('complaintMutes', person, oneEach);
   await table('fixVotes', { ...person, isFixed: flag }, oneEach);
 }

@@ -25,29 +25,26 @@ async function supportByDay(q, complaintId) {
   return rows.map(({ day, supportCount }) => ({ day: isoTime(day * DAY).slice(0, 10), count: supportCount }));
 }
 
+/** `muted` is null unless the user supports it. */
 async function involvementOf(q, complaintId, user) {
-  if (!user) return { supportedAt: null, mutedBy: null, isFixed: null };
+  if (!user) return { muted: null, isFixed: null };
   const own = (table, column) =>
     q
       .selectFrom(table)
       .select(column)
       .where((eb) => eb.and({ complaintId, userId: user.id }));
   return q
-    .selectNoFrom([
-      own('supports', 'createdAt').as('supportedAt'),
-      own('complaintMutes', 'userId').as('mutedBy'),
-      own('fixVotes', 'isFixed').as('isFixed'),
-    ])
+    .selectNoFrom([own('supports', 'muted').as('muted'), own('fixVotes', 'isFixed').as('isFixed')])
     .executeTakeFirst();
 }
 
-function viewerOf(row, user, { supportedAt, mutedBy, isFixed }, now) {
-  const supported = supportedAt !== null;
+function viewerOf(row, user, { muted, isFixed }, now) {
+  const supported = muted !== null;
   const mayReopenOnce = isAuthor(row, user) && isClosed(row) && !row.reopenedAt;
   return {
     isAuthor: isAuthor(row, user),
     supported,
-    muted: mutedBy !== null,
+    muted: Boolean(isAuthor(row, user) ? row.authorMuted : muted),
     fixVote: isFixed === null ? null : Boolean(isFixed),
     supportBlocker: supportBlocker(row, user, supported),
     reopenBlocker: reopenBlocker(row, user, now),

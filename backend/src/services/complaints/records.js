@@ -2,7 +2,7 @@ import { isAuthor } from '@election-platform/contract/complaint-rules';
 import { lockRow } from '../../db/rows.js';
 import { refuse } from '../../platform/refusal.js';
 
-const isOpenTo = (complaint, user) =>
+export const isOpenTo = (complaint, user) =>
   !complaint.hiddenAt || isAuthor(complaint, user) || user?.roles.includes('admin');
 
 /** A hidden complaint exists only for its author and administrators. */

@@ -36,6 +36,10 @@ export async function appendEntry(tx, complaint, user, { action, text, represent
   await changeComplaint(tx, complaint.id, changesOf(complaint, action, representative, tx.now));
   // Answers to "Is it fixed?" were about the closing that this undoes.
   if (action === 'reopen') await tx.deleteFrom('fixVotes').where('complaintId', '=', complaint.id).execute();
-  await announce(tx, complaint, { event: action, actorId: user.id });
+  await announce(tx, complaint, {
+    event: action,
+    actorId: user.id,
+    byRepresentative: Boolean(representative),
+  });
   return entry.id;
 }

@@ -1,6 +1,7 @@
 import { isAuthor } from '@election-platform/contract/complaint-rules';
 import { isoTime } from '../../db/rows.js';
 import { mediaUrlsOf } from '../media/attachments.js';
+import { withoutBlocked } from '../moderation/blocks.js';
 
 async function namesIn(q, table, ids) {
   const wanted = [...new Set(ids)].filter(Boolean);
@@ -59,10 +60,20 @@ export async function viewsOfComplaints(q, rows, user) {
 
 /** The timeline's entries, oldest first. `complaint` is already a view, so a hidden name stays hidden. */
 export async function viewsOfResponses(q, complaint, user) {
-  const rows = await q
+  const concealed = (eb) =>
+    eb
+      .case()
+      .when('signedName', 'is', null)
+      .then(eb.lit(Number(complaint.hideName)))
+      .else(eb.lit(0))
+      .end();
+  const entries = q
     .selectFrom('responses')
     .selectAll()
-    .where('complaintId', '=', complaint.id)
+    .select((eb) => concealed(eb).as('hideName'))
+    .where('complaintId', '=', complaint.id);
+  const columns = { id: 'entries.id', authorId: 'entries.authorId', hideName: 'entries.hideName' };
+  const rows = await withoutBlocked(q.selectFrom(entries.as('entries')).selectAll(), user, columns)
     .orderBy('createdAt')
     .orderBy('id')
     .execute();

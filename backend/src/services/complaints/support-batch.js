@@ -1,0 +1,96 @@
+import { PETITION_THRESHOLD, supportBlocker } from '@election-platform/contract/complaint-rules';
+import { insertRows, lockRow } from '../../db/rows.js';
+import { Refusal } from '../../platform/refusal.js';
+import { announce, tellViewers } from './announce.js';
+import { changeComplaint } from './records.js';
+import { countDay } from './support-days.js';
+
+const receiptKey = (userId, id) => `${userId} ${id}`;
+
+// These are the receipts of `once`, read and written for the whole batch in a statement each.
+async function receiptsOf(tx, requests) {
+  const replayable = requests.filter(({ id }) => id);
+  if (!replayable.length) return new Map();
+  const rows = await tx
+    .selectFrom('receipts')
+    .selectAll()
+    .where((eb) => eb.or(replayable.map(({ user, id }) => eb.and({ userId: user.id, id }))))
+    .execute();
+  return new Map(rows.map((row) => [receiptKey(row.userId, row.id), row]));
+}
+
+async function supportersAmong(tx, complaintId, requests) {
+  const rows = await tx
+    .selectFrom('supports')
+    .select('userId')
+    .where('complaintId', '=', complaintId)
+    .where(
+      'userId',
+      'in',
+      requests.map(({ user }) => user.id),
+    )
+    .execute();
+  return new Set(rows.map(({ userId }) => userId));
+}
+
+function standingAfter({ status, supportCount }, added) {
+  const count = supportCount + added;
+  return {
+    supportCount: count,
+    status: status === 'open' && count >= PETITION_THRESHOLD ? 'petition' : status,
+  };
+}
+
+async function addSupporters(tx, complaint, users) {
+  const rows = users.map((user) => ({
+    complaintId: complaint.id,
+    userId: user.id,
+    isResident: Number(user.areaIds.includes(complaint.areaId)),
+    createdAt: tx.now,
+  }));
+  const residents = rows.filter(({ isResident }) => isResident).length;
+  const standing = standingAfter(complaint, rows.length);
+  const promoted = standing.status !== complaint.status;
+
+  await insertRows(tx, 'supports', rows);
+  await countDay(tx, complaint, { supportCount: rows.length, residentCount: residents });
+  await changeComplaint(tx, complaint.id, {
+    ...standing,
+    residentCount: complaint.residentCount + residents,
+    trendCount: complaint.trendCount + residents,
+    firstSupportAt: complaint.firstSupportAt ?? tx.now,
+    promotedAt: promoted ? tx.now : complaint.promotedAt,
+  });
+  if (promoted) await announce(tx, { ...complaint, ...standing }, { event: 'petition' });
+  else tellViewers(tx, complaint.id);
+}
+
+/** Locks a complaint, then records the supports that `take()` gives. Gives a reply or a Refusal for each. */
+export async function recordSupports(tx, complaintId, take) {
+  const complaint = await lockRow(tx, 'complaints', complaintId, 'hideName');
+  const requests = take();
+  const receipts = await receiptsOf(tx, requests);
+  const supporters = await supportersAmong(tx, complaintId, requests);
+  const kind = `support ${complaintId}`;
+  const [accepted, newReceipts] = [[], []];
+
+  const outcomes = requests.map(({ user, id }) => {
+    const first = receipts.get(receiptKey(user.id, id));
+    if (first) return first.kind === kind ? JSON.parse(first.result) : new Refusal('id_reused');
+    if (!complaint || complaint.hiddenAt) return new Refusal('not_found');
+    const blocker = supportBlocker(complaint, user, supporters.has(user.id));
+    if (blocker) return new Refusal(blocker);
+
+    supporters.add(user.id);
+    const reply = standingAfter(complaint, accepted.push(user));
+    if (id) {
+      newReceipts.push({ userId: user.id, id, kind, result: JSON.stringify(reply) });
+      receipts.set(receiptKey(user.id, id), newReceipts.at(-1));
+    }
+    return reply;
+  });
+
+  if (accepted.length) await addSupporters(tx, complaint, accepted);
+  await insertRows(tx, 'receipts', newReceipts);
+  return outcomes;
+}
