@@ -51,6 +51,12 @@ export const calls = {
     input: z.object({ q: searchText, ...pageInput }),
     output: pageOf(Station),
   },
+  getStation: {
+    route: 'GET /stations/:stationId',
+    summary: 'Read one polling station',
+    ...open,
+    output: Station,
+  },
   listNearestStations: {
     route: 'GET /elections/:electionId/nearest-stations',
     summary: 'List the polling stations nearest to a point, whichever constituency they serve',

@@ -1,3 +1,175 @@
-export const calls = {};
+import * as z from 'zod';
+import { Candidate, Constituency, Election } from './election-records.js';
+import { day, done, flag, id, optional, replayId, text, time, webUrl } from './fields.js';
+import { LONGEST_PART, termsOf, TOPICS } from './guide-rules.js';
 
-export const errors = {};
+export const MOST_KEY_DATES = 30;
+
+const open = { access: 'public', cache: 'official' };
+const admin = { access: ['admin'] };
+const words = z.string().nullable();
+const topic = z.enum(TOPICS);
+
+const Part = z.object({
+  topic,
+  body: z.string(),
+  sourceName: z.string(),
+  sourceUrl: words,
+  checkedOn: day,
+  publishedAt: time,
+});
+const Draft = z.object({
+  body: z.string(),
+  sourceName: words,
+  sourceUrl: words,
+  checkedOn: day.nullable(),
+  savedAt: time,
+});
+// A version without a body records that the part was withdrawn.
+const Version = Draft.omit({ savedAt: true }).extend({
+  id,
+  body: words,
+  publishedAt: time,
+  authorName: words,
+});
+
+const draftInput = z.object({
+  topic,
+  body: text(1, LONGEST_PART),
+  sourceName: optional(text(1, 120)),
+  sourceUrl: optional(webUrl.pipe(z.string().max(300))),
+  checkedOn: optional(day),
+});
+const publishInput = draftInput
+  .extend({ id: replayId, sourceName: text(1, 120), checkedOn: day })
+  .refine((part) => part.topic !== 'glossary' || termsOf(part.body).every(({ meaning }) => meaning), {
+    path: ['body'],
+    error: 'bad_glossary',
+  });
+
+const KeyDate = z.object({
+  id: id.describe("Election day has the election's own id"),
+  title: words.describe('Null for election day'),
+  note: words,
+  date: day,
+  time: words,
+  endsAt: time,
+  remindAt: time,
+});
+const keyDateInput = z.object({
+  title: text(2, 80),
+  date: day,
+  time: optional(
+    z
+      .string()
+      .trim()
+      .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'bad_key_date_time'),
+  ),
+  note: optional(text(1, 120)),
+});
+
+export const calls = {
+  getGuide: {
+    route: 'GET /elections/:electionId/guide',
+    summary: 'Read the published parts of an election\'s "How to vote"',
+    ...open,
+    output: z.object({ election: Election, parts: z.array(Part) }),
+  },
+  getKeyDates: {
+    route: 'GET /elections/:electionId/dates',
+    summary: "Read an election's key dates in order, election day among them",
+    ...open,
+    output: z.object({ election: Election, items: z.array(KeyDate) }),
+  },
+  downloadCalendar: {
+    route: 'GET /elections/:electionId/dates.ics',
+    summary: 'Download the key dates as a calendar, with or without reminders',
+    access: 'public',
+    input: z.object({ reminders: flag.default(false) }),
+    produces: 'text/calendar',
+  },
+  getElectionDay: {
+    route: 'GET /election-day',
+    summary: "Read a voter's next election, or a chosen one, with their ballot and what to bring",
+    ...open,
+    input: z.object({ constituencyId: optional(id), electionId: optional(id) }),
+    output: z.object({
+      election: Election.nullable(),
+      upcoming: z.array(Election),
+      constituency: Constituency.nullable(),
+      candidates: z.array(Candidate),
+      checklist: Part.nullable(),
+    }),
+  },
+  getGuideEditor: {
+    route: 'GET /admin/guides/:electionId',
+    summary: "Read a guide's outline, with each part's draft and latest versions",
+    ...admin,
+    output: z.object({
+      election: Election,
+      parts: z.array(z.object({ topic, draft: Draft.nullable(), versions: z.array(Version) })),
+    }),
+  },
+  saveGuideDraft: {
+    route: 'POST /admin/guides/:electionId/drafts',
+    summary: 'Save a draft of one part, which the public does not see',
+    ...admin,
+    input: draftInput,
+    output: done,
+  },
+  discardGuideDraft: {
+    route: 'POST /admin/guides/:electionId/drafts/discard',
+    summary: "Discard one part's draft",
+    ...admin,
+    input: z.object({ topic }),
+    output: done,
+  },
+  copyGuide: {
+    route: 'POST /admin/guides/:electionId/copy',
+    summary: "Fill the blank parts with drafts from another election's guide",
+    ...admin,
+    input: z.object({ id: replayId, fromElectionId: id }),
+    output: z.object({ copied: z.int() }),
+  },
+  publishGuidePart: {
+    route: 'POST /admin/guides/:electionId/publish',
+    summary: 'Publish one part, with its source and the day it was checked',
+    ...admin,
+    input: publishInput,
+    output: done,
+  },
+  withdrawGuidePart: {
+    route: 'POST /admin/guides/:electionId/withdraw',
+    summary: 'Take a published part down, keeping its history',
+    ...admin,
+    input: z.object({ id: replayId, topic }),
+    output: done,
+  },
+  addKeyDate: {
+    route: 'POST /admin/elections/:electionId/dates',
+    summary: "Add a key date, in the election's time zone",
+    ...admin,
+    input: keyDateInput.extend({ id: replayId }),
+    output: z.object({ id }),
+  },
+  updateKeyDate: {
+    route: 'PATCH /admin/dates/:keyDateId',
+    summary: 'Change a key date',
+    ...admin,
+    input: keyDateInput,
+    output: done,
+  },
+  deleteKeyDate: {
+    route: 'DELETE /admin/dates/:keyDateId',
+    summary: 'Remove a key date',
+    ...admin,
+    output: done,
+  },
+};
+
+export const errors = {
+  bad_glossary: [422, 'Write each line as the term, a colon and its meaning.'],
+  bad_key_date_time: [422, 'Enter a 24-hour time such as 09:00 or 17:30.'],
+  checked_in_future: [422, 'Choose today or an earlier day.'],
+  too_many_key_dates: [422, `An election can have at most ${MOST_KEY_DATES} key dates.`],
+};

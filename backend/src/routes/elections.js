@@ -4,4 +4,9 @@ export { getElection, listConstituencies, listElections } from '../services/elec
 export { getMapStart } from '../services/elections/map-start.js';
 export { getOverview } from '../services/elections/overview.js';
 export { getResults } from '../services/elections/results.js';
-export { getStationPins, listNearestStations, listStations } from '../services/elections/stations.js';
+export {
+  getStation,
+  getStationPins,
+  listNearestStations,
+  listStations,
+} from '../services/elections/stations.js';

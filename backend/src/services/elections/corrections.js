@@ -11,12 +11,22 @@ function differences(name, fields, previous = {}, corrected = {}) {
     .filter(({ before, after }) => before !== after);
 }
 
+/** Namesakes of one party are told apart by their order. */
+function byCandidate({ results = [] }) {
+  const candidates = new Map();
+  for (const result of results) {
+    let key = JSON.stringify([result.name, result.party]);
+    while (candidates.has(key)) key += '+';
+    candidates.set(key, result);
+  }
+  return candidates;
+}
+
 function changesOf(previous, corrected) {
-  const byId = ({ results = [] }) => new Map(results.map((result) => [result.id, result]));
-  const [before, after] = [byId(previous), byId(corrected)];
+  const [before, after] = [byCandidate(previous), byCandidate(corrected)];
   return [
-    ...[...new Map([...before, ...after])].flatMap(([id, { name }]) =>
-      differences(name, CANDIDATE_FIGURES, before.get(id), after.get(id)),
+    ...[...new Map([...before, ...after])].flatMap(([key, { name }]) =>
+      differences(name, CANDIDATE_FIGURES, before.get(key), after.get(key)),
     ),
     ...differences(null, RACE_FIGURES, previous, corrected),
   ];

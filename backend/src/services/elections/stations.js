@@ -4,7 +4,7 @@ import KDBush from 'kdbush';
 import { chunksOf } from '../../db/rows.js';
 import { pageOf } from '../../platform/paging.js';
 import { constituenciesOf, holdingWords, keep } from './queries.js';
-import { constituencyRow, electionRow, viewOfStation } from './views.js';
+import { constituencyRow, electionRow, stationRow, viewOfStation } from './views.js';
 
 const CONSTITUENCIES_PER_READ = 20;
 const BYTES_PER_STATION = 100;
@@ -51,6 +51,10 @@ export async function listStations({ db }, _visitor, { constituencyId, q, ...pag
   const stations = db.read.selectFrom('stations').selectAll().where('constituencyId', '=', constituencyId);
   const order = { by: ['sortName', 'id'], direction: 'asc' };
   return pageOf(holdingWords(stations, q, 'address'), paging, order, (rows) => rows.map(viewOfStation));
+}
+
+export async function getStation({ db }, _visitor, { stationId }) {
+  return viewOfStation(await stationRow(db.read, stationId));
 }
 
 export async function listNearestStations(ctx, _visitor, { electionId, lat, lng, limit }) {

@@ -7,6 +7,7 @@ const rowOf = async (q, table, id) =>
 
 export const electionRow = (q, id) => rowOf(q, 'elections', id);
 export const constituencyRow = (q, id) => rowOf(q, 'constituencies', id);
+export const stationRow = (q, id) => rowOf(q, 'stations', id);
 
 export function viewOfElection(row, now) {
   const { id, setId, title, level, date, timeZone, schedule, sourceName, sourceUrl } = row;
