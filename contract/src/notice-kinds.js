@@ -21,8 +21,8 @@ export const NOTICE_KINDS = {
     update: 'The author of a complaint posted an update',
   }),
   'petition.filed': kind('petitions', '/complaints/:id', 'A new complaint was filed in your constituency'),
-  'task.assigned': kind('tasks', '/tasks/:id', 'You have a new task'),
-  'task.updated': kind('tasks', '/tasks/:id', 'A task has changed'),
+  'task.assigned': kind('tasks', '/tasks/:id', 'You have a new task', { inherited: 'A task has passed to you' }),
+  'task.updated': kind('tasks', '/tasks/:id', 'A task has changed', { done: 'A task is done', blocked: 'A task is blocked', reopened: 'A task was reopened' }),
   'task.commented': kind('tasks', '/tasks/:id', 'A task has a new comment'),
   'task.overdue': kind('tasks', '/tasks/:id', 'A task is overdue'),
   'report.created': kind('reports', '/reports/:id', 'You have a new report', {
@@ -31,7 +31,8 @@ export const NOTICE_KINDS = {
   'report.escalated': kind('reports', '/reports/:id', 'A report was escalated to you'),
   'report.commented': kind('reports', '/reports/:id', 'A report has a new comment'),
   'report.taken': kind('reports', '/reports/:id', 'Someone is handling the emergency'),
-  'team.updated': kind('team', '/teams/:id', 'Your team has changed'),
+  'team.updated': kind('team', '/teams/:id', 'Your team has changed', { moved: 'You have a new lead' }),
+  'team.removed': kind('team', '/teams', 'You are no longer in a team'),
   'alert.sent': kind('alerts', '/alerts/:id', 'You have a new campaign message', {
     official: 'You have a new official alert',
   }),

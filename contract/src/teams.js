@@ -16,7 +16,7 @@ import {
 } from './fields.js';
 import { LIMITS } from './limits.js';
 
-export const TEAM_LIMITS = { members: 50_000, levels: 20, invitationDays: 30 };
+export const TEAM_LIMITS = { members: 50_000, levels: 20, invitationDays: 30, sheetRows: 10_000 };
 /** What the owner alone can grant a member. */
 export const PERMISSIONS = ['isManager', 'readsInbox', 'usesVoterLists'];
 
@@ -41,12 +41,28 @@ export const TeamMember = z.object({
   lastReportAt: time.nullable(),
 });
 const InvitedMember = TeamMember.extend({ joinCode: z.string(), joinUrl: z.string() });
-const TreeRow = TeamMember.extend({
-  leadName: z.string().nullable(),
-  directCount: z.int(),
-  openTasks: z.int(),
-  overdueTasks: z.int(),
-});
+const taskCounts = { openTasks: z.int(), overdueTasks: z.int() };
+const TreeRow = TeamMember.extend({ leadName: z.string().nullable(), directCount: z.int(), ...taskCounts });
+/** The people above, nearest first and ending in the owner. `canOpen` says whether the caller may see their page. */
+const chain = z.array(
+  z.object({ memberId: id.nullable(), ...reachable, joined: z.boolean(), canOpen: z.boolean() }),
+);
+const allowed = (...names) => z.object(Object.fromEntries(names.map((name) => [name, z.boolean()])));
+/** New invitations, and the same as the text of a CSV file to hand out. */
+const joinLinks = {
+  members: z.array(
+    z.object({
+      id,
+      row: z.int().optional(),
+      ...reachable,
+      contact: z.string(),
+      areaName: z.string(),
+      joinCode: z.string(),
+      joinUrl: z.string(),
+    }),
+  ),
+  linksFile: z.string(),
+};
 
 /** A team as the caller stands in it. `lead` is whoever gets their reports; the owner has none. */
 export const Team = z.object({
@@ -76,6 +92,105 @@ export const calls = {
     route: 'GET /teams',
     summary: 'List the teams that you own or belong to',
     output: pageOf(Team),
+  },
+  getTeam: {
+    route: 'GET /teams/:teamId',
+    summary: 'Read a team, with your chain and the figures of the part that you may see',
+    output: Team.extend({ chain, memberCount: z.int(), pendingCount: z.int(), ...taskCounts }),
+  },
+  renameTeam: { route: 'PATCH /teams/:teamId', summary: 'Rename your team', input: teamName, output: Team },
+  deleteTeam: {
+    route: 'DELETE /teams/:teamId',
+    summary: 'Delete your team with its members, tasks and reports',
+    output: done,
+  },
+  listMembers: {
+    route: 'GET /teams/:teamId/members',
+    summary: 'List your branch by name; `under` is a member, or "top" for where your branch starts',
+    input: z.object({
+      under: optional(z.union([z.literal('top'), id])),
+      status: optional(TeamMember.shape.status),
+      q: searchText,
+      ...pageInput,
+    }),
+    output: pageOf(TreeRow),
+  },
+  getMember: {
+    route: 'GET /teams/:teamId/members/:memberId',
+    summary: 'Read a member of your branch, with their chain and what you may do',
+    output: TreeRow.extend({
+      chain,
+      branchCount: z.int(),
+      isMe: z.boolean(),
+      can: allowed('edit', 'move', 'grant', 'remove'),
+    }),
+  },
+  listTeamAreas: {
+    route: 'GET /teams/:teamId/areas',
+    summary: 'List the areas of the members, or of the tasks, of your branch',
+    input: z.object({ of: z.enum(['members', 'tasks']).default('members'), q: searchText, ...pageInput }),
+    output: pageOf(z.object({ name: z.string(), count: z.int() })),
+  },
+  importMembers: {
+    route: 'POST /teams/:teamId/members/import',
+    summary: 'Add the good rows of a CSV or XLSX with the columns name, contact, lead and area, in any order',
+    upload: LIMITS.importBytes,
+    rate: 'upload',
+    input: z.object({ id: replayId, dryRun: flag.default(false) }),
+    output: z.object({
+      imported: z.int(),
+      alreadyInTeam: z.int(),
+      rejectedRows: z.array(
+        z.object({ row: z.int(), name: z.string().nullable(), problems: z.array(z.string()) }),
+      ),
+      levels: z.array(z.object({ level: z.int(), count: z.int() })),
+      sample: z.array(
+        z.object({
+          row: z.int(),
+          name: z.string(),
+          contact: z.string(),
+          leadName: z.string().nullable(),
+          areaName: z.string(),
+        }),
+      ),
+      ...joinLinks,
+    }),
+  },
+  resendInvitation: {
+    route: 'POST /teams/:teamId/members/:memberId/invitation',
+    summary: 'Replace the join code of a pending seat',
+    output: InvitedMember,
+  },
+  revokeInvitation: {
+    route: 'DELETE /teams/:teamId/members/:memberId/invitation',
+    summary: 'Stop a join code from working; the seat and its branch stay',
+    output: TeamMember,
+  },
+  renewInvitations: {
+    route: 'POST /teams/:teamId/invitations',
+    summary: 'Replace the open and expired join codes of your branch, the oldest 10,000 at a time',
+    output: z.object(joinLinks),
+  },
+  previewInvitation: {
+    route: 'POST /teams/join/preview',
+    summary: 'Read what a join code is for, and what the team would see of you',
+    access: 'public',
+    input: joinCode,
+    output: z.object({
+      teamName: z.string(),
+      ownerName: z.string(),
+      leadName: z.string(),
+      areaName: z.string(),
+      shared: z.object(reachable).nullable(),
+      alreadyInTeam: z.boolean(),
+    }),
+  },
+  declineInvitation: {
+    route: 'POST /teams/join/decline',
+    summary: 'Turn an invitation down, which uses up its code; it needs no account',
+    access: 'public',
+    input: joinCode,
+    output: done,
   },
   addMember: {
     route: 'POST /teams/:teamId/members',
@@ -127,6 +242,11 @@ export const errors = {
   already_joined: [409, 'This person has already joined.'],
   not_joined_yet: [409, 'This person has not joined yet.'],
   tree_cycle: [409, 'A member cannot be placed under themselves or their own branch.'],
+  sheet_too_long: [413, 'A sheet adds at most 10,000 members. Split it into several files.'],
+  contact_repeated: [422, 'This contact is already on row {{row}}.'],
+  unknown_lead: [422, 'No row or member has this phone number or e-mail address.'],
+  lead_rejected: [422, 'Their lead, on row {{row}}, could not be added.'],
+  lead_cycle: [422, 'Following this row’s leads comes back to the same person.'],
   unknown_member: [422, 'That person is not in this team.'],
   team_full: [422, 'A team holds at most 50,000 members.'],
   team_too_deep: [422, 'A team has at most 20 levels.'],

@@ -20,6 +20,7 @@ export async function up({ table, index }) {
       status: text,
       isDone: flag,
       blockedReason: nullable(text),
+      inherited: flag,
       byFormerMember: flag,
       createdAt: time,
       updatedAt: time,

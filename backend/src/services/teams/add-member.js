@@ -2,7 +2,7 @@ import { readContact } from '../../platform/contacts.js';
 import { once } from '../../platform/once.js';
 import { refuse } from '../../platform/refusal.js';
 import { announceSeat } from './announce.js';
-import { codeMaker, onFirstInvitation, storeCodes, withLink } from './join-codes.js';
+import { firstCodes, withLink } from './join-codes.js';
 import { viewOfMember } from './member-view.js';
 import { holdsContact, insertSeats } from './seats.js';
 import { lockStanding, reaches, seatInReach } from './standing.js';
@@ -34,9 +34,7 @@ export function addMember(ctx, user, input, req) {
       await announceSeat(tx, standing.team, added);
       return id;
     });
-    const seat = await seatInReach(tx, standing, memberId);
-    const joinCode = codeMaker(req)(seat.id);
-    if (onFirstInvitation(seat)) await storeCodes(tx, [{ id: seat.id, joinCode }]);
-    return { ...viewOfMember(seat, tx.now), ...withLink(ctx, req, joinCode) };
+    const [seat] = await firstCodes(tx, req, [await seatInReach(tx, standing, memberId)]);
+    return { ...viewOfMember(seat, tx.now), ...withLink(ctx, req, seat.joinCode) };
   });
 }

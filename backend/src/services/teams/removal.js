@@ -1,5 +1,6 @@
 import { refuse } from '../../platform/refusal.js';
 import { forgetWords } from '../../platform/search.js';
+import { notify } from '../notifications/notify.js';
 import { handOverTasks } from '../tasks/hand-over.js';
 import { announceSeat, announceTo } from './announce.js';
 import { rewritePaths } from './moves.js';
@@ -36,5 +37,6 @@ export function removeMember({ db }, user, { teamId, memberId }) {
     if (user.suspended && seat.userId !== user.id) refuse('account_suspended');
     if (!mayRemove(standing, seat)) refuse('managers_only');
     await removeSeat(tx, standing.team, seat);
+    if (seat.userId !== user.id) await notify(tx, [seat.userId], { kind: 'team.removed', subjectId: teamId });
   });
 }

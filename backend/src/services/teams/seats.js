@@ -19,16 +19,19 @@ export async function countSeats(q, branch) {
   return count;
 }
 
+export async function refuseIfFull(q, team, newcomers) {
+  // No team holds more seats than it ever made, so most never need counting.
+  const room = TEAM_LIMITS.members - newcomers;
+  if (team.seatsMade > room && (await countSeats(q, { teamId: team.id, path: '' })) > room)
+    refuse('team_full');
+}
+
 /**
  * Adds pending seats to a locked team. Each is `{ id, name, phone, email, areaName, lead }`, where `lead` is
  * null, a stored seat, or an earlier one of the list.
  */
 export async function insertSeats(tx, team, seats) {
-  // No team holds more seats than it ever made, so most never need counting.
-  const room = TEAM_LIMITS.members - seats.length;
-  if (team.seatsMade > room && (await countSeats(tx, { teamId: team.id, path: '' })) > room)
-    refuse('team_full');
-
+  await refuseIfFull(tx, team, seats.length);
   const paths = new Map();
   const rows = seats.map(({ id, name, phone, email, areaName, lead }, index) => {
     const path = pathUnder(lead ? (paths.get(lead.id) ?? lead.path) : '', team.seatsMade + index);

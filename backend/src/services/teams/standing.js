@@ -16,7 +16,8 @@ async function standingAt(q, team, userId) {
   return { team, member, isOwner, manages, branch: { teamId: team.id, path: manages ? '' : member.path } };
 }
 
-const findTeam = (q, teamId) => q.selectFrom('teams').selectAll().where('id', '=', teamId).executeTakeFirst();
+export const findTeam = (q, teamId) =>
+  q.selectFrom('teams').selectAll().where('id', '=', teamId).executeTakeFirst();
 
 /**
  * A user's place in a team, or undefined. `member` is their seat, null for the owner. `manages` holds for the

@@ -1,5 +1,6 @@
 import { PERMISSIONS } from '@election-platform/contract/teams';
 import { refuse } from '../../platform/refusal.js';
+import { notify } from '../notifications/notify.js';
 import { leadFor } from './add-member.js';
 import { announceSeat, announceTo } from './announce.js';
 import { viewOfMember } from './member-view.js';
@@ -28,6 +29,11 @@ export function updateMember({ db }, user, { teamId, memberId, parentMemberId, n
       await announceSeat(tx, standing.team, seat);
       announceTo(tx, standing.team, await branchUserIds(tx, seat));
       await moveBranch(tx, seat, await leadFor(tx, standing, parentMemberId));
+      await notify(tx, [seat.userId], {
+        kind: 'team.updated',
+        subjectId: teamId,
+        detail: { event: 'moved' },
+      });
     }
     const changed = await changeSeat(tx, seat, changes);
     await announceSeat(tx, standing.team, changed);

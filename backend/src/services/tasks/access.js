@@ -1,0 +1,80 @@
+import { isoTime, lockRow } from '../../db/rows.js';
+import { found, refuse } from '../../platform/refusal.js';
+import { reaches, standingIn } from '../teams/standing.js';
+import { tasksById } from './queries.js';
+
+/** A task that this user may read, as `{ task, standing }`. */
+export async function openTask(q, taskId, user) {
+  const task = found((await tasksById(q, [taskId]))[0]);
+  const standing = await standingIn(q, task.teamId, user.id);
+  return standing && reaches(standing, task) ? { task, standing } : refuse('task_out_of_reach');
+}
+
+/** The same, and neither the task nor the tree can change until the commit. */
+export async function lockTask(tx, taskId, user) {
+  const { teamId } = found(
+    await tx.selectFrom('tasks').select('teamId').where('id', '=', taskId).executeTakeFirst(),
+  );
+  await lockRow(tx, 'teams', teamId);
+  return openTask(tx, taskId, user);
+}
+
+/** What a reader of a task may do. Whoever inherited one can hand it on. */
+export function rightsOver(task, standing, user) {
+  const isMine = task.holderId === user.id;
+  const isAssigner = standing.manages || task.assignerId === user.id;
+  return {
+    isMine: isMine && !task.byFormerMember,
+    canManage: isAssigner || !isMine || task.inherited === 1,
+    canDelete: isAssigner && !task.complaintId,
+  };
+}
+
+export function viewOfTask(task, standing, user) {
+  const {
+    id,
+    teamId,
+    teamName,
+    assigneeId,
+    assignerName,
+    complaintId,
+    title,
+    instructions,
+    area,
+    due,
+    status,
+    blockedReason,
+  } = task;
+  return {
+    id,
+    teamId,
+    teamName,
+    assigneeId,
+    assignerName,
+    complaintId,
+    title,
+    instructions,
+    area,
+    due,
+    status,
+    blockedReason,
+    assigneeName: task.byFormerMember ? null : task.assigneeName,
+    dueAt: due && isoTime(task.dueAt),
+    ...rightsOver(task, standing, user),
+    createdAt: isoTime(task.createdAt),
+    updatedAt: isoTime(task.updatedAt),
+  };
+}
+
+export async function readTask(q, taskId, user) {
+  const { task, standing } = await openTask(q, taskId, user);
+  return viewOfTask(task, standing, user);
+}
+
+/** The user's standing in each team that these tasks belong to. */
+export async function standingsFor(q, tasks, user) {
+  const standings = new Map();
+  for (const teamId of new Set(tasks.map((task) => task.teamId)))
+    standings.set(teamId, await standingIn(q, teamId, user.id));
+  return standings;
+}

@@ -1,0 +1,105 @@
+import { sql } from 'kysely';
+import { fold } from '@election-platform/contract/text';
+import { pageOf } from '../../platform/paging.js';
+import { found } from '../../platform/refusal.js';
+import { matchingWords } from '../../platform/search.js';
+import { countTasksBySeat, tasksOfBranch } from '../tasks/queries.js';
+import { viewOfMember } from './member-view.js';
+import { inBranch } from './paths.js';
+import { mayRemove } from './removal.js';
+import { countSeats, searchScope } from './seats.js';
+import { reaches, requireStanding, seatInReach } from './standing.js';
+import { ownerOf, seatsAbove } from './tree.js';
+
+const count = (eb) => eb.fn.countAll().as('count');
+
+async function treeRows(q, seats, now) {
+  const ids = seats.map((seat) => seat.id);
+  const [tasks, family] = await Promise.all([
+    countTasksBySeat(q, ids, now),
+    q
+      .selectFrom('teamMembers as seat')
+      .leftJoin('teamMembers as lead', 'lead.id', 'seat.parentMemberId')
+      .select(['seat.id', 'lead.name as leadName'])
+      .select((eb) =>
+        eb
+          .selectFrom('teamMembers')
+          .select(count)
+          .whereRef('parentMemberId', '=', 'seat.id')
+          .as('directCount'),
+      )
+      .where('seat.id', 'in', ids)
+      .execute(),
+  ]);
+  const familyOf = new Map(family.map((row) => [row.id, row]));
+  // A seat removed between the two reads is left out.
+  return seats
+    .filter((seat) => familyOf.has(seat.id))
+    .map((seat) => ({ ...viewOfMember(seat, now), ...familyOf.get(seat.id), ...tasks(seat.id) }));
+}
+
+async function seatsUnder(q, standing, under) {
+  const seats = q.selectFrom('teamMembers').selectAll();
+  const inTeam = seats.where('teamId', '=', standing.team.id);
+  if (!under) return standing.manages ? inTeam : seats.where(inBranch(standing.branch));
+  if (under !== 'top') return inTeam.where('parentMemberId', '=', (await seatInReach(q, standing, under)).id);
+  return standing.manages
+    ? inTeam.where('parentMemberId', 'is', null)
+    : seats.where('id', '=', standing.member.id);
+}
+
+export async function listMembers({ db, clock }, user, { teamId, under, status, q, ...page }) {
+  const standing = await requireStanding(db.read, teamId, user);
+  let seats = matchingWords(await seatsUnder(db.read, standing, under), searchScope(teamId), 'id', q);
+  if (status) seats = seats.where('joinedAt', status === 'active' ? 'is not' : 'is', null);
+  const order = { by: ['sortName', 'id'], direction: 'asc' };
+  return pageOf(seats, page, order, (rows) => treeRows(db.read, rows, clock.now()));
+}
+
+export async function viewOfChain(q, standing, seat) {
+  const { name, phone, email } = await ownerOf(q, standing.team);
+  const leads = (await seatsAbove(q, seat)).map((lead) => ({
+    memberId: lead.id,
+    name: lead.name,
+    phone: lead.phone,
+    email: lead.email,
+    joined: lead.userId !== null,
+    canOpen: reaches(standing, lead),
+  }));
+  return [...leads, { memberId: null, name, phone, email, joined: true, canOpen: false }];
+}
+
+export async function getMember({ db, clock }, user, { teamId, memberId }) {
+  const standing = await requireStanding(db.read, teamId, user);
+  const seat = await seatInReach(db.read, standing, memberId);
+  const isMe = seat.userId === user.id;
+  return {
+    ...found((await treeRows(db.read, [seat], clock.now()))[0]),
+    chain: await viewOfChain(db.read, standing, seat),
+    branchCount: (await countSeats(db.read, seat)) - 1,
+    isMe,
+    can: {
+      edit: standing.manages || !isMe,
+      move: standing.manages,
+      grant: standing.isOwner && seat.userId !== null,
+      remove: mayRemove(standing, seat),
+    },
+  };
+}
+
+export async function listTeamAreas({ db }, user, { teamId, of, q, ...page }) {
+  const standing = await requireStanding(db.read, teamId, user);
+  const [rows, column] =
+    of === 'tasks'
+      ? [tasksOfBranch(db.read, standing), 'area']
+      : [db.read.selectFrom('teamMembers').where(inBranch(standing.branch)), 'areaName'];
+  const areas = rows
+    .select((eb) => ['areaKey', eb.fn.min(column).as('name'), count(eb)])
+    .where('areaKey', '!=', '')
+    // Unlike LIKE, this gives % and _ no meaning.
+    .$if(Boolean(q), (query) => query.where(sql`replace("areaKey", ${fold(q)}, '') != "areaKey"`))
+    .groupBy('areaKey');
+  return pageOf(areas, page, { by: ['areaKey'], direction: 'asc' }, (groups) =>
+    groups.map(({ areaKey, ...area }) => area),
+  );
+}

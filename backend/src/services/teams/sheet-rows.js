@@ -1,0 +1,57 @@
+import { errorText } from '@election-platform/contract/errors';
+import { contact } from '@election-platform/contract/fields';
+import { TEAM_LIMITS } from '@election-platform/contract/teams';
+import { readPhone } from '../../platform/contacts.js';
+import { refuse } from '../../platform/refusal.js';
+import { readTable } from '../../platform/tables/read-table.js';
+
+const CONTACT_HEADERS = ['phone or email', 'phone', 'phone number', 'mobile', 'email', 'email address'];
+const LEAD_HEADERS = ['lead', 'leads', 'leader', 'supervisor'].flatMap((lead) =>
+  ['contact', 'phone', 'email', ''].map((kind) => `${lead} ${kind}`),
+);
+const FIELDS = {
+  name: { required: true, max: 100, headers: ['full name', 'member'] },
+  // A sheet with a column for each leaves the phone blank for some people.
+  contact: { max: 254, headers: CONTACT_HEADERS },
+  email: { max: 254, headers: ['email address'] },
+  lead: { max: 254, headers: [...LEAD_HEADERS, 'reports to'] },
+  area: { max: 100, headers: ['area name', 'ward'] },
+};
+const NOBODY = /^(n\/a|none|[-–—])$/i;
+
+/** The stored form of a typed phone number or e-mail address, with a problem in its place if it is neither. */
+function storedContact(config, typed, label, problems) {
+  if (!typed || NOBODY.test(typed)) return null;
+  // Spreadsheets keep a leading + by putting an apostrophe before it.
+  const bare = typed.replace(/^'/, '');
+  const isEmail = bare.includes('@');
+  const value = isEmail ? contact.email.safeParse(bare).data : readPhone(config, bare);
+  if (!value) problems.push(`${label} “${typed}”: ${errorText(isEmail ? 'bad_email' : 'bad_phone')}`);
+  return value ?? null;
+}
+
+function personOf(config, { row, values, problems }) {
+  const contacts = [...new Set([values.contact, values.email])]
+    .filter((typed) => typed && !NOBODY.test(typed))
+    .map((typed) => storedContact(config, typed, 'Contact', problems));
+  if (!contacts.length) problems.push(errorText('contact_needed'));
+  return {
+    row,
+    name: values.name ?? null,
+    areaName: values.area ?? '',
+    phone: contacts.find((value) => value && !value.includes('@')) ?? null,
+    email: contacts.find((value) => value?.includes('@')) ?? null,
+    leadContact: storedContact(config, values.lead, 'Lead', problems),
+    problems,
+  };
+}
+
+/** A sheet's people as `{ row, name, phone, email, areaName, leadContact, problems }`. */
+export async function readPeople(config, file) {
+  const people = [];
+  for await (const chunk of readTable(file.path, { fields: FIELDS })) {
+    people.push(...chunk.map((record) => personOf(config, record)));
+    if (people.length > TEAM_LIMITS.sheetRows) refuse('sheet_too_long', { field: 'file' });
+  }
+  return people;
+}
