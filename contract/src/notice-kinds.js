@@ -21,8 +21,14 @@ export const NOTICE_KINDS = {
     update: 'The author of a complaint posted an update',
   }),
   'petition.filed': kind('petitions', '/complaints/:id', 'A new complaint was filed in your constituency'),
-  'task.assigned': kind('tasks', '/tasks/:id', 'You have a new task', { inherited: 'A task has passed to you' }),
-  'task.updated': kind('tasks', '/tasks/:id', 'A task has changed', { done: 'A task is done', blocked: 'A task is blocked', reopened: 'A task was reopened' }),
+  'task.assigned': kind('tasks', '/tasks/:id', 'You have a new task', {
+    inherited: 'A task has passed to you',
+  }),
+  'task.updated': kind('tasks', '/tasks/:id', 'A task has changed', {
+    done: 'A task is done',
+    blocked: 'A task is blocked',
+    reopened: 'A task was reopened',
+  }),
   'task.commented': kind('tasks', '/tasks/:id', 'A task has a new comment'),
   'task.overdue': kind('tasks', '/tasks/:id', 'A task is overdue'),
   'report.created': kind('reports', '/reports/:id', 'You have a new report', {
