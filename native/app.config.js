@@ -10,7 +10,8 @@ const { brand } = palettes.light;
 
 // Firebase's plugins fail the build when a service file is missing.
 const FIREBASE_FILES = { android: './google-services.json', ios: './GoogleService-Info.plist' };
-const firebase = Object.values(FIREBASE_FILES).every((file) => existsSync(path.join(__dirname, file)));
+const isPresent = (file) => existsSync(path.join(__dirname, file));
+const firebase = Object.values(FIREBASE_FILES).every(isPresent);
 const firebasePlugins = [
   '@react-native-firebase/app',
   '@react-native-firebase/crashlytics',
@@ -27,6 +28,8 @@ module.exports = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
+    // Lets an emergency through a Focus mode.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     ...(firebase && { googleServicesFile: FIREBASE_FILES.ios }),
   },
   android: {
@@ -36,12 +39,13 @@ module.exports = {
     allowBackup: false,
     blockedPermissions: [
       'READ_EXTERNAL_STORAGE',
-      'WRITE_EXTERNAL_STORAGE',
       'READ_MEDIA_IMAGES',
       'READ_MEDIA_VIDEO',
+      'RECEIVE_BOOT_COMPLETED',
       'SYSTEM_ALERT_WINDOW',
     ].map((name) => `android.permission.${name}`),
-    ...(firebase && { googleServicesFile: FIREBASE_FILES.android }),
+    // Android's pushes need this file, with or without crash reports.
+    ...(isPresent(FIREBASE_FILES.android) && { googleServicesFile: FIREBASE_FILES.android }),
   },
   web: { output: 'single', favicon: './assets/logo.png', themeColor: brand },
   experiments: { reactCompiler: true },

@@ -3,6 +3,7 @@
 const { version, files } = self.BUILD;
 
 const CACHE = `app-${version}`;
+const SERVER_ONLY = /^\/(api\/|p\/|delete-account)/;
 const PATIENCE_MS = 5000;
 
 self.addEventListener('install', (event) => {
@@ -34,7 +35,7 @@ async function page(request) {
 self.addEventListener('fetch', (event) => {
   const { request } = event;
   const { origin, pathname } = new URL(request.url);
-  if (request.method !== 'GET' || origin !== self.location.origin || pathname.startsWith('/api/')) return;
+  if (request.method !== 'GET' || origin !== self.location.origin || SERVER_ONLY.test(pathname)) return;
   const path = decodeURI(pathname);
   if (request.mode === 'navigate') event.respondWith(page(request));
   else if (files.includes(path))

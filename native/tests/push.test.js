@@ -10,7 +10,9 @@ import { standIn } from './support/stand-in';
 
 jest.mock('expo-device', () => ({ isDevice: true }));
 jest.mock('expo-constants', () => ({ expoConfig: { extra: { eas: { projectId: 'project' } } } }));
-jest.mock('expo-notifications/build/warnOfExpoGoPushUsage');
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+jest.mock('expo-notifications/build/NotificationChannelManager', () => ({}));
+jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}));
 // Every function of the real package, doing nothing: one that it lacks cannot be called here either.
 jest.mock('expo-notifications', () => jest.createMockFromModule('expo-notifications/build/index'));
 

@@ -11,7 +11,9 @@ jest.mock('expo-router', () => ({ useIsFocused: () => true }));
 
 const ada = sessionOf('Ada');
 const show = (hook) => renderHook(hook, { wrapper: QueryProvider });
-const settle = () => act(() => jest.advanceTimersByTimeAsync(5000));
+async function settle() {
+  for (let second = 0; second < 5; second++) await act(() => jest.advanceTimersByTimeAsync(1000));
+}
 const onDisk = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 
 jest.useFakeTimers();
@@ -60,7 +62,6 @@ test('what was read opens again after two restarts in airplane mode', async () =
   for (const offline of [undefined, true, true]) {
     const { result, unmount } = show(() => useCall('countUnread'));
     await settle();
-    await settle();
     expect(result.current.data).toEqual({ count: 7 });
     expect(result.current.error?.offline).toBe(offline);
     unmount();
@@ -86,7 +87,6 @@ test.each([
 ])('%s takes a private reply off the screen and the disk', async (_, happen) => {
   standIn.countUnread.mockResolvedValue({ count: 'private' });
   const { result } = show(() => useCall('countUnread'));
-  await settle();
   await settle();
   expect(await onDisk()).toContain('private');
 

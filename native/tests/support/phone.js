@@ -1,4 +1,4 @@
-import { User } from '@election-platform/contract/accounts';
+import { calls } from '@election-platform/contract/calls';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Directory, File, Paths } from 'expo-file-system';
 import { randomUUID } from 'node:crypto';
@@ -8,7 +8,7 @@ import { resetStandIn } from './stand-in';
 /** What signing in gives. */
 export const sessionOf = (name, roles = ['citizen']) => ({
   token: `token-of-${name}`,
-  user: { ...fixtureFor(User), name, roles },
+  user: { ...fixtureFor(calls.getMe.output), name, roles },
 });
 
 /** A phone on which the app has just been installed. */

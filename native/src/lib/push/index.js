@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import * as Device from 'expo-device';
+import * as Notifications from 'expo-notifications';
 import i18next from 'i18next';
 import { useEffect } from 'react';
 import { Linking, Platform } from 'react-native';
@@ -7,9 +8,6 @@ import { api } from '../api';
 import { onWake } from '../connection';
 import { onUserChange, useSession } from '../session';
 import { refreshSoon } from '../socket';
-
-// Merely loading this package throws in Expo Go on Android.
-const notifications = () => require('expo-notifications');
 
 const projectId = () => Constants.expoConfig?.extra?.eas?.projectId;
 const isPossible = () =>
@@ -20,13 +18,13 @@ let registeredSession = null;
 // Android 13 shows its permission prompt only once a channel exists.
 async function createChannels() {
   if (Platform.OS !== 'android') return;
-  await notifications().setNotificationChannelAsync('default', {
+  await Notifications.setNotificationChannelAsync('default', {
     name: i18next.t('notifications:channel.default'),
-    importance: notifications().AndroidImportance.DEFAULT,
+    importance: Notifications.AndroidImportance.DEFAULT,
   });
-  await notifications().setNotificationChannelAsync('emergency', {
+  await Notifications.setNotificationChannelAsync('emergency', {
     name: i18next.t('notifications:channel.emergency'),
-    importance: notifications().AndroidImportance.MAX,
+    importance: Notifications.AndroidImportance.MAX,
     vibrationPattern: [0, 600, 200, 600, 200, 600],
   });
 }
@@ -34,7 +32,7 @@ async function createChannels() {
 /** `on`, `off` (not asked yet), `blocked` (only the phone's settings can allow it) or `unavailable`. */
 export async function pushStatus() {
   if (!isPossible()) return 'unavailable';
-  const { granted, canAskAgain } = await notifications().getPermissionsAsync();
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
   if (granted) return 'on';
   return canAskAgain ? 'off' : 'blocked';
 }
@@ -44,7 +42,7 @@ async function registerDevice() {
   try {
     if (!session || session === registeredSession || (await pushStatus()) !== 'on') return;
     await createChannels();
-    const { data } = await notifications().getExpoPushTokenAsync({ projectId: projectId() });
+    const { data } = await Notifications.getExpoPushTokenAsync({ projectId: projectId() });
     await api.registerDevice({ token: data, platform: Platform.OS });
     registeredSession = session;
   } catch {
@@ -58,7 +56,7 @@ export async function enablePush() {
   if (status === 'blocked') await Linking.openSettings();
   if (status === 'off') {
     await createChannels();
-    await notifications().requestPermissionsAsync();
+    await Notifications.requestPermissionsAsync();
   }
   await registerDevice();
   return pushStatus();
@@ -67,7 +65,7 @@ export async function enablePush() {
 /** Registers this phone for each session once permission is given. It never prompts. */
 export function startPush() {
   if (!isPossible()) return () => {};
-  notifications().setNotificationHandler({
+  Notifications.setNotificationHandler({
     async handleNotification({ request }) {
       refreshSoon();
       const shouldPlaySound = Boolean(request.content.data?.urgent);
@@ -76,7 +74,7 @@ export function startPush() {
   });
   const stops = [
     onWake(registerDevice),
-    onUserChange((userId) => (userId ? registerDevice() : notifications().dismissAllNotificationsAsync())),
+    onUserChange((userId) => (userId ? registerDevice() : Notifications.dismissAllNotificationsAsync())),
   ];
   registerDevice();
   return () => stops.forEach((stop) => stop());
@@ -88,11 +86,11 @@ export function usePushTaps(onTap) {
     if (!isPossible()) return undefined;
     function handle(response) {
       if (!response) return;
-      notifications().clearLastNotificationResponse();
+      Notifications.clearLastNotificationResponse();
       onTap(response.notification.request.content.data ?? {});
     }
-    handle(notifications().getLastNotificationResponse());
-    const subscription = notifications().addNotificationResponseReceivedListener(handle);
+    handle(Notifications.getLastNotificationResponse());
+    const subscription = Notifications.addNotificationResponseReceivedListener(handle);
     return () => subscription.remove();
   }, [onTap]);
 }

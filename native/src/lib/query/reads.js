@@ -25,7 +25,7 @@ export function useCall(name, input = {}, options = {}) {
     ...useReadOptions(name, input, options),
     queryFn: ({ signal }) => api[name](input, { signal }),
   });
-  return isWithdrawn(query.error) ? { ...query, data: undefined } : query;
+  return { ...query, data: isWithdrawn(query.error) ? undefined : query.data };
 }
 
 /** Reads a list page by page. Adds flat `items`, `firstPage` for a list's other fields, and `loadMore`. */
