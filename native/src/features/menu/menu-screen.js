@@ -3,7 +3,7 @@ import { Avatar, CountBadge, FeedRow, MenuGroup, Row, Screen } from '@/component
 import { useOutbox } from '@/lib/outbox';
 import { useSession } from '@/lib/session';
 import { useSignInHref } from '@/lib/sign-in-gate';
-import { useModules } from './modules';
+import { describeAccount, useModules } from './modules';
 
 function AccountCard({ user }) {
   const { t } = useTranslation('home');
@@ -18,12 +18,11 @@ function AccountCard({ user }) {
         href={href}
       />
     );
-  const roles = user.roles.map((role) => t(`common:roles.${role}`));
   return (
     <FeedRow
       left={<Avatar name={user.name} size={48} />}
       title={user.name}
-      detail={[...roles, user.constituencyName].filter(Boolean).join(' · ')}
+      detail={describeAccount(user, t)}
       href="/settings"
     />
   );

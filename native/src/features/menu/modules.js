@@ -1,8 +1,9 @@
+import { useMyTeams } from '@/features/teams/use-my-teams';
 import { useSession } from '@/lib/session';
 
 const POLLSTERS = ['candidate', 'organisation', 'observer', 'news'];
 
-// `needs` lists roles, any of which opens the module. Every account holds `citizen`.
+// `needs` lists roles and parts in a team, any of which opens the module.
 const GROUPS = {
   work: [
     { key: 'inbox', icon: 'inbox', href: '/inbox', needs: ['candidate', 'aide'] },
@@ -48,7 +49,14 @@ const ACTIONS = [
 /** A person's roles, and the parts that they play in teams. */
 function useStanding() {
   const { user } = useSession();
-  return user?.roles ?? [];
+  const teams = useMyTeams().data?.items ?? [];
+  const parts = teams.flatMap(({ role, readsInbox, usesVoterLists }) => [
+    role !== 'owner' && 'member',
+    role !== 'member' && 'lead',
+    readsInbox && 'aide',
+    usesVoterLists && 'canvasser',
+  ]);
+  return [...(user?.roles ?? []), ...parts];
 }
 
 const openTo = (standing, entries) =>
@@ -62,3 +70,6 @@ export function useModules() {
 }
 
 export const useActions = () => openTo(useStanding(), ACTIONS);
+
+export const describeAccount = (user, t) =>
+  [...user.roles.map((role) => t(`common:roles.${role}`)), user.constituencyName].filter(Boolean).join(' · ');
