@@ -1,0 +1,1 @@
+export { AlertComposer as default } from '@/features/alerts/alert-composer';

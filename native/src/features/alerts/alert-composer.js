@@ -1,0 +1,149 @@
+import { ALERT_LENGTH } from '@election-platform/contract/alerts';
+import { router } from 'expo-router';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  ChoiceField,
+  Empty,
+  FormError,
+  IconButton,
+  QueryState,
+  Screen,
+  TextField,
+  toast,
+  useConfirm,
+  useLeaveGuard,
+} from '@/components';
+import { AreaField } from '@/features/areas/area-field';
+import { MemberPicker } from '@/features/teams/member-picker';
+import { useCallForm } from '@/lib/form';
+import { formatNumber } from '@/lib/format';
+import { useAction, useCall } from '@/lib/query';
+import { AudiencePreview } from './audience-preview';
+
+const ANY_AREA = 'any';
+const ICONS = { constituency: 'map-pin', team: 'users' };
+
+function targetOf(targets, { choice, areaId, branches }) {
+  if (choice === ANY_AREA) return areaId ? { targetKind: 'constituency', targetId: areaId } : undefined;
+  if (branches?.[choice]) return { targetKind: 'subtree', targetId: branches[choice] };
+  const chosen = targets.find(({ targetId }) => targetId === choice);
+  return chosen && { targetKind: chosen.targetKind, targetId: choice };
+}
+
+function blockerOf(audience) {
+  if (audience?.leftToday === 0) return 'usedUp';
+  if (audience?.audienceSize === 0) return 'nobody';
+  return audience ? null : 'noAudience';
+}
+
+function ComposerForm({ targets, anyConstituency }) {
+  const { t } = useTranslation('alerts');
+  const confirm = useConfirm();
+  const options = [
+    ...targets.map(({ targetKind, targetId, name }) => ({
+      value: targetId,
+      label: name,
+      hint: t(`compose.${targetKind}`),
+      icon: ICONS[targetKind],
+    })),
+    ...(anyConstituency
+      ? [{ value: ANY_AREA, label: t('compose.anyArea'), hint: t('official'), icon: 'shield' }]
+      : []),
+  ];
+  const form = useCallForm('sendAlert', {
+    defaultValues: {
+      choice: options.length === 1 ? options[0].value : null,
+      areaId: null,
+      branches: {},
+      text: '',
+    },
+    toInput: (values) => ({ text: values.text, ...targetOf(targets, values) }),
+    fieldFor: { targetKind: 'choice', targetId: 'choice' },
+  });
+  const { control } = form;
+  const values = useWatch({ control });
+  const target = targetOf(targets, values);
+  const preview = useCall('previewAlert', target, { enabled: Boolean(target), persist: false });
+  const send = useAction('sendAlert');
+  const allowLeaving = useLeaveGuard(Boolean(values.text));
+  const blocker = blockerOf(preview.data);
+  const isTeam = targets.some(
+    ({ targetKind, targetId }) => targetKind === 'team' && targetId === values.choice,
+  );
+
+  async function confirmAndSend(input) {
+    const count = preview.data.audienceSize;
+    const title = t('compose.confirm', { count, number: formatNumber(count) });
+    if (!(await confirm({ title, text: t('compose.final'), action: t('compose.sendNow'), icon: 'send' })))
+      return;
+    const { id } = await send.mutateAsync(input);
+    allowLeaving();
+    toast(t('compose.sent'));
+    router.replace(`/alerts/${id}`);
+  }
+
+  const footer = (
+    <>
+      <FormError form={form} />
+      <Button
+        label={t('compose.send')}
+        icon="send"
+        busy={form.submitting}
+        disabled={Boolean(blocker)}
+        reason={blocker && t(`compose.${blocker}`)}
+        onPress={form.submit(confirmAndSend)}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('compose.title')}
+      access="user"
+      footer={footer}
+      actions={<IconButton icon="clock" label={t('sent.title')} href="/alerts/sent" />}
+    >
+      <ChoiceField
+        control={control}
+        name="choice"
+        label={t('compose.audience')}
+        layout="list"
+        options={options}
+      />
+      {values.choice === ANY_AREA && <AreaField control={control} name="areaId" label={t('compose.area')} />}
+      {isTeam && (
+        <MemberPicker
+          key={values.choice}
+          control={control}
+          name={`branches.${values.choice}`}
+          teamId={values.choice}
+          label={t('compose.branch')}
+          noneLabel={t('compose.wholeBranch')}
+        />
+      )}
+      {target && <AudiencePreview query={preview} />}
+      <TextField
+        control={control}
+        name="text"
+        label={t('compose.message')}
+        multiline
+        maxLength={ALERT_LENGTH}
+      />
+    </Screen>
+  );
+}
+
+export function AlertComposer() {
+  const { t } = useTranslation('alerts');
+  const query = useCall('listAlertTargets');
+  if (query.data?.anyConstituency || query.data?.targets.length) return <ComposerForm {...query.data} />;
+  return (
+    <Screen title={t('compose.title')} access="user">
+      <QueryState query={query}>
+        {() => <Empty icon="volume-2" title={t('compose.none.title')} text={t('compose.none.text')} />}
+      </QueryState>
+    </Screen>
+  );
+}
