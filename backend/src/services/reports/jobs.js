@@ -1,0 +1,3 @@
+import { repeatEmergency } from './emergencies.js';
+
+export const jobs = { repeatEmergency: { run: repeatEmergency } };
