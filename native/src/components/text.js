@@ -1,5 +1,5 @@
 import { Children } from 'react';
-import { Text as NativeText } from 'react-native';
+import { StyleSheet, Text as NativeText } from 'react-native';
 import { directionStyle } from '@/lib/direction';
 
 const VARIANTS = {
@@ -33,7 +33,8 @@ export function Text({ variant = 'body', tone = 'ink', level, className = '', st
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`}
-      style={[directionStyle(words, className), style]}
+      // On the web NativeWind pushes classes into a style array, which the React Compiler would then reuse.
+      style={StyleSheet.flatten([directionStyle(words, className), style])}
       {...props}
     >
       {children}

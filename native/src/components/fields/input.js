@@ -25,7 +25,7 @@ export function Input({ label, hint, error, kind, right, value, multiline, maxLe
           placeholderTextColor={colors.muted}
           textAlignVertical={multiline ? 'top' : 'center'}
           className={`font-normal text-[16px] text-ink ${boxClasses(error)} ${right ? 'pr-12' : ''}`}
-          style={[directionStyle(value), multiline && { minHeight: 120 }]}
+          style={{ ...directionStyle(value), ...(multiline && { minHeight: 120 }) }}
           {...{ value, multiline, maxLength }}
           {...KINDS[kind]}
           {...props}
