@@ -1,0 +1,54 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button, Callout, FormError, goBack, QueryState, Screen, toast, useLeaveGuard } from '@/components';
+import { useCallForm } from '@/lib/form';
+import { useAction, useCall } from '@/lib/query';
+import { PlaceFields, ProblemFields } from './fields';
+
+function Editor({ complaint: { id, title, body, category, place, lat, lng, viewer } }) {
+  const { t } = useTranslation('complaints');
+  const form = useCallForm('editComplaint', {
+    defaultValues: { complaintId: id, title, body, category, place: place ?? '', lat, lng },
+  });
+  const edit = useAction('editComplaint');
+  const allowLeaving = useLeaveGuard(useFormState({ control: form.control }).isDirty);
+
+  async function save(input) {
+    await edit.mutateAsync(input);
+    allowLeaving();
+    toast(t('edit.saved'));
+    goBack();
+  }
+
+  const footer = (
+    <>
+      <FormError form={form} />
+      <Button
+        label={t('edit.save')}
+        busy={form.submitting}
+        disabled={!viewer.canEdit}
+        reason={t('edit.frozen')}
+        onPress={form.submit(save)}
+      />
+    </>
+  );
+  return (
+    <Screen title={t('edit.title')} footer={footer}>
+      <Callout text={t('edit.until')} />
+      <ProblemFields control={form.control} />
+      <PlaceFields control={form.control} />
+    </Screen>
+  );
+}
+
+export function EditScreen() {
+  const { t } = useTranslation('complaints');
+  const query = useCall('getComplaint', { complaintId: useLocalSearchParams().id });
+  if (query.data?.viewer.isAuthor) return <Editor complaint={query.data} />;
+  return (
+    <Screen title={t('edit.title')} access="user">
+      <QueryState query={query}>{() => <Callout tone="attention" text={t('edit.notYours')} />}</QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { ChoiceField, LocationField, TextField } from '@/components';
+import { categoryOptions } from '../categories';
+
+export function ProblemFields({ control }) {
+  const { t } = useTranslation('complaints');
+  return (
+    <>
+      <TextField
+        control={control}
+        name="title"
+        label={t('fields.title')}
+        hint={t('fields.titleHint')}
+        maxLength={120}
+      />
+      <ChoiceField
+        control={control}
+        name="category"
+        label={t('fields.category')}
+        options={categoryOptions(t)}
+      />
+      <TextField
+        control={control}
+        name="body"
+        multiline
+        label={t('fields.body')}
+        hint={t('fields.bodyHint')}
+        maxLength={2000}
+      />
+    </>
+  );
+}
+
+export function PlaceFields({ control }) {
+  const { t } = useTranslation('complaints');
+  return (
+    <>
+      <TextField
+        control={control}
+        name="place"
+        label={t('fields.place')}
+        hint={t('fields.placeHint')}
+        maxLength={200}
+      />
+      <LocationField control={control} hint={t('fields.locationHint')} />
+    </>
+  );
+}

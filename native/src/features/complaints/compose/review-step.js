@@ -1,0 +1,75 @@
+import { PETITION_THRESHOLD } from '@election-platform/contract/complaint-rules';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Callout, Gallery, MenuGroup, Row, Section, SwitchField } from '@/components';
+import { useCall } from '@/lib/query';
+import { CATEGORY_ICONS } from '../categories';
+import { Recipients } from '../recipients';
+import { SimilarComplaints } from './similar-complaints';
+
+function WhoReceives({ constituencyId, constituencyName }) {
+  const { t } = useTranslation('complaints');
+  const { data } = useCall('listComplaintRecipients', { constituencyId });
+  const title = t('review.recipients');
+  if (data) return <Recipients title={title} recipients={data.items} />;
+  return (
+    <MenuGroup title={title}>
+      <Row icon="users" label={t('review.recipientsUnknown', { name: constituencyName })} />
+    </MenuGroup>
+  );
+}
+
+function Answers({ values, onEdit }) {
+  const { t } = useTranslation('complaints');
+  const { title, body, category, constituencyName, place, lat, photos } = values;
+  const where = [place.trim(), lat != null && t('review.exactPosition')].filter(Boolean).join(' · ');
+  return (
+    <Section title={t('review.yours')}>
+      <MenuGroup>
+        <Row
+          icon={CATEGORY_ICONS[category]}
+          label={title}
+          hint={body.trim()}
+          value={t('review.change')}
+          onPress={() => onEdit(0)}
+        />
+        <Row
+          icon="map-pin"
+          label={constituencyName}
+          hint={where}
+          value={t('review.change')}
+          onPress={() => onEdit(1)}
+        />
+      </MenuGroup>
+      <Gallery urls={photos.map(({ uri }) => uri)} />
+    </Section>
+  );
+}
+
+export function ReviewStep({ control, user, onEdit, onSupported }) {
+  const { t } = useTranslation('complaints');
+  const values = useWatch({ control });
+  const exposure = [
+    t('review.publicWords'),
+    values.lat != null && t('review.publicPosition'),
+    values.hideName ? t('review.nameHidden') : t('review.nameShown', { name: user.name }),
+  ];
+  return (
+    <>
+      <SimilarComplaints draft={values} onSupported={onSupported} />
+      <Answers values={values} onEdit={onEdit} />
+      <Section title={t('review.public')}>
+        <Callout text={exposure.filter(Boolean).join('\n')} />
+        <SwitchField
+          control={control}
+          name="hideName"
+          icon="eye-off"
+          label={t('fields.hideName')}
+          hint={t('fields.hideNameHint')}
+        />
+      </Section>
+      <WhoReceives {...values} />
+      <Callout tone="positive" text={t('review.next', { goal: PETITION_THRESHOLD })} />
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { useCallForm } from '@/lib/form';
+import { newId } from '@/lib/ids';
+import { enqueue, useOutbox } from '@/lib/outbox';
+import { callKey, queryClient } from '@/lib/query';
+
+export const STEPS = [
+  { name: 'problem', fields: ['title', 'category', 'body'] },
+  { name: 'place', fields: ['constituencyId', 'place', 'lat', 'lng', 'photos'] },
+  { name: 'review', fields: [] },
+];
+
+const hasContent = ({ title, body, place, photos }) => Boolean(title || body || place || photos.length);
+
+function useSavedAsTyped({ subscribe, getFieldState, trigger }, { save, clear }) {
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback({ values, name }) {
+          if (hasContent(values)) save(values);
+          else clear();
+          // Steps are checked before any submit, and until one the form would leave a mended field's error up.
+          if (name && getFieldState(name).error) trigger(name);
+        },
+      }),
+    [subscribe, getFieldState, trigger, save, clear],
+  );
+}
+
+/** The wizard's form, its step, and sending. `drafts` is the `save` and `clear` of `useDraft`. */
+export function useComposer(defaultValues, drafts) {
+  const form = useCallForm('createComplaint', { defaultValues });
+  const [id] = useState(newId);
+  const [step, setStep] = useState(0);
+  const { save, clear } = drafts;
+  const { getValues } = form;
+  useSavedAsTyped(form, drafts);
+
+  // If the app dies while the queue holds the complaint, its draft must not come back to be sent twice.
+  const isQueued = useOutbox({ call: 'createComplaint', id }).length > 0;
+  useEffect(() => {
+    if (isQueued) save({ ...getValues(), handedOver: true });
+  }, [isQueued, save, getValues]);
+
+  async function deliver(input, values) {
+    const { reply } = await enqueue('createComplaint', { ...input, id }, { photos: values.photos }).catch(
+      (error) => {
+        save(values);
+        throw error;
+      },
+    );
+    if (reply) queryClient.setQueryData(callKey('getComplaint', { complaintId: id }), reply);
+    clear();
+    router.replace(`/complaints/${id}`);
+  }
+
+  async function send() {
+    await form.submit(deliver)();
+    const faulty = STEPS.findIndex(({ fields }) => fields.some((name) => form.getFieldState(name).error));
+    if (faulty >= 0) setStep(faulty);
+  }
+
+  async function next() {
+    if (await form.trigger(STEPS[step].fields, { shouldFocus: true })) setStep(step + 1);
+  }
+
+  return { form, step, setStep, next, send };
+}

@@ -1,0 +1,97 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Button, Callout, Empty, QueryState, Screen } from '@/components';
+import { PendingPhotos } from '@/features/outbox/pending-photos';
+import { useCall } from '@/lib/query';
+import { useWatch } from '@/lib/socket';
+import { Recipients } from '../recipients';
+import { useSupport } from '../use-support';
+import { useUnsentComplaints } from '../use-unsent';
+import { AuthorTools } from './author-tools';
+import { FixVote } from './fix-vote';
+import { HeaderActions } from './header-actions';
+import { History } from './history';
+import { Place } from './place';
+import { Reopening } from './reopening';
+import { Story } from './story';
+import { SupportButton, SupportSummary } from './support';
+import { SupportChart } from './support-chart';
+import { UnsentComplaint } from './unsent-complaint';
+
+function Notices({ complaint: { hiddenReason, duplicateOfId } }) {
+  const { t } = useTranslation('complaints');
+  return (
+    <>
+      {hiddenReason ? (
+        <Callout
+          tone="danger"
+          title={t('hidden.title')}
+          text={t('hidden.reason', { reason: hiddenReason })}
+        />
+      ) : null}
+      {duplicateOfId ? (
+        <Callout title={t('duplicate.title')} text={t('duplicate.text')}>
+          <Button
+            small
+            variant="secondary"
+            className="self-start"
+            label={t('duplicate.open')}
+            href={`/complaints/${duplicateOfId}`}
+          />
+        </Callout>
+      ) : null}
+    </>
+  );
+}
+
+function ComplaintPage({ complaint, onRefresh }) {
+  const { t } = useTranslation('complaints');
+  const supporting = useSupport(complaint);
+  const unconfirmed = supporting.unconfirmed && !complaint.viewer.supported;
+  return (
+    <Screen
+      title={t(complaint.promotedAt ? 'detail.petition' : 'detail.complaint')}
+      subtitle={complaint.constituencyName}
+      actions={<HeaderActions complaint={complaint} />}
+      footer={<SupportButton viewer={complaint.viewer} {...supporting} />}
+      onRefresh={onRefresh}
+    >
+      <Notices complaint={complaint} />
+      <Story complaint={complaint} />
+      <PendingPhotos recordId={complaint.id} />
+      <SupportSummary complaint={complaint} count={complaint.supportCount + Number(unconfirmed)} />
+      <FixVote complaint={complaint} />
+      <Reopening complaint={complaint} />
+      <History complaint={complaint} />
+      {complaint.viewer.isAuthor && <AuthorTools complaint={complaint} />}
+      <Place complaint={complaint} />
+      <SupportChart complaint={complaint} />
+      <Recipients linked title={t('detail.recipients')} recipients={complaint.recipients} />
+    </Screen>
+  );
+}
+
+export function DetailScreen() {
+  const { t } = useTranslation('complaints');
+  const { id } = useLocalSearchParams();
+  const unsent = useUnsentComplaints().find((item) => item.id === id);
+  const query = useCall('getComplaint', { complaintId: id }, { enabled: !unsent });
+  useWatch(query.data?.id);
+
+  if (query.data) return <ComplaintPage key={id} complaint={query.data} onRefresh={query.refetch} />;
+  if (unsent) return <UnsentComplaint item={unsent} />;
+  return (
+    <Screen title={t('detail.complaint')}>
+      {query.error?.status === 404 ? (
+        <Empty
+          icon="flag"
+          title={t('detail.gone')}
+          text={t('detail.goneText')}
+          action={{ label: t('detail.browse'), href: '/complaints' }}
+        />
+      ) : (
+        <QueryState query={query} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { IconButton, toast } from '@/components';
+import { shareLink } from '@/lib/share';
+import { useQuickAction } from './use-quick-action';
+
+export function HeaderActions({ complaint: { id, title, hiddenReason, viewer } }) {
+  const { t } = useTranslation('complaints');
+  const mute = useQuickAction('muteComplaint');
+  const { muted } = viewer;
+
+  async function share() {
+    if ((await shareLink({ path: `/p/${id}`, title })) === 'copied') toast(t('share.copied'));
+  }
+
+  const toggleMute = () =>
+    mute.mutate(
+      { complaintId: id, muted: !muted },
+      { onSuccess: () => toast(t(muted ? 'mute.resumed' : 'mute.muted')) },
+    );
+
+  return (
+    <>
+      {(viewer.isAuthor || viewer.supported) && (
+        <IconButton
+          icon={muted ? 'bell-off' : 'bell'}
+          label={t(muted ? 'mute.resume' : 'mute.action')}
+          disabled={mute.isPending}
+          onPress={toggleMute}
+        />
+      )}
+      {!hiddenReason && <IconButton icon="share-2" label={t('share.action')} onPress={share} />}
+    </>
+  );
+}

@@ -1,0 +1,92 @@
+import { PETITION_THRESHOLD } from '@election-platform/contract/complaint-rules';
+import { useTranslation } from 'react-i18next';
+import { Gallery, Section, StatusBadge, Text, Timeline } from '@/components';
+import { PendingBadge } from '@/features/outbox/pending-badge';
+import { formatDateTime } from '@/lib/format';
+import { useOutbox } from '@/lib/outbox';
+import { STATEMENT_CALLS } from './statement-sheet';
+
+const LOOKS = {
+  acknowledge: { icon: 'eye' },
+  assign: { icon: 'tool' },
+  respond: { icon: 'message-circle' },
+  resolve: { icon: 'check' },
+  reject: { icon: 'x', tone: 'danger' },
+  duplicate: { icon: 'copy', tone: 'neutral' },
+  update: { icon: 'edit-3', tone: 'neutral' },
+  reopen: { icon: 'rotate-ccw', tone: 'attention' },
+};
+const TASK_TONES = { doing: 'attention', done: 'positive', blocked: 'danger' };
+
+function EntryContent({ response: { text, hiddenReason, photoUrls, assignedArea, taskStatus } }) {
+  const { t } = useTranslation('complaints');
+  return (
+    <>
+      {text === null && <Text tone="muted">{t('hidden.entry')}</Text>}
+      {hiddenReason ? <Text tone="danger">{t('hidden.reason', { reason: hiddenReason })}</Text> : null}
+      {assignedArea ? <Text tone="muted">{t('history.workerArea', { area: assignedArea })}</Text> : null}
+      {taskStatus ? (
+        <StatusBadge
+          tone={TASK_TONES[taskStatus]}
+          label={t([`history.task.${taskStatus}`, 'history.task.ended'])}
+        />
+      ) : null}
+      <Gallery urls={photoUrls} />
+    </>
+  );
+}
+
+function entryOf(t, response) {
+  const { id, action, text, byAuthor, authorName, holdsOffice, createdAt } = response;
+  const office = !byAuthor && t(holdsOffice ? 'recipients.holder' : 'recipients.candidate');
+  return {
+    ...LOOKS[action],
+    key: id,
+    at: createdAt,
+    title: t(`history.${action}`, { name: byAuthor ? t('history.author') : authorName }),
+    meta: [office, formatDateTime(createdAt)].filter(Boolean).join(' · '),
+    text,
+    content: <EntryContent response={response} />,
+  };
+}
+
+function milestonesOf(t, { createdAt, promotedAt }) {
+  const milestones = [
+    { key: 'filed', at: createdAt, icon: 'flag', tone: 'neutral' },
+    { key: 'promoted', at: promotedAt, icon: 'users', tone: 'accent' },
+  ];
+  return milestones
+    .filter(({ at }) => at)
+    .map((milestone) => ({
+      ...milestone,
+      title: t(`history.${milestone.key}`, { goal: PETITION_THRESHOLD }),
+      meta: formatDateTime(milestone.at),
+    }));
+}
+
+function unsentEntryOf(t, item) {
+  const action = Object.keys(STATEMENT_CALLS).find((name) => STATEMENT_CALLS[name] === item.call);
+  return {
+    ...LOOKS[action],
+    key: item.id,
+    title: t(`history.${action}`, { name: t('history.author') }),
+    text: item.input.text,
+    content: <PendingBadge item={item} />,
+  };
+}
+
+export function History({ complaint }) {
+  const { t } = useTranslation('complaints');
+  const unsent = useOutbox({ call: Object.values(STATEMENT_CALLS), complaintId: complaint.id }).filter(
+    ({ input }) => !complaint.responses.some(({ byAuthor, text }) => byAuthor && text === input.text),
+  );
+  const items = [
+    ...milestonesOf(t, complaint),
+    ...complaint.responses.map((response) => entryOf(t, response)),
+  ].sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
+  return (
+    <Section title={t('history.title')}>
+      <Timeline items={[...items, ...unsent.map((item) => unsentEntryOf(t, item))]} />
+    </Section>
+  );
+}

@@ -1,0 +1,75 @@
+import { LIMITS } from '@election-platform/contract/limits';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import * as z from 'zod';
+import { Button, FormError, Photo, PhotosField, Sheet } from '@/components';
+import { api, errorMessage } from '@/lib/api';
+import { useCallForm } from '@/lib/form';
+import { useAction } from '@/lib/query';
+
+const Picked = z.object({ photos: z.array(z.unknown()).min(1) });
+
+function PublishedPhoto({ complaintId, url, number }) {
+  const { t } = useTranslation('complaints');
+  const [sure, setSure] = useState(false);
+  const remove = useAction('removeComplaintPhoto');
+  return (
+    <>
+      <View className="flex-row items-center justify-between gap-3 rounded-2xl bg-card p-2">
+        <Photo small url={url} size={64} label={t('common:photos.attached', { number })} />
+        <Button
+          small
+          variant={sure ? 'danger' : 'quiet'}
+          icon="trash-2"
+          label={sure ? t('photos.removeForGood') : t('common:photos.remove', { number })}
+          busy={remove.isPending}
+          onPress={() =>
+            sure ? remove.mutate({ complaintId, mediaId: url.split('/').pop() }) : setSure(true)
+          }
+        />
+      </View>
+      <FormError message={remove.error && errorMessage(remove.error)} />
+    </>
+  );
+}
+
+export function PhotosSheet({ complaint: { id: complaintId, photoUrls }, ...sheet }) {
+  const { t } = useTranslation('complaints');
+  const form = useCallForm(Picked, { defaultValues: { photos: [] } });
+  const attach = useAction('addComplaintPhotos');
+  const room = LIMITS.photosPerItem - photoUrls.length;
+
+  // A photo's own id is its upload's, so that trying again after a failure stores none twice.
+  async function publish({ photos }) {
+    const uploads = await Promise.all(
+      photos.map((file) => api.uploadMedia({ id: file.id, purpose: 'complaint', file })),
+    );
+    await attach.mutateAsync({ complaintId, photoUrls: uploads.map(({ url }) => url) });
+    form.reset();
+    sheet.onClose();
+  }
+
+  const footer = room > 0 && (
+    <>
+      <FormError form={form} />
+      <Button label={t('photos.publish')} busy={form.submitting} onPress={form.submit(publish)} />
+    </>
+  );
+  return (
+    <Sheet {...sheet} title={t('photos.title')} footer={footer}>
+      {photoUrls.map((url, index) => (
+        <PublishedPhoto key={url} complaintId={complaintId} url={url} number={index + 1} />
+      ))}
+      {room > 0 && (
+        <PhotosField
+          control={form.control}
+          name="photos"
+          max={room}
+          label={t('photos.more')}
+          hint={t('fields.photosHint')}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { Button, FormError, Sheet, TextField, toast } from '@/components';
+import { useCallForm } from '@/lib/form';
+import { enqueue } from '@/lib/outbox';
+
+export const STATEMENT_CALLS = {
+  update: 'postComplaintUpdate',
+  resolve: 'resolveOwnComplaint',
+  reopen: 'reopenComplaint',
+};
+
+/** Takes the author's public words for one action. It stays mounted while closed, so that they are kept. */
+export function StatementSheet({ action, complaintId, open, onClose }) {
+  const { t } = useTranslation('complaints', { keyPrefix: 'statement' });
+  const form = useCallForm(STATEMENT_CALLS[action], { defaultValues: { complaintId, text: '' } });
+
+  async function send(input) {
+    const { queued } = await enqueue(STATEMENT_CALLS[action], input);
+    toast(t(queued ? 'queued' : `${action}.done`), queued ? 'attention' : 'positive');
+    form.reset();
+    onClose();
+  }
+
+  const footer = (
+    <>
+      <FormError form={form} />
+      <Button label={t(`${action}.send`)} busy={form.submitting} onPress={form.submit(send)} />
+    </>
+  );
+  return (
+    <Sheet open={open} onClose={onClose} title={t(`${action}.title`)} footer={footer}>
+      <TextField
+        control={form.control}
+        name="text"
+        multiline
+        maxLength={2000}
+        label={t(`${action}.label`)}
+        hint={t(`${action}.hint`)}
+      />
+    </Sheet>
+  );
+}
