@@ -7,6 +7,7 @@ import { shareAsync } from 'expo-sharing';
 import { Linking, Platform, Share } from 'react-native';
 import { errorMessage } from '@/lib/api';
 import { downloadCall, pickDocuments } from '@/lib/files';
+import { forgetCachedFiles } from '@/lib/files/device-files';
 import '@/lib/i18n';
 import { currentPosition } from '@/lib/location';
 import { pickPhotos } from '@/lib/photos';
@@ -15,6 +16,7 @@ import { composeMessage, openWebPage, shareLink } from '@/lib/share';
 import { pickedPhoto, sessionOf } from './support/phone';
 
 jest.mock('expo-document-picker');
+jest.mock('expo-image', () => ({ Image: { clearMemoryCache: jest.fn(), clearDiskCache: jest.fn() } }));
 jest.mock('expo-image-picker');
 jest.mock('expo-location');
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -53,7 +55,7 @@ test('a picked document is ready to upload', async () => {
   expect(await pickDocuments()).toEqual([{ uri, name: 'voters.csv', type: 'text/csv', size: 13 }]);
 });
 
-test('a download is fetched as the user and offered through the share sheet', async () => {
+test('a download is fetched as the user, offered through the share sheet, and not left for the next user', async () => {
   await startSession(sessionOf('Ada'));
   const headers = new Map([['Content-Type', 'text/csv; charset=utf-8']]);
   global.fetch = jest.fn(async () => ({
@@ -66,6 +68,9 @@ test('a download is fetched as the user and offered through the share sheet', as
   const [uri, options] = shareAsync.mock.calls[0];
   expect(fetch.mock.calls[0][1].headers).toEqual({ Authorization: 'Bearer token-of-Ada' });
   expect([await new File(uri).text(), options]).toEqual(['a,b', { mimeType: 'text/csv' }]);
+
+  await forgetCachedFiles();
+  expect(new File(uri).exists).toBe(false);
 });
 
 test('location gives a recent fix, and nothing when it is denied or never comes', async () => {

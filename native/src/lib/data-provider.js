@@ -1,12 +1,13 @@
 import { useEffect } from 'react';
 import { watchConnection } from './connection';
-import { startCrashReports } from './crash';
+import { reportCrash, startCrashReports } from './crash';
+import { forgetCachedFiles } from './files/device-files';
 import { keepAppOffline } from './offline-shell';
 import { onOtherTabChange } from './other-tabs';
 import { startOutbox } from './outbox/sender';
 import { startPush } from './push';
 import { QueryProvider, useCall } from './query';
-import { restoreSession, setUser } from './session';
+import { onUserChange, restoreSession, setUser } from './session';
 import { startSocket } from './socket';
 
 // Roles change on the server, so the saved account is refreshed with everything else.
@@ -24,7 +25,13 @@ export function DataProvider({ children }) {
     startCrashReports();
     watchConnection();
     keepAppOffline();
-    const stops = [startOutbox(), startSocket(), startPush(), onOtherTabChange('session-', restoreSession)];
+    const stops = [
+      startOutbox(),
+      startSocket(),
+      startPush(),
+      onOtherTabChange('session-', restoreSession),
+      onUserChange((_userId, formerId) => formerId && forgetCachedFiles().catch(reportCrash)),
+    ];
     restoreSession();
     return () => stops.forEach((stop) => stop());
   }, []);

@@ -18,7 +18,7 @@ export function FeedScreen() {
   const [newest] = feed.items;
 
   // Only up to what is on screen: one that arrives meanwhile stays unread.
-  const footer = unread > 0 && newest && (
+  const markAllButton = unread > 0 && newest && (
     <Button
       small
       variant="secondary"
@@ -36,12 +36,16 @@ export function FeedScreen() {
       access="user"
       scroll={false}
       actions={<IconButton icon="sliders" label={t('settings.title')} href="/settings/notifications" />}
-      footer={footer}
     >
       <PagedList
         query={feed}
         renderItem={renderItem}
-        header={<PushOffer />}
+        header={
+          <>
+            <PushOffer />
+            {markAllButton}
+          </>
+        }
         empty={{ icon: 'bell', title: t('empty.title'), text: t('empty.text') }}
       />
     </Screen>

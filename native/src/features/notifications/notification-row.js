@@ -10,12 +10,13 @@ export function NotificationRow({ notice }) {
   const { t } = useTranslation('notifications');
   const { topic, path, text, textKey } = describeNotice(notice);
   const isAlert = notice.kind === 'alert.sent';
+  const calmTone = notice.read ? 'positive' : 'accent';
   return (
     <FeedRow
       href={path}
       onPress={() => notice.read || markRead(notice)}
       icon={notice.urgent ? 'alert-triangle' : TOPIC_ICONS[topic]}
-      tone={notice.urgent ? 'danger' : 'positive'}
+      tone={notice.urgent ? 'danger' : calmTone}
       title={(isAlert && notice.from) || t(`kinds.${textKey}`, { defaultValue: text })}
       detail={isAlert ? notice.title : [notice.from, notice.title].filter(Boolean).join(': ')}
       meta={formatAge(notice.createdAt)}

@@ -12,3 +12,6 @@ export async function saveFile({ name, type, content }) {
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), 60_000);
 }
+
+/** A browser keeps no copies of its own for the app. */
+export const forgetCachedFiles = async () => {};
