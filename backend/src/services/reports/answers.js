@@ -1,4 +1,3 @@
-import { newId } from '../../db/rows.js';
 import { once } from '../../platform/once.js';
 import { refuse, refuseIf } from '../../platform/refusal.js';
 import { notify } from '../notifications/notify.js';
@@ -16,7 +15,7 @@ const answer =
   (noticeKind, decide) =>
   ({ db }, user, { id, reportId, text }) =>
     db.write(async (tx) => {
-      await once(tx, user, id, noticeKind, async () => {
+      await once(tx, user, id, noticeKind, async (eventId) => {
         const report = await lockReport(tx, user, reportId);
         const readers = await announceChange(tx, report);
         const events = await eventsOf(tx, reportId);
@@ -25,7 +24,7 @@ const answer =
         await tx.updateTable('reports').set(changes).where('id', '=', reportId).execute();
         await tx
           .insertInto('reportEvents')
-          .values({ ...event, id: newId(), reportId, actorId: user.id, createdAt: tx.now })
+          .values({ ...event, id: eventId, reportId, actorId: user.id, createdAt: tx.now })
           .execute();
         await leaveReceipt(tx, user, report);
         const recipients = readers.all.filter((userId) => userId !== user.id && tell.includes(userId));

@@ -1,0 +1,7 @@
+export const LOOKS = {
+  status: { icon: 'radio', tone: 'positive' },
+  situation: { icon: 'eye', tone: 'attention' },
+  emergency: { icon: 'alert-triangle', tone: 'danger' },
+};
+
+export const isUntaken = (report) => report.type === 'emergency' && !report.takenAt;

@@ -1,0 +1,53 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Empty, Loading, QueryState, Screen } from '@/components';
+import { useMyTeams } from '@/features/teams/use-my-teams';
+import { useDraft } from '@/lib/drafts';
+import { ReportForm } from './report-form';
+
+export function NewReportScreen() {
+  const { t } = useTranslation('reports');
+  const { type, teamId, taskId, gigId } = useLocalSearchParams();
+  const isEmergency = type === 'emergency' && !gigId;
+  const myTeams = useMyTeams();
+  const teams = myTeams.data?.items.filter((team) => team.lead) ?? [];
+  // An emergency keeps a draft of its own, so it never opens on half of another report.
+  const drafts = useDraft(`report-${isEmergency ? type : (gigId ?? taskId ?? 'team')}`);
+
+  if (drafts.ready && (gigId || teams.length)) {
+    const team =
+      [teamId, drafts.draft?.teamId].map((id) => teams.find((each) => each.id === id)).find(Boolean) ??
+      teams[0];
+    const start = {
+      ...{ type: 'status', text: '', photos: [], taskId: taskId ?? null },
+      ...drafts.draft,
+      ...(isEmergency && { type }),
+      // A draft's position may be hours old.
+      ...{ lat: null, lng: null },
+      ...(gigId ? { gigId } : { teamId: team.id }),
+    };
+    return (
+      <ReportForm
+        key={`${type}/${gigId}`}
+        teams={gigId ? [] : teams}
+        start={start}
+        drafts={drafts}
+        emergencyOnly={isEmergency}
+      />
+    );
+  }
+
+  const nobody = (
+    <Empty
+      icon="users"
+      title={t('compose.noLead')}
+      text={t('compose.noLeadText')}
+      action={{ label: t('joinTeam'), href: '/join' }}
+    />
+  );
+  return (
+    <Screen title={t('compose.title')} access="user">
+      <QueryState query={myTeams}>{() => (drafts.ready ? nobody : <Loading />)}</QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,132 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  Button,
+  Card,
+  IconButton,
+  PagedList,
+  QueryState,
+  Row,
+  Screen,
+  Section,
+  Stat,
+  StatRow,
+  toast,
+} from '@/components';
+import { errorMessage } from '@/lib/api';
+import { downloadCall } from '@/lib/files';
+import { formatAge } from '@/lib/format';
+import { useCall, usePagedCall } from '@/lib/query';
+import { dial } from '@/lib/share';
+import { TaskProgress } from './task-progress';
+import { UntakenEmergencies } from './untaken-emergencies';
+
+const startOfToday = () => new Date(new Date().setHours(0, 0, 0, 0)).toISOString();
+
+function Export({ teamId, call, what }) {
+  const { t } = useTranslation('reports');
+  const [busy, setBusy] = useState(false);
+
+  function download() {
+    setBusy(true);
+    downloadCall(call, { teamId }, `${what}.csv`)
+      .catch((error) => toast(errorMessage(error), 'danger'))
+      .finally(() => setBusy(false));
+  }
+
+  return (
+    <Button
+      small
+      className="grow"
+      variant="secondary"
+      icon="download"
+      label={t(`overview.export.${what}`)}
+      busy={busy}
+      onPress={download}
+    />
+  );
+}
+
+function QuietMember({ teamId, member: { id, name, areaName, phone, lastReportAt } }) {
+  const { t } = useTranslation('reports');
+  const last = lastReportAt
+    ? t('overview.lastReport', { age: formatAge(lastReportAt) })
+    : t('overview.neverReported');
+  return (
+    <Card padded={false} className="flex-row items-center">
+      <View className="flex-1">
+        <Row
+          label={name}
+          hint={[areaName, last].filter(Boolean).join(' · ')}
+          href={`/teams/${teamId}/members/${id}`}
+          right={false}
+        />
+      </View>
+      {phone && (
+        <IconButton
+          icon="phone"
+          tone="positive"
+          className="mr-2"
+          label={t('call', { name })}
+          onPress={() => dial(phone)}
+        />
+      )}
+    </Card>
+  );
+}
+
+function Summary({ teamId, overview }) {
+  const { t } = useTranslation('reports');
+  const { emergencies, memberCount, quietCount, overdueCount } = overview;
+  return (
+    <>
+      <StatRow>
+        <Stat
+          value={emergencies.count}
+          label={t('overview.untaken')}
+          tone={emergencies.count ? 'danger' : 'ink'}
+        />
+        <Stat value={overdueCount} label={t('overview.overdue')} tone={overdueCount ? 'attention' : 'ink'} />
+        <Stat
+          value={t('overview.outOf', { part: memberCount - quietCount, whole: memberCount })}
+          label={t('overview.reported')}
+          href={`/reports?teamId=${teamId}`}
+        />
+      </StatRow>
+      <UntakenEmergencies emergencies={emergencies} />
+      <TaskProgress teamId={teamId} overview={overview} />
+      <View className="flex-row flex-wrap gap-2">
+        <Export teamId={teamId} call="exportTasks" what="tasks" />
+        <Export teamId={teamId} call="exportReports" what="reports" />
+      </View>
+      <Section title={t('overview.quiet', { count: quietCount })} />
+    </>
+  );
+}
+
+export function OverviewScreen() {
+  'use no memo'; // The day can turn while the screen is open.
+  const { t } = useTranslation('reports');
+  const { teamId } = useLocalSearchParams();
+  const input = { teamId, since: startOfToday() };
+  const overview = useCall('getTeamOverview', input);
+  const quiet = usePagedCall('listQuietMembers', input);
+  const refetch = () => Promise.all([overview.refetch(), quiet.refetch()]);
+
+  return (
+    <Screen title={t('overview.title')} access="user" scroll={!overview.data}>
+      <QueryState query={overview}>
+        {(data) => (
+          <PagedList
+            query={{ ...quiet, refetch }}
+            header={<Summary teamId={teamId} overview={data} />}
+            renderItem={({ item }) => <QuietMember teamId={teamId} member={item} />}
+            empty={{ compact: true, title: t(data.memberCount ? 'overview.nobodyQuiet' : 'overview.nobody') }}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,127 @@
+import { REPORT_LENGTH, REPORT_TYPES } from '@election-platform/contract/reports';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  Callout,
+  ChoiceField,
+  FormError,
+  LocationField,
+  PhotosField,
+  Screen,
+  TextField,
+} from '@/components';
+import { useOnline } from '@/lib/connection';
+import { useCallForm } from '@/lib/form';
+import { currentPosition } from '@/lib/location';
+import { enqueue } from '@/lib/outbox';
+import { CallLead } from './call-lead';
+import { TaskField } from './task-field';
+
+/** Fills in the position if it is already allowed and comes in time. Nothing waits for it. */
+function usePositionIfAllowed({ setValue }, wanted) {
+  useEffect(() => {
+    let current = wanted;
+    if (wanted) {
+      currentPosition({ ask: false }).then((position) => {
+        if (current) Object.entries(position ?? {}).forEach(([name, value]) => setValue(name, value));
+      });
+    }
+    return () => (current = false);
+  }, [setValue, wanted]);
+}
+
+export function ReportForm({ teams, start, drafts, emergencyOnly }) {
+  const { t } = useTranslation('reports');
+  const online = useOnline();
+  const form = useCallForm('createReport', { defaultValues: start });
+  const { control, subscribe } = form;
+  const { save, clear } = drafts;
+  const [type, teamId] = useWatch({ control, name: ['type', 'teamId'] });
+  const urgent = type === 'emergency';
+  const team = teams.find((each) => each.id === teamId);
+  usePositionIfAllowed(form, urgent);
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: ({ values, name }) => name && save(values) }),
+    [subscribe, save],
+  );
+
+  async function send(input, { photos }) {
+    const { id } = await enqueue(
+      'createReport',
+      { ...input, writtenAt: new Date().toISOString() },
+      { photos, urgent },
+    );
+    clear();
+    router.replace(`/reports/${id}`);
+  }
+
+  const types = REPORT_TYPES.filter((value) => team || value !== 'emergency');
+  const footer = (
+    <>
+      <FormError message={form.formError} />
+      <Button
+        label={t(urgent ? 'compose.sendEmergency' : 'compose.send')}
+        variant={urgent ? 'danger' : 'primary'}
+        icon={urgent ? 'alert-triangle' : 'send'}
+        busy={form.submitting}
+        onPress={form.submit(send)}
+      />
+    </>
+  );
+  const recipient = team
+    ? t(urgent ? 'compose.toChain' : 'compose.toLead', { name: team.lead.name })
+    : t('compose.toPoster');
+  return (
+    <Screen
+      title={t(urgent ? 'types.emergency.name' : 'compose.title')}
+      subtitle={recipient}
+      access="user"
+      footer={footer}
+    >
+      {!emergencyOnly && (
+        <ChoiceField
+          control={control}
+          name="type"
+          label={t('compose.type')}
+          hint={t(`types.${type}.hint`)}
+          options={types.map((value) => ({ value, label: t(`types.${value}.name`) }))}
+        />
+      )}
+      <TextField
+        control={control}
+        name="text"
+        label={t(urgent ? 'compose.emergencyText' : 'compose.text')}
+        multiline
+        maxLength={REPORT_LENGTH}
+        autoFocus={emergencyOnly}
+      />
+      {teams.length > 1 && (
+        <ChoiceField
+          control={control}
+          name="teamId"
+          label={t('team')}
+          options={teams.map(({ id, name }) => ({ value: id, label: name }))}
+        />
+      )}
+      {urgent && (
+        <Callout tone="hazard" title={t('compose.notAService')} text={t('compose.notAServiceText')} />
+      )}
+      {urgent && !online && (
+        <Callout tone="danger" title={t('compose.offline')} text={t('compose.offlineText')}>
+          <CallLead teamId={teamId} />
+        </Callout>
+      )}
+      <LocationField control={control} />
+      <PhotosField
+        control={control}
+        name="photos"
+        label={t('compose.photos')}
+        hint={t('compose.photosHint')}
+      />
+      {team && !urgent && <TaskField control={control} teamId={teamId} startedFrom={start.taskId} />}
+    </Screen>
+  );
+}
