@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { flag, optional, text, webUrl } from './fields.js';
+import { flag, id, optional, text, webUrl } from './fields.js';
 
 /** Who runs this service. The name is null until an administrator gives it. */
 export const Operator = z.object({
@@ -9,7 +9,32 @@ export const Operator = z.object({
   url: z.string().nullable(),
 });
 
+export const ElectionCounts = z.object({
+  constituencies: z.int(),
+  boundaries: z.int(),
+  candidates: z.int(),
+  declared: z.int(),
+  stations: z.int(),
+  guideParts: z.int(),
+  keyDates: z.int(),
+});
+
 export const calls = {
+  getAdminOverview: {
+    route: 'GET /admin/overview',
+    summary: 'Say what is set up and what waits for an administrator',
+    access: ['admin'],
+    output: z.object({
+      operator: Operator,
+      election: z
+        .object({ id, title: z.string(), counts: ElectionCounts })
+        .nullable()
+        .describe('The next election, or else the latest'),
+      newsSources: z.int(),
+      roleRequests: z.int(),
+      openCases: z.int(),
+    }),
+  },
   getOperator: {
     route: 'GET /operator',
     summary: 'Say who runs this service, and whether that is the election authority',

@@ -1,9 +1,8 @@
 import * as z from 'zod';
+import { ElectionCounts } from './admin.js';
+import { Constituency, Election, LEVELS, SCHEDULES, Station } from './election-records.js';
 import { day, done, flag, id, integer, optional, pageInput, pageOf, position, replayId, searchText, text, webUrl, wholePosition } from './fields.js';
 import { IMPORT_FIELDS, PastImport } from './imports.js';
-
-export const ELECTION_LEVELS = ['national', 'provincial', 'local', 'union', 'bar', 'other'];
-export const SCHEDULES = ['scheduled', 'postponed', 'cancelled'];
 
 function isTimeZone(timeZone) {
   try {
@@ -18,12 +17,10 @@ const figure = ({ min, max }) => optional(integer(min, max));
 const clockTime = optional(z.string().trim().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'not_a_clock_time'));
 const schedule = z.enum(SCHEDULES).default('scheduled');
 const reason = optional(text(1, 500));
-const someText = z.string().nullable();
-const someCount = z.int().nullable();
 
 const electionInput = z.object({
   title: text(1, 200),
-  level: z.enum(ELECTION_LEVELS),
+  level: z.enum(LEVELS),
   date: day,
   timeZone: text(1, 64).refine(isTimeZone, 'unknown_time_zone'),
   schedule,
@@ -57,44 +54,13 @@ const stationInput = z.object({
   accessibility: optional(text(1, 500)),
 });
 
-const Election = z.object({
-  id,
-  setId: id,
-  title: z.string(),
-  level: z.enum(ELECTION_LEVELS),
-  date: day,
-  timeZone: z.string(),
-  status: z.enum(['upcoming', 'past']),
-  schedule: z.enum(SCHEDULES),
-  sourceName: someText,
-  sourceUrl: someText,
-});
-const Contest = z.object({
-  id,
-  electionId: id,
-  code: z.string(),
-  name: z.string(),
-  registeredVoters: someCount,
-  ballotsCast: someCount,
-  spoiltBallots: someCount,
-  seats: someCount,
-  schedule: z.enum(SCHEDULES),
+const Named = z.object({ id, name: z.string() });
+const Contest = Constituency.extend({
+  statedSeats: z.int().nullable(),
   published: z.boolean(),
-  results: z.array(z.object({ id, name: z.string(), party: someText, votes: someCount, isWinner: z.boolean() })),
+  results: z.array(Named.extend({ party: z.string().nullable(), votes: z.int().nullable(), isWinner: z.boolean() })),
 });
-const Station = z.object({
-  id,
-  constituencyId: id,
-  code: someText,
-  name: z.string(),
-  address: someText,
-  lat: z.number().nullable(),
-  lng: z.number().nullable(),
-  booths: someCount,
-  opens: someText,
-  closes: someText,
-  accessibility: someText,
-});
+const preview = { dryRun: flag.default(false) };
 
 export const calls = {
   createElection: {
@@ -104,6 +70,106 @@ export const calls = {
     input: electionInput.extend({ id: replayId, sameAreasAs: optional(id) }),
     output: Election,
   },
+  getElectionSetup: {
+    route: 'GET /admin/elections/:electionId',
+    summary: 'Say what an election has and what it still lacks',
+    access,
+    output: Election.extend({
+      counts: ElectionCounts,
+      unusedAreas: z.int().describe('Current areas of its set on which it has no constituency'),
+      sharedWith: z.array(Election),
+      undecided: z.array(Named).describe('Constituencies with votes and a seat that nobody has won'),
+      imports: z.array(PastImport),
+    }),
+  },
+  updateElection: {
+    route: 'PUT /admin/elections/:electionId',
+    summary: "Change an election's details, or postpone or cancel it",
+    access,
+    input: electionInput,
+    output: Election,
+  },
+  deleteElection: {
+    route: 'DELETE /admin/elections/:electionId',
+    summary: 'Delete an election that was made by mistake',
+    access,
+    input: z.object({ reason: text(1, 500) }),
+    output: done,
+  },
+  copyConstituencies: {
+    route: 'POST /admin/elections/:electionId/copy-constituencies',
+    summary: 'Give an election a constituency, with its boundary, on every current area that it shares',
+    access,
+    output: z.object({ added: z.int() }),
+  },
+  linkElections: {
+    route: 'POST /admin/elections/:electionId/link',
+    summary: "Make an election share another's areas, joining the twins and all that is attached to them",
+    access,
+    input: z.object({ sameAreasAs: id, matchBy: z.enum(['code', 'name']).default('code'), ...preview }),
+    output: z.object({ matched: z.int(), unmatched: z.int(), renamed: z.array(z.array(z.string())) }),
+  },
+  redrawAreas: {
+    route: 'POST /admin/elections/:electionId/redraw',
+    summary: 'Retire the areas of another election that this one does not use',
+    access,
+    input: z.object({ replaces: id, ...preview }),
+    output: z.object({ retired: z.int(), residents: z.int() }),
+  },
+  addConstituency: {
+    route: 'POST /admin/elections/:electionId/constituencies',
+    summary: 'Add one constituency by hand',
+    access,
+    input: constituencyInput.extend({ id: replayId }),
+    output: Contest,
+  },
+  getContest: {
+    route: 'GET /admin/constituencies/:constituencyId',
+    summary: 'Read a constituency and its ballot for editing',
+    access,
+    output: Contest,
+  },
+  updateConstituency: {
+    route: 'PUT /admin/constituencies/:constituencyId',
+    summary: "Change a constituency's name, figures or schedule",
+    access,
+    input: constituencyInput.omit({ code: true }).extend({ reason }),
+    output: Contest,
+  },
+  saveBallot: {
+    route: 'PUT /admin/constituencies/:constituencyId/results',
+    summary: "Replace a constituency's candidates, votes and winners",
+    access,
+    input: z.object({ id: replayId, results: z.array(ballotLine).max(500), reason }),
+    output: Contest,
+  },
+  deleteConstituency: {
+    route: 'DELETE /admin/constituencies/:constituencyId',
+    summary: 'Delete a constituency that was added by mistake',
+    access,
+    input: z.object({ reason: text(1, 500) }),
+    output: done,
+  },
+  addStation: {
+    route: 'POST /admin/constituencies/:constituencyId/stations',
+    summary: 'Add one polling station by hand',
+    access,
+    input: stationInput.extend({ id: replayId }).check(wholePosition),
+    output: Station,
+  },
+  updateStation: {
+    route: 'PUT /admin/stations/:stationId',
+    summary: 'Change a polling station',
+    access,
+    input: stationInput.check(wholePosition),
+    output: Station,
+  },
+  deleteStation: {
+    route: 'DELETE /admin/stations/:stationId',
+    summary: 'Delete a polling station',
+    access,
+    output: done,
+  },
 };
 
 export const errors = {
@@ -112,7 +178,10 @@ export const errors = {
   correction_needs_reason: [422, 'This changes published figures. Give the reason, which the public will see.'],
   impossible_figures: [422, '{{problems}}'],
   constituency_code_taken: [409, 'Another constituency of this election has that code.'],
-  election_has_results: [409, 'Published results stay on the record. Correct them, or mark the race cancelled.'],
+  station_code_taken: [409, 'Another station of this constituency has that code.'],
+  area_in_use: [409, 'People, complaints or lists are attached to {{name}}. Rename it, or link or redraw its election first.'],
+  ballot_changed: [409, 'This ballot was changed by someone else. Open it again.'],
+  no_new_areas: [409, 'Add this election’s constituencies first, so that people have somewhere to move to.'],
   areas_already_shared: [409, 'These elections share their areas already.'],
   area_codes_clash: [409, 'Both elections use the code {{code}}, for different constituencies.'],
 };

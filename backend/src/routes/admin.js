@@ -1,1 +1,2 @@
 export { getOperator, saveOperator } from '../services/admin/operator.js';
+export { getAdminOverview } from '../services/admin/overview.js';

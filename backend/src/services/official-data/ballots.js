@@ -6,7 +6,7 @@ import { putConstituency } from './ground.js';
 import { candidacyChanges } from './offices.js';
 import { resolveParties } from './parties.js';
 
-function resultsOfSet(q, setId) {
+export function resultsOfSet(q, setId) {
   return q
     .selectFrom('results')
     .innerJoin('constituencies', 'constituencies.id', 'results.constituencyId')
@@ -33,7 +33,6 @@ export async function loadBallots(q, ground, { lines = [], areaId } = {}) {
   return {
     partyOf,
     parties: new Map(named.map((party) => [party.id, party])),
-    partyNames: new Map(named.map(({ id, name }) => [id, name])),
     byArea: groupBy(results, 'areaId'),
     candidacies: groupBy(candidacies, 'areaId'),
     profileByCode: new Map(withProfile.map((result) => [result.candidateCode, result.candidateProfileId])),
@@ -95,7 +94,7 @@ export function putContest(ground, ballots, { before, after, reason }) {
   const contest = { before, after: { constituency, results }, elsewhere, candidacies };
   for (const candidacy of candidacyChanges(ground, contest)) changes.put('candidacies', candidacy);
 
-  const correction = correctionOf(before, after, ballots.partyNames);
+  const correction = correctionOf(before, after);
   if (correction) changes.put('corrections', { id: newId(), ...correction, reason, createdAt: now });
   return Boolean(correction);
 }

@@ -52,12 +52,12 @@ export function withMostVotesWinning(results, seats) {
   };
 }
 
-function snapshotOf({ constituency, results }, partyNames) {
+function snapshotOf({ constituency, results }) {
   return JSON.stringify({
     ...Object.fromEntries(COUNTS.map((name) => [name, constituency[name]])),
-    results: byVotes(results).map(({ name, partyId, votes, isWinner }) => ({
+    results: byVotes(results).map(({ id, name, votes, isWinner }) => ({
+      id,
       name,
-      party: partyNames.get(partyId) ?? null,
       votes,
       isWinner: Boolean(isWinner),
     })),
@@ -78,11 +78,11 @@ function changesPublishedFigures(before, after) {
 }
 
 /** The record to keep when a change alters what was published, or null. Filling in a blank is no correction. */
-export function correctionOf(before, after, partyNames) {
+export function correctionOf(before, after) {
   if (!changesPublishedFigures(before, after)) return null;
   return {
     constituencyId: after.constituency.id,
-    previous: snapshotOf(before, partyNames),
-    corrected: snapshotOf(after, partyNames),
+    previous: snapshotOf(before),
+    corrected: snapshotOf(after),
   };
 }

@@ -1,10 +1,7 @@
-import { DateTime } from 'luxon';
+import { daysUntil, electionStatus } from '@election-platform/contract/election-rules';
 import { fold } from '@election-platform/contract/text';
 import { groupBy, newId } from '../../db/rows.js';
 import { createChanges, differ } from './changes.js';
-
-export const todayIn = (timeZone, now) => DateTime.fromMillis(now, { zone: timeZone }).toISODate();
-export const statusOf = ({ date, timeZone }, now) => (todayIn(timeZone, now) > date ? 'past' : 'upcoming');
 
 /** A constituency that is not stored yet. On a new area, the two share an id. */
 export function draftConstituency(election, area) {
@@ -16,7 +13,7 @@ export function draftConstituency(election, area) {
 
 /** An election with its constituencies and its set's areas, and the changes being planned for them. */
 export async function loadGround(q, row, now) {
-  const election = { ...row, status: statusOf(row, now) };
+  const election = { ...row, status: electionStatus(row, now) };
   const constituencies = await q.selectFrom('constituencies').selectAll().where('electionId', '=', row.id).execute();
   const areas = await q.selectFrom('areas').selectAll().where('setId', '=', row.setId).execute();
   const onArea = new Map(constituencies.map((constituency) => [constituency.areaId, constituency]));
@@ -24,7 +21,7 @@ export async function loadGround(q, row, now) {
   return {
     election,
     now,
-    hasBegun: todayIn(row.timeZone, now) >= row.date,
+    hasBegun: daysUntil(row, now) <= 0,
     constituencies: new Map(constituencies.map((constituency) => [constituency.id, constituency])),
     areas: areasById,
     changes: createChanges(),

@@ -87,7 +87,7 @@ function planContest(job, ballots, before, lines, isComplete) {
   if (putContest(ground, ballots, { before, after, reason: options.reason })) report.countCorrection();
   warnAbout(report, after, kept, undecided);
   const shown = (result) =>
-    result && { ...result, party: ballots.partyNames.get(result.partyId), winner: result.isWinner ? 'yes' : 'no' };
+    result && { ...result, party: ballots.parties.get(result.partyId)?.name, winner: result.isWinner ? 'yes' : 'no' };
   for (const result of results.filter(({ id }) => listed.has(id))) {
     const stored = before.results.find(({ id }) => id === result.id);
     report.count(`${result.name} (${constituency.name})`, shown(stored), shown(result), COMPARED);

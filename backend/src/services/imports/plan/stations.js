@@ -1,12 +1,12 @@
 import { fold } from '@election-platform/contract/text';
 import { newId } from '../../../db/rows.js';
 import { putConstituency } from '../../official-data/ground.js';
+import { BLANK_STATION } from '../../official-data/stations.js';
 import { withoutBlanks } from './lookup.js';
 import { stationPlacer } from './placing.js';
 
 const CHUNK_ROWS = 400;
-const BLANK = { code: null, name: null, address: null, lat: null, lng: null, booths: null, opens: null, closes: null, accessibility: null };
-const COMPARED = [...Object.keys(BLANK), 'constituencyId'];
+const COMPARED = [...Object.keys(BLANK_STATION), 'constituencyId'];
 
 // Many countries number stations from 1 in each constituency. A station without a code is its name and place.
 function identityOf({ constituencyId, code, name, address, lat, lng }) {
@@ -54,7 +54,7 @@ export async function* planStations(q, job) {
     seen.set(identity, { row: record.row, details });
 
     const stored = storedFor(identity, values, byBoundary);
-    const fresh = { id: newId(), electionId: ground.election.id, ...BLANK };
+    const fresh = { id: newId(), electionId: ground.election.id, ...BLANK_STATION };
     const station = { ...(stored ?? fresh), ...values, sortName: fold(values.name) };
     if (station.lat === null) unlocated++;
     if (!ground.constituencies.has(constituency.id)) putConstituency(ground, constituency);

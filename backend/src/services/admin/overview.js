@@ -1,0 +1,16 @@
+import { electionStatus } from '@election-platform/contract/election-rules';
+import { countOf, electionCounts } from './election-setup.js';
+import { operatorOf } from './operator.js';
+
+export async function getAdminOverview({ db: { read: q }, clock }) {
+  const elections = await q.selectFrom('elections').selectAll().orderBy('date').execute();
+  const isNext = (election) => election.schedule === 'scheduled' && electionStatus(election, clock.now()) === 'upcoming';
+  const { id, title } = elections.find(isNext) ?? elections.at(-1) ?? {};
+  return {
+    operator: await operatorOf(q),
+    election: id ? { id, title, counts: await electionCounts(q, id) } : null,
+    newsSources: await countOf(q.selectFrom('newsSources')),
+    roleRequests: await countOf(q.selectFrom('roleRequests').where('status', '=', 'pending')),
+    openCases: await countOf(q.selectFrom('moderationCases').where('status', '=', 'open')),
+  };
+}

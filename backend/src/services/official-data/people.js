@@ -1,0 +1,69 @@
+import { daysUntil } from '@election-platform/contract/election-rules';
+import { chunksOf, groupBy } from '../../db/rows.js';
+import { forgetWords } from '../../platform/search.js';
+import { isSamePerson, resultsOfSet } from './ballots.js';
+import { winnersOf } from './figures.js';
+
+/** Deletes those of these profiles that only an import made: no account, no words of their own and no ballot. */
+export async function dropUnusedProfiles(tx, profileIds) {
+  for (const ids of chunksOf(profileIds.filter(Boolean))) {
+    const stands = tx.selectFrom('results').select('id').whereRef('candidateProfileId', '=', 'profiles.id');
+    const dropped = await tx
+      .deleteFrom('profiles')
+      .where('id', 'in', ids)
+      .where((eb) => eb.and({ bio: '', experience: '[]' }).and('userId', 'is', null).and(eb.not(eb.exists(stands))))
+      .returning('id')
+      .execute();
+    await forgetWords(tx, 'profile', dropped.map(({ id }) => id));
+  }
+}
+
+/** Pairs of `[going, staying]` profiles that are one person. A claimed profile always stays. */
+function duplicatesIn(results) {
+  const coded = groupBy(results.filter((result) => result.candidateCode), 'candidateCode');
+  const inArea = groupBy(results, 'areaId');
+  const replacement = new Map();
+  const kept = new Set();
+  for (const result of results.filter(({ userId }) => !userId)) {
+    const id = result.candidateProfileId;
+    const same = [...(coded.get(result.candidateCode) ?? []), ...inArea.get(result.areaId)].filter(
+      (other) => other.constituencyId !== result.constituencyId && isSamePerson(result, other),
+    );
+    const isTarget = (other) => other.candidateProfileId !== id && !replacement.has(other.candidateProfileId);
+    const twin = same.find((other) => other.userId) ?? same.find(isTarget);
+    if (!twin || kept.has(id) || replacement.has(id)) continue;
+    replacement.set(id, twin.candidateProfileId);
+    kept.add(twin.candidateProfileId);
+  }
+  return [...replacement];
+}
+
+async function joinProfiles(tx, going, staying) {
+  await tx.updateTable('results').set({ candidateProfileId: staying }).where('candidateProfileId', '=', going).execute();
+  const linked = tx.selectFrom('candidacies').select('areaId').where('profileId', '=', staying);
+  await tx.updateTable('candidacies').set({ profileId: staying }).where('profileId', '=', going).where('areaId', 'not in', linked).execute();
+}
+
+async function settleOffices(tx, results, { timeZone }) {
+  const decided = winnersOf(results).filter(({ date }) => daysUntil({ date, timeZone }, tx.now) <= 0);
+  for (const [areaId, winners] of groupBy(decided, 'areaId')) {
+    const { date: latest } = winners.at(-1);
+    if (winners[0].date === latest) continue;
+    const idsOf = (rows) => rows.map((row) => row.candidateProfileId);
+    await tx
+      .updateTable('candidacies')
+      .set((eb) => ({ holdsOffice: eb.case().when('profileId', 'in', idsOf(winners.filter(({ date }) => date === latest))).then(eb.lit(1)).else(eb.lit(0)).end() }))
+      .where('areaId', '=', areaId)
+      .where('profileId', 'in', idsOf(winners))
+      .execute();
+  }
+}
+
+/** Once two elections share areas, those who stood in both get one profile, and only the latest winners hold office. */
+export async function joinPeople(tx, election) {
+  const load = () => resultsOfSet(tx, election.setId).where('candidateProfileId', 'is not', null).execute();
+  const duplicates = duplicatesIn(await load());
+  for (const [going, staying] of duplicates) await joinProfiles(tx, going, staying);
+  await dropUnusedProfiles(tx, duplicates.map(([going]) => going));
+  await settleOffices(tx, await load(), election);
+}
