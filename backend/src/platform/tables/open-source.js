@@ -18,7 +18,8 @@ const refuseFile = (code, values) => refuse(code, { field: 'file', values });
 function textOf(bytes) {
   // The whole file is looked at, since the first accented name may come on its last row.
   const { encoding } = chardet.detect(bytes, { maxBytes: bytes.length, includeEncodings: ENCODINGS });
-  return iconv.encodingExists(encoding) ? iconv.decode(bytes, encoding) : refuseFile('unreadable_file');
+  // iconv-lite drops a byte-order mark by itself, and has no name for UTF-8 with one.
+  return encoding ? iconv.decode(bytes, encoding.replace(/-sig$/i, '')) : refuseFile('unreadable_file');
 }
 
 async function sourceOf(bytes, expected) {

@@ -10,7 +10,14 @@ const PLANNER = new URL('./plan/plan.js', import.meta.url);
 /** Plans an import in a worker thread, handing each chunk to `keep`. Gives the report, or refuses with it. */
 async function plan({ config, clock }, { file, electionId, kind, options }, keep) {
   const { dataDir, databaseUrl } = config;
-  const job = { config: { dataDir, databaseUrl }, path: file.path, electionId, kind, options, now: clock.now() };
+  const job = {
+    config: { dataDir, databaseUrl },
+    path: file.path,
+    electionId,
+    kind,
+    options,
+    now: clock.now(),
+  };
   let report;
   for await (const step of inWorker(PLANNER, 'planImport', job)) {
     if (step.report) report = step.report;
@@ -21,7 +28,8 @@ async function plan({ config, clock }, { file, electionId, kind, options }, keep
   const { rejectedCount: count, imported, changes } = report;
   if (count && !(options.skipRejected && imported)) refuse('import_rejected', { values: { count }, extra });
   if (!imported) refuse('nothing_to_import', { field: 'file', extra });
-  if (changes.corrected && !options.reason && !options.dryRun) refuse('correction_needs_reason', { field: 'reason', extra });
+  if (changes.corrected && !options.reason && !options.dryRun)
+    refuse('correction_needs_reason', { field: 'reason', extra });
   return report;
 }
 
@@ -34,10 +42,14 @@ export async function importFile(ctx, user, input) {
   const fileName = file.name.replaceAll('\0', '').slice(0, 200).toWellFormed();
   const record = { id, electionId, kind, fileName, actorId: user?.id ?? null };
   return inTurn(ctx.db, record, async ({ write, edition }) => {
-    const keep = (chunk) => write((tx) => stage(tx, edition, chunk), { progress: Math.min(chunk.progress, 1) });
+    let changesSomething = false;
+    function keep(chunk) {
+      changesSomething ||= chunk.rows.length > 0;
+      return write((tx) => stage(tx, edition, chunk), { progress: Math.min(chunk.progress, 1) });
+    }
     const report = await plan(ctx, input, keep);
     const publish = async (tx) => {
-      if (report.changes.unchanged === report.imported) return;
+      if (!changesSomething) return;
       await publishStaged(tx);
       await recordChange(tx, user, electionId, `import.${kind}`, options.reason);
     };
@@ -47,6 +59,10 @@ export async function importFile(ctx, user, input) {
 }
 
 export async function getImportProgress({ db }, _user, { importId }) {
-  const row = await db.read.selectFrom('imports').select('progress').where('id', '=', importId).executeTakeFirst();
+  const row = await db.read
+    .selectFrom('imports')
+    .select('progress')
+    .where('id', '=', importId)
+    .executeTakeFirst();
   return row ?? { progress: 0 };
 }

@@ -7,28 +7,55 @@ import { dropUnusedProfiles } from './people.js';
 
 /** An area goes with its last constituency, unless people have attached something to it. */
 async function dropBareAreas(tx, engine, areaIds) {
-  const tables = await attachedTables(tx, engine);
+  // A choice that someone has since left behind is no reason to keep an area.
+  const tables = (await attachedTables(tx, engine)).filter(({ name }) => name !== 'areaChoices');
   for (const ids of chunksOf(areaIds)) {
     const contested = tx.selectFrom('constituencies').select('areaId').where('areaId', 'in', ids);
     const bare = tx.selectFrom('areas').select('id').where('id', 'in', ids).where('id', 'not in', contested);
-    const unclaimed = tx.selectFrom('profiles').select('id').whereRef('profiles.id', '=', 'profileId').where('userId', 'is', null);
-    await tx.deleteFrom('candidacies').where('areaId', 'in', bare).where((eb) => eb.exists(unclaimed)).execute();
+    const unclaimed = tx
+      .selectFrom('profiles')
+      .select('id')
+      .whereRef('profiles.id', '=', 'profileId')
+      .where('userId', 'is', null);
+    await tx
+      .deleteFrom('candidacies')
+      .where('areaId', 'in', bare)
+      .where((eb) => eb.exists(unclaimed))
+      .execute();
     for (const { name } of tables) {
       const attached = tx.selectFrom(name).select('areaId').where('areaId', 'in', bare).limit(1);
       const used = await tx.selectFrom('areas').select('name').where('id', 'in', attached).executeTakeFirst();
       if (used) refuse('area_in_use', { values: used });
     }
-    await deleteAreas(tx, (await bare.execute()).map(({ id }) => id));
+    await deleteAreas(
+      tx,
+      (await bare.execute()).map(({ id }) => id),
+    );
   }
 }
 
 async function removeConstituencies(tx, engine, column, value) {
   const ids = tx.selectFrom('constituencies').select('id').where(column, '=', value);
-  const stood = await tx.selectFrom('results').select('candidateProfileId').where('constituencyId', 'in', ids).execute();
+  const stood = await tx
+    .selectFrom('results')
+    .select('candidateProfileId')
+    .where('constituencyId', 'in', ids)
+    .execute();
   await tx.deleteFrom('stationRows').where('constituencyId', 'in', ids).execute();
-  const removed = await tx.deleteFrom('constituencies').where(column, '=', value).returning('areaId').execute();
-  await dropUnusedProfiles(tx, stood.map((result) => result.candidateProfileId));
-  await dropBareAreas(tx, engine, removed.map(({ areaId }) => areaId));
+  const removed = await tx
+    .deleteFrom('constituencies')
+    .where(column, '=', value)
+    .returning('areaId')
+    .execute();
+  await dropUnusedProfiles(
+    tx,
+    stood.map((result) => result.candidateProfileId),
+  );
+  await dropBareAreas(
+    tx,
+    engine,
+    removed.map(({ areaId }) => areaId),
+  );
 }
 
 export function deleteConstituency({ db }, user, { constituencyId, reason }) {

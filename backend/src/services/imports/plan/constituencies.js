@@ -7,12 +7,15 @@ import { boundaryOf, extentOf, readPolygons } from './geometry.js';
 import { ambiguous, withoutBlanks } from './lookup.js';
 import { warnOfTwins } from './twins.js';
 
-const COMPARED = ['name', 'registeredVoters', 'ballotsCast', 'spoiltBallots', 'seats', 'boundary'];
+const COMPARED = ['name', 'registeredVoters', 'ballotsCast', 'spoiltBallots', 'statedSeats', 'boundary'];
 
 function disagreements(values, first, matchBy) {
   return Object.keys(values)
     .filter((field) => field !== matchBy && field in first.values && first.values[field] !== values[field])
-    .map((field) => `Row ${first.row} gives this constituency's ${field} as “${first.values[field]}”, not “${values[field]}”.`);
+    .map(
+      (field) =>
+        `Row ${first.row} gives this constituency's ${field} as “${first.values[field]}”, not “${values[field]}”.`,
+    );
 }
 
 /** One entry a constituency. Repeated rows merge when they agree, and each may bring a piece of the boundary. */
@@ -31,14 +34,16 @@ async function mergeRows({ table, report }, matchBy, extent) {
       continue;
     }
     entry.values = { ...values, ...entry.values };
-    for (const polygon of polygons) entry.pieces.set(`${polygon[0].length} ${polygon[0].slice(0, 4)}`, polygon);
+    for (const polygon of polygons)
+      entry.pieces.set(`${polygon[0].length} ${polygon[0].slice(0, 4)}`, polygon);
     entries.set(key, entry);
   }
   return entries.values();
 }
 
 function startingPoint(ground, found, { code, name }, codes) {
-  if (found.length) return found.length === 1 ? { constituency: found[0] } : { problem: ambiguous(name ?? code) };
+  if (found.length)
+    return found.length === 1 ? { constituency: found[0] } : { problem: ambiguous(name ?? code) };
   if (!name) return { problem: `No constituency has the code “${code}”, and a new one needs a name.` };
   const area = { code: code ?? name, name, sortName: fold(name) };
   if (codes.has(fold(area.code))) return { problem: `Another constituency has the code “${area.code}”.` };
@@ -56,11 +61,16 @@ export async function planConstituencies(q, job) {
   const { ground, table, options, report } = job;
   const matchBy = table.present.includes('code') ? options.matchBy : 'name';
   if (!table.present.includes(matchBy))
-    refuse('missing_column', { field: 'file', values: { column: matchBy, headers: table.headers.join(', ') } });
+    refuse('missing_column', {
+      field: 'file',
+      values: { column: matchBy, headers: table.headers.join(', ') },
+    });
   const ballots = await loadBallots(q, ground);
   const drawn = await latestBoundaries(q, ground, table.format === 'geojson' ? [...ground.areas.keys()] : []);
   const find = constituencyFinder(ground, matchBy);
-  const codes = new Set([...ground.areas.values(), ...ground.constituencies.values()].map(({ code }) => fold(code)));
+  const codes = new Set(
+    [...ground.areas.values(), ...ground.constituencies.values()].map(({ code }) => fold(code)),
+  );
   const rowOf = new Map();
 
   for (const { row, values, pieces } of await mergeRows(job, matchBy, extentOf([...drawn.values()]))) {

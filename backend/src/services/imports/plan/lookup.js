@@ -1,7 +1,8 @@
 import { constituencyFinder } from '../../official-data/ground.js';
 
 /** A file's blank cell leaves what is stored as it is. */
-export const withoutBlanks = (values) => Object.fromEntries(Object.entries(values).filter(([, value]) => value !== null));
+export const withoutBlanks = (values) =>
+  Object.fromEntries(Object.entries(values).filter(([, value]) => value != null));
 
 export const ambiguous = (text) => `Several constituencies are called “${text}”. Match by code instead.`;
 
