@@ -1,4 +1,6 @@
+import { HOUR } from '@election-platform/contract/limits';
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Empty, Loading, QueryState, Screen } from '@/components';
 import { useMyTeams } from '@/features/teams/use-my-teams';
@@ -11,16 +13,17 @@ export function NewReportScreen() {
   const isEmergency = type === 'emergency' && !gigId;
   const myTeams = useMyTeams();
   const teams = myTeams.data?.items.filter((team) => team.lead) ?? [];
-  // An emergency keeps a draft of its own, so it never opens on half of another report.
+  // An emergency keeps a short-lived draft of its own, so it never opens on words that must first be deleted.
   const drafts = useDraft(`report-${isEmergency ? type : (gigId ?? taskId ?? 'team')}`);
+  const [openedAt] = useState(Date.now);
+  const draft = isEmergency && openedAt - drafts.draft?.savedAt > HOUR ? null : drafts.draft;
 
   if (drafts.ready && (gigId || teams.length)) {
     const team =
-      [teamId, drafts.draft?.teamId].map((id) => teams.find((each) => each.id === id)).find(Boolean) ??
-      teams[0];
+      [teamId, draft?.teamId].map((id) => teams.find((each) => each.id === id)).find(Boolean) ?? teams[0];
     const start = {
       ...{ type: 'status', text: '', photos: [], taskId: taskId ?? null },
-      ...drafts.draft,
+      ...draft,
       ...(isEmergency && { type }),
       // A draft's position may be hours old.
       ...{ lat: null, lng: null },

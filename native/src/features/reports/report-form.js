@@ -44,7 +44,11 @@ export function ReportForm({ teams, start, drafts, emergencyOnly }) {
   const team = teams.find((each) => each.id === teamId);
   usePositionIfAllowed(form, urgent);
   useEffect(
-    () => subscribe({ formState: { values: true }, callback: ({ values, name }) => name && save(values) }),
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values, name }) => name && save({ ...values, savedAt: Date.now() }),
+      }),
     [subscribe, save],
   );
 

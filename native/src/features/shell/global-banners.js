@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Text } from '@/components';
+import { EmergencyBanner } from '@/features/reports/emergency-banner';
 import { useOnline } from '@/lib/connection';
 
 export function GlobalBanners() {
@@ -8,6 +9,7 @@ export function GlobalBanners() {
   const online = useOnline();
   return (
     <>
+      <EmergencyBanner />
       {!online && (
         <View role="status" className="flex-row items-center gap-2 bg-attention-fill px-4 py-2">
           <Icon name="wifi-off" size={14} tone="attention" />
