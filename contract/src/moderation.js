@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { done, id, optional, pageInput, pageOf, replayId, text, time } from './fields.js';
+import { done, id, optional, pageInput, pageOf, text, time } from './fields.js';
 
 export const REPORT_REASONS = ['abuse', 'untrue', 'privacy', 'other'];
 export const CASE_STATUSES = ['open', 'hidden', 'kept'];
@@ -48,7 +48,7 @@ export const calls = {
     route: 'POST /blocks',
     summary: 'Block the author of some content; where their name is hidden, that complaint alone',
     whileSuspended: true,
-    input: z.object({ id: replayId, ...subject }),
+    input: z.object(subject),
     output: z.object({ itemOnly: z.boolean() }),
   },
   listBlocks: {

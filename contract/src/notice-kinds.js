@@ -21,6 +21,16 @@ export const NOTICE_KINDS = {
     update: 'The author of a complaint posted an update',
   }),
   'petition.filed': kind('petitions', '/complaints/:id', 'A new complaint was filed in your constituency'),
+  'petition.handled': kind('petitions', '/complaints/:id', 'Your office has worked on a complaint', {
+    draft: 'An aide drafted an action for you to send',
+    workDone: 'The work that you assigned is done. Is it resolved?',
+  }),
+  'content.moderated': kind('account', '/moderation', 'A moderator made a decision about your account', {
+    hide: 'A moderator hid something that you posted',
+    restore: 'A moderator restored something that you posted',
+    suspend: 'Your account was suspended',
+    lift: 'Your suspension has ended',
+  }),
   'task.assigned': kind('tasks', '/tasks/:id', 'You have a new task', {
     inherited: 'A task has passed to you',
   }),

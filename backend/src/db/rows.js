@@ -4,6 +4,8 @@ const ROWS_PER_STATEMENT = 500;
 
 export const isoTime = (milliseconds) => (milliseconds == null ? null : new Date(milliseconds).toISOString());
 
+export const withIsoTimes = (rows) => rows.map((row) => ({ ...row, createdAt: isoTime(row.createdAt) }));
+
 export function* chunksOf(items, size = ROWS_PER_STATEMENT) {
   for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
 }

@@ -7,6 +7,7 @@ import { changeItem, removeItem } from './store';
 /** For each call whose record takes photos: why they are uploaded, and the call that attaches them. */
 export const ATTACHMENTS = {
   createComplaint: { purpose: 'complaint', attach: 'addComplaintPhotos', param: 'complaintId' },
+  respondToPetition: { purpose: 'complaint', attach: 'addResponsePhotos', param: 'responseId' },
   createReport: { purpose: 'report', attach: 'addReportPhotos', param: 'reportId' },
 };
 

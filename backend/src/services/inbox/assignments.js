@@ -1,0 +1,24 @@
+import { isClosed } from '@election-platform/contract/complaint-rules';
+import { tellViewers } from '../complaints/announce.js';
+import { findComplaint } from '../complaints/records.js';
+import { notify } from '../notifications/notify.js';
+
+/** Shows a task's progress on the public timeline, and asks the candidate to resolve once it is done. */
+export async function followLinkedTask(tx, task, change) {
+  const cancelled = change === 'deleted' && task.status !== 'done';
+  const entry = await tx
+    .updateTable('responses')
+    .set({
+      taskStatus: cancelled ? 'cancelled' : task.status,
+      assignedMemberId: task.assigneeId,
+      assignedArea: task.area,
+    })
+    .where('taskId', '=', task.id)
+    .returning('authorId')
+    .executeTakeFirst();
+  if (!entry) return;
+  tellViewers(tx, task.complaintId);
+  if (change !== 'done' || isClosed(await findComplaint(tx, task.complaintId))) return;
+  const notice = { kind: 'petition.handled', subjectId: task.complaintId, detail: { event: 'workDone' } };
+  await notify(tx, [entry.authorId], notice);
+}

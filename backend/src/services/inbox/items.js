@@ -1,0 +1,93 @@
+import { sql } from 'kysely';
+import { CLOSED_STATUSES } from '@election-platform/contract/complaint-rules';
+import { actionBlocker, ACTIONS, OVERDUE_AFTER } from '@election-platform/contract/inbox-rules';
+import { DAY } from '@election-platform/contract/limits';
+import { isoTime } from '../../db/rows.js';
+import { standingsOf } from './standings.js';
+
+const filedOrPromoted = sql`coalesce(complaints."promotedAt", complaints."createdAt")`;
+/** Becoming a petition and being reopened each call for a new answer. */
+const waitingSince = sql`case when complaints."reopenedAt" > ${filedOrPromoted} then complaints."reopenedAt" else ${filedOrPromoted} end`;
+export const isUnclosed = sql`complaints.status not in (${sql.join(CLOSED_STATUSES)})`;
+
+export const entriesBy = (q, profileId) =>
+  q
+    .selectFrom('responses')
+    .where('responses.complaintId', '=', sql.ref('complaints.id'))
+    .where('responses.profileId', '=', profileId);
+
+export const tasksBy = (q, profileId) =>
+  entriesBy(q, profileId).innerJoin('tasks', 'tasks.id', 'responses.taskId').select('tasks.id');
+
+/** The condition behind each of the contract's INBOX_VIEWS. Each looks at this candidate's handling alone. */
+export function viewsOf(q, profileId, now) {
+  const since = entriesBy(q, profileId)
+    .select('responses.id')
+    .where('responses.createdAt', '>=', waitingSince);
+  const answers = since.where('action', '!=', 'acknowledge');
+  const tasks = tasksBy(q, profileId).where(
+    'responses.createdAt',
+    '>=',
+    sql`coalesce(complaints."reopenedAt", 0)`,
+  );
+  const drafts = q
+    .selectFrom('inboxNotes')
+    .select('inboxNotes.id')
+    .where('complaintId', '=', sql.ref('complaints.id'))
+    .where('profileId', '=', profileId)
+    .where('action', 'is not', null);
+  return {
+    unhandled: sql`not exists ${since}`,
+    overdue: sql`(${isUnclosed} and ${waitingSince} <= ${now - OVERDUE_AFTER} and not exists ${answers})`,
+    workDone: sql`(${isUnclosed} and exists ${tasks} and not exists ${tasks.where('isDone', '=', 0)})`,
+    drafted: sql`exists ${drafts}`,
+  };
+}
+
+export const shownIn = (q, areaIds) =>
+  q
+    .selectFrom('complaints')
+    .where('complaints.areaId', 'in', areaIds)
+    .where('complaints.hiddenAt', 'is', null);
+
+export const withWaitingSince = (complaints) => complaints.select(waitingSince.as('waitingSince'));
+
+/** The contract's inbox items for these ids, in their order. */
+export async function itemsOf(q, office, ids, now) {
+  const marks = Object.entries(viewsOf(q, office.profileId, now)).map(([name, holds]) => holds.as(name));
+  const rows = await withWaitingSince(q.selectFrom('complaints').selectAll())
+    .select(marks)
+    .where('id', 'in', ids)
+    .execute();
+  const standingOn = await standingsOf(q, office.profileId, rows, now);
+  return rows
+    .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
+    .map((row) => {
+      const { id, title, category, status, supportCount, residentCount } = row;
+      const standing = standingOn(row);
+      const waitedUntil = CLOSED_STATUSES.includes(status) ? row.closedAt : now;
+      const blockers = Object.fromEntries(
+        ACTIONS.map((action) => [action, actionBlocker(action, row, standing)]),
+      );
+      return {
+        id,
+        title,
+        category,
+        status,
+        supportCount,
+        residentCount,
+        constituencyId: row.areaId,
+        constituencyName: office.areas.find((area) => area.id === row.areaId).name,
+        isDuplicate: row.duplicateOfId !== null,
+        createdAt: isoTime(row.createdAt),
+        daysWaiting: Math.max(0, Math.floor((waitedUntil - row.waitingSince) / DAY)),
+        handled: !row.unhandled,
+        overdue: Boolean(row.overdue),
+        workDone: Boolean(row.workDone),
+        drafted: Boolean(row.drafted),
+        assignments: standing.assignments,
+        blockers,
+        heldUntil: isoTime(standing.heldUntil),
+      };
+    });
+}

@@ -1,0 +1,84 @@
+import { sql } from 'kysely';
+import { groupBy } from '../../db/rows.js';
+import { found } from '../../platform/refusal.js';
+
+const NO_TEXT = sql`null`;
+// The complaint on which this author's name is hidden, if the content sits on one.
+const unsignedBy = (author) =>
+  sql`case when complaints."hideName" = 1 and complaints."authorId" = ${sql.ref(author)} then complaints.id end`;
+
+const complaint = (q) =>
+  q
+    .selectFrom('complaints')
+    .select(['id as pageId', 'authorId', 'body as text', unsignedBy('complaints.authorId').as('unsignedId')]);
+
+// A representative signs each response, even on an unsigned complaint of their own.
+const responseWriter = sql`case when responses."signedName" is null then ${unsignedBy('responses.authorId')} end`;
+
+const response = (q) =>
+  q
+    .selectFrom('responses')
+    .innerJoin('complaints', 'complaints.id', 'responses.complaintId')
+    .select(['complaintId as pageId', 'responses.authorId', 'text', responseWriter.as('unsignedId')]);
+
+const photo = (q) =>
+  q
+    .selectFrom('media')
+    .leftJoin('responses', 'responses.id', 'media.subjectId')
+    .leftJoin('complaints', 'complaints.id', 'media.subjectId')
+    .select((eb) => eb.fn.coalesce('responses.complaintId', 'media.subjectId').as('pageId'))
+    .select(['ownerId as authorId', NO_TEXT.as('text'), unsignedBy('media.ownerId').as('unsignedId')])
+    .where('purpose', 'in', ['complaint', 'profile'])
+    .where('subjectId', 'is not', null);
+
+const profile = (q) =>
+  q
+    .selectFrom('profiles')
+    .select(['id as pageId', 'userId as authorId', 'bio as text', NO_TEXT.as('unsignedId')]);
+
+/** The public content that can be reported and hidden. */
+export const KINDS = {
+  complaint: { table: 'complaints', query: complaint },
+  response: { table: 'responses', query: response },
+  photo: { table: 'media', query: photo },
+  profile: { table: 'profiles', query: profile },
+};
+
+/** `{ id, kind, pageId, authorId, unsignedId, text, hiddenAt }` by id, for those `{ id, kind }` that still exist. */
+export async function contentsOf(q, subjects) {
+  const contents = new Map();
+  for (const [kind, ofKind] of groupBy(subjects, 'kind')) {
+    const { table, query } = KINDS[kind];
+    const ids = ofKind.map(({ id }) => id);
+    const rows = await query(q)
+      .select([`${table}.id`, `${table}.hiddenAt`])
+      .where(`${table}.id`, 'in', ids)
+      .execute();
+    for (const row of rows) contents.set(row.id, { ...row, kind });
+  }
+  return contents;
+}
+
+export async function findContent(q, { kind, subjectId }) {
+  return found((await contentsOf(q, [{ kind, id: subjectId }])).get(subjectId));
+}
+
+/** Gives a function from each case to the complaint or profile on which it shows, or null if that has gone. */
+export async function pagesOf(q, cases) {
+  const ids = cases.map(({ pageId }) => pageId);
+  const complaints = await q
+    .selectFrom('complaints')
+    .select(['id', 'title'])
+    .where('id', 'in', ids)
+    .execute();
+  const profiles = await q
+    .selectFrom('profiles')
+    .select(['id', 'name as title'])
+    .where('id', 'in', ids)
+    .execute();
+  const pages = new Map([
+    ...complaints.map((page) => [page.id, { kind: 'complaint', ...page }]),
+    ...profiles.map((page) => [page.id, { kind: 'profile', ...page }]),
+  ]);
+  return ({ pageId }) => pages.get(pageId) ?? null;
+}

@@ -1,0 +1,43 @@
+import { isClosed } from './complaint-rules.js';
+import { DAY } from './limits.js';
+
+export const ACTIONS = ['acknowledge', 'assign', 'respond', 'resolve', 'reject', 'duplicate'];
+export const ACTIONS_NEEDING_TEXT = ['respond', 'resolve', 'reject'];
+export const OVERDUE_AFTER = 14 * DAY;
+export const LONGEST_HOLD = 14 * DAY;
+export const MOST_ENTRIES = 50;
+
+function closingBlocker(complaint, standing) {
+  if (standing.holdsOffice) return null;
+  if (standing.hasRivals && complaint.reopenedAt && complaint.closedBy === standing.profileId)
+    return 'closing_was_reopened';
+  return standing.heldUntil ? 'rival_at_work' : null;
+}
+
+const BLOCKERS = {
+  acknowledge(complaint, standing) {
+    if (complaint.status === 'open') return 'petitions_only';
+    return complaint.status !== 'petition' && standing.tookUp ? 'already_acknowledged' : null;
+  },
+  resolve(complaint, standing) {
+    if (complaint.status === 'open' && standing.hasRivals && !standing.holdsOffice)
+      return 'not_yours_to_resolve';
+    return closingBlocker(complaint, standing);
+  },
+  reject: (complaint, standing) =>
+    complaint.status === 'open' ? 'petitions_only' : closingBlocker(complaint, standing),
+  duplicate: (complaint) => (complaint.duplicateOfId ? 'already_a_duplicate' : null),
+};
+
+/**
+ * The code of the error that stops a linked candidate's action, or null. `standing` is theirs on this complaint:
+ * `profileId`, `holdsOffice`, `hasRivals`, `tookUp` (acknowledged or assigned), `entryCount`, and `heldUntil`
+ * while a rival's unfinished assignment holds it open.
+ */
+export function actionBlocker(action, complaint, standing) {
+  // One candidate's closing must not silence the others, so a response is always possible.
+  if (isClosed(complaint) && action !== 'respond') return 'complaint_closed';
+  const closes = action === 'resolve' || action === 'reject';
+  if (standing.entryCount >= MOST_ENTRIES && !closes) return 'too_many_responses';
+  return BLOCKERS[action]?.(complaint, standing) ?? null;
+}
