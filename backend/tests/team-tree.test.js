@@ -80,6 +80,7 @@ test('a member moves with their branch, but never into it or into another team',
   await refused(move(worker.memberId), 'tree_cycle');
   await refused(move(lead.memberId), 'tree_cycle');
   await refused(move((await smallTeam(server)).lead.memberId), 'unknown_member');
+  assert.deepEqual(namesOf(await owner.listMembers({ teamId, outsideOf: lead.memberId })), ['Dara Director']);
   await move(director.memberId);
   const { level, chain } = await director.getMember({ teamId, memberId: worker.memberId });
   assert.deepEqual(

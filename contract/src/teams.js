@@ -106,9 +106,10 @@ export const calls = {
   },
   listMembers: {
     route: 'GET /teams/:teamId/members',
-    summary: 'List your branch by name; `under` is a member, or "top" for where your branch starts',
+    summary: 'List your branch by name; `under` is a member, or "top" for its start; `outsideOf` leaves a branch out',
     input: z.object({
       under: optional(z.union([z.literal('top'), id])),
+      outsideOf: optional(id),
       status: optional(TeamMember.shape.status),
       q: searchText,
       ...pageInput,

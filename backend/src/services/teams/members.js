@@ -48,9 +48,13 @@ async function seatsUnder(q, standing, under) {
     : seats.where('id', '=', standing.member.id);
 }
 
-export async function listMembers({ db, clock }, user, { teamId, under, status, q, ...page }) {
+export async function listMembers({ db, clock }, user, { teamId, under, outsideOf, status, q, ...page }) {
   const standing = await requireStanding(db.read, teamId, user);
   let seats = matchingWords(await seatsUnder(db.read, standing, under), searchScope(teamId), 'id', q);
+  if (outsideOf) {
+    const inside = inBranch(await seatInReach(db.read, standing, outsideOf));
+    seats = seats.where((eb) => eb.not(inside(eb)));
+  }
   if (status) seats = seats.where('joinedAt', status === 'active' ? 'is not' : 'is', null);
   const order = { by: ['sortName', 'id'], direction: 'asc' };
   return pageOf(seats, page, order, (rows) => treeRows(db.read, rows, clock.now()));

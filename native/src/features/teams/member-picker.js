@@ -6,7 +6,16 @@ import { toggled } from '@/components/chips';
 import { SearchSheet } from './search-sheet';
 
 /** Searches the caller's branch. `onPick` gets a member, or null for the choice that `noneLabel` names. */
-export function MemberSheet({ teamId, joinedOnly, selected, multiple, noneLabel, onPick, ...sheet }) {
+export function MemberSheet({
+  teamId,
+  joinedOnly,
+  outsideOf,
+  selected,
+  multiple,
+  noneLabel,
+  onPick,
+  ...sheet
+}) {
   const { t } = useTranslation('teams');
   function pick(member) {
     if (!multiple) sheet.onClose();
@@ -29,7 +38,7 @@ export function MemberSheet({ teamId, joinedOnly, selected, multiple, noneLabel,
     <SearchSheet
       {...sheet}
       call="listMembers"
-      input={{ teamId, ...(joinedOnly && { status: 'active' }) }}
+      input={{ teamId, outsideOf, ...(joinedOnly && { status: 'active' }) }}
       searchLabel={t('search')}
       empty={{ icon: 'users', title: t(joinedOnly ? 'nobodyJoined' : 'empty') }}
       footer={multiple ? <Button label={t('common:done')} onPress={sheet.onClose} /> : none}

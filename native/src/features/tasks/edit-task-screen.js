@@ -1,0 +1,44 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Button, FormError, goBack, QueryState, Screen, useLeaveGuard } from '@/components';
+import { useCallForm } from '@/lib/form';
+import { useAction } from '@/lib/query';
+import { deviceTimeZone, TaskFields } from './task-fields';
+import { useTask } from './use-tasks';
+
+function EditForm({ task: { id, title, instructions, area, due } }) {
+  const { t } = useTranslation('tasks');
+  const update = useAction('updateTask');
+  const form = useCallForm('updateTask', {
+    defaultValues: { title, instructions, area, due: due ?? '' },
+    toInput: (values) => ({ ...values, taskId: id, timeZone: deviceTimeZone() }),
+  });
+  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  const submit = form.submit(async (input) => {
+    await update.mutateAsync(input);
+    allowLeaving();
+    goBack();
+  });
+  const footer = (
+    <>
+      <FormError form={form} />
+      <Button label={t('edit.action')} onPress={submit} busy={form.submitting} />
+    </>
+  );
+  return (
+    <Screen title={t('edit.title')} footer={footer}>
+      <TaskFields control={form.control} />
+    </Screen>
+  );
+}
+
+export function EditTaskScreen() {
+  const { t } = useTranslation('tasks');
+  const query = useTask(useLocalSearchParams().taskId);
+  if (query.data) return <EditForm task={query.data} />;
+  return (
+    <Screen access="user" title={t('edit.title')}>
+      <QueryState query={query} />
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MenuGroup, PagedList, Row, Screen, Segmented } from '@/components';
+import { useMyTeams } from '@/features/teams/use-my-teams';
+import { TaskRow } from './task-row';
+import { useMyTasks, useQueuedMoves } from './use-tasks';
+
+export function MyTasksScreen() {
+  const { t } = useTranslation('tasks');
+  const [show, setShow] = useState('open');
+  const query = useMyTasks();
+  const teams = useMyTeams().data?.items ?? [];
+  const withMoves = useQueuedMoves();
+  // A task finished offline stays in sight until the server has heard.
+  const tasks = query.items.filter((task) => (task.status === 'done') === (show === 'done')).map(withMoves);
+  const boards = (
+    <MenuGroup>
+      {teams
+        .filter(({ role }) => role !== 'member')
+        .map(({ id, name }) => (
+          <Row key={id} icon="trello" label={t('mine.board', { name })} href={`/teams/${id}/tasks`} />
+        ))}
+    </MenuGroup>
+  );
+  const options = ['open', 'done'].map((value) => ({ value, label: t(`mine.${value}`) }));
+  return (
+    <Screen
+      access="user"
+      title={t('mine.title')}
+      scroll={false}
+      pinned={<Segmented label={t('board.status')} options={options} value={show} onChange={setShow} />}
+    >
+      <PagedList
+        query={query}
+        items={tasks}
+        footer={boards}
+        renderItem={({ item }) => <TaskRow task={item} about={teams.length > 1 && item.teamName} />}
+        empty={
+          show === 'open'
+            ? { icon: 'check-square', title: t('mine.empty'), text: t('mine.emptyHint') }
+            : { icon: 'check-square', title: t('mine.noneDone') }
+        }
+      />
+    </Screen>
+  );
+}

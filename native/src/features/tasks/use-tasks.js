@@ -1,0 +1,26 @@
+import { useCall, usePagedCall } from '@/lib/query';
+import { useOutbox } from '@/lib/outbox';
+
+/** The user's own tasks. One page holds nearly anyone's, so all of them open offline. */
+export const useMyTasks = (options) => usePagedCall('listTasks', { limit: 100 }, options);
+
+/** Gives a function that shows a task as it will be once its queued moves are sent, with the last as `unsent`. */
+export function useQueuedMoves() {
+  const moves = useOutbox({ call: 'moveTask', state: 'pending' });
+  return (task) => {
+    const unsent = moves.findLast(({ input }) => input.taskId === task.id);
+    if (!unsent) return task;
+    return { ...task, status: unsent.input.status, blockedReason: unsent.input.reason ?? null, unsent };
+  };
+}
+
+/** One task as a query. Until the server answers, the copy in the user's own list stands in. */
+export function useTask(taskId) {
+  const query = useCall('getTask', { taskId });
+  const mine = useMyTasks({ enabled: false });
+  const withMoves = useQueuedMoves();
+  const listed = mine.items.find(({ id }) => id === taskId);
+  const isRefused = query.error && !query.error.temporary;
+  const task = listed && !isRefused && mine.dataUpdatedAt > query.dataUpdatedAt ? listed : query.data;
+  return { ...query, data: task && withMoves(task) };
+}

@@ -1,0 +1,122 @@
+import { PERMISSIONS } from '@election-platform/contract/teams';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  FormError,
+  goBack,
+  MenuGroup,
+  Row,
+  Section,
+  Sheet,
+  TextField,
+  toast,
+  Toggle,
+  useConfirm,
+} from '@/components';
+import { useCallForm } from '@/lib/form';
+import { useAction } from '@/lib/query';
+import { MemberSheet } from './member-picker';
+import { showFailure } from './show-failure';
+
+const refOf = ({ teamId, id }) => ({ teamId, memberId: id });
+
+export function Permissions({ member }) {
+  const { t } = useTranslation('teams');
+  const update = useAction('updateMember', { onError: showFailure });
+  const shown = { ...member, ...(update.isPending && update.variables) };
+  return (
+    <Section title={t('permissions.title')}>
+      {PERMISSIONS.map((name) => (
+        <Toggle
+          key={name}
+          label={t(`permissions.${name}`)}
+          hint={t(`permissions.${name}Hint`)}
+          value={shown[name]}
+          onChange={(value) => update.mutate({ ...refOf(member), [name]: value })}
+        />
+      ))}
+    </Section>
+  );
+}
+
+function DetailsSheet({ member, onClose }) {
+  const { t } = useTranslation('teams');
+  const update = useAction('updateMember', { onSuccess: onClose });
+  const form = useCallForm('updateMember', {
+    defaultValues: { ...refOf(member), name: member.name, areaName: member.areaName },
+  });
+  const footer = (
+    <>
+      <FormError form={form} />
+      <Button
+        label={t('member.save')}
+        busy={form.submitting}
+        onPress={form.submit((input) => update.mutateAsync(input))}
+      />
+    </>
+  );
+  return (
+    <Sheet open title={t('member.edit')} onClose={onClose} footer={footer}>
+      <TextField control={form.control} name="name" label={t('add.name')} maxLength={100} />
+      <TextField control={form.control} name="areaName" label={t('add.area')} maxLength={100} />
+    </Sheet>
+  );
+}
+
+export function MemberActions({ member }) {
+  const { t } = useTranslation('teams');
+  const confirm = useConfirm();
+  const [sheet, setSheet] = useState(null);
+  const { teamId, id, name, can, chain, branchCount, isMe } = member;
+  const close = () => setSheet(null);
+  const move = useAction('updateMember', {
+    onError: showFailure,
+    onSuccess: () => toast(t('member.moved', { name })),
+  });
+  const remove = useAction('removeMember', { onError: showFailure, onSuccess: goBack });
+
+  async function askToRemove() {
+    const text = t('member.removeText', { lead: chain[0].name });
+    if (
+      await confirm({
+        title: t('member.removeTitle', { name }),
+        text,
+        action: t('member.removeAction'),
+        danger: true,
+      })
+    )
+      remove.mutate(refOf(member));
+  }
+
+  return (
+    <>
+      <MenuGroup title={t('member.place')}>
+        <Row icon="user-plus" label={t('member.addUnder')} href={`/teams/${teamId}/add?under=${id}`} />
+        {can.edit && <Row icon="edit-2" label={t('member.edit')} onPress={() => setSheet('details')} />}
+        {can.move && (
+          <Row
+            icon="corner-down-right"
+            label={t('member.move')}
+            hint={branchCount > 0 && t('member.moveHint', { count: branchCount })}
+            onPress={() => setSheet('lead')}
+          />
+        )}
+        {can.remove && !isMe && (
+          <Row icon="user-x" tone="danger" label={t('member.remove')} onPress={askToRemove} />
+        )}
+      </MenuGroup>
+      {sheet === 'details' && <DetailsSheet member={member} onClose={close} />}
+      <MemberSheet
+        open={sheet === 'lead'}
+        onClose={close}
+        title={t('member.newLead', { name })}
+        teamId={teamId}
+        outsideOf={id}
+        selected={member.parentMemberId}
+        noneLabel={t('add.underOwner', { name: chain.at(-1).name })}
+        onPick={(lead) => move.mutate({ ...refOf(member), parentMemberId: lead?.id ?? null })}
+      />
+    </>
+  );
+}

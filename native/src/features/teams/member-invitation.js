@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Callout } from '@/components';
+import { useAction } from '@/lib/query';
+import { InvitationCard } from './invitation-card';
+import { showFailure } from './show-failure';
+import { useMyTeams } from './use-my-teams';
+
+/** Where a pending seat's invitation stands, with a new code on request. */
+export function MemberInvitation({ member }) {
+  const { t } = useTranslation('teams');
+  const { teamId, id: memberId, invitation } = member;
+  const teamName = useMyTeams().data?.items.find(({ id }) => id === teamId)?.name ?? '';
+  const resend = useAction('resendInvitation', { onError: showFailure });
+  const revoke = useAction('revokeInvitation', { onError: showFailure, onSuccess: resend.reset });
+  return (
+    <>
+      <Callout
+        title={t(`invitation.${invitation}`)}
+        text={t(invitation === 'open' ? 'invite.waiting' : 'invite.closed')}
+      >
+        <View className="flex-row flex-wrap gap-2 pt-1">
+          <Button
+            small
+            icon="send"
+            label={t('invite.resend')}
+            busy={resend.isPending}
+            onPress={() => resend.mutate({ teamId, memberId })}
+          />
+          {invitation === 'open' && (
+            <Button
+              small
+              variant="secondary"
+              label={t('invite.revoke')}
+              busy={revoke.isPending}
+              onPress={() => revoke.mutate({ teamId, memberId })}
+            />
+          )}
+        </View>
+      </Callout>
+      {resend.data && <InvitationCard seat={resend.data} teamName={teamName} />}
+    </>
+  );
+}

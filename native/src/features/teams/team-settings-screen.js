@@ -1,0 +1,101 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  FormError,
+  MenuGroup,
+  QueryState,
+  Row,
+  Screen,
+  TextField,
+  toast,
+  useConfirm,
+} from '@/components';
+import { useCallForm } from '@/lib/form';
+import { useAction, useCall } from '@/lib/query';
+import { JoinLinks } from './join-links';
+import { showFailure } from './show-failure';
+
+function Rename({ team }) {
+  const { t } = useTranslation('teams');
+  const form = useCallForm('renameTeam', { defaultValues: { teamId: team.id, name: team.name } });
+  const rename = useAction('renameTeam', { onSuccess: () => toast(t('settings.renamed')) });
+  return (
+    <>
+      <TextField control={form.control} name="name" label={t('new.name')} maxLength={80} />
+      <FormError form={form} />
+      <Button
+        variant="secondary"
+        label={t('settings.rename')}
+        busy={form.submitting}
+        onPress={form.submit((input) => rename.mutateAsync(input))}
+      />
+    </>
+  );
+}
+
+function Choices({ team, renew }) {
+  const { t } = useTranslation('teams');
+  const confirm = useConfirm();
+  const { id: teamId, memberId, name } = team;
+  const exit = useAction(memberId ? 'removeMember' : 'deleteTeam', {
+    onError: showFailure,
+    onSuccess: () => router.dismissTo('/teams'),
+  });
+  const row = (key, onConfirmed, danger) => ({
+    label: t(`settings.${key}.label`),
+    async onPress() {
+      const words = (part) => t(`settings.${key}.${part}`, { name, lead: team.lead?.name });
+      if (await confirm({ title: words('title'), text: words('text'), action: words('action'), danger }))
+        onConfirmed();
+    },
+  });
+  return (
+    <MenuGroup>
+      {team.pendingCount > 0 && (
+        <Row
+          icon="link"
+          hint={t('settings.renew.hint', { count: team.pendingCount })}
+          {...row('renew', () => renew.mutate({ teamId }))}
+        />
+      )}
+      {memberId ? (
+        <Row icon="log-out" tone="danger" {...row('leave', () => exit.mutate({ teamId, memberId }), true)} />
+      ) : (
+        <Row icon="trash-2" tone="danger" {...row('delete', () => exit.mutate({ teamId }), true)} />
+      )}
+    </MenuGroup>
+  );
+}
+
+export function TeamSettingsScreen() {
+  const { t } = useTranslation('teams');
+  const { teamId } = useLocalSearchParams();
+  const query = useCall('getTeam', { teamId });
+  const renew = useAction('renewInvitations', {
+    onError: showFailure,
+    onSuccess: ({ members }) => members.length || toast(t('settings.renew.none')),
+  });
+  const count = renew.data?.members.length;
+  if (count)
+    return (
+      <JoinLinks
+        title={t('links.title')}
+        heading={t('settings.renew.done', { count })}
+        teamName={query.data?.name}
+        links={renew.data}
+      />
+    );
+  return (
+    <Screen access="user" title={t('settings.title')} subtitle={query.data?.name}>
+      <QueryState query={query}>
+        {(team) => (
+          <>
+            {team.role === 'owner' && <Rename team={team} />}
+            <Choices team={team} renew={renew} />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
