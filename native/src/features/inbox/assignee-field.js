@@ -1,0 +1,27 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Callout, ChipGroup } from '@/components';
+import { MemberPicker } from '@/features/teams/member-picker';
+
+export function AssigneeField({ control, name = 'assignedMemberId', office: { teams }, draft, ...picker }) {
+  const { t } = useTranslation('inbox');
+  const [teamId, setTeamId] = useState(teams[0]?.id);
+  if (!teamId) return <Callout tone="attention" text={t('form.noTeam')} />;
+  const options = teams.map((team) => ({ value: team.id, label: team.name }));
+  return (
+    <>
+      {teams.length > 1 && (
+        <ChipGroup label={t('form.team')} options={options} value={teamId} onChange={setTeamId} />
+      )}
+      <MemberPicker
+        joinedOnly
+        control={control}
+        name={name}
+        label={t('form.member')}
+        teamId={teamId}
+        known={draft ? [{ id: draft.assignedMemberId, name: draft.memberName }] : []}
+        {...picker}
+      />
+    </>
+  );
+}

@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Card, Gallery, StatusBadge, Tappable, Text, toast } from '@/components';
+import { errorMessage } from '@/lib/api';
+import { formatAge } from '@/lib/format';
+import { useAction } from '@/lib/query';
+import { hrefOfPage, KIND_ICONS } from './links';
+import { ReasonButton } from './reason-button';
+import { SuspendButton } from './suspend-button';
+
+function Decisions({ item: { id, kind, status, author } }) {
+  const { t } = useTranslation('moderation');
+  const content = { kind, subjectId: id };
+  const keep = useAction('moderateContent', {
+    onSuccess: () => toast(t('keep.done')),
+    onError: (error) => toast(errorMessage(error), 'danger'),
+  });
+  const [decision, icon] = status === 'hidden' ? ['restore', 'eye'] : ['hide', 'eye-off'];
+  return (
+    <View className="mt-1 flex-row flex-wrap gap-2">
+      <ReasonButton
+        name={decision}
+        icon={icon}
+        look={status === 'open' ? 'primary' : undefined}
+        call="moderateContent"
+        input={{ ...content, decision }}
+      />
+      {status === 'open' && (
+        <Button
+          small
+          className="grow"
+          variant="secondary"
+          icon="check"
+          label={t('keep.action')}
+          busy={keep.isPending}
+          onPress={() => keep.mutate({ ...content, decision: 'keep' })}
+        />
+      )}
+      {author && !author.suspended && <SuspendButton content={content} />}
+    </View>
+  );
+}
+
+export function CaseCard({ item }) {
+  const { t } = useTranslation('moderation');
+  const { page, author } = item;
+  const byline = author
+    ? t(author.name ? 'queue.by' : 'queue.unsigned', { name: author.name })
+    : t('queue.noAccount');
+  return (
+    <Card role="article">
+      <View className="flex-row flex-wrap items-center gap-2">
+        <StatusBadge icon={KIND_ICONS[item.kind]} label={t(`kinds.${item.kind}`)} />
+        {item.reportCount > 0 && (
+          <StatusBadge tone="attention" label={t('queue.reports', { count: item.reportCount })} />
+        )}
+        {author?.suspended && <StatusBadge tone="danger" label={t('queue.tabs.suspended')} />}
+      </View>
+      {page && (
+        <Tappable href={hrefOfPage(page)} className="-my-2 min-h-11 justify-center">
+          <Text variant="strong" tone="positive">
+            {page.title}
+          </Text>
+        </Tappable>
+      )}
+      <Text variant="caption" tone="muted">
+        {[byline, formatAge(item.createdAt)].join(' · ')}
+      </Text>
+      {item.text ? <Text>{item.text}</Text> : null}
+      <Gallery urls={item.photoUrls} />
+      {item.reports.length > 0 && (
+        <View className="gap-2 rounded-xl bg-page p-3">
+          {item.reports.map(({ id, reason, note }) => (
+            <View key={id}>
+              <Text variant="label">{t(`reasons.${reason}`)}</Text>
+              {note && <Text tone="muted">{note}</Text>}
+            </View>
+          ))}
+        </View>
+      )}
+      {item.status !== 'open' && item.reason && (
+        <Text tone="muted">{t('queue.decided', { reason: item.reason })}</Text>
+      )}
+      <Decisions item={item} />
+    </Card>
+  );
+}

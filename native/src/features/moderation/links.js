@@ -1,0 +1,4 @@
+export const KIND_ICONS = { complaint: 'flag', response: 'message-square', photo: 'image', profile: 'user' };
+
+/** Where reported content shows. A page that has gone has no address. */
+export const hrefOfPage = (page) => (page ? `/${page.kind}s/${page.id}` : undefined);
