@@ -1,3 +1,5 @@
+import { samplePhoto } from './fixtures.js';
+
 export const WATER_MAIN = {
   title: 'Burst water main on Mill Lane',
   body: 'Water has run down the road since Monday.',
@@ -17,4 +19,8 @@ export async function gatherSupport(server, { complaintId }, count, options) {
   const people = await server.people(count, options);
   await Promise.all(people.map((person) => person.supportComplaint({ complaintId })));
   return people;
+}
+
+export async function uploadPhoto(client) {
+  return (await client.uploadMedia({ purpose: 'complaint', file: await samplePhoto() })).url;
 }
