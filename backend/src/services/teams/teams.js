@@ -2,6 +2,7 @@ import { isoTime } from '../../db/rows.js';
 import { once } from '../../platform/once.js';
 import { refuse } from '../../platform/refusal.js';
 import { notifyMany } from '../notifications/fan-out.js';
+import { deleteReportsOf } from '../reports/removal.js';
 import { tellListeners } from '../tasks/history.js';
 import { countBranchTasks } from '../tasks/queries.js';
 import { announceTo } from './announce.js';
@@ -104,6 +105,7 @@ export async function disband(tx, team) {
     .where('complaintId', 'is not', null);
   await tellListeners(tx, await linked.execute(), 'deleted');
   await tx.deleteFrom('searchTerms').where('scope', '=', searchScope(team.id)).execute();
+  await deleteReportsOf(tx, { teamId: team.id });
   await tx.deleteFrom('tasks').where('teamId', '=', team.id).execute();
   await tx.deleteFrom('teams').where('id', '=', team.id).execute();
 }

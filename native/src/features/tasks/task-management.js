@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { goBack, MenuGroup, Row, toast, useConfirm } from '@/components';
+import { showFailure } from '@/components/show-failure';
 import { MemberSheet } from '@/features/teams/member-picker';
-import { showFailure } from '@/features/teams/show-failure';
 import { useAction } from '@/lib/query';
 
 export function TaskManagement({ task }) {

@@ -2,7 +2,7 @@ import { NEXT_STATUSES } from '@election-platform/contract/tasks';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, useConfirm } from '@/components';
-import { showFailure } from '@/features/teams/show-failure';
+import { showFailure } from '@/components/show-failure';
 import { enqueue } from '@/lib/outbox';
 import { STATUS_LOOKS } from './task-row';
 

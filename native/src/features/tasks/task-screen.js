@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Callout, Card, MenuGroup, QueryState, Row, Screen, Text } from '@/components';
+import { MemberReports } from '@/features/reports/member-reports';
 import { memberHref } from '@/features/teams/member-row';
 import { formatDay } from '@/lib/format';
 import { useOutbox } from '@/lib/outbox';
@@ -70,6 +71,7 @@ function TaskDetail({ task }) {
       <Facts task={task} />
       {task.canManage && <TaskManagement task={task} />}
       <TaskHistory taskId={task.id} />
+      <MemberReports teamId={task.teamId} taskId={task.id} />
     </>
   );
 }

@@ -2,12 +2,12 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, FormError, MenuGroup, Row, Screen, Text } from '@/components';
+import { showFailure } from '@/components/show-failure';
 import { errorMessage } from '@/lib/api';
 import { pickDocuments, saveFile } from '@/lib/files';
 import { useAction, useCall } from '@/lib/query';
 import { JoinLinks } from './join-links';
 import { SheetPreview } from './sheet-preview';
-import { showFailure } from './show-failure';
 
 const COLUMNS = { name: 'user', contact: 'phone', lead: 'corner-left-up', area: 'map-pin' };
 const EXAMPLE = [

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Done, IconButton, PagedList, Row, Screen, useLeaveGuard } from '@/components';
+import { showFailure } from '@/components/show-failure';
 import { saveFile } from '@/lib/files';
 import { useInvitationMessage } from './invitation-card';
-import { showFailure } from './show-failure';
 
 /** Many new join codes, to send one by one or save as a file. */
 export function JoinLinks({ title, heading, teamName, links: { members, linksFile } }) {

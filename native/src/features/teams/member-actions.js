@@ -14,10 +14,10 @@ import {
   Toggle,
   useConfirm,
 } from '@/components';
+import { showFailure } from '@/components/show-failure';
 import { useCallForm } from '@/lib/form';
 import { useAction } from '@/lib/query';
 import { MemberSheet } from './member-picker';
-import { showFailure } from './show-failure';
 
 const refOf = ({ teamId, id }) => ({ teamId, memberId: id });
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Callout } from '@/components';
+import { showFailure } from '@/components/show-failure';
 import { useAction } from '@/lib/query';
 import { InvitationCard } from './invitation-card';
-import { showFailure } from './show-failure';
 import { useMyTeams } from './use-my-teams';
 
 /** Where a pending seat's invitation stands, with a new code on request. */

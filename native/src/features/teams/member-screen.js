@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar, Button, Card, QueryState, Screen, StatusBadge, Text } from '@/components';
+import { MemberReports } from '@/features/reports/member-reports';
 import { MemberTasks } from '@/features/tasks/member-tasks';
 import { formatAge } from '@/lib/format';
 import { useCall } from '@/lib/query';
@@ -81,6 +82,7 @@ export function MemberScreen() {
             <Identity member={member} />
             {member.invitation && <MemberInvitation member={member} />}
             <MemberTasks teamId={teamId} memberId={memberId} />
+            {member.userId && <MemberReports teamId={teamId} memberId={memberId} />}
             <Chain teamId={teamId} chain={member.chain} title={t('chain.theirs')} />
             {member.can.grant && <Permissions member={member} />}
             <MemberActions member={member} />

@@ -11,10 +11,10 @@ import {
   toast,
   useConfirm,
 } from '@/components';
+import { showFailure } from '@/components/show-failure';
 import { useCallForm } from '@/lib/form';
 import { useAction, useCall } from '@/lib/query';
 import { JoinLinks } from './join-links';
-import { showFailure } from './show-failure';
 
 function Rename({ team }) {
   const { t } = useTranslation('teams');

@@ -1,4 +1,4 @@
-import { toast } from '@/components';
 import { errorMessage } from '@/lib/api';
+import { toast } from './toast';
 
 export const showFailure = (error) => toast(errorMessage(error), 'danger');
