@@ -1,3 +1,196 @@
-export const calls = {};
+import * as z from 'zod';
+import { GENDERS } from './accounts.js';
+import { done, id, integer, optional, pageInput, pageOf, replayId, text, time } from './fields.js';
+import { BREAKDOWNS, MOST_QUESTIONS, QUESTION_KINDS, hasOptions } from './survey-rules.js';
 
-export const errors = {};
+export const SURVEY_ROLES = ['candidate', 'organisation', 'observer', 'news'];
+
+const allDistinct = (values) => new Set(values).size === values.length;
+const rule = (holds, field, error) => z.refine(holds, { path: [field], error });
+
+const QuestionInput = z
+  .object({
+    id: optional(z.string().regex(/^[a-z0-9][\w-]{0,63}$/i)),
+    kind: z.enum(QUESTION_KINDS),
+    text: text(1, 300),
+    options: z.array(text(1, 120)).max(20).default([]),
+  })
+  .check(
+    rule((question) => !hasOptions(question) || question.options.length > 1, 'options', 'two_options_needed'),
+    rule((question) => allDistinct(question.options), 'options', 'option_repeated'),
+  );
+
+const TargetInput = z
+  .object({
+    constituencyIds: z.array(id).max(100).default([]),
+    themes: z.array(text(1, 40).toLowerCase()).max(20).default([]),
+    ageMin: optional(integer(0, 120)),
+    ageMax: optional(integer(0, 120)),
+    gender: optional(z.enum(GENDERS)),
+  })
+  .check(rule(({ ageMin, ageMax }) => (ageMin ?? 0) <= (ageMax ?? 120), 'ageMax', 'ages_reversed'));
+
+const draftFields = {
+  title: text(1, 120),
+  questions: z
+    .array(QuestionInput)
+    .min(1)
+    .max(MOST_QUESTIONS)
+    .refine((questions) => allDistinct(questions.flatMap((each) => each.id ?? [])), 'question_id_repeated'),
+  opensAt: time,
+  closesAt: time,
+};
+
+export const SurveyInput = z
+  .object({ id: replayId, ...draftFields, target: TargetInput.prefault({}) })
+  .check(
+    rule(
+      ({ opensAt, closesAt }) => !(Date.parse(closesAt) <= Date.parse(opensAt)),
+      'closesAt',
+      'closes_before_opening',
+    ),
+  );
+
+const Question = z.object({
+  id: z.string(),
+  kind: z.enum(QUESTION_KINDS),
+  text: z.string(),
+  options: z.array(z.string()),
+});
+
+export const SurveySummary = z.object({
+  id,
+  ownerId: id,
+  ownerName: z.string(),
+  title: z.string(),
+  questionCount: z.int(),
+  opensAt: time,
+  closesAt: time,
+  status: z.enum(['draft', 'open', 'closed']),
+});
+
+const Survey = SurveySummary.extend({
+  questions: z.array(Question),
+  target: z.object({
+    constituencyIds: z.array(id),
+    themes: z.array(z.string()),
+    ageMin: z.int().nullable(),
+    ageMax: z.int().nullable(),
+    gender: z.enum(GENDERS).nullable(),
+  }),
+});
+
+const OwnSurvey = Survey.extend({
+  responseCount: z.int(),
+  constituencies: z.array(z.object({ id, name: z.string() })),
+});
+
+/** For a free-text question, `counts` holds the words that five or more people used. */
+const QuestionFigure = Question.omit({ options: true }).extend({
+  counts: z.array(z.object({ option: z.string(), count: z.int() })),
+  mean: z.number().nullable(),
+});
+
+export const calls = {
+  createSurvey: {
+    route: 'POST /surveys',
+    summary: 'Save a draft survey',
+    access: SURVEY_ROLES,
+    input: SurveyInput,
+    output: OwnSurvey,
+  },
+  updateSurvey: {
+    route: 'PATCH /surveys/:surveyId',
+    summary: 'Change a draft',
+    access: SURVEY_ROLES,
+    input: z.object({ ...draftFields, target: TargetInput }).partial(),
+    output: OwnSurvey,
+  },
+  deleteSurvey: {
+    route: 'DELETE /surveys/:surveyId',
+    summary: 'Delete a draft',
+    access: SURVEY_ROLES,
+    output: done,
+  },
+  publishSurvey: {
+    route: 'POST /surveys/:surveyId/publish',
+    summary: 'Publish a survey, which freezes its questions, target and dates',
+    access: SURVEY_ROLES,
+    output: OwnSurvey,
+  },
+  listMySurveys: {
+    route: 'GET /surveys/mine',
+    summary: 'List the surveys that you made',
+    access: SURVEY_ROLES,
+    input: z.object(pageInput),
+    output: pageOf(OwnSurvey),
+  },
+  listEligibleSurveys: {
+    route: 'GET /surveys/eligible',
+    summary: 'List the open surveys that are meant for you and that you have not answered',
+    input: z.object(pageInput),
+    output: pageOf(Survey),
+  },
+  getSurvey: {
+    route: 'GET /surveys/:surveyId',
+    summary: 'Read a survey that you made or that is meant for you',
+    output: OwnSurvey.partial({ responseCount: true, constituencies: true }).extend({
+      answerBlocker: z.string().nullable(),
+    }),
+  },
+  answerSurvey: {
+    route: 'POST /surveys/:surveyId/responses',
+    summary: "Answer a survey once; a choice is its option's text, and free text may be left out",
+    input: z.object({ id: replayId, answers: z.record(z.string().max(64), z.unknown()) }),
+    output: z.object({ surveyId: id, submittedAt: time }),
+  },
+  getSurveyResults: {
+    route: 'GET /surveys/:surveyId/results',
+    summary: 'Read the totals of your survey, leaving out any figure that could single someone out',
+    access: SURVEY_ROLES,
+    input: z.object({ by: optional(z.enum(BREAKDOWNS)) }),
+    output: z.object({
+      responseCount: z.int(),
+      counted: z.int(),
+      questions: z.array(QuestionFigure),
+      groups: z.array(
+        z.object({
+          key: z.string(),
+          name: z.string().nullable(),
+          counted: z.int(),
+          questions: z.array(QuestionFigure),
+        }),
+      ),
+      groupsHidden: z.boolean(),
+    }),
+  },
+  getSurveyTrend: {
+    route: 'GET /surveys/trend',
+    summary: 'Read the totals of your last twelve closed surveys, oldest first',
+    access: SURVEY_ROLES,
+    output: z.object({
+      items: z.array(
+        SurveySummary.extend({
+          responseCount: z.int(),
+          counted: z.int(),
+          questions: z.array(QuestionFigure),
+        }),
+      ),
+    }),
+  },
+};
+
+export const errors = {
+  survey_not_for_you: [403, 'This survey is meant for other people.'],
+  survey_not_open: [409, 'This survey has not opened yet.'],
+  survey_closed: [409, 'This survey has closed.'],
+  survey_answered: [409, 'You have already answered this survey.'],
+  survey_frozen: [409, 'A published survey cannot be changed.'],
+  closing_time_passed: [422, 'Choose a closing time that is still to come.'],
+  closes_before_opening: [422, 'The survey must close after it opens.'],
+  ages_reversed: [422, 'The oldest age cannot be below the youngest.'],
+  two_options_needed: [422, 'Give at least two options.'],
+  option_repeated: [422, 'Each option can appear only once.'],
+  question_id_repeated: [422, 'Each question needs its own id.'],
+  unknown_question: [422, 'This survey has no such question.'],
+};

@@ -19,12 +19,20 @@ export async function enqueue(tx, name, payload = {}, { runAt = tx.now, uniqueKe
   if (runAt <= tx.now) tx.signal('job', name);
 }
 
+/**
+ * Removes a running job in the write that does its work, so that a crash can neither repeat the work nor skip it.
+ * False if another process got there first.
+ */
+export async function finishJob(tx, job) {
+  return Boolean(await tx.deleteFrom('jobs').where('id', '=', job.id).returning('id').executeTakeFirst());
+}
+
 export function cancelJob(tx, uniqueKey) {
   return tx.deleteFrom('jobs').where('uniqueKey', '=', uniqueKey).execute();
 }
 
 /**
- * `definitions` maps a name to `{ run(ctx, payload, { attempts }), every? }`. Each name has a lane of its own, so
+ * `definitions` maps a name to `{ run(ctx, payload, job), every? }`. Each name has a lane of its own, so
  * a slow feed never holds up a push. A job that throws is tried again later, for as long as it takes.
  */
 export async function startJobs(ctx, definitions) {
@@ -63,7 +71,7 @@ export async function startJobs(ctx, definitions) {
       return change(job, { runAt: clock.now() + Math.min(1000 * 2 ** job.attempts, every ?? HOUR) });
     }
     if (every) return change(job, { runAt: clock.now() + every, attempts: 0 });
-    return db.write((tx) => tx.deleteFrom('jobs').where('id', '=', job.id).execute());
+    return db.write((tx) => finishJob(tx, job));
   }
 
   async function runLane(name) {

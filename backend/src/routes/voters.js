@@ -1,0 +1,2 @@
+export { addVoter, deleteVoter, listVoters, updateVoter } from '../services/voters/entries.js';
+export { importVoters } from '../services/voters/import.js';

@@ -1,0 +1,42 @@
+import { pageOf } from '../../platform/paging.js';
+import { found } from '../../platform/refusal.js';
+import { matchingWords } from '../../platform/search.js';
+import { profileRows, summaryOf, viewOfProfile, viewsOfProfiles } from './views.js';
+
+export function listProfiles({ db }, _visitor, { q, partyId, ...input }) {
+  const listed = profileRows(db.read)
+    .where('hiddenAt', 'is', null)
+    .$if(Boolean(partyId), (query) => query.where('partyId', '=', partyId));
+  return pageOf(
+    matchingWords(listed, 'profile', 'profiles.id', q),
+    input,
+    { by: ['profiles.sortName', 'profiles.id'], direction: 'asc' },
+    (rows) => rows.map(summaryOf),
+  );
+}
+
+export const getProfile = async ({ db }, user, { profileId }) =>
+  found(await viewOfProfile(db.read, 'id', profileId, user));
+
+export const getMyProfile = async ({ db }, user) => ({
+  profile: (await viewOfProfile(db.read, 'userId', user.id, user)) ?? null,
+});
+
+export async function compareCandidates({ db }, _user, { constituencyId }) {
+  const { name } = found(
+    await db.read
+      .selectFrom('constituencies')
+      .select('name')
+      .where('id', '=', constituencyId)
+      .executeTakeFirst(),
+  );
+  const onBallot = db.read
+    .selectFrom('results')
+    .select('candidateProfileId')
+    .where('constituencyId', '=', constituencyId);
+  const rows = await profileRows(db.read)
+    .where('profiles.id', 'in', onBallot)
+    .orderBy('profiles.sortName')
+    .execute();
+  return { constituencyName: name, items: await viewsOfProfiles(db.read, rows, null) };
+}

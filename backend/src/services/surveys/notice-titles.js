@@ -1,0 +1,3 @@
+export const noticeTitles = {
+  survey: (q, _user, ids) => q.selectFrom('surveys').select(['id', 'title']).where('id', 'in', ids).execute(),
+};

@@ -1,0 +1,88 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { refused } from './support/client.js';
+import { samplePhoto } from './support/fixtures.js';
+import { startTestServer } from './support/server.js';
+
+const server = await startTestServer();
+after(server.close);
+
+const { visitor } = server;
+const [area, admin] = [await server.area(), await server.admin()];
+
+test('a candidate publishes their own words and photo, which an administrator cannot rewrite', async () => {
+  const candidate = await server.candidate({ area, name: 'Zoë Varga' });
+  const { profileId } = candidate;
+  const upload = async () =>
+    (await candidate.uploadMedia({ purpose: 'profile', file: await samplePhoto() })).url;
+  const [first, second] = [await upload(), await upload()];
+  await candidate.saveMyProfile({
+    bio: 'A nurse.',
+    photoUrl: first,
+    experience: [{ role: 'Councillor', from: '٢٠١٠' }],
+  });
+  await candidate.saveMyProfile({ photoUrl: second });
+
+  const { bio, experience, selfPublished, photoUrl, record } = await visitor.getProfile({ profileId });
+  assert.deepEqual(
+    [bio, experience, selfPublished, photoUrl],
+    ['A nurse.', [{ role: 'Councillor', from: 2010, to: null }], true, second],
+  );
+  assert.deepEqual(record, { received: 0, answered: 0, resolved: 0, medianDaysToAnswer: null });
+  assert.ok((await visitor.getMedia({ mediaId: second.slice(-36) })).length > 0);
+  await refused(visitor.getMedia({ mediaId: first.slice(-36) }), 'not_found');
+  assert.deepEqual(
+    (await visitor.listProfiles({ q: 'zoe' })).items.map(({ id, place }) => [id, place]),
+    [[profileId, area.name]],
+  );
+  await refused(admin.updateProfile({ profileId, bio: 'Something else' }), 'own_words');
+  await refused((await server.person()).saveMyProfile({ bio: 'Me too' }), 'not_allowed');
+});
+
+test('ending a candidacy cuts its powers at once', async () => {
+  const candidate = await server.candidate({ area });
+  const author = await server.person({ area });
+  const complaint = await author.createComplaint({
+    title: 'Dark street',
+    body: 'No lamps.',
+    category: 'power',
+    constituencyId: area.id,
+  });
+  const respond = () =>
+    candidate.attempt('respondToPetition', {
+      complaintId: complaint.id,
+      action: 'respond',
+      text: 'We will look.',
+    });
+  assert.equal((await respond()).status, 200);
+  const [{ id: candidacyId }] = (await visitor.getProfile({ profileId: candidate.profileId })).candidacies;
+  await admin.endCandidacy({ candidacyId });
+  assert.equal((await respond()).status, 403);
+});
+
+test('imported candidates stand side by side, with their contests and their party', async () => {
+  const { id: electionId } = await admin.createElection({
+    title: 'Council',
+    level: 'local',
+    date: '2020-05-07',
+    timeZone: 'UTC',
+  });
+  await admin.importFile({ electionId, kind: 'constituencies', file: 'code,name\nW1,Mill Ward' });
+  const file =
+    'constituency,name,party,partyShort,votes,isWinner\nW1,Uma Pell,River Party,RP,300,yes\nW1,Idris Joss,Hill Party,HP,100,no';
+  await admin.importFile({ electionId, kind: 'results', file });
+  const [{ id: constituencyId }] = (await visitor.listConstituencies({ electionId })).items;
+
+  const { items } = await visitor.compareCandidates({ constituencyId });
+  assert.deepEqual(
+    items.map(({ name, contests }) => [name, contests[0].share, contests[0].isWinner]),
+    [
+      ['Idris Joss', 0.25, false],
+      ['Uma Pell', 0.75, true],
+    ],
+  );
+  const [{ id: partyId }] = (await visitor.listParties({ q: 'rp' })).items;
+  await admin.updateParty({ partyId, colour: '#AA3300' });
+  const { colour, contests } = await visitor.getParty({ partyId });
+  assert.deepEqual([colour, contests[0].seats, contests[0].votes], ['#aa3300', 1, 300]);
+});

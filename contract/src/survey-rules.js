@@ -1,0 +1,44 @@
+import * as z from 'zod';
+import { integer, optional, text } from './fields.js';
+
+export const QUESTION_KINDS = ['single', 'multiple', 'scale', 'text'];
+export const BREAKDOWNS = ['gender', 'age', 'constituency'];
+export const SCALE = [1, 2, 3, 4, 5];
+export const MOST_QUESTIONS = 30;
+export const LONGEST_ANSWER = 500;
+export const SMALLEST_GROUP = 5;
+
+export const hasOptions = ({ kind }) => kind === 'single' || kind === 'multiple';
+
+/** Only the year of birth is known, so this is the age reached during the current year. */
+export const ageOf = ({ birthYear }, now) =>
+  birthYear == null ? null : new Date(now).getUTCFullYear() - birthYear;
+
+/** Any value within a field matches, and every set field must. What someone has not told us matches nothing. */
+export function matchesTarget({ constituencyIds, themes, ageMin, ageMax, gender }, user, now) {
+  const shares = (wanted, held) => !wanted.length || held.some((value) => wanted.includes(value));
+  const age = ageOf(user, now) ?? NaN;
+  return (
+    shares(constituencyIds, user.areaIds) &&
+    shares(themes, user.themes) &&
+    (ageMin === null || age >= ageMin) &&
+    (ageMax === null || age <= ageMax) &&
+    (gender === null || gender === user.gender)
+  );
+}
+
+export function answerSchema({ kind, options }) {
+  if (kind === 'single') return z.enum(options);
+  if (kind === 'multiple') return z.array(z.enum(options)).min(1).max(options.length);
+  return kind === 'scale' ? integer(SCALE[0], SCALE.at(-1)) : optional(text(1, LONGEST_ANSWER));
+}
+
+/**
+ * The groups whose waiting respondents may now be counted. Each needs five, and so do those left waiting
+ * between them, or subtracting the groups from the whole would give away the few that remain.
+ */
+export function groupsToAdvance(waiting) {
+  const ready = waiting.filter(({ count }) => count >= SMALLEST_GROUP).sort((a, b) => a.count - b.count);
+  const left = waiting.reduce((sum, { count }) => sum + (count < SMALLEST_GROUP ? count : 0), 0);
+  return left > 0 && left < SMALLEST_GROUP ? ready.slice(1) : ready;
+}
