@@ -1,0 +1,1 @@
+export { NewsSourcesScreen as default } from '@/features/news/sources-screen';

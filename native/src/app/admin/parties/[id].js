@@ -1,0 +1,1 @@
+export { EditPartyScreen as default } from '@/features/profiles/edit-party-screen';

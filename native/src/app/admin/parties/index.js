@@ -1,0 +1,1 @@
+export { AdminPartiesScreen as default } from '@/features/profiles/admin-lists';

@@ -1,0 +1,1 @@
+export { AdminProfilesScreen as default } from '@/features/profiles/admin-lists';

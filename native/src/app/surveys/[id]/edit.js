@@ -1,0 +1,1 @@
+export { EditSurveyScreen as default } from '@/features/surveys/builder-screen';

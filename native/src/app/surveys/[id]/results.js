@@ -1,0 +1,1 @@
+export { SurveyResultsScreen as default } from '@/features/surveys/results-screen';

@@ -1,0 +1,1 @@
+export { MySurveysScreen as default } from '@/features/surveys/my-surveys-screen';

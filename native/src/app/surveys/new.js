@@ -1,0 +1,1 @@
+export { NewSurveyScreen as default } from '@/features/surveys/builder-screen';

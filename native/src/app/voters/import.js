@@ -1,0 +1,1 @@
+export { VoterImportScreen as default } from '@/features/voters/import-screen';

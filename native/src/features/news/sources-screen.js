@@ -1,0 +1,110 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  FeedRow,
+  FormError,
+  PagedList,
+  Screen,
+  Sheet,
+  StatusBadge,
+  SwitchField,
+  Text,
+  TextField,
+  toast,
+  useConfirm,
+} from '@/components';
+import { errorMessage } from '@/lib/api';
+import { useCallForm } from '@/lib/form';
+import { formatAge } from '@/lib/format';
+import { useAction, usePagedCall } from '@/lib/query';
+
+function stateOf({ paused, fetchedAt, error }) {
+  if (paused) return ['paused', 'neutral'];
+  if (error) return ['failed', 'danger'];
+  return fetchedAt ? ['working', 'positive'] : ['fetching', 'attention'];
+}
+
+function SourceRow({ source, onPress }) {
+  const { t } = useTranslation('news');
+  const [state, tone] = stateOf(source);
+  return (
+    <FeedRow
+      icon="rss"
+      title={source.name}
+      detail={source.feedUrl}
+      meta={source.fetchedAt && formatAge(source.fetchedAt)}
+      onPress={onPress}
+    >
+      <StatusBadge label={t(`sources.${state}`)} tone={tone} />
+      {source.error && (
+        <Text tone="danger" className="w-full">
+          {source.error}
+        </Text>
+      )}
+    </FeedRow>
+  );
+}
+
+function SourceSheet({ source: { id: sourceId, name = '', feedUrl = '', paused }, onClose }) {
+  const { t } = useTranslation('news');
+  const confirm = useConfirm();
+  const call = sourceId ? 'updateNewsSource' : 'addNewsSource';
+  const form = useCallForm(call, { defaultValues: { sourceId, name, feedUrl, paused } });
+  const save = useAction(call, { onSuccess: onClose });
+  const remove = useAction('removeNewsSource', {
+    onSuccess: onClose,
+    onError: (error) => toast(errorMessage(error), 'danger'),
+  });
+
+  async function askToRemove() {
+    const question = {
+      danger: true,
+      title: t('sources.removeTitle', { name }),
+      text: t('sources.removeText'),
+      action: t('sources.remove'),
+    };
+    if (await confirm(question)) remove.mutate({ sourceId });
+  }
+
+  return (
+    <Sheet open onClose={onClose} title={t(sourceId ? 'sources.edit' : 'sources.add')}>
+      <TextField control={form.control} name="name" label={t('sources.name')} />
+      <TextField control={form.control} name="feedUrl" kind="url" label={t('sources.feedUrl')} />
+      {sourceId && <SwitchField control={form.control} name="paused" label={t('sources.pause')} />}
+      <FormError form={form} />
+      <Button
+        label={t('sources.save')}
+        busy={form.submitting}
+        onPress={form.submit((input) => save.mutateAsync(input))}
+      />
+      {sourceId && (
+        <Button variant="quiet" icon="trash-2" label={t('sources.removeThis')} onPress={askToRemove} />
+      )}
+    </Sheet>
+  );
+}
+
+const whileFetching = ({ state }) =>
+  state.data?.pages.some(({ items }) => items.some((source) => stateOf(source)[0] === 'fetching')) && 1000;
+
+export function NewsSourcesScreen() {
+  const { t } = useTranslation('news');
+  const [editing, setEditing] = useState(null);
+  const sources = usePagedCall('listNewsSources', {}, { refetchInterval: whileFetching });
+  return (
+    <Screen
+      title={t('sources.title')}
+      access={['admin']}
+      scroll={false}
+      footer={<Button icon="plus" label={t('sources.add')} onPress={() => setEditing({})} />}
+    >
+      <PagedList
+        query={sources}
+        renderItem={({ item }) => <SourceRow source={item} onPress={() => setEditing(item)} />}
+        empty={{ icon: 'rss', title: t('sources.none'), text: t('sources.next') }}
+      />
+      {editing && <SourceSheet source={editing} onClose={() => setEditing(null)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, Section, Text, toast, Toggle, useConfirm } from '@/components';
+import { AreaPicker } from '@/features/areas/area-picker';
+import { errorMessage } from '@/lib/api';
+import { useAction } from '@/lib/query';
+
+const showingFailure = { onError: (error) => toast(errorMessage(error), 'danger') };
+
+export function CandidacyEditor({ profile: { id: profileId, candidacies } }) {
+  const { t } = useTranslation('profiles');
+  const confirm = useConfirm();
+  const [picking, setPicking] = useState(false);
+  const link = useAction('addCandidacy', showingFailure);
+  const end = useAction('endCandidacy', showingFailure);
+
+  async function askToEnd({ id, constituencyName }) {
+    const question = {
+      danger: true,
+      title: t('candidacy.endTitle', { name: constituencyName }),
+      text: t('candidacy.endText'),
+      action: t('candidacy.endNow'),
+    };
+    if (await confirm(question)) end.mutate({ candidacyId: id });
+  }
+  function add({ id }) {
+    if (!candidacies.some(({ constituencyId }) => constituencyId === id))
+      link.mutate({ profileId, constituencyId: id });
+  }
+
+  return (
+    <Section title={t('candidacy.title')}>
+      <Text tone="muted">{t('candidacy.hint')}</Text>
+      {candidacies.map((candidacy) => (
+        <Card key={candidacy.id}>
+          <Text variant="strong">{candidacy.constituencyName}</Text>
+          <Toggle
+            label={t('holdsOffice')}
+            value={candidacy.holdsOffice}
+            onChange={(holdsOffice) =>
+              link.mutate({ profileId, constituencyId: candidacy.constituencyId, holdsOffice })
+            }
+          />
+          <Button small variant="quiet" label={t('candidacy.end')} onPress={() => askToEnd(candidacy)} />
+        </Card>
+      ))}
+      <Button variant="secondary" icon="plus" label={t('candidacy.add')} onPress={() => setPicking(true)} />
+      <AreaPicker
+        open={picking}
+        onClose={() => setPicking(false)}
+        onPick={add}
+        title={t('candidacy.add')}
+        selected={[]}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,91 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Avatar, Empty, QueryState, Screen, Tappable, Text } from '@/components';
+import { OfficialNotice } from '@/features/elections/official-notice';
+import { useCall } from '@/lib/query';
+import { useRecordLines } from './profile-parts';
+
+function Band({ people, children }) {
+  return (
+    <View className="flex-row gap-3 border-b border-line p-4">
+      {people.map((person) => (
+        <View key={person.id} className="w-36 grow gap-1">
+          {children(person)}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** One column a candidate. Each fact repeats its label, so that it reads alone wherever the table is scrolled to. */
+function Comparison({ people }) {
+  const { t } = useTranslation('profiles');
+  const recordLines = useRecordLines();
+  const factsOf = ({ contests, record, experience, bio, selfPublished }) => [
+    [
+      t('compare.won'),
+      t('compare.wonOf', { won: contests.filter(({ isWinner }) => isWinner).length, count: contests.length }),
+    ],
+    ...recordLines(record),
+    [t('experience'), experience.map(({ role }) => role).join('\n') || '–'],
+    [t(selfPublished ? 'selfPublished' : 'about'), bio || '–'],
+  ];
+  return (
+    <ScrollView
+      horizontal
+      tabIndex={0}
+      className="rounded-2xl bg-card"
+      contentContainerClassName="grow flex-col"
+    >
+      <Band people={people}>
+        {({ id, name, photoUrl, partyName }) => (
+          <Tappable href={`/profiles/${id}`} className="gap-1">
+            <Avatar name={name} url={photoUrl} size={48} />
+            <Text variant="strong">{name}</Text>
+            <Text tone="muted">{partyName ?? t('noParty')}</Text>
+          </Tappable>
+        )}
+      </Band>
+      {factsOf(people[0]).map((_, line) => (
+        <Band key={line} people={people}>
+          {(person) => (
+            <>
+              <Text variant="caption" tone="muted">
+                {factsOf(person)[line][0]}
+              </Text>
+              <Text numberOfLines={10}>{factsOf(person)[line][1]}</Text>
+            </>
+          )}
+        </Band>
+      ))}
+    </ScrollView>
+  );
+}
+
+export function CompareScreen() {
+  const { t } = useTranslation('profiles');
+  const { constituencyId } = useLocalSearchParams();
+  const candidates = useCall('compareCandidates', { constituencyId });
+  return (
+    <Screen
+      title={t('compare.title')}
+      subtitle={candidates.data?.constituencyName}
+      pinned={<OfficialNotice />}
+      wide
+    >
+      <QueryState query={candidates}>
+        {({ items }) =>
+          items.length ? (
+            <>
+              <Text tone="muted">{t('compare.how', { count: items.length })}</Text>
+              <Comparison people={items} />
+            </>
+          ) : (
+            <Empty icon="users" title={t('compare.none')} />
+          )
+        }
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { hasOptions, MOST_QUESTIONS, QUESTION_KINDS } from '@election-platform/contract/survey-rules';
+import { useFieldArray, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, ChoiceField, IconButton, Text, TextField } from '@/components';
+
+export const BLANK_QUESTION = { kind: 'single', text: '', options: '' };
+
+function QuestionFields({ control, name }) {
+  const { t } = useTranslation('surveys');
+  const kind = useWatch({ control, name: `${name}.kind` });
+  const kinds = QUESTION_KINDS.map((value) => ({ value, label: t(`kinds.${value}`) }));
+  return (
+    <>
+      <TextField control={control} name={`${name}.text`} label={t('build.question')} maxLength={300} />
+      <ChoiceField control={control} name={`${name}.kind`} label={t('build.kind')} options={kinds} />
+      {hasOptions({ kind }) && (
+        <TextField
+          control={control}
+          name={`${name}.options`}
+          label={t('build.options')}
+          hint={t('build.optionsHint')}
+          multiline
+        />
+      )}
+    </>
+  );
+}
+
+export function QuestionEditor({ control }) {
+  const { t } = useTranslation('surveys');
+  const { fields, append, remove, move } = useFieldArray({ control, name: 'questions', keyName: 'key' });
+  return (
+    <>
+      {fields.map(({ key }, index) => (
+        <View key={key} className="gap-3 border-t border-line pt-1">
+          <View className="flex-row items-center">
+            <Text variant="heading" level={2} className="flex-1">
+              {t('build.numbered', { number: index + 1 })}
+            </Text>
+            <IconButton
+              icon="arrow-up"
+              label={t('build.moveUp', { number: index + 1 })}
+              disabled={index === 0}
+              onPress={() => move(index, index - 1)}
+            />
+            <IconButton
+              icon="trash-2"
+              label={t('build.remove', { number: index + 1 })}
+              disabled={fields.length === 1}
+              onPress={() => remove(index)}
+            />
+          </View>
+          <QuestionFields control={control} name={`questions.${index}`} />
+        </View>
+      ))}
+      <Button
+        variant="secondary"
+        icon="plus"
+        label={t('build.add')}
+        disabled={fields.length >= MOST_QUESTIONS}
+        reason={t('build.full', { most: MOST_QUESTIONS })}
+        onPress={() => append(BLANK_QUESTION)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  Callout,
+  Card,
+  FormError,
+  goBack,
+  ProgressBar,
+  Screen,
+  Section,
+  Table,
+  Text,
+} from '@/components';
+import { errorMessage } from '@/lib/api';
+import { pickDocuments } from '@/lib/files';
+import { formatNumber } from '@/lib/format';
+import { useAction } from '@/lib/query';
+
+function Outcome({ imported, rejected, rejectedRows }) {
+  const { t } = useTranslation('voters');
+  const columns = [
+    { key: 'row', title: t('import.row') },
+    { key: 'problems', title: t('import.problems'), flex: 5, render: ({ problems }) => problems.join(' ') },
+  ];
+  return (
+    <>
+      <Callout
+        tone={imported ? 'positive' : 'attention'}
+        title={t('import.imported', { count: imported, number: formatNumber(imported) })}
+      />
+      {rejected > 0 && (
+        <Section title={t('import.rejected', { count: rejected, number: formatNumber(rejected) })}>
+          <Text tone="muted">
+            {t(rejected > rejectedRows.length ? 'import.firstRows' : 'import.mend', {
+              number: formatNumber(rejectedRows.length),
+            })}
+          </Text>
+          <Table
+            label={t('import.problems')}
+            columns={columns}
+            rows={rejectedRows}
+            rowKey={({ row }) => row}
+          />
+        </Section>
+      )}
+    </>
+  );
+}
+
+export function VoterImportScreen() {
+  const { t } = useTranslation('voters');
+  const { ownerId } = useLocalSearchParams();
+  const [sent, setSent] = useState(0);
+  const { mutate, data, error, isPending } = useAction('importVoters', { onProgress: setSent });
+  const outcome = error?.code === 'voter_rows_rejected' ? error.body : data;
+
+  async function choose() {
+    const [file] = await pickDocuments();
+    if (file) mutate({ ownerId, file });
+  }
+
+  const footer = (
+    <>
+      <FormError message={error && !outcome ? errorMessage(error) : null} />
+      {isPending && <ProgressBar value={sent} label={t('import.sending')} />}
+      <Button
+        icon="file"
+        variant={outcome ? 'secondary' : 'primary'}
+        label={t(outcome ? 'import.another' : 'import.choose')}
+        busy={isPending}
+        onPress={choose}
+      />
+      {outcome && <Button label={t('import.seeList')} onPress={() => goBack()} />}
+    </>
+  );
+  return (
+    <Screen title={t('import.title')} access="user" footer={footer}>
+      {outcome ? (
+        <Outcome {...outcome} />
+      ) : (
+        <Card>
+          <Text variant="strong">{t('import.columns')}</Text>
+          <Text>{t('import.again')}</Text>
+          <Text tone="muted">{t('import.private')}</Text>
+        </Card>
+      )}
+    </Screen>
+  );
+}

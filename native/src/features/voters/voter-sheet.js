@@ -1,0 +1,82 @@
+import { CONTACT_STATUSES } from '@election-platform/contract/voters';
+import { useTranslation } from 'react-i18next';
+import { Button, ChoiceField, FormError, Sheet, TextField, toast, useConfirm } from '@/components';
+import { AreaField } from '@/features/areas/area-field';
+import { errorMessage } from '@/lib/api';
+import { useCallForm } from '@/lib/form';
+import { useAction } from '@/lib/query';
+import { useSession } from '@/lib/session';
+
+const toInput = ({ tags, ...values }) => ({
+  ...values,
+  tags: tags.split(/[,،]/).filter((tag) => tag.trim()),
+});
+
+/** Edits `voter`, or adds one to its owner's list when it has no id. */
+export function VoterSheet({ voter, onClose }) {
+  const { t } = useTranslation('voters');
+  const { user } = useSession();
+  const confirm = useConfirm();
+  const {
+    id: voterId,
+    ownerId,
+    name = '',
+    serialNo = '',
+    contactStatus = 'not_contacted',
+    tags = [],
+  } = voter;
+  const constituencyId = voter.constituencyId ?? user.constituencyId;
+  const form = useCallForm('addVoter', {
+    toInput,
+    defaultValues: { ownerId, name, serialNo, constituencyId, contactStatus, tags: tags.join(', ') },
+  });
+  const { control } = form;
+  const save = useAction(voterId ? 'updateVoter' : 'addVoter', { onSuccess: onClose });
+  const remove = useAction('deleteVoter', {
+    onSuccess: onClose,
+    onError: (error) => toast(errorMessage(error), 'danger'),
+  });
+
+  async function askToDelete() {
+    if (
+      await confirm({
+        danger: true,
+        title: t('deleteTitle', { name }),
+        text: t('deleteText'),
+        action: t('delete'),
+      })
+    )
+      remove.mutate({ voterId });
+  }
+
+  const footer = (
+    <>
+      <FormError form={form} />
+      <Button
+        label={t('save')}
+        busy={form.submitting}
+        onPress={form.submit((input) => save.mutateAsync({ ...input, voterId }))}
+      />
+    </>
+  );
+  return (
+    <Sheet open onClose={onClose} title={t(voterId ? 'edit' : 'add')} footer={footer}>
+      <TextField control={control} name="name" label={t('name')} />
+      <ChoiceField
+        control={control}
+        name="contactStatus"
+        label={t('contactStatus')}
+        options={CONTACT_STATUSES.map((value) => ({ value, label: t(`status.${value}`) }))}
+      />
+      <TextField control={control} name="tags" label={t('tags')} hint={t('tagsHint')} autoCapitalize="none" />
+      <TextField control={control} name="serialNo" label={t('serialNo')} />
+      <AreaField
+        control={control}
+        name="constituencyId"
+        label={t('constituency')}
+        known={voterId ? [{ id: constituencyId, name: voter.constituencyName }] : []}
+      />
+      {voterId && <Button variant="quiet" icon="trash-2" label={t('deleteEntry')} onPress={askToDelete} />}
+    </Sheet>
+  );
+}
