@@ -21,6 +21,7 @@ const Settings = z.object({
     .string()
     .regex(/^postgres(ql)?:\/\//)
     .optional(),
+  SQLITE_MAX_PAGES: integer(1, 2 ** 32 - 2).optional(),
   PUBLIC_URL: webUrl.optional(),
   TRUST_PROXY: z.string().transform(trustedProxies).default(0),
   DEFAULT_COUNTRY: z.string().toUpperCase().refine(isSupportedCountry).optional(),
@@ -28,7 +29,27 @@ const Settings = z.object({
   PUSH: flag.default(true),
   EXPO_BASE_URL: webUrl.default('https://exp.host'),
   EXPO_ACCESS_TOKEN: z.string().optional(),
+  FEED_ALLOWED_ADDRESSES: z.string().optional(),
+  S3_ENDPOINT: webUrl.optional(),
+  S3_BUCKET: z.string().optional(),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
 });
+
+function objectStoreOf(settings) {
+  const needed = ['S3_ENDPOINT', 'S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'];
+  const missing = needed.filter((name) => !settings[name]);
+  if (missing.length === needed.length) return undefined;
+  if (missing.length) throw new UsageError(`The object store also needs ${missing.join(', ')}.`);
+  const [endpoint, bucket, accessKeyId, secretAccessKey] = needed.map((name) => settings[name]);
+  return {
+    url: `${endpoint.replace(/\/+$/, '')}/${bucket}`,
+    region: settings.S3_REGION,
+    accessKeyId,
+    secretAccessKey,
+  };
+}
 
 export function readConfig(env = process.env) {
   const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value !== ''));
@@ -42,11 +63,14 @@ export function readConfig(env = process.env) {
     host: data.HOST,
     dataDir: path.resolve(data.DATA_DIR),
     databaseUrl: data.DATABASE_URL,
+    sqliteMaxPages: data.SQLITE_MAX_PAGES,
     publicUrl: data.PUBLIC_URL?.replace(/\/+$/, ''),
     trustProxy: data.TRUST_PROXY,
     defaultCountry: data.DEFAULT_COUNTRY,
     logLevel: data.LOG_LEVEL,
     pushUrl: data.PUSH ? data.EXPO_BASE_URL : undefined,
     expoAccessToken: data.EXPO_ACCESS_TOKEN,
+    feedAllowedAddresses: data.FEED_ALLOWED_ADDRESSES?.split(/[\s,]+/) ?? [],
+    objectStore: objectStoreOf(data),
   };
 }

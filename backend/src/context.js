@@ -3,7 +3,9 @@ import { mkdir } from 'node:fs/promises';
 import pino from 'pino';
 import { openDatabase } from './db/database.js';
 import { createCache } from './platform/cache.js';
-import { openFileStore } from './platform/file-store.js';
+import { diskStore } from './platform/disk-store.js';
+import { watchHealth } from './platform/health.js';
+import { objectStore } from './platform/object-store.js';
 import { createRates } from './platform/rates.js';
 
 // Database errors carry the offending row in other fields, and with it people's contacts.
@@ -17,7 +19,8 @@ export async function openContext(config, parts = {}) {
     log = pino({ level: config.logLevel, serializers: { err: withoutData } }),
   } = parts;
   const events = new EventEmitter().setMaxListeners(0);
-  const db = await openDatabase({ config, clock, events, log });
+  const db = await openDatabase({ config, clock, events, log, migrations: parts.migrations });
+  const files = config.objectStore ? objectStore(config.objectStore) : diskStore(config);
   return {
     config,
     clock,
@@ -26,7 +29,8 @@ export async function openContext(config, parts = {}) {
     db,
     cache: createCache({ events, clock }),
     rates: createRates(db),
-    files: await openFileStore(config),
+    checkHealth: watchHealth({ db, files, events }),
+    files,
     ...parts,
   };
 }

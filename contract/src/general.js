@@ -3,9 +3,9 @@ import * as z from 'zod';
 export const calls = {
   health: {
     route: 'GET /health',
-    summary: 'Say whether this server is ready',
+    summary: 'Answer 200 when this server can read and write, and say whether it can reach its files',
     access: 'public',
-    output: z.object({ ok: z.boolean() }),
+    output: z.object({ ok: z.literal(true), files: z.boolean() }),
   },
   openApi: {
     route: 'GET /openapi.json',

@@ -1,4 +1,5 @@
 import { EventEmitter } from 'node:events';
+import { codeOfFault } from './faults.js';
 import { migrate } from './migrate.js';
 
 async function openEngine(parts) {
@@ -21,12 +22,13 @@ export async function openReader(config) {
  * - `tx.signal(name, detail)`: the same for this process alone.
  *
  * `work` awaits nothing but `tx`, never calls `db.write`, and may run twice after a deadlock.
+ * `db.direct` is the bare writing connection, for migrations and restores alone.
  */
 export async function openDatabase(parts) {
   const { clock, events } = parts;
-  const { transact, broadcast, migrating, ...engine } = await openEngine(parts);
+  const { transact, broadcast, ...engine } = await openEngine(parts);
   try {
-    await migrate(migrating, engine.engine);
+    await migrate(engine.direct, engine.engine, parts.migrations);
   } catch (error) {
     await engine.close();
     throw error;
@@ -43,6 +45,9 @@ export async function openDatabase(parts) {
       const shared = messages.filter((message) => message.shared);
       if (shared.length) await broadcast(tx, shared);
       return value;
+    }).catch((error) => {
+      if (codeOfFault(error) === 'unavailable') events.emit('writeFailed');
+      throw error;
     });
     for (const { name, detail } of messages) events.emit(name, detail);
     return result;

@@ -66,7 +66,7 @@ export async function openPostgres({ config, events, log }) {
     engine: 'postgres',
     pool,
     read: db,
-    migrating: db,
+    direct: db,
     transact,
     async broadcast(tx, messages) {
       const payloads = messages.map(({ name, detail }) => JSON.stringify([origin, name, detail]));

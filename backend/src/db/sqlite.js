@@ -21,12 +21,15 @@ function kyselyOn(database) {
       if (statement.reader) return { rows: statement.all(parameters) };
       return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
     },
+    async *streamQuery({ sql, parameters }) {
+      for (const row of database.prepare(sql).iterate(parameters)) yield { rows: [row] };
+    },
   };
   const driver = {
     init: async () => {},
     acquireConnection: async () => connection,
     releaseConnection: async () => {},
-    beginTransaction: async () => database.exec('begin immediate'),
+    beginTransaction: async () => database.exec(database.readonly ? 'begin' : 'begin immediate'),
     commitTransaction: async () => database.exec('commit'),
     rollbackTransaction: async () => database.inTransaction && database.exec('rollback'),
     destroy: async () => {},
@@ -50,6 +53,7 @@ export function openSqlite({ config, events }) {
   writing.pragma('foreign_keys = ON');
   // Erased personal data must not linger in free pages.
   writing.pragma('secure_delete = ON');
+  if (config.sqliteMaxPages) writing.pragma(`max_page_count = ${config.sqliteMaxPages}`);
   const reading = new Database(file, { readonly: true });
   const writer = kyselyOn(writing);
   const commits = groupCommits(writing, writer);
@@ -66,7 +70,7 @@ export function openSqlite({ config, events }) {
   return {
     engine: 'sqlite',
     read: kyselyOn(reading),
-    migrating: writer,
+    direct: writer,
     transact: commits.transact,
     broadcast: async () => {},
     async close() {

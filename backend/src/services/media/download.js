@@ -24,7 +24,7 @@ export async function getMedia(ctx, user, { mediaId, small }) {
   const isPhoto = media.contentType === 'image/jpeg';
   const isPrivate = ['proof', 'report'].includes(media.purpose);
   return {
-    body: await ctx.files.get(small && isPhoto ? smallKeyOf(media.fileKey) : media.fileKey),
+    body: found(await ctx.files.get(small && isPhoto ? smallKeyOf(media.fileKey) : media.fileKey)),
     type: media.contentType,
     name: isPhoto ? undefined : 'proof.pdf',
     // Phones are shared, so private files stay out of the browser's cache; public ones can still be hidden.

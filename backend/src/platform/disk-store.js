@@ -1,4 +1,4 @@
-import { mkdir, open, readFile, rm } from 'node:fs/promises';
+import { access, constants, mkdir, open, readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
 
 async function syncFile(file, flags, bytes) {
@@ -12,7 +12,7 @@ async function syncFile(file, flags, bytes) {
 }
 
 /** Keeps files under keys that the server makes. A file is on disk before `put` resolves. */
-export async function openFileStore({ dataDir }) {
+export function diskStore({ dataDir }) {
   // Keys start with a time, so their last characters spread them over folders.
   const pathOf = (key) => path.join(dataDir, 'media', key.slice(34, 36), key);
   return {
@@ -22,7 +22,10 @@ export async function openFileStore({ dataDir }) {
       await syncFile(pathOf(key), 'w', bytes);
       if (process.platform !== 'win32') await syncFile(folder, 'r');
     },
-    get: (key) => readFile(pathOf(key)),
+    /** Null if there is no such file. */
+    get: (key) =>
+      readFile(pathOf(key)).catch((error) => (error.code === 'ENOENT' ? null : Promise.reject(error))),
+    check: () => access(dataDir, constants.W_OK),
     remove: (key) => rm(pathOf(key), { force: true }),
   };
 }
