@@ -73,7 +73,14 @@ function ActionForm({ action, items, skipped, office, draft, typed, onClose, onS
     <Sheet open title={t(`actions.${action}.label`)} onClose={onClose} footer={footer}>
       <Callout title={about} text={t(`actions.${action}.effect`)} />
       {skipped > 0 && <Callout tone="attention" text={t('form.skipped', { count: skipped })} />}
-      {action === 'assign' && <AssigneeField control={control} office={office} draft={draft} />}
+      {action === 'assign' && (
+        <AssigneeField
+          control={control}
+          office={office}
+          label={t('form.member')}
+          known={{ id: assignedMemberId, name: draft?.memberName }}
+        />
+      )}
       {action === 'duplicate' && (
         <OriginalField control={control} office={office} items={items} title={draft?.duplicateTitle} />
       )}

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Callout, ChipGroup } from '@/components';
 import { MemberPicker } from '@/features/teams/member-picker';
 
-export function AssigneeField({ control, name = 'assignedMemberId', office: { teams }, draft, ...picker }) {
+/** Sets `assignedMemberId` to a joined member of any of the office's teams. `known` names the starting value. */
+export function AssigneeField({ office: { teams }, known, ...picker }) {
   const { t } = useTranslation('inbox');
   const [teamId, setTeamId] = useState(teams[0]?.id);
   if (!teamId) return <Callout tone="attention" text={t('form.noTeam')} />;
@@ -13,15 +14,7 @@ export function AssigneeField({ control, name = 'assignedMemberId', office: { te
       {teams.length > 1 && (
         <ChipGroup label={t('form.team')} options={options} value={teamId} onChange={setTeamId} />
       )}
-      <MemberPicker
-        joinedOnly
-        control={control}
-        name={name}
-        label={t('form.member')}
-        teamId={teamId}
-        known={draft ? [{ id: draft.assignedMemberId, name: draft.memberName }] : []}
-        {...picker}
-      />
+      <MemberPicker joinedOnly name="assignedMemberId" teamId={teamId} known={[known]} {...picker} />
     </>
   );
 }

@@ -1,0 +1,1 @@
+export { RepliesScreen as default } from '@/features/inbox/replies-screen';
