@@ -1,0 +1,75 @@
+import { expect, shot, shown, test } from './support/test.js';
+
+const TASK = 'Count the queue at three stations at noon.';
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+
+test('Acceptance check 11: a gig with its one slot taken shows filled, and blocks another acceptance', async ({
+  server,
+  open,
+}) => {
+  const poster = await server.person({ name: 'Vote Watch', roles: ['observer'] });
+  const { id: gigId } = await poster.createGig({
+    area: 'North ward',
+    task: TASK,
+    fee: '25.50',
+    currency: 'USD',
+    slots: 1,
+  });
+  const [first, second] = [
+    await server.person({ name: 'Ada First' }),
+    await server.person({ name: 'Ben Second' }),
+  ];
+  for (const person of [first, second]) await person.applyForGig({ gigId });
+
+  const [page, stale] = [
+    await open(poster, `/gigs/${gigId}`),
+    await open(poster, `/gigs/${gigId}`, { colorScheme: 'dark' }),
+  ];
+  await expect(button(stale, 'Accept Ben Second')).toBeEnabled();
+  await button(page, 'Accept Ada First').click();
+  await expect(shown(page, 'Filled', { exact: true })).toBeVisible();
+  await expect(button(page, 'Accept Ben Second')).toBeDisabled();
+  await expect(shown(page, 'Every slot is taken.')).toBeVisible();
+  await shot(page, 'gig-filled');
+
+  // A second device still shows the slot as free, so there it is the server that refuses.
+  await button(stale, 'Accept Ben Second').click();
+  await expect(shown(stale, 'This gig is filled')).toBeVisible();
+  await expect(shown(stale, 'Filled', { exact: true })).toBeVisible();
+  expect((await second.getGig({ gigId })).myApplication).toBe('applied');
+  await shot(stale, 'gig-refused');
+});
+
+test('an observer posts a gig, and a citizen applies and delivers the work as a report', async ({
+  server,
+  open,
+}) => {
+  const poster = await open(await server.person({ name: 'Vote Watch', roles: ['observer'] }), '/gigs');
+  await poster.getByRole('link', { name: 'Post a gig' }).click();
+  const answers = {
+    'What needs doing': TASK,
+    Area: 'North ward',
+    'Fee for each worker': '25.50',
+    Currency: 'usd',
+  };
+  for (const [label, value] of Object.entries(answers))
+    await poster.getByLabel(label, { exact: true }).fill(value);
+  await shot(poster, 'gig-new');
+  await button(poster, 'Post this gig').click();
+  await expect(shown(poster, 'Nobody has applied yet')).toBeVisible();
+
+  const worker = await open(await server.person({ name: 'Ada First' }), '/gigs');
+  await expect(shown(worker, 'USD 25.50')).toBeVisible();
+  await shot(worker, 'gig-list');
+  await shown(worker, TASK).click();
+  await expect(shown(worker, 'Payment is arranged outside the app')).toBeVisible();
+  await button(worker, 'Apply for this gig').click();
+  await button(worker, 'Send my application').click();
+  await button(poster, 'Accept Ada First').click();
+
+  await worker.getByRole('link', { name: 'Send a report' }).click();
+  await worker.getByLabel('What is happening?').fill('The queues were 14, 31 and 9 people long.');
+  await button(worker, 'Send report').click();
+  await poster.getByRole('link', { name: 'Reports from your workers' }).click();
+  await expect(shown(poster, 'The queues were 14, 31 and 9')).toBeVisible();
+});
