@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { Candidate, Constituency, Election, LEVELS, Race, Station, Summary } from './election-records.js';
-import { id, integer, latitude, longitude, optional, pageInput, pageOf, searchText } from './fields.js';
+import { id, latitude, longitude, optional, pageInput, pageOf, searchText } from './fields.js';
 
 const open = { access: 'public', cache: 'official' };
 // A reply to someone's position is never cached, so that the position is kept nowhere.
@@ -66,13 +66,13 @@ export const calls = {
   },
   getStationPins: {
     route: 'GET /elections/:electionId/station-pins',
-    summary: 'Read where the polling stations are, within whole degrees. A crowd of them comes merged',
+    summary: 'Read where the polling stations are, within a box. A crowd of them comes merged',
     ...open,
     input: z.object({
-      west: integer(-180, 180).default(-180),
-      south: integer(-90, 90).default(-90),
-      east: integer(-180, 180).default(180),
-      north: integer(-90, 90).default(90),
+      west: longitude.default(-180),
+      south: latitude.default(-90),
+      east: longitude.default(180),
+      north: latitude.default(90),
     }),
     output: z.object({
       merged: z.boolean(),

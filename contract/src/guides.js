@@ -4,11 +4,13 @@ import { day, done, flag, id, optional, replayId, text, time, webUrl } from './f
 import { LONGEST_PART, termsOf, TOPICS } from './guide-rules.js';
 
 export const MOST_KEY_DATES = 30;
+export const MOST_AREAS = 20;
 
 const open = { access: 'public', cache: 'official' };
 const admin = { access: ['admin'] };
 const words = z.string().nullable();
 const topic = z.enum(TOPICS);
+const idList = z.preprocess((list) => String(list).split(',').filter(Boolean), z.array(id).max(MOST_AREAS));
 
 const Part = z.object({
   topic,
@@ -92,7 +94,7 @@ export const calls = {
     route: 'GET /election-day',
     summary: "Read a voter's next election, or a chosen one, with their ballot and what to bring",
     ...open,
-    input: z.object({ constituencyId: optional(id), electionId: optional(id) }),
+    input: z.object({ constituencyIds: idList.default([]), electionId: optional(id) }),
     output: z.object({
       election: Election.nullable(),
       upcoming: z.array(Election),

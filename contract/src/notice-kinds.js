@@ -20,6 +20,8 @@ export const NOTICE_KINDS = {
     reopen: 'A complaint was reopened',
     update: 'The author of a complaint posted an update',
   }),
+  // Set by the phone itself, so it never reaches the feed.
+  'keyDate.due': kind('account', '/vote/dates?electionId=:electionId', 'A key date is tomorrow'),
   'petition.filed': kind('petitions', '/complaints/:id', 'A new complaint was filed in your constituency'),
   'petition.handled': kind('petitions', '/complaints/:id', 'Your office has worked on a complaint', {
     draft: 'An aide drafted an action for you to send',

@@ -26,7 +26,10 @@
     </style>
   </head>
   <body>
-    <noscript>This app needs JavaScript.</noscript>
+    <noscript
+      >This app needs JavaScript.
+      <a href="/plain">Read about elections and how to vote without it.</a></noscript
+    >
     <div id="root"></div>
   </body>
 </html>

@@ -1,16 +1,21 @@
 import { electionStatus } from '@election-platform/contract/election-rules';
-import { findArea } from '../areas/areas.js';
 import { boxesOf } from './boundaries.js';
 import { boundariesOf, constituenciesOf } from './queries.js';
 import { electionRow, viewOfConstituency, viewOfElection } from './views.js';
 
-/** The row of one election for an area's or any constituency's id, or null. */
-export async function constituencyIn(q, electionId, anyId) {
-  const area = anyId && (await findArea(q, anyId));
-  const row =
-    area &&
-    (await constituenciesOf(q, electionId).selectAll().where('areaId', '=', area.id).executeTakeFirst());
-  return row ? viewOfConstituency(row) : null;
+/** The areas that these ids of areas or constituencies stand for, in their order. */
+export async function areaIdsOf(q, ids) {
+  if (!ids.length) return [];
+  const rows = await q.selectFrom('constituencies').select(['id', 'areaId']).where('id', 'in', ids).execute();
+  return ids.map((id) => rows.find((row) => row.id === id)?.areaId ?? id);
+}
+
+/** An election's constituency in the first of these areas that has one, or null. */
+export async function constituencyIn(q, electionId, areaIds) {
+  if (!areaIds.length) return null;
+  const rows = await constituenciesOf(q, electionId).selectAll().where('areaId', 'in', areaIds).execute();
+  const [first] = rows.sort((a, b) => areaIds.indexOf(a.areaId) - areaIds.indexOf(b.areaId));
+  return first ? viewOfConstituency(first) : null;
 }
 
 /** Among the elections with something to draw, in this area if one is given: the next, or else the last. */
@@ -59,12 +64,12 @@ async function boundsOf(ctx, electionId, constituencyId) {
 
 export async function getMapStart(ctx, _visitor, { electionId, constituencyId }) {
   const q = ctx.db.read;
-  const area = constituencyId && (await findArea(q, constituencyId));
+  const areaIds = await areaIdsOf(q, constituencyId ? [constituencyId] : []);
   const row = electionId
     ? await electionRow(q, electionId)
-    : ((area && (await mappedElection(ctx, area.id))) ?? (await mappedElection(ctx)));
+    : ((await mappedElection(ctx, areaIds[0])) ?? (await mappedElection(ctx)));
   if (!row) return { election: null, constituency: null, bounds: null };
-  const constituency = await constituencyIn(q, row.id, area?.id);
+  const constituency = await constituencyIn(q, row.id, areaIds);
   return {
     election: viewOfElection(row, ctx.clock.now()),
     constituency,

@@ -1,22 +1,21 @@
-import { findArea } from '../areas/areas.js';
 import { candidatesIn } from '../elections/candidates.js';
 import { upcomingElections } from '../elections/elections.js';
-import { constituencyIn } from '../elections/map-start.js';
+import { areaIdsOf, constituencyIn } from '../elections/map-start.js';
 import { electionRow, viewOfElection } from '../elections/views.js';
 import { publishedParts } from './guide.js';
 
 const MOST_CHOICES = 8;
 
-export async function getElectionDay(ctx, _visitor, { constituencyId, electionId }) {
+export async function getElectionDay(ctx, _visitor, { constituencyIds, electionId }) {
   const q = ctx.db.read;
-  const area = constituencyId && (await findArea(q, constituencyId));
-  const upcoming = await upcomingElections(ctx, { areaIds: area ? [area.id] : [], limit: MOST_CHOICES });
+  const areaIds = await areaIdsOf(q, constituencyIds);
+  const upcoming = await upcomingElections(ctx, { areaIds, limit: MOST_CHOICES });
   const election = electionId
     ? viewOfElection(await electionRow(q, electionId), ctx.clock.now())
     : upcoming[0];
   if (!election) return { election: null, upcoming, constituency: null, candidates: [], checklist: null };
 
-  const constituency = await constituencyIn(q, election.id, area?.id);
+  const constituency = await constituencyIn(q, election.id, areaIds);
   return {
     election,
     upcoming,

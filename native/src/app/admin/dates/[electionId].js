@@ -1,0 +1,1 @@
+export { DatesEditorScreen as default } from '@/features/guides/editor/dates-editor-screen';

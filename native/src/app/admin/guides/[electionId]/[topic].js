@@ -1,0 +1,1 @@
+export { PartScreen as default } from '@/features/guides/editor/part-screen';

@@ -1,0 +1,1 @@
+export { OutlineScreen as default } from '@/features/guides/editor/outline-screen';

@@ -1,0 +1,1 @@
+export { ConstituencyScreen as default } from '@/features/elections/constituency-screen';

@@ -1,0 +1,1 @@
+export { ElectionScreen as default } from '@/features/elections/election-screen';

@@ -1,0 +1,80 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { MenuGroup, QueryState, Row, Screen } from '@/components';
+import { formatDay, formatNumber } from '@/lib/format';
+import { useCall } from '@/lib/query';
+import { DownloadRow } from './download-row';
+import { OfficialNotice } from './official-notice';
+import { RaceResults } from './race-results';
+import { ScheduleNotice } from './schedule-notice';
+import { PlainPageRow, SourceRow } from './source-row';
+
+const FIGURES = ['registeredVoters', 'ballotsCast', 'spoiltBallots'];
+
+function Details({ race }) {
+  const { t } = useTranslation('elections');
+  const { election, constituency, stationCount } = race;
+  const ids = { electionId: election.id, constituencyId: constituency.id };
+  return (
+    <>
+      <OfficialNotice electionId={election.id} />
+      <ScheduleNotice election={election} constituency={constituency} />
+      <RaceResults race={race} />
+      <MenuGroup title={t('constituency.about')}>
+        <Row
+          icon="calendar"
+          label={election.title}
+          hint={formatDay(election.date, { long: true })}
+          href={`/elections/${election.id}`}
+        />
+        {stationCount > 0 && (
+          <Row
+            icon="map-pin"
+            label={t('stations:title')}
+            value={formatNumber(stationCount)}
+            href={`/constituencies/${constituency.id}/stations`}
+          />
+        )}
+        {(race.hasBoundary || stationCount > 0) && (
+          <Row icon="map" label={t('constituency.map')} href={{ pathname: '/map', params: ids }} />
+        )}
+        {FIGURES.filter((field) => constituency[field] !== null).map((field) => (
+          <Row
+            key={field}
+            icon="hash"
+            label={t(`corrections.field.${field}`)}
+            value={formatNumber(constituency[field])}
+          />
+        ))}
+      </MenuGroup>
+      <MenuGroup title={t('source.title')}>
+        <SourceRow of={election} hint={t('source.updated', { day: formatDay(election.updatedAt) })} />
+        {race.results.length > 0 && (
+          <DownloadRow
+            icon="file-text"
+            label={t('download.results')}
+            call="downloadResults"
+            input={ids}
+            fileName={`results-${election.date}.csv`}
+          />
+        )}
+        <PlainPageRow path={`/constituencies/${constituency.id}`} />
+      </MenuGroup>
+    </>
+  );
+}
+
+export function ConstituencyScreen() {
+  const { t } = useTranslation('elections');
+  const { constituencyId } = useLocalSearchParams();
+  const query = useCall('getResults', { constituencyId });
+  return (
+    <Screen
+      title={query.data?.constituency.name ?? t('constituency.title')}
+      subtitle={query.data?.election.title}
+      onRefresh={query.refetch}
+    >
+      <QueryState query={query}>{(race) => <Details race={race} />}</QueryState>
+    </Screen>
+  );
+}

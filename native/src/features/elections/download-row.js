@@ -1,0 +1,24 @@
+import { useState } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { Icon, Row, toast } from '@/components';
+import { errorMessage } from '@/lib/api';
+import { downloadCall } from '@/lib/files';
+import { useColors } from '@/lib/theme';
+
+export function DownloadRow({ call, input, fileName, ...row }) {
+  const colors = useColors();
+  const [busy, setBusy] = useState(false);
+
+  async function download() {
+    setBusy(true);
+    await downloadCall(call, input, fileName).catch((error) => toast(errorMessage(error), 'danger'));
+    setBusy(false);
+  }
+
+  const right = busy ? (
+    <ActivityIndicator aria-hidden color={colors.positive} />
+  ) : (
+    <Icon name="download" tone="faint" />
+  );
+  return <Row disabled={busy} aria-busy={busy} onPress={download} right={right} {...row} />;
+}

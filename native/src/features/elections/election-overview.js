@@ -1,0 +1,90 @@
+import { useTranslation } from 'react-i18next';
+import { Empty, MenuGroup, QueryState, Row } from '@/components';
+import { formatDay } from '@/lib/format';
+import { useCall } from '@/lib/query';
+import { DownloadRow } from './download-row';
+import { ElectionHero } from './election-hero';
+import { NationalResults } from './national-results';
+import { OfficialNotice } from './official-notice';
+import { RaceResults } from './race-results';
+import { ScheduleNotice } from './schedule-notice';
+import { PlainPageRow, SourceRow } from './source-row';
+
+/** A union or bar election is often one race, which needs no list to choose from. */
+function OnlyRace({ electionId }) {
+  const list = useCall('listConstituencies', { electionId });
+  const constituencyId = list.data?.items[0]?.id;
+  const race = useCall('getResults', { constituencyId }, { enabled: Boolean(constituencyId) });
+  return (
+    <QueryState query={constituencyId ? race : list}>
+      {(data) => data.results && <RaceResults race={data} />}
+    </QueryState>
+  );
+}
+
+function VoterLinks({ election: { id, status, summary } }) {
+  const { t } = useTranslation('elections');
+  const link = (key, icon, path) => (
+    <Row
+      icon={icon}
+      label={t(`links.${key}`)}
+      hint={t(`links.${key}Hint`)}
+      href={`${path}?electionId=${id}`}
+    />
+  );
+  return (
+    <MenuGroup title={t(status === 'past' ? 'links.about' : 'links.prepare')}>
+      {status === 'upcoming' && link('day', 'sun', '/vote/day')}
+      {link('guide', 'book-open', '/vote')}
+      {link('dates', 'calendar', '/vote/dates')}
+      {(summary.hasBoundaries || summary.stationCount > 0) && link('map', 'map', '/map')}
+    </MenuGroup>
+  );
+}
+
+function Downloads({ election }) {
+  const { t } = useTranslation('elections');
+  const { candidateCount, stationCount, hasBoundaries } = election.summary;
+  const file = (call, name, ending, icon) => (
+    <DownloadRow
+      icon={icon}
+      label={t(`download.${name}`)}
+      call={call}
+      input={{ electionId: election.id }}
+      fileName={`${name}-${election.date}.${ending}`}
+    />
+  );
+  return (
+    <MenuGroup title={t('source.title')}>
+      <SourceRow of={election} hint={t('source.updated', { day: formatDay(election.updatedAt) })} />
+      {candidateCount > 0 && file('downloadResults', 'results', 'csv', 'file-text')}
+      {stationCount > 0 && file('downloadStations', 'stations', 'csv', 'map-pin')}
+      {hasBoundaries && file('downloadBoundaries', 'boundaries', 'geojson', 'map')}
+      <PlainPageRow path={`/elections/${election.id}`} />
+    </MenuGroup>
+  );
+}
+
+function Results({ election, hasResults }) {
+  const { t } = useTranslation('elections');
+  if (election.summary.constituencyCount === 1) return <OnlyRace electionId={election.id} />;
+  if (hasResults) return <NationalResults election={election} />;
+  if (election.status === 'upcoming' || election.schedule !== 'scheduled') return null;
+  return <Empty icon="clock" title={t('standing.awaited')} text={t('detail.awaited')} />;
+}
+
+export function ElectionOverview({ election }) {
+  const hasResults = election.summary.totalVotes > 0 || election.summary.declaredCount > 0;
+  const toCome = election.status === 'upcoming' && !hasResults;
+  return (
+    <>
+      <OfficialNotice electionId={election.id} />
+      <ElectionHero plain election={election} hasResults={hasResults} />
+      <ScheduleNotice election={election} />
+      {toCome && <VoterLinks election={election} />}
+      <Results election={election} hasResults={hasResults} />
+      {!toCome && <VoterLinks election={election} />}
+      <Downloads election={election} />
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { Button, Callout, Toggle } from '@/components';
+import { reportCrash } from '@/lib/crash';
+import { reminders } from './reminders';
+
+export function ReminderToggle({ dates, now }) {
+  const { t } = useTranslation('guides');
+  const { election, items } = dates;
+  const [on, setOn] = useState(false);
+  const [refused, setRefused] = useState(false);
+  const due =
+    election.schedule === 'cancelled' ? [] : items.filter(({ remindAt }) => Date.parse(remindAt) > now);
+
+  // Dates can move, so reminders that are on follow each fresh reply.
+  const follow = useEffectEvent(async () => {
+    const areOn = await reminders.areOn(election.id);
+    if (areOn) await reminders.set(election, due);
+    return areOn;
+  });
+  useEffect(() => void follow().then(setOn, reportCrash), [dates]);
+
+  async function turn(wanted) {
+    const allowed = wanted && (await reminders.allow());
+    await reminders.set(election, allowed ? due : []);
+    setOn(allowed);
+    setRefused(wanted && !allowed);
+  }
+
+  if (due.length === 0) return null;
+  return (
+    <>
+      <Toggle
+        icon="bell"
+        label={t('reminders.label')}
+        hint={t('reminders.hint')}
+        value={on}
+        onChange={(wanted) => turn(wanted).catch(reportCrash)}
+      />
+      {refused && (
+        <Callout tone="attention" text={t('reminders.refused')}>
+          <Button
+            small
+            variant="secondary"
+            label={t('common:openSettings')}
+            onPress={() => Linking.openSettings()}
+          />
+        </Callout>
+      )}
+    </>
+  );
+}

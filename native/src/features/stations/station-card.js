@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { FeedRow, MenuGroup, Row, StatusBadge } from '@/components';
+import { formatNumber, formatTime } from '@/lib/format';
+import { i18n } from '@/lib/i18n';
+
+const clockTime = (time) => formatTime(`2000-01-01T${time}:00Z`, { timeZone: 'UTC' });
+
+function hoursOf({ opens, closes }) {
+  const known = [opens && 'opens', closes && 'closes'].filter(Boolean).join('_');
+  return known
+    ? i18n.t(`stations:hours.${known}`, {
+        opens: opens && clockTime(opens),
+        closes: closes && clockTime(closes),
+      })
+    : null;
+}
+
+function distanceOf(metres) {
+  if (metres < 995) return i18n.t('stations:metres', { metres: formatNumber(Math.round(metres / 10) * 10) });
+  return i18n.t('stations:kilometres', { kilometres: formatNumber(Math.round(metres / 100) / 10) });
+}
+
+/** `elsewhere` marks a station that serves another constituency than the voter's. */
+export function StationRow({ station, elsewhere, ...props }) {
+  const { t } = useTranslation('stations');
+  return (
+    <FeedRow
+      icon="map-pin"
+      tone={elsewhere ? 'attention' : 'positive'}
+      title={station.name}
+      detail={[station.address, hoursOf(station)].filter(Boolean).join('\n')}
+      meta={station.metres === undefined ? null : distanceOf(station.metres)}
+      {...props}
+    >
+      {elsewhere && (
+        <StatusBadge tone="attention" label={t('elsewhere', { name: station.constituencyName })} />
+      )}
+    </FeedRow>
+  );
+}
+
+/** Children are further rows. */
+export function StationFacts({ station, named, children }) {
+  const { t } = useTranslation('stations');
+  const fact = (icon, key, value) => (
+    <Row icon={icon} label={value ?? t('notPublished')} hint={t(`fact.${key}`)} />
+  );
+  return (
+    <MenuGroup>
+      {named && fact('home', 'name', station.name)}
+      {fact('map-pin', 'address', station.address)}
+      {fact('clock', 'hours', hoursOf(station))}
+      {fact('columns', 'booths', station.booths === null ? null : t('booths', { count: station.booths }))}
+      {fact('heart', 'access', station.accessibility)}
+      {children}
+    </MenuGroup>
+  );
+}
