@@ -13,4 +13,4 @@ const project = (platform) => ({
 });
 
 // The first test of a file pays for compiling everything that it loads.
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000, maxWorkers: 2 };

@@ -44,3 +44,5 @@ test.each(routes)('%s shows its data to somebody who holds every role', async (f
   await startSession(session);
   await open(file);
 });
+
+test.each(routes)('%s opens for a visitor', open);
