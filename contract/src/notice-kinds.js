@@ -1,5 +1,15 @@
 /** What a person can switch pushes off for. */
-export const TOPICS = ['petitions', 'tasks', 'reports', 'team', 'alerts', 'surveys', 'gigs', 'account'];
+export const TOPICS = [
+  'petitions',
+  'tasks',
+  'reports',
+  'team',
+  'alerts',
+  'dates',
+  'surveys',
+  'gigs',
+  'account',
+];
 
 const kind = (topic, path, text, events = {}) => ({ topic, path, text, events });
 
@@ -21,7 +31,7 @@ export const NOTICE_KINDS = {
     update: 'The author of a complaint posted an update',
   }),
   // Set by the phone itself, so it never reaches the feed.
-  'keyDate.due': kind('account', '/vote/dates?electionId=:electionId', 'A key date is tomorrow'),
+  'keyDate.due': kind('dates', '/vote/dates?electionId=:electionId', 'A key date is tomorrow'),
   'petition.filed': kind('petitions', '/complaints/:id', 'A new complaint was filed in your constituency'),
   'petition.handled': kind('petitions', '/complaints/:id', 'Your office has worked on a complaint', {
     draft: 'An aide drafted an action for you to send',

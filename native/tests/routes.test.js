@@ -1,4 +1,5 @@
 import { ROLES } from '@election-platform/contract/accounts';
+import { NOTICE_KINDS } from '@election-platform/contract/notice-kinds';
 import { act, renderRouter, screen } from 'expo-router/testing-library';
 import { randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
@@ -10,11 +11,11 @@ import { standIn } from './support/stand-in';
 
 const ROUTES = path.join(__dirname, '../src/app');
 
-const urlOf = (file) =>
+const urlOf = (file, parameter = randomUUID) =>
   `/${file}`
     .replaceAll(path.sep, '/')
     .replace(/\/\(.+?\)|(\/index)?\.js$/g, '')
-    .replace(/\[.+?\]/g, () => randomUUID()) || '/';
+    .replace(/\[.+?\]/g, () => parameter()) || '/';
 
 const routes = readdirSync(ROUTES, { recursive: true }).filter(
   (file) => file.endsWith('.js') && !/_layout|\+native-intent|\.web\.js$/.test(file),
@@ -46,3 +47,9 @@ test.each(routes)('%s shows its data to somebody who holds every role', async (f
 });
 
 test.each(routes)('%s opens for a visitor', open);
+
+test('every kind of notification opens a screen that exists', () => {
+  const screens = routes.map((file) => urlOf(file, () => ':id'));
+  const targets = Object.values(NOTICE_KINDS).map((kind) => kind.path.split('?')[0].replace(/:\w+/g, ':id'));
+  expect(targets.filter((target) => !screens.includes(target))).toEqual([]);
+});

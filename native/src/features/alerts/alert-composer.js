@@ -1,5 +1,5 @@
 import { ALERT_LENGTH } from '@election-platform/contract/alerts';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -52,9 +52,11 @@ function ComposerForm({ targets, anyConstituency }) {
       ? [{ value: ANY_AREA, label: t('compose.anyArea'), hint: t('official'), icon: 'shield' }]
       : []),
   ];
+  const { teamId } = useLocalSearchParams();
+  const preset = options.length === 1 ? options[0] : options.find(({ value }) => value === teamId);
   const form = useCallForm('sendAlert', {
     defaultValues: {
-      choice: options.length === 1 ? options[0].value : null,
+      choice: preset?.value ?? null,
       areaId: null,
       branches: {},
       text: '',

@@ -1,18 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Button, Callout, Card, QueryState, Screen, Text, toast, useConfirm } from '@/components';
-import { errorMessage } from '@/lib/api';
+import { Button, Callout, Card, QueryState, Screen, Text, useConfirm } from '@/components';
+import { showFailure } from '@/components/show-failure';
 import { formatDateTime, formatNumber } from '@/lib/format';
 import { useAction, useCall } from '@/lib/query';
 import { AlertLabel } from './alert-label';
 
-const onError = (error) => toast(errorMessage(error), 'danger');
-
 function Muting({ alert: { id, senderId, senderName: name, muted } }) {
   const { t } = useTranslation('alerts');
   const confirm = useConfirm();
-  const mute = useAction('muteSender', { onError });
-  const unmute = useAction('unmuteSender', { onError });
+  const mute = useAction('muteSender', { onError: showFailure });
+  const unmute = useAction('unmuteSender', { onError: showFailure });
 
   async function askToMute() {
     const question = { title: t('mute.title', { name }), text: t('mute.text'), action: t('mute.action') };

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Button, IconButton, PagedList, Screen, toast } from '@/components';
-import { errorMessage } from '@/lib/api';
+import { Button, IconButton, PagedList, Screen } from '@/components';
+import { showFailure } from '@/components/show-failure';
 import { useAction, usePagedCall } from '@/lib/query';
 import { NotificationRow } from './notification-row';
 import { PushOffer } from './push-offer';
@@ -13,7 +13,7 @@ export function FeedScreen() {
   const feed = usePagedCall('listNotifications');
   const unread = useUnreadCount();
   const markAll = useAction('markNotificationsRead', {
-    onError: (error) => toast(errorMessage(error), 'danger'),
+    onError: showFailure,
   });
   const [newest] = feed.items;
 

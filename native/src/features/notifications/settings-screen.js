@@ -1,29 +1,21 @@
 import { TOPICS } from '@election-platform/contract/notice-kinds';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  Callout,
-  MenuGroup,
-  QueryState,
-  Row,
-  Screen,
-  Section,
-  Text,
-  toast,
-  Toggle,
-} from '@/components';
-import { errorMessage } from '@/lib/api';
+import { Button, Callout, MenuGroup, QueryState, Row, Screen, Section, Text, Toggle } from '@/components';
+import { showFailure } from '@/components/show-failure';
 import { callKey, queryClient, useAction, useCall } from '@/lib/query';
 import { PushOffer } from './push-offer';
 import { TOPIC_ICONS } from './topic-icons';
 import { usePushStatus } from './use-push-status';
 
-const onError = (error) => toast(errorMessage(error), 'danger');
 const onSuccess = (settings) => queryClient.setQueryData(callKey('getNotificationSettings'), settings);
 
 function TopicToggle({ topic, saved }) {
   const { t } = useTranslation('notifications');
-  const update = useAction('updateNotificationSettings', { onSuccess, onError, scope: { id: 'toggles' } });
+  const update = useAction('updateNotificationSettings', {
+    onSuccess,
+    onError: showFailure,
+    scope: { id: 'toggles' },
+  });
   return (
     <Toggle
       icon={TOPIC_ICONS[topic]}
@@ -36,7 +28,7 @@ function TopicToggle({ topic, saved }) {
 
 function MutedSender({ sender }) {
   const { t } = useTranslation('notifications');
-  const unmute = useAction('unmuteSender', { onError });
+  const unmute = useAction('unmuteSender', { onError: showFailure });
   const button = (
     <Button
       small

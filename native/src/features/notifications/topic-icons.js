@@ -4,6 +4,7 @@ export const TOPIC_ICONS = {
   reports: 'file-text',
   team: 'users',
   alerts: 'volume-2',
+  dates: 'calendar',
   surveys: 'bar-chart-2',
   gigs: 'briefcase',
   account: 'user',

@@ -1,5 +1,7 @@
 import { useEffect, useState } from 'react';
+import { View } from 'react-native';
 import { Gallery } from '@/components';
+import { TILE } from '@/components/photo';
 import { keptPhotoUri } from '@/lib/photos/photo-store';
 
 /** The device's own copies of an item's unsent photos. */
@@ -11,5 +13,11 @@ export function QueuedPhotos({ item: { id, photos } }) {
       () => setUrls([]),
     );
   }, [id, photos]);
-  return <Gallery urls={urls} />;
+  if (!photos.length) return null;
+  // The row has its height before the photos are read, so that nothing below it jumps.
+  return (
+    <View style={{ minHeight: TILE }}>
+      <Gallery urls={urls} />
+    </View>
+  );
 }
