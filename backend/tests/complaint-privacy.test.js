@@ -50,8 +50,8 @@ test('an author can hide their name later, on their updates too', async () => {
 test('blocking an author reveals none of their unsigned complaints', async () => {
   const { area, author, ref: signed } = await filedComplaint(server);
   const unsigned = await author.createComplaint({ ...WATER_MAIN, constituencyId: area.id, hideName: true });
-  await author.postComplaintUpdate({ complaintId: unsigned.id, text: 'Worse today.' });
-  const [first, second] = await server.people(2, { area });
+  const { responses } = await author.postComplaintUpdate({ complaintId: unsigned.id, text: 'Worse today.' });
+  const [first, second, third] = await server.people(3, { area });
   const listed = async (reader) =>
     (await reader.listComplaints({ scope: 'areas' })).items.map(({ id }) => id);
 
@@ -60,6 +60,10 @@ test('blocking an author reveals none of their unsigned complaints', async () =>
   assert.equal((await first.getComplaint({ complaintId: unsigned.id })).responses.length, 1);
   await second.blockAuthor({ kind: 'complaint', subjectId: unsigned.id });
   assert.deepEqual(await listed(second), [signed.complaintId]);
+  await third.blockAuthor({ kind: 'response', subjectId: responses[0].id });
+  assert.deepEqual(await listed(third), [signed.complaintId]);
+  for (const reader of [second, third])
+    assert.doesNotMatch(JSON.stringify(await reader.exportMe()), new RegExp(`Amara|${author.id}`));
 });
 
 test("a former user's complaint stays, without name, photos or place, and their supports go", async () => {

@@ -168,3 +168,19 @@ test('supporters say whether it is fixed, one answer each, and a reopening clear
   assert.deepEqual(await tally(), { fixed: 0, notFixed: 0 });
   assert.equal((await second.getComplaint(ref)).viewer.fixVote, null);
 });
+
+test('a duplicate and its original link to each other', async () => {
+  const { area, author, ref } = await filedComplaint(server);
+  const { id } = await author.createComplaint({ ...WATER_MAIN, constituencyId: area.id });
+  const candidate = await server.candidate({ area });
+  await candidate.respondToPetition({
+    complaintId: id,
+    action: 'duplicate',
+    duplicateOfId: ref.complaintId,
+    text: 'The same main.',
+  });
+  assert.equal((await author.getComplaint({ complaintId: id })).duplicateOfId, ref.complaintId);
+  assert.deepEqual((await author.getComplaint(ref)).duplicates, [
+    { id, title: WATER_MAIN.title, supportCount: 0 },
+  ]);
+});

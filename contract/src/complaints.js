@@ -72,6 +72,8 @@ const Recipient = z.object({ profileId: id, name: z.string(), holdsOffice: z.boo
 
 export const ComplaintDetail = Complaint.extend({
   responses: z.array(Response),
+  /** Up to 20 complaints that were marked as duplicates of this one. */
+  duplicates: z.array(z.object({ id, title: z.string(), supportCount: z.int() })),
   recipients: z.array(Recipient),
   supportByDay: z.array(z.object({ day, count: z.int() })),
   fixVotes: z.object({ fixed: z.int(), notFixed: z.int() }),

@@ -51,7 +51,7 @@ export async function up({ table, index }) {
     },
     { indexes: [['authorId', 'createdAt', 'id']] },
   );
-  await index('complaints', ['duplicateOfId'], { where: '"duplicateOfId" is not null' });
+  await index('complaints', ['duplicateOfId', 'id'], { where: '"duplicateOfId" is not null' });
   // The filters trail each sort, so that a rare status or category is skipped without reading its row.
   for (const sort of ['createdAt', 'supportCount', 'trendCount']) {
     const columns = [...new Set([sort, 'createdAt', 'id', 'status', 'category'])];

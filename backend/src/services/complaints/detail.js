@@ -10,9 +10,19 @@ import {
 } from '@election-platform/contract/complaint-rules';
 import { DAY } from '@election-platform/contract/limits';
 import { isoTime } from '../../db/rows.js';
+import { listedComplaints } from './lists.js';
 import { representativesOf, viewOfRecipient } from './recipients.js';
 import { findComplaint, visible } from './records.js';
 import { viewsOfComplaints, viewsOfResponses } from './views.js';
+
+function duplicatesOf(q, complaintId, user) {
+  return listedComplaints(q, user)
+    .select(['id', 'title', 'supportCount'])
+    .where('duplicateOfId', '=', complaintId)
+    .orderBy('id')
+    .limit(20)
+    .execute();
+}
 
 async function supportByDay(q, complaintId) {
   const rows = await q
@@ -59,8 +69,9 @@ function viewerOf(row, user, { muted, isFixed }, now) {
 export async function detailOfComplaint(q, complaintId, user, now = q.now) {
   const row = visible(await findComplaint(q, complaintId), user);
   const [complaint] = await viewsOfComplaints(q, [row], user);
-  const [responses, recipients, days, involvement] = await Promise.all([
+  const [responses, duplicates, recipients, days, involvement] = await Promise.all([
     viewsOfResponses(q, complaint, user),
+    duplicatesOf(q, row.id, user),
     representativesOf(q, row.areaId),
     supportByDay(q, row.id),
     involvementOf(q, row.id, user),
@@ -68,6 +79,7 @@ export async function detailOfComplaint(q, complaintId, user, now = q.now) {
   return {
     ...complaint,
     responses,
+    duplicates,
     recipients: recipients.map(viewOfRecipient),
     supportByDay: days,
     fixVotes: { fixed: row.fixedCount, notFixed: row.notFixedCount },

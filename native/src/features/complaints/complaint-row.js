@@ -7,7 +7,7 @@ import { formatAge, formatNumber } from '@/lib/format';
 import { CATEGORY_ICONS } from './categories';
 import { ComplaintStatus } from './status-badge';
 
-function RowFrame({ id, title, category, photoUrl, facts, children }) {
+function RowFrame({ id, title, category, photoUrl, facts, createdAt, children }) {
   return (
     <Card href={`/complaints/${id}`}>
       <View className="flex-row gap-3">
@@ -20,9 +20,14 @@ function RowFrame({ id, title, category, photoUrl, facts, children }) {
           <Text variant="strong" numberOfLines={3}>
             {title}
           </Text>
-          <Text variant="caption" tone="muted" numberOfLines={2}>
-            {facts.filter(Boolean).join(' · ')}
-          </Text>
+          <View className="flex-row justify-between gap-2">
+            <Text variant="caption" tone="muted" numberOfLines={1} className="shrink">
+              {facts.filter(Boolean).join(' · ')}
+            </Text>
+            <Text variant="caption" tone="muted">
+              {formatAge(createdAt)}
+            </Text>
+          </View>
         </View>
       </View>
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1 pt-1">{children}</View>
@@ -48,8 +53,8 @@ function Tally({ complaint: { status, supportCount } }) {
 /** `note` is one more fact for the line under the title, and children are further badges. */
 export function ComplaintRow({ complaint, note, children }) {
   const { t } = useTranslation('complaints');
-  const { category, place, constituencyName, createdAt } = complaint;
-  const facts = [note, t(`category.${category}`), place ?? constituencyName, formatAge(createdAt)];
+  const { category, place, constituencyName } = complaint;
+  const facts = [note, t(`category.${category}`), place ?? constituencyName];
   return (
     <RowFrame {...complaint} photoUrl={complaint.photoUrls[0]} facts={facts}>
       <ComplaintStatus status={complaint.status} />
@@ -65,7 +70,7 @@ export function UnsentRow({ item }) {
   const { t } = useTranslation('complaints');
   const { category, place } = item.input;
   return (
-    <RowFrame {...item.input} facts={[t(`category.${category}`), place, formatAge(item.createdAt)]}>
+    <RowFrame {...item.input} facts={[t(`category.${category}`), place]} createdAt={item.createdAt}>
       <PendingBadge item={item} />
     </RowFrame>
   );

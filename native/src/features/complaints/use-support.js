@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from '@/components';
-import { errorMessage } from '@/lib/api';
+import { showFailure } from '@/components/show-failure';
 import { enqueue, useOutbox } from '@/lib/outbox';
 import { callKey, queryClient } from '@/lib/query';
 import { useRequireUser } from '@/lib/sign-in-gate';
@@ -35,7 +35,7 @@ export function useSupport({ id: complaintId, title }) {
 
   function refused(error) {
     if (error.code === 'already_supported') return true;
-    toast(errorMessage(error), 'danger');
+    showFailure(error);
     return false;
   }
 

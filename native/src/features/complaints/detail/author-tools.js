@@ -1,14 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuGroup, Row, Toggle, useConfirm } from '@/components';
+import { showFailure } from '@/components/show-failure';
+import { useAction } from '@/lib/query';
 import { PhotosSheet } from './photos-sheet';
 import { StatementSheet } from './statement-sheet';
-import { useQuickAction } from './use-quick-action';
 
 function NameSwitch({ complaint: { id, hideName, authorName } }) {
   const { t } = useTranslation('complaints');
   const confirm = useConfirm();
-  const naming = useQuickAction('hideComplaintName');
+  const naming = useAction('hideComplaintName', { onError: showFailure });
 
   async function change(hide) {
     const question = {

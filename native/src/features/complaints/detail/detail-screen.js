@@ -1,7 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Button, Callout, Empty, QueryState, Screen } from '@/components';
+import { Button, Callout, Empty, MenuGroup, QueryState, Row, Screen } from '@/components';
+import { RepresentativeActions } from '@/features/inbox/representative-actions';
+import { ModerationNotice } from '@/features/moderation/moderation-notice';
 import { PendingPhotos } from '@/features/outbox/pending-photos';
+import { formatNumber } from '@/lib/format';
 import { useCall } from '@/lib/query';
 import { useWatch } from '@/lib/socket';
 import { Recipients } from '../recipients';
@@ -44,10 +47,28 @@ function Notices({ complaint: { hiddenReason, duplicateOfId } }) {
   );
 }
 
+function Duplicates({ duplicates }) {
+  const { t } = useTranslation('complaints');
+  return (
+    <MenuGroup title={t('duplicate.others')}>
+      {duplicates.map(({ id, title, supportCount: count }) => (
+        <Row
+          key={id}
+          icon="copy"
+          label={title}
+          hint={t('support.count', { count, number: formatNumber(count) })}
+          href={`/complaints/${id}`}
+        />
+      ))}
+    </MenuGroup>
+  );
+}
+
 function ComplaintPage({ complaint, onRefresh }) {
   const { t } = useTranslation('complaints');
   const supporting = useSupport(complaint);
-  const unconfirmed = supporting.unconfirmed && !complaint.viewer.supported;
+  const { isAuthor, isRepresentative, supported } = complaint.viewer;
+  const unconfirmed = supporting.unconfirmed && !supported;
   return (
     <Screen
       title={t(complaint.promotedAt ? 'detail.petition' : 'detail.complaint')}
@@ -57,13 +78,16 @@ function ComplaintPage({ complaint, onRefresh }) {
       onRefresh={onRefresh}
     >
       <Notices complaint={complaint} />
+      {(isAuthor || isRepresentative) && <ModerationNotice pageId={complaint.id} kinds={['photo']} />}
       <Story complaint={complaint} />
       <PendingPhotos recordId={complaint.id} />
       <SupportSummary complaint={complaint} count={complaint.supportCount + Number(unconfirmed)} />
       <FixVote complaint={complaint} />
       <Reopening complaint={complaint} />
+      <RepresentativeActions complaint={complaint} />
       <History complaint={complaint} />
-      {complaint.viewer.isAuthor && <AuthorTools complaint={complaint} />}
+      {isAuthor && <AuthorTools complaint={complaint} />}
+      <Duplicates duplicates={complaint.duplicates} />
       <Place complaint={complaint} />
       <SupportChart complaint={complaint} />
       <Recipients linked title={t('detail.recipients')} recipients={complaint.recipients} />

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Card, ChipGroup, ProgressBar, Text } from '@/components';
+import { showFailure } from '@/components/show-failure';
+import { useAction } from '@/lib/query';
 import { formatNumber } from '@/lib/format';
-import { useQuickAction } from './use-quick-action';
 
 export function FixVote({ complaint: { id, status, supportCount, fixVotes, viewer } }) {
   const { t } = useTranslation('complaints');
-  const vote = useQuickAction('voteOnFix');
+  const vote = useAction('voteOnFix', { onError: showFailure });
   if (status !== 'resolved' || !supportCount) return null;
   const { fixed, notFixed } = fixVotes;
   const answers = fixed + notFixed;

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { IconButton, toast } from '@/components';
+import { showFailure } from '@/components/show-failure';
+import { useAction } from '@/lib/query';
+import { ContentMenu } from '@/features/moderation/content-menu';
 import { shareLink } from '@/lib/share';
-import { useQuickAction } from './use-quick-action';
 
-export function HeaderActions({ complaint: { id, title, hiddenReason, viewer } }) {
+export function HeaderActions({ complaint: { id, title, photoUrls, hiddenReason, viewer } }) {
   const { t } = useTranslation('complaints');
-  const mute = useQuickAction('muteComplaint');
+  const mute = useAction('muteComplaint', { onError: showFailure });
   const { muted } = viewer;
 
   async function share() {
@@ -29,6 +31,7 @@ export function HeaderActions({ complaint: { id, title, hiddenReason, viewer } }
         />
       )}
       {!hiddenReason && <IconButton icon="share-2" label={t('share.action')} onPress={share} />}
+      <ContentMenu kind="complaint" id={id} photoUrls={photoUrls} own={viewer.isAuthor} />
     </>
   );
 }

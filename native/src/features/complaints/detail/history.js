@@ -1,9 +1,12 @@
 import { PETITION_THRESHOLD } from '@election-platform/contract/complaint-rules';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Gallery, Section, StatusBadge, Text, Timeline } from '@/components';
+import { ContentMenu } from '@/features/moderation/content-menu';
 import { PendingBadge } from '@/features/outbox/pending-badge';
 import { formatDateTime } from '@/lib/format';
 import { useOutbox } from '@/lib/outbox';
+import { useUserId } from '@/lib/session';
 import { STATEMENT_CALLS } from './statement-sheet';
 
 const LOOKS = {
@@ -18,20 +21,25 @@ const LOOKS = {
 };
 const TASK_TONES = { doing: 'attention', done: 'positive', blocked: 'danger' };
 
-function EntryContent({ response: { text, hiddenReason, photoUrls, assignedArea, taskStatus } }) {
+function EntryContent({ response }) {
   const { t } = useTranslation('complaints');
+  const { id, authorId, text, hiddenReason, photoUrls, assignedArea, taskStatus } = response;
+  const userId = useUserId();
+  const reportable = Boolean(text || photoUrls.length) && !(userId && userId === authorId);
   return (
     <>
       {text === null && <Text tone="muted">{t('hidden.entry')}</Text>}
       {hiddenReason ? <Text tone="danger">{t('hidden.reason', { reason: hiddenReason })}</Text> : null}
       {assignedArea ? <Text tone="muted">{t('history.workerArea', { area: assignedArea })}</Text> : null}
       {taskStatus ? (
-        <StatusBadge
-          tone={TASK_TONES[taskStatus]}
-          label={t([`history.task.${taskStatus}`, 'history.task.ended'])}
-        />
+        <StatusBadge tone={TASK_TONES[taskStatus]} label={t(`history.task.${taskStatus}`)} />
       ) : null}
       <Gallery urls={photoUrls} />
+      {reportable && (
+        <View className="-mb-4 -mr-2 -mt-2 self-end">
+          <ContentMenu kind="response" id={id} photoUrls={photoUrls} />
+        </View>
+      )}
     </>
   );
 }

@@ -11,7 +11,14 @@ export function Place({ complaint: { lat, lng, constituencyId, constituencyName 
   if (lat === null) return null;
   return (
     <Section title={t('place.title')}>
-      <GeoMap label={t('place.map')} height={240} areas={areas} pins={pins} fitKey={areas.length} />
+      <GeoMap
+        label={t('place.map')}
+        height={240}
+        areas={areas}
+        selectedArea={areas[0]}
+        pins={pins}
+        fitKey={areas.length}
+      />
       <Text selectable variant="caption" tone="muted" className="px-1">
         {t('place.position', { name: constituencyName, lat: lat.toFixed(5), lng: lng.toFixed(5) })}
       </Text>

@@ -1,5 +1,6 @@
 import { PETITION_THRESHOLD } from '@election-platform/contract/complaint-rules';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button, Hero, ProgressBar } from '@/components';
 import { formatDay, formatNumber, formatPercent } from '@/lib/format';
 import { useColors } from '@/lib/theme';
@@ -32,11 +33,13 @@ export function SupportSummary({ complaint, count }) {
       strip={residentsOf(t, complaint)}
     >
       {complaint.status === 'open' && (
-        <ProgressBar
-          value={count / PETITION_THRESHOLD}
-          color={accent}
-          label={t('support.progress', { goal: PETITION_THRESHOLD })}
-        />
+        <View className="pt-2">
+          <ProgressBar
+            value={count / PETITION_THRESHOLD}
+            color={accent}
+            label={t('support.progress', { goal: PETITION_THRESHOLD })}
+          />
+        </View>
       )}
     </Hero>
   );
