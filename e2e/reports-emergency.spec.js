@@ -63,7 +63,7 @@ test('offline, an emergency says Not sent and offers to dial the lead, then goes
 }) => {
   const team = await smallTeam(server);
   const worker = await open(team.worker, '/menu');
-  await expect(worker.getByRole('link', { name: /Reports/ })).toBeVisible();
+  await expect(worker.getByRole('link', { name: /Field reports/ })).toBeVisible();
   await worker.evaluate('navigator.serviceWorker.ready');
   await worker.context().setOffline(true);
 

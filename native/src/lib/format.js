@@ -17,7 +17,12 @@ export const formatPercent = (share, digits = 1) =>
   });
 
 export const formatMoney = (amount, currency) =>
-  Number(amount).toLocaleString(locale, { style: 'currency', currency, currencyDisplay: 'code' });
+  Number(amount).toLocaleString(locale, {
+    style: 'currency',
+    currency,
+    currencyDisplay: 'code',
+    maximumFractionDigits: 4,
+  });
 
 /** A date without a time is that day everywhere, so it is never shifted into the phone's zone. */
 export function formatDay(value, { long = false, timeZone } = {}) {

@@ -1,10 +1,8 @@
-import { isoTime } from '../../db/rows.js';
+import { withIsoTimes } from '../../db/rows.js';
 
 export async function exportData({ db }, user) {
-  const rowsOf = async (table, column) => {
-    const rows = await db.read.selectFrom(table).selectAll().where(column, '=', user.id).execute();
-    return rows.map((row) => ({ ...row, createdAt: isoTime(row.createdAt) }));
-  };
+  const rowsOf = (table, column) =>
+    db.read.selectFrom(table).selectAll().where(column, '=', user.id).execute().then(withIsoTimes);
   return {
     gigs: await rowsOf('gigs', 'posterId'),
     gigApplications: await rowsOf('gigApplications', 'userId'),

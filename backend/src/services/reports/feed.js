@@ -1,6 +1,6 @@
 import { csvFile, everyItem } from '../../platform/csv-export.js';
 import { pageOf } from '../../platform/paging.js';
-import { matchingWords } from '../../platform/search.js';
+import { matchingWordsOfMany } from '../../platform/search.js';
 import { viewOfGig } from '../gigs/gigs.js';
 import { requireStanding } from '../teams/standing.js';
 import { readableBy, searchScope } from './readers.js';
@@ -56,7 +56,11 @@ export async function listTeamReports({ db }, user, input) {
     only === 'unread' && [unreadBy(user, teamId, by[0])],
   ].filter(Boolean);
   const narrowed = conditions.reduce((result, condition) => result.where(...condition), query);
-  const matching = matchingWords(narrowed, searchScope(teamId), by[1], q);
+  const matching = await matchingWordsOfMany(db.read, narrowed, {
+    scope: searchScope(teamId),
+    idColumn: by[1],
+    text: q,
+  });
   return pageOf(matching, input, { by }, (rows) => viewsOfReports(db.read, user, rows));
 }
 

@@ -1,4 +1,4 @@
-import { isoTime } from '../../db/rows.js';
+import { withIsoTimes } from '../../db/rows.js';
 import { deleteReportsOf } from './removal.js';
 
 export async function exportData({ db }, user) {
@@ -13,14 +13,12 @@ export async function exportData({ db }, user) {
     .where('actorId', '=', user.id)
     .where('kind', '=', 'comment')
     .execute();
-  const dated = (row) => ({ ...row, createdAt: isoTime(row.createdAt) });
-  return { reports: reports.map(dated), reportComments: comments.map(dated) };
+  return { reports: withIsoTimes(reports), reportComments: withIsoTimes(comments) };
 }
 
-/** What the user sent stays with its readers, without a name or a position. What their teams and gigs hold goes. */
+/** What the user sent stays with its readers, without a name or a position. Their gigs' reports go. */
 export async function erase(tx, user) {
-  const teams = await tx.selectFrom('teams').select('id as teamId').where('ownerId', '=', user.id).execute();
   const gigs = await tx.selectFrom('gigs').select('id as gigId').where('posterId', '=', user.id).execute();
-  for (const holder of [...teams, ...gigs]) await deleteReportsOf(tx, holder);
+  for (const gig of gigs) await deleteReportsOf(tx, gig);
   await tx.updateTable('reports').set({ lat: null, lng: null }).where('senderId', '=', user.id).execute();
 }

@@ -6,10 +6,15 @@ import { Frame } from './frame';
 import { Plot, PLOT_HEIGHT } from './plot';
 
 const WIDEST_BAR = 44;
+const HAIRLINE = 0.01;
 
-function barsIn(slot) {
+// The library pads two nested views by `initialSpacing`, so an empty bar makes the first gap instead.
+function barsIn(slot, prop, bars) {
   const barWidth = Math.min(WIDEST_BAR, slot * 0.62);
-  return { barWidth, spacing: slot - barWidth, initialSpacing: (slot - barWidth) / 2 };
+  const spacing = slot - barWidth;
+  const empty = { value: 0, barWidth: HAIRLINE };
+  const gap = { ...empty, stacks: [empty], spacing: spacing / 2 };
+  return { barWidth, spacing, initialSpacing: 0, [prop]: [gap, ...bars] };
 }
 
 /** `rows` are `{ label, value, color? }`. */
@@ -23,8 +28,7 @@ export function BarChart({ label, rows, table, maxValue, ...figures }) {
       {(axes, slot) => (
         <Bars
           {...axes}
-          {...barsIn(slot)}
-          data={data}
+          {...barsIn(slot, 'data', data)}
           barBorderTopLeftRadius={4}
           barBorderTopRightRadius={4}
         />
@@ -44,7 +48,7 @@ export function StackedBarChart({ label, rows, table, maxValue, ...figures }) {
   const highest = Math.max(...rows.map((row) => sumOf(series.map(({ key }) => row[key]))));
   const draw = (width) => (
     <Plot {...{ width, rows, highest, maxValue }} format={figures.format}>
-      {(axes, slot) => <Bars {...axes} {...barsIn(slot)} stackData={stackData} />}
+      {(axes, slot) => <Bars {...axes} {...barsIn(slot, 'stackData', stackData)} />}
     </Plot>
   );
   return <Frame {...{ label, draw, table, columns, rows }} legend={series} height={PLOT_HEIGHT} />;

@@ -1,8 +1,8 @@
 import { vacancyBlocker } from '@election-platform/contract/gigs';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar, Button, Card, Text, toast, useConfirm } from '@/components';
-import { errorMessage } from '@/lib/api';
+import { Avatar, Button, Card, Text, useConfirm } from '@/components';
+import { showFailure } from '@/components/show-failure';
 import { formatAge } from '@/lib/format';
 import { useAction } from '@/lib/query';
 import { ContactRows } from './contact-rows';
@@ -11,9 +11,8 @@ import { GigBadge } from './gig-badge';
 function Answers({ gig, application: { gigId, userId, name } }) {
   const { t } = useTranslation('gigs');
   const confirm = useConfirm();
-  const onError = (error) => toast(errorMessage(error), 'danger');
-  const accept = useAction('acceptGigApplication', { onError });
-  const decline = useAction('declineGigApplication', { onError });
+  const accept = useAction('acceptGigApplication', { onError: showFailure });
+  const decline = useAction('declineGigApplication', { onError: showFailure });
 
   async function askToDecline() {
     const question = {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Callout, toast } from '@/components';
-import { errorMessage } from '@/lib/api';
+import { showFailure } from '@/components/show-failure';
 import { formatTime } from '@/lib/format';
 import { currentPosition } from '@/lib/location';
 import { enqueue } from '@/lib/outbox';
@@ -25,7 +25,7 @@ function AddPosition({ reportId }) {
   function press() {
     setBusy(true);
     add()
-      .catch((error) => toast(errorMessage(error), 'danger'))
+      .catch(showFailure)
       .finally(() => setBusy(false));
   }
 

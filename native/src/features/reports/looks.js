@@ -1,5 +1,5 @@
 export const LOOKS = {
-  status: { icon: 'radio', tone: 'positive' },
+  status: { icon: 'radio', tone: 'neutral' },
   situation: { icon: 'eye', tone: 'attention' },
   emergency: { icon: 'alert-triangle', tone: 'danger' },
 };

@@ -1,9 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
-  Button,
+  Callout,
   Card,
   IconButton,
   PagedList,
@@ -13,10 +12,8 @@ import {
   Section,
   Stat,
   StatRow,
-  toast,
 } from '@/components';
-import { errorMessage } from '@/lib/api';
-import { downloadCall } from '@/lib/files';
+import { CsvButton } from '@/features/inbox/csv-button';
 import { formatAge } from '@/lib/format';
 import { useCall, usePagedCall } from '@/lib/query';
 import { dial } from '@/lib/share';
@@ -24,30 +21,6 @@ import { TaskProgress } from './task-progress';
 import { UntakenEmergencies } from './untaken-emergencies';
 
 const startOfToday = () => new Date(new Date().setHours(0, 0, 0, 0)).toISOString();
-
-function Export({ teamId, call, what }) {
-  const { t } = useTranslation('reports');
-  const [busy, setBusy] = useState(false);
-
-  function download() {
-    setBusy(true);
-    downloadCall(call, { teamId }, `${what}.csv`)
-      .catch((error) => toast(errorMessage(error), 'danger'))
-      .finally(() => setBusy(false));
-  }
-
-  return (
-    <Button
-      small
-      className="grow"
-      variant="secondary"
-      icon="download"
-      label={t(`overview.export.${what}`)}
-      busy={busy}
-      onPress={download}
-    />
-  );
-}
 
 function QuietMember({ teamId, member: { id, name, areaName, phone, lastReportAt } }) {
   const { t } = useTranslation('reports');
@@ -82,12 +55,12 @@ function Summary({ teamId, overview }) {
   const { emergencies, memberCount, quietCount, overdueCount } = overview;
   return (
     <>
+      {emergencies.count ? (
+        <UntakenEmergencies emergencies={emergencies} />
+      ) : (
+        <Callout tone="positive" title={t('overview.noEmergency')} />
+      )}
       <StatRow>
-        <Stat
-          value={emergencies.count}
-          label={t('overview.untaken')}
-          tone={emergencies.count ? 'danger' : 'ink'}
-        />
         <Stat value={overdueCount} label={t('overview.overdue')} tone={overdueCount ? 'attention' : 'ink'} />
         <Stat
           value={t('overview.outOf', { part: memberCount - quietCount, whole: memberCount })}
@@ -95,11 +68,20 @@ function Summary({ teamId, overview }) {
           href={`/reports?teamId=${teamId}`}
         />
       </StatRow>
-      <UntakenEmergencies emergencies={emergencies} />
       <TaskProgress teamId={teamId} overview={overview} />
       <View className="flex-row flex-wrap gap-2">
-        <Export teamId={teamId} call="exportTasks" what="tasks" />
-        <Export teamId={teamId} call="exportReports" what="reports" />
+        <CsvButton
+          call="exportTasks"
+          input={{ teamId }}
+          fileName="tasks.csv"
+          label={t('overview.export.tasks')}
+        />
+        <CsvButton
+          call="exportReports"
+          input={{ teamId }}
+          fileName="reports.csv"
+          label={t('overview.export.reports')}
+        />
       </View>
       <Section title={t('overview.quiet', { count: quietCount })} />
     </>

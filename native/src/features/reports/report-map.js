@@ -1,26 +1,34 @@
 import { useMemo } from 'react';
 import { GeoMap } from '@/components/map';
-import { useCall } from '@/lib/query';
+import { boundsOfPoints } from '@/components/map/camera';
+import { useOutline } from '@/features/complaints/use-outline';
 import { useSession } from '@/lib/session';
 import { useColors } from '@/lib/theme';
 import { LOOKS } from './looks';
 
-/** Pins located reports. Without tiles a pin needs something around it, so the reader's constituency is drawn too. */
+const LEAST_MARGIN = 0.02;
+
+/** A view of the pins with enough room around them that none lies under the map's buttons. */
+function boundsAround(pins) {
+  const [west, south, east, north] = boundsOfPoints(pins.map(({ lng, lat }) => [lng, lat]));
+  const margin = Math.max(LEAST_MARGIN, (east - west) / 4, (north - south) / 4);
+  return [west - margin, south - margin, east + margin, north + margin];
+}
+
+/** Pins one or more located reports. Without tiles a pin needs something around it, so the reader's constituency is drawn too. */
 export function ReportMap({ reports, ...props }) {
   const colors = useColors();
-  const constituencyId = useSession().user?.constituencyId;
-  const home = useCall(
-    'getBoundary',
-    { constituencyId },
-    { enabled: Boolean(constituencyId), staleTime: 'static' },
-  ).data;
+  const areas = useOutline(useSession().user?.constituencyId);
   const pins = useMemo(
-    () => reports.map(({ id, lat, lng, type }) => ({ id, lat, lng, color: colors[LOOKS[type].tone] })),
+    () =>
+      reports.map(({ id, lat, lng, type }) => ({
+        id,
+        lat,
+        lng,
+        color: colors[LOOKS[type].tone] ?? colors.positive,
+      })),
     [reports, colors],
   );
-  const areas = useMemo(
-    () => (home?.geometry ? [{ id: constituencyId, geometry: home.geometry }] : []),
-    [home, constituencyId],
-  );
-  return <GeoMap pins={pins} areas={areas} fitKey={areas.length} {...props} />;
+  const bounds = useMemo(() => boundsAround(pins), [pins]);
+  return <GeoMap pins={pins} areas={areas} bounds={bounds} {...props} />;
 }

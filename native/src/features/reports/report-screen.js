@@ -1,7 +1,8 @@
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, FormError, QueryState, Screen, toast } from '@/components';
+import { Button, FormError, QueryState, Screen } from '@/components';
+import { showFailure } from '@/components/show-failure';
 import { errorMessage } from '@/lib/api';
 import { useAction, useCall } from '@/lib/query';
 import { EmergencyState } from './emergency-state';
@@ -13,7 +14,7 @@ import { useUnsentReports } from './use-unsent-reports';
 function Answer({ report }) {
   const { t } = useTranslation('reports');
   const { mayTake, escalatesTo: name } = report.viewer;
-  const onError = (error) => !error.offline && toast(errorMessage(error), 'danger');
+  const onError = (error) => !error.offline && showFailure(error);
   const action = useAction(mayTake ? 'takeEmergency' : 'escalateReport', { onError });
   const look = mayTake
     ? { variant: 'danger', icon: 'user-check', label: t('emergency.take') }

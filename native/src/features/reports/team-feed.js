@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Chip, ChipGroup, IconButton, Screen, SearchField, Text, toast } from '@/components';
+import { Button, Chip, ChipGroup, IconButton, Screen, SearchField, Text } from '@/components';
+import { showFailure } from '@/components/show-failure';
 import { PushOffer } from '@/features/notifications/push-offer';
-import { errorMessage } from '@/lib/api';
 import { useAction, useCall, usePagedCall } from '@/lib/query';
 import { ReportList } from './report-list';
 import { ReportMap } from './report-map';
@@ -21,7 +21,7 @@ function filterOf(choice) {
 
 function ClearUnread({ teamId, reports }) {
   const { t } = useTranslation('reports');
-  const clear = useAction('clearUnreadReports', { onError: (error) => toast(errorMessage(error), 'danger') });
+  const clear = useAction('clearUnreadReports', { onError: showFailure });
   if (!reports.length) return null;
   const press = () => clear.mutate({ teamId, upTo: reports[0].createdAt });
   return (
