@@ -11,7 +11,7 @@ test('boundaries and a later table of figures fill the same constituencies, and 
   const shapes = boundariesFile([{ code: 'A', name: 'Alder' }, square(10, 50)], [{ code: 'A' }, square(20, 50)], [{ code: 'B', name: 'Birch' }]);
   assert.deepEqual((await election.load('constituencies', shapes)).warnings, ['These features have no boundary: Birch.']);
   const { changes, examples } = await election.load('constituencies', 'code,registeredVoters\nA,900\nA,900\nB,');
-  assert.deepEqual([changes.updated, changes.unchanged, examples], [1, 1, ['Alder: registeredVoters (blank) → 900']]);
+  assert.deepEqual([changes.updated, changes.unchanged, examples], [1, 1, ['Alder: registered voters (blank) → 900']]);
 
   const { constituency } = await office.server.visitor.locateConstituency({ electionId: election.id, lat: 50.5, lng: 20.5 });
   assert.deepEqual([constituency.name, constituency.registeredVoters], ['Alder', 900]);
@@ -25,7 +25,7 @@ test('one bad row stops the whole import unless the good rows are asked for', as
   const problems = problemsByRow(refusal);
   assert.deepEqual([refusal.status, refusal.body.imported, Object.keys(problems)], [422, 0, ['3', '4', '5']]);
   assert.match(problems[3], /101 ballots cast is more than the 100 registered voters/);
-  assert.match(problems[4], /Row 2 gives this constituency's registeredVoters as “100”/);
+  assert.match(problems[4], /Row 2 gives this constituency's registered voters as “100”/);
   assert.match(problems[5], /whole number.*no code/);
   assert.equal((await election.summary()).constituencyCount, 0);
 

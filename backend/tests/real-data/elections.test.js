@@ -115,7 +115,7 @@ test('the import screen suggests the right columns for the published files', { s
 test('Pakistan’s impossible turnouts are refused with their rows', { skip }, async () => {
   const punjab = await office.election({ level: 'provincial', date: '2013-05-11' });
   const { status, body } = await punjab.attempt('constituencies', file('pakistan/pk_constituency_data.csv'), {
-    only: { election_date: '2013-05-11', assembly: 'Punjab' },
+    only: { election_date: '2013-05-11', assembly: 'Provincial', province: 'Punjab' },
     columns: { code: 'constituency_number', name: 'constituency_name', registeredVoters: 'voter_reg', ballotsCast: 'votes_cast' },
   });
   assert.deepEqual([status, body.rejectedRows.length], [422, 1]);

@@ -5,6 +5,7 @@ import { figureProblems } from '../../official-data/figures.js';
 import { constituencyFinder, draftConstituency, latestBoundaries } from '../../official-data/ground.js';
 import { boundaryOf, extentOf, readPolygons } from './geometry.js';
 import { ambiguous, withoutBlanks } from './lookup.js';
+import { inWords } from './report.js';
 import { warnOfTwins } from './twins.js';
 
 const COMPARED = ['name', 'registeredVoters', 'ballotsCast', 'spoiltBallots', 'statedSeats', 'boundary'];
@@ -14,7 +15,7 @@ function disagreements(values, first, matchBy) {
     .filter((field) => field !== matchBy && field in first.values && first.values[field] !== values[field])
     .map(
       (field) =>
-        `Row ${first.row} gives this constituency's ${field} as “${first.values[field]}”, not “${values[field]}”.`,
+        `Row ${first.row} gives this constituency's ${inWords(field)} as “${first.values[field]}”, not “${values[field]}”.`,
     );
 }
 

@@ -2,6 +2,8 @@ const MOST_LISTED_ROWS = 1000;
 const MOST_EXAMPLES = 10;
 const MOST_NAMES = 15;
 
+export const inWords = (field) => field.replace(/[A-Z]/g, ' $&').toLowerCase();
+
 /** What an import tells its administrator. Rows are counted in full and listed up to a limit. */
 export function createReport() {
   const changes = { added: 0, updated: 0, unchanged: 0, corrected: 0 };
@@ -31,7 +33,7 @@ export function createReport() {
       if (!before) changes.added++;
       else changes[changed.length ? 'updated' : 'unchanged']++;
       if (!changed.length || examples.length === MOST_EXAMPLES) return;
-      const steps = changed.map((field) => `${field} ${before[field] ?? '(blank)'} → ${after[field] ?? '(blank)'}`);
+      const steps = changed.map((field) => `${inWords(field)} ${before[field] ?? '(blank)'} → ${after[field] ?? '(blank)'}`);
       examples.push(`${label}: ${steps.join(', ')}`);
     },
     countCorrection: () => changes.corrected++,

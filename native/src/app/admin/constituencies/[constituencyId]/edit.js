@@ -1,0 +1,1 @@
+export { EditConstituencyScreen as default } from '@/features/admin/constituency-form';

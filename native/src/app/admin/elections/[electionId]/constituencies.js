@@ -1,0 +1,1 @@
+export { ConstituenciesScreen as default } from '@/features/admin/constituencies-screen';

@@ -1,0 +1,1 @@
+export { EditElectionScreen as default } from '@/features/admin/election-form';

@@ -1,0 +1,1 @@
+export { ElectionSetupScreen as default } from '@/features/admin/election-setup-screen';

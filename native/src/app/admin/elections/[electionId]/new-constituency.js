@@ -1,0 +1,1 @@
+export { NewConstituencyScreen as default } from '@/features/admin/constituency-form';

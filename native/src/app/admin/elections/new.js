@@ -1,0 +1,1 @@
+export { NewElectionScreen as default } from '@/features/admin/election-form';

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { MenuGroup, QueryState, Row, Screen } from '@/components';
+import { Checklist, electionSteps } from './checklist';
+import { ADMIN, useAdminCall } from './frames';
+
+const GROUPS = {
+  review: [
+    { key: 'role-requests', icon: 'user-check', waiting: 'roleRequests' },
+    { key: 'moderation', icon: 'flag', waiting: 'openCases' },
+  ],
+  official: [
+    { key: 'elections', icon: 'calendar' },
+    { key: 'imports', icon: 'upload' },
+    { key: 'parties', icon: 'bookmark' },
+    { key: 'profiles', icon: 'users' },
+    { key: 'news', icon: 'rss' },
+  ],
+  service: [
+    { key: 'operator', icon: 'home' },
+    { key: 'users', icon: 'key' },
+    { key: 'audit', icon: 'file-text' },
+  ],
+};
+
+function setUpSteps({ operator, election, newsSources }) {
+  const electionPath = `/admin/elections/${election?.id ?? 'new'}`;
+  return [
+    { key: 'operator', count: Number(Boolean(operator.name)), name: operator.name, href: '/admin/operator' },
+    { key: 'election', count: Number(Boolean(election)), name: election?.title, href: electionPath },
+    ...(election ? electionSteps(election) : []),
+    { key: 'news', count: newsSources, href: '/admin/news' },
+  ];
+}
+
+export function AdminScreen() {
+  const { t } = useTranslation('admin');
+  const overview = useAdminCall('getAdminOverview');
+
+  function checklist(data) {
+    const steps = setUpSteps(data);
+    return steps.every((step) => step.count) ? null : <Checklist title={t('checklist.title')} steps={steps} />;
+  }
+
+  function rowFor({ key, icon, waiting }) {
+    const count = overview.data?.[waiting];
+    const value = count ? t('hub.waiting', { count }) : null;
+    return <Row key={key} icon={icon} label={t(`hub.${key}`)} value={value} href={`/admin/${key}`} />;
+  }
+
+  return (
+    <Screen title={t('hub.title')} access={ADMIN} onRefresh={overview.refetch}>
+      <QueryState query={overview}>{checklist}</QueryState>
+      {Object.entries(GROUPS).map(([group, links]) => (
+        <MenuGroup key={group} title={t(`hub.groups.${group}`)}>
+          {links.map(rowFor)}
+        </MenuGroup>
+      ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, FeedRow, IconButton, PagedList, Screen, SearchField, StatusBadge } from '@/components';
+import { usePagedCall } from '@/lib/query';
+import { importPath } from './checklist';
+import { ADMIN } from './frames';
+
+export function ConstituenciesScreen() {
+  const { t } = useTranslation('admin');
+  const { electionId } = useLocalSearchParams();
+  const [q, setQ] = useState('');
+  const constituencies = usePagedCall('listConstituencies', { electionId, q });
+
+  const row = ({ item: { id, code, name, schedule, winners } }) => (
+    <FeedRow title={name} meta={code.length > 16 ? null : code} detail={winners.map((winner) => winner.name).join(', ')} href={`/admin/constituencies/${id}`}>
+      {schedule !== 'scheduled' && <StatusBadge tone="attention" label={t(`schedule.${schedule}`)} />}
+    </FeedRow>
+  );
+
+  return (
+    <Screen
+      title={t('checklist.constituencies.label')}
+      access={ADMIN}
+      scroll={false}
+      actions={<IconButton icon="upload" label={t('hub.imports')} href={importPath(electionId)} />}
+      pinned={<SearchField label={t('constituency.search')} onSearch={setQ} />}
+      footer={<Button icon="plus" label={t('constituency.add')} href={`/admin/elections/${electionId}/new-constituency`} />}
+    >
+      <PagedList query={constituencies} renderItem={row} empty={{ icon: 'map', title: t(q ? 'noMatch' : 'constituency.none'), text: q ? null : t('addOrImport') }} />
+    </Screen>
+  );
+}

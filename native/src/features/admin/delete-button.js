@@ -1,0 +1,29 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Button, FormError, toast, useConfirm } from '@/components';
+import { errorMessage } from '@/lib/api';
+import { useAction } from '@/lib/query';
+
+/** Deletes an election or a constituency, after asking why. */
+export function DeleteButton({ call, params, label, text, leaveTo }) {
+  const { t } = useTranslation('admin');
+  const confirm = useConfirm();
+  const removal = useAction(call, {
+    onSuccess() {
+      toast(t('deleted'));
+      router.dismissTo(leaveTo);
+    },
+  });
+
+  async function ask() {
+    const reason = await confirm({ title: label, text, action: label, danger: true, reason: { label: t('deleteReason') } });
+    if (reason) removal.mutate({ ...params, reason });
+  }
+
+  return (
+    <>
+      <FormError message={removal.error && errorMessage(removal.error)} />
+      <Button variant="quiet" icon="trash-2" label={label} busy={removal.isPending} onPress={ask} />
+    </>
+  );
+}

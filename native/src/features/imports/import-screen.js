@@ -1,0 +1,37 @@
+import { IMPORT_KINDS } from '@election-platform/contract/imports';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Button, Done, Screen, useLeaveGuard } from '@/components';
+import { ADMIN } from '@/features/admin/frames';
+import { CheckStep } from './check-step';
+import { ColumnsStep } from './columns-step';
+import { FileStep } from './file-step';
+import { RejectedRows, Warnings } from './report';
+import { useImport } from './use-import';
+
+function DoneStep({ job: { report, target, goTo } }) {
+  const { t } = useTranslation('imports');
+  const footer = (
+    <>
+      <Button label={t('done.election')} onPress={() => router.dismissTo(`/admin/elections/${target.electionId}`)} />
+      <Button variant="secondary" label={t('done.another')} onPress={() => goTo(0)} />
+    </>
+  );
+  return (
+    <Screen title={t('title')} access={ADMIN} footer={footer}>
+      <Done title={t('done.title')} text={t('summary', report.changes)} />
+      <Warnings report={report} />
+      <RejectedRows report={report} />
+    </Screen>
+  );
+}
+
+const STEPS = [FileStep, ColumnsStep, CheckStep, DoneStep];
+
+export function ImportScreen() {
+  const { electionId, kind } = useLocalSearchParams();
+  const job = useImport({ electionId, kind: IMPORT_KINDS.includes(kind) ? kind : IMPORT_KINDS[0] });
+  useLeaveGuard(job.step === 1 || job.step === 2);
+  const Step = STEPS[job.step];
+  return <Step job={job} />;
+}
