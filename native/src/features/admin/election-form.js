@@ -9,16 +9,28 @@ import { ScheduleField } from './schedule-field';
 
 function ElectionFields({ control, children }) {
   const { t } = useTranslation('admin');
-  const levels = LEVELS.map((value) => ({ value, label: t(`elections:levels.${value}`) }));
+  const levels = LEVELS.map((value) => ({ value, label: t(`elections:level.${value}`) }));
   return (
     <>
       <TextField control={control} name="title" label={t('election.title')} hint={t('election.titleHint')} />
       <ChoiceField control={control} name="level" label={t('election.level')} options={levels} />
       <DateField control={control} name="date" label={t('election.date')} />
-      <TextField control={control} name="timeZone" label={t('election.timeZone')} hint={t('election.timeZoneHint')} autoCapitalize="none" autoCorrect={false} />
+      <TextField
+        control={control}
+        name="timeZone"
+        label={t('election.timeZone')}
+        hint={t('election.timeZoneHint')}
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
       {children}
       <Section title={t('election.source')}>
-        <TextField control={control} name="sourceName" label={t('election.sourceName')} hint={t('election.sourceHint')} />
+        <TextField
+          control={control}
+          name="sourceName"
+          label={t('election.sourceName')}
+          hint={t('election.sourceHint')}
+        />
         <TextField control={control} name="sourceUrl" kind="url" label={t('election.sourceUrl')} />
       </Section>
     </>
@@ -29,13 +41,34 @@ export function NewElectionScreen() {
   const { t } = useTranslation('admin', { keyPrefix: 'election' });
   const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
   const form = useCallForm('createElection', {
-    defaultValues: { title: '', level: 'national', date: null, timeZone, sameAreasAs: null, sourceName: '', sourceUrl: '' },
+    defaultValues: {
+      title: '',
+      level: 'national',
+      date: null,
+      timeZone,
+      sameAreasAs: null,
+      sourceName: '',
+      sourceUrl: '',
+    },
   });
   const { value, onChange, error } = useField({ control: form.control, name: 'sameAreasAs' });
   return (
-    <FormScreen title={t('new')} action={t('create')} form={form} call="createElection" onSaved={({ id }) => router.replace(`/admin/elections/${id}`)}>
+    <FormScreen
+      title={t('new')}
+      action={t('create')}
+      form={form}
+      call="createElection"
+      onSaved={({ id }) => router.replace(`/admin/elections/${id}`)}
+    >
       <ElectionFields control={form.control}>
-        <ElectionPicker label={t('sameAreas')} hint={t('sameAreasHint')} noneLabel={t('ownAreas')} value={value} onChange={onChange} error={error} />
+        <ElectionPicker
+          label={t('sameAreas')}
+          hint={t('sameAreasHint')}
+          noneLabel={t('ownAreas')}
+          value={value}
+          onChange={onChange}
+          error={error}
+        />
       </ElectionFields>
     </FormScreen>
   );
@@ -45,7 +78,12 @@ function EditElectionForm({ election }) {
   const { t } = useTranslation('admin');
   const form = useCallForm('updateElection', { defaultValues: election });
   return (
-    <FormScreen title={t('election.edit')} form={form} call="updateElection" params={{ electionId: election.id }}>
+    <FormScreen
+      title={t('election.edit')}
+      form={form}
+      call="updateElection"
+      params={{ electionId: election.id }}
+    >
       <ElectionFields control={form.control}>
         <ScheduleField control={form.control} />
       </ElectionFields>

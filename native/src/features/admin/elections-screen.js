@@ -7,7 +7,12 @@ import { ADMIN } from './frames';
 function ElectionRow({ election: { id, title, level, date, schedule } }) {
   const { t } = useTranslation('elections');
   return (
-    <FeedRow icon="calendar" title={title} detail={`${t(`levels.${level}`)} · ${formatDay(date)}`} href={`/admin/elections/${id}`}>
+    <FeedRow
+      icon="calendar"
+      title={title}
+      detail={`${t(`level.${level}`)} · ${formatDay(date)}`}
+      href={`/admin/elections/${id}`}
+    >
       {schedule !== 'scheduled' && <StatusBadge tone="attention" label={t(`schedule.${schedule}`)} />}
     </FeedRow>
   );
@@ -17,7 +22,12 @@ export function ElectionsScreen() {
   const { t } = useTranslation('admin');
   const elections = usePagedCall('listElections');
   return (
-    <Screen title={t('hub.elections')} access={ADMIN} scroll={false} footer={<Button icon="plus" label={t('election.create')} href="/admin/elections/new" />}>
+    <Screen
+      title={t('hub.elections')}
+      access={ADMIN}
+      scroll={false}
+      footer={<Button icon="plus" label={t('election.create')} href="/admin/elections/new" />}
+    >
       <PagedList
         query={elections}
         renderItem={({ item }) => <ElectionRow election={item} />}
