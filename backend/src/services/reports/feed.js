@@ -8,7 +8,7 @@ import { viewsOfReports } from './views.js';
 
 const NEWEST = ['reports.createdAt', 'reports.id'];
 
-/** The query that a feed starts from, with the columns of the index that it walks. */
+/** The query that a feed starts from, and the columns that it walks. A narrow filter has a shorter index of its own. */
 function sourceFor(q, user, { team, manages, member }, isNarrow) {
   const ofTeam = q.selectFrom('reports').selectAll('reports').where('reports.teamId', '=', team.id);
   if (manages) return { query: ofTeam, by: NEWEST };
@@ -45,7 +45,8 @@ export async function listTeamReports({ db }, user, input) {
   const standing = await requireStanding(db.read, teamId, user);
   if (only === 'sent' && standing.isOwner) return { items: [], nextCursor: null };
   const memberId = only === 'sent' ? standing.member.id : input.memberId;
-  const { query, by } = sourceFor(db.read, user, standing, memberId || taskId);
+  const isNarrow = memberId || taskId || type === 'emergency' || only === 'escalated';
+  const { query, by } = sourceFor(db.read, user, standing, isNarrow);
 
   const conditions = [
     type && ['type', '=', type],

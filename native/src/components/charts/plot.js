@@ -12,13 +12,14 @@ const DIGIT_WIDTH = 7;
 function stepFor(highest) {
   const least = Math.max(1, highest / SECTIONS);
   const power = 10 ** Math.floor(Math.log10(least));
-  return [1, 2, 2.5, 5, 10]
+  return [1, 1.5, 2, 2.5, 3, 4, 5, 10]
     .map((each) => each * power)
     .find((step) => step >= least && Number.isInteger(step));
 }
 
 function Labels({ labels, slot }) {
-  const fit = slot >= NARROWEST_LABEL;
+  const longest = Math.max(...labels.map((label) => String(label).length));
+  const fit = slot >= Math.min(NARROWEST_LABEL, (longest + 1) * DIGIT_WIDTH);
   const shown = fit ? labels : [labels[0], labels.at(-1)];
   return (
     <View className="flex-row justify-between">

@@ -2,7 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Empty, Section, Segmented } from '@/components';
 import { StackedBarChart } from '@/components/charts';
+import { formatNumber } from '@/lib/format';
 import { useColors } from '@/lib/theme';
+
+// More names than this do not fit under a phone's bars, so the bars take their rows' numbers.
+const MOST_NAMED_BARS = 4;
 
 export function TaskProgress({ teamId, overview }) {
   const { t } = useTranslation('reports');
@@ -19,10 +23,16 @@ export function TaskProgress({ teamId, overview }) {
     color,
     label: t(`overview.status.${key}`),
   }));
-  const rows = overview[by].map(({ name, ...counts }) => ({
-    label: name ?? t('overview.others'),
-    ...counts,
-  }));
+  const numbered = overview[by].length > MOST_NAMED_BARS;
+  const rows = overview[by].map(({ name, ...counts }, index) => {
+    const label = name ?? t('overview.others');
+    const number = formatNumber(index + 1);
+    return {
+      label,
+      ...counts,
+      ...(numbered && { label: t('overview.numbered', { number, label }), shortLabel: number }),
+    };
+  });
   const options = ['branches', 'areas'].map((value) => ({ value, label: t(`overview.${value}.by`) }));
 
   return (
