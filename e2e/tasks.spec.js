@@ -110,7 +110,7 @@ test('an owner gives an area a task, filters the board and exports what it shows
   const page = await open(owner, `/teams/${teamId}/tasks`);
   const rows = page.getByRole('link', { name: /To do/ });
   await press(page, 'Assign a task', 'link');
-  await press(page, 'An area', 'radio');
+  await press(page, /^Area$/, 'radio');
   await press(page, /^Area of the members/);
   await press(page, /^North ward/, 'radio');
   await page.getByLabel('Title').fill('Hand out leaflets');

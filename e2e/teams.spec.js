@@ -86,7 +86,7 @@ test('an owner opens and searches the tree, moves a branch, names a manager and 
   await press(page, '1 member under Lena Lead');
   await expect(memberLink(page, 'Wale Worker')).toBeVisible();
 
-  await page.getByLabel('Search by name, area or contact').fill('wal');
+  await page.getByLabel('Search names and areas').fill('wal');
   await expect(memberLink(page, 'Wale Worker')).toContainText('Under Lena Lead');
   await press(page, 'Clear the search');
   await memberLink(page, 'Lena Lead').click();

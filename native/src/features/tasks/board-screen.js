@@ -2,7 +2,7 @@ import { TASK_STATUSES } from '@election-platform/contract/tasks';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Button, Chip, ChipGroup, IconButton, PagedList, Screen } from '@/components';
 import { showFailure } from '@/components/show-failure';
 import { AreaSheet } from '@/features/teams/area-sheet';
@@ -36,7 +36,12 @@ function Filters({ teamId, status, area, assigneeId, overdue }) {
         value={status}
         onChange={(value) => router.setParams({ status: value })}
       />
-      <View className="flex-row flex-wrap gap-x-2">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        className="-mx-4 grow-0"
+        contentContainerClassName="gap-x-2 px-4"
+      >
         <Chip
           role="checkbox"
           icon="clock"
@@ -58,7 +63,7 @@ function Filters({ teamId, status, area, assigneeId, overdue }) {
           selected={Boolean(assigneeId)}
           onPress={() => setSheet('assignee')}
         />
-      </View>
+      </ScrollView>
       <AreaSheet
         {...sheetOf('area')}
         of="tasks"

@@ -1,6 +1,15 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, FormError, QueryState, Section, TextField, Timeline, useLeaveGuard } from '@/components';
+import {
+  Button,
+  Empty,
+  FormError,
+  QueryState,
+  Section,
+  TextField,
+  Timeline,
+  useLeaveGuard,
+} from '@/components';
 import { useCallForm } from '@/lib/form';
 import { formatDateTime } from '@/lib/format';
 import { useAction, usePagedCall } from '@/lib/query';
@@ -64,7 +73,11 @@ export function TaskHistory({ taskId }) {
   return (
     <Section title={t('history.title')}>
       <CommentForm taskId={taskId} />
-      <QueryState query={query}>{() => <Timeline items={query.items.map(entryOf)} />}</QueryState>
+      {!query.data && query.error?.offline ? (
+        <Empty compact title={t('history.offline')} />
+      ) : (
+        <QueryState query={query}>{() => <Timeline items={query.items.map(entryOf)} />}</QueryState>
+      )}
       {query.hasNextPage && (
         <Button
           variant="quiet"

@@ -1,6 +1,6 @@
 import { isOverdue } from '@election-platform/contract/tasks';
 import { useTranslation } from 'react-i18next';
-import { FeedRow, StatusBadge, Text } from '@/components';
+import { FeedRow, StatusBadge } from '@/components';
 import { PendingBadge } from '@/features/outbox/pending-badge';
 import { formatDay } from '@/lib/format';
 import { localDay } from '@/lib/local-time';
@@ -26,20 +26,17 @@ export function TaskBadges({ task }) {
 /** `about` is what tells this list's tasks apart, such as the assignee. */
 export function TaskRow({ task, about }) {
   const { t } = useTranslation('tasks');
-  const dueToday = task.due === localDay(new Date());
+  const isToday = task.due === localDay(new Date());
+  const due =
+    task.due && task.status !== 'done' && t(isToday ? 'dueToday' : 'dueOn', { day: formatDay(task.due) });
   return (
     <FeedRow
       href={`/tasks/${task.id}`}
       {...STATUS_LOOKS[task.status]}
       title={task.title}
-      detail={[about, task.area].filter(Boolean).join(' · ')}
+      detail={[due, about, task.area].filter(Boolean).join(' · ')}
     >
       <TaskBadges task={task} />
-      {task.due && task.status !== 'done' && (
-        <Text variant="caption" tone={dueToday ? 'attention' : 'muted'}>
-          {dueToday ? t('dueToday') : t('dueOn', { day: formatDay(task.due) })}
-        </Text>
-      )}
     </FeedRow>
   );
 }

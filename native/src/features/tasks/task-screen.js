@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button, Callout, Card, MenuGroup, QueryState, Row, Screen, Text } from '@/components';
 import { MemberReports } from '@/features/reports/member-reports';
 import { memberHref } from '@/features/teams/member-row';
+import { useOnline } from '@/lib/connection';
 import { formatDay } from '@/lib/format';
 import { useOutbox } from '@/lib/outbox';
 import { TaskHistory } from './task-history';
@@ -56,6 +57,7 @@ function Facts({ task }) {
 
 function TaskDetail({ task }) {
   const { t } = useTranslation('tasks');
+  const online = useOnline();
   return (
     <>
       <Card>
@@ -71,7 +73,7 @@ function TaskDetail({ task }) {
       <Facts task={task} />
       {task.canManage && <TaskManagement task={task} />}
       <TaskHistory taskId={task.id} />
-      <MemberReports teamId={task.teamId} taskId={task.id} />
+      {online && <MemberReports teamId={task.teamId} taskId={task.id} />}
     </>
   );
 }

@@ -2,12 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { Card, MenuGroup, PagedList, Row, Section, Stat, StatRow, Text } from '@/components';
 import { formatNumber } from '@/lib/format';
 
-function Summary({ preview: { imported, alreadyInTeam, rejectedRows, levels, sample } }) {
+function Summary({ preview: { imported, alreadyInTeam, rejectedRows } }) {
   const { t } = useTranslation('teams');
-  const aboutOf = ({ contact, areaName, leadName }) =>
-    [contact, areaName, leadName ? t('tree.under', { name: leadName }) : t('import.top')]
-      .filter(Boolean)
-      .join(' · ');
   return (
     <>
       <StatRow>
@@ -19,6 +15,25 @@ function Summary({ preview: { imported, alreadyInTeam, rejectedRows, levels, sam
         />
         {alreadyInTeam > 0 && <Stat value={alreadyInTeam} label={t('import.already')} />}
       </StatRow>
+      {rejectedRows.length > 0 && (
+        <Section title={t('import.problems')}>
+          <Text tone="muted" className="px-1">
+            {t('import.problemsHint')}
+          </Text>
+        </Section>
+      )}
+    </>
+  );
+}
+
+function Shape({ preview: { levels, sample } }) {
+  const { t } = useTranslation('teams');
+  const aboutOf = ({ contact, areaName, leadName }) =>
+    [contact, areaName, leadName ? t('tree.under', { name: leadName }) : t('import.top')]
+      .filter(Boolean)
+      .join(' · ');
+  return (
+    <>
       <MenuGroup title={t('import.levels')}>
         {levels.map(({ level, count }) => (
           <Row key={level} label={t('import.level', { level })} value={formatNumber(count)} />
@@ -29,13 +44,6 @@ function Summary({ preview: { imported, alreadyInTeam, rejectedRows, levels, sam
           <Row key={person.row} label={person.name} hint={aboutOf(person)} />
         ))}
       </MenuGroup>
-      {rejectedRows.length > 0 && (
-        <Section title={t('import.problems')}>
-          <Text tone="muted" className="px-1">
-            {t('import.problemsHint')}
-          </Text>
-        </Section>
-      )}
     </>
   );
 }
@@ -56,6 +64,7 @@ export function SheetPreview({ preview }) {
       query={{ data: { items: preview.rejectedRows } }}
       gap={6}
       header={<Summary preview={preview} />}
+      footer={<Shape preview={preview} />}
       renderItem={({ item }) => <RejectedRow {...item} />}
     />
   );

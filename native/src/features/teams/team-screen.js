@@ -63,7 +63,6 @@ function LeadHeader({ team }) {
       </StatRow>
       <Shortcuts teamId={id} />
       <PushOffer />
-      <Chain teamId={id} chain={team.chain} title={t('chain.yours')} />
       <Section
         title={t(team.role === 'lead' ? 'team.branch' : 'team.everyone')}
         action={memberCount ? { label: t('team.import'), href: `/teams/${id}/import` } : undefined}

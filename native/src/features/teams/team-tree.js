@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { PagedList } from '@/components';
 import { usePagedCall } from '@/lib/query';
+import { Chain } from './chain';
 import { MemberRow, MoreRow } from './member-row';
 import { useBranch, useTree } from './use-tree';
 
@@ -35,6 +36,7 @@ export function TeamTree({ team, q, header }) {
         items={rows}
         gap={0}
         header={header}
+        footer={<Chain teamId={team.id} chain={team.chain} title={t('chain.yours')} />}
         getItemType={kindOf}
         renderItem={({ item: { id, ...row } }) =>
           row.member ? <MemberRow {...row} onToggle={toggle} /> : <MoreRow {...row} />
