@@ -3,6 +3,21 @@ import { found, refuse } from '../../platform/refusal.js';
 import { reaches, standingIn } from '../teams/standing.js';
 import { tasksById } from './queries.js';
 
+const AS_STORED = [
+  'id',
+  'teamId',
+  'teamName',
+  'assigneeId',
+  'assignerName',
+  'complaintId',
+  'title',
+  'instructions',
+  'area',
+  'due',
+  'status',
+  'blockedReason',
+];
+
 /** A task that this user may read, as `{ task, standing }`. */
 export async function openTask(q, taskId, user) {
   const task = found((await tasksById(q, [taskId]))[0]);
@@ -31,35 +46,10 @@ export function rightsOver(task, standing, user) {
 }
 
 export function viewOfTask(task, standing, user) {
-  const {
-    id,
-    teamId,
-    teamName,
-    assigneeId,
-    assignerName,
-    complaintId,
-    title,
-    instructions,
-    area,
-    due,
-    status,
-    blockedReason,
-  } = task;
   return {
-    id,
-    teamId,
-    teamName,
-    assigneeId,
-    assignerName,
-    complaintId,
-    title,
-    instructions,
-    area,
-    due,
-    status,
-    blockedReason,
+    ...Object.fromEntries(AS_STORED.map((field) => [field, task[field]])),
     assigneeName: task.byFormerMember ? null : task.assigneeName,
-    dueAt: due && isoTime(task.dueAt),
+    dueAt: task.due && isoTime(task.dueAt),
     ...rightsOver(task, standing, user),
     createdAt: isoTime(task.createdAt),
     updatedAt: isoTime(task.updatedAt),
