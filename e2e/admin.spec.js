@@ -25,6 +25,7 @@ test('a new administrator follows the checklist to a published set of constituen
   await shot(page, 'admin-new-election');
   await press(page, 'Create an election');
   await shown(page, 'Import boundaries or a list').click();
+  await expect(shown(page, 'What the file holds')).toBeVisible();
   await shot(page, 'import-file');
   await chooseFile(page, 'wards.geojson', boundariesFile([{ WD24CD: 'A', WD24NM: 'Alder' }, square(10, 50)]));
   await press(page, 'Check the file');

@@ -57,7 +57,7 @@ test('rows can be chosen, columns joined and values set', async () => {
 
 test('numbers, times and yes or no are read as people type them', () => {
   const values = (kind, cells) => cells.map((cell) => readCell(cell, { kind })).map(({ value, problem }) => (problem ? 'bad' : value));
-  assert.deepEqual(values('integer', ['1,23,456', '12.0', '1,200.00', 'NA', '1.5', 1.234, '12,34']), [123456, 12, 1200, null, 'bad', 'bad', 'bad']);
+  assert.deepEqual(values('integer', ['1,23,456', '12.0', '1e+05', '1,200.00', 'NA', '1.5', 1.234, '12,34']), [123456, 12, 100_000, 1200, null, 'bad', 'bad', 'bad']);
   assert.deepEqual(values('decimal', ['−2,5', '53.4°', '1,2,3']), [-2.5, 53.4, 'bad']);
   assert.deepEqual(values('time', ['7am', '12 a.m.', '7.30 PM', '0730', '18:00:00', new Date('1899-12-30T06:59:59.999Z'), '25:00', 'noonish']), ['07:00', '00:00', '19:30', '07:30', '18:00', '07:00', 'bad', 'bad']);
   assert.deepEqual(values('yesNo', ['Y', 'NOT ELECTED', true, '', 'maybe']), [true, false, true, null, 'bad']);

@@ -50,7 +50,8 @@ test('the UK results change nothing a second time, and namesakes have their own 
 
 test('a UK by-election shares its area with the general election', { skip }, async () => {
   const later = await office.election({ title: 'Runcorn', date: '2025-05-01', sameAreasAs: uk.id });
-  await later.load('results', file('uk-2024/by-election-candidacies.csv'), { ...UK_RESULTS, only: { 'Election date': '01/05/2025' } });
+  await later.load('results', file('uk-2024/by-election-candidacies.csv'), { ...UK_RESULTS, columns: { ...UK_RESULTS.columns, candidateCode: null },
+only: { 'Election date': '01/05/2025' } });
   const race = await later.race('Runcorn and Helsby');
   assert.deepEqual([winners(race)[0][0], race.majority, race.previous.title, race.hasBoundary], ['Sarah Joanne Pochin', 6, 'UK 2024', true]);
 });

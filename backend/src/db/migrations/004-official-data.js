@@ -100,7 +100,6 @@ const STAGED = {
   stagedCandidacies: { ...CANDIDACY, profileId: text, areaId: text },
   stagedResults: { ...RESULT, constituencyId: text, candidateProfileId: nullable(text), partyId: nullable(text) },
   stagedCorrections: { ...CORRECTION, constituencyId: text },
-  stagedSearchTerms: { scope: text, term: text, subjectId: text },
 };
 
 async function addElections({ table }) {

@@ -21,7 +21,10 @@ export function cellText(cell) {
 }
 
 const plainNumber = (text) =>
-  latinDigits(text).replace(/\s/g, ' ').replace(/^['+]/, '').replace('−', '-').replace(/[’٬]/g, "'");
+  latinDigits(text.normalize('NFKC')).replace(/\s/g, ' ').replace(/^['+]/, '').replace('−', '-').replace(/[’٬]/g, "'");
+
+// R writes 100000 as 1e+05.
+const isWholeWithExponent = (text) => /^\d(\.\d+)?e\+?\d+$/i.test(text) && Number.isSafeInteger(Number(text));
 
 function withinBounds(value, { min = -Infinity, max = Infinity }) {
   if (value < min) return { problem: 'too_low', minimum: min };
@@ -38,7 +41,7 @@ const READERS = {
     const typed = plainNumber(text);
     const isGrouped = typeof cell === 'string' && GROUPED.test(typed);
     const digits = isGrouped ? typed.replace(/[,.' ]/g, '') : typed.replace(/[.,]0+$/, '');
-    if (/^-?\d{1,15}$/.test(digits)) return withinBounds(Number(digits), field);
+    if (/^-?\d{1,15}$/.test(digits) || isWholeWithExponent(digits)) return withinBounds(Number(digits), field);
     const whole = typed.replace(/[.,]0{1,2}$/, '');
     return whole === typed ? { problem: 'not_a_whole_number' } : READERS.integer(whole, field, cell);
   },
@@ -65,6 +68,6 @@ const READERS = {
 export function readCell(cell, field) {
   const { kind = 'text', required } = field;
   const text = cellText(cell);
-  if (text && (kind === 'text' || !NO_VALUE.test(text))) return READERS[kind](text, field, cell);
+  if (text && (['text', 'yesNo'].includes(kind) || !NO_VALUE.test(text))) return READERS[kind](text, field, cell);
   return required ? { problem: 'required' } : { value: null };
 }

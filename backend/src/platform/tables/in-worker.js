@@ -11,13 +11,15 @@ let spare = null;
 
 const takeTurn = () => new Promise((granted) => turns(() => new Promise(granted)));
 
+function startWorker() {
+  const options = { execArgv: [], resourceLimits: { maxOldGenerationSizeMb: HEAP_MB } };
+  const worker = new Worker(new URL('./worker-thread.js', import.meta.url), options);
+  // A thread can run out of memory between two questions, when nothing else is listening.
+  return worker.on('error', (crash) => (worker.crash = crash));
+}
+
 function takeWorker() {
-  const worker =
-    spare?.worker ??
-    new Worker(new URL('./worker-thread.js', import.meta.url), {
-      execArgv: [],
-      resourceLimits: { maxOldGenerationSizeMb: HEAP_MB },
-    });
+  const worker = spare && !spare.worker.crash ? spare.worker : startWorker();
   clearTimeout(spare?.timer);
   spare = null;
   worker.ref();
@@ -44,6 +46,7 @@ export async function* inWorker(module, name, input) {
   const endTurn = await takeTurn();
   const worker = takeWorker();
   const ask = (message) => {
+    if (worker.crash) return { crash: worker.crash };
     worker.postMessage(message);
     return once(worker, 'message').then(
       ([reply]) => reply,

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { insertRows } from '../../db/rows.js';
-import { COLUMNS, replacing } from '../official-data/changes.js';
+import { indexWords, reindexWords } from '../../platform/search.js';
+import { COLUMNS, replacing, SEARCHED } from '../official-data/changes.js';
 
 const ROWS_PER_WRITE = 1000;
 
@@ -11,33 +12,54 @@ export async function currentEdition(q) {
   return edition ?? 0;
 }
 
-/** Writes one chunk of a plan where readers do not look. */
-export async function stage(tx, edition, { table, rows, replaced }) {
-  if (table !== 'stations') return insertRows(tx, twinOf(table), rows);
+async function stageStations(tx, edition, { rows, replaced }) {
   if (replaced.length) await tx.updateTable('stationRows').set({ replacedIn: edition }).where('id', 'in', replaced).execute();
-  return insertRows(tx, 'stationRows', rows.map((row) => ({ ...row, addedIn: edition })));
+  await insertRows(tx, 'stationRows', rows.map((row) => ({ ...row, addedIn: edition })));
 }
+
+// Words that lead to no row find nothing, so those of new rows can go in early and shorten the last write.
+async function indexNewRows(tx, table, rows) {
+  const { scope, entryOf } = SEARCHED[table];
+  const stored = await tx.selectFrom(table).select('id').where('id', 'in', rows.map(({ id }) => id)).execute();
+  const known = new Set(stored.map(({ id }) => id));
+  await indexWords(tx, scope, rows.filter(({ id }) => !known.has(id)).map(entryOf));
+}
+
+/** Writes one chunk of a plan where readers do not look. */
+export async function stage(tx, edition, chunk) {
+  const { table, rows } = chunk;
+  if (table === 'stations') return stageStations(tx, edition, chunk);
+  if (SEARCHED[table]) await indexNewRows(tx, table, rows);
+  return insertRows(tx, twinOf(table), rows);
+}
+
+const isStored = (table) => (eb) => eb.exists(eb.selectFrom(table).select('id').whereRef(`${table}.id`, '=', `${twinOf(table)}.id`));
 
 /** Moves the staged rows into their tables. Staged stations need no move: they show once their edition does. */
 export async function publishStaged(tx) {
-  // SQLite needs a WHERE between a SELECT and ON CONFLICT.
-  const copy = (table, columns) =>
-    tx.insertInto(table).columns(columns).expression(tx.selectFrom(twinOf(table)).select(columns).where(sql`true`));
-  for (const [table, columns] of Object.entries(COLUMNS)) await replacing(table)(copy(table, columns)).execute();
-
-  for (const [table, scope] of [['areas', 'area'], ['profiles', 'profile']]) {
-    const subjects = tx.selectFrom(twinOf(table)).select('id');
-    await tx.deleteFrom('searchTerms').where('subjectId', 'in', subjects).where('scope', '=', scope).execute();
+  for (const [table, { scope, entryOf }] of Object.entries(SEARCHED)) {
+    const renamed = await tx.selectFrom(twinOf(table)).selectAll().where(isStored(table)).execute();
+    await reindexWords(tx, scope, renamed.map(entryOf));
   }
-  await copy('searchTerms', ['scope', 'term', 'subjectId']).execute();
+  for (const [table, columns] of Object.entries(COLUMNS)) {
+    // SQLite needs a WHERE between a SELECT and ON CONFLICT.
+    const staged = tx.selectFrom(twinOf(table)).select(columns).where(sql`true`);
+    await replacing(table)(tx.insertInto(table).columns(columns).expression(staged)).execute();
+  }
+}
+
+async function emptyTwins(tx) {
+  for (const table of Object.keys(SEARCHED)) {
+    const unpublished = tx.selectFrom(twinOf(table)).select('id').where((eb) => eb.not(isStored(table)(eb)));
+    await tx.deleteFrom('searchTerms').where('subjectId', 'in', unpublished).execute();
+  }
+  for (const table of Object.keys(COLUMNS)) await tx.deleteFrom(twinOf(table)).execute();
+  return currentEdition(tx);
 }
 
 /** Removes what readers cannot see: an unfinished stage, and the stations that a published one replaced. */
 export async function clearStage(write) {
-  const edition = await write(async (tx) => {
-    for (const table of [...Object.keys(COLUMNS), 'searchTerms']) await tx.deleteFrom(twinOf(table)).execute();
-    return currentEdition(tx);
-  });
+  const edition = await write(emptyTwins);
 
   async function inSteps(condition, change) {
     const step = (tx) => {

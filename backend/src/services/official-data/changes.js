@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { insertRows } from '../../db/rows.js';
-import { reindexWords, wordsOf } from '../../platform/search.js';
+import { reindexWords } from '../../platform/search.js';
 
 const RESULT = ['id', 'constituencyId', 'candidateProfileId', 'candidateCode', 'partyId', 'name', 'votes', 'isWinner'];
 const FIGURES = ['registeredVoters', 'ballotsCast', 'spoiltBallots', 'statedSeats', 'seats'];
@@ -17,9 +17,9 @@ export const COLUMNS = {
   corrections: ['id', 'constituencyId', 'reason', 'previous', 'corrected', 'createdAt'],
 };
 const KEYS = { boundaries: ['constituencyId'], candidacies: ['profileId', 'areaId'] };
-const SEARCHED = {
-  areas: { scope: 'area', textOf: ({ name, code }) => `${name} ${code}` },
-  profiles: { scope: 'profile', textOf: ({ name }) => name },
+export const SEARCHED = {
+  areas: { scope: 'area', entryOf: ({ id, name, code }) => [id, `${name} ${code}`] },
+  profiles: { scope: 'profile', entryOf: ({ id, name }) => [id, name] },
 };
 
 /** Makes an insert replace the row that is there already. */
@@ -45,16 +45,11 @@ export function createChanges() {
 export const differ = (table, before, after) =>
   !before || COLUMNS[table].some((column) => (before[column] ?? null) !== (after[column] ?? null));
 
-export function searchTermsOf(table, rows) {
-  const { scope, textOf } = SEARCHED[table] ?? {};
-  return scope ? rows.flatMap((row) => wordsOf(textOf(row)).map((term) => ({ scope, term, subjectId: row.id }))) : [];
-}
-
 /** Writes a small plan at once. An import stages its rows instead. */
 export async function writeChanges(tx, changes) {
   for (const [table, rows] of changes.byTable()) {
     await insertRows(tx, table, rows, replacing(table));
-    const { scope, textOf } = SEARCHED[table] ?? {};
-    if (scope) await reindexWords(tx, scope, rows.map((row) => [row.id, textOf(row)]));
+    const { scope, entryOf } = SEARCHED[table] ?? {};
+    if (scope) await reindexWords(tx, scope, rows.map(entryOf));
   }
 }

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { NumberField, TextField } from '@/components';
 import { useCallForm } from '@/lib/form';
@@ -32,7 +32,7 @@ export function NewConstituencyScreen() {
       form={form}
       call="addConstituency"
       params={{ electionId }}
-      onSaved={({ id }) => router.replace(`/admin/constituencies/${id}`)}
+      next={({ id }) => `/admin/constituencies/${id}`}
     >
       <TextField control={form.control} name="code" label={t('imports:fields.code')} hint={t('constituency.codeHint')} autoCorrect={false} />
       <ConstituencyFields control={form.control} />

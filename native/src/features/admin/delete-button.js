@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Button, FormError, toast, useConfirm } from '@/components';
+import { FormError, MenuGroup, Row, toast, useConfirm } from '@/components';
 import { errorMessage } from '@/lib/api';
 import { useAction } from '@/lib/query';
 
@@ -23,7 +23,7 @@ export function DeleteButton({ call, params, label, text, leaveTo }) {
   return (
     <>
       <FormError message={removal.error && errorMessage(removal.error)} />
-      <Button variant="quiet" icon="trash-2" label={label} busy={removal.isPending} onPress={ask} />
+      <MenuGroup><Row tone="danger" icon="trash-2" label={label} disabled={removal.isPending} onPress={ask} /></MenuGroup>
     </>
   );
 }

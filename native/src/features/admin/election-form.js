@@ -1,5 +1,5 @@
 import { LEVELS } from '@election-platform/contract/election-records';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField, DateField, Section, TextField, useField } from '@/components';
 import { useCallForm } from '@/lib/form';
@@ -58,7 +58,7 @@ export function NewElectionScreen() {
       action={t('create')}
       form={form}
       call="createElection"
-      onSaved={({ id }) => router.replace(`/admin/elections/${id}`)}
+      next={({ id }) => `/admin/elections/${id}`}
     >
       <ElectionFields control={form.control}>
         <ElectionPicker

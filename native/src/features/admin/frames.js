@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Button, FormError, goBack, QueryState, Screen, toast, useLeaveGuard } from '@/components';
 import { useAction, useCall } from '@/lib/query';
@@ -17,8 +18,8 @@ export function Loaded({ title, query, children }) {
   );
 }
 
-/** A form whose one button sends `call`, with `params` for its path. */
-export function FormScreen({ form, call, params, action, onSaved = () => goBack(), children, ...screen }) {
+/** A form whose one button sends `call`, with `params` for its path. `next(reply)` names where to go on to. */
+export function FormScreen({ form, call, params, action, next, children, ...screen }) {
   const { t } = useTranslation('admin');
   const save = useAction(call);
   const allowLeaving = useLeaveGuard(form.formState.isDirty);
@@ -26,8 +27,9 @@ export function FormScreen({ form, call, params, action, onSaved = () => goBack(
   async function send(input) {
     const reply = await save.mutateAsync({ ...input, ...params });
     allowLeaving();
+    if (next) return router.replace(next(reply));
     toast(t('saved'));
-    await onSaved(reply, input);
+    return goBack();
   }
 
   const footer = (

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, FormError, NumberField, Sheet, TextField, toast } from '@/components';
+import { Button, FormError, MenuGroup, NumberField, Row, Sheet, TextField, toast } from '@/components';
 import { useCallForm } from '@/lib/form';
 import { useAction } from '@/lib/query';
 
@@ -56,7 +56,7 @@ export function StationSheet({ constituencyId, station, onClose, onDelete }) {
         <TextField {...field('code')} autoCorrect={false} />
         <NumberField {...field('booths')} />
       </Pair>
-      {stationId && <Button variant="quiet" icon="trash-2" label={t('station.delete')} onPress={onDelete} />}
+      {stationId && <MenuGroup><Row tone="danger" icon="trash-2" label={t('station.delete')} onPress={onDelete} /></MenuGroup>}
     </Sheet>
   );
 }

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, FeedRow, PagedList, Screen, SearchField, StatusBadge, toast, useConfirm } from '@/components';
-import { errorMessage } from '@/lib/api';
+import { showFailure } from '@/components/show-failure';
 import { useAction, usePagedCall } from '@/lib/query';
 import { ADMIN, useAdminCall } from './frames';
 import { StationSheet } from './station-sheet';
@@ -17,7 +17,7 @@ export function StationsScreen() {
   const stations = usePagedCall('listStations', { constituencyId, q });
   const removal = useAction('deleteStation', {
     onSuccess: () => toast(t('deleted')),
-    onError: (error) => toast(errorMessage(error), 'danger'),
+    onError: showFailure,
   });
 
   async function close(unsaved) {

@@ -2,7 +2,7 @@ import { bbox } from '@turf/bbox';
 
 export const SWAPPED = 'Latitude and longitude seem to be swapped.';
 const PROJECTED = 'These are projected coordinates, such as metres. Export the file as WGS 84 (EPSG:4326) degrees.';
-const NOT_A_BOUNDARY = 'A boundary must be a Polygon or MultiPolygon, with at least three corners in each ring.';
+const NOT_A_BOUNDARY = 'A boundary must be a Polygon or MultiPolygon, with at least three corners in each ring and numbers for each corner.';
 const MARGIN_DEGREES = 0.5;
 
 const isPoint = (point) => Array.isArray(point) && Number.isFinite(point[0]) && Number.isFinite(point[1]);

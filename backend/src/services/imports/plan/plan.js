@@ -1,7 +1,6 @@
 import { IMPORT_FIELDS } from '@election-platform/contract/imports';
 import { openReader } from '../../../db/database.js';
 import { openRecords } from '../../../platform/tables/records.js';
-import { searchTermsOf } from '../../official-data/changes.js';
 import { namedElection } from '../../official-data/elections.js';
 import { inheritBoundaries, loadGround } from '../../official-data/ground.js';
 import { planConstituencies } from './constituencies.js';
@@ -30,7 +29,6 @@ async function* chunksFor(q, kind, job) {
   await inheritBoundaries(q, job.ground);
 
   const tables = job.ground.changes.byTable();
-  tables.push(['searchTerms', tables.flatMap(([table, rows]) => searchTermsOf(table, rows))]);
   const chunks = tables.flatMap(([table, rows]) => [...chunksBySize(rows)].map((part) => ({ table, rows: part })));
   for (const [index, chunk] of chunks.entries()) {
     yield { ...chunk, progress: kind === 'stations' ? 1 : (index + 1) / chunks.length };

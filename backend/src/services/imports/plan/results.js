@@ -57,10 +57,13 @@ function overlay({ table, options, report }, ballots, before, lines) {
   return { byRow, marksWinners };
 }
 
+const isCounted = ({ votes }) => votes !== null;
+
 function warnAbout(report, { constituency, results }, kept, undecided) {
   const { name } = constituency;
   if (undecided) report.warn(UNDECIDED[undecided], name);
   else if (isPublished(results) && !winnersOf(results).length) report.warn('No winner is marked in', name);
+  if (!undecided && results.some(isCounted) && !results.every(isCounted)) report.warn('Some candidates have no votes in', name);
   if (hasTrailingWinner(results)) report.warn('Check that the winner is right, as it lacks the most votes in', name);
   for (const result of kept) report.warn('These candidates are not in the file, and stay as they are', `${result.name} (${name})`);
 }
