@@ -3,7 +3,8 @@ import { expect, shot, shown, test } from './support/test.js';
 
 const press = (page, name) => page.getByRole('button', { name }).filter({ visible: true }).click();
 const field = (scope, label) => scope.getByLabel(label, { exact: true }).filter({ visible: true });
-const RESULTS = 'General election: final count\nDivision;First name;Surname;Party;Total votes\nAlder;Ann;Lee;Red;1.200\nAlder;Bo;Ng;Blue;900\nAlder;;Informal;;30\nBirch;Cy;Oz;Red;many';
+const RESULTS =
+  'General election: final count\nDivision;First name;Surname;Party;Total votes\nAlder;Ann;Lee;Red;1.200\nAlder;Bo;Ng;Blue;900\nAlder;;Informal;;30\nBirch;Cy;Oz;Red;many';
 
 async function chooseFile(page, name, text) {
   const chooser = page.waitForEvent('filechooser');
@@ -11,7 +12,10 @@ async function chooseFile(page, name, text) {
   await (await chooser).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(text) });
 }
 
-test('a new administrator follows the checklist to a published set of constituencies', async ({ server, open }) => {
+test('a new administrator follows the checklist to a published set of constituencies', async ({
+  server,
+  open,
+}) => {
   const page = await open(await server.admin(), '/admin');
   await shown(page, 'Who runs this service').click();
   await field(page, 'Organisation').fill('Open Verrin');
@@ -38,11 +42,16 @@ test('a new administrator follows the checklist to a published set of constituen
   expect((await server.visitor.listAreas()).items[0].name).toBe('Alder');
 });
 
-test('a results file is mapped, checked and imported, and a later change is a correction', async ({ server, open }) => {
+test('a results file is mapped, checked and imported, and a later change is a correction', async ({
+  server,
+  open,
+}) => {
   const admin = await server.admin();
   const election = await newElection(server, admin);
   await election.load('constituencies', 'code,name\nA,Alder\nB,Birch');
-  const page = await open(admin, `/admin/imports?electionId=${election.id}&kind=results`, { colorScheme: 'dark' });
+  const page = await open(admin, `/admin/imports?electionId=${election.id}&kind=results`, {
+    colorScheme: 'dark',
+  });
 
   async function check(text) {
     await chooseFile(page, 'count.csv', text);
@@ -72,7 +81,11 @@ test('a results file is mapped, checked and imported, and a later change is a co
   await press(page, 'Import and publish');
   await expect(shown(page, 'Imported and published')).toBeVisible();
   const { results, corrections } = await election.race('Alder');
-  expect([results[0].name, results[0].isWinner, corrections[0].reason]).toEqual(['Bo Ng', true, 'A box was counted late.']);
+  expect([results[0].name, results[0].isWinner, corrections[0].reason]).toEqual([
+    'Bo Ng',
+    true,
+    'A box was counted late.',
+  ]);
 });
 
 test('a small race and its station are entered by hand', async ({ server, open }) => {
@@ -111,9 +124,15 @@ test('a small race and its station are entered by hand', async ({ server, open }
   await expect(shown(page, 'No stations here yet')).toBeVisible();
 });
 
-test('twin constituencies are linked afterwards, and a mistaken election is deleted', async ({ server, open }) => {
+test('twin constituencies are linked afterwards, and a mistaken election is deleted', async ({
+  server,
+  open,
+}) => {
   const admin = await server.admin();
-  const [first, second] = [await newElection(server, admin, { title: 'First' }), await newElection(server, admin, { title: 'Second' })];
+  const [first, second] = [
+    await newElection(server, admin, { title: 'First' }),
+    await newElection(server, admin, { title: 'Second' }),
+  ];
   for (const election of [first, second]) await election.load('constituencies', 'code,name\nA,Alder');
   const page = await open(admin, `/admin/elections/${second.id}`);
   await shown(page, 'Shared and redrawn areas').click();

@@ -8,19 +8,36 @@ const office = electionOffice();
 
 test('boundaries and a later table of figures fill the same constituencies, and again change nothing', async () => {
   const election = await office.election();
-  const shapes = boundariesFile([{ code: 'A', name: 'Alder' }, square(10, 50)], [{ code: 'A' }, square(20, 50)], [{ code: 'B', name: 'Birch' }]);
-  assert.deepEqual((await election.load('constituencies', shapes)).warnings, ['These features have no boundary: Birch.']);
-  const { changes, examples } = await election.load('constituencies', 'code,registeredVoters\nA,900\nA,900\nB,');
-  assert.deepEqual([changes.updated, changes.unchanged, examples], [1, 1, ['Alder: registered voters (blank) → 900']]);
+  const shapes = boundariesFile(
+    [{ code: 'A', name: 'Alder' }, square(10, 50)],
+    [{ code: 'A' }, square(20, 50)],
+    [{ code: 'B', name: 'Birch' }],
+  );
+  assert.deepEqual((await election.load('constituencies', shapes)).warnings, [
+    'These features have no boundary: Birch.',
+  ]);
+  const { changes, examples } = await election.load(
+    'constituencies',
+    'code,registeredVoters\nA,900\nA,900\nB,',
+  );
+  assert.deepEqual(
+    [changes.updated, changes.unchanged, examples],
+    [1, 1, ['Alder: registered voters (blank) → 900']],
+  );
 
-  const { constituency } = await office.server.visitor.locateConstituency({ electionId: election.id, lat: 50.5, lng: 20.5 });
+  const { constituency } = await office.server.visitor.locateConstituency({
+    electionId: election.id,
+    lat: 50.5,
+    lng: 20.5,
+  });
   assert.deepEqual([constituency.name, constituency.registeredVoters], ['Alder', 900]);
   assert.equal((await election.load('constituencies', shapes)).changes.unchanged, 2);
 });
 
 test('one bad row stops the whole import unless the good rows are asked for', async () => {
   const election = await office.election();
-  const file = 'code,name,registeredVoters,ballotsCast\nA,Alder,100,60\nB,Birch,100,101\nA,Alder,200,\n,Cedar,x,';
+  const file =
+    'code,name,registeredVoters,ballotsCast\nA,Alder,100,60\nB,Birch,100,101\nA,Alder,200,\n,Cedar,x,';
   const refusal = await election.attempt('constituencies', file);
   const problems = problemsByRow(refusal);
   assert.deepEqual([refusal.status, refusal.body.imported, Object.keys(problems)], [422, 0, ['3', '4', '5']]);
@@ -30,7 +47,10 @@ test('one bad row stops the whole import unless the good rows are asked for', as
   assert.equal((await election.summary()).constituencyCount, 0);
 
   const partial = await election.load('constituencies', file, { skipRejected: true });
-  assert.deepEqual([partial.imported, partial.rejectedRows.length, (await election.summary()).constituencyCount], [1, 3, 1]);
+  assert.deepEqual(
+    [partial.imported, partial.rejectedRows.length, (await election.summary()).constituencyCount],
+    [1, 3, 1],
+  );
 });
 
 test('a dry run reports what would change and writes nothing', async () => {
@@ -41,7 +61,10 @@ test('a dry run reports what would change and writes nothing', async () => {
 
 test('projected or swapped coordinates get a message that says so', async () => {
   const election = await office.election();
-  const file = boundariesFile([{ code: 'A', name: 'Alder' }, square(530_000, 180_000)], [{ code: 'B', name: 'Birch' }, square(-33, 151)]);
+  const file = boundariesFile(
+    [{ code: 'A', name: 'Alder' }, square(530_000, 180_000)],
+    [{ code: 'B', name: 'Birch' }, square(-33, 151)],
+  );
   const problems = problemsByRow(await election.attempt('constituencies', file));
   assert.match(problems[1], /projected coordinates/);
   assert.match(problems[2], /swapped/);
@@ -57,10 +80,22 @@ test('a renamed constituency is found in the picker under its new name alone', a
 
 test('an import sent again under its id gets the first reply, and imports sent together all arrive', async () => {
   const election = await office.election();
-  const input = { id: randomUUID(), electionId: election.id, kind: 'constituencies', file: 'code,name\nA,Alder' };
+  const input = {
+    id: randomUUID(),
+    electionId: election.id,
+    kind: 'constituencies',
+    file: 'code,name\nA,Alder',
+  };
   const others = ['B,Birch', 'C,Cedar'].map((row) => election.load('constituencies', `code,name\n${row}`));
-  const [first, second] = await Promise.all([office.admin.importFile(input), office.admin.importFile(input), ...others]);
-  assert.deepEqual([first.changes.added, second, (await election.summary()).constituencyCount], [1, first, 3]);
+  const [first, second] = await Promise.all([
+    office.admin.importFile(input),
+    office.admin.importFile(input),
+    ...others,
+  ]);
+  assert.deepEqual(
+    [first.changes.added, second, (await election.summary()).constituencyCount],
+    [1, first, 3],
+  );
   assert.deepEqual(await office.admin.getImportProgress({ importId: input.id }), { progress: 1 });
 });
 
@@ -68,10 +103,14 @@ test('only an administrator imports, and mistaken options are named', async () =
   const election = await office.election();
   const input = { electionId: election.id, kind: 'constituencies', file: 'code,name\nA,Alder' };
   await refused((await office.server.person()).importFile(input), 'not_allowed');
-  const fieldsOf = async (options) => Object.keys((await refused(office.admin.importFile({ ...input, options }), 'invalid_input')).fields);
+  const fieldsOf = async (options) =>
+    Object.keys((await refused(office.admin.importFile({ ...input, options }), 'invalid_input')).fields);
   assert.deepEqual(await fieldsOf('{oops'), ['options']);
   assert.deepEqual(await fieldsOf({ columns: { title: 'name' } }), ['options.columns.title']);
-  await refused(election.load('constituencies', input.file, { columns: { name: 'Title' } }), 'missing_column');
+  await refused(
+    election.load('constituencies', input.file, { columns: { name: 'Title' } }),
+    'missing_column',
+  );
   await refused(election.load('constituencies', input.file, { only: { code: 'Z' } }), 'nothing_to_import');
   await refused(office.admin.importFile({ ...input, electionId: randomUUID() }), 'unknown_election');
 });

@@ -6,7 +6,8 @@ import { electionOffice, problemsByRow } from './support/imports.js';
 const office = electionOffice();
 const MOST_VOTES = { winners: 'most-votes' };
 const table = (...rows) => ['constituency,name,party,votes', ...rows].join('\n');
-const winnersIn = async (election, name) => (await election.race(name)).results.filter((result) => result.isWinner).map((result) => result.name);
+const winnersIn = async (election, name) =>
+  (await election.race(name)).results.filter((result) => result.isWinner).map((result) => result.name);
 
 async function twoSeats(details) {
   const election = await office.election(details);
@@ -30,20 +31,32 @@ test('nobody wins unless the file says so or the administrator lets the most vot
   assert.deepEqual((await election.load('results', file)).warnings, ['No winner is marked in: Alder.']);
   assert.deepEqual(await winnersIn(election, 'Alder'), []);
   await election.load('results', file, MOST_VOTES);
-  assert.deepEqual([await winnersIn(election, 'Alder'), (await election.race('Alder')).corrections], [['Ann'], []]);
+  assert.deepEqual(
+    [await winnersIn(election, 'Alder'), (await election.race('Alder')).corrections],
+    [['Ann'], []],
+  );
 });
 
 test('a correction needs a reason, changes the winner and office, and keeps the old figures', async () => {
   const election = await twoSeats();
   await election.load('results', table('A,Ann,Red,100', 'A,Bo,Blue,90'), MOST_VOTES);
   const recount = table('A,Ann,Red,90', 'A,Bo,Blue,100');
-  assert.match(problemsByRow(await election.attempt('results', recount, { reason: 'Recount' }))[2], /no longer leads/);
+  assert.match(
+    problemsByRow(await election.attempt('results', recount, { reason: 'Recount' }))[2],
+    /no longer leads/,
+  );
   await refused(election.load('results', recount, MOST_VOTES), 'correction_needs_reason');
-  assert.equal((await election.load('results', recount, { ...MOST_VOTES, dryRun: true })).changes.corrected, 1);
+  assert.equal(
+    (await election.load('results', recount, { ...MOST_VOTES, dryRun: true })).changes.corrected,
+    1,
+  );
 
   await election.load('results', recount, { ...MOST_VOTES, reason: 'Recount' });
   const [{ reason, changes }] = (await election.race('Alder')).corrections;
-  assert.deepEqual([reason, changes[0]], ['Recount', { name: 'Ann', field: 'votes', before: 100, after: 90 }]);
+  assert.deepEqual(
+    [reason, changes[0]],
+    ['Recount', { name: 'Ann', field: 'votes', before: 100, after: 90 }],
+  );
   assert.deepEqual(await candidaciesIn(election, 'Alder'), { Ann: 0, Bo: 1 });
   await refused(election.load('constituencies', 'code,registeredVoters\nA,1100'), 'correction_needs_reason');
 });
@@ -51,10 +64,17 @@ test('a correction needs a reason, changes the winner and office, and keeps the 
 test('a tie for the last seat is left to the administrator, whose decision survives importing again', async () => {
   const election = await twoSeats();
   const file = table('A,Ann,Red,100', 'A,Bo,Blue,100');
-  assert.match((await election.load('results', file, MOST_VOTES)).warnings[0], /tie for the last seat.*Alder/);
-  const [{ id: constituencyId }] = (await office.admin.getElectionSetup({ electionId: election.id })).undecided;
+  assert.match(
+    (await election.load('results', file, MOST_VOTES)).warnings[0],
+    /tie for the last seat.*Alder/,
+  );
+  const [{ id: constituencyId }] = (await office.admin.getElectionSetup({ electionId: election.id }))
+    .undecided;
   const { results } = await office.admin.getContest({ constituencyId });
-  await office.admin.saveBallot({ constituencyId, results: results.map((line) => ({ ...line, isWinner: line.name === 'Bo' })) });
+  await office.admin.saveBallot({
+    constituencyId,
+    results: results.map((line) => ({ ...line, isWinner: line.name === 'Bo' })),
+  });
 
   assert.equal((await election.load('results', file, MOST_VOTES)).changes.unchanged, 2);
   assert.deepEqual(await winnersIn(election, 'Alder'), ['Bo']);
@@ -88,7 +108,10 @@ test('unstated seats equal the winners, and stated ones limit them', async () =>
 
 test('skipping a rejected row never hands the seat to the runner-up', async () => {
   const election = await twoSeats();
-  await election.load('results', table('A,Ann,Red,lots', 'A,Bo,Blue,90'), { ...MOST_VOTES, skipRejected: true });
+  await election.load('results', table('A,Ann,Red,lots', 'A,Bo,Blue,90'), {
+    ...MOST_VOTES,
+    skipRejected: true,
+  });
   assert.deepEqual(await winnersIn(election, 'Alder'), []);
 });
 
@@ -99,21 +122,32 @@ test('namesakes stay separate, while a code or the same seat and party carries a
   const next = await office.election({ date: '2024-05-01', sameAreasAs: first.id });
   await next.load('results', `${header}\nA,,Sam Lee,Red\nA,,Sam Lee,Blue\nB,7,Joanna Ng,Red`);
 
-  const races = await Promise.all([first.race('Alder'), first.race('Birch'), next.race('Alder'), next.race('Birch')]);
+  const races = await Promise.all([
+    first.race('Alder'),
+    first.race('Birch'),
+    next.race('Alder'),
+    next.race('Birch'),
+  ]);
   const profiles = races.flatMap(({ results }) => results.map((result) => result.candidateProfileId));
   assert.deepEqual([profiles.length, new Set(profiles).size], [7, 5]);
-  assert.match(problemsByRow(await first.attempt('results', table('B,Al,,1', 'B,Al,,2')))[3], /Row 2 has the same candidate/);
+  assert.match(
+    problemsByRow(await first.attempt('results', table('B,Al,,1', 'B,Al,,2')))[3],
+    /Row 2 has the same candidate/,
+  );
 });
 
 test('parties group by short name under the commonest name, and keep a name that an administrator gave', async () => {
   const election = await twoSeats();
-  const file = 'constituency,name,party,partyShort,votes\nA,Ann,Toil and Co-op,TL,5\nB,Bo,Toil,TL,6\nB,Cy,Toil,tl,1';
+  const file =
+    'constituency,name,party,partyShort,votes\nA,Ann,Toil and Co-op,TL,5\nB,Bo,Toil,TL,6\nB,Cy,Toil,tl,1';
   await election.load('results', file);
   const parties = async () => (await election.summary()).parties.map(({ name, votes }) => [name, votes]);
   assert.deepEqual(await parties(), [['Toil', 12]]);
 
   const renamed = { name: 'Work', sortName: 'work', shortName: 'W' };
-  await office.server.ctx.db.write((tx) => tx.updateTable('parties').set(renamed).where('name', '=', 'Toil').execute());
+  await office.server.ctx.db.write((tx) =>
+    tx.updateTable('parties').set(renamed).where('name', '=', 'Toil').execute(),
+  );
   assert.equal((await election.load('results', file)).changes.unchanged, 3);
 });
 

@@ -5,7 +5,12 @@ import { boundariesFile, electionOffice, square } from './support/imports.js';
 
 const office = electionOffice();
 const picker = async (q) => (await office.server.visitor.listAreas({ q })).items;
-const complaint = (constituencyId) => ({ title: 'The pump is dry', body: 'Since Monday.', category: 'water', constituencyId });
+const complaint = (constituencyId) => ({
+  title: 'The pump is dry',
+  body: 'Since Monday.',
+  category: 'water',
+  constituencyId,
+});
 
 test('an election that shares areas takes their boundaries, and the picker lists each area once', async () => {
   const first = await office.election();
@@ -15,13 +20,22 @@ test('an election that shares areas takes their boundaries, and the picker lists
   assert.deepEqual(await office.admin.copyConstituencies({ electionId: next.id }), { added: 1 });
 
   const { hasBoundary, constituency } = await next.race('Sorrel');
-  assert.deepEqual([hasBoundary, (await picker('sorrel')).map(({ id }) => id)], [true, [constituency.areaId]]);
+  assert.deepEqual(
+    [hasBoundary, (await picker('sorrel')).map(({ id }) => id)],
+    [true, [constituency.areaId]],
+  );
 });
 
 test('a reused code shares nothing, but is warned of, and linking joins homes, complaints and people', async () => {
-  const [first, second] = [await office.election({ title: 'First' }), await office.election({ date: '2024-05-01' })];
+  const [first, second] = [
+    await office.election({ title: 'First' }),
+    await office.election({ date: '2024-05-01' }),
+  ];
   await first.load('constituencies', 'code,name\nT1,Tansy\nT2,Thyme');
-  assert.match((await second.load('constituencies', 'code,name\nT1,Tansy\nT3,Teasel')).warnings[0], /same name as one in “First”/);
+  assert.match(
+    (await second.load('constituencies', 'code,name\nT1,Tansy\nT3,Teasel')).warnings[0],
+    /same name as one in “First”/,
+  );
   await first.load('results', 'constituency,name,votes\nT1,Ann,9\nT1,Bo,1', { winners: 'most-votes' });
   await second.load('results', 'constituency,name,votes\nT1,Ann,1\nT1,Bo,9', { winners: 'most-votes' });
   assert.equal((await picker('tansy')).length, 2);
@@ -31,17 +45,29 @@ test('a reused code shares nothing, but is warned of, and linking joins homes, c
   await resident.joinConstituency({ constituencyId: staying.id });
   const filed = await resident.createComplaint(complaint(going.id));
   const link = { electionId: second.id, sameAreasAs: first.id };
-  assert.deepEqual(await office.admin.linkElections({ ...link, dryRun: true }), { matched: 1, unmatched: 1, renamed: [] });
+  assert.deepEqual(await office.admin.linkElections({ ...link, dryRun: true }), {
+    matched: 1,
+    unmatched: 1,
+    renamed: [],
+  });
   await office.admin.linkElections(link);
 
   const me = await resident.getMe();
-  assert.deepEqual([(await picker('tansy')).length, me.constituencyId, me.otherConstituencies], [1, staying.id, []]);
+  assert.deepEqual(
+    [(await picker('tansy')).length, me.constituencyId, me.otherConstituencies],
+    [1, staying.id, []],
+  );
   assert.equal((await resident.listComplaints({ constituencyId: staying.id })).items[0].id, filed.id);
   assert.equal((await resident.createComplaint(complaint(going.id))).constituencyId, staying.id);
   const { previous, results } = await second.race('Tansy');
   assert.equal(previous.winners[0].candidateProfileId, results[1].candidateProfileId);
-  const holders = office.server.ctx.db.read.selectFrom('candidacies').select('profileId').where('holdsOffice', '=', 1);
-  assert.deepEqual(await holders.where('areaId', '=', staying.id).execute(), [{ profileId: results[0].candidateProfileId }]);
+  const holders = office.server.ctx.db.read
+    .selectFrom('candidacies')
+    .select('profileId')
+    .where('holdsOffice', '=', 1);
+  assert.deepEqual(await holders.where('areaId', '=', staying.id).execute(), [
+    { profileId: results[0].candidateProfileId },
+  ]);
   await refused(office.admin.linkElections(link), 'areas_already_shared');
 });
 
@@ -56,7 +82,10 @@ test('a redraw asks residents to pick again and keeps old complaints readable', 
   const filed = await resident.createComplaint(complaint(area.id));
 
   assert.deepEqual(await office.admin.redrawAreas(redraw), { retired: 1, residents: 1 });
-  assert.deepEqual([(await picker('vetch')).map(({ name }) => name), (await resident.getMe()).constituencyRedrawn], [['Vetch North'], true]);
+  assert.deepEqual(
+    [(await picker('vetch')).map(({ name }) => name), (await resident.getMe()).constituencyRedrawn],
+    [['Vetch North'], true],
+  );
   assert.equal((await office.server.visitor.getComplaint({ complaintId: filed.id })).title, filed.title);
   await refused(resident.createComplaint(complaint(area.id)), 'unknown_constituency');
 });
@@ -72,6 +101,10 @@ test('a mistaken election goes with its areas and imported profiles, unless some
 
   await resident.updateMe({ constituencyId: null });
   await office.admin.deleteElection(removal);
-  const profiles = await office.server.ctx.db.read.selectFrom('profiles').select('id').where('name', '=', 'Yolanda').execute();
+  const profiles = await office.server.ctx.db.read
+    .selectFrom('profiles')
+    .select('id')
+    .where('name', '=', 'Yolanda')
+    .execute();
   assert.deepEqual([await picker('yarrow'), profiles], [[], []]);
 });

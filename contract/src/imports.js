@@ -121,15 +121,23 @@ export const calls = {
   },
 };
 
-export const PastImport = z.object({ id, kind: target.kind, fileName: z.string(), changes: Changes, at: time });
-
+export const PastImport = z.object({
+  id,
+  kind: target.kind,
+  fileName: z.string(),
+  changes: Changes,
+  at: time,
+});
 
 export const errors = {
   import_running: [409, 'A file is being imported. Try again when it has finished.'],
   import_rejected: [422, 'Nothing was imported, because {{count}} of the rows need another look.'],
   nothing_to_import: [422, 'No row is left to import. Check which rows you chose to take or leave.'],
   options_not_json: [422, 'The options are not valid JSON.'],
-  no_boundaries: [422, 'Choose the column that names each station’s constituency, or import boundaries first.'],
+  no_boundaries: [
+    422,
+    'Choose the column that names each station’s constituency, or import boundaries first.',
+  ],
   too_many_rows: [413, 'That file has too many rows. The limit is {{limit}}.'],
   workbook_too_large: [413, 'That workbook unpacks to more than the limit of {{limit}} MB. Save it as CSV.'],
   file_too_heavy: [

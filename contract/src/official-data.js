@@ -1,7 +1,22 @@
 import * as z from 'zod';
 import { ElectionCounts } from './admin.js';
 import { Constituency, Election, LEVELS, SCHEDULES, Station } from './election-records.js';
-import { day, done, flag, id, integer, optional, pageInput, pageOf, position, replayId, searchText, text, webUrl, wholePosition } from './fields.js';
+import {
+  day,
+  done,
+  flag,
+  id,
+  integer,
+  optional,
+  pageInput,
+  pageOf,
+  position,
+  replayId,
+  searchText,
+  text,
+  webUrl,
+  wholePosition,
+} from './fields.js';
 import { IMPORT_FIELDS, PastImport } from './imports.js';
 
 function isTimeZone(timeZone) {
@@ -14,7 +29,12 @@ function isTimeZone(timeZone) {
 
 const access = ['admin'];
 const figure = ({ min, max }) => optional(integer(min, max));
-const clockTime = optional(z.string().trim().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'not_a_clock_time'));
+const clockTime = optional(
+  z
+    .string()
+    .trim()
+    .regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'not_a_clock_time'),
+);
 const schedule = z.enum(SCHEDULES).default('scheduled');
 const reason = optional(text(1, 500));
 
@@ -58,7 +78,9 @@ const Named = z.object({ id, name: z.string() });
 const Contest = Constituency.extend({
   statedSeats: z.int().nullable(),
   published: z.boolean(),
-  results: z.array(Named.extend({ party: z.string().nullable(), votes: z.int().nullable(), isWinner: z.boolean() })),
+  results: z.array(
+    Named.extend({ party: z.string().nullable(), votes: z.int().nullable(), isWinner: z.boolean() }),
+  ),
 });
 const preview = { dryRun: flag.default(false) };
 
@@ -175,11 +197,17 @@ export const calls = {
 export const errors = {
   unknown_time_zone: [422, 'Enter a time zone such as Africa/Lagos or Asia/Karachi.'],
   unknown_election: [422, 'Choose another election from the list.'],
-  correction_needs_reason: [422, 'This changes published figures. Give the reason, which the public will see.'],
+  correction_needs_reason: [
+    422,
+    'This changes published figures. Give the reason, which the public will see.',
+  ],
   impossible_figures: [422, '{{problems}}'],
   constituency_code_taken: [409, 'Another constituency of this election has that code.'],
   station_code_taken: [409, 'Another station of this constituency has that code.'],
-  area_in_use: [409, 'People, complaints or lists are attached to {{name}}. Rename it, or link or redraw its election first.'],
+  area_in_use: [
+    409,
+    'People, complaints or lists are attached to {{name}}. Rename it, or link or redraw its election first.',
+  ],
   ballot_changed: [409, 'This ballot was changed by someone else. Open it again.'],
   no_new_areas: [409, 'Add this election’s constituencies first, so that people have somewhere to move to.'],
   areas_already_shared: [409, 'These elections share their areas already.'],

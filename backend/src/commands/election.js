@@ -24,7 +24,9 @@ export function addCommand(program) {
     .command('list')
     .description('print each election’s id, date, level and title')
     .action(async () => {
-      const rows = await withContext(({ db }) => db.read.selectFrom('elections').selectAll().orderBy('date').execute());
+      const rows = await withContext(({ db }) =>
+        db.read.selectFrom('elections').selectAll().orderBy('date').execute(),
+      );
       for (const { id, date, level, title } of rows) console.log([id, date, level, title].join('\t'));
     });
 }

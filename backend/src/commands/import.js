@@ -23,13 +23,21 @@ function parseOptions(json) {
 
 function printProblems({ rejectedRows, rejectedCount, warnings }) {
   for (const { row, problems } of rejectedRows) console.error(`Row ${row}: ${problems.join(' ')}`);
-  if (rejectedCount > rejectedRows.length) console.error(`…and ${rejectedCount - rejectedRows.length} more rows.`);
+  if (rejectedCount > rejectedRows.length)
+    console.error(`…and ${rejectedCount - rejectedRows.length} more rows.`);
   for (const warning of warnings) console.error(`Warning: ${warning}`);
 }
 
 async function run(file, { election, kind, options, column, ...flags }) {
-  const values = { electionId: election, kind, options: { ...options, ...flags, ...(column && { columns: column }) } };
-  const input = { ...parseInput(calls.importFile.input, values), file: { path: file, name: path.basename(file) } };
+  const values = {
+    electionId: election,
+    kind,
+    options: { ...options, ...flags, ...(column && { columns: column }) },
+  };
+  const input = {
+    ...parseInput(calls.importFile.input, values),
+    file: { path: file, name: path.basename(file) },
+  };
   const report = await withContext((ctx) => importFile(ctx, null, input)).catch((error) => {
     if (error.extra) printProblems(error.extra);
     throw error;

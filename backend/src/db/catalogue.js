@@ -22,7 +22,9 @@ export async function tablesWithColumn(q, engine, column) {
   for (const { name } of (await TABLES[engine](column).execute(q)).rows) {
     const { rows } = await UNIQUE_COLUMNS[engine](name).execute(q);
     const keys = [...groupBy(rows, 'key').values()].map((key) => key.map((part) => part.name));
-    const uniqueWith = keys.filter((key) => key.includes(column)).map((key) => key.filter((part) => part !== column));
+    const uniqueWith = keys
+      .filter((key) => key.includes(column))
+      .map((key) => key.filter((part) => part !== column));
     tables.push({ name, uniqueWith });
   }
   return tables;

@@ -13,7 +13,12 @@ test('every csv-spectrum case is read as its JSON says', { skip }, async () => {
   for (const name of cases) {
     const { headers, rows } = await openSource(path.join(folder, 'csvs', name), []);
     const read = [];
-    for await (const { cells } of rows) read.push(Object.fromEntries(headers.map((header, at) => [header, cells[at]])));
-    assert.deepEqual(read, JSON.parse(readFileSync(path.join(folder, 'json', name.replace('.csv', '.json')))), name);
+    for await (const { cells } of rows)
+      read.push(Object.fromEntries(headers.map((header, at) => [header, cells[at]])));
+    assert.deepEqual(
+      read,
+      JSON.parse(readFileSync(path.join(folder, 'json', name.replace('.csv', '.json')))),
+      name,
+    );
   }
 });

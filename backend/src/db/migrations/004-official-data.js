@@ -98,12 +98,23 @@ const STAGED = {
   stagedParties: PARTY,
   stagedProfiles: { id: key, partyId: nullable(text), name: text, sortName: text, createdAt: time },
   stagedCandidacies: { ...CANDIDACY, profileId: text, areaId: text },
-  stagedResults: { ...RESULT, constituencyId: text, candidateProfileId: nullable(text), partyId: nullable(text) },
+  stagedResults: {
+    ...RESULT,
+    constituencyId: text,
+    candidateProfileId: nullable(text),
+    partyId: nullable(text),
+  },
   stagedCorrections: { ...CORRECTION, constituencyId: text },
 };
 
 async function addElections({ table }) {
-  await table('operators', { id: key, name: text, isAuthority: flag, contact: nullable(text), url: nullable(text) });
+  await table('operators', {
+    id: key,
+    name: text,
+    isAuthority: flag,
+    contact: nullable(text),
+    url: nullable(text),
+  });
   await table('elections', {
     id: key,
     setId: reference('areaSets'),
@@ -126,7 +137,12 @@ async function addElections({ table }) {
 }
 
 async function addPeople({ table }) {
-  await table('parties', { ...PARTY, colour: nullable(text), symbolUrl: nullable(text), bio: withDefault(text, '') });
+  await table('parties', {
+    ...PARTY,
+    colour: nullable(text),
+    symbolUrl: nullable(text),
+    bio: withDefault(text, ''),
+  });
   await table(
     'profiles',
     {
@@ -183,7 +199,10 @@ async function addStations({ db, table, index }) {
   await table(
     'stationRows',
     { ...STATION, addedIn: counter, replacedIn: nullable(integer) },
-    { unique: [['id', 'addedIn']], indexes: [['constituencyId', 'sortName', 'id'], ['electionId'], ['addedIn']] },
+    {
+      unique: [['id', 'addedIn']],
+      indexes: [['constituencyId', 'sortName', 'id'], ['electionId'], ['addedIn']],
+    },
   );
   await index('stationRows', ['replacedIn'], { where: '"replacedIn" is not null' });
   const edition = sql`(select coalesce(max(edition), 0) from imports)`;

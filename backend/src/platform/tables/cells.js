@@ -21,7 +21,11 @@ export function cellText(cell) {
 }
 
 const plainNumber = (text) =>
-  latinDigits(text.normalize('NFKC')).replace(/\s/g, ' ').replace(/^['+]/, '').replace('−', '-').replace(/[’٬]/g, "'");
+  latinDigits(text.normalize('NFKC'))
+    .replace(/\s/g, ' ')
+    .replace(/^['+]/, '')
+    .replace('−', '-')
+    .replace(/[’٬]/g, "'");
 
 // R writes 100000 as 1e+05.
 const isWholeWithExponent = (text) => /^\d(\.\d+)?e\+?\d+$/i.test(text) && Number.isSafeInteger(Number(text));
@@ -41,7 +45,8 @@ const READERS = {
     const typed = plainNumber(text);
     const isGrouped = typeof cell === 'string' && GROUPED.test(typed);
     const digits = isGrouped ? typed.replace(/[,.' ]/g, '') : typed.replace(/[.,]0+$/, '');
-    if (/^-?\d{1,15}$/.test(digits) || isWholeWithExponent(digits)) return withinBounds(Number(digits), field);
+    if (/^-?\d{1,15}$/.test(digits) || isWholeWithExponent(digits))
+      return withinBounds(Number(digits), field);
     const whole = typed.replace(/[.,]0{1,2}$/, '');
     return whole === typed ? { problem: 'not_a_whole_number' } : READERS.integer(whole, field, cell);
   },
@@ -68,6 +73,7 @@ const READERS = {
 export function readCell(cell, field) {
   const { kind = 'text', required } = field;
   const text = cellText(cell);
-  if (text && (['text', 'yesNo'].includes(kind) || !NO_VALUE.test(text))) return READERS[kind](text, field, cell);
+  if (text && (['text', 'yesNo'].includes(kind) || !NO_VALUE.test(text)))
+    return READERS[kind](text, field, cell);
   return required ? { problem: 'required' } : { value: null };
 }

@@ -9,7 +9,8 @@ export async function countOf(query) {
 
 export async function electionCounts(q, electionId) {
   const own = (table) => q.selectFrom(table).where('electionId', '=', electionId);
-  const inside = (table) => q.selectFrom(table).where('constituencyId', 'in', own('constituencies').select('id'));
+  const inside = (table) =>
+    q.selectFrom(table).where('constituencyId', 'in', own('constituencies').select('id'));
   const won = inside('results').select('constituencyId').where('isWinner', '=', 1);
   const later = q
     .selectFrom('guideVersions as later')
@@ -23,7 +24,11 @@ export async function electionCounts(q, electionId) {
     candidates: await countOf(inside('results')),
     declared: await countOf(own('constituencies').where('id', 'in', won)),
     stations: await countOf(own('stations')),
-    guideParts: await countOf(own('guideVersions').where('body', 'is not', null).where((eb) => eb.not(eb.exists(later)))),
+    guideParts: await countOf(
+      own('guideVersions')
+        .where('body', 'is not', null)
+        .where((eb) => eb.not(eb.exists(later))),
+    ),
     keyDates: await countOf(own('keyDates')),
   };
 }
@@ -36,7 +41,9 @@ function undecidedIn(q, electionId) {
     .where('electionId', '=', electionId)
     .where('votes', 'is not', null)
     .groupBy(['constituencies.id', 'constituencies.name', 'seats'])
-    .having((eb) => eb(eb.fn.sum('isWinner'), '<', eb.ref('seats')).and(eb.fn.sum('isWinner'), '<', eb.fn.countAll()))
+    .having((eb) =>
+      eb(eb.fn.sum('isWinner'), '<', eb.ref('seats')).and(eb.fn.sum('isWinner'), '<', eb.fn.countAll()),
+    )
     .orderBy('constituencies.name')
     .limit(MOST_LISTED)
     .execute();
@@ -51,14 +58,24 @@ async function importsOf(q, electionId) {
     .orderBy('edition', 'desc')
     .limit(MOST_LISTED)
     .execute();
-  return rows.map(({ id, kind, fileName, report, updatedAt }) => ({ id, kind, fileName, changes: JSON.parse(report).changes, at: isoTime(updatedAt) }));
+  return rows.map(({ id, kind, fileName, report, updatedAt }) => ({
+    id,
+    kind,
+    fileName,
+    changes: JSON.parse(report).changes,
+    at: isoTime(updatedAt),
+  }));
 }
 
 export async function getElectionSetup({ db: { read: q }, clock }, _user, { electionId }) {
   const election = await electionRow(q, electionId);
   const inSet = (table) => q.selectFrom(table).where('setId', '=', election.setId);
   const used = q.selectFrom('constituencies').select('areaId').where('electionId', '=', electionId);
-  const others = await inSet('elections').selectAll().where('id', '!=', electionId).orderBy('date', 'desc').execute();
+  const others = await inSet('elections')
+    .selectAll()
+    .where('id', '!=', electionId)
+    .orderBy('date', 'desc')
+    .execute();
   return {
     ...viewOfElection(election, clock.now()),
     counts: await electionCounts(q, electionId),

@@ -4,7 +4,8 @@ import { operatorOf } from './operator.js';
 
 export async function getAdminOverview({ db: { read: q }, clock }) {
   const elections = await q.selectFrom('elections').selectAll().orderBy('date').execute();
-  const isNext = (election) => election.schedule === 'scheduled' && electionStatus(election, clock.now()) === 'upcoming';
+  const isNext = (election) =>
+    election.schedule === 'scheduled' && electionStatus(election, clock.now()) === 'upcoming';
   const { id, title } = elections.find(isNext) ?? elections.at(-1) ?? {};
   return {
     operator: await operatorOf(q),

@@ -19,18 +19,31 @@ export async function deleteAreas(tx, areaIds) {
 export async function joinAreas(tx, engine, pairs) {
   for (const { name, uniqueWith } of await attachedTables(tx, engine)) {
     for (const some of chunksOf(pairs, PAIRS_PER_STATEMENT)) {
-      const cases = sql.join(some.map(([from, to]) => sql`when ${from} then ${to}`), sql` `);
+      const cases = sql.join(
+        some.map(([from, to]) => sql`when ${from} then ${to}`),
+        sql` `,
+      );
       const target = sql`case ${sql.ref(`${name}.areaId`)} ${cases} end`;
-      const moving = (query) => query.where(`${name}.areaId`, 'in', some.map(([from]) => from));
+      const moving = (query) =>
+        query.where(
+          `${name}.areaId`,
+          'in',
+          some.map(([from]) => from),
+        );
       for (const columns of uniqueWith) {
         const twin = columns.reduce(
           (query, column) => query.whereRef(`twin.${column}`, '=', `${name}.${column}`),
           tx.selectFrom(`${name} as twin`).select('twin.areaId').where('twin.areaId', '=', target),
         );
-        await moving(tx.deleteFrom(name)).where((eb) => eb.exists(twin)).execute();
+        await moving(tx.deleteFrom(name))
+          .where((eb) => eb.exists(twin))
+          .execute();
       }
       await moving(tx.updateTable(name).set({ areaId: target })).execute();
     }
   }
-  await deleteAreas(tx, pairs.map(([from]) => from));
+  await deleteAreas(
+    tx,
+    pairs.map(([from]) => from),
+  );
 }

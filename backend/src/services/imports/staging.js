@@ -8,19 +8,35 @@ const ROWS_PER_WRITE = 1000;
 const twinOf = (table) => `staged${table[0].toUpperCase()}${table.slice(1)}`;
 
 export async function currentEdition(q) {
-  const { edition } = await q.selectFrom('imports').select((eb) => eb.fn.max('edition').as('edition')).executeTakeFirst();
+  const { edition } = await q
+    .selectFrom('imports')
+    .select((eb) => eb.fn.max('edition').as('edition'))
+    .executeTakeFirst();
   return edition ?? 0;
 }
 
 async function stageStations(tx, edition, { rows, replaced }) {
-  if (replaced.length) await tx.updateTable('stationRows').set({ replacedIn: edition }).where('id', 'in', replaced).execute();
-  await insertRows(tx, 'stationRows', rows.map((row) => ({ ...row, addedIn: edition })));
+  if (replaced.length)
+    await tx.updateTable('stationRows').set({ replacedIn: edition }).where('id', 'in', replaced).execute();
+  await insertRows(
+    tx,
+    'stationRows',
+    rows.map((row) => ({ ...row, addedIn: edition })),
+  );
 }
 
 // Words that lead to no row find nothing, so those of new rows can go in early and shorten the last write.
 async function indexNewRows(tx, table, rows) {
   const { scope, entryOf } = SEARCHED[table];
-  const stored = await tx.selectFrom(table).select('id').where('id', 'in', rows.map(({ id }) => id)).execute();
+  const stored = await tx
+    .selectFrom(table)
+    .select('id')
+    .where(
+      'id',
+      'in',
+      rows.map(({ id }) => id),
+    )
+    .execute();
   const known = new Set(stored.map(({ id }) => id));
   await indexWords(tx, scope, rows.filter(({ id }) => !known.has(id)).map(entryOf));
 }
@@ -33,7 +49,13 @@ export async function stage(tx, edition, chunk) {
   return insertRows(tx, twinOf(table), rows);
 }
 
-const isStored = (table) => (eb) => eb.exists(eb.selectFrom(table).select('id').whereRef(`${table}.id`, '=', `${twinOf(table)}.id`));
+const isStored = (table) => (eb) =>
+  eb.exists(
+    eb
+      .selectFrom(table)
+      .select('id')
+      .whereRef(`${table}.id`, '=', `${twinOf(table)}.id`),
+  );
 
 /** Moves the staged rows into their tables. Staged stations need no move: they show once their edition does. */
 export async function publishStaged(tx) {
@@ -43,14 +65,20 @@ export async function publishStaged(tx) {
   }
   for (const [table, columns] of Object.entries(COLUMNS)) {
     // SQLite needs a WHERE between a SELECT and ON CONFLICT.
-    const staged = tx.selectFrom(twinOf(table)).select(columns).where(sql`true`);
+    const staged = tx
+      .selectFrom(twinOf(table))
+      .select(columns)
+      .where(sql`true`);
     await replacing(table)(tx.insertInto(table).columns(columns).expression(staged)).execute();
   }
 }
 
 async function emptyTwins(tx) {
   for (const table of Object.keys(SEARCHED)) {
-    const unpublished = tx.selectFrom(twinOf(table)).select('id').where((eb) => eb.not(isStored(table)(eb)));
+    const unpublished = tx
+      .selectFrom(twinOf(table))
+      .select('id')
+      .where((eb) => eb.not(isStored(table)(eb)));
     await tx.deleteFrom('searchTerms').where('subjectId', 'in', unpublished).execute();
   }
   for (const table of Object.keys(COLUMNS)) await tx.deleteFrom(twinOf(table)).execute();
@@ -63,14 +91,24 @@ export async function clearStage(write) {
 
   async function inSteps(condition, change) {
     const step = (tx) => {
-      const some = tx.selectFrom('stationRows').select('id').where(...condition).limit(ROWS_PER_WRITE);
+      const some = tx
+        .selectFrom('stationRows')
+        .select('id')
+        .where(...condition)
+        .limit(ROWS_PER_WRITE);
       // The unary plus keeps SQLite on the id's index.
       const [column, ...test] = condition;
-      return change(tx).where('id', 'in', some).where(sql`+${sql.ref(column)}`, ...test).returning('id').execute();
+      return change(tx)
+        .where('id', 'in', some)
+        .where(sql`+${sql.ref(column)}`, ...test)
+        .returning('id')
+        .execute();
     };
     while ((await write(step)).length);
   }
   await inSteps(['addedIn', '>', edition], (tx) => tx.deleteFrom('stationRows'));
-  await inSteps(['replacedIn', '>', edition], (tx) => tx.updateTable('stationRows').set({ replacedIn: null }));
+  await inSteps(['replacedIn', '>', edition], (tx) =>
+    tx.updateTable('stationRows').set({ replacedIn: null }),
+  );
   await inSteps(['replacedIn', '<=', edition], (tx) => tx.deleteFrom('stationRows'));
 }

@@ -13,7 +13,13 @@ export function resultsOfSet(q, setId) {
     .innerJoin('elections', 'elections.id', 'constituencies.electionId')
     .leftJoin('profiles', 'profiles.id', 'results.candidateProfileId')
     .selectAll('results')
-    .select(['areaId', 'date', 'profiles.name as profileName', 'profiles.partyId as profilePartyId', 'userId'])
+    .select([
+      'areaId',
+      'date',
+      'profiles.name as profileName',
+      'profiles.partyId as profilePartyId',
+      'userId',
+    ])
     .where('setId', '=', setId)
     .orderBy('date')
     .orderBy('results.id');
@@ -25,7 +31,9 @@ export async function loadBallots(q, ground, { lines = [], areaId } = {}) {
   const inArea = (query) => (areaId ? query.where('areaId', '=', areaId) : query);
   const results = await inArea(resultsOfSet(q, setId)).execute();
   const areaIds = q.selectFrom('areas').select('id').where('setId', '=', setId);
-  const candidacies = await inArea(q.selectFrom('candidacies').selectAll().where('areaId', 'in', areaIds)).execute();
+  const candidacies = await inArea(
+    q.selectFrom('candidacies').selectAll().where('areaId', 'in', areaIds),
+  ).execute();
   const parties = await q.selectFrom('parties').selectAll().orderBy('id').execute();
   const partyOf = resolveParties(parties, new Set(results.map(({ partyId }) => partyId)), lines);
   const named = [...parties, ...lines.map(partyOf).filter(Boolean)];
@@ -54,7 +62,8 @@ function profileFor({ changes, now }, ballots, result, elsewhere, taken) {
   const { candidateCode, name, partyId } = result;
   const stoodBefore = (other) => isSamePerson(result, other) && !taken.has(other.candidateProfileId);
   const known =
-    (candidateCode && ballots.profileByCode.get(candidateCode)) || elsewhere.findLast(stoodBefore)?.candidateProfileId;
+    (candidateCode && ballots.profileByCode.get(candidateCode)) ||
+    elsewhere.findLast(stoodBefore)?.candidateProfileId;
   const id = known ?? newId();
   if (!known) changes.put('profiles', { id, name, sortName: fold(name), partyId, createdAt: now });
   if (candidateCode) ballots.profileByCode.set(candidateCode, id);
@@ -86,7 +95,8 @@ export function putContest(ground, ballots, { before, after, reason }) {
     return { ...result, candidateProfileId: profileFor(ground, ballots, result, elsewhere, taken) };
   });
   for (const result of results.filter((row) => differ('results', stored.get(row.id), row))) {
-    if (ballots.parties.get(result.partyId)?.unsaved) changes.put('parties', ballots.parties.get(result.partyId));
+    if (ballots.parties.get(result.partyId)?.unsaved)
+      changes.put('parties', ballots.parties.get(result.partyId));
     refreshProfile(ground, ballots, result);
     changes.put('results', result);
   }

@@ -2,7 +2,16 @@ import { sql } from 'kysely';
 import { insertRows } from '../../db/rows.js';
 import { reindexWords } from '../../platform/search.js';
 
-const RESULT = ['id', 'constituencyId', 'candidateProfileId', 'candidateCode', 'partyId', 'name', 'votes', 'isWinner'];
+const RESULT = [
+  'id',
+  'constituencyId',
+  'candidateProfileId',
+  'candidateCode',
+  'partyId',
+  'name',
+  'votes',
+  'isWinner',
+];
 const FIGURES = ['registeredVoters', 'ballotsCast', 'spoiltBallots', 'statedSeats', 'seats'];
 
 /** The columns that imports and edits write, with each table after those that it refers to. */

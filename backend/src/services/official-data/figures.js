@@ -5,7 +5,8 @@ const exceeds = (value, limit) => value != null && limit != null && value > limi
 const byVotes = (results) => results.toSorted((a, b) => (b.votes ?? -1) - (a.votes ?? -1));
 
 export const winnersOf = (results) => results.filter((result) => result.isWinner);
-export const seatsOf = (constituency, results) => constituency.statedSeats ?? (winnersOf(results).length || 1);
+export const seatsOf = (constituency, results) =>
+  constituency.statedSeats ?? (winnersOf(results).length || 1);
 export const isPublished = (results) => results.some((result) => result.votes !== null || result.isWinner);
 
 /** Why a constituency's figures cannot all be true, as sentences. */
@@ -13,7 +14,8 @@ export function figureProblems(constituency, results) {
   const { registeredVoters, ballotsCast, spoiltBallots } = constituency;
   const seats = seatsOf(constituency, results);
   const voters = ballotsCast ?? registeredVoters;
-  const allowance = voters != null && `${number(voters)} ${ballotsCast == null ? 'registered voters' : 'ballots cast'}`;
+  const allowance =
+    voters != null && `${number(voters)} ${ballotsCast == null ? 'registered voters' : 'ballots cast'}`;
   const total = results.reduce((sum, { votes }) => sum + (votes ?? 0), 0);
   const [leader] = byVotes(results);
   const problems = [];
@@ -25,7 +27,9 @@ export function figureProblems(constituency, results) {
   if (exceeds(leader?.votes, voters))
     problems.push(`${leader.name} has ${number(leader.votes)} votes, more than the ${allowance}.`);
   else if (exceeds(total / seats, voters))
-    problems.push(`The votes add up to ${number(total)}, more than ${allowance} allow with seats set to ${seats}.`);
+    problems.push(
+      `The votes add up to ${number(total)}, more than ${allowance} allow with seats set to ${seats}.`,
+    );
   if (winnersOf(results).length > seats)
     problems.push(`${winnersOf(results).length} winners are marked, but seats is set to ${seats}.`);
   return problems;
@@ -41,13 +45,16 @@ export function hasTrailingWinner(results) {
 export function withMostVotesWinning(results, seats) {
   const mark = (wins) => results.map((result) => ({ ...result, isWinner: Number(Boolean(wins(result))) }));
   if (results.length <= seats) return { results: mark(() => true) };
-  if (results.some(({ votes }) => votes === null)) return { results, undecided: isPublished(results) && 'uncounted' };
+  if (results.some(({ votes }) => votes === null))
+    return { results, undecided: isPublished(results) && 'uncounted' };
 
   const firstLoser = byVotes(results)[seats].votes;
   const free = seats - results.filter(({ votes }) => votes > firstLoser).length;
   const isDecided = winnersOf(results).filter(({ votes }) => votes === firstLoser).length === free;
   return {
-    results: mark(({ votes, isWinner }) => votes > firstLoser || (isDecided && isWinner && votes === firstLoser)),
+    results: mark(
+      ({ votes, isWinner }) => votes > firstLoser || (isDecided && isWinner && votes === firstLoser),
+    ),
     undecided: free > 0 && !isDecided && 'tie',
   };
 }

@@ -7,14 +7,33 @@ import { createChanges, differ } from './changes.js';
 export function draftConstituency(election, area) {
   const id = newId();
   const { code, name, sortName } = area;
-  const figures = { registeredVoters: null, ballotsCast: null, spoiltBallots: null, statedSeats: null, seats: 1 };
-  return { id, electionId: election.id, areaId: area.id ?? id, code, name, sortName, schedule: 'scheduled', ...figures };
+  const figures = {
+    registeredVoters: null,
+    ballotsCast: null,
+    spoiltBallots: null,
+    statedSeats: null,
+    seats: 1,
+  };
+  return {
+    id,
+    electionId: election.id,
+    areaId: area.id ?? id,
+    code,
+    name,
+    sortName,
+    schedule: 'scheduled',
+    ...figures,
+  };
 }
 
 /** An election with its constituencies and its set's areas, and the changes being planned for them. */
 export async function loadGround(q, row, now) {
   const election = { ...row, status: electionStatus(row, now) };
-  const constituencies = await q.selectFrom('constituencies').selectAll().where('electionId', '=', row.id).execute();
+  const constituencies = await q
+    .selectFrom('constituencies')
+    .selectAll()
+    .where('electionId', '=', row.id)
+    .execute();
   const areas = await q.selectFrom('areas').selectAll().where('setId', '=', row.setId).execute();
   const onArea = new Map(constituencies.map((constituency) => [constituency.areaId, constituency]));
   const areasById = new Map(areas.map((area) => [area.id, area]));
@@ -35,11 +54,16 @@ export async function loadGround(q, row, now) {
 
 /** Gives `find(text)`: the constituencies with that code or name, drafting one for an area that lacks it. */
 export function constituencyFinder({ constituencies, areas, constituencyOn }, matchBy) {
-  const keyed = (rows) => groupBy(rows.map((row) => ({ row, key: fold(row[matchBy]) })), 'key');
+  const keyed = (rows) =>
+    groupBy(
+      rows.map((row) => ({ row, key: fold(row[matchBy]) })),
+      'key',
+    );
   const [own, shared] = [constituencies, areas].map((rows) => keyed([...rows.values()]));
   return (text) => {
     const key = fold(text);
-    const found = own.get(key)?.map(({ row }) => row) ?? shared.get(key)?.map(({ row }) => constituencyOn(row.id)) ?? [];
+    const found =
+      own.get(key)?.map(({ row }) => row) ?? shared.get(key)?.map(({ row }) => constituencyOn(row.id)) ?? [];
     const exact = found.filter((row) => row[matchBy] === text);
     return exact.length ? exact : found;
   };
@@ -54,7 +78,8 @@ export function putConstituency({ election, constituencies, areas, changes }, co
   const { areaId, code, name, sortName } = constituency;
   const area = areas.get(areaId);
   if (!area) changes.put('areas', { id: areaId, setId: election.setId, code, name, sortName });
-  else if (stored?.name === area.name && name !== area.name) changes.put('areas', { ...area, name, sortName });
+  else if (stored?.name === area.name && name !== area.name)
+    changes.put('areas', { ...area, name, sortName });
   return true;
 }
 
@@ -83,8 +108,13 @@ export async function inheritBoundaries(q, ground) {
   const bare = planned.constituencies.filter(
     ({ id, areaId }) => !ground.constituencies.has(id) && !drawn.has(id) && ground.areas.has(areaId),
   );
-  const boundaries = await latestBoundaries(q, ground, bare.map(({ areaId }) => areaId));
+  const boundaries = await latestBoundaries(
+    q,
+    ground,
+    bare.map(({ areaId }) => areaId),
+  );
   for (const { id, areaId } of bare) {
-    if (boundaries.has(areaId)) ground.changes.put('boundaries', { ...boundaries.get(areaId), constituencyId: id });
+    if (boundaries.has(areaId))
+      ground.changes.put('boundaries', { ...boundaries.get(areaId), constituencyId: id });
   }
 }

@@ -11,7 +11,11 @@ const areasOf = (q, setId) => q.selectFrom('areas').selectAll().where('setId', '
 
 /** Areas are twins when each is the only one on its side with that code or name. */
 function pairUp(ours, theirs, matchBy) {
-  const keyed = (areas) => groupBy(areas.map((area) => ({ area, key: fold(area[matchBy]) })), 'key');
+  const keyed = (areas) =>
+    groupBy(
+      areas.map((area) => ({ area, key: fold(area[matchBy]) })),
+      'key',
+    );
   const others = keyed(theirs);
   const pairs = [...keyed(ours)]
     .filter(([key, own]) => own.length === 1 && others.get(key)?.length === 1)
@@ -23,9 +27,17 @@ function pairUp(ours, theirs, matchBy) {
 // A person has one area in each set, so of two the home stays, or else the one in the set that stays.
 async function keepOneResidence(tx, goingSetId, stayingSetId) {
   const within = (setId) => areasOf(tx, setId).clearSelect().select('id');
-  for (const [from, other] of [[goingSetId, stayingSetId], [stayingSetId, goingSetId]]) {
+  for (const [from, other] of [
+    [goingSetId, stayingSetId],
+    [stayingSetId, goingSetId],
+  ]) {
     const alsoThere = tx.selectFrom('residences').select('userId').where('areaId', 'in', within(other));
-    await tx.deleteFrom('residences').where('isHome', '=', 0).where('areaId', 'in', within(from)).where('userId', 'in', alsoThere).execute();
+    await tx
+      .deleteFrom('residences')
+      .where('isHome', '=', 0)
+      .where('areaId', 'in', within(from))
+      .where('userId', 'in', alsoThere)
+      .execute();
   }
 }
 
@@ -41,12 +53,21 @@ export function linkElections({ db }, user, { electionId, sameAreasAs, matchBy, 
     if (clash) refuse('area_codes_clash', { values: { code: clash.code } });
 
     const renamed = pairs.filter(([from, to]) => from.sortName !== to.sortName).slice(0, MOST_RENAMED);
-    const outcome = { matched: pairs.length, unmatched: single.length, renamed: renamed.map((pair) => pair.map(({ name }) => name)) };
+    const outcome = {
+      matched: pairs.length,
+      unmatched: single.length,
+      renamed: renamed.map((pair) => pair.map(({ name }) => name)),
+    };
     if (dryRun) return outcome;
 
     await keepOneResidence(tx, goingSetId, setId);
-    await joinAreas(tx, db.engine, pairs.map((pair) => pair.map(({ id }) => id)));
-    for (const table of ['areas', 'elections']) await tx.updateTable(table).set({ setId }).where('setId', '=', goingSetId).execute();
+    await joinAreas(
+      tx,
+      db.engine,
+      pairs.map((pair) => pair.map(({ id }) => id)),
+    );
+    for (const table of ['areas', 'elections'])
+      await tx.updateTable(table).set({ setId }).where('setId', '=', goingSetId).execute();
     await tx.deleteFrom('areaSets').where('id', '=', goingSetId).execute();
     await joinPeople(tx, await namedElection(tx, electionId));
     await recordChange(tx, user, electionId, 'election.linked');
@@ -62,7 +83,12 @@ export function redrawAreas({ db }, user, { electionId, replaces, dryRun }) {
     await namedElection(tx, replaces === electionId ? '' : replaces, 'replaces');
     const usedBy = (id) => tx.selectFrom('constituencies').select('areaId').where('electionId', '=', id);
     if (!(await usedBy(electionId).limit(1).executeTakeFirst())) refuse('no_new_areas');
-    const isOld = (eb) => eb.and([eb('id', 'in', usedBy(replaces)), eb('id', 'not in', usedBy(electionId)), eb('retired', '=', 0)]);
+    const isOld = (eb) =>
+      eb.and([
+        eb('id', 'in', usedBy(replaces)),
+        eb('id', 'not in', usedBy(electionId)),
+        eb('retired', '=', 0),
+      ]);
     const old = tx.selectFrom('areas').select('id').where(isOld);
     const { residents } = await tx
       .selectFrom('residences')

@@ -10,7 +10,9 @@ const profilesOf = (results) => new Set(results.map((result) => result.candidate
 export function candidacyChanges({ election, hasBegun, now }, { before, after, elsewhere, candidacies }) {
   const wanted = new Map();
   const current = new Map(candidacies.map((candidacy) => [candidacy.profileId, candidacy]));
-  const [stood, won, winners] = [before.results, winnersOf(before.results), winnersOf(after.results)].map(profilesOf);
+  const [stood, won, winners] = [before.results, winnersOf(before.results), winnersOf(after.results)].map(
+    profilesOf,
+  );
 
   if (!hasBegun || (election.status === 'upcoming' && !isPublished(after.results))) {
     for (const id of profilesOf(after.results)) if (!stood.has(id) && !current.has(id)) wanted.set(id, 0);

@@ -11,7 +11,9 @@ const labelOf = ({ party, partyShort }) => `${partyShort ?? ''}\n${party ?? ''}`
 
 // Lines group by short name. One without it joins the group that has its full name.
 function groupLines(lines) {
-  const shortOf = new Map(lines.filter((line) => line.partyShort).map((line) => [line.party, line.partyShort]));
+  const shortOf = new Map(
+    lines.filter((line) => line.partyShort).map((line) => [line.party, line.partyShort]),
+  );
   const keyed = lines.map((line) => {
     const short = line.partyShort ?? shortOf.get(line.party);
     return { ...line, key: short ? `short ${fold(short)}` : `name ${fold(line.party)}` };

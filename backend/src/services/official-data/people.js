@@ -11,16 +11,28 @@ export async function dropUnusedProfiles(tx, profileIds) {
     const dropped = await tx
       .deleteFrom('profiles')
       .where('id', 'in', ids)
-      .where((eb) => eb.and({ bio: '', experience: '[]' }).and('userId', 'is', null).and(eb.not(eb.exists(stands))))
+      .where((eb) =>
+        eb
+          .and({ bio: '', experience: '[]' })
+          .and('userId', 'is', null)
+          .and(eb.not(eb.exists(stands))),
+      )
       .returning('id')
       .execute();
-    await forgetWords(tx, 'profile', dropped.map(({ id }) => id));
+    await forgetWords(
+      tx,
+      'profile',
+      dropped.map(({ id }) => id),
+    );
   }
 }
 
 /** Pairs of `[going, staying]` profiles that are one person. A claimed profile always stays. */
 function duplicatesIn(results) {
-  const coded = groupBy(results.filter((result) => result.candidateCode), 'candidateCode');
+  const coded = groupBy(
+    results.filter((result) => result.candidateCode),
+    'candidateCode',
+  );
   const inArea = groupBy(results, 'areaId');
   const replacement = new Map();
   const kept = new Set();
@@ -39,9 +51,18 @@ function duplicatesIn(results) {
 }
 
 async function joinProfiles(tx, going, staying) {
-  await tx.updateTable('results').set({ candidateProfileId: staying }).where('candidateProfileId', '=', going).execute();
+  await tx
+    .updateTable('results')
+    .set({ candidateProfileId: staying })
+    .where('candidateProfileId', '=', going)
+    .execute();
   const linked = tx.selectFrom('candidacies').select('areaId').where('profileId', '=', staying);
-  await tx.updateTable('candidacies').set({ profileId: staying }).where('profileId', '=', going).where('areaId', 'not in', linked).execute();
+  await tx
+    .updateTable('candidacies')
+    .set({ profileId: staying })
+    .where('profileId', '=', going)
+    .where('areaId', 'not in', linked)
+    .execute();
 }
 
 async function settleOffices(tx, results, { timeZone }) {
@@ -52,7 +73,14 @@ async function settleOffices(tx, results, { timeZone }) {
     const idsOf = (rows) => rows.map((row) => row.candidateProfileId);
     await tx
       .updateTable('candidacies')
-      .set((eb) => ({ holdsOffice: eb.case().when('profileId', 'in', idsOf(winners.filter(({ date }) => date === latest))).then(eb.lit(1)).else(eb.lit(0)).end() }))
+      .set((eb) => ({
+        holdsOffice: eb
+          .case()
+          .when('profileId', 'in', idsOf(winners.filter(({ date }) => date === latest)))
+          .then(eb.lit(1))
+          .else(eb.lit(0))
+          .end(),
+      }))
       .where('areaId', '=', areaId)
       .where('profileId', 'in', idsOf(winners))
       .execute();
@@ -64,6 +92,9 @@ export async function joinPeople(tx, election) {
   const load = () => resultsOfSet(tx, election.setId).where('candidateProfileId', 'is not', null).execute();
   const duplicates = duplicatesIn(await load());
   for (const [going, staying] of duplicates) await joinProfiles(tx, going, staying);
-  await dropUnusedProfiles(tx, duplicates.map(([going]) => going));
+  await dropUnusedProfiles(
+    tx,
+    duplicates.map(([going]) => going),
+  );
   await settleOffices(tx, await load(), election);
 }

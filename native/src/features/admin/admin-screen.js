@@ -38,7 +38,9 @@ export function AdminScreen() {
 
   function checklist(data) {
     const steps = setUpSteps(data);
-    return steps.every((step) => step.count) ? null : <Checklist title={t('checklist.title')} steps={steps} />;
+    return steps.every((step) => step.count) ? null : (
+      <Checklist title={t('checklist.title')} steps={steps} />
+    );
   }
 
   function rowFor({ key, icon, waiting }) {

@@ -1,7 +1,19 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ChipGroup, Field, FormError, MenuGroup, Row, Screen, Section, Text, toast, useConfirm } from '@/components';
+import {
+  Button,
+  ChipGroup,
+  Field,
+  FormError,
+  MenuGroup,
+  Row,
+  Screen,
+  Section,
+  Text,
+  toast,
+  useConfirm,
+} from '@/components';
 import { errorMessage } from '@/lib/api';
 import { formatDay } from '@/lib/format';
 import { useAction } from '@/lib/query';
@@ -48,22 +60,43 @@ function Areas({ election: { id: electionId, setId, title, sharedWith } }) {
   const [matchBy, setMatchBy] = useState('code');
   const ways = ['code', 'name'].map((value) => ({ value, label: t(`link.by.${value}`) }));
   const describeLink = ({ matched, unmatched, renamed }) =>
-    [t('link.outcome', { matched, unmatched }), ...renamed.map(([from, to]) => t('link.renamed', { from, to }))].join('\n');
+    [
+      t('link.outcome', { matched, unmatched }),
+      ...renamed.map(([from, to]) => t('link.renamed', { from, to })),
+    ].join('\n');
 
   return (
     <Screen title={t('title')} subtitle={title} access={ADMIN}>
       <Text tone="muted">{t('intro')}</Text>
       <MenuGroup title={t('shared')}>
         {sharedWith.map((other) => (
-          <Row key={other.id} icon="link" label={other.title} hint={formatDay(other.date)} href={`/admin/elections/${other.id}`} />
+          <Row
+            key={other.id}
+            icon="link"
+            label={other.title}
+            hint={formatDay(other.date)}
+            href={`/admin/elections/${other.id}`}
+          />
         ))}
       </MenuGroup>
-      <AreaChange kind="link" call="linkElections" inputFor={(sameAreasAs) => ({ electionId, sameAreasAs, matchBy })} describe={describeLink} accepts={(other) => other.setId !== setId}>
+      <AreaChange
+        kind="link"
+        call="linkElections"
+        inputFor={(sameAreasAs) => ({ electionId, sameAreasAs, matchBy })}
+        describe={describeLink}
+        accepts={(other) => other.setId !== setId}
+      >
         <Field label={t('link.matchBy')}>
           <ChipGroup label={t('link.matchBy')} options={ways} value={matchBy} onChange={setMatchBy} />
         </Field>
       </AreaChange>
-      <AreaChange kind="redraw" call="redrawAreas" inputFor={(replaces) => ({ electionId, replaces })} describe={(outcome) => t('redraw.outcome', outcome)} accepts={(other) => other.id !== electionId} />
+      <AreaChange
+        kind="redraw"
+        call="redrawAreas"
+        inputFor={(replaces) => ({ electionId, replaces })}
+        describe={(outcome) => t('redraw.outcome', outcome)}
+        accepts={(other) => other.id !== electionId}
+      />
     </Screen>
   );
 }

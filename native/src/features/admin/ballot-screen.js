@@ -37,10 +37,22 @@ function BallotLine({ control, index, onRemove }) {
 
 function BallotForm({ contest: { id, name, published, results } }) {
   const { t } = useTranslation('admin');
-  const form = useCallForm('saveBallot', { defaultValues: { results: results.length ? results : [BLANK_LINE], reason: '' } });
-  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'results', keyName: 'key' });
+  const form = useCallForm('saveBallot', {
+    defaultValues: { results: results.length ? results : [BLANK_LINE], reason: '' },
+  });
+  const { fields, append, remove } = useFieldArray({
+    control: form.control,
+    name: 'results',
+    keyName: 'key',
+  });
   return (
-    <FormScreen title={t('ballot.title')} subtitle={name} form={form} call="saveBallot" params={{ constituencyId: id }}>
+    <FormScreen
+      title={t('ballot.title')}
+      subtitle={name}
+      form={form}
+      call="saveBallot"
+      params={{ constituencyId: id }}
+    >
       <Text tone="muted">{t('ballot.intro')}</Text>
       {fields.map(({ key }, index) => (
         <BallotLine key={key} control={form.control} index={index} onRemove={() => remove(index)} />

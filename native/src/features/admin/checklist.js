@@ -2,12 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { Card, MenuGroup, ProgressBar, Row, Text } from '@/components';
 import { formatNumber } from '@/lib/format';
 
-export const importPath = (electionId, kind = 'constituencies') => `/admin/imports?electionId=${electionId}&kind=${kind}`;
+export const importPath = (electionId, kind = 'constituencies') =>
+  `/admin/imports?electionId=${electionId}&kind=${kind}`;
 
 /** What an election needs before voters can rely on it. An empty part leads to the import that fills it. */
 export function electionSteps({ id, counts }) {
   const list = `/admin/elections/${id}/constituencies`;
-  const imported = (key, kind) => ({ key, count: counts[key], href: counts[key] ? list : importPath(id, kind) });
+  const imported = (key, kind) => ({
+    key,
+    count: counts[key],
+    href: counts[key] ? list : importPath(id, kind),
+  });
   return [
     imported('constituencies', 'constituencies'),
     imported('candidates', 'results'),
@@ -41,7 +46,11 @@ export function Checklist({ title, steps }) {
             icon={count ? 'check-circle' : 'circle'}
             tone={count ? 'positive' : 'faint'}
             label={t(`checklist.${key}.label`)}
-            hint={count ? t(`checklist.${key}.done`, { count, number: formatNumber(count), name }) : t(`checklist.${key}.todo`)}
+            hint={
+              count
+                ? t(`checklist.${key}.done`, { count, number: formatNumber(count), name })
+                : t(`checklist.${key}.todo`)
+            }
           />
         ))}
       </MenuGroup>

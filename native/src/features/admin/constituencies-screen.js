@@ -13,7 +13,12 @@ export function ConstituenciesScreen() {
   const constituencies = usePagedCall('listConstituencies', { electionId, q });
 
   const row = ({ item: { id, code, name, schedule, winners } }) => (
-    <FeedRow title={name} meta={code.length > 16 ? null : code} detail={winners.map((winner) => winner.name).join(', ')} href={`/admin/constituencies/${id}`}>
+    <FeedRow
+      title={name}
+      meta={code.length > 16 ? null : code}
+      detail={winners.map((winner) => winner.name).join(', ')}
+      href={`/admin/constituencies/${id}`}
+    >
       {schedule !== 'scheduled' && <StatusBadge tone="attention" label={t(`schedule.${schedule}`)} />}
     </FeedRow>
   );
@@ -25,9 +30,23 @@ export function ConstituenciesScreen() {
       scroll={false}
       actions={<IconButton icon="upload" label={t('hub.imports')} href={importPath(electionId)} />}
       pinned={<SearchField label={t('constituency.search')} onSearch={setQ} />}
-      footer={<Button icon="plus" label={t('constituency.add')} href={`/admin/elections/${electionId}/new-constituency`} />}
+      footer={
+        <Button
+          icon="plus"
+          label={t('constituency.add')}
+          href={`/admin/elections/${electionId}/new-constituency`}
+        />
+      }
     >
-      <PagedList query={constituencies} renderItem={row} empty={{ icon: 'map', title: t(q ? 'noMatch' : 'constituency.none'), text: q ? null : t('addOrImport') }} />
+      <PagedList
+        query={constituencies}
+        renderItem={row}
+        empty={{
+          icon: 'map',
+          title: t(q ? 'noMatch' : 'constituency.none'),
+          text: q ? null : t('addOrImport'),
+        }}
+      />
     </Screen>
   );
 }

@@ -14,7 +14,13 @@ function ConstituencyFields({ control }) {
     <>
       <TextField control={control} name="name" label={t('imports:fields.name')} />
       {Object.keys(FIGURES).map((name) => (
-        <NumberField key={name} control={control} name={name} label={t(`imports:fields.${name}`)} hint={name === 'seats' ? t('constituency.seatsHint') : null} />
+        <NumberField
+          key={name}
+          control={control}
+          name={name}
+          label={t(`imports:fields.${name}`)}
+          hint={name === 'seats' ? t('constituency.seatsHint') : null}
+        />
       ))}
       <ScheduleField control={control} />
     </>
@@ -24,7 +30,9 @@ function ConstituencyFields({ control }) {
 export function NewConstituencyScreen() {
   const { t } = useTranslation('admin');
   const { electionId } = useLocalSearchParams();
-  const form = useCallForm('addConstituency', { defaultValues: { code: '', name: '', schedule: 'scheduled', ...FIGURES } });
+  const form = useCallForm('addConstituency', {
+    defaultValues: { code: '', name: '', schedule: 'scheduled', ...FIGURES },
+  });
   return (
     <FormScreen
       title={t('constituency.new')}
@@ -34,7 +42,13 @@ export function NewConstituencyScreen() {
       params={{ electionId }}
       next={({ id }) => `/admin/constituencies/${id}`}
     >
-      <TextField control={form.control} name="code" label={t('imports:fields.code')} hint={t('constituency.codeHint')} autoCorrect={false} />
+      <TextField
+        control={form.control}
+        name="code"
+        label={t('imports:fields.code')}
+        hint={t('constituency.codeHint')}
+        autoCorrect={false}
+      />
       <ConstituencyFields control={form.control} />
     </FormScreen>
   );
@@ -42,9 +56,17 @@ export function NewConstituencyScreen() {
 
 function EditConstituencyForm({ contest }) {
   const { t } = useTranslation('admin');
-  const form = useCallForm('updateConstituency', { defaultValues: { ...contest, seats: contest.statedSeats, reason: '' } });
+  const form = useCallForm('updateConstituency', {
+    defaultValues: { ...contest, seats: contest.statedSeats, reason: '' },
+  });
   return (
-    <FormScreen title={t('constituency.edit')} subtitle={contest.name} form={form} call="updateConstituency" params={{ constituencyId: contest.id }}>
+    <FormScreen
+      title={t('constituency.edit')}
+      subtitle={contest.name}
+      form={form}
+      call="updateConstituency"
+      params={{ constituencyId: contest.id }}
+    >
       <ConstituencyFields control={form.control} />
       {contest.published && <ReasonField control={form.control} />}
     </FormScreen>

@@ -11,9 +11,20 @@ function Contest({ contest }) {
   const { id, electionId, name, code, results } = contest;
   const base = `/admin/constituencies/${id}`;
   const columns = [
-    { key: 'name', title: t('ballot.candidate'), flex: 3, render: (line) => (line.isWinner ? t('ballot.elected', line) : line.name) },
+    {
+      key: 'name',
+      title: t('ballot.candidate'),
+      flex: 3,
+      render: (line) => (line.isWinner ? t('ballot.elected', line) : line.name),
+    },
     { key: 'party', title: t('imports:fields.party'), flex: 2 },
-    { key: 'votes', title: t('imports:fields.votes'), flex: 1.5, numeric: true, render: (line) => line.votes ?? UNKNOWN },
+    {
+      key: 'votes',
+      title: t('imports:fields.votes'),
+      flex: 1.5,
+      numeric: true,
+      render: (line) => line.votes ?? UNKNOWN,
+    },
   ];
   return (
     <Screen title={name} subtitle={code} access={ADMIN}>
@@ -22,7 +33,9 @@ function Contest({ contest }) {
           <Stat key={figure} value={contest[figure] ?? UNKNOWN} label={t(`imports:fields.${figure}`)} />
         ))}
       </StatRow>
-      {results.length > 0 && <Table label={t('ballot.title')} columns={columns} rows={results} rowKey={(line) => line.id} />}
+      {results.length > 0 && (
+        <Table label={t('ballot.title')} columns={columns} rows={results} rowKey={(line) => line.id} />
+      )}
       <MenuGroup>
         <Row icon="users" label={t('ballot.title')} href={`${base}/ballot`} />
         <Row icon="map-pin" label={t('checklist.stations.label')} href={`${base}/stations`} />

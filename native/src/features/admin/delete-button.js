@@ -16,14 +16,22 @@ export function DeleteButton({ call, params, label, text, leaveTo }) {
   });
 
   async function ask() {
-    const reason = await confirm({ title: label, text, action: label, danger: true, reason: { label: t('deleteReason') } });
+    const reason = await confirm({
+      title: label,
+      text,
+      action: label,
+      danger: true,
+      reason: { label: t('deleteReason') },
+    });
     if (reason) removal.mutate({ ...params, reason });
   }
 
   return (
     <>
       <FormError message={removal.error && errorMessage(removal.error)} />
-      <MenuGroup><Row tone="danger" icon="trash-2" label={label} disabled={removal.isPending} onPress={ask} /></MenuGroup>
+      <MenuGroup>
+        <Row tone="danger" icon="trash-2" label={label} disabled={removal.isPending} onPress={ask} />
+      </MenuGroup>
     </>
   );
 }

@@ -11,7 +11,11 @@ export function ElectionPicker({ label, hint, error, value, onChange, noneLabel,
   const elections = usePagedCall('listElections');
   const listed = elections.items?.filter(accepts) ?? [];
   const known = listed.find(({ id }) => id === value);
-  const fetched = useCall('getElection', { electionId: value }, { enabled: Boolean(value && elections.data && !known) });
+  const fetched = useCall(
+    'getElection',
+    { electionId: value },
+    { enabled: Boolean(value && elections.data && !known) },
+  );
 
   function choice({ id, title, date }) {
     function choose() {
@@ -20,7 +24,12 @@ export function ElectionPicker({ label, hint, error, value, onChange, noneLabel,
     }
     return (
       <MenuGroup>
-        <ChoiceRow label={title} hint={date && formatDay(date)} checked={id === (value ?? null)} onPress={choose} />
+        <ChoiceRow
+          label={title}
+          hint={date && formatDay(date)}
+          checked={id === (value ?? null)}
+          onPress={choose}
+        />
       </MenuGroup>
     );
   }
@@ -28,7 +37,13 @@ export function ElectionPicker({ label, hint, error, value, onChange, noneLabel,
   const text = value ? (known ?? fetched.data)?.title : noneLabel;
   return (
     <Field label={label} hint={hint} error={error}>
-      <PickerBox label={label} text={text} placeholder={t('election.choose')} error={error} onPress={() => setOpen(true)} />
+      <PickerBox
+        label={label}
+        text={text}
+        placeholder={t('election.choose')}
+        error={error}
+        onPress={() => setOpen(true)}
+      />
       <Sheet open={open} onClose={() => setOpen(false)} title={label} scroll={false}>
         <PagedList
           query={elections}

@@ -14,7 +14,12 @@ function SharedAreasOffer({ election: { id, unusedAreas } }) {
   return (
     <Callout title={t('copyTitle')} text={t('copyText')}>
       <FormError message={copy.error && errorMessage(copy.error)} />
-      <Button small label={t('copy', { count: unusedAreas })} busy={copy.isPending} onPress={() => copy.mutate({ electionId: id })} />
+      <Button
+        small
+        label={t('copy', { count: unusedAreas })}
+        busy={copy.isPending}
+        onPress={() => copy.mutate({ electionId: id })}
+      />
     </Callout>
   );
 }
@@ -31,8 +36,16 @@ function ElectionSetup({ election, onRefresh }) {
   const { t } = useTranslation('admin');
   const { id, title, date, status, schedule, counts, unusedAreas, undecided, sharedWith, imports } = election;
   const base = `/admin/elections/${id}`;
-  const subtitle = [formatDay(date), schedule !== 'scheduled' && t(`schedule.${schedule}`)].filter(Boolean).join(' · ');
-  const footer = <Button icon="upload" label={t('hub.imports')} href={importPath(id, counts.constituencies ? 'results' : 'constituencies')} />;
+  const subtitle = [formatDay(date), schedule !== 'scheduled' && t(`schedule.${schedule}`)]
+    .filter(Boolean)
+    .join(' · ');
+  const footer = (
+    <Button
+      icon="upload"
+      label={t('hub.imports')}
+      href={importPath(id, counts.constituencies ? 'results' : 'constituencies')}
+    />
+  );
 
   return (
     <Screen title={title} subtitle={subtitle} access={ADMIN} footer={footer} onRefresh={onRefresh}>
@@ -40,23 +53,55 @@ function ElectionSetup({ election, onRefresh }) {
       <Checklist title={t(`setup.${status}`)} steps={stepsOf(election)} />
       <MenuGroup title={t('setup.undecided')}>
         {undecided.map((seat) => (
-          <Row key={seat.id} icon="alert-circle" tone="attention" label={seat.name} href={`/admin/constituencies/${seat.id}/ballot`} />
+          <Row
+            key={seat.id}
+            icon="alert-circle"
+            tone="attention"
+            label={seat.name}
+            href={`/admin/constituencies/${seat.id}/ballot`}
+          />
         ))}
       </MenuGroup>
       <MenuGroup title={t('setup.manage')}>
         <Row icon="edit-2" label={t('election.edit')} hint={t('setup.editHint')} href={`${base}/edit`} />
-        <Row icon="list" label={t('setup.byHand')} hint={t('setup.byHandHint')} href={`${base}/constituencies`} />
-        <Row icon="link" label={t('areas.title')} hint={t('setup.sharedWith', { count: sharedWith.length })} href={`${base}/areas`} />
-        {status === 'past' && <Row icon="clock" label={t('checklist.keyDates.label')} href={`/admin/dates/${id}`} />}
-        {status === 'past' && <Row icon="book-open" label={t('checklist.guideParts.label')} href={`/admin/guides/${id}`} />}
+        <Row
+          icon="list"
+          label={t('setup.byHand')}
+          hint={t('setup.byHandHint')}
+          href={`${base}/constituencies`}
+        />
+        <Row
+          icon="link"
+          label={t('areas.title')}
+          hint={t('setup.sharedWith', { count: sharedWith.length })}
+          href={`${base}/areas`}
+        />
+        {status === 'past' && (
+          <Row icon="clock" label={t('checklist.keyDates.label')} href={`/admin/dates/${id}`} />
+        )}
+        {status === 'past' && (
+          <Row icon="book-open" label={t('checklist.guideParts.label')} href={`/admin/guides/${id}`} />
+        )}
         <Row icon="eye" label={t('seePublic')} href={`/elections/${id}`} />
       </MenuGroup>
       <MenuGroup title={t('setup.imports')}>
         {imports.map((past) => (
-          <Row key={past.id} icon="file" label={past.fileName} hint={t('imports:summary', past.changes)} value={formatAge(past.at)} />
+          <Row
+            key={past.id}
+            icon="file"
+            label={past.fileName}
+            hint={t('imports:summary', past.changes)}
+            value={formatAge(past.at)}
+          />
         ))}
       </MenuGroup>
-      <DeleteButton call="deleteElection" params={{ electionId: id }} label={t('election.delete')} text={t('election.deleteText')} leaveTo="/admin/elections" />
+      <DeleteButton
+        call="deleteElection"
+        params={{ electionId: id }}
+        label={t('election.delete')}
+        text={t('election.deleteText')}
+        leaveTo="/admin/elections"
+      />
     </Screen>
   );
 }

@@ -11,7 +11,12 @@ function OperatorForm({ operator }) {
     <FormScreen title={t('title')} form={form} call="saveOperator">
       <Text tone="muted">{t('intro')}</Text>
       <TextField control={control} name="name" label={t('name')} />
-      <SwitchField control={control} name="isAuthority" label={t('isAuthority')} hint={t('isAuthorityHint')} />
+      <SwitchField
+        control={control}
+        name="isAuthority"
+        label={t('isAuthority')}
+        hint={t('isAuthorityHint')}
+      />
       <TextField control={control} name="contact" label={t('contact')} hint={t('contactHint')} />
       <TextField control={control} name="url" kind="url" label={t('url')} />
     </FormScreen>

@@ -4,7 +4,17 @@ import { Button, FormError, MenuGroup, NumberField, Row, Sheet, TextField, toast
 import { useCallForm } from '@/lib/form';
 import { useAction } from '@/lib/query';
 
-const BLANK = { name: '', code: '', address: '', lat: '', lng: '', booths: '', opens: '', closes: '', accessibility: '' };
+const BLANK = {
+  name: '',
+  code: '',
+  address: '',
+  lat: '',
+  lng: '',
+  booths: '',
+  opens: '',
+  closes: '',
+  accessibility: '',
+};
 // A number pad has no minus sign or colon on iOS.
 const SIGNS = { keyboardType: 'numbers-and-punctuation' };
 
@@ -36,11 +46,20 @@ export function StationSheet({ constituencyId, station, onClose, onDelete }) {
   const footer = (
     <>
       <FormError form={form} />
-      <Button label={t(stationId ? 'save' : 'station.add')} busy={form.submitting} onPress={form.submit(send)} />
+      <Button
+        label={t(stationId ? 'save' : 'station.add')}
+        busy={form.submitting}
+        onPress={form.submit(send)}
+      />
     </>
   );
   return (
-    <Sheet open title={t(stationId ? 'station.edit' : 'station.new')} footer={footer} onClose={() => onClose(isDirty ? form.getValues() : undefined)}>
+    <Sheet
+      open
+      title={t(stationId ? 'station.edit' : 'station.new')}
+      footer={footer}
+      onClose={() => onClose(isDirty ? form.getValues() : undefined)}
+    >
       <TextField {...field('name')} />
       <TextField {...field('address')} />
       <Pair>
@@ -56,7 +75,11 @@ export function StationSheet({ constituencyId, station, onClose, onDelete }) {
         <TextField {...field('code')} autoCorrect={false} />
         <NumberField {...field('booths')} />
       </Pair>
-      {stationId && <MenuGroup><Row tone="danger" icon="trash-2" label={t('station.delete')} onPress={onDelete} /></MenuGroup>}
+      {stationId && (
+        <MenuGroup>
+          <Row tone="danger" icon="trash-2" label={t('station.delete')} onPress={onDelete} />
+        </MenuGroup>
+      )}
     </Sheet>
   );
 }

@@ -1,7 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, FeedRow, PagedList, Screen, SearchField, StatusBadge, toast, useConfirm } from '@/components';
+import {
+  Button,
+  FeedRow,
+  PagedList,
+  Screen,
+  SearchField,
+  StatusBadge,
+  toast,
+  useConfirm,
+} from '@/components';
 import { showFailure } from '@/components/show-failure';
 import { useAction, usePagedCall } from '@/lib/query';
 import { ADMIN, useAdminCall } from './frames';
@@ -23,18 +32,30 @@ export function StationsScreen() {
   async function close(unsaved) {
     setEditing(null);
     if (!unsaved) return;
-    const [title, text, action, cancel] = ['title', 'text', 'action', 'stay'].map((key) => t(`common:leave.${key}`));
-    if (!(await confirm({ title, text, action, cancel, danger: true }))) setEditing({ ...unsaved, id: editing.id });
+    const [title, text, action, cancel] = ['title', 'text', 'action', 'stay'].map((key) =>
+      t(`common:leave.${key}`),
+    );
+    if (!(await confirm({ title, text, action, cancel, danger: true })))
+      setEditing({ ...unsaved, id: editing.id });
   }
 
   async function remove() {
     setEditing(null);
-    const question = { title: t('station.delete'), text: t('station.deleteText', editing), action: t('station.delete') };
+    const question = {
+      title: t('station.delete'),
+      text: t('station.deleteText', editing),
+      action: t('station.delete'),
+    };
     if (await confirm({ ...question, danger: true })) removal.mutate({ stationId: editing.id });
   }
 
   const row = ({ item }) => (
-    <FeedRow title={item.name} detail={item.address} meta={item.opens && item.closes && `${item.opens}–${item.closes}`} onPress={() => setEditing(item)}>
+    <FeedRow
+      title={item.name}
+      detail={item.address}
+      meta={item.opens && item.closes && `${item.opens}–${item.closes}`}
+      onPress={() => setEditing(item)}
+    >
       {item.lat === null && <StatusBadge tone="attention" label={t('station.noPosition')} />}
     </FeedRow>
   );
@@ -48,8 +69,18 @@ export function StationsScreen() {
       pinned={<SearchField label={t('station.search')} onSearch={setQ} />}
       footer={<Button icon="plus" label={t('station.new')} onPress={() => setEditing({})} />}
     >
-      <PagedList query={stations} renderItem={row} empty={{ icon: 'map-pin', title: t(q ? 'noMatch' : 'station.none'), text: q ? null : t('addOrImport') }} />
-      {editing && <StationSheet constituencyId={constituencyId} station={editing} onClose={close} onDelete={remove} />}
+      <PagedList
+        query={stations}
+        renderItem={row}
+        empty={{
+          icon: 'map-pin',
+          title: t(q ? 'noMatch' : 'station.none'),
+          text: q ? null : t('addOrImport'),
+        }}
+      />
+      {editing && (
+        <StationSheet constituencyId={constituencyId} station={editing} onClose={close} onDelete={remove} />
+      )}
     </Screen>
   );
 }

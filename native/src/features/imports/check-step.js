@@ -33,11 +33,24 @@ export function CheckStep({ job }) {
       </StatRow>
       {changes.corrected > 0 && (
         <Callout title={t('check.correction', { count: changes.corrected })} text={t('check.correctionText')}>
-          <Input label={t('admin:reason')} value={reason} onChangeText={setReason} multiline maxLength={500} />
+          <Input
+            label={t('admin:reason')}
+            value={reason}
+            onChangeText={setReason}
+            multiline
+            maxLength={500}
+          />
         </Callout>
       )}
       <Warnings report={report} />
-      {rejectedCount > 0 && <Toggle label={t('check.skip')} hint={t('check.skipHint')} value={skipRejected} onChange={setSkipRejected} />}
+      {rejectedCount > 0 && (
+        <Toggle
+          label={t('check.skip')}
+          hint={t('check.skipHint')}
+          value={skipRejected}
+          onChange={setSkipRejected}
+        />
+      )}
       <RejectedRows report={report} />
       {examples.length > 0 && (
         <Section title={t('check.examples', { count: examples.length })}>

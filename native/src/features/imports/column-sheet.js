@@ -13,13 +13,17 @@ export function ColumnSheet({ job: { table, choices, choose }, field, onClose })
   const multiple = JOINABLE.includes(field);
 
   function take(headers, value = '') {
-    choose({ columns: { ...choices.columns, [field]: headers.length ? headers : null }, set: { ...choices.set, [field]: value } });
+    choose({
+      columns: { ...choices.columns, [field]: headers.length ? headers : null },
+      set: { ...choices.set, [field]: value },
+    });
   }
   function takeOnly(headers) {
     take(headers);
     onClose();
   }
-  const toggle = (header) => take(chosen.includes(header) ? chosen.filter((other) => other !== header) : [...chosen, header]);
+  const toggle = (header) =>
+    take(chosen.includes(header) ? chosen.filter((other) => other !== header) : [...chosen, header]);
 
   const footer = (
     <>
@@ -31,9 +35,20 @@ export function ColumnSheet({ job: { table, choices, choose }, field, onClose })
     <Sheet open title={label} onClose={onClose} footer={footer}>
       {multiple && <Text tone="muted">{t('columns.joinHint')}</Text>}
       {SETTABLE.includes(field) && (
-        <Input label={t('columns.sameValue')} hint={t('columns.sameValueHint')} value={choices.set[field] ?? ''} onChangeText={(value) => take([], value)} />
+        <Input
+          label={t('columns.sameValue')}
+          hint={t('columns.sameValueHint')}
+          value={choices.set[field] ?? ''}
+          onChangeText={(value) => take([], value)}
+        />
       )}
-      <HeaderChoices table={table} label={label} chosen={chosen} multiple={multiple} onPress={multiple ? toggle : (header) => takeOnly([header])} />
+      <HeaderChoices
+        table={table}
+        label={label}
+        chosen={chosen}
+        multiple={multiple}
+        onPress={multiple ? toggle : (header) => takeOnly([header])}
+      />
     </Sheet>
   );
 }

@@ -15,7 +15,12 @@ function WayField({ job: { choices, choose }, name }) {
   const options = WAYS[name].map((value) => ({ value, label: t(value) }));
   return (
     <Field label={t('label')} hint={t(`${choices[name]}-hint`)}>
-      <ChipGroup label={t('label')} options={options} value={choices[name]} onChange={(value) => choose({ [name]: value })} />
+      <ChipGroup
+        label={t('label')}
+        options={options}
+        value={choices[name]}
+        onChange={(value) => choose({ [name]: value })}
+      />
     </Field>
   );
 }

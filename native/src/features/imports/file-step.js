@@ -10,10 +10,20 @@ const ICONS = { constituencies: 'map', results: 'users', stations: 'map-pin' };
 export function FileStep({ job }) {
   const { t } = useTranslation('imports');
   const { target, setTarget, pickFile } = job;
-  const action = { icon: 'upload', label: t('file.choose'), disabled: !target.electionId, reason: t('file.electionFirst'), onPress: pickFile };
+  const action = {
+    icon: 'upload',
+    label: t('file.choose'),
+    disabled: !target.electionId,
+    reason: t('file.electionFirst'),
+    onPress: pickFile,
+  };
   return (
     <StepFrame job={job} instruction={t('file.instruction')} action={action}>
-      <ElectionPicker label={t('file.election')} value={target.electionId} onChange={(electionId) => setTarget({ ...target, electionId })} />
+      <ElectionPicker
+        label={t('file.election')}
+        value={target.electionId}
+        onChange={(electionId) => setTarget({ ...target, electionId })}
+      />
       <Field label={t('file.kind')} hint={t('file.formats')}>
         <View role="radiogroup" aria-label={t('file.kind')}>
           <MenuGroup>

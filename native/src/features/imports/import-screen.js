@@ -13,7 +13,10 @@ function DoneStep({ job: { report, target, goTo } }) {
   const { t } = useTranslation('imports');
   const footer = (
     <>
-      <Button label={t('done.election')} onPress={() => router.dismissTo(`/admin/elections/${target.electionId}`)} />
+      <Button
+        label={t('done.election')}
+        onPress={() => router.dismissTo(`/admin/elections/${target.electionId}`)}
+      />
       <Button variant="secondary" label={t('done.another')} onPress={() => goTo(0)} />
     </>
   );

@@ -14,7 +14,9 @@ export function RejectedRows({ report: { rejectedRows, rejectedCount } }) {
   if (!rejectedCount) return null;
 
   function download() {
-    const content = rejectedRows.map(({ row, problems }) => `${t('row', { row })}: ${problems.join(' ')}`).join('\r\n');
+    const content = rejectedRows
+      .map(({ row, problems }) => `${t('row', { row })}: ${problems.join(' ')}`)
+      .join('\r\n');
     return saveFile({ name: 'rejected-rows.txt', type: 'text/plain', content });
   }
 
@@ -22,10 +24,23 @@ export function RejectedRows({ report: { rejectedRows, rejectedCount } }) {
     <Section title={t('rejected', { count: rejectedCount, number: formatNumber(rejectedCount) })}>
       <MenuGroup>
         {rejectedRows.slice(0, MOST_SHOWN).map(({ row, problems }) => (
-          <Row key={row} icon="alert-circle" tone="danger" label={t('row', { row })} hint={problems.join('\n')} />
+          <Row
+            key={row}
+            icon="alert-circle"
+            tone="danger"
+            label={t('row', { row })}
+            hint={problems.join('\n')}
+          />
         ))}
       </MenuGroup>
-      {rejectedCount > MOST_SHOWN && <Button variant="secondary" icon="download" label={t('download', { number: formatNumber(rejectedRows.length) })} onPress={download} />}
+      {rejectedCount > MOST_SHOWN && (
+        <Button
+          variant="secondary"
+          icon="download"
+          label={t('download', { number: formatNumber(rejectedRows.length) })}
+          onPress={download}
+        />
+      )}
     </Section>
   );
 }

@@ -1,6 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ChipGroup, IconButton, Input, MenuGroup, PickerBox, Row, Section, Segmented, Sheet, Text } from '@/components';
+import {
+  Button,
+  ChipGroup,
+  IconButton,
+  Input,
+  MenuGroup,
+  PickerBox,
+  Row,
+  Section,
+  Segmented,
+  Sheet,
+  Text,
+} from '@/components';
 import { HeaderChoices, samplesOf } from './header-choices';
 
 function FilterSheet({ table, onAdd, onClose }) {
@@ -9,7 +21,9 @@ function FilterSheet({ table, onAdd, onClose }) {
   const [header, setHeader] = useState(null);
   const [value, setValue] = useState('');
   const modes = ['except', 'only'].map((name) => ({ value: name, label: t(`modes.${name}`) }));
-  const footer = header && <Button label={t('apply')} onPress={() => onAdd({ mode, header, value: value.trim() })} />;
+  const footer = header && (
+    <Button label={t('apply')} onPress={() => onAdd({ mode, header, value: value.trim() })} />
+  );
 
   return (
     <Sheet open title={t(header ? 'chooseValue' : 'chooseColumn')} onClose={onClose} footer={footer}>
@@ -17,8 +31,19 @@ function FilterSheet({ table, onAdd, onClose }) {
         <>
           <Segmented label={t('title')} options={modes} value={mode} onChange={setMode} />
           <PickerBox label={t('column')} text={header} onPress={() => setHeader(null)} />
-          <Input label={t('value')} hint={t('valueHint')} value={value} onChangeText={setValue} autoCapitalize="none" />
-          <ChipGroup label={t('samples')} options={samplesOf(table, header).map((sample) => ({ value: sample, label: sample }))} value={value} onChange={setValue} />
+          <Input
+            label={t('value')}
+            hint={t('valueHint')}
+            value={value}
+            onChangeText={setValue}
+            autoCapitalize="none"
+          />
+          <ChipGroup
+            label={t('samples')}
+            options={samplesOf(table, header).map((sample) => ({ value: sample, label: sample }))}
+            value={value}
+            onChange={setValue}
+          />
         </>
       ) : (
         <HeaderChoices table={table} label={t('column')} chosen={[]} onPress={setHeader} />
@@ -40,7 +65,14 @@ export function RowFilters({ job: { table, choices, choose } }) {
   function rowFor(filter, index) {
     const label = t(filter.mode, filter);
     const remove = () => choose({ filters: filters.filter((other) => other !== filter) });
-    return <Row key={index} icon="filter" label={label} right={<IconButton icon="x" label={t('remove', { label })} onPress={remove} />} />;
+    return (
+      <Row
+        key={index}
+        icon="filter"
+        label={label}
+        right={<IconButton icon="x" label={t('remove', { label })} onPress={remove} />}
+      />
+    );
   }
 
   return (

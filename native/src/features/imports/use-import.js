@@ -43,7 +43,11 @@ export function useImport(start) {
     },
   });
   const commit = useAction('importFile', { onProgress: setUploaded, onSuccess: () => setStep(3) });
-  const staged = useCall('getImportProgress', { importId: check?.id }, { enabled: commit.isPending, refetchInterval: POLL_MS, persist: false });
+  const staged = useCall(
+    'getImportProgress',
+    { importId: check?.id },
+    { enabled: commit.isPending, refetchInterval: POLL_MS, persist: false },
+  );
 
   const action = [inspection, trial, commit][step];
   function send(input) {
@@ -71,6 +75,7 @@ export function useImport(start) {
       if (picked) send({ file: picked });
     },
     tryOut: () => send({ options: JSON.stringify({ ...optionsOf(choices), dryRun: true }) }),
-    publish: (decisions) => send({ id: check.id, options: JSON.stringify({ ...optionsOf(choices), ...decisions }) }),
+    publish: (decisions) =>
+      send({ id: check.id, options: JSON.stringify({ ...optionsOf(choices), ...decisions }) }),
   };
 }

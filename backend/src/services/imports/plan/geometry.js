@@ -1,8 +1,10 @@
 import { bbox } from '@turf/bbox';
 
 export const SWAPPED = 'Latitude and longitude seem to be swapped.';
-const PROJECTED = 'These are projected coordinates, such as metres. Export the file as WGS 84 (EPSG:4326) degrees.';
-const NOT_A_BOUNDARY = 'A boundary must be a Polygon or MultiPolygon, with at least three corners in each ring and numbers for each corner.';
+const PROJECTED =
+  'These are projected coordinates, such as metres. Export the file as WGS 84 (EPSG:4326) degrees.';
+const NOT_A_BOUNDARY =
+  'A boundary must be a Polygon or MultiPolygon, with at least three corners in each ring and numbers for each corner.';
 const MARGIN_DEGREES = 0.5;
 
 const isPoint = (point) => Array.isArray(point) && Number.isFinite(point[0]) && Number.isFinite(point[1]);
@@ -28,7 +30,9 @@ export function extentOf([first, ...boundaries]) {
 /** What is wrong with a position, if anything. `extent` is where the election is known to be. */
 export function positionProblem(lng, lat, extent) {
   if (!isOnEarth(lng, lat)) return isOnEarth(lat, lng) ? SWAPPED : PROJECTED;
-  return extent && !holds(extent, lng, lat, MARGIN_DEGREES) && holds(extent, lat, lng, MARGIN_DEGREES) ? SWAPPED : null;
+  return extent && !holds(extent, lng, lat, MARGIN_DEGREES) && holds(extent, lat, lng, MARGIN_DEGREES)
+    ? SWAPPED
+    : null;
 }
 
 function polygonsIn(geometry) {
@@ -54,7 +58,9 @@ export function readPolygons(geometry, extent) {
 
 export function boundaryOf(polygons) {
   const shape =
-    polygons.length === 1 ? { type: 'Polygon', coordinates: polygons[0] } : { type: 'MultiPolygon', coordinates: polygons };
+    polygons.length === 1
+      ? { type: 'Polygon', coordinates: polygons[0] }
+      : { type: 'MultiPolygon', coordinates: polygons };
   const [west, south, east, north] = bbox(shape);
   return { geometry: JSON.stringify(shape), west, south, east, north };
 }

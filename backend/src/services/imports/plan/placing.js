@@ -18,7 +18,8 @@ function positionOf({ values: { lat = null, lng = null }, geometry, problems }, 
 /** Gives `place(record)`: a station's `constituency`, `lat` and `lng`, or its `problems`. */
 export async function stationPlacer(q, { ground, table, options }) {
   const boundaries = [...(await latestBoundaries(q, ground, [...ground.areas.keys()])).values()];
-  if (!boundaries.length && !table.present.includes('constituency')) refuse('no_boundaries', { field: 'file' });
+  if (!boundaries.length && !table.present.includes('constituency'))
+    refuse('no_boundaries', { field: 'file' });
   const extent = extentOf(boundaries);
   const lookUp = constituencyLookup(ground, options.matchBy);
   // Areas that this election contests come first, as another election of the set may have drawn over them.
@@ -27,14 +28,17 @@ export async function stationPlacer(q, { ground, table, options }) {
   const boundaryAt = (lng, lat) =>
     boundaries.find(
       (boundary) =>
-        holds(boundary, lng, lat) && booleanPointInPolygon([lng, lat], (boundary.shape ??= JSON.parse(boundary.geometry))),
+        holds(boundary, lng, lat) &&
+        booleanPointInPolygon([lng, lat], (boundary.shape ??= JSON.parse(boundary.geometry))),
     );
 
   function byBoundary({ lat, lng }) {
     if (lat === undefined) return { problem: 'Give this station a constituency, or a position inside one.' };
     const boundary = boundaryAt(lng, lat);
     if (boundary) return { constituency: ground.constituencyOn(boundary.areaId), byBoundary: true };
-    return { problem: boundaryAt(lat, lng) ? SWAPPED : 'No boundary holds this position. Give its constituency.' };
+    return {
+      problem: boundaryAt(lat, lng) ? SWAPPED : 'No boundary holds this position. Give its constituency.',
+    };
   }
 
   return (record) => {

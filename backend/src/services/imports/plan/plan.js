@@ -29,7 +29,9 @@ async function* chunksFor(q, kind, job) {
   await inheritBoundaries(q, job.ground);
 
   const tables = job.ground.changes.byTable();
-  const chunks = tables.flatMap(([table, rows]) => [...chunksBySize(rows)].map((part) => ({ table, rows: part })));
+  const chunks = tables.flatMap(([table, rows]) =>
+    [...chunksBySize(rows)].map((part) => ({ table, rows: part })),
+  );
   for (const [index, chunk] of chunks.entries()) {
     yield { ...chunk, progress: kind === 'stations' ? 1 : (index + 1) / chunks.length };
   }

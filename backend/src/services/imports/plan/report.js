@@ -33,7 +33,9 @@ export function createReport() {
       if (!before) changes.added++;
       else changes[changed.length ? 'updated' : 'unchanged']++;
       if (!changed.length || examples.length === MOST_EXAMPLES) return;
-      const steps = changed.map((field) => `${inWords(field)} ${before[field] ?? '(blank)'} → ${after[field] ?? '(blank)'}`);
+      const steps = changed.map(
+        (field) => `${inWords(field)} ${before[field] ?? '(blank)'} → ${after[field] ?? '(blank)'}`,
+      );
       examples.push(`${label}: ${steps.join(', ')}`);
     },
     countCorrection: () => changes.corrected++,

@@ -1,7 +1,13 @@
 import { fold } from '@election-platform/contract/text';
 import { groupBy, newId } from '../../../db/rows.js';
 import { contestOf, isSamePerson, loadBallots, putContest } from '../../official-data/ballots.js';
-import { figureProblems, hasTrailingWinner, isPublished, winnersOf, withMostVotesWinning } from '../../official-data/figures.js';
+import {
+  figureProblems,
+  hasTrailingWinner,
+  isPublished,
+  winnersOf,
+  withMostVotesWinning,
+} from '../../official-data/figures.js';
 import { constituencyLookup, withoutBlanks } from './lookup.js';
 
 const COMPARED = ['name', 'party', 'votes', 'winner', 'candidateCode'];
@@ -32,14 +38,22 @@ function storedResult(results, line, namesParties) {
   const coded = line.candidateCode && results.find((result) => result.candidateCode === line.candidateCode);
   if (coded) return [coded];
   const namesakes = results.filter((result) => fold(result.name) === fold(line.name));
-  return namesakes.filter((result) => isSamePerson(result, namesParties ? line : { ...line, partyId: result.partyId }));
+  return namesakes.filter((result) =>
+    isSamePerson(result, namesParties ? line : { ...line, partyId: result.partyId }),
+  );
 }
 
 /** Lays a constituency's lines over its stored ballot. Gives each line's result by row. */
 function overlay({ table, options, report }, ballots, before, lines) {
   const namesParties = table.present.some((field) => field.startsWith('party'));
   const marksWinners = table.present.includes('isWinner') && options.winners === 'column';
-  const blank = { constituencyId: before.constituency.id, candidateCode: null, partyId: null, votes: null, isWinner: 0 };
+  const blank = {
+    constituencyId: before.constituency.id,
+    candidateCode: null,
+    partyId: null,
+    votes: null,
+    isWinner: 0,
+  };
   const byRow = new Map();
   for (const { row, name, candidateCode, votes, ...rest } of lines) {
     const line = { name, candidateCode, votes, partyId: ballots.partyOf(rest)?.id ?? null };
@@ -48,10 +62,12 @@ function overlay({ table, options, report }, ballots, before, lines) {
     if (namesParties) result.partyId = line.partyId;
     if (marksWinners) result.isWinner = Number(Boolean(rest.isWinner));
 
-    const [twin] = [...byRow].find(([, other]) => other.id === result.id || isSamePerson(other, result)) ?? [];
+    const [twin] =
+      [...byRow].find(([, other]) => other.id === result.id || isSamePerson(other, result)) ?? [];
     const advice = 'Give namesakes different candidate codes.';
     if (twin) report.reject(row, [`Row ${twin} has the same candidate in this constituency. ${advice}`]);
-    else if (stored.length > 1) report.reject(row, [`Several candidates here are called “${name}”. ${advice}`]);
+    else if (stored.length > 1)
+      report.reject(row, [`Several candidates here are called “${name}”. ${advice}`]);
     else byRow.set(row, result);
   }
   return { byRow, marksWinners };
@@ -63,9 +79,12 @@ function warnAbout(report, { constituency, results }, kept, undecided) {
   const { name } = constituency;
   if (undecided) report.warn(UNDECIDED[undecided], name);
   else if (isPublished(results) && !winnersOf(results).length) report.warn('No winner is marked in', name);
-  if (!undecided && results.some(isCounted) && !results.every(isCounted)) report.warn('Some candidates have no votes in', name);
-  if (hasTrailingWinner(results)) report.warn('Check that the winner is right, as it lacks the most votes in', name);
-  for (const result of kept) report.warn('These candidates are not in the file, and stay as they are', `${result.name} (${name})`);
+  if (!undecided && results.some(isCounted) && !results.every(isCounted))
+    report.warn('Some candidates have no votes in', name);
+  if (hasTrailingWinner(results))
+    report.warn('Check that the winner is right, as it lacks the most votes in', name);
+  for (const result of kept)
+    report.warn('These candidates are not in the file, and stay as they are', `${result.name} (${name})`);
 }
 
 function planContest(job, ballots, before, lines, isComplete) {
@@ -77,12 +96,19 @@ function planContest(job, ballots, before, lines, isComplete) {
   const merged = [...byRow.values(), ...kept];
   // A rejected row may be the winner's.
   const computes = options.winners === 'most-votes' && isComplete && byRow.size === lines.length;
-  const { results, undecided } = computes ? withMostVotesWinning(merged, constituency.seats ?? 1) : { results: merged };
+  const { results, undecided } = computes
+    ? withMostVotesWinning(merged, constituency.seats ?? 1)
+    : { results: merged };
 
   const problems = figureProblems(constituency, results);
-  if (!marksWinners && hasTrailingWinner(results) && !hasTrailingWinner(before.results)) problems.push(LEAD_CHANGED);
+  if (!marksWinners && hasTrailingWinner(results) && !hasTrailingWinner(before.results))
+    problems.push(LEAD_CHANGED);
   if (problems.length) {
-    for (const row of byRow.keys()) report.reject(row, problems.map((problem) => `${constituency.name}: ${problem}`));
+    for (const row of byRow.keys())
+      report.reject(
+        row,
+        problems.map((problem) => `${constituency.name}: ${problem}`),
+      );
     return;
   }
 
@@ -90,7 +116,11 @@ function planContest(job, ballots, before, lines, isComplete) {
   if (putContest(ground, ballots, { before, after, reason: options.reason })) report.countCorrection();
   warnAbout(report, after, kept, undecided);
   const shown = (result) =>
-    result && { ...result, party: ballots.parties.get(result.partyId)?.name, winner: result.isWinner ? 'yes' : 'no' };
+    result && {
+      ...result,
+      party: ballots.parties.get(result.partyId)?.name,
+      winner: result.isWinner ? 'yes' : 'no',
+    };
   for (const result of results.filter(({ id }) => listed.has(id))) {
     const stored = before.results.find(({ id }) => id === result.id);
     report.count(`${result.name} (${constituency.name})`, shown(stored), shown(result), COMPARED);

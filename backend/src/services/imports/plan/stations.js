@@ -49,8 +49,10 @@ export async function* planStations(q, job) {
     const identity = identityOf(values);
     const details = Object.values(values).join('\n');
     const first = seen.get(identity);
-    if (first?.details === details) return report.warn('These rows repeat a station, and count once', record.row);
-    if (first) return report.reject(record.row, [`Row ${first.row} has the same station with other details.`]);
+    if (first?.details === details)
+      return report.warn('These rows repeat a station, and count once', record.row);
+    if (first)
+      return report.reject(record.row, [`Row ${first.row} has the same station with other details.`]);
     seen.set(identity, { row: record.row, details });
 
     const stored = storedFor(identity, values, byBoundary);
@@ -71,5 +73,6 @@ export async function* planStations(q, job) {
     chunk = { rows: [], replaced: [] };
   }
   yield { table: 'stations', ...chunk, progress: 1 };
-  if (unlocated) report.warn(`${unlocated} of the stations have no position. They are listed, but not on the map.`);
+  if (unlocated)
+    report.warn(`${unlocated} of the stations have no position. They are listed, but not on the map.`);
 }

@@ -42,7 +42,9 @@ const LIKELY = {
 function likelyColumn(headers, [name, field], patterns = []) {
   const matching = (pattern) => headers.find((header) => new RegExp(pattern).test(headerKey(header)));
   const exact = [name, ...(field.headers ?? [])].map((header) => `^${headerKey(header)}$`);
-  return [...exact, ...patterns].map((pattern) => [pattern].flat().map(matching)).find((found) => found.every(Boolean));
+  return [...exact, ...patterns]
+    .map((pattern) => [pattern].flat().map(matching))
+    .find((found) => found.every(Boolean));
 }
 
 /** The column whose cells are most often the code or name of a known constituency, if most of them are. */
