@@ -94,7 +94,7 @@ test('an owner opens and searches the tree, moves a branch, names a manager and 
   await press(page, /^Dara Director/, 'radio');
   await expect(memberLink(page, '.*Dara Director')).toContainText('Gets reports first');
   await press(page, /^Manage the team/, 'switch');
-  await expect(memberLink(removed, 'Dara Director')).toBeVisible();
+  await expect(removed.getByRole('button', { name: '1 member under Dara Director' })).toBeVisible();
 
   await press(page, 'Remove from the team');
   await press(page, 'Remove them');
