@@ -10,6 +10,7 @@ const NAME_COLUMNS = {
   complaints: 'title',
   elections: 'title',
   constituencies: 'name',
+  newsSources: 'name',
 };
 
 const subjectName = sql`coalesce(${sql.join(

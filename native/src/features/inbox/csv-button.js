@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
-import { Button, toast } from '@/components';
-import { errorMessage } from '@/lib/api';
+import { Button } from '@/components';
+import { showFailure } from '@/components/show-failure';
 import { downloadCall } from '@/lib/files';
 
 export function CsvButton({ call, input, fileName, label }) {
   const download = useMutation({
     mutationFn: () => downloadCall(call, input, fileName),
-    onError: (error) => toast(errorMessage(error), 'danger'),
+    onError: showFailure,
   });
   return (
     <Button

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, QueryState, Screen, Stat, StatRow, Text } from '@/components';
+import { SurveyTrend } from '@/features/surveys/survey-trend';
 import { useCall } from '@/lib/query';
 import { hasNoInbox, NoInbox, OfficeChoice, useOfficeLine } from './office';
 import { Places } from './places';
@@ -47,6 +48,7 @@ function Dashboard({ data: { office, offices, counts, firstResponse, weeks, plac
       </Card>
       <WeeklyTrend weeks={weeks} scope={scope} />
       <Places places={places} areaId={areaId} />
+      <SurveyTrend />
     </>
   );
 }

@@ -159,7 +159,7 @@ export function InboxScreen() {
         renderItem={({ item }) => (
           <InboxRow
             item={item}
-            showArea={office.areas.length > 1}
+            showArea={office?.areas.length > 1}
             selected={selected.includes(item)}
             onToggle={selectedIds && (() => toggle(item.id))}
           />

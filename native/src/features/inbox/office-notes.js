@@ -11,10 +11,9 @@ import {
   Sheet,
   Text,
   TextField,
-  toast,
   useConfirm,
 } from '@/components';
-import { errorMessage } from '@/lib/api';
+import { showFailure } from '@/components/show-failure';
 import { useCallForm } from '@/lib/form';
 import { formatAge } from '@/lib/format';
 import { enqueue, useOutbox } from '@/lib/outbox';
@@ -24,7 +23,7 @@ import { useAction } from '@/lib/query';
 export function NoteCard({ note, title, children }) {
   const { t } = useTranslation('inbox');
   const confirm = useConfirm();
-  const remove = useAction('deleteInboxNote', { onError: (error) => toast(errorMessage(error), 'danger') });
+  const remove = useAction('deleteInboxNote', { onError: showFailure });
   const kind = title ? 'draft' : 'note';
 
   async function askToDelete() {

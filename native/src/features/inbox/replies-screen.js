@@ -13,10 +13,9 @@ import {
   Sheet,
   Text,
   TextField,
-  toast,
   useConfirm,
 } from '@/components';
-import { errorMessage } from '@/lib/api';
+import { showFailure } from '@/components/show-failure';
 import { useCallForm } from '@/lib/form';
 import { useAction } from '@/lib/query';
 import { useSavedReplies } from './saved-replies';
@@ -26,7 +25,7 @@ const BLANK = { title: '', text: '' };
 function ReplyCard({ reply, onEdit }) {
   const { t } = useTranslation('inbox');
   const confirm = useConfirm();
-  const remove = useAction('deleteSavedReply', { onError: (error) => toast(errorMessage(error), 'danger') });
+  const remove = useAction('deleteSavedReply', { onError: showFailure });
 
   async function askToDelete() {
     if (

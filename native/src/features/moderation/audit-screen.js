@@ -12,7 +12,7 @@ function Entry({ entry }) {
     <Card role="article">
       <Text variant="strong">{t(`audit.actions.${subject}.${verb}`, values)}</Text>
       {entry.subjectName && <Text>{entry.subjectName}</Text>}
-      {entry.reason && <Text tone="muted">{t('queue.decided', { reason: entry.reason })}</Text>}
+      {entry.reason && <Text tone="muted">{t('reason', { reason: entry.reason })}</Text>}
       <Text variant="caption" tone="muted">
         {[entry.actorName ?? t('audit.noActor'), formatDateTime(entry.createdAt)].join(' · ')}
       </Text>

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Card, PagedList, Row, Screen, toast } from '@/components';
-import { errorMessage } from '@/lib/api';
+import { Button, Card, PagedList, Row, Screen } from '@/components';
+import { showFailure } from '@/components/show-failure';
 import { useAction, usePagedCall } from '@/lib/query';
 
 function BlockRow({ block }) {
   const { t } = useTranslation('moderation');
-  const unblock = useAction('unblock', { onError: (error) => toast(errorMessage(error), 'danger') });
+  const unblock = useAction('unblock', { onError: showFailure });
   const label = block.name ?? block.title ?? t('kinds.complaint');
   const button = (
     <Button

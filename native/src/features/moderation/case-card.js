@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, Gallery, StatusBadge, Tappable, Text, toast } from '@/components';
-import { errorMessage } from '@/lib/api';
+import { showFailure } from '@/components/show-failure';
 import { formatAge } from '@/lib/format';
 import { useAction } from '@/lib/query';
 import { hrefOfPage, KIND_ICONS } from './links';
@@ -13,7 +13,7 @@ function Decisions({ item: { id, kind, status, author } }) {
   const content = { kind, subjectId: id };
   const keep = useAction('moderateContent', {
     onSuccess: () => toast(t('keep.done')),
-    onError: (error) => toast(errorMessage(error), 'danger'),
+    onError: showFailure,
   });
   const [decision, icon] = status === 'hidden' ? ['restore', 'eye'] : ['hide', 'eye-off'];
   return (
@@ -79,7 +79,7 @@ export function CaseCard({ item }) {
         </View>
       )}
       {item.status !== 'open' && item.reason && (
-        <Text tone="muted">{t('queue.decided', { reason: item.reason })}</Text>
+        <Text tone="muted">{t('reason', { reason: item.reason })}</Text>
       )}
       <Decisions item={item} />
     </Card>

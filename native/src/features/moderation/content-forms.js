@@ -32,7 +32,7 @@ function ContentForm({ call, name, defaults, content, photoUrls, onDone, childre
       {photoUrls.length > 0 && (
         <ChoiceField control={form.control} name="part" label={t('part.label')} options={parts} />
       )}
-      {part !== WHOLE && <Photo small url={part} size={96} label={t('kinds.photo')} />}
+      {part !== WHOLE && <Photo small url={part} size={76} label={t('kinds.photo')} />}
       {children(form.control)}
       <FormError form={form} />
       <Button label={t(`${name}.action`)} busy={form.submitting} onPress={send} />

@@ -9,6 +9,6 @@ export function ModerationNotice({ pageId, kinds }) {
   return (data?.items ?? [])
     .filter(({ kind }) => !kinds || kinds.includes(kind))
     .map(({ id, kind, reason }) => (
-      <Callout key={id} tone="danger" title={t(`notices.hidden.${kind}`)} text={reason} />
+      <Callout key={id} tone="danger" title={t(`notices.hidden.${kind}`)} text={t('reason', { reason })} />
     ));
 }

@@ -12,7 +12,7 @@ export function NoticesScreen() {
     <Callout
       tone="danger"
       title={t('notices.suspended', { day: formatDay(suspension.createdAt) })}
-      text={suspension.reason}
+      text={t('reason', { reason: suspension.reason })}
     >
       <Text>{t('notices.suspendedText')}</Text>
     </Callout>
@@ -32,7 +32,7 @@ export function NoticesScreen() {
             meta={formatAge(item.createdAt)}
             href={hrefOfPage(item.page)}
           >
-            <Text className="shrink">{item.reason}</Text>
+            <Text className="shrink">{t('reason', { reason: item.reason })}</Text>
           </FeedRow>
         )}
       />
