@@ -139,10 +139,10 @@ export const errors = {
     'Choose the column that names each station’s constituency, or import boundaries first.',
   ],
   too_many_rows: [413, 'That file has too many rows. The limit is {{limit}}.'],
-  workbook_too_large: [413, 'That workbook unpacks to more than the limit of {{limit}} MB. Save it as CSV.'],
+  workbook_too_large: [413, 'That workbook is over the limit of {{limit}}. Save it as CSV.'],
   file_too_heavy: [
     413,
-    'That file needs more than the limit of 1 GB of memory. Split it, or save it as CSV.',
+    'That file needs more than the limit of 1 GB or 2 minutes to read. Split it, or save it as CSV.',
   ],
   unreadable_file: [422, 'That file could not be read. Save it as CSV (UTF-8) or XLSX, with no password.'],
   not_geojson: [422, 'That file is not a complete GeoJSON FeatureCollection.'],

@@ -4,6 +4,7 @@ import pLimit from 'p-limit';
 import { refuse } from '../refusal.js';
 
 const HEAP_MB = 1024;
+const SILENCE_MS = 120_000;
 const KEEP_WARM_MS = 10_000;
 const turns = pLimit(3);
 // Starting a thread costs more than reading a small file, and files tend to come one after another.
@@ -48,7 +49,7 @@ export async function* inWorker(module, name, input) {
   const ask = (message) => {
     if (worker.crash) return { crash: worker.crash };
     worker.postMessage(message);
-    return once(worker, 'message').then(
+    return once(worker, 'message', { signal: AbortSignal.timeout(SILENCE_MS) }).then(
       ([reply]) => reply,
       (crash) => ({ crash }),
     );
@@ -57,7 +58,8 @@ export async function* inWorker(module, name, input) {
   try {
     for (;;) {
       const { value, done, refusal, crash } = await pending;
-      if (crash?.code === 'ERR_WORKER_OUT_OF_MEMORY') refuse('file_too_heavy', { field: 'file' });
+      if (['ERR_WORKER_OUT_OF_MEMORY', 'ABORT_ERR'].includes(crash?.code))
+        refuse('file_too_heavy', { field: 'file' });
       if (crash) throw crash;
       if (refusal) refuse(refusal.code, refusal);
       if (done) return;
@@ -66,6 +68,7 @@ export async function* inWorker(module, name, input) {
     }
   } finally {
     if (!(await pending).crash && !(await ask({ stop: true })).crash) putBack(worker);
+    else await worker.terminate();
     endTurn();
   }
 }

@@ -1,5 +1,3 @@
-import { finished } from 'node:stream/promises';
-import { promisify } from 'node:util';
 import readWorkbook from 'read-excel-file/node';
 import yauzl from 'yauzl';
 import { Refusal, refuse } from '../refusal.js';
@@ -7,26 +5,29 @@ import { cellText } from './cells.js';
 import { findHeaderRow, HEAD_ROWS } from './headers.js';
 
 const MOST_UNPACKED_MB = 250;
+// Past about half a million rows read-excel-file slows to a standstill.
+const MOST_ROWS = 300_000;
+const ROW_TAG = /<(\w+:)?row[ >]/g;
 
 /** A small archive can unpack to gigabytes, and can lie about it. yauzl stops at the size that a part declares. */
-async function checkUnpackedSize(bytes) {
-  const archive = await promisify(yauzl.fromBuffer)(bytes);
-  const entries = [];
-  await new Promise((resolve, reject) =>
-    archive
-      .on('entry', (entry) => entries.push(entry))
-      .on('end', resolve)
-      .on('error', reject),
-  );
-  if (entries.reduce((sum, entry) => sum + entry.uncompressedSize, 0) > MOST_UNPACKED_MB * 1024 * 1024)
-    refuse('workbook_too_large', { field: 'file', values: { limit: MOST_UNPACKED_MB } });
-  const open = promisify(archive.openReadStream).bind(archive);
-  for (const entry of entries) await finished((await open(entry)).resume());
+async function checkSize(bytes) {
+  const archive = await yauzl.fromBufferPromise(bytes);
+  const tooLarge = (limit) => refuse('workbook_too_large', { field: 'file', values: { limit } });
+  let unpacked = 0;
+  let rows = 0;
+  for await (const entry of archive.eachEntry()) {
+    unpacked += entry.uncompressedSize;
+    if (unpacked > MOST_UNPACKED_MB * 1024 * 1024) tooLarge(`${MOST_UNPACKED_MB} MB unpacked`);
+    for await (const piece of await archive.openReadStreamPromise(entry)) {
+      rows += piece.toString('latin1').match(ROW_TAG)?.length ?? 0;
+    }
+    if (rows > MOST_ROWS + HEAD_ROWS) tooLarge(`${MOST_ROWS.toLocaleString('en')} rows`);
+  }
 }
 
 async function sheetsOf(bytes) {
   try {
-    await checkUnpackedSize(bytes);
+    await checkSize(bytes);
     return await readWorkbook(bytes);
   } catch (error) {
     throw error instanceof Refusal ? error : new Refusal('unreadable_file', { field: 'file' });
