@@ -104,6 +104,27 @@ test('one photo, a response or a profile can be hidden alone, and its author rea
   assert.equal((await admin.listModerationCases({ status: 'hidden' })).items.length, 3);
 });
 
+test('a profile loses a hidden photo until it is restored, and the case of a replaced photo can be closed', async () => {
+  const { miriam } = await contestedSeat(server);
+  async function setPhoto() {
+    const { url } = await miriam.uploadMedia({ purpose: 'profile', file: await samplePhoto() });
+    await miriam.saveMyProfile({ photoUrl: url });
+    return url;
+  }
+  const shownPhoto = async () => (await server.visitor.getProfile({ profileId: miriam.profileId })).photoUrl;
+  const url = await setPhoto();
+  const photo = { kind: 'photo', subjectId: url.slice(-36) };
+  await decide(photo, 'hide');
+  assert.deepEqual([await shownPhoto(), await statusAt(url)], [null, 404]);
+  await decide(photo, 'restore');
+  assert.equal(await shownPhoto(), url);
+
+  await server.visitor.reportContent({ ...photo, reason: 'abuse' });
+  await setPhoto();
+  await decide(photo, 'keep');
+  assert.deepEqual((await admin.listModerationCases()).items, []);
+});
+
 test('a private upload cannot be reported into the queue', async () => {
   const person = await server.person();
   const subjectId = (await upload(person)).slice(-36);

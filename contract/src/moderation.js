@@ -109,7 +109,7 @@ export const calls = {
     route: 'GET /admin/audit',
     summary: 'List what administrators did, newest first',
     access: admin,
-    input: z.object({ actorId: optional(id), ...pageInput }),
+    input: z.object(pageInput),
     output: pageOf(
       z.object({
         id,

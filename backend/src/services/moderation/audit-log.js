@@ -25,7 +25,6 @@ export function listAuditEntries({ db }, _admin, input) {
     .selectFrom('auditEntries')
     .leftJoin('users', 'users.id', 'auditEntries.actorId')
     .selectAll('auditEntries')
-    .select(['users.name as actorName', subjectName.as('subjectName')])
-    .$if(Boolean(input.actorId), (query) => query.where('actorId', '=', input.actorId));
+    .select(['users.name as actorName', subjectName.as('subjectName')]);
   return pageOf(entries, input, { by: ['auditEntries.createdAt', 'auditEntries.id'] }, withIsoTimes);
 }

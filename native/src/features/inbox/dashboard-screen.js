@@ -8,6 +8,14 @@ import { hasNoInbox, NoInbox, OfficeChoice, useOfficeLine } from './office';
 import { Places } from './places';
 import { WeeklyTrend } from './weekly-trend';
 
+// Each figure opens the inbox at what it counts.
+const COUNTED = {
+  petitions: {},
+  complaints: { tab: 'complaints' },
+  unhandled: { view: 'unhandled' },
+  overdue: { view: 'overdue' },
+};
+
 function durationOf(hours, t) {
   if (hours === null) return t('dashboard.none');
   return hours < 48
@@ -17,7 +25,6 @@ function durationOf(hours, t) {
 
 function Dashboard({ data: { office, offices, counts, firstResponse, weeks, places }, scope, onScope }) {
   const { t } = useTranslation('inbox');
-  const inbox = (params) => ({ pathname: '/inbox', params: { ...scope, ...params } });
   const areaId = scope.constituencyId ?? (office.areas.length === 1 ? office.areas[0].id : undefined);
   return (
     <>
@@ -28,18 +35,16 @@ function Dashboard({ data: { office, offices, counts, firstResponse, weeks, plac
         onChange={onScope}
       />
       <StatRow>
-        <Stat value={counts.petitions} label={t('dashboard.petitions')} href={inbox()} />
-        <Stat
-          value={counts.overdue}
-          label={t('dashboard.overdue')}
-          tone={counts.overdue ? 'danger' : 'ink'}
-          href={inbox({ view: 'overdue' })}
-        />
-        <Stat
-          value={counts.complaints}
-          label={t('dashboard.complaints')}
-          href={inbox({ tab: 'complaints' })}
-        />
+        {Object.entries(COUNTED).map(([name, params]) => (
+          <Stat
+            key={name}
+            value={counts[name]}
+            label={t(`dashboard.${name}`)}
+            tone={name === 'overdue' && counts.overdue ? 'danger' : 'ink'}
+            href={{ pathname: '/inbox', params: { ...scope, ...params } }}
+            style={{ flexBasis: 140 }}
+          />
+        ))}
       </StatRow>
       <Card>
         <Text variant="label">{t('dashboard.firstResponse')}</Text>

@@ -83,7 +83,12 @@ export function ProfileScreen() {
       title={t('profile')}
       onRefresh={profile.refetch}
       pinned={<OfficialNotice />}
-      actions={profile.data && !isOwn && <ContentMenu kind="profile" id={profileId} />}
+      actions={
+        profile.data &&
+        !isOwn && (
+          <ContentMenu kind="profile" id={profileId} photoUrls={[profile.data.photoUrl].filter(Boolean)} />
+        )
+      }
     >
       <QueryState query={profile}>{(data) => <Profile profile={data} isOwn={isOwn} />}</QueryState>
     </Screen>
