@@ -1,3 +1,23 @@
-export const calls = {};
+import * as z from 'zod';
+import { Complaint } from './complaints.js';
+import { Election } from './election-records.js';
+import { Article } from './news.js';
+import { SurveySummary } from './surveys.js';
+
+export const calls = {
+  getHome: {
+    route: 'GET /home',
+    summary: 'Read all that Home shows; signed in, it is for your constituencies and roles',
+    access: 'public',
+    output: z.object({
+      elections: z.array(Election),
+      complaints: z.array(Complaint),
+      surveys: z.array(SurveySummary),
+      news: z.array(Article),
+      needsTeam: z.boolean().describe('True for a candidate whose teams have no members'),
+      waitingRoleRequests: z.int().describe('For an administrator, counted up to 100'),
+    }),
+  },
+};
 
 export const errors = {};

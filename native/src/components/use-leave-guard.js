@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '@/lib/session';
 import { useConfirm } from './confirm';
 
-export function useLeaveGuard(dirty) {
+export function useLeaveGuard(dirty, words) {
   const { t } = useTranslation();
   const { user } = useSession();
   const navigation = useNavigation();
@@ -13,8 +13,14 @@ export function useLeaveGuard(dirty) {
   const allowed = useRef(false);
 
   usePreventRemove(Boolean(dirty && user), async ({ data }) => {
-    const question = { title: t('leave.title'), text: t('leave.text'), action: t('leave.action'), cancel: t('leave.stay') };
-    if (allowed.current || (await confirm({ ...question, danger: true }))) navigation.dispatch(data.action);
+    const question = {
+      title: t('leave.title'),
+      text: t('leave.text'),
+      action: t('leave.action'),
+      cancel: t('leave.stay'),
+    };
+    if (allowed.current || (await confirm({ ...question, ...words, danger: true })))
+      navigation.dispatch(data.action);
   });
 
   return () => {

@@ -4,7 +4,7 @@ import { Button, Callout } from '@/components';
 import { setPreferences, usePreferences } from '@/lib/preferences';
 
 function promptFor(user, recoveryPutOffBy) {
-  if (user.suspended) return { key: 'suspended', href: '/about', tone: 'danger' };
+  if (user.suspended) return { key: 'suspended', href: '/moderation', tone: 'danger' };
   if (!user.email && !user.phone) return { key: 'contact', href: '/settings/contacts', tone: 'danger' };
   if (user.constituencyRedrawn || user.otherConstituencies.some(({ redrawn }) => redrawn))
     return { key: 'redrawn', href: '/settings/constituencies', tone: 'attention' };

@@ -1,9 +1,79 @@
 import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components';
+import { View } from 'react-native';
+import { Button, Empty, FeedRow, QueryState, Screen, Section } from '@/components';
+import { AccountPrompt } from '@/features/accounts/account-prompts';
 import { useShowsWelcome } from '@/features/accounts/use-shows-welcome';
 import { WelcomeScreen } from '@/features/accounts/welcome-screen';
+import { describeAccount, useModules } from '@/features/menu/modules';
+import { useCall } from '@/lib/query';
+import { useSession } from '@/lib/session';
+import { HomeFeed } from './home-feed';
+import { Tiles } from './tiles';
+import { UpcomingElections } from './upcoming-elections';
+
+const QUESTIONS = [
+  { key: 'if', icon: 'user-check', href: '/vote/eligibility' },
+  { key: 'when', icon: 'calendar', href: '/vote/dates' },
+  { key: 'where', icon: 'map-pin', href: '/map' },
+  { key: 'how', icon: 'book-open', href: '/vote' },
+];
+// These have a section or a question of their own above.
+const LINKED_ABOVE = ['complaints', 'news', 'vote', 'dates', 'map'];
+
+function Work({ tiles, home }) {
+  const { t } = useTranslation('home');
+  if (tiles.length === 0) return null;
+  return (
+    <Section title={t('groups.work')}>
+      {home?.waitingRoleRequests > 0 && (
+        <FeedRow
+          icon="key"
+          tone="attention"
+          title={t('roleRequests', { count: home.waitingRoleRequests })}
+          href="/admin/role-requests"
+        />
+      )}
+      <Tiles tiles={tiles} />
+      {home?.needsTeam && (
+        <Empty compact title={t('team.empty')} action={{ label: t('team.action'), href: '/teams' }} />
+      )}
+    </Section>
+  );
+}
+
+function Home() {
+  const { t } = useTranslation('home');
+  const { user } = useSession();
+  const query = useCall('getHome');
+  const tiles = useModules().flatMap((group) =>
+    group.entries.map((entry) => ({
+      ...entry,
+      isWork: group.key === 'work',
+      label: t(`modules.${entry.key}`),
+    })),
+  );
+  return (
+    <Screen
+      back={false}
+      title={user ? t('greeting', { name: user.name }) : t('common:appName')}
+      subtitle={user && describeAccount(user, t)}
+      actions={!user && <Button small variant="quiet" label={t('common:signIn')} href="/sign-in" />}
+      onRefresh={query.refetch}
+    >
+      {user && <AccountPrompt user={user} />}
+      <QueryState query={query}>{({ elections }) => <UpcomingElections elections={elections} />}</QueryState>
+      <View className="mt-1">
+        <Tiles tiles={QUESTIONS.map((tile) => ({ ...tile, label: t(`questions.${tile.key}`) }))} />
+      </View>
+      <Work tiles={tiles.filter(({ isWork }) => isWork)} home={query.data} />
+      {query.data && <HomeFeed home={query.data} user={user} />}
+      <Section title={t('more')}>
+        <Tiles tiles={tiles.filter(({ key, isWork }) => !isWork && !LINKED_ABOVE.includes(key))} />
+      </Section>
+    </Screen>
+  );
+}
 
 export function HomeScreen() {
-  const { t } = useTranslation('home');
-  return useShowsWelcome() ? <WelcomeScreen /> : <Screen title={t('tabs.home')} back={false} />;
+  return useShowsWelcome() ? <WelcomeScreen /> : <Home />;
 }

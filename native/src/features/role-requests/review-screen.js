@@ -1,16 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Callout, Gallery, MenuGroup, QueryState, Row, Screen, Section, toast } from '@/components';
-import { errorMessage } from '@/lib/api';
+import { Callout, Gallery, MenuGroup, QueryState, Row, Screen, Section } from '@/components';
+import { showFailure } from '@/components/show-failure';
 import { downloadCall } from '@/lib/files';
 import { useCall } from '@/lib/query';
 import { Decision } from './decision';
 import { RequestRow } from './request-row';
 
 const download = (url, number) =>
-  downloadCall('getMedia', { mediaId: url.split('/').pop() }, `proof-${number}.pdf`).catch((error) =>
-    toast(errorMessage(error), 'danger'),
-  );
+  downloadCall('getMedia', { mediaId: url.split('/').pop() }, `proof-${number}.pdf`).catch(showFailure);
 
 function Request({ request }) {
   const { t } = useTranslation('accounts');

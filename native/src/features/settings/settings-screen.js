@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { Button, MenuGroup, Row, Screen, Section, Segmented, toast } from '@/components';
+import { Button, MenuGroup, Row, Screen, Section, Segmented } from '@/components';
+import { showFailure } from '@/components/show-failure';
 import { useSignOut } from '@/features/accounts/sign-out';
-import { errorMessage } from '@/lib/api';
 import { downloadCall } from '@/lib/files';
 import { setPreferences, usePreferences } from '@/lib/preferences';
 import { useSession } from '@/lib/session';
 
 const THEMES = ['system', 'light', 'dark'];
 
-const downloadData = () =>
-  downloadCall('exportMe', {}, 'my-data.json').catch((error) => toast(errorMessage(error), 'danger'));
+const downloadData = () => downloadCall('exportMe', {}, 'my-data.json').catch(showFailure);
 
 function AccountGroups({ user }) {
   const { t } = useTranslation('settings');
@@ -42,6 +41,7 @@ function AccountGroups({ user }) {
           href="/settings/recovery"
         />
         <Row icon="slash" label={t('blocked')} href="/settings/blocked" />
+        <Row icon="shield" label={t('moderation')} href="/moderation" />
       </MenuGroup>
     </>
   );

@@ -1,14 +1,15 @@
 import { GRANTED_ROLES } from '@election-platform/contract/accounts';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { MenuGroup, QueryState, Row, Screen, Section, Text, toast, Toggle, useConfirm } from '@/components';
+import { MenuGroup, QueryState, Row, Screen, Section, Text, Toggle, useConfirm } from '@/components';
+import { showFailure } from '@/components/show-failure';
 import { SecretCode } from '@/features/accounts/secret-code';
-import { errorMessage } from '@/lib/api';
+import { SuspendButton } from '@/features/moderation/suspend-button';
 import { formatDay } from '@/lib/format';
 import { useAction, useCall } from '@/lib/query';
 import { AccountRow } from './account-row';
 
-const OUTCOME = { onError: (error) => toast(errorMessage(error), 'danger') };
+const OUTCOME = { onError: showFailure };
 
 function Account({ account }) {
   const { t } = useTranslation('accounts');
@@ -72,6 +73,7 @@ function Account({ account }) {
           />
         ))}
       </Section>
+      {!account.suspended && !account.roles.includes('admin') && <SuspendButton userId={account.id} />}
     </>
   );
 }

@@ -1,0 +1,49 @@
+import { trendingComplaints } from '../complaints/trending.js';
+import { upcomingElections } from '../elections/elections.js';
+import { newsForHome } from '../news/articles.js';
+import { surveysForHome } from '../surveys/answering.js';
+
+const SHOWN = { elections: 6, complaints: 3, surveys: 3, news: 12 };
+const MOST_COUNTED = 100;
+
+async function needsTeam(q, user) {
+  if (!user?.roles.includes('candidate')) return false;
+  const member = await q
+    .selectFrom('teams')
+    .innerJoin('teamMembers', 'teamMembers.teamId', 'teams.id')
+    .select('teamMembers.id')
+    .where('teams.ownerId', '=', user.id)
+    .limit(1)
+    .executeTakeFirst();
+  return !member;
+}
+
+async function waitingRoleRequests(q, user) {
+  if (!user?.roles.includes('admin')) return 0;
+  return (
+    await q
+      .selectFrom('roleRequests')
+      .select('id')
+      .where('status', '=', 'pending')
+      .limit(MOST_COUNTED)
+      .execute()
+  ).length;
+}
+
+function electionsFor(ctx, areaIds) {
+  return ctx.cache.get(`home elections ${areaIds}`, { tag: 'official' }, () =>
+    upcomingElections(ctx, { areaIds, limit: SHOWN.elections }),
+  );
+}
+
+export async function getHome(ctx, user) {
+  const q = ctx.db.read;
+  return {
+    elections: await electionsFor(ctx, user?.areaIds ?? []),
+    complaints: await trendingComplaints(q, user, SHOWN.complaints),
+    surveys: user ? await surveysForHome(ctx, user, SHOWN.surveys) : [],
+    news: await newsForHome(ctx, SHOWN.news),
+    needsTeam: await needsTeam(q, user),
+    waitingRoleRequests: await waitingRoleRequests(q, user),
+  };
+}

@@ -1,0 +1,22 @@
+import { View } from 'react-native';
+import { Card, Icon, Text } from '@/components';
+import { useIsWide } from '@/lib/theme';
+
+/** A grid of links. Each tile is `{ key, icon, label, href }`. */
+export function Tiles({ tiles }) {
+  const width = useIsWide() ? 'w-1/4' : 'w-1/2';
+  return (
+    <View className="-m-1 flex-row flex-wrap">
+      {tiles.map(({ key, icon, label, href }) => (
+        <View key={key} className={`p-1 ${width}`}>
+          <Card padded={false} href={href} className="min-h-14 grow flex-row items-center gap-2.5 px-3 py-2">
+            <Icon name={icon} size={20} tone="positive" />
+            <Text variant="label" className="flex-1">
+              {label}
+            </Text>
+          </Card>
+        </View>
+      ))}
+    </View>
+  );
+}
