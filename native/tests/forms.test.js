@@ -63,3 +63,12 @@ test('a draft comes back with its photo, to its author alone, until it is cleare
   expect((await openDraft()).draft).toBeNull();
   expect(filesIn(Paths.document)).toEqual([]);
 });
+
+test("the form's summary goes once the last problem is fixed", async () => {
+  const { result } = renderHook(() => useCallForm('register', { defaultValues: { ...typed, password: '' } }));
+  await act(result.current.submit(jest.fn()));
+  expect(result.current.formError).toMatch(/another look/);
+
+  await act(async () => result.current.setValue('password', typed.password, { shouldValidate: true }));
+  expect(result.current.formError).toBeNull();
+});

@@ -27,6 +27,8 @@ export function useCallForm(callOrSchema, { toInput = (values) => values, fieldF
   function resolver(values) {
     const { problems } = check(values);
     const errors = {};
+    // Checks run again as the person types, so the summary goes with the last problem.
+    if (!problems) setFormError(null);
     for (const [name, message] of placed(problems ?? {})) {
       set(errors, name, { ...get(errors, name), type: 'contract', message });
     }

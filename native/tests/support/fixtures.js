@@ -10,7 +10,7 @@ const TEXT = {
 
 // Fields whose schema says only "text" or "anything", but which screens read as something narrower.
 const NAMED = [
-  [/^nextCursor$/, null],
+  [/^(opens|closes)$/, '08:00'],
   [/^timeZone$/, 'UTC'],
   [/^currency$/, 'EUR'],
   [/^fee$/, '12.50'],
@@ -19,8 +19,29 @@ const NAMED = [
   [/Urls?$|^url$/, `/api/media/${randomUUID()}`],
 ];
 
+const RING = [
+  [0, 0],
+  [1, 0],
+  [1, 1],
+  [0, 0],
+];
+const WHOLE = {
+  nextCursor: null,
+  geometry: { type: 'Polygon', coordinates: [RING] },
+  topology: {
+    type: 'Topology',
+    arcs: [RING],
+    objects: { areas: { type: 'GeometryCollection', geometries: [{ type: 'Polygon', arcs: [[0]] }] } },
+  },
+};
+
+const propertiesOf = ({ properties, propertyNames, additionalProperties }) =>
+  properties
+    ? Object.entries(properties)
+    : (propertyNames?.enum ?? []).map((key) => [key, additionalProperties]);
+
 function sample(schema, name = '') {
-  if (name === 'nextCursor') return null;
+  if (name in WHOLE) return WHOLE[name];
   if ('const' in schema) return schema.const;
   if (schema.enum) return schema.enum[0];
   if (schema.anyOf ?? schema.oneOf) return sample((schema.anyOf ?? schema.oneOf)[0], name);
@@ -28,9 +49,7 @@ function sample(schema, name = '') {
 
   switch ([schema.type].flat()[0]) {
     case 'object':
-      return Object.fromEntries(
-        Object.entries(schema.properties ?? {}).map(([key, part]) => [key, sample(part, key)]),
-      );
+      return Object.fromEntries(propertiesOf(schema).map(([key, part]) => [key, sample(part, key)]));
     case 'array':
       return (schema.prefixItems ?? [schema.items ?? {}])
         .map((part) => sample(part, name))
