@@ -1,3 +1,4 @@
+import { TOPICS } from '@election-platform/contract/guide-rules';
 import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
 
@@ -27,6 +28,7 @@ const RING = [
 ];
 const WHOLE = {
   nextCursor: null,
+  pins: [[1, 1, 1]],
   geometry: { type: 'Polygon', coordinates: [RING] },
   topology: {
     type: 'Topology',
@@ -35,24 +37,30 @@ const WHOLE = {
   },
 };
 
+// Lists that the server always sends whole.
+const LENGTHS = { weeks: 2, parts: TOPICS.length };
+
+const itemsOf = ({ prefixItems, items = {}, minItems }, name) =>
+  prefixItems ?? Array(LENGTHS[name] ?? (minItems || 1)).fill(items);
+
 const propertiesOf = ({ properties, propertyNames, additionalProperties }) =>
   properties
     ? Object.entries(properties)
     : (propertyNames?.enum ?? []).map((key) => [key, additionalProperties]);
 
-function sample(schema, name = '') {
+function sample(schema, name = '', place = 0) {
   if (name in WHOLE) return WHOLE[name];
   if ('const' in schema) return schema.const;
-  if (schema.enum) return schema.enum[0];
+  if (schema.enum) return schema.enum[place % schema.enum.length];
   if (schema.anyOf ?? schema.oneOf) return sample((schema.anyOf ?? schema.oneOf)[0], name);
   if (schema.allOf && !schema.type) return Object.assign({}, ...schema.allOf.map((part) => sample(part)));
 
   switch ([schema.type].flat()[0]) {
     case 'object':
-      return Object.fromEntries(propertiesOf(schema).map(([key, part]) => [key, sample(part, key)]));
+      return Object.fromEntries(propertiesOf(schema).map(([key, part]) => [key, sample(part, key, place)]));
     case 'array':
-      return (schema.prefixItems ?? [schema.items ?? {}])
-        .map((part) => sample(part, name))
+      return itemsOf(schema, name)
+        .map((part, index) => sample(part, name, index))
         .filter((item) => item !== null);
     case 'string':
       return (
