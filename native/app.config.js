@@ -41,7 +41,6 @@ module.exports = {
       'READ_EXTERNAL_STORAGE',
       'READ_MEDIA_IMAGES',
       'READ_MEDIA_VIDEO',
-      'RECEIVE_BOOT_COMPLETED',
       'SYSTEM_ALERT_WINDOW',
     ].map((name) => `android.permission.${name}`),
     // Android's pushes need this file, with or without crash reports.

@@ -35,6 +35,8 @@ const ANDROID_PERMISSIONS = [
   'CAMERA',
   'INTERNET',
   'POST_NOTIFICATIONS',
+  // Key-date reminders are set again after a restart.
+  'RECEIVE_BOOT_COMPLETED',
   'VIBRATE',
   // On Android 9 and older the picker opens no camera without it. Later versions never ask.
   'WRITE_EXTERNAL_STORAGE',

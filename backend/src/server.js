@@ -6,7 +6,7 @@ import { featureModules } from './platform/modules.js';
 
 const DRAIN_MS = 10_000;
 
-export async function jobDefinitions() {
+async function jobDefinitions() {
   return Object.assign({}, ...(await featureModules('jobs.js')).map((module) => module.jobs));
 }
 

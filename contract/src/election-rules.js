@@ -18,7 +18,7 @@ export const daysUntil = ({ date, timeZone }, now) =>
 
 export const electionStatus = (election, now) => (daysUntil(election, now) < 0 ? 'past' : 'upcoming');
 
-export const seatsOf = (constituency, winnerCount) => constituency.seats ?? Math.max(1, winnerCount);
+const seatsOf = (constituency, winnerCount) => constituency.seats ?? Math.max(1, winnerCount);
 
 /** The ballots that count towards turnout. Where voters mark several names, votes say nothing of ballots. */
 export function ballotsOf(constituency, { totalVotes, winnerCount }) {

@@ -20,7 +20,7 @@ function typedNumber(value) {
 }
 
 /** Numbers arrive as text from forms and query strings, in any script's digits. */
-export const decimal = (min, max) => z.preprocess(typedNumber, z.number().min(min).max(max));
+const decimal = (min, max) => z.preprocess(typedNumber, z.number().min(min).max(max));
 export const integer = (min, max) => z.preprocess(typedNumber, z.int().min(min).max(max));
 export const flag = z.union([z.boolean(), z.stringbool()]);
 

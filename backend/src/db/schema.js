@@ -3,9 +3,9 @@ import { sql } from 'kysely';
 // Column kinds. Every column is NOT NULL unless wrapped in `nullable`.
 export const text = { type: 'text' };
 export const key = { type: 'text', primary: true };
-/** Whole numbers, and times in milliseconds. */
 export const integer = { type: 'bigint' };
-export const time = integer;
+/** Milliseconds since 1970. */
+export const time = { type: 'bigint' };
 export const real = { type: 'double precision' };
 /** Booleans are 0 or 1, since SQLite cannot bind any other kind. */
 export const flag = { type: 'smallint', initial: 0 };

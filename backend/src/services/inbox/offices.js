@@ -5,7 +5,7 @@ import { representatives } from '../profiles/candidacies.js';
 import { ownersWhoAllow } from '../teams/standing.js';
 
 /** The inboxes that a user may read: their own first, then those of the candidates whom they aid. */
-export async function officesOf(q, user) {
+async function officesOf(q, user) {
   const owners = [user.id, ...(await ownersWhoAllow(q, user.id, 'readsInbox'))];
   const links = await representatives(q)
     .innerJoin('areas', 'areas.id', 'candidacies.areaId')
@@ -36,7 +36,7 @@ export async function officesOf(q, user) {
   return offices.sort((a, b) => b.isCandidate - a.isCandidate);
 }
 
-export function chooseOffice(offices, { profileId, areaId }) {
+function chooseOffice(offices, { profileId, areaId }) {
   const fits = (office) =>
     (!profileId || office.profileId === profileId) &&
     (!areaId || office.areas.some(({ id }) => id === areaId));

@@ -32,7 +32,7 @@ export async function chainAbove(q, team, seat) {
 }
 
 /** A query for the `userId` of everyone who has joined in a branch, its head included. */
-export function branchUsers(q, branch) {
+function branchUsers(q, branch) {
   return q.selectFrom('teamMembers').select('userId').where(inBranch(branch)).where('userId', 'is not', null);
 }
 

@@ -1,5 +1,5 @@
 // Browsers get no pushes; the feed and the socket carry the same notices.
 export const startPush = () => () => {};
 export const pushStatus = async () => 'unavailable';
-export const enablePush = pushStatus;
+export const enablePush = () => pushStatus();
 export const usePushTaps = () => {};

@@ -1,0 +1,19 @@
+export default {
+  workspaces: {
+    '.': {
+      // The server finds these by name, and workers load the last three by address.
+      entry: [
+        'backend/src/{routes,pages,commands,db/migrations,demo/parts}/*.js',
+        'backend/src/services/*/{jobs,personal-data,media-access,notice-titles}.js',
+        'backend/src/platform/tables/{worker-thread,records}.js',
+        'backend/src/services/imports/plan/{plan,suggestions}.js',
+      ],
+    },
+    contract: { includeEntryExports: true },
+    native: {
+      entry: ['src/**/*.web.js', 'public/sw.js', 'tests/support/{setup,no-styles}.js'],
+      // The first comes with Expo. The second is named in app.config.js only when Firebase's files exist.
+      ignoreDependencies: ['babel-preset-expo', 'expo-build-properties'],
+    },
+  },
+};
