@@ -68,8 +68,8 @@ test('a complaint in Hendon gathers 50 supports and is answered by an approved c
   await choose(author, 'Add photos', ['photos/Landscape_6.jpg', 'photos/HMD_Nokia_8.3_5G.jpg']);
   await button(author, 'Remove photo 2').waitFor();
   await reviewAndSend(author);
-  await expect(shown(author, '0 supports')).toBeVisible();
-  await expect.poll(async () => (await visitor.listComplaints()).items[0].photoUrls.length).toBe(2);
+  await expect(shown(author, '0 supports', { exact: true })).toBeVisible();
+  await expect.poll(async () => (await visitor.listComplaints()).items[0]?.photoUrls.length).toBe(2);
 
   const [{ id: complaintId, constituencyId }] = (await visitor.listComplaints()).items;
   for (let count = 0; count < 50; count++) {
