@@ -35,6 +35,9 @@ export const DAYS_BETWEEN_MOVES = 30;
 const password = z.string().min(8).max(200);
 const currentPassword = z.string().min(1).max(200);
 export const personName = text(1, 100);
+const deviceKey = optional(id).describe(
+  'A random id that the device keeps. Once it has signed in to an account, strangers’ guesses do not count against it',
+);
 const grantedRole = z.enum(GRANTED_ROLES);
 
 const User = z.object({
@@ -72,6 +75,7 @@ const newAccount = {
   name: personName,
   ...contact,
   password,
+  deviceKey,
   constituencyId: optional(id),
   acceptTerms: z.literal(true, 'terms_needed'),
 };
@@ -89,7 +93,7 @@ export const calls = {
     route: 'POST /auth/login',
     summary: 'Sign in',
     access: 'public',
-    input: z.object({ ...contact, password: currentPassword }).check(someContact),
+    input: z.object({ ...contact, password: currentPassword, deviceKey }).check(someContact),
     output: Session,
   },
   logout: {
@@ -102,7 +106,7 @@ export const calls = {
     route: 'POST /auth/reset',
     summary: "Set a new password with your recovery code or an administrator's reset code",
     access: 'public',
-    input: z.object({ ...contact, code: text(1, 100), password }).check(someContact),
+    input: z.object({ ...contact, code: text(1, 100), password, deviceKey }).check(someContact),
     output: Session,
   },
   setUpAdmin: {

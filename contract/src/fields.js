@@ -8,8 +8,11 @@ const isStorable = (value) => !/[\0\p{Surrogate}]/u.test(value);
 export const id = z.guid().toLowerCase();
 /** The client-made id that lets a write be sent again without a second effect. */
 export const replayId = id.optional();
-export const time = z.iso.datetime({ offset: true });
-export const day = z.iso.date();
+// A zone's offset, or a reminder the day before, must not carry a time out of the four-digit years.
+export const time = z.iso
+  .datetime({ offset: true })
+  .refine((value) => /^(?!0000|9999)/.test(value), 'bad_time');
+export const day = z.iso.date().refine((value) => /^[12]/.test(value), 'bad_date');
 
 export const text = (min, max) => z.string().trim().min(min).max(max).refine(isStorable, 'unstorable_text');
 

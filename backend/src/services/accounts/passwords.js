@@ -57,7 +57,7 @@ export function resetPassword(ctx, _visitor, input, { ip }) {
         .executeTakeFirst();
       if (!reset) refuse('wrong_code', { field: 'code' });
       await endSessions(tx, reset.id);
-      return startSession(tx, reset.id);
+      return startSession(tx, reset.id, input.deviceKey);
     });
   });
 }

@@ -1,5 +1,6 @@
 import { HOUR } from '@election-platform/contract/limits';
 import { hashToken, newToken } from '../../platform/secrets.js';
+import { rememberDevice } from './known-devices.js';
 import { loadUser, userChanged, viewOfUser } from './users.js';
 
 const KEEP = { tag: (user) => user.id, lifetime: HOUR };
@@ -20,7 +21,8 @@ export function userOfToken({ db, cache }, token) {
   });
 }
 
-export async function startSession(tx, userId) {
+export async function startSession(tx, userId, deviceKey) {
+  if (deviceKey) await rememberDevice(tx, userId, deviceKey);
   const token = newToken();
   await tx
     .insertInto('sessions')

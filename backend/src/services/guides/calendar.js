@@ -8,7 +8,8 @@ const STATUSES = { scheduled: 'CONFIRMED', postponed: 'TENTATIVE', cancelled: 'C
 export async function downloadCalendar(ctx, _visitor, { electionId, reminders }) {
   const { election, items } = await getKeyDates(ctx, null, { electionId });
   const calendar = ical({
-    name: election.title,
+    // The library escapes an event's texts, but writes the calendar's name as it is given.
+    name: election.title.replace(/\s+/g, ' '),
     prodId: { company: 'election-platform', product: 'key-dates' },
   });
   const title =

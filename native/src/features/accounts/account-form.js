@@ -5,6 +5,7 @@ import { AreaField } from '@/features/areas/area-field';
 import { api } from '@/lib/api';
 import { useCallForm } from '@/lib/form';
 import { ContactField, ONE_CONTACT } from './contact-field';
+import { withDeviceKey } from './device-key';
 
 const BLANK = { name: '', contact: '', password: '', constituencyId: '', acceptTerms: false };
 
@@ -18,7 +19,7 @@ export function AccountForm({ title, action, code, intro, onSession, children })
     toInput: (values) => ({ ...ONE_CONTACT.toInput(values), code }),
   });
   const { control } = form;
-  const submit = form.submit(async (input) => onSession(await api[call](input)));
+  const submit = form.submit(async (input) => onSession(await api[call](await withDeviceKey(input))));
 
   const footer = (
     <>

@@ -4,6 +4,7 @@ import { api } from '@/lib/api';
 import { useCallForm } from '@/lib/form';
 import { startSession } from '@/lib/session';
 import { ContactField, ONE_CONTACT } from './contact-field';
+import { withDeviceKey } from './device-key';
 import { useReturn } from './use-return';
 
 export function ResetScreen() {
@@ -14,7 +15,7 @@ export function ResetScreen() {
     defaultValues: { contact: '', code: '', password: '' },
   });
   const submit = form.submit(async (input) => {
-    await startSession(await api.resetPassword(input));
+    await startSession(await api.resetPassword(await withDeviceKey(input)));
     toast(t('reset.done'));
   });
 

@@ -4,6 +4,7 @@ import { api } from '@/lib/api';
 import { useCallForm } from '@/lib/form';
 import { startSession, useSession } from '@/lib/session';
 import { ContactField, ONE_CONTACT } from './contact-field';
+import { withDeviceKey } from './device-key';
 import { useReturn } from './use-return';
 
 export function SignInScreen() {
@@ -11,7 +12,7 @@ export function SignInScreen() {
   const expired = useSession((session) => session.expired);
   const switchTo = useReturn();
   const form = useCallForm('login', { ...ONE_CONTACT, defaultValues: { contact: '', password: '' } });
-  const submit = form.submit(async (input) => startSession(await api.login(input)));
+  const submit = form.submit(async (input) => startSession(await api.login(await withDeviceKey(input))));
 
   const footer = (
     <>

@@ -1,0 +1,117 @@
+// The team's limits are in team-tree.test.js, a feed's size and redirects in news.test.js, and the
+// upload quota in media.test.js.
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { after, test } from 'node:test';
+import pLimit from 'p-limit';
+import sharp from 'sharp';
+import { clientFor } from '../support/client.js';
+import { WATER_MAIN } from '../support/complaints.js';
+import { emptyDeployment } from '../support/deployment.js';
+import { FEEDS_ON_LOOPBACK, startFeedSite } from '../support/feed-site.js';
+import { PASSWORD } from '../support/fixtures.js';
+import { newElection } from '../support/imports.js';
+import { eventually } from '../support/ports.js';
+import { serverProcess } from '../support/processes.js';
+import { swollenWorkbook } from '../support/swollen-workbook.js';
+
+const MB = 2 ** 20;
+const url = process.env.TEST_DATABASE_URL;
+const deployment = await emptyDeployment(url && { url }, FEEDS_ON_LOOPBACK);
+const server = await serverProcess(deployment.env, { nodeFlags: ['--max-old-space-size=512'] });
+const site = await startFeedSite({ '/endless': (_req, res) => res.writeHead(200).write('<rss>') });
+after(() => server.stop().then(site.close).then(deployment.remove));
+
+const visitor = clientFor(server.url);
+const { area, admin, candidate, citizen } = await deployment.inside(async (_ctx, fixtures) => {
+  const home = await fixtures.area();
+  return {
+    area: home,
+    admin: await fixtures.admin(),
+    candidate: await fixtures.candidate({ area: home }),
+    citizen: await fixtures.person({ area: home }),
+  };
+}, server.url);
+const election = await newElection({ visitor }, admin);
+const complaint = { ...WATER_MAIN, constituencyId: area.id };
+// Added first, so that its 15 seconds pass beside the other tests.
+await admin.addNewsSource({ name: 'Endless', feedUrl: `${site.url}/endless` });
+
+function assertRefused({ status, body }, wanted, limit) {
+  assert.equal(status, wanted, JSON.stringify(body));
+  assert.match([body.error.message, ...Object.values(body.error.fields ?? {})].join(' '), limit);
+}
+
+const times = (count, work) => pLimit(16).map(Array.from({ length: count }), work);
+
+/** The three calls that read a spreadsheet. */
+async function importsOf(file) {
+  const { id: teamId } = await candidate.createTeam({ name: 'Campaign' });
+  return [
+    await election.attempt('constituencies', file),
+    await candidate.attempt('importVoters', { file }),
+    await candidate.attempt('importMembers', { teamId, file }),
+  ];
+}
+
+test('a JSON body over 256 KB is refused', async () => {
+  assertRefused(
+    await citizen.attempt('createComplaint', { ...complaint, body: 'x'.repeat(256 * 1024) }),
+    413,
+    /256 KB/,
+  );
+});
+
+test('a photo over 20 MB or 100 megapixels is refused, and so is a fifth photo', async () => {
+  const upload = (file) => citizen.attempt('uploadMedia', { purpose: 'complaint', file });
+  assertRefused(await upload(Buffer.alloc(20 * MB + 1)), 413, /20 MB/);
+  const vast = sharp({ create: { width: 10_001, height: 10_000, channels: 3, background: '#000' } });
+  assertRefused(await upload(await vast.jpeg({ optimiseCoding: false }).toBuffer()), 422, /100 megapixels/);
+  const photoUrls = Array.from({ length: 5 }, () => `/api/media/${randomUUID()}`);
+  assertRefused(await citizen.attempt('createComplaint', { ...complaint, photoUrls }), 422, /at most 4/);
+});
+
+test('an imported file over 100 MB or 1,000,000 rows is refused', async () => {
+  assertRefused(await election.attempt('constituencies', Buffer.alloc(100 * MB + 1)), 413, /100 MB/);
+  const file = `name,serialNo,constituencyCode\n${'a,1,b\n'.repeat(1_000_001)}`;
+  assertRefused(await candidate.attempt('importVoters', { file }), 413, /1,000,000/);
+});
+
+test('a small workbook that unpacks past the heap is refused, also when it lies about its size', async () => {
+  const workbook = swollenWorkbook(600 * MB);
+  assert.ok(workbook().length < 5 * MB);
+  for (const reply of await importsOf(workbook())) assertRefused(reply, 413, /250 MB unpacked/);
+  for (const reply of await importsOf(workbook(1000))) assert.equal(reply.body.error.code, 'unreadable_file');
+});
+
+test('a page of over 100 items is refused', async () => {
+  assertRefused(await visitor.attempt('listComplaints', { limit: 101 }), 422, /100 or less/);
+});
+
+test('an account is stopped at 300 writes a minute, and its neighbour is not', async () => {
+  const replies = await times(301, () => citizen.attempt('markNotificationsRead'));
+  const stopped = replies.find(({ status }) => status !== 200);
+  assertRefused(stopped, 429, /300 in 1 min/);
+  assert.ok(Number(stopped.headers.get('retry-after')) > 0);
+  await candidate.markNotificationsRead();
+});
+
+test('a town behind one address can register 1,000 people, and is stopped at 3,000 tries', async () => {
+  const account = { name: 'Neighbour', password: PASSWORD, acceptTerms: true };
+  await times(1000, () => visitor.register({ ...account, email: `${randomUUID()}@example.org` }));
+  // A number that is refused counts as a try, and costs no hash.
+  const tryAgain = () => visitor.attempt('register', { ...account, phone: '000' });
+  await times(2000, tryAgain);
+  assertRefused(await tryAgain(), 429, /3000 in 10 min/);
+});
+
+test('a feed that never ends is given up after 15 seconds', async () => {
+  const errorOf = async () => (await admin.listNewsSources()).items[0].error;
+  await eventually('the feed', errorOf);
+  assert.match(await errorOf(), /15 s/);
+});
+
+test('the server outlived it all, and logged no fault', async () => {
+  assert.equal((await visitor.health()).ok, true);
+  assert.doesNotMatch(server.output, /"level":50/);
+});

@@ -1,0 +1,49 @@
+import { surveyInput } from '../surveys.js';
+import { GIG, onNew, unique } from './makers.js';
+import { ABOVE_WORKER, ACTIVE, each, except, OFFICE, POSTERS, SIGNED_IN, SURVEYORS } from './readers.js';
+
+const CANDIDATE = ['candidate'];
+const OBSERVER = ['observer'];
+const leadsBranch = ({ cast }) => ({ targetKind: 'subtree', targetId: cast.lead.memberId });
+const candidatesList = ({ cast }) => ({ ownerId: cast.candidate.id });
+
+export const outreachCalls = {
+  ...each(SIGNED_IN, 'listAlertTargets listSentAlerts listEligibleSurveys getSurvey listGigs getGig'),
+  previewAlert: [ABOVE_WORKER, leadsBranch],
+  sendAlert: [ABOVE_WORKER, (scene) => ({ ...leadsBranch(scene), text: 'Meet at noon' })],
+  getAlert: [['candidate', 'lead', 'worker']],
+  muteSender: [['lead', 'worker'], {}, { refusal: 409 }],
+  unmuteSender: [SIGNED_IN, ({ cast }) => ({ senderId: cast.candidate.id })],
+
+  ...each(SURVEYORS, 'listMySurveys getSurveyTrend'),
+  createSurvey: [
+    SURVEYORS,
+    ({ server }) => surveyInput(server, { target: { ageMin: 18, themes: ['health'] } }),
+  ],
+  updateSurvey: [CANDIDATE, onNew('draftSurvey', { title: 'Private draft survey, again' })],
+  deleteSurvey: [CANDIDATE, onNew('draftSurvey')],
+  publishSurvey: [CANDIDATE, ({ make }) => make.draftSurvey('Ready to go')],
+  answerSurvey: [ACTIVE, onNew('survey', { answers: { buses: 'Yes' } })],
+  getSurveyResults: [CANDIDATE, { by: 'gender' }],
+
+  createGig: [POSTERS, GIG],
+  closeGig: [OBSERVER, onNew('gig')],
+  applyForGig: [except(ACTIVE, 'observer'), onNew('gig')],
+  listGigApplications: [OBSERVER],
+  acceptGigApplication: [OBSERVER, onNew('application')],
+  declineGigApplication: [OBSERVER, onNew('application')],
+  // Each gets their own reports, which for most is none: the secrets check that it is no more.
+  listGigReports: [SIGNED_IN],
+
+  listVoters: [OFFICE, candidatesList],
+  addVoter: [OFFICE, (scene) => ({ ...candidatesList(scene), ...scene.make.voterFields() })],
+  updateVoter: [OFFICE, { contactStatus: 'contacted' }],
+  deleteVoter: [OFFICE, onNew('voter')],
+  importVoters: [
+    OFFICE,
+    (scene) => ({
+      ...candidatesList(scene),
+      file: `name,serialNo,constituencyCode\nPrivate voter,${unique()},R1\n`,
+    }),
+  ],
+};
