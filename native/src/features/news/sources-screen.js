@@ -11,10 +11,9 @@ import {
   SwitchField,
   Text,
   TextField,
-  toast,
   useConfirm,
 } from '@/components';
-import { errorMessage } from '@/lib/api';
+import { showFailure } from '@/components/show-failure';
 import { useCallForm } from '@/lib/form';
 import { formatAge } from '@/lib/format';
 import { useAction, usePagedCall } from '@/lib/query';
@@ -54,7 +53,7 @@ function SourceSheet({ source: { id: sourceId, name = '', feedUrl = '', paused }
   const save = useAction(call, { onSuccess: onClose });
   const remove = useAction('removeNewsSource', {
     onSuccess: onClose,
-    onError: (error) => toast(errorMessage(error), 'danger'),
+    onError: showFailure,
   });
 
   async function askToRemove() {

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Section, Text, toast, Toggle, useConfirm } from '@/components';
+import { Button, Card, Section, Text, Toggle, useConfirm } from '@/components';
+import { showFailure } from '@/components/show-failure';
 import { AreaPicker } from '@/features/areas/area-picker';
-import { errorMessage } from '@/lib/api';
 import { useAction } from '@/lib/query';
 
-const showingFailure = { onError: (error) => toast(errorMessage(error), 'danger') };
+const showingFailure = { onError: showFailure };
 
 export function CandidacyEditor({ profile: { id: profileId, candidacies } }) {
   const { t } = useTranslation('profiles');

@@ -6,6 +6,12 @@ import { OfficialNotice } from '@/features/elections/official-notice';
 import { useCall } from '@/lib/query';
 import { useRecordLines } from './profile-parts';
 
+// An election that is still to come is neither won nor lost.
+const standingOf = (contests) => ({
+  won: contests.filter(({ isWinner }) => isWinner).length,
+  count: contests.filter(({ isWinner, votes }) => isWinner || votes !== null).length,
+});
+
 function Band({ people, children }) {
   return (
     <View className="flex-row gap-3 border-b border-line p-4">
@@ -23,10 +29,7 @@ function Comparison({ people }) {
   const { t } = useTranslation('profiles');
   const recordLines = useRecordLines();
   const factsOf = ({ contests, record, experience, bio, selfPublished }) => [
-    [
-      t('compare.won'),
-      t('compare.wonOf', { won: contests.filter(({ isWinner }) => isWinner).length, count: contests.length }),
-    ],
+    [t('compare.won'), t('compare.wonOf', standingOf(contests))],
     ...recordLines(record),
     [t('experience'), experience.map(({ role }) => role).join('\n') || '–'],
     [t(selfPublished ? 'selfPublished' : 'about'), bio || '–'],

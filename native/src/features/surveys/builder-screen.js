@@ -17,7 +17,7 @@ import {
   useConfirm,
   useLeaveGuard,
 } from '@/components';
-import { errorMessage } from '@/lib/api';
+import { showFailure } from '@/components/show-failure';
 import { useCallForm } from '@/lib/form';
 import { useAction, useCall } from '@/lib/query';
 import { AudienceFields } from './audience-fields';
@@ -104,10 +104,7 @@ function Builder({ draft }) {
       }))
     )
       return;
-    remove.mutate(
-      { surveyId },
-      { onSuccess: () => leave('build.deleted'), onError: (error) => toast(errorMessage(error), 'danger') },
-    );
+    remove.mutate({ surveyId }, { onSuccess: () => leave('build.deleted'), onError: showFailure });
   }
 
   const footer = (

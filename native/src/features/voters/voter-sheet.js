@@ -1,8 +1,8 @@
 import { CONTACT_STATUSES } from '@election-platform/contract/voters';
 import { useTranslation } from 'react-i18next';
-import { Button, ChoiceField, FormError, Sheet, TextField, toast, useConfirm } from '@/components';
+import { Button, ChoiceField, FormError, Sheet, TextField, useConfirm } from '@/components';
+import { showFailure } from '@/components/show-failure';
 import { AreaField } from '@/features/areas/area-field';
-import { errorMessage } from '@/lib/api';
 import { useCallForm } from '@/lib/form';
 import { useAction } from '@/lib/query';
 import { useSession } from '@/lib/session';
@@ -34,7 +34,7 @@ export function VoterSheet({ voter, onClose }) {
   const save = useAction(voterId ? 'updateVoter' : 'addVoter', { onSuccess: onClose });
   const remove = useAction('deleteVoter', {
     onSuccess: onClose,
-    onError: (error) => toast(errorMessage(error), 'danger'),
+    onError: showFailure,
   });
 
   async function askToDelete() {
