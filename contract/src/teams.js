@@ -21,7 +21,7 @@ export const TEAM_LIMITS = { members: 50_000, levels: 20, invitationDays: 30, sh
 export const PERMISSIONS = ['isManager', 'readsInbox', 'usesVoterLists'];
 
 const permissions = (schema) => Object.fromEntries(PERMISSIONS.map((name) => [name, schema]));
-const teamName = z.object({ name: text(2, 80) });
+const teamName = z.object({ name: text(1, 80) });
 const joinCode = z.object({ code: text(1, 200) });
 const reachable = { name: z.string(), phone: z.string().nullable(), email: z.string().nullable() };
 export const areaName = text(0, 100);
@@ -106,7 +106,8 @@ export const calls = {
   },
   listMembers: {
     route: 'GET /teams/:teamId/members',
-    summary: 'List your branch by name; `under` is a member, or "top" for its start; `outsideOf` leaves a branch out',
+    summary:
+      'List your branch by name; `under` is a member, or "top" for its start; `outsideOf` leaves a branch out',
     input: z.object({
       under: optional(z.union([z.literal('top'), id])),
       outsideOf: optional(id),

@@ -10,5 +10,10 @@ export function invoke(ctx, user, name, { file, ...values } = {}) {
   const call = calls[name];
   refuseIf(accessBlocker(call, user));
   const params = Object.fromEntries(call.params.map((param) => [param, values[param]]));
-  return handlers[name](ctx, user, { ...parseInput(call.input, values), ...params, ...(file && { file }) }, { ip: 'local' });
+  return handlers[name](
+    ctx,
+    user,
+    { ...parseInput(call.input, values), ...params, ...(file && { file }) },
+    { ip: 'local' },
+  );
 }

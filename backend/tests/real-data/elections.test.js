@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
+import { gzipSync } from 'node:zlib';
+import { neighbors } from 'topojson-client';
 import { electionOffice } from '../support/imports.js';
 
 const skip = !process.env.REAL_DATA_DIR && 'REAL_DATA_DIR is not set';
@@ -89,6 +91,20 @@ test(
     assert.deepEqual(again.changes, { added: 0, updated: 0, unchanged: 4515, corrected: 0 });
     const profiles = office.server.ctx.db.read.selectFrom('profiles').select('id');
     assert.equal((await profiles.where('name', '=', 'Niko Omilana').execute()).length, 11);
+  },
+);
+
+test(
+  'the UK overview is under 150 KB compressed, and neighbours share their borders',
+  { skip },
+  async (t) => {
+    const overview = await office.server.visitor.getOverview({ electionId: uk.id });
+    const bytes = gzipSync(JSON.stringify(overview)).length;
+    t.diagnostic(`${bytes} bytes`);
+    assert.ok(bytes <= 150_000);
+    const names = overview.constituencies.map(({ name }) => name);
+    const beside = neighbors(overview.topology.objects.areas.geometries)[names.indexOf('Hendon')];
+    assert.ok(beside.some((index) => names[index] === 'Chipping Barnet'));
   },
 );
 

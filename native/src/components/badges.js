@@ -4,7 +4,9 @@ import { Text } from './text';
 
 export function StatusBadge({ label, tone = 'neutral', icon }) {
   return (
-    <View className={`max-w-full flex-row items-center gap-1 self-start rounded-full px-2.5 py-1 ${FILLS[tone]}`}>
+    <View
+      className={`max-w-full flex-row items-center gap-1 self-start rounded-full px-2.5 py-1 ${FILLS[tone]}`}
+    >
       {icon && <Icon name={icon} size={12} tone={tone} />}
       <Text variant="overline" tone={tone} className="shrink">
         {label}

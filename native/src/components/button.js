@@ -14,7 +14,17 @@ const LOOKS = {
   disabled: ['border-disabled bg-disabled', 'muted'],
 };
 
-export function Button({ label, variant = 'primary', icon, busy, disabled, reason, small, className = '', ...props }) {
+export function Button({
+  label,
+  variant = 'primary',
+  icon,
+  busy,
+  disabled,
+  reason,
+  small,
+  className = '',
+  ...props
+}) {
   const colors = useColors();
   const [surface, tone] = LOOKS[disabled ? 'disabled' : variant];
   const size = small ? 'min-h-11 rounded-xl px-3.5 py-2' : 'min-h-[52px] rounded-2xl px-4 py-3';
@@ -43,7 +53,11 @@ export function Button({ label, variant = 'primary', icon, busy, disabled, reaso
 
 export function IconButton({ icon, label, tone = 'ink', className = '', ...props }) {
   return (
-    <Tappable aria-label={label} className={`h-11 w-11 items-center justify-center rounded-full ${className}`} {...props}>
+    <Tappable
+      aria-label={label}
+      className={`h-11 w-11 items-center justify-center rounded-full ${className}`}
+      {...props}
+    >
       <Icon name={icon} size={21} tone={props.disabled ? 'faint' : tone} />
     </Tappable>
   );

@@ -10,7 +10,10 @@ export function Surface(props) {
 
 export function Card({ padded = true, className = '', ...props }) {
   return (
-    <Surface className={`overflow-hidden rounded-2xl bg-card ${padded ? 'gap-2 p-4' : ''} ${className}`} {...props} />
+    <Surface
+      className={`overflow-hidden rounded-2xl bg-card ${padded ? 'gap-2 p-4' : ''} ${className}`}
+      {...props}
+    />
   );
 }
 
@@ -23,7 +26,10 @@ export function Section({ title, action, children }) {
           {title}
         </Text>
         {action && (
-          <Tappable className="-my-3 min-h-11 min-w-11 shrink flex-row items-center justify-end gap-0.5" {...target}>
+          <Tappable
+            className="-my-3 min-h-11 min-w-11 shrink flex-row items-center justify-end gap-0.5"
+            {...target}
+          >
             <Text variant="label" tone="positive" className="shrink">
               {label}
             </Text>

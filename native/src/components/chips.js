@@ -26,7 +26,11 @@ export function Chip({ label, selected, icon, role, ...props }) {
 export function ChipGroup({ label, options, value, onChange, multiple, scroll }) {
   const chosen = multiple ? (value ?? []) : [value];
   const chips = (
-    <View role={multiple ? 'group' : 'radiogroup'} aria-label={label} className={`flex-row gap-x-2 ${scroll ? '' : 'flex-wrap'}`}>
+    <View
+      role={multiple ? 'group' : 'radiogroup'}
+      aria-label={label}
+      className={`flex-row gap-x-2 ${scroll ? '' : 'flex-wrap'}`}
+    >
       {options.map((option) => (
         <Chip
           key={String(option.value)}
@@ -64,7 +68,7 @@ export function Segmented({ label, options, value, onChange }) {
             role="tab"
             aria-selected={selected}
             onPress={() => onChange(option.value)}
-            className={`min-h-11 shrink grow justify-center rounded-xl border px-2 py-1 ${selected ? 'border-brand-edge bg-brand' : 'border-transparent'}`}
+            className={`min-h-11 min-w-11 shrink grow justify-center rounded-xl border px-2 py-1 ${selected ? 'border-brand-edge bg-brand' : 'border-transparent'}`}
           >
             <Text variant="label" tone={selected ? 'accent' : 'muted'} className="text-center">
               {option.label}

@@ -43,7 +43,10 @@ function Question({ title, text, action, cancel, icon, danger, reason, notice, r
     <Sheet open title={title} onClose={() => answer(false)} footer={footer}>
       {text ? (
         <View className="flex-row items-center gap-3 px-1">
-          <IconDisc name={icon ?? (danger ? 'alert-triangle' : 'info')} tone={danger ? 'danger' : 'positive'} />
+          <IconDisc
+            name={icon ?? (danger ? 'alert-triangle' : 'info')}
+            tone={danger ? 'danger' : 'positive'}
+          />
           <Text selectable className="flex-1">
             {text}
           </Text>

@@ -8,11 +8,20 @@ export function ProgressBar({ value, label, color }) {
   const colors = useColors();
   const percent = Math.min(1, Math.max(0, value || 0)) * 100;
   const meaning = label
-    ? { role: 'progressbar', 'aria-label': label, 'aria-valuemin': 0, 'aria-valuemax': 100, 'aria-valuenow': Math.round(percent) }
+    ? {
+        role: 'progressbar',
+        'aria-label': label,
+        'aria-valuemin': 0,
+        'aria-valuemax': 100,
+        'aria-valuenow': Math.round(percent),
+      }
     : { 'aria-hidden': true };
   return (
     <View className="h-1.5 w-full overflow-hidden rounded-full bg-disabled" {...meaning}>
-      <View className="h-full rounded-full" style={{ width: `${percent}%`, backgroundColor: color ?? colors.positive }} />
+      <View
+        className="h-full rounded-full"
+        style={{ width: `${percent}%`, backgroundColor: color ?? colors.positive }}
+      />
     </View>
   );
 }

@@ -17,7 +17,10 @@ export function Icon({ name, size = 18, tone = 'ink' }) {
 
 export function IconDisc({ name, size = 40, tone = 'positive' }) {
   return (
-    <View className={`items-center justify-center rounded-full ${FILLS[tone]}`} style={{ width: size, height: size }}>
+    <View
+      className={`items-center justify-center rounded-full ${FILLS[tone]}`}
+      style={{ width: size, height: size }}
+    >
       <Icon name={name} size={Math.round(size * 0.45)} tone={tone} />
     </View>
   );

@@ -6,7 +6,13 @@ export function Overlay({ open, onClose, label, className, children }) {
   const variables = useThemeVariables();
   if (!open) return null;
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
       <View style={[{ flex: 1 }, variables]}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0 bg-scrim" />
         <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={{ flex: 1 }}>

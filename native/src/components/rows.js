@@ -43,9 +43,17 @@ export function Row({ icon, label, hint, value, right, tone, ...props }) {
   );
 }
 
+const UNREAD = {
+  positive: 'border border-positive bg-positive-fill',
+  danger: 'border border-danger bg-danger-fill',
+};
+
 export function FeedRow({ icon, tone, left, title, detail, meta, unread, children, ...props }) {
   return (
-    <Surface className={`flex-row gap-3 rounded-2xl p-4 ${unread ? 'border border-positive bg-positive-fill' : 'bg-card'}`} {...props}>
+    <Surface
+      className={`flex-row gap-3 rounded-2xl p-4 ${unread ? (UNREAD[tone] ?? UNREAD.positive) : 'bg-card'}`}
+      {...props}
+    >
       {left ?? (icon && <IconDisc name={icon} tone={tone} />)}
       <View className="flex-1 justify-center gap-1">
         <View className="flex-row items-start gap-2">

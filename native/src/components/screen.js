@@ -33,7 +33,17 @@ function ScrollingBody({ column, onRefresh, children }) {
   );
 }
 
-export function Screen({ access, back = true, scroll = true, wide, pinned, footer, onRefresh, children, ...header }) {
+export function Screen({
+  access,
+  back = true,
+  scroll = true,
+  wide,
+  pinned,
+  footer,
+  onRefresh,
+  children,
+  ...header
+}) {
   const { user } = useSession();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const banners = use(Banners);
@@ -42,17 +52,22 @@ export function Screen({ access, back = true, scroll = true, wide, pinned, foote
 
   const allowed = mayEnter(access, user);
   const column = `w-full self-center ${wide ? 'max-w-[1080px]' : 'max-w-[720px]'}`;
-  const insets = { paddingTop: top, paddingBottom: aboveTabBar ? 0 : bottom, paddingLeft: left, paddingRight: right };
+  const insets = {
+    paddingTop: top,
+    paddingBottom: aboveTabBar ? 0 : bottom,
+    paddingLeft: left,
+    paddingRight: right,
+  };
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       <View role="main" className="flex-1 bg-page" style={insets}>
         <View className="border-b border-line">
           <View className={column}>
             <ScreenHeader {...header} back={back} actions={allowed && header.actions} />
-            {allowed && pinned ? <View className="gap-2 px-4 pb-3">{pinned}</View> : null}
+            {banners}
+            {allowed && pinned ? <View className="gap-2 px-4 pb-3 pt-2">{pinned}</View> : null}
           </View>
         </View>
-        <View className={column}>{banners}</View>
         {allowed && scroll ? (
           <ScrollingBody column={column} onRefresh={onRefresh}>
             {children}

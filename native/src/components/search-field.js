@@ -1,7 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
-import { useColors } from '@/lib/theme';
 import { IconButton } from './button';
 import { Icon } from './icon';
 
@@ -9,7 +8,6 @@ const PAUSE = 250;
 
 export function SearchField({ label, onSearch, initial = '', ...props }) {
   const { t } = useTranslation();
-  const colors = useColors();
   const [text, setText] = useState(initial);
   const timer = useRef(null);
   useEffect(() => () => clearTimeout(timer.current), []);
@@ -25,21 +23,26 @@ export function SearchField({ label, onSearch, initial = '', ...props }) {
       <TextInput
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors.muted}
         value={text}
         onChangeText={change}
         maxLength={200}
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"
-        className="min-h-12 rounded-2xl border border-line bg-card px-11 py-2 font-normal text-[16px] text-ink"
+        className="min-h-12 rounded-2xl border border-line bg-card px-11 py-2 font-normal text-[16px] text-ink placeholder:text-muted"
         {...props}
       />
       <View pointerEvents="none" className="absolute left-4">
         <Icon name="search" tone="muted" />
       </View>
       {text ? (
-        <IconButton icon="x" tone="muted" label={t('clearSearch')} onPress={() => change('')} className="absolute right-0.5" />
+        <IconButton
+          icon="x"
+          tone="muted"
+          label={t('clearSearch')}
+          onPress={() => change('')}
+          className="absolute right-0.5"
+        />
       ) : null}
     </View>
   );

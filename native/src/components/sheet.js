@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,14 +22,24 @@ export function Sheet({ open, onClose, title, footer, scroll = true, centred, ch
   const { bottom } = useSafeAreaInsets();
   const floats = useIsWide() || centred;
   return (
-    <Overlay open={open} onClose={onClose} label={title} className={floats ? 'justify-center p-4' : 'justify-end'}>
+    <Overlay
+      open={open}
+      onClose={onClose}
+      label={title}
+      className={floats ? 'justify-center p-4' : 'justify-end'}
+    >
       <View
         className={`max-h-[85%] w-full max-w-[520px] overflow-hidden border border-line bg-page ${floats ? 'rounded-3xl' : 'rounded-t-3xl'} ${scroll ? '' : 'h-[640px]'}`}
         style={{ paddingBottom: floats ? 0 : bottom }}
       >
         <SheetTitle title={title} onClose={onClose} />
         {scroll ? (
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" className="shrink grow-0" contentContainerClassName="gap-3 px-4 pb-4">
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            className="shrink grow-0"
+            contentContainerClassName="gap-3 px-4 pb-4"
+          >
             {children}
           </ScrollView>
         ) : (
@@ -39,18 +48,5 @@ export function Sheet({ open, onClose, title, footer, scroll = true, centred, ch
         {footer ? <View className="gap-2 px-4 pb-4 pt-1">{footer}</View> : null}
       </View>
     </Overlay>
-  );
-}
-
-export function Explainer({ title, text, children }) {
-  const [open, setOpen] = useState(false);
-  return (
-    <>
-      <IconButton icon="info" tone="positive" label={title} onPress={() => setOpen(true)} />
-      <Sheet centred open={open} onClose={() => setOpen(false)} title={title}>
-        {text ? <Text className="px-1">{text}</Text> : null}
-        {children}
-      </Sheet>
-    </>
   );
 }

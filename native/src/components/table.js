@@ -15,7 +15,11 @@ function Cell({ column, header, value }) {
     </Text>
   );
   return (
-    <View role={header ? 'columnheader' : 'cell'} className={column.numeric ? 'items-end' : ''} style={{ flex: column.flex ?? 1 }}>
+    <View
+      role={header ? 'columnheader' : 'cell'}
+      className={column.numeric ? 'items-end' : ''}
+      style={{ flex: column.flex ?? 1 }}
+    >
       {isValidElement(value) ? value : text}
     </View>
   );
@@ -30,9 +34,17 @@ export function Table({ label, columns, rows, rowKey }) {
         ))}
       </View>
       {rows.map((row, index) => (
-        <View key={rowKey?.(row) ?? index} role="row" className="flex-row items-center gap-2 border-t border-line px-4 py-3">
+        <View
+          key={rowKey?.(row) ?? index}
+          role="row"
+          className="flex-row items-center gap-2 border-t border-line px-4 py-3"
+        >
           {columns.map((column) => (
-            <Cell key={column.key} column={column} value={column.render ? column.render(row) : row[column.key]} />
+            <Cell
+              key={column.key}
+              column={column}
+              value={column.render ? column.render(row) : row[column.key]}
+            />
           ))}
         </View>
       ))}

@@ -22,12 +22,20 @@ export function ToastHost() {
   const { top } = useSafeAreaInsets();
   const failed = message?.tone === 'danger';
   return (
-    <View role="status" pointerEvents="none" className="absolute inset-x-4 items-center" style={{ top: top + BELOW_HEADER }}>
+    <View
+      role="status"
+      pointerEvents="none"
+      className="absolute inset-x-4 items-center"
+      style={{ top: top + BELOW_HEADER }}
+    >
       {message && (
         <View
           className={`w-full max-w-[480px] flex-row items-center gap-3 rounded-xl border px-4 py-3 ${failed ? 'border-destructive bg-destructive' : 'border-brand-edge bg-brand-deep'}`}
         >
-          <Icon name={message.tone === 'positive' ? 'check-circle' : 'alert-circle'} tone={failed ? 'onBrand' : 'accent'} />
+          <Icon
+            name={message.tone === 'positive' ? 'check-circle' : 'alert-circle'}
+            tone={failed ? 'onBrand' : 'accent'}
+          />
           <Text variant="label" tone="onBrand" className="flex-1">
             {message.text}
           </Text>

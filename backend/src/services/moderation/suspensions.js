@@ -34,12 +34,10 @@ export function suspendAccount({ db }, admin, { content, reason, voidSupports, .
       .insertInto('suspensions')
       .values({ id: newId(), userId, unsignedId, reason, voidedSupports, createdAt: tx.now })
       .onConflict((conflict) =>
-        conflict
-          .column('userId')
-          .doUpdateSet((eb) => ({
-            reason,
-            voidedSupports: eb('suspensions.voidedSupports', '+', voidedSupports),
-          })),
+        conflict.column('userId').doUpdateSet((eb) => ({
+          reason,
+          voidedSupports: eb('suspensions.voidedSupports', '+', voidedSupports),
+        })),
       )
       .execute();
     await setSuspended(tx, userId, true);

@@ -37,7 +37,12 @@ export function ChoiceField({ control, name, label, hint, layout = 'chips', clea
   const Choices = layout === 'list' ? ChoiceList : ChipGroup;
   return (
     <Field label={label} hint={hint} error={error}>
-      <Choices label={label} value={value} onChange={(next) => onChange(clearable && next === value ? null : next)} {...props} />
+      <Choices
+        label={label}
+        value={value}
+        onChange={(next) => onChange(clearable && next === value ? null : next)}
+        {...props}
+      />
     </Field>
   );
 }

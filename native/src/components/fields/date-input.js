@@ -22,7 +22,11 @@ export function DateInput({ label, value, onChange, error, withTime, minimum }) 
 
   function press() {
     if (Platform.OS === 'android') {
-      DateTimePickerAndroid.open({ value: date, minimumDate: minimum, onValueChange: withTime ? askTime : choose });
+      DateTimePickerAndroid.open({
+        value: date,
+        minimumDate: minimum,
+        onValueChange: withTime ? askTime : choose,
+      });
       return;
     }
     // The calendar opens on today, and tapping the day that is already marked raises no event.
@@ -32,7 +36,14 @@ export function DateInput({ label, value, onChange, error, withTime, minimum }) 
 
   return (
     <>
-      <PickerBox label={label} icon="calendar" text={value && format(value)} placeholder={t('chooseDate')} error={error} onPress={press} />
+      <PickerBox
+        label={label}
+        icon="calendar"
+        text={value && format(value)}
+        placeholder={t('chooseDate')}
+        error={error}
+        onPress={press}
+      />
       {open && (
         <DateTimePicker
           display="inline"

@@ -5,7 +5,8 @@ import { boxClasses } from './field';
 export function DateInput({ label, value, onChange, error, withTime, minimum }) {
   const scheme = useScheme();
   const shown = withTime && value ? localMinute(new Date(value)) : value;
-  const change = ({ target }) => onChange(withTime && target.value ? new Date(target.value).toISOString() : target.value);
+  const change = ({ target }) =>
+    onChange(withTime && target.value ? new Date(target.value).toISOString() : target.value);
   return (
     <input
       type={withTime ? 'datetime-local' : 'date'}

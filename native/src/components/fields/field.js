@@ -14,7 +14,12 @@ export function useField({ control, name }) {
 export function FieldNote({ hint, error }) {
   if (!error && !hint) return null;
   return (
-    <Text variant="caption" role={error ? 'alert' : undefined} tone={error ? 'danger' : 'muted'} className="px-1">
+    <Text
+      variant="caption"
+      role={error ? 'alert' : undefined}
+      tone={error ? 'danger' : 'muted'}
+      className="px-1"
+    >
       {error || hint}
     </Text>
   );

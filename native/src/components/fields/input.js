@@ -1,7 +1,6 @@
 import { TextInput, View } from 'react-native';
 import { directionStyle } from '@/lib/direction';
 import { formatNumber } from '@/lib/format';
-import { useColors } from '@/lib/theme';
 import { boxClasses, Field } from './field';
 
 const exact = { autoCapitalize: 'none', autoCorrect: false };
@@ -13,7 +12,6 @@ const KINDS = {
 };
 
 export function Input({ label, hint, error, kind, right, value, multiline, maxLength, ...props }) {
-  const colors = useColors();
   const count = multiline && maxLength && `${formatNumber(value?.length ?? 0)} / ${formatNumber(maxLength)}`;
   return (
     <Field label={label} aside={count} hint={hint} error={error}>
@@ -22,9 +20,8 @@ export function Input({ label, hint, error, kind, right, value, multiline, maxLe
           aria-label={label}
           aria-invalid={Boolean(error)}
           accessibilityHint={error ?? hint}
-          placeholderTextColor={colors.muted}
           textAlignVertical={multiline ? 'top' : 'center'}
-          className={`font-normal text-[16px] text-ink ${boxClasses(error)} ${right ? 'pr-12' : ''}`}
+          className={`font-normal text-[16px] text-ink placeholder:text-muted ${boxClasses(error)} ${right ? 'pr-12' : ''}`}
           style={{ ...directionStyle(value), ...(multiline && { minHeight: 120 }) }}
           {...{ value, multiline, maxLength }}
           {...KINDS[kind]}

@@ -6,7 +6,16 @@ import { Input } from './input';
 
 export function TextField({ control, name, ...props }) {
   const { attach, value, onChange, onBlur, error } = useField({ control, name });
-  return <Input ref={attach} value={String(value ?? '')} onChangeText={onChange} onBlur={onBlur} error={error} {...props} />;
+  return (
+    <Input
+      ref={attach}
+      value={String(value ?? '')}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={error}
+      {...props}
+    />
+  );
 }
 
 export function NumberField({ decimal, ...props }) {
@@ -23,7 +32,12 @@ export function PasswordField({ isNew, ...props }) {
       autoCorrect={false}
       autoComplete={isNew ? 'new-password' : 'current-password'}
       right={
-        <IconButton icon={shown ? 'eye-off' : 'eye'} tone="muted" label={t(shown ? 'hideTyped' : 'showTyped')} onPress={() => setShown(!shown)} />
+        <IconButton
+          icon={shown ? 'eye-off' : 'eye'}
+          tone="muted"
+          label={t(shown ? 'hideTyped' : 'showTyped')}
+          onPress={() => setShown(!shown)}
+        />
       }
       {...props}
     />

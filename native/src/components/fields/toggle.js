@@ -7,13 +7,21 @@ import { Field, useField } from './field';
 /** The whole row is the switch, which makes one large target with one label. */
 export function Toggle({ value, onChange, ...props }) {
   const track = (
-    <View className={`h-7 w-12 justify-center rounded-full px-1 ${value ? 'items-end bg-positive' : 'items-start bg-faint'}`}>
+    <View
+      className={`h-7 w-12 justify-center rounded-full px-1 ${value ? 'items-end bg-positive' : 'items-start bg-faint'}`}
+    >
       <View className="h-5 w-5 rounded-full bg-card" />
     </View>
   );
   return (
     <Card padded={false}>
-      <Row role="switch" aria-checked={Boolean(value)} onPress={() => onChange(!value)} right={track} {...props} />
+      <Row
+        role="switch"
+        aria-checked={Boolean(value)}
+        onPress={() => onChange(!value)}
+        right={track}
+        {...props}
+      />
     </Card>
   );
 }

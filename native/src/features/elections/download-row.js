@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { Icon, Row, toast } from '@/components';
-import { errorMessage } from '@/lib/api';
+import { Icon, Row } from '@/components';
+import { showFailure } from '@/components/show-failure';
 import { downloadCall } from '@/lib/files';
 import { useColors } from '@/lib/theme';
 
@@ -11,7 +11,7 @@ export function DownloadRow({ call, input, fileName, ...row }) {
 
   async function download() {
     setBusy(true);
-    await downloadCall(call, input, fileName).catch((error) => toast(errorMessage(error), 'danger'));
+    await downloadCall(call, input, fileName).catch(showFailure);
     setBusy(false);
   }
 

@@ -12,12 +12,8 @@ export function OfficialNotice({ electionId }) {
       href={electionId ? `/about?electionId=${electionId}` : '/about'}
       className="min-h-11 flex-row items-center gap-2 rounded-xl bg-accent px-3 py-1.5"
     >
-      <Icon name="info" size={16} tone="onAccent" />
       <Text variant="caption" tone="onAccent" className="flex-1">
         {t(`notice.${operator?.name ? kind : 'unnamed'}`, { name: operator?.name })}
-      </Text>
-      <Text variant="tag" tone="onAccent">
-        {t('notice.sources')}
       </Text>
       <Icon name="chevron-right" size={14} tone="onAccent" />
     </Tappable>

@@ -13,11 +13,10 @@ import {
   Row,
   Screen,
   TextField,
-  toast,
   useConfirm,
   useLeaveGuard,
 } from '@/components';
-import { errorMessage } from '@/lib/api';
+import { showFailure } from '@/components/show-failure';
 import { useCallForm } from '@/lib/form';
 import { useAction, useCall } from '@/lib/query';
 import { whenOf } from '../dates-screen';
@@ -37,7 +36,7 @@ function KeyDateForm({ election, keyDate, onDone }) {
   const save = useAction(call, { onSuccess: onDone });
   const remove = useAction('deleteKeyDate', {
     onSuccess: onDone,
-    onError: (error) => toast(errorMessage(error), 'danger'),
+    onError: showFailure,
   });
   useLeaveGuard(isDirty);
 

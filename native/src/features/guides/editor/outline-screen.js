@@ -14,7 +14,7 @@ import {
   Text,
   toast,
 } from '@/components';
-import { errorMessage } from '@/lib/api';
+import { showFailure } from '@/components/show-failure';
 import { formatDay } from '@/lib/format';
 import { useAction, useCall, usePagedCall } from '@/lib/query';
 import { TOPIC_GROUPS, TOPIC_ICONS } from '../topics';
@@ -35,7 +35,7 @@ function CopySheet({ electionId, onClose }) {
   const query = usePagedCall('listElections');
   const copy = useAction('copyGuide', {
     onSuccess: ({ copied }) => toast(t('editor.copied', { count: copied })),
-    onError: (error) => toast(errorMessage(error), 'danger'),
+    onError: showFailure,
     onSettled: onClose,
   });
   const renderItem = ({ item }) => (

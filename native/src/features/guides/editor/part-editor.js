@@ -18,7 +18,7 @@ import {
   useConfirm,
   useLeaveGuard,
 } from '@/components';
-import { errorMessage } from '@/lib/api';
+import { showFailure } from '@/components/show-failure';
 import { useCallForm } from '@/lib/form';
 import { localDay } from '@/lib/local-time';
 import { useAction } from '@/lib/query';
@@ -112,10 +112,7 @@ export function PartEditor({ election, part }) {
       danger: true,
     };
     if (!(await confirm(question))) return;
-    await action.mutateAsync(subject).then(
-      () => leave(`editor.${key}.done`),
-      (error) => toast(errorMessage(error), 'danger'),
-    );
+    await action.mutateAsync(subject).then(() => leave(`editor.${key}.done`), showFailure);
   }
 
   function restore(version) {

@@ -1,0 +1,64 @@
+import { calls } from '@election-platform/contract/calls';
+import Constants from 'expo-constants';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import path from 'node:path';
+import { Platform } from 'react-native';
+import MapView from 'react-native-maps';
+import { SvgMap } from '@/components/map/svg-map';
+import { queryClient } from '@/lib/query';
+import { startSession } from '@/lib/session';
+import { fixtureFor } from './support/fixtures';
+import { sessionOf, wipePhone } from './support/phone';
+import { standIn } from './support/stand-in';
+
+jest.mock('expo-location', () => ({ requestForegroundPermissionsAsync: async () => ({ granted: false }) }));
+
+const HOME = [10, 20, 11, 21];
+
+async function settle() {
+  for (let round = 0; round < 4; round++) await act(() => jest.advanceTimersByTimeAsync(100));
+}
+
+async function openMapDenied({ androidMaps }) {
+  Constants.expoConfig.extra = { ...Constants.expoConfig.extra, androidMaps };
+  const session = sessionOf('Ada');
+  const start = fixtureFor(calls.getMapStart.output);
+  standIn.getMe.mockResolvedValue(session.user);
+  standIn.getMapStart.mockResolvedValue({
+    ...start,
+    bounds: HOME,
+    constituency: { ...start.constituency, name: 'Westfield' },
+  });
+  await startSession(session);
+  renderRouter(path.join(__dirname, '../src/app'), { initialUrl: '/map' });
+  await settle();
+  fireEvent(screen.getByLabelText(/^Map of constituencies/), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 400 } },
+  });
+  fireEvent.press(screen.getByText('Near me'));
+  await settle();
+
+  expect(standIn.getMapStart.mock.calls[0][0].constituencyId).toBe(session.user.constituencyId);
+  expect(screen.getByText('Your location is not available, so the map shows Westfield.')).toBeTruthy();
+  expect(screen.queryByRole('alert')).toBeNull();
+}
+
+function expectPhoneMapOnHome() {
+  const [region] = screen.UNSAFE_getByType(MapView).instance.animateToRegion.mock.lastCall;
+  expect([region.longitude, region.latitude]).toEqual([expect.closeTo(10.5, 1), expect.closeTo(20.5, 1)]);
+}
+
+beforeEach(wipePhone);
+afterEach(() => queryClient.clear());
+
+test('Acceptance check 10: with location denied, the phone’s map centres on the home constituency', async () => {
+  await openMapDenied({ androidMaps: true });
+  expectPhoneMapOnHome();
+});
+
+test('Acceptance check 10: without a Google key, Android draws it as SVG and iOS is unchanged', async () => {
+  await openMapDenied({ androidMaps: false });
+  if (Platform.OS === 'ios') return expectPhoneMapOnHome();
+  expect(screen.UNSAFE_queryByType(MapView)).toBeNull();
+  return expect(screen.UNSAFE_getByType(SvgMap).props.bounds).toEqual(HOME);
+});
