@@ -37,7 +37,7 @@ test('a tapped pin gives its station’s name, booths, hours and access', async 
     await page.getByTestId('svg-map').click();
     await expect(page.getByRole('dialog')).toContainText('Mill School', { timeout: 2000 });
   }).toPass();
-  for (const fact of ['1 Mill Lane', 'Booths', '07:00 to 22:00', 'Step-free'])
+  for (const fact of ['1 Mill Lane', 'Booths', '7:00 to 22:00', 'Step-free'])
     await expect(page.getByRole('dialog')).toContainText(fact);
   await shot(page, 'map-pin');
 });

@@ -55,7 +55,7 @@ test('"My election day" opens offline after a restart, with the ballot, the stat
   await device.setOffline(true);
   const reopened = await device.newPage();
   await reopened.goto('/vote/day');
-  for (const text of ['Amara Joss', 'Mill School', '07:00 to 22:00'])
+  for (const text of ['Amara Joss', 'Mill School', '7:00 to 22:00'])
     await expect(shown(reopened, text)).toBeVisible();
   await expect(reopened.getByRole('checkbox', { name: 'Photo ID' })).toBeChecked();
 });

@@ -12,15 +12,37 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
+// SQLite plans a statement again each time that its LIMIT is bound, so the number is written into it.
+class LiteralLimitCompiler extends SqliteQueryCompiler {
+  visitLimit(node) {
+    if (Number.isSafeInteger(node.limit.value)) this.append(`limit ${node.limit.value}`);
+    else super.visitLimit(node);
+  }
+}
+
+// Rows come as arrays and become objects here, which is quicker than the native module doing it.
+function prepare(database, sql) {
+  const statement = database.prepare(sql);
+  if (!statement.reader)
+    return (values) => ({ rows: [], numAffectedRows: BigInt(statement.run(values).changes) });
+  const names = statement
+    .raw()
+    .columns()
+    .map(({ name }) => name);
+  const blank = { ...Object.fromEntries(names.map((name) => [name, null])) };
+  function rowOf(cells) {
+    const row = { ...blank };
+    for (let index = 0; index < cells.length; index++) row[names[index]] = cells[index];
+    return row;
+  }
+  return (values) => ({ rows: statement.all(values).map(rowOf) });
+}
+
 // Kysely's own driver prepares every statement afresh and queues all callers behind one lock.
 function kyselyOn(database) {
-  const statements = new LRUCache({ max: 500, memoMethod: (sql) => database.prepare(sql) });
+  const statements = new LRUCache({ max: 500, memoMethod: (sql) => prepare(database, sql) });
   const connection = {
-    async executeQuery({ sql, parameters }) {
-      const statement = statements.memo(sql);
-      if (statement.reader) return { rows: statement.all(parameters) };
-      return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
-    },
+    executeQuery: async ({ sql, parameters }) => statements.memo(sql)(parameters),
     async *streamQuery({ sql, parameters }) {
       for (const row of database.prepare(sql).iterate(parameters)) yield { rows: [row] };
     },
@@ -38,7 +60,7 @@ function kyselyOn(database) {
     dialect: {
       createDriver: () => driver,
       createAdapter: () => new TransactionalAdapter(),
-      createQueryCompiler: () => new SqliteQueryCompiler(),
+      createQueryCompiler: () => new LiteralLimitCompiler(),
       createIntrospector: (db) => new SqliteIntrospector(db),
     },
   });
@@ -51,6 +73,10 @@ export function openSqlite({ config, events }) {
   writing.pragma('journal_mode = WAL');
   writing.pragma('synchronous = FULL');
   writing.pragma('foreign_keys = ON');
+  // Each write's savepoint keeps the pages that it changes, which would otherwise spill to a file.
+  writing.pragma('temp_store = MEMORY');
+  // A page that is written often then reaches the main file once, not many times.
+  writing.pragma('wal_autocheckpoint = 8000');
   // Erased personal data must not linger in free pages.
   writing.pragma('secure_delete = ON');
   if (config.sqliteMaxPages) writing.pragma(`max_page_count = ${config.sqliteMaxPages}`);

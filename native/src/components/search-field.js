@@ -29,7 +29,7 @@ export function SearchField({ label, onSearch, initial = '', ...props }) {
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"
-        className="min-h-12 rounded-2xl border border-line bg-card px-11 py-2 font-normal text-[16px] text-ink placeholder:text-muted"
+        className="min-h-12 rounded-2xl border border-line bg-card px-11 py-2 font-normal text-[16px] text-ink placeholder:text-muted web:placeholder-shown:text-ink"
         {...props}
       />
       <View pointerEvents="none" className="absolute left-4">

@@ -21,7 +21,7 @@ export function Input({ label, hint, error, kind, right, value, multiline, maxLe
           aria-invalid={Boolean(error)}
           accessibilityHint={error ?? hint}
           textAlignVertical={multiline ? 'top' : 'center'}
-          className={`font-normal text-[16px] text-ink placeholder:text-muted ${boxClasses(error)} ${right ? 'pr-12' : ''}`}
+          className={`font-normal text-[16px] text-ink placeholder:text-muted web:placeholder-shown:text-ink ${boxClasses(error)} ${right ? 'pr-12' : ''}`}
           style={{ ...directionStyle(value), ...(multiline && { minHeight: 120 }) }}
           {...{ value, multiline, maxLength }}
           {...KINDS[kind]}
