@@ -81,6 +81,7 @@ export function openSqlite({ config, events }) {
   writing.pragma('secure_delete = ON');
   if (config.sqliteMaxPages) writing.pragma(`max_page_count = ${config.sqliteMaxPages}`);
   const reading = new Database(file, { readonly: true });
+  reading.pragma('cache_size = -65536');
   const writer = kyselyOn(writing);
   const commits = groupCommits(writing, writer);
 
