@@ -1,4 +1,5 @@
 export default {
+  rules: { cycles: 'error' },
   workspaces: {
     '.': {
       // The server finds these by name, and workers load the last three by address.
