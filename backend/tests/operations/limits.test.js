@@ -42,7 +42,10 @@ function assertRefused({ status, body }, wanted, limit) {
   assert.match([body.error.message, ...Object.values(body.error.fields ?? {})].join(' '), limit);
 }
 
-const times = (count, work) => pLimit(16).map(Array.from({ length: count }), work);
+function times(count, work) {
+  const inTurn = pLimit(16);
+  return Promise.all(Array.from({ length: count }, (_, index) => inTurn(work, index)));
+}
 
 /** The three calls that read a spreadsheet. */
 async function importsOf(file) {
