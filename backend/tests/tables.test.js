@@ -133,6 +133,7 @@ test('a file that cannot be used is refused with its cause', async () => {
     ['{"type":"FeatureCollection","features":[', 'not_geojson'],
     [packed.subarray(0, 300), 'unreadable_file'],
     [swollen, 'workbook_too_large'],
+    [`{"features":[${'{},'.repeat(3_100_000)}`, 'too_many_rows'],
     [`name,serialNo\n${'a,1\n'.repeat(1_000_001)}`, 'too_many_rows'],
   ];
   for (const [content, code] of cases) await assert.rejects(read(content), { code });

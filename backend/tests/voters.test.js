@@ -51,6 +51,13 @@ test('good rows are kept, and bad ones come back with every problem and their sp
   assert.equal((await entriesOf(owner)).length, 2);
 });
 
+test('a voter list cannot be GeoJSON', async () => {
+  await refused(
+    (await server.candidate({ area })).importVoters({ file: '{"features":[]}' }),
+    'unreadable_file',
+  );
+});
+
 test('importing again renames an entry and keeps its tags and contact status', async () => {
   const owner = await ownerWith(clean);
   const [zoe] = (await owner.listVoters({ q: 'ZOE' })).items;

@@ -22,20 +22,21 @@ function textOf(bytes) {
   return encoding ? iconv.decode(bytes, encoding.replace(/-sig$/i, '')) : refuseFile('unreadable_file');
 }
 
-async function sourceOf(bytes, expected) {
+async function sourceOf(bytes, expected, tablesOnly) {
   if (!bytes.length) refuseFile('empty_file');
   if (bytes.toString('latin1', 0, 4) === 'PK\x03\x04')
     return (await import('./workbook-source.js')).workbookSource(bytes, expected);
   const text = textOf(bytes);
-  return /^\s*\{/.test(text) ? geojsonSource(text) : csvSource(text, expected);
+  if (!/^\s*\{/.test(text)) return csvSource(text, expected);
+  return tablesOnly ? refuseFile('unreadable_file') : geojsonSource(text);
 }
 
 /**
  * Opens a CSV, XLSX or GeoJSON file, told apart by content, as `{ format, headers, total, rows }`. A row is
  * `{ row, cells, geometry? }`. This blocks its thread, so the server calls it through `inWorker`.
  */
-export async function openSource(path, expectedHeaders) {
-  const source = await sourceOf(await readFile(path), expectedHeaders);
+export async function openSource(path, expectedHeaders, tablesOnly) {
+  const source = await sourceOf(await readFile(path), expectedHeaders, tablesOnly);
   if (source.total > LIMITS.importRows)
     refuseFile('too_many_rows', { limit: LIMITS.importRows.toLocaleString('en') });
   if (source.total < 1) refuseFile('empty_file');

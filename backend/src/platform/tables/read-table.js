@@ -8,6 +8,7 @@ import { inWorker } from './in-worker.js';
  * - `fields`: `{ name: { kind, required, min, max, headers } }`. The kinds are text (the default), integer,
  *   decimal, yesNo and time. `headers` lists other names for the column.
  * - `columns`: `{ name: header }`, or a list of headers to join, or null to leave the field unread.
+ * - `tablesOnly`: refuse GeoJSON, which must be parsed whole and so is for administrators alone.
  * - `only`, `except`: `{ header: value }`, the rows to take or leave. `set`: `{ name: value }` for every row.
  */
 export function readTable(path, options) {

@@ -75,10 +75,10 @@ function recordOf({ row, cells, geometry, problem }, readers, width) {
 }
 
 /** Opens a table in this thread, as `{ format, headers, total, present, records }`. `readTable` describes the options. */
-export async function openRecords(path, { fields, ...options }) {
+export async function openRecords(path, { fields, tablesOnly, ...options }) {
   const chosen = Object.values(options.columns ?? {}).flat();
   const expected = [...Object.entries(fields).flatMap(namesOf), ...chosen.filter(Boolean)];
-  const { format, headers, total, rows } = await openSource(path, expected);
+  const { format, headers, total, rows } = await openSource(path, expected, tablesOnly);
   const readers = readersFor(headers, fields, options);
   const isWanted = rowFilter(headers, options);
   const width = format === 'csv' ? headers.length : Infinity;

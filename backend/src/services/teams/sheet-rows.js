@@ -49,7 +49,7 @@ function personOf(config, { row, values, problems }) {
 /** A sheet's people as `{ row, name, phone, email, areaName, leadContact, problems }`. */
 export async function readPeople(config, file) {
   const people = [];
-  for await (const chunk of readTable(file.path, { fields: FIELDS })) {
+  for await (const chunk of readTable(file.path, { fields: FIELDS, tablesOnly: true })) {
     people.push(...chunk.map((record) => personOf(config, record)));
     if (people.length > TEAM_LIMITS.sheetRows) refuse('sheet_too_long', { field: 'file' });
   }

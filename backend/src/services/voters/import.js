@@ -73,7 +73,7 @@ export async function importVoters({ db }, user, input) {
   const checkRow = rowChecker(await areaFinder(db.read, ownerId));
   const outcome = { imported: 0, rejected: 0, rejectedRows: [] };
 
-  for await (const records of readTable(input.file.path, { fields: FIELDS })) {
+  for await (const records of readTable(input.file.path, { fields: FIELDS, tablesOnly: true })) {
     const rows = [];
     for (const record of records) {
       const voter = checkRow(record);
