@@ -9,7 +9,9 @@ const server = await startTestServer();
 after(server.close);
 
 const area = await server.area();
-const { code } = area;
+// A fixed code, since the encoding is guessed from the file's bytes.
+const code = 'na-12';
+await server.ctx.db.write((tx) => tx.updateTable('areas').set({ code }).execute());
 const clean = `name,serialNo,constituencyCode\n"Adé, Zoë",007,${code}\nBola Eze,008,${code}\n`;
 const entriesOf = async (client, filters) =>
   (await client.listVoters(filters)).items.map(({ name, serialNo }) => `${serialNo} ${name}`);
