@@ -95,3 +95,22 @@ test('an administrator previews and publishes a part of the guide, and adds a ke
     .poll(async () => (await server.visitor.getKeyDates({ electionId })).items[0].title)
     .toBe('Hustings');
 });
+
+test('signing out erases the saved station and ballot, also when no voting screen was opened since the app started', async ({
+  server,
+  open,
+}) => {
+  const { west } = await votingCountry(server);
+  const page = await open(await server.person({ area: west }), '/vote/day');
+  const stored = (key) => page.evaluate((name) => localStorage.getItem(name), key);
+  await link(page, /Pick a polling station/).click();
+  await shown(page, 'Mill School').click();
+  await button(page, 'Save to my election day').click();
+  await expect.poll(() => stored('preferences')).toContain('Mill School');
+
+  await page.goto('/settings');
+  await button(page, 'Sign out').click();
+  await button(page.getByRole('dialog'), 'Sign out').click();
+  await expect.poll(() => stored('preferences')).not.toContain('Mill School');
+  await expect.poll(() => stored('kept-getElectionDay')).toBeNull();
+});

@@ -6,12 +6,13 @@ import { forgetKept } from './use-kept-call';
 // What a voter chose on this device: constituencies, and each election's station and ticks. The server keeps none of it.
 const BLANK = { ownerId: null, areas: [], stations: {}, ticked: {} };
 
-// Phones are shared, and a station says where someone lives.
-onUserChange((_userId, formerId) => {
-  if (!formerId) return;
-  setPreferences({ voterPlan: BLANK });
-  forgetKept('getElectionDay');
-});
+/** Phones are shared, and a station says where someone lives. Gives the function that stops it. */
+export const forgetPlanOnSignOut = () =>
+  onUserChange((_userId, formerId) => {
+    if (!formerId) return;
+    setPreferences({ voterPlan: BLANK });
+    forgetKept('getElectionDay');
+  });
 
 const visibleTo = (plan, userId) => ([null, userId].includes(plan?.ownerId) ? plan : BLANK);
 

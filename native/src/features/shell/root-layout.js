@@ -10,6 +10,7 @@ import { useEffect } from 'react';
 import { Platform, View } from 'react-native';
 import { Banners, ConfirmHost, ToastHost } from '@/components';
 import { useShowsWelcome } from '@/features/accounts/use-shows-welcome';
+import { forgetPlanOnSignOut } from '@/features/elections/voter-plan';
 import { NoticeRouting } from '@/features/notifications/notice-routing';
 import { DataProvider } from '@/lib/data-provider';
 import { loadPreferences, usePreferences } from '@/lib/preferences';
@@ -53,6 +54,7 @@ function Frame() {
   const welcome = useShowsWelcome();
   const dark = useScheme() === 'dark';
   useSignInOnExpiry();
+  useEffect(() => forgetPlanOnSignOut(), []);
   return (
     <View className="flex-1 flex-row bg-page" style={useThemeVariables()}>
       <StatusBar style={dark || welcome ? 'light' : 'dark'} />
