@@ -27,6 +27,16 @@ export function lockRow(tx, table, id, column = 'createdAt') {
     .executeTakeFirst();
 }
 
+/** Gives a function from each of these rows' ids to its name, and from any other value to null. */
+export async function namesIn(q, table, ids) {
+  const wanted = [...new Set(ids)].filter(Boolean);
+  const rows = wanted.length
+    ? await q.selectFrom(table).select(['id', 'name']).where('id', 'in', wanted).execute()
+    : [];
+  const names = new Map(rows.map(({ id, name }) => [id, name]));
+  return (id) => names.get(id) ?? null;
+}
+
 /** Rows by the value of one field, in their order. */
 export function groupBy(rows, field) {
   const groups = new Map();

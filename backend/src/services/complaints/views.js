@@ -1,21 +1,14 @@
 import { isAuthor } from '@election-platform/contract/complaint-rules';
-import { isoTime } from '../../db/rows.js';
+import { isoTime, namesIn } from '../../db/rows.js';
 import { mediaUrlsOf } from '../media/attachments.js';
 import { withoutBlocked } from '../moderation/blocks.js';
-
-async function namesIn(q, table, ids) {
-  const wanted = [...new Set(ids)].filter(Boolean);
-  if (!wanted.length) return new Map();
-  const rows = await q.selectFrom(table).select(['id', 'name']).where('id', 'in', wanted).execute();
-  return new Map(rows.map(({ id, name }) => [id, name]));
-}
 
 /** The one place that decides who learns an author's identity. */
 const shownAuthorId = (row, user) => (row.hideName && !isAuthor(row, user) ? null : row.authorId);
 
 /** Turns whole rows of `complaints` into the contract's Complaint, as `user` (null for a visitor) sees it. */
 export async function viewsOfComplaints(q, rows, user) {
-  const [authors, areas, photosOf] = await Promise.all([
+  const [authorNameOf, areaNameOf, photosOf] = await Promise.all([
     namesIn(
       q,
       'users',
@@ -34,10 +27,10 @@ export async function viewsOfComplaints(q, rows, user) {
   return rows.map((row) => ({
     id: row.id,
     authorId: shownAuthorId(row, user),
-    authorName: authors.get(shownAuthorId(row, user)) ?? null,
+    authorName: authorNameOf(shownAuthorId(row, user)),
     hideName: Boolean(row.hideName),
     constituencyId: row.areaId,
-    constituencyName: areas.get(row.areaId),
+    constituencyName: areaNameOf(row.areaId),
     title: row.title,
     body: row.body,
     category: row.category,

@@ -1,7 +1,7 @@
-import { isoTime } from '../../db/rows.js';
+import { isoTime, namesIn } from '../../db/rows.js';
 import { found } from '../../platform/refusal.js';
 import { findReport, readersOf } from './readers.js';
-import { namesOf, viewsOfReports } from './views.js';
+import { viewsOfReports } from './views.js';
 
 export function eventsOf(q, reportId) {
   return q
@@ -49,7 +49,7 @@ export async function detailOfReport(q, user, reportId) {
       .execute(),
   ]);
   const escalation = escalationFor(user, report, readers, events);
-  const nameOf = await namesOf(q, [
+  const nameOf = await namesIn(q, 'users', [
     escalation.targetId,
     ...events.flatMap(({ actorId, targetId }) => [actorId, targetId]),
   ]);

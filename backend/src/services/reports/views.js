@@ -1,23 +1,14 @@
-import { groupBy, isoTime } from '../../db/rows.js';
+import { groupBy, isoTime, namesIn } from '../../db/rows.js';
 import { mediaUrlsOf } from '../media/attachments.js';
-
-/** Gives a function from each of these users' ids to their name, and from any other value to null. */
-export async function namesOf(q, userIds) {
-  const ids = [...new Set(userIds)].filter(Boolean);
-  const rows = ids.length
-    ? await q.selectFrom('users').select(['id', 'name']).where('id', 'in', ids).execute()
-    : [];
-  const names = new Map(rows.map(({ id, name }) => [id, name]));
-  return (userId) => names.get(userId) ?? null;
-}
 
 export async function viewsOfReports(q, user, reports) {
   if (!reports.length) return [];
   const ids = reports.map((report) => report.id);
   const [photosOf, nameOf, reads, marks] = await Promise.all([
     mediaUrlsOf(q, ids),
-    namesOf(
+    namesIn(
       q,
+      'users',
       reports.flatMap(({ senderId, takenById }) => [senderId, takenById]),
     ),
     q.selectFrom('reportReads').select(['reportId', 'userId']).where('reportId', 'in', ids).execute(),

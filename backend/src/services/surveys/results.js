@@ -1,3 +1,4 @@
+import { namesIn } from '../../db/rows.js';
 import { figuresOf, shownGroups, WHOLE } from './tallies.js';
 import { loadOwnSurvey, summaryOf, surveyRows, withDetails } from './views.js';
 
@@ -6,21 +7,14 @@ const TREND_LENGTH = 12;
 const wholeOf = async (ctx, survey) =>
   (await shownGroups(ctx, survey, WHOLE, survey.responseCount)).get(WHOLE);
 
-async function areaNames(q, ids) {
-  const rows = ids.length
-    ? await q.selectFrom('areas').select(['id', 'name']).where('id', 'in', ids).execute()
-    : [];
-  return new Map(rows.map(({ id, name }) => [id, name]));
-}
-
 export async function getSurveyResults(ctx, user, { surveyId, by }) {
   const survey = await loadOwnSurvey(ctx.db.read, user, surveyId);
   const whole = await wholeOf(ctx, survey);
   // A breakdown stops where the whole does, or the difference between them would be a few people's answers.
   const shown = by && whole ? await shownGroups(ctx, survey, by, whole.upTo) : new Map();
-  const names = await areaNames(ctx.db.read, by === 'constituency' ? [...shown.keys()] : []);
+  const nameOf = await namesIn(ctx.db.read, 'areas', by === 'constituency' ? [...shown.keys()] : []);
   const groups = [...shown]
-    .map(([key, group]) => ({ key, name: names.get(key) ?? null, ...figuresOf(survey, group) }))
+    .map(([key, group]) => ({ key, name: nameOf(key), ...figuresOf(survey, group) }))
     .sort((a, b) => (a.name ?? a.key).localeCompare(b.name ?? b.key));
   const inGroups = groups.reduce((sum, group) => sum + group.counted, 0);
   return {
