@@ -23,6 +23,24 @@ export function Chip({ label, selected, icon, role, ...props }) {
   );
 }
 
+/** What a picker holds, as chips that a tap removes. `removeLabel(name)` words that for a screen reader. */
+export function ChosenChips({ ids, nameOf, removeLabel, onChange }) {
+  return (
+    <View className="flex-row flex-wrap gap-x-2">
+      {ids.map((id) => (
+        <Chip
+          key={id}
+          selected
+          icon="x"
+          label={nameOf(id)}
+          aria-label={removeLabel(nameOf(id))}
+          onPress={() => onChange(toggled(ids, id))}
+        />
+      ))}
+    </View>
+  );
+}
+
 export function ChipGroup({ label, options, value, onChange, multiple, scroll }) {
   const chosen = multiple ? (value ?? []) : [value];
   const chips = (

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Chip, Field, PickerBox, useField } from '@/components';
-import { toggled } from '@/components/chips';
+import { Field, PickerBox, useField } from '@/components';
+import { ChosenChips, toggled } from '@/components/chips';
 import { useSession } from '@/lib/session';
 import { AreaPicker } from './area-picker';
 
@@ -36,18 +35,10 @@ export function AreaField({ control, name, label, hint, known = [], multiple, al
         onPress={() => setOpen(true)}
       />
       {multiple && ids.length > 0 && (
-        <View className="flex-row flex-wrap gap-x-2">
-          {ids.map((id) => (
-            <Chip
-              key={id}
-              selected
-              icon="x"
-              label={nameOf(id)}
-              aria-label={t('areas.remove', { name: nameOf(id) })}
-              onPress={() => onChange(toggled(ids, id))}
-            />
-          ))}
-        </View>
+        <ChosenChips
+          {...{ ids, nameOf, onChange }}
+          removeLabel={(chosen) => t('areas.remove', { name: chosen })}
+        />
       )}
       <AreaPicker
         open={open}

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, Chip, Field, PickerBox, useField } from '@/components';
-import { toggled } from '@/components/chips';
+import { Button, Field, PickerBox, useField } from '@/components';
+import { ChosenChips, toggled } from '@/components/chips';
 import { SearchSheet } from './search-sheet';
 
 /** Searches the caller's branch. `onPick` gets a member, or null for the choice that `noneLabel` names. */
@@ -76,18 +75,10 @@ export function MemberPicker({ control, name, label, hint, known = [], onPick, .
         onPress={() => setOpen(true)}
       />
       {several && (
-        <View className="flex-row flex-wrap gap-x-2">
-          {ids.map((id) => (
-            <Chip
-              key={id}
-              selected
-              icon="x"
-              label={nameOf(id)}
-              aria-label={t('unchoose', { name: nameOf(id) })}
-              onPress={() => onChange(toggled(ids, id))}
-            />
-          ))}
-        </View>
+        <ChosenChips
+          {...{ ids, nameOf, onChange }}
+          removeLabel={(chosen) => t('unchoose', { name: chosen })}
+        />
       )}
       <MemberSheet
         {...sheet}
