@@ -2,15 +2,27 @@ import { once } from 'node:events';
 import net from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-/** A loopback port for a program that must come back on the same one, from below those that the system hands out. */
+const FIRST_PORT = 10_000;
+const PORTS = 6000;
+
+async function listenOn(port) {
+  const server = net.createServer().listen(port, '127.0.0.1').unref();
+  await once(server, 'listening');
+  return server;
+}
+
+/**
+ * A loopback port for a program that must come back on the same one, from below those that the system hands out.
+ * A port lies unused until its program starts, so this process holds a twin port as its claim against every other caller.
+ */
 export async function freePort() {
-  const port = 10_000 + Math.floor(Math.random() * 12_000);
-  const probe = net.createServer().listen(port, '127.0.0.1');
+  const port = FIRST_PORT + Math.floor(Math.random() * PORTS);
   try {
-    await once(probe, 'listening');
-    await once(probe.close(), 'close');
+    await listenOn(port + PORTS);
+    await once((await listenOn(port)).close(), 'close');
     return port;
-  } catch {
+  } catch (error) {
+    if (error.code !== 'EADDRINUSE') throw error;
     return freePort();
   }
 }
