@@ -114,3 +114,34 @@ test('only an administrator imports, and mistaken options are named', async () =
   await refused(election.load('constituencies', input.file, { only: { code: 'Z' } }), 'nothing_to_import');
   await refused(office.admin.importFile({ ...input, electionId: randomUUID() }), 'unknown_election');
 });
+
+test('a country across the 180th meridian is located on both sides, and its map opens on it and not on the globe', async () => {
+  const election = await office.election();
+  const { visitor } = office.server;
+  const shapes = boundariesFile(
+    [{ code: 'A', name: 'Astride' }, square(179, -17)],
+    [{ code: 'A' }, square(-180, -17)],
+    [{ code: 'B', name: 'Beside' }, square(177, -18)],
+  );
+  await election.load('constituencies', shapes);
+  const electionId = election.id;
+  for (const lng of [179.5, -179.5])
+    assert.equal((await visitor.locateConstituency({ electionId, lat: -16.5, lng })).constituency.code, 'A');
+  assert.deepEqual((await visitor.getMapStart({ electionId })).bounds, [177, -18, -179, -16]);
+
+  const leaping = [
+    [
+      [179, 0],
+      [-179, 0],
+      [-179, 1],
+      [179, 0],
+    ],
+  ];
+  for (const uncut of [leaping, square(179.5, 0)]) {
+    const refusal = await election.attempt(
+      'constituencies',
+      boundariesFile([{ code: 'C', name: 'C' }, uncut]),
+    );
+    assert.match(problemsByRow(refusal)[1], /crosses the 180th meridian/);
+  }
+});

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { refused } from './support/client.js';
 import { samplePhoto } from './support/fixtures.js';
+import { newElection } from './support/imports.js';
 import { startTestServer } from './support/server.js';
 
 const server = await startTestServer();
@@ -85,4 +86,24 @@ test('imported candidates stand side by side, with their contests and their part
   await admin.updateParty({ partyId, colour: '#AA3300' });
   const { colour, contests } = await visitor.getParty({ partyId });
   assert.deepEqual([colour, contests[0].seats, contests[0].votes], ['#aa3300', 1, 300]);
+});
+
+test('someone with a profile who claims an imported one keeps their words, and gains its ballots and office', async () => {
+  const candidate = await server.candidate({ area, name: 'Ida Marsh' });
+  await candidate.saveMyProfile({ bio: 'A farmer.' });
+  const election = await newElection(server, admin);
+  await election.load('constituencies', 'code,name\nF,Fenland');
+  await election.load('results', 'constituency,name,party,votes,isWinner\nF,MARSH Ida,Reed Party,90,yes');
+  const [{ candidateProfileId: profileId }] = (await election.race('Fenland')).results;
+  const claim = { role: 'candidate', profileId };
+  const [own, rival] = [await candidate.requestRole(claim), await (await server.person()).requestRole(claim)];
+  await admin.approveRoleRequest({ requestId: own.id });
+
+  const { bio, partyName, contests, candidacies } = await visitor.getProfile({
+    profileId: candidate.profileId,
+  });
+  assert.deepEqual([bio, partyName, contests.map(({ votes }) => votes)], ['A farmer.', 'Reed Party', [90]]);
+  assert.equal(candidacies.find((link) => link.constituencyName === 'Fenland').holdsOffice, true);
+  assert.equal((await visitor.listProfiles({ q: 'Marsh' })).items.length, 1);
+  await refused(admin.approveRoleRequest({ requestId: rival.id }), 'profile_already_claimed');
 });

@@ -50,6 +50,13 @@ for (const [spelling, content] of Object.entries(SPELLINGS)) {
   });
 }
 
+test('a file in a code page says how it was read, since another page would spell its names wrongly', async () => {
+  const file = 'name,serialNo\nAnn Lee,1\nPaweł Nowak,2';
+  const [first] = await read(iconv.encode(file, 'windows-1250'));
+  assert.match(first.warnings[0], /not UTF-8.*“Pawe. Nowak”.*save the file as “CSV UTF-8”/);
+  assert.equal((await read(file))[0].warnings, undefined);
+});
+
 test('an accent on the last row of a long file is kept', async () => {
   const records = await read(`name,serialNo\n${'Ann Lee,1\n'.repeat(30_000)}Zoë,2`);
   assert.deepEqual([records.length, records.at(-1).values.name], [30_001, 'Zoë']);

@@ -28,8 +28,9 @@ test('candidates are alphabetical until there are results, which show the change
 
 test('the nearest station comes with the constituency that it serves, which may not be where you stand', async () => {
   const here = { electionId, lat: 10.5, lng: 10.99 };
-  assert.equal((await visitor.locateConstituency(here)).constituency.name, 'Westfield');
-  const [nearest] = (await visitor.listNearestStations(here)).items;
+  const { constituency, stations } = await visitor.lookAround(here);
+  assert.equal(constituency.name, 'Westfield');
+  const [nearest] = stations;
   assert.deepEqual(
     [nearest.name, nearest.constituencyName, Math.round(nearest.metres / 100)],
     ['Border Hall', 'Eastmoor', 22],

@@ -5,7 +5,11 @@ import { id, latitude, longitude, optional, pageInput, pageOf, searchText } from
 const open = { access: 'public', cache: 'official' };
 // A reply to someone's position is never cached, so that the position is kept nowhere.
 const fromPosition = { access: 'public', input: z.object({ lat: latitude, lng: longitude }) };
-const Bounds = z.array(z.number()).length(4).describe('West, south, east and north');
+const NearStation = Station.extend({ constituencyName: z.string(), metres: z.int() });
+const Bounds = z
+  .array(z.number())
+  .length(4)
+  .describe('West, south, east and north. Across the 180th meridian, west is the greater');
 
 export const calls = {
   listElections: {
@@ -62,7 +66,14 @@ export const calls = {
     summary: 'List the polling stations nearest to a point, whichever constituency they serve',
     ...fromPosition,
     input: fromPosition.input.extend({ limit: pageInput.limit }),
-    output: z.object({ items: z.array(Station.extend({ constituencyName: z.string(), metres: z.int() })) }),
+    output: z.object({ items: z.array(NearStation) }),
+  },
+  lookAround: {
+    route: 'POST /elections/:electionId/surroundings',
+    summary:
+      "Find a point's constituency and nearest stations. It writes nothing, and keeps the point out of the URL, which proxies log",
+    ...fromPosition,
+    output: z.object({ constituency: Constituency.nullable(), stations: z.array(NearStation) }),
   },
   getStationPins: {
     route: 'GET /elections/:electionId/station-pins',

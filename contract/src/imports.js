@@ -145,6 +145,10 @@ export const errors = {
     'That file needs more than the limit of 1 GB or 2 minutes to read. Split it, or save it as CSV.',
   ],
   unreadable_file: [422, 'That file could not be read. Save it as CSV (UTF-8) or XLSX, with no password.'],
+  not_unicode: [
+    422,
+    'This file is not UTF-8, so it was read as {{encoding}}, which gives “{{example}}”. If that is misspelt, save the file as “CSV UTF-8” and import it again.',
+  ],
   not_geojson: [422, 'That file is not a complete GeoJSON FeatureCollection.'],
   empty_file: [422, 'That file has no rows below its header.'],
   missing_column: [422, 'The file has no column “{{column}}”. Its columns are: {{headers}}.'],

@@ -85,5 +85,4 @@ export const errors = {
   role_already_held: [409, 'You already have this role.'],
   role_request_decided: [409, 'This request has already been decided.'],
   profile_already_claimed: [409, 'That profile already belongs to an account.'],
-  second_profile: [409, 'This account already has a profile, so it cannot claim another.'],
 };

@@ -10,3 +10,4 @@ export {
   listNearestStations,
   listStations,
 } from '../services/elections/stations.js';
+export { lookAround } from '../services/elections/surroundings.js';

@@ -74,11 +74,11 @@ function recordOf({ row, cells, geometry, problem }, readers, width) {
   return record;
 }
 
-/** Opens a table in this thread, as `{ format, headers, total, present, records }`. `readTable` describes the options. */
+/** Opens a table in this thread, as `{ format, headers, total, warnings, present, records }`. `readTable` describes the options. */
 export async function openRecords(path, { fields, tablesOnly, ...options }) {
   const chosen = Object.values(options.columns ?? {}).flat();
   const expected = [...Object.entries(fields).flatMap(namesOf), ...chosen.filter(Boolean)];
-  const { format, headers, total, rows } = await openSource(path, expected, tablesOnly);
+  const { format, headers, total, rows, warnings } = await openSource(path, expected, tablesOnly);
   const readers = readersFor(headers, fields, options);
   const isWanted = rowFilter(headers, options);
   const width = format === 'csv' ? headers.length : Infinity;
@@ -89,12 +89,14 @@ export async function openRecords(path, { fields, tablesOnly, ...options }) {
       if (row.problem || (isFilled && isWanted(row.cells))) yield recordOf(row, readers, width);
     }
   }
-  return { format, headers, total, present: readers.map(({ name }) => name), records: records() };
+  return { format, headers, total, warnings, present: readers.map(({ name }) => name), records: records() };
 }
 
 export async function* recordChunks({ path, ...options }) {
+  const { records, warnings } = await openRecords(path, options);
   let chunk = [];
-  for await (const record of (await openRecords(path, options)).records) {
+  for await (const record of records) {
+    if (warnings.length) record.warnings = warnings.splice(0);
     if (chunk.push(record) < CHUNK_ROWS) continue;
     yield chunk;
     chunk = [];

@@ -1,35 +1,23 @@
 import { isoTime } from '../../db/rows.js';
+import { countRows } from '../elections/queries.js';
 import { electionRow, viewOfElection } from '../elections/views.js';
+import { publishedParts } from '../guides/guide.js';
 
 const MOST_LISTED = 20;
-
-export async function countOf(query) {
-  return (await query.select((eb) => eb.fn.countAll().as('count')).executeTakeFirst()).count;
-}
 
 export async function electionCounts(q, electionId) {
   const own = (table) => q.selectFrom(table).where('electionId', '=', electionId);
   const inside = (table) =>
     q.selectFrom(table).where('constituencyId', 'in', own('constituencies').select('id'));
   const won = inside('results').select('constituencyId').where('isWinner', '=', 1);
-  const later = q
-    .selectFrom('guideVersions as later')
-    .select('later.id')
-    .where('later.electionId', '=', electionId)
-    .whereRef('later.topic', '=', 'guideVersions.topic')
-    .whereRef('later.number', '>', 'guideVersions.number');
   return {
-    constituencies: await countOf(own('constituencies')),
-    boundaries: await countOf(inside('boundaries')),
-    candidates: await countOf(inside('results')),
-    declared: await countOf(own('constituencies').where('id', 'in', won)),
-    stations: await countOf(own('stations')),
-    guideParts: await countOf(
-      own('guideVersions')
-        .where('body', 'is not', null)
-        .where((eb) => eb.not(eb.exists(later))),
-    ),
-    keyDates: await countOf(own('keyDates')),
+    constituencies: await countRows(own('constituencies')),
+    boundaries: await countRows(inside('boundaries')),
+    candidates: await countRows(inside('results')),
+    declared: await countRows(own('constituencies').where('id', 'in', won)),
+    stations: await countRows(own('stations')),
+    guideParts: (await publishedParts(q, electionId)).length,
+    keyDates: await countRows(own('keyDates')),
   };
 }
 
@@ -79,7 +67,7 @@ export async function getElectionSetup({ db: { read: q }, clock }, _user, { elec
   return {
     ...viewOfElection(election, clock.now()),
     counts: await electionCounts(q, electionId),
-    unusedAreas: await countOf(inSet('areas').where('retired', '=', 0).where('id', 'not in', used)),
+    unusedAreas: await countRows(inSet('areas').where('retired', '=', 0).where('id', 'not in', used)),
     sharedWith: others.map((other) => viewOfElection(other, clock.now())),
     undecided: await undecidedIn(q, electionId),
     imports: await importsOf(q, electionId),

@@ -1,5 +1,6 @@
 import { electionStatus } from '@election-platform/contract/election-rules';
-import { countOf, electionCounts } from './election-setup.js';
+import { countRows } from '../elections/queries.js';
+import { electionCounts } from './election-setup.js';
 import { operatorOf } from './operator.js';
 
 export async function getAdminOverview({ db: { read: q }, clock }) {
@@ -10,8 +11,8 @@ export async function getAdminOverview({ db: { read: q }, clock }) {
   return {
     operator: await operatorOf(q),
     election: id ? { id, title, counts: await electionCounts(q, id) } : null,
-    newsSources: await countOf(q.selectFrom('newsSources')),
-    roleRequests: await countOf(q.selectFrom('roleRequests').where('status', '=', 'pending')),
-    openCases: await countOf(q.selectFrom('moderationCases').where('status', '=', 'open')),
+    newsSources: await countRows(q.selectFrom('newsSources')),
+    roleRequests: await countRows(q.selectFrom('roleRequests').where('status', '=', 'pending')),
+    openCases: await countRows(q.selectFrom('moderationCases').where('status', '=', 'open')),
   };
 }

@@ -1,5 +1,6 @@
 import { electionStatus } from '@election-platform/contract/election-rules';
-import { boxesOf } from './boundaries.js';
+import { boundsAround } from '@election-platform/contract/geo';
+import { boxesOf, geometryOf } from './boundaries.js';
 import { boundariesOf, constituenciesOf } from './queries.js';
 import { electionRow, viewOfConstituency, viewOfElection } from './views.js';
 
@@ -39,16 +40,21 @@ async function mappedElection({ db, clock }, areaId) {
   return rows.find((row) => electionStatus(row, clock.now()) === 'upcoming') ?? rows.at(-1);
 }
 
-const enclosing = (boxes) =>
-  ['west', 'south', 'east', 'north'].map((side, index) =>
-    boxes.map((box) => box[side]).reduce((a, b) => (index < 2 ? Math.min(a, b) : Math.max(a, b))),
-  );
+// The stored box of a boundary cut at the 180th meridian spans the globe, so there its own points are needed.
+async function cornersOf(q, { id, west, south, east, north }) {
+  if (east - west > 180) {
+    const { type, coordinates } = await geometryOf(q, id);
+    return coordinates.flat(type === 'Polygon' ? 1 : 2);
+  }
+  return [
+    [west, south],
+    [east, north],
+  ];
+}
 
-/** The box around a constituency, or a whole election: its boundaries if it has any, or else its stations. */
-async function boundsOf(ctx, electionId, constituencyId) {
-  const boxes = (await boxesOf(ctx, electionId)).filter(({ id }) => !constituencyId || id === constituencyId);
-  if (boxes.length) return enclosing(boxes);
-  const box = await ctx.db.read
+/** A box around the stations of each hemisphere, east and west. */
+function stationBoxes(q, within) {
+  return q
     .selectFrom('stations')
     .select(({ fn }) => [
       fn.min('lng').as('west'),
@@ -56,10 +62,21 @@ async function boundsOf(ctx, electionId, constituencyId) {
       fn.max('lng').as('east'),
       fn.max('lat').as('north'),
     ])
-    .where(constituencyId ? 'constituencyId' : 'electionId', '=', constituencyId ?? electionId)
-    .executeTakeFirst();
-  if (box.west !== null) return enclosing([box]);
-  return constituencyId ? boundsOf(ctx, electionId) : null;
+    .where((eb) => eb.and(within))
+    .where('lng', 'is not', null)
+    .groupBy((eb) => eb('lng', '<', eb.lit(0)))
+    .execute();
+}
+
+/** The box around a constituency, or a whole election: its boundaries if it has any, or else its stations. */
+async function boundsOf(ctx, electionId, constituencyId) {
+  const q = ctx.db.read;
+  const drawn = (await boxesOf(ctx, electionId)).filter(({ id }) => !constituencyId || id === constituencyId);
+  const boxes = drawn.length
+    ? drawn
+    : await stationBoxes(q, constituencyId ? { constituencyId } : { electionId });
+  const corners = await Promise.all(boxes.map((box) => cornersOf(q, box)));
+  return boundsAround(corners.flat()) ?? (constituencyId ? boundsOf(ctx, electionId) : null);
 }
 
 export async function getMapStart(ctx, _visitor, { electionId, constituencyId }) {

@@ -1,3 +1,4 @@
+import { Constituency, Election, Station } from '@election-platform/contract/election-records';
 import { electionStatus } from '@election-platform/contract/election-rules';
 import { isoTime } from '../../db/rows.js';
 import { found } from '../../platform/refusal.js';
@@ -9,52 +10,22 @@ export const electionRow = (q, id) => rowOf(q, 'elections', id);
 export const constituencyRow = (q, id) => rowOf(q, 'constituencies', id);
 export const stationRow = (q, id) => rowOf(q, 'stations', id);
 
-export function viewOfElection(row, now) {
-  const { id, setId, title, level, date, timeZone, schedule, sourceName, sourceUrl } = row;
-  const status = electionStatus(row, now);
-  return {
-    id,
-    setId,
-    title,
-    level,
-    date,
-    timeZone,
-    status,
-    schedule,
-    sourceName,
-    sourceUrl,
-    updatedAt: isoTime(row.updatedAt),
+/** Gives a function that takes from a row the fields that `record`, a schema of the contract, lists. */
+function viewer(record) {
+  const fields = Object.keys(record.shape);
+  return (row) => {
+    const view = {};
+    for (const field of fields) view[field] = row[field];
+    return view;
   };
 }
 
-export function viewOfConstituency(row) {
-  const {
-    id,
-    electionId,
-    areaId,
-    code,
-    name,
-    registeredVoters,
-    ballotsCast,
-    spoiltBallots,
-    seats,
-    schedule,
-  } = row;
-  return {
-    id,
-    electionId,
-    areaId,
-    code,
-    name,
-    registeredVoters,
-    ballotsCast,
-    spoiltBallots,
-    seats,
-    schedule,
-  };
-}
+const electionFields = viewer(Election);
 
-export function viewOfStation(row) {
-  const { id, constituencyId, code, name, address, lat, lng, booths, opens, closes, accessibility } = row;
-  return { id, constituencyId, code, name, address, lat, lng, booths, opens, closes, accessibility };
-}
+export const viewOfConstituency = viewer(Constituency);
+export const viewOfStation = viewer(Station);
+export const viewOfElection = (row, now) => ({
+  ...electionFields(row),
+  status: electionStatus(row, now),
+  updatedAt: isoTime(row.updatedAt),
+});

@@ -1,6 +1,7 @@
 import { daysUntil } from '@election-platform/contract/election-rules';
 import { chunksOf, groupBy } from '../../db/rows.js';
 import { forgetWords } from '../../platform/search.js';
+import { joinProfiles } from '../profiles/joining.js';
 import { isSamePerson, resultsOfSet } from './ballots.js';
 import { winnersOf } from './figures.js';
 
@@ -48,21 +49,6 @@ function duplicatesIn(results) {
     kept.add(twin.candidateProfileId);
   }
   return [...replacement];
-}
-
-async function joinProfiles(tx, going, staying) {
-  await tx
-    .updateTable('results')
-    .set({ candidateProfileId: staying })
-    .where('candidateProfileId', '=', going)
-    .execute();
-  const linked = tx.selectFrom('candidacies').select('areaId').where('profileId', '=', staying);
-  await tx
-    .updateTable('candidacies')
-    .set({ profileId: staying })
-    .where('profileId', '=', going)
-    .where('areaId', 'not in', linked)
-    .execute();
 }
 
 async function settleOffices(tx, results, { timeZone }) {

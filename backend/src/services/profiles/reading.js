@@ -1,6 +1,7 @@
 import { pageOf } from '../../platform/paging.js';
 import { found } from '../../platform/refusal.js';
 import { matchingWords } from '../../platform/search.js';
+import { constituencyRow } from '../elections/views.js';
 import { profileRows, summaryOf, viewOfProfile, viewsOfProfiles } from './views.js';
 
 export function listProfiles({ db }, _visitor, { q, partyId, ...input }) {
@@ -23,13 +24,7 @@ export const getMyProfile = async ({ db }, user) => ({
 });
 
 export async function compareCandidates({ db }, _user, { constituencyId }) {
-  const { name } = found(
-    await db.read
-      .selectFrom('constituencies')
-      .select('name')
-      .where('id', '=', constituencyId)
-      .executeTakeFirst(),
-  );
+  const { name } = await constituencyRow(db.read, constituencyId);
   const onBallot = db.read
     .selectFrom('results')
     .select('candidateProfileId')

@@ -6,8 +6,8 @@ import { attachMedia } from '../media/attachments.js';
 import { checkClaim } from './claims.js';
 import { viewOfRequest } from './views.js';
 
-async function candidateDetails(tx, user, { constituencyId, profileId }) {
-  if (profileId) await checkClaim(tx, user.id, profileId);
+async function candidateDetails(tx, { constituencyId, profileId }) {
+  if (profileId) await checkClaim(tx, profileId);
   return { profileId, areaId: constituencyId && (await currentArea(tx, constituencyId)).id };
 }
 
@@ -17,7 +17,7 @@ export function requestRole({ db }, user, input) {
     const requestId = await once(tx, user, input.id, 'role.request', async (id) => {
       // A candidate asks again for each further seat.
       if (role !== 'candidate' && user.roles.includes(role)) refuse('role_already_held', { field: 'role' });
-      const details = role === 'candidate' && (await candidateDetails(tx, user, input));
+      const details = role === 'candidate' && (await candidateDetails(tx, input));
       const row = {
         id,
         userId: user.id,

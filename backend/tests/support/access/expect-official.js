@@ -39,6 +39,7 @@ export const officialCalls = {
   downloadCalendar: [EVERYONE, { reminders: true }],
   locateConstituency: [EVERYONE, POINT],
   listNearestStations: [EVERYONE, POINT],
+  lookAround: [EVERYONE, POINT],
   getMyProfile: [[...SURVEYORS, ...ADMIN]],
   saveMyProfile: [[...SURVEYORS, ...ADMIN], PROFILE],
 

@@ -2,14 +2,11 @@ import { useState } from 'react';
 import { api } from '@/lib/api';
 import { currentPosition } from '@/lib/location';
 
-const rounded = (degrees) => Number(degrees.toFixed(5));
-
 async function lookAround(electionId) {
   const position = await currentPosition();
   if (!position) return { position: null };
-  const input = { electionId, lat: rounded(position.lat), lng: rounded(position.lng) };
-  return Promise.all([api.locateConstituency(input), api.listNearestStations(input)]).then(
-    ([{ constituency }, { items }]) => ({ position, constituency, stations: items }),
+  return api.lookAround({ electionId, ...position }).then(
+    (found) => ({ position, ...found }),
     (error) => ({ position, error }),
   );
 }

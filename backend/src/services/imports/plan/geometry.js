@@ -5,12 +5,17 @@ const PROJECTED =
   'These are projected coordinates, such as metres. Export the file as WGS 84 (EPSG:4326) degrees.';
 const NOT_A_BOUNDARY =
   'A boundary must be a Polygon or MultiPolygon, with at least three corners in each ring and numbers for each corner.';
+const UNCUT =
+  'This boundary crosses the 180th meridian. Export it cut in two there, as GeoJSON (RFC 7946) asks, with longitudes from −180 to 180.';
 const MARGIN_DEGREES = 0.5;
 
 const isPoint = (point) => Array.isArray(point) && Number.isFinite(point[0]) && Number.isFinite(point[1]);
 const isListOf = (test, least) => (list) => Array.isArray(list) && list.length >= least && list.every(test);
 const arePolygons = isListOf(isListOf(isListOf(isPoint, 3), 1), 1);
 const isOnEarth = (lng, lat) => Math.abs(lng) <= 180.001 && Math.abs(lat) <= 90;
+
+// An edge along the map's border, as round a pole, may run the whole way.
+const leaps = ([lng], at, ring) => at > 0 && Math.abs(lng - ring[at - 1][0]) % 360 > 180;
 
 export function holds({ west, south, east, north }, lng, lat, margin = 0) {
   return lng >= west - margin && lng <= east + margin && lat >= south - margin && lat <= north + margin;
@@ -53,7 +58,10 @@ export function readPolygons(geometry, extent) {
   const polygons = found.map((rings) => rings.map(closedRing));
   if (polygons.flat().some((ring) => ring.length < 4)) return { problem: NOT_A_BOUNDARY };
   const [west, south, east, north] = bbox({ type: 'MultiPolygon', coordinates: polygons });
-  return { polygons, problem: positionProblem(west, south, extent) ?? positionProblem(east, north, extent) };
+  const runsPast = isOnEarth(west, south) && !isOnEarth(east, 0) && isOnEarth(east - 360, north);
+  if (runsPast) return { problem: UNCUT };
+  const problem = positionProblem(west, south, extent) ?? positionProblem(east, north, extent);
+  return { polygons, problem: problem ?? (polygons.flat().some((ring) => ring.some(leaps)) ? UNCUT : null) };
 }
 
 export function boundaryOf(polygons) {

@@ -47,6 +47,7 @@ export async function* planImport({ config, path, electionId, kind, options, now
   try {
     const ground = await loadGround(db.read, await namedElection(db.read, electionId, 'electionId'), now);
     const report = createReport();
+    for (const warning of table.warnings) report.warn(warning);
     const job = { ground, table, report, options: { ...options, reason: options.reason ?? '' } };
     for await (const chunk of chunksFor(db.read, kind, job)) {
       if (!options.dryRun && (options.skipRejected || !report.hasRejected())) yield chunk;
