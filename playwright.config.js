@@ -3,12 +3,14 @@ import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 
 const onPath = (name) => process.env.PATH.split(path.delimiter).map((folder) => path.join(folder, name));
-const executablePath =
-  process.env.CHROMIUM_PATH ??
-  ['chromium', 'chromium-browser', 'google-chrome'].flatMap(onPath).find((file) => existsSync(file));
+// The headless shell comes first: the whole browser builds a window and its toolbar for every device of a test.
+const BROWSERS = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+const executablePath = process.env.CHROMIUM_PATH ?? BROWSERS.flatMap(onPath).find((file) => existsSync(file));
 
 export default defineConfig({
   testDir: 'e2e',
+  // Node runs the server as it stands.
+  build: { external: ['**/backend/**', '**/contract/**'] },
   timeout: 120_000,
   expect: { timeout: 15_000 },
   forbidOnly: Boolean(process.env.CI),
@@ -19,6 +21,8 @@ export default defineConfig({
     timezoneId: 'UTC',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath },
+    // Otherwise every device downloads the whole app. `OFFLINE_READY` in e2e/support/test.js allows it.
+    serviceWorkers: 'block',
+    launchOptions: { executablePath, args: ['--disable-gpu'] },
   },
 });

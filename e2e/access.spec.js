@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { startDemoServer } from '../backend/tests/support/demo.js';
 import { demoPaths, routes } from './support/routes.js';
-import { test as base, expect, shot } from './support/test.js';
+import { test as base, expect, shot, storageOf } from './support/test.js';
 
 const FOR_VISITORS = ['/register', '/reset', '/sign-in', '/setup'];
 
@@ -27,10 +27,22 @@ const test = base.extend({
     },
     { scope: 'worker', timeout: 180_000 },
   ],
+  // Every route loads afresh in one of two tabs, which spares downloading and compiling the app for each.
+  tabs: [
+    async ({ browser, demo }, provide, { project }) => {
+      const tab = (client) =>
+        browser.newPage({ ...project.use, baseURL: demo.url, storageState: storageOf(demo.url, client) });
+      const tabs = { visitor: await tab(null), everyone: await tab(demo.everyone) };
+      await provide(tabs);
+      await Promise.all(Object.values(tabs).map((each) => each.close()));
+    },
+    { scope: 'worker' },
+  ],
   server: ({ demo }, provide) => provide(demo),
 });
 
-async function violations(axe) {
+async function violations(builder, options) {
+  const axe = builder.setLegacyMode().options({ resultTypes: ['violations'], ...options });
   const { violations: found } = await axe.analyze();
   return found.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
 }
@@ -56,21 +68,28 @@ function layoutFaults(main) {
 }
 
 for (const route of routes) {
-  test(`${route} passes axe in both themes, and fits a thumb and a small phone`, async ({ demo, open }) => {
-    const client = FOR_VISITORS.includes(route) ? null : demo.everyone;
-    const page = await open(client, await demo.pathOf(route), { serviceWorkers: 'block' });
+  test(`${route} passes axe in both themes, and fits a thumb and a small phone`, async ({
+    demo,
+    tabs,
+    viewport,
+  }) => {
+    const page = FOR_VISITORS.includes(route) ? tabs.visitor : tabs.everyone;
+    await page.emulateMedia({ colorScheme: 'light' });
+    await page.setViewportSize(viewport);
+    await page.goto(await demo.pathOf(route));
     await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
     await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
     const name = route.replace(/\W+/g, '-');
     await shot(page, `light${name}`);
-    const faults = await violations(new AxeBuilder({ page }).setLegacyMode());
+    const faults = await violations(new AxeBuilder({ page }));
 
     await page.emulateMedia({ colorScheme: 'dark' });
     await page.setViewportSize({ width: 320, height: 568 });
     await expect(page.locator('html')).toHaveCSS('color-scheme', 'dark');
-    faults.push(...(await violations(new AxeBuilder({ page }).setLegacyMode().withRules('color-contrast'))));
+    const alreadyLoaded = new AxeBuilder({ page, axeSource: ';' });
+    faults.push(...(await violations(alreadyLoaded, { runOnly: ['color-contrast'] })));
     faults.push(...(await page.getByRole('main').evaluate(layoutFaults)));
     await shot(page, `dark${name}`);
-    expect(faults).toEqual([]);
+    expect([...faults, ...(await page.pageErrors())]).toEqual([]);
   });
 }

@@ -1,6 +1,6 @@
 import { filedComplaint, WATER_MAIN } from '../backend/tests/support/complaints.js';
 import { button, describeProblem, photos, pickPhotos, reviewAndSend } from './support/complaints.js';
-import { expect, shot, shown, test } from './support/test.js';
+import { expect, OFFLINE_READY, shot, shown, test } from './support/test.js';
 
 const exact = { exact: true };
 const ownComplaints = async (client) => (await client.listComplaints({ scope: 'mine' })).items;
@@ -53,10 +53,8 @@ test('Acceptance check 9: a complaint filed offline shows as pending, then syncs
   server,
   open,
 }) => {
-  const { citizen, page } = await composer(server, open);
+  const { citizen, page } = await composer(server, open, OFFLINE_READY);
   await page.getByLabel('Title').waitFor();
-  await page.evaluate('navigator.serviceWorker.ready');
-  await page.waitForFunction('navigator.serviceWorker.controller');
   await page.context().setOffline(true);
   await describeProblem(page);
   await pickPhotos(page, 2);
@@ -139,7 +137,7 @@ test('someone about to repeat a complaint supports the first one instead', async
 });
 
 test('a photo that fails leaves the complaint saved, and a retry adds it', async ({ server, open }) => {
-  const { citizen, page } = await composer(server, open, { serviceWorkers: 'block' });
+  const { citizen, page } = await composer(server, open);
   const error = { code: 'upload_quota', message: 'You have reached the limit.', values: { limit: 200 } };
   await page.route('**/api/media', (route) => route.fulfill({ status: 413, json: { error } }), { times: 1 });
   await describeProblem(page);

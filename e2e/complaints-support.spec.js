@@ -38,7 +38,7 @@ test('Acceptance check 4: the author finds the Support button disabled, with the
 test('five fast taps on a slow network add one support', async ({ server, open }) => {
   const { author, ref } = await filedComplaint(server);
   await gatherSupport(server, ref, 3);
-  const page = await open(await server.person(), pathOf(ref), { serviceWorkers: 'block' });
+  const page = await open(await server.person(), pathOf(ref));
   const held = [];
   await page.route('**/support', (route) => held.push(route));
   await button(page, 'Support').evaluate((element) => [1, 2, 3, 4, 5].forEach(() => element.click()));

@@ -1,10 +1,9 @@
 import { samplePhoto } from '../backend/tests/support/fixtures.js';
-import { expect, shot, shown, test } from './support/test.js';
+import { expect, OFFLINE_READY, shot, shown, test } from './support/test.js';
 
 async function openResident({ server, open }, options) {
   const author = await server.person({ area: await server.area() });
-  const page = await open(author, '/complaints/new', options);
-  await expect.poll(() => page.evaluate('Boolean(navigator.serviceWorker.controller)')).toBe(true);
+  const page = await open(author, '/complaints/new', { ...OFFLINE_READY, ...options });
   return { author, page, device: page.context() };
 }
 

@@ -62,9 +62,8 @@ test('offline, an emergency says Not sent and offers to dial the lead, then goes
   open,
 }) => {
   const team = await smallTeam(server);
-  const worker = await open(team.worker, '/menu');
+  const worker = await open(team.worker, '/menu', OFFLINE_READY);
   await expect(worker.getByRole('link', { name: /Field reports/ })).toBeVisible();
-  await worker.evaluate('navigator.serviceWorker.ready');
   await worker.context().setOffline(true);
 
   await sendEmergency(worker);

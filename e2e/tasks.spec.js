@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { DAY } from '@election-platform/contract/limits';
 import { smallTeam } from '../backend/tests/support/teams.js';
-import { expect, shot, shown, test } from './support/test.js';
+import { expect, OFFLINE_READY, shot, shown, test } from './support/test.js';
 
 const press = (page, name, role = 'button') => page.getByRole(role, { name }).click();
 const dayIn = (days) => new Date(Date.now() + days * DAY).toISOString().slice(0, 10);
@@ -69,9 +69,8 @@ test('a worker opens and finishes a task offline, across a restart, and it syncs
     instructions: 'Count the booths',
     audience: 'everyone',
   });
-  const page = await open(worker, '/tasks');
+  const page = await open(worker, '/tasks', OFFLINE_READY);
   await expect(shown(page, 'Check the station')).toBeVisible();
-  await page.evaluate('navigator.serviceWorker.ready');
   await page.waitForFunction(
     "Object.values(localStorage).some((value) => value.includes('Count the booths'))",
   );

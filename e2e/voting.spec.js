@@ -1,6 +1,6 @@
 import { dayIn, votingCountry } from '../backend/tests/support/voting.js';
 import { button } from './support/complaints.js';
-import { expect, shot, shown, test } from './support/test.js';
+import { expect, OFFLINE_READY, shot, shown, test } from './support/test.js';
 
 const link = (page, name) => page.getByRole('link', { name }).first();
 
@@ -38,7 +38,7 @@ test('"My election day" opens offline after a restart, with the ballot, the stat
   open,
 }) => {
   await votingCountry(server);
-  const page = await open(null, '/vote/day');
+  const page = await open(null, '/vote/day', OFFLINE_READY);
   await shown(page, 'Choose my constituency').click();
   await page.getByRole('radio', { name: /Westfield/ }).click();
   await link(page, /Pick a polling station/).click();
@@ -48,9 +48,6 @@ test('"My election day" opens offline after a restart, with the ballot, the stat
   await shot(page, 'election-day');
 
   const device = page.context();
-  await expect
-    .poll(() => page.evaluate('Boolean(navigator.serviceWorker.controller)'), { timeout: 60_000 })
-    .toBe(true);
   await page.close();
   await device.setOffline(true);
   const reopened = await device.newPage();

@@ -3,8 +3,18 @@ import { startTestServer } from '../../backend/tests/support/server.js';
 
 export { expect };
 
+/** Options for a device that will open screens with no network. `open` waits until it holds the whole app. */
+export const OFFLINE_READY = { serviceWorkers: 'allow' };
+
+const untilOfflineReady = (page) =>
+  expect
+    .poll(() => page.evaluate('Boolean(navigator.serviceWorker.controller)'), { timeout: 60_000 })
+    .toBe(true);
+
 /** What a device holds once this client (from `server.person()` and its kin) has signed in on it. */
-function storageOf(origin, { token, user }) {
+export function storageOf(origin, client) {
+  if (!client) return undefined;
+  const { token, user } = client;
   const stored = {
     'session-token': token,
     'session-user': JSON.stringify(user),
@@ -46,12 +56,12 @@ export const test = base.extend({
   async open({ browser, server, crashes }, provide) {
     const contexts = [];
     await provide(async (client, path = '/', options = {}) => {
-      const storageState = client ? storageOf(server.url, client) : undefined;
-      const context = await browser.newContext({ storageState, ...options });
+      const context = await browser.newContext({ storageState: storageOf(server.url, client), ...options });
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', (error) => crashes.push(error.stack));
       await page.goto(path);
+      if (options.serviceWorkers === 'allow') await untilOfflineReady(page);
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));
