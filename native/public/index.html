@@ -19,9 +19,15 @@
       #root {
         display: flex;
       }
+      /* Two rings, so that one shows on any fill. */
       :focus-visible {
-        outline: 2px solid var(--positive) !important;
+        outline: 2px solid var(--ink) !important;
         outline-offset: -2px;
+        box-shadow: inset 0 0 0 4px var(--card);
+      }
+      [tabindex='-1']:focus-visible {
+        outline: none !important;
+        box-shadow: none;
       }
     </style>
   </head>

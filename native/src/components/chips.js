@@ -1,4 +1,5 @@
 import { ScrollView, View } from 'react-native';
+import { useIsWide } from '@/lib/theme';
 import { Icon } from './icon';
 import { Tappable } from './tappable';
 import { Text } from './text';
@@ -10,7 +11,7 @@ export function Chip({ label, selected, icon, role, ...props }) {
   const tone = selected ? 'accent' : 'ink';
   const state = role ? { role, 'aria-checked': Boolean(selected) } : {};
   return (
-    <Tappable className="min-h-11 min-w-11 max-w-full justify-center py-1" {...state} {...props}>
+    <Tappable className="min-h-11 min-w-11 max-w-full justify-center rounded-full py-1" {...state} {...props}>
       <View
         className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 py-1.5 ${selected ? 'border-brand-edge bg-brand' : 'border-line bg-card'}`}
       >
@@ -42,12 +43,15 @@ export function ChosenChips({ ids, nameOf, removeLabel, onChange }) {
 }
 
 export function ChipGroup({ label, options, value, onChange, multiple, scroll }) {
+  // A mouse cannot drag a row sideways.
+  const wide = useIsWide();
+  const scrolls = scroll && !wide;
   const chosen = multiple ? (value ?? []) : [value];
   const chips = (
     <View
       role={multiple ? 'group' : 'radiogroup'}
       aria-label={label}
-      className={`flex-row gap-x-2 ${scroll ? '' : 'flex-wrap'}`}
+      className={`flex-row gap-x-2 ${scrolls ? '' : 'flex-wrap'}`}
     >
       {options.map((option) => (
         <Chip
@@ -61,7 +65,7 @@ export function ChipGroup({ label, options, value, onChange, multiple, scroll })
       ))}
     </View>
   );
-  if (!scroll) return chips;
+  if (!scrolls) return chips;
   return (
     <ScrollView
       horizontal

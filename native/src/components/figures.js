@@ -4,7 +4,7 @@ import { useColors } from '@/lib/theme';
 import { Surface } from './card';
 import { Text } from './text';
 
-export function ProgressBar({ value, label, color }) {
+export function ProgressBar({ value, label, color, onBrand }) {
   const colors = useColors();
   const percent = Math.min(1, Math.max(0, value || 0)) * 100;
   const meaning = label
@@ -17,10 +17,16 @@ export function ProgressBar({ value, label, color }) {
       }
     : { 'aria-hidden': true };
   return (
-    <View className="h-1.5 w-full overflow-hidden rounded-full bg-disabled" {...meaning}>
+    <View
+      className={`h-1.5 w-full overflow-hidden rounded-full ${onBrand ? 'bg-white/25' : 'bg-disabled'}`}
+      {...meaning}
+    >
       <View
         className="h-full rounded-full"
-        style={{ width: `${percent}%`, backgroundColor: color ?? colors.positive }}
+        style={{
+          width: `${percent}%`,
+          backgroundColor: color ?? (onBrand ? colors.accent : colors.positive),
+        }}
       />
     </View>
   );

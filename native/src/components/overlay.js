@@ -1,5 +1,11 @@
-import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, View } from 'react-native';
 import { useThemeVariables } from '@/lib/theme';
+import { EnterScope } from './fields/enter-key';
+
+const closeOnTap = (onClose) =>
+  Platform.OS === 'web'
+    ? { onClick: onClose }
+    : { onStartShouldSetResponder: () => true, onResponderRelease: onClose };
 
 /** A modal over a scrim. It is unmounted while closed, since an invisible one would swallow taps. */
 export function Overlay({ open, onClose, label, className, children }) {
@@ -14,10 +20,11 @@ export function Overlay({ open, onClose, label, className, children }) {
       onRequestClose={onClose}
     >
       <View style={[{ flex: 1 }, variables]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0 bg-scrim" />
+        {/* A browser gives the first focus to whatever can take it, and a Pressable always can. */}
+        <View aria-hidden {...closeOnTap(onClose)} className="absolute inset-0 bg-scrim" />
         <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={{ flex: 1 }}>
           <View pointerEvents="box-none" className={`flex-1 items-center ${className}`}>
-            {children}
+            <EnterScope>{children}</EnterScope>
           </View>
         </KeyboardAvoidingView>
       </View>

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, View } from
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSession } from '@/lib/session';
 import { AccessGate, mayEnter } from './access-gate';
+import { EnterScope } from './fields/enter-key';
 import { ScreenHeader } from './screen-header';
 import { useRefresh } from './use-refresh';
 
@@ -60,29 +61,31 @@ export function Screen({
   };
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-      <View role="main" className="flex-1 bg-page" style={insets}>
-        <View className="border-b border-line">
-          <View className={column}>
-            <ScreenHeader {...header} back={back} actions={allowed && header.actions} />
-            {banners}
-            {allowed && pinned ? <View className="gap-2 px-4 pb-3 pt-2">{pinned}</View> : null}
+      <EnterScope>
+        <View role="main" className="flex-1 bg-page" style={insets}>
+          <View className="border-b border-line">
+            <View className={column}>
+              <ScreenHeader {...header} back={back} actions={allowed && header.actions} />
+              {banners}
+              {allowed && pinned ? <View className="gap-2 px-4 pb-3 pt-2">{pinned}</View> : null}
+            </View>
           </View>
+          {allowed && scroll ? (
+            <ScrollingBody column={column} onRefresh={onRefresh}>
+              {children}
+            </ScrollingBody>
+          ) : (
+            <View className={`flex-1 ${column}`}>
+              {allowed ? children : <AccessGate user={user} access={access} stays={!back} />}
+            </View>
+          )}
+          {allowed && footer ? (
+            <View className="border-t border-line">
+              <View className={`gap-2 px-4 py-3 ${column}`}>{footer}</View>
+            </View>
+          ) : null}
         </View>
-        {allowed && scroll ? (
-          <ScrollingBody column={column} onRefresh={onRefresh}>
-            {children}
-          </ScrollingBody>
-        ) : (
-          <View className={`flex-1 ${column}`}>
-            {allowed ? children : <AccessGate user={user} access={access} stays={!back} />}
-          </View>
-        )}
-        {allowed && footer ? (
-          <View className="border-t border-line">
-            <View className={`gap-2 px-4 py-3 ${column}`}>{footer}</View>
-          </View>
-        ) : null}
-      </View>
+      </EnterScope>
     </KeyboardAvoidingView>
   );
 }

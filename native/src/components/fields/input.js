@@ -1,6 +1,7 @@
 import { TextInput, View } from 'react-native';
 import { directionStyle } from '@/lib/direction';
 import { formatNumber } from '@/lib/format';
+import { useEnterProps } from './enter-key';
 import { boxClasses, Field } from './field';
 
 const exact = { autoCapitalize: 'none', autoCorrect: false };
@@ -12,6 +13,7 @@ const KINDS = {
 };
 
 export function Input({ label, hint, error, kind, right, value, multiline, maxLength, ...props }) {
+  const enter = useEnterProps();
   const count = multiline && maxLength && `${formatNumber(value?.length ?? 0)} / ${formatNumber(maxLength)}`;
   return (
     <Field label={label} aside={count} hint={hint} error={error}>
@@ -24,6 +26,7 @@ export function Input({ label, hint, error, kind, right, value, multiline, maxLe
           className={`font-normal text-[16px] text-ink placeholder:text-muted web:placeholder-shown:text-ink ${boxClasses(error)} ${right ? 'pr-12' : ''}`}
           style={{ ...directionStyle(value), ...(multiline && { minHeight: 120 }) }}
           {...{ value, multiline, maxLength }}
+          {...(!multiline && enter)}
           {...KINDS[kind]}
           {...props}
         />

@@ -1,7 +1,8 @@
 import { LIMITS } from '@election-platform/contract/limits';
+import { openSettings } from 'expo-linking';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, Platform, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { errorMessage } from '@/lib/api';
 import { pickPhotos } from '@/lib/photos';
 import { Button } from '../button';
@@ -91,7 +92,7 @@ export function PhotosField({ control, name, label, hint, max = LIMITS.photosPer
         )}
       </View>
       {failure?.code === 'camera_denied' && (
-        <Button small variant="quiet" label={t('openSettings')} onPress={() => Linking.openSettings()} />
+        <Button small variant="quiet" label={t('openSettings')} onPress={openSettings} />
       )}
     </Field>
   );

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, CheckboxField, FormError, PasswordField, Screen, TextField } from '@/components';
+import { Button, CheckboxField, PasswordField, Screen, SubmitButton, TextField } from '@/components';
 import { AreaField } from '@/features/areas/area-field';
 import { api } from '@/lib/api';
 import { useCallForm } from '@/lib/form';
@@ -21,12 +21,7 @@ export function AccountForm({ title, action, code, intro, onSession, children })
   const { control } = form;
   const submit = form.submit(async (input) => onSession(await api[call](await withDeviceKey(input))));
 
-  const footer = (
-    <>
-      <FormError form={form} />
-      <Button label={action} busy={form.submitting} onPress={submit} />
-    </>
-  );
+  const footer = <SubmitButton form={form} label={action} onPress={submit} />;
   return (
     <Screen title={title} footer={footer}>
       {intro}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Callout, FormError, PasswordField, Screen, TextField, toast } from '@/components';
+import { Button, Callout, PasswordField, Screen, SubmitButton, TextField, toast } from '@/components';
 import { api } from '@/lib/api';
 import { useCallForm } from '@/lib/form';
 import { startSession } from '@/lib/session';
@@ -19,12 +19,7 @@ export function ResetScreen() {
     toast(t('reset.done'));
   });
 
-  const footer = (
-    <>
-      <FormError form={form} />
-      <Button label={t('reset.action')} busy={form.submitting} onPress={submit} />
-    </>
-  );
+  const footer = <SubmitButton form={form} label={t('reset.action')} onPress={submit} />;
   return (
     <Screen title={t('reset.title')} onBack={() => switchTo('/sign-in')} footer={footer}>
       <Callout text={t('reset.intro')} />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Callout, FormError, PasswordField, Screen } from '@/components';
+import { Button, Callout, PasswordField, Screen, SubmitButton } from '@/components';
 import { api } from '@/lib/api';
 import { useCallForm } from '@/lib/form';
 import { startSession, useSession } from '@/lib/session';
@@ -14,12 +14,7 @@ export function SignInScreen() {
   const form = useCallForm('login', { ...ONE_CONTACT, defaultValues: { contact: '', password: '' } });
   const submit = form.submit(async (input) => startSession(await api.login(await withDeviceKey(input))));
 
-  const footer = (
-    <>
-      <FormError form={form} />
-      <Button label={t('common:signIn')} busy={form.submitting} onPress={submit} />
-    </>
-  );
+  const footer = <SubmitButton form={form} label={t('common:signIn')} onPress={submit} />;
   return (
     <Screen title={t('common:signIn')} footer={footer}>
       {expired && <Callout tone="attention" text={t('signIn.expired')} />}

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Button, FormError, goBack, QueryState, Screen, toast, useLeaveGuard } from '@/components';
+import { goBack, QueryState, Screen, SubmitButton, toast, useLeaveGuard } from '@/components';
 import { useAction, useCall } from '@/lib/query';
 
 export const ADMIN = ['admin'];
@@ -32,12 +32,7 @@ export function FormScreen({ form, call, params, action, next, children, ...scre
     return goBack();
   }
 
-  const footer = (
-    <>
-      <FormError form={form} />
-      <Button label={action ?? t('save')} busy={form.submitting} onPress={form.submit(send)} />
-    </>
-  );
+  const footer = <SubmitButton form={form} label={action ?? t('save')} onPress={form.submit(send)} />;
   return (
     <Screen access={ADMIN} footer={footer} {...screen}>
       {children}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, FormError, MenuGroup, NumberField, Row, Sheet, TextField, toast } from '@/components';
+import { MenuGroup, NumberField, Row, Sheet, SubmitButton, TextField, toast } from '@/components';
 import { useCallForm } from '@/lib/form';
 import { useAction } from '@/lib/query';
 
@@ -44,14 +44,12 @@ export function StationSheet({ constituencyId, station, onClose, onDelete }) {
   }
 
   const footer = (
-    <>
-      <FormError form={form} />
-      <Button
-        label={t(stationId ? 'save' : 'station.add')}
-        busy={form.submitting}
-        onPress={form.submit(send)}
-      />
-    </>
+    <SubmitButton
+      form={form}
+      label={t(stationId ? 'save' : 'station.add')}
+
+      onPress={form.submit(send)}
+    />
   );
   return (
     <Sheet

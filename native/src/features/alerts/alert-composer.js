@@ -3,13 +3,12 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
-  Button,
   ChoiceField,
   Empty,
-  FormError,
   IconButton,
   QueryState,
   Screen,
+  SubmitButton,
   TextField,
   toast,
   useConfirm,
@@ -87,17 +86,15 @@ function ComposerForm({ targets, anyConstituency }) {
   }
 
   const footer = (
-    <>
-      <FormError form={form} />
-      <Button
-        label={t('compose.send')}
-        icon="send"
-        busy={form.submitting}
-        disabled={Boolean(blocker)}
-        reason={blocker && t(`compose.${blocker}`)}
-        onPress={form.submit(confirmAndSend)}
-      />
-    </>
+    <SubmitButton
+      form={form}
+      label={t('compose.send')}
+      icon="send"
+
+      disabled={Boolean(blocker)}
+      reason={blocker && t(`compose.${blocker}`)}
+      onPress={form.submit(confirmAndSend)}
+    />
   );
 
   return (

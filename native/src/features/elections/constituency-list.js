@@ -26,7 +26,7 @@ export function ConstituencyList({ electionId, q }) {
       query={query}
       header={<OfficialNotice electionId={electionId} />}
       renderItem={renderItem}
-      empty={{ icon: 'search', title: t('common:areas.noMatch'), text: t('detail.checkSpelling') }}
+      empty={{ icon: 'search', title: t('common:noMatch'), text: t('detail.checkSpelling') }}
     />
   );
 }

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { MenuGroup, QueryState, Row, Screen } from '@/components';
+import { DownloadRow } from '@/components/download';
 import { formatDay, formatNumber } from '@/lib/format';
 import { useCall } from '@/lib/query';
-import { DownloadRow } from './download-row';
 import { OfficialNotice } from './official-notice';
 import { RaceResults } from './race-results';
 import { ScheduleNotice } from './schedule-notice';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Empty, MenuGroup, QueryState, Row } from '@/components';
+import { DownloadRow } from '@/components/download';
 import { formatDay } from '@/lib/format';
 import { useCall } from '@/lib/query';
-import { DownloadRow } from './download-row';
 import { ElectionHero } from './election-hero';
 import { NationalResults } from './national-results';
 import { OfficialNotice } from './official-notice';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { MenuGroup, QueryState, Section, StatusBadge, Text, Timeline } from '@/components';
+import { DownloadRow } from '@/components/download';
 import { countdownText, useNow } from '@/features/elections/countdown';
-import { DownloadRow } from '@/features/elections/download-row';
 import { ElectionHero } from '@/features/elections/election-hero';
 import { PlainPageRow, SourceRow } from '@/features/elections/source-row';
 import { formatDay, formatTime } from '@/lib/format';

@@ -2,7 +2,7 @@ import { LONGEST_TEXT } from '@election-platform/contract/inbox';
 import { ACTIONS_NEEDING_TEXT } from '@election-platform/contract/inbox-rules';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Callout, FormError, PhotosField, Sheet, Text, TextField, toast } from '@/components';
+import { Callout, PhotosField, Sheet, SubmitButton, Text, TextField, toast } from '@/components';
 import { useDraft } from '@/lib/drafts';
 import { useCallForm } from '@/lib/form';
 import { enqueue } from '@/lib/outbox';
@@ -57,11 +57,11 @@ function ActionForm({ action, items, skipped, office, draft, typed, onClose, onS
 
   const footer = (
     <>
-      <FormError form={form} />
-      <Button
+      <SubmitButton
+        form={form}
         label={office.isCandidate ? t(`actions.${action}.send`) : t('form.saveDraft')}
         variant={action === 'reject' && office.isCandidate ? 'danger' : 'primary'}
-        busy={form.submitting}
+
         onPress={send}
       />
       <Text variant="caption" tone="muted" className="text-center">

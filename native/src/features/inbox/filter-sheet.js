@@ -5,9 +5,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, ChipGroup, CountBadge, Field, IconButton, Sheet } from '@/components';
+import { DownloadButton } from '@/components/download';
 import { categoryOptions } from '@/features/complaints/categories';
 import { AssigneeField } from './assignee-field';
-import { CsvButton } from './csv-button';
 
 export const NO_FILTERS = {
   status: 'unclosed',
@@ -55,7 +55,7 @@ function Filters({ filters, input, office, onChange }) {
           onPick={(member) => onChange({ assigneeId: member?.id, assigneeName: member?.name })}
         />
       )}
-      <CsvButton call="exportInbox" input={input} fileName="inbox.csv" label={t('filters.export')} />
+      <DownloadButton call="exportInbox" input={input} fileName="inbox.csv" label={t('filters.export')} />
     </>
   );
 }

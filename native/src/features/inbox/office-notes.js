@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import {
   Button,
   Card,
-  FormError,
   IconButton,
   Section,
   Sheet,
+  SubmitButton,
   Text,
   TextField,
   useConfirm,
@@ -91,7 +91,7 @@ export function OfficeNotes({ item: { id: complaintId, office, notes } }) {
         open={open}
         onClose={() => setOpen(false)}
         title={t('note.add')}
-        footer={<Button label={t('note.save')} busy={form.submitting} onPress={save} />}
+        footer={<SubmitButton form={form} label={t('note.save')} onPress={save} />}
       >
         <TextField
           control={form.control}
@@ -101,7 +101,6 @@ export function OfficeNotes({ item: { id: complaintId, office, notes } }) {
           label={t('note.text')}
           hint={hint}
         />
-        <FormError form={form} />
       </Sheet>
     </>
   );

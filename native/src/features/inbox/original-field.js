@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Field, PickerBox, useField } from '@/components';
-import { SearchSheet } from '@/features/teams/search-sheet';
+import { Field, PickerBox, SearchSheet, useField } from '@/components';
 
 /** Chooses the complaint that `items` repeat. */
 export function OriginalField({ control, office, items, title }) {

@@ -6,11 +6,11 @@ import { View } from 'react-native';
 import {
   Button,
   Card,
-  FormError,
   IconButton,
   PagedList,
   Screen,
   Sheet,
+  SubmitButton,
   Text,
   TextField,
   useConfirm,
@@ -99,7 +99,7 @@ export function RepliesScreen() {
         open={open}
         onClose={() => setOpen(false)}
         title={edited.title || t('replies.add')}
-        footer={<Button label={t('replies.save')} busy={form.submitting} onPress={save} />}
+        footer={<SubmitButton form={form} label={t('replies.save')} onPress={save} />}
       >
         {!edited.id && (
           <TextField control={form.control} name="title" maxLength={40} label={t('replies.name')} />
@@ -111,7 +111,6 @@ export function RepliesScreen() {
           maxLength={LONGEST_TEXT}
           label={t('replies.text')}
         />
-        <FormError form={form} />
       </Sheet>
     </Screen>
   );

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup, Empty, Section, Segmented, Table } from '@/components';
+import { DownloadButton } from '@/components/download';
 import { BarChart, StackedBarChart, useSeriesColors } from '@/components/charts';
 import { sumOf } from '@/components/charts/columns';
 import { categoryOptions } from '@/features/complaints/categories';
 import { formatDay } from '@/lib/format';
-import { CsvButton } from './csv-button';
 
 function Figures({ weeks, measure }) {
   const { t } = useTranslation('inbox');
@@ -70,7 +70,7 @@ export function WeeklyTrend({ weeks, scope }) {
     <Section title={t('dashboard.weekly')}>
       <Segmented label={t('dashboard.weekly')} options={measures} value={measure} onChange={setMeasure} />
       <Figures weeks={weeks} measure={measure} />
-      <CsvButton
+      <DownloadButton
         call="exportInboxTrend"
         input={scope}
         fileName="complaints-by-week.csv"

@@ -1,7 +1,7 @@
 import { LONGEST_REASON, REPORT_REASONS } from '@election-platform/contract/moderation';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, ChoiceField, FormError, Photo, TextField, toast } from '@/components';
+import { ChoiceField, Photo, SubmitButton, TextField, toast } from '@/components';
 import { useCallForm } from '@/lib/form';
 import { useAction } from '@/lib/query';
 
@@ -34,8 +34,7 @@ function ContentForm({ call, name, defaults, content, photoUrls, onDone, childre
       )}
       {part !== WHOLE && <Photo small url={part} size={76} label={t('kinds.photo')} />}
       {children(form.control)}
-      <FormError form={form} />
-      <Button label={t(`${name}.action`)} busy={form.submitting} onPress={send} />
+      <SubmitButton form={form} label={t(`${name}.action`)} onPress={send} />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { LONGEST_REASON } from '@election-platform/contract/moderation';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, FormError, Sheet, Text, TextField, toast } from '@/components';
+import { Button, Sheet, SubmitButton, Text, TextField, toast } from '@/components';
 import { useCallForm } from '@/lib/form';
 import { useAction } from '@/lib/query';
 
@@ -17,12 +17,7 @@ function ReasonSheet({ name, call, input, defaults, variant, onClose, children }
     onClose();
     toast(t(`${name}.done`));
   });
-  const footer = (
-    <>
-      <FormError form={form} />
-      <Button label={t(`${name}.action`)} variant={variant} busy={form.submitting} onPress={send} />
-    </>
-  );
+  const footer = <SubmitButton form={form} label={t(`${name}.action`)} variant={variant} onPress={send} />;
   return (
     <Sheet open title={t(`${name}.title`)} onClose={onClose} footer={footer}>
       <Text className="px-1">{t(`${name}.text`)}</Text>

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   FeedRow,
-  FormError,
   PagedList,
   Screen,
   Sheet,
   StatusBadge,
+  SubmitButton,
   SwitchField,
   Text,
   TextField,
@@ -71,10 +71,10 @@ function SourceSheet({ source: { id: sourceId, name = '', feedUrl = '', paused }
       <TextField control={form.control} name="name" label={t('sources.name')} />
       <TextField control={form.control} name="feedUrl" kind="url" label={t('sources.feedUrl')} />
       {sourceId && <SwitchField control={form.control} name="paused" label={t('sources.pause')} />}
-      <FormError form={form} />
-      <Button
+      <SubmitButton
+        form={form}
         label={t('sources.save')}
-        busy={form.submitting}
+
         onPress={form.submit((input) => save.mutateAsync(input))}
       />
       {sourceId && (

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, FormError, QueryState, Screen, toast, useLeaveGuard } from '@/components';
+import { QueryState, Screen, SubmitButton, toast, useLeaveGuard } from '@/components';
 import { api } from '@/lib/api';
 import { useAction } from '@/lib/query';
 
@@ -37,12 +37,7 @@ export function Editor({ form, call, extra, pictureField, onSaved, children, ...
     toast(t('saved'));
     onSaved(saved);
   });
-  const footer = (
-    <>
-      <FormError form={form} />
-      <Button label={t('save')} busy={form.submitting} onPress={submit} />
-    </>
-  );
+  const footer = <SubmitButton form={form} label={t('save')} onPress={submit} />;
   return (
     <Screen {...screen} footer={footer}>
       {children}

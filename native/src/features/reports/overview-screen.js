@@ -13,7 +13,7 @@ import {
   Stat,
   StatRow,
 } from '@/components';
-import { CsvButton } from '@/features/inbox/csv-button';
+import { DownloadButton } from '@/components/download';
 import { formatAge } from '@/lib/format';
 import { useCall, usePagedCall } from '@/lib/query';
 import { dial } from '@/lib/share';
@@ -70,13 +70,13 @@ function Summary({ teamId, overview }) {
       </StatRow>
       <TaskProgress teamId={teamId} overview={overview} />
       <View className="flex-row flex-wrap gap-2">
-        <CsvButton
+        <DownloadButton
           call="exportTasks"
           input={{ teamId }}
           fileName="tasks.csv"
           label={t('overview.export.tasks')}
         />
-        <CsvButton
+        <DownloadButton
           call="exportReports"
           input={{ teamId }}
           fileName="reports.csv"

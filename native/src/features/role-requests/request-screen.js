@@ -7,9 +7,9 @@ import {
   Callout,
   ChoiceField,
   Done,
-  FormError,
   Screen,
   Section,
+  SubmitButton,
   TextField,
   useLeaveGuard,
 } from '@/components';
@@ -70,12 +70,7 @@ export function RoleRequestScreen() {
     label: t(`common:roles.${value}`),
     hint: t(`requests.powers.${value}`),
   }));
-  const footer = (
-    <>
-      <FormError form={form} />
-      <Button label={t('requests.action')} busy={form.submitting} onPress={submit} />
-    </>
-  );
+  const footer = <SubmitButton form={form} label={t('requests.action')} onPress={submit} />;
   return (
     <Screen title={t('requests.title')} access="user" footer={footer}>
       <EarlierRequests />

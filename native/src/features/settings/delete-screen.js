@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import {
-  Button,
   Callout,
-  FormError,
   MenuGroup,
   PasswordField,
   Row,
   Screen,
+  SubmitButton,
   toast,
   useConfirm,
 } from '@/components';
@@ -47,12 +46,7 @@ export function DeleteScreen() {
     toast(t('delete.done'));
   });
 
-  const footer = (
-    <>
-      <FormError form={form} />
-      <Button variant="danger" label={t('delete.action')} busy={form.submitting} onPress={submit} />
-    </>
-  );
+  const footer = <SubmitButton form={form} variant="danger" label={t('delete.action')} onPress={submit} />;
   return (
     <Screen title={t('delete.title')} access="user" footer={footer}>
       <Callout tone="danger" text={t('delete.final')} />

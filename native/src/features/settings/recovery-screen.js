@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Callout, FormError, goBack, PasswordField, Screen } from '@/components';
+import { Button, Callout, goBack, PasswordField, Screen, SubmitButton } from '@/components';
 import { SecretCode } from '@/features/accounts/secret-code';
 import { useCallForm } from '@/lib/form';
 import { useAction } from '@/lib/query';
@@ -23,12 +23,7 @@ export function RecoveryScreen() {
       </Screen>
     );
   }
-  const footer = (
-    <>
-      <FormError form={form} />
-      <Button label={t('recovery.action')} busy={form.submitting} onPress={submit} />
-    </>
-  );
+  const footer = <SubmitButton form={form} label={t('recovery.action')} onPress={submit} />;
   return (
     <Screen title={t('recovery.title')} access="user" footer={footer}>
       <Callout text={t(user?.hasRecoveryCode ? 'recovery.replaces' : 'recovery.intro')} />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, FormError, goBack, Screen, toast, useLeaveGuard } from '@/components';
+import { goBack, Screen, SubmitButton, toast, useLeaveGuard } from '@/components';
 import { useAction } from '@/lib/query';
 import { setUser } from '@/lib/session';
 
@@ -16,12 +16,7 @@ export function SettingsForm({ form, call, title, action, saved, children }) {
     goBack();
   });
 
-  const footer = (
-    <>
-      <FormError form={form} />
-      <Button label={action ?? t('save')} busy={form.submitting} onPress={submit} />
-    </>
-  );
+  const footer = <SubmitButton form={form} label={action ?? t('save')} onPress={submit} />;
   return (
     <Screen title={title} access="user" footer={footer}>
       {children}

@@ -4,13 +4,12 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
-  Button,
   ChoiceField,
   Field,
-  FormError,
   goBack,
   PickerBox,
   Screen,
+  SubmitButton,
   toast,
   useField,
   useLeaveGuard,
@@ -93,12 +92,7 @@ export function AssignScreen() {
     allowLeaving();
     goBack();
   });
-  const footer = (
-    <>
-      <FormError form={form} />
-      <Button label={t('assign.action')} onPress={submit} busy={form.submitting} />
-    </>
-  );
+  const footer = <SubmitButton form={form} label={t('assign.action')} onPress={submit} />;
   return (
     <Screen access="user" title={t('assign.title')} footer={footer}>
       <Audience control={form.control} teamId={teamId} memberId={memberId} />

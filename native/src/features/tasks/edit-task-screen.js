@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Button, FormError, goBack, QueryState, Screen, useLeaveGuard } from '@/components';
+import { goBack, QueryState, Screen, SubmitButton, useLeaveGuard } from '@/components';
 import { useCallForm } from '@/lib/form';
 import { useAction } from '@/lib/query';
 import { deviceTimeZone, TaskFields } from './task-fields';
@@ -19,12 +19,7 @@ function EditForm({ task: { id, title, instructions, area, due } }) {
     allowLeaving();
     goBack();
   });
-  const footer = (
-    <>
-      <FormError form={form} />
-      <Button label={t('edit.action')} onPress={submit} busy={form.submitting} />
-    </>
-  );
+  const footer = <SubmitButton form={form} label={t('edit.action')} onPress={submit} />;
   return (
     <Screen title={t('edit.title')} footer={footer}>
       <TaskFields control={form.control} />

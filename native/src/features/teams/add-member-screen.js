@@ -6,10 +6,10 @@ import {
   Button,
   ChoiceField,
   Done,
-  FormError,
   goBack,
   QueryState,
   Screen,
+  SubmitButton,
   TextField,
   useLeaveGuard,
 } from '@/components';
@@ -50,12 +50,7 @@ function AddForm({ team, start, onAdded }) {
   const submit = form.submit(async (input) =>
     onAdded(await add.mutateAsync(input), { by, lead, areaName: input.areaName }),
   );
-  const footer = (
-    <>
-      <FormError form={form} />
-      <Button label={t('add.action')} onPress={submit} busy={form.submitting} />
-    </>
-  );
+  const footer = <SubmitButton form={form} label={t('add.action')} onPress={submit} />;
   return (
     <Screen title={t('add.title')} subtitle={team.name} footer={footer}>
       <TextField

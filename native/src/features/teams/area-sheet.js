@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components';
-import { SearchSheet } from './search-sheet';
+import { Button, SearchSheet } from '@/components';
 
 /** Picks one of the areas that the `members` or the `tasks` of the caller's branch have. */
 export function AreaSheet({ teamId, of, selected, noneLabel, onPick, ...sheet }) {

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Done, Empty, FormError, QueryState, Screen, TextField } from '@/components';
+import { Button, Done, Empty, QueryState, Screen, SubmitButton, TextField } from '@/components';
 import { api } from '@/lib/api';
 import { useCallForm } from '@/lib/form';
 import { useCall } from '@/lib/query';
@@ -18,12 +18,7 @@ function CodeForm({ onCode }) {
     await api.previewInvitation(input);
     onCode(input.code);
   });
-  const footer = (
-    <>
-      <FormError form={form} />
-      <Button label={t('join.look')} onPress={submit} busy={form.submitting} />
-    </>
-  );
+  const footer = <SubmitButton form={form} label={t('join.look')} onPress={submit} />;
   return (
     <Screen title={t('join.title')} footer={footer}>
       <TextField

@@ -2,13 +2,12 @@ import { PERMISSIONS } from '@election-platform/contract/teams';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  Button,
-  FormError,
   goBack,
   MenuGroup,
   Row,
   Section,
   Sheet,
+  SubmitButton,
   TextField,
   toast,
   Toggle,
@@ -47,14 +46,12 @@ function DetailsSheet({ member, onClose }) {
     defaultValues: { ...refOf(member), name: member.name, areaName: member.areaName },
   });
   const footer = (
-    <>
-      <FormError form={form} />
-      <Button
-        label={t('member.save')}
-        busy={form.submitting}
-        onPress={form.submit((input) => update.mutateAsync(input))}
-      />
-    </>
+    <SubmitButton
+      form={form}
+      label={t('member.save')}
+
+      onPress={form.submit((input) => update.mutateAsync(input))}
+    />
   );
   return (
     <Sheet open title={t('member.edit')} onClose={onClose} footer={footer}>

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Field, PickerBox, useField } from '@/components';
+import { Button, Field, PickerBox, SearchSheet, useField } from '@/components';
 import { ChosenChips, toggled } from '@/components/chips';
-import { SearchSheet } from './search-sheet';
 
 /** Searches the caller's branch. `onPick` gets a member, or null for the choice that `noneLabel` names. */
 export function MemberSheet({

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Button, FormError, Screen, TextField } from '@/components';
+import { Screen, SubmitButton, TextField } from '@/components';
 import { useCallForm } from '@/lib/form';
 import { useAction } from '@/lib/query';
 
@@ -9,12 +9,7 @@ export function NewTeamScreen() {
   const form = useCallForm('createTeam', { defaultValues: { name: '' } });
   const create = useAction('createTeam', { onSuccess: (team) => router.replace(`/teams/${team.id}`) });
   const submit = form.submit((input) => create.mutateAsync(input));
-  const footer = (
-    <>
-      <FormError form={form} />
-      <Button label={t('new.action')} onPress={submit} busy={form.submitting} />
-    </>
-  );
+  const footer = <SubmitButton form={form} label={t('new.action')} onPress={submit} />;
   return (
     <Screen title={t('new.title')} access={['candidate']} footer={footer}>
       <TextField

@@ -1,16 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  FormError,
-  MenuGroup,
-  QueryState,
-  Row,
-  Screen,
-  TextField,
-  toast,
-  useConfirm,
-} from '@/components';
+import { MenuGroup, QueryState, Row, Screen, SubmitButton, TextField, toast, useConfirm } from '@/components';
 import { showFailure } from '@/components/show-failure';
 import { useCallForm } from '@/lib/form';
 import { useAction, useCall } from '@/lib/query';
@@ -23,11 +13,11 @@ function Rename({ team }) {
   return (
     <>
       <TextField control={form.control} name="name" label={t('new.name')} maxLength={80} />
-      <FormError form={form} />
-      <Button
+      <SubmitButton
+        form={form}
         variant="secondary"
         label={t('settings.rename')}
-        busy={form.submitting}
+
         onPress={form.submit((input) => rename.mutateAsync(input))}
       />
     </>

@@ -1,6 +1,6 @@
 import { CONTACT_STATUSES } from '@election-platform/contract/voters';
 import { useTranslation } from 'react-i18next';
-import { Button, ChoiceField, FormError, Sheet, TextField, useConfirm } from '@/components';
+import { Button, ChoiceField, Sheet, SubmitButton, TextField, useConfirm } from '@/components';
 import { showFailure } from '@/components/show-failure';
 import { AreaField } from '@/features/areas/area-field';
 import { useCallForm } from '@/lib/form';
@@ -50,14 +50,12 @@ export function VoterSheet({ voter, onClose }) {
   }
 
   const footer = (
-    <>
-      <FormError form={form} />
-      <Button
-        label={t('save')}
-        busy={form.submitting}
-        onPress={form.submit((input) => save.mutateAsync({ ...input, voterId }))}
-      />
-    </>
+    <SubmitButton
+      form={form}
+      label={t('save')}
+
+      onPress={form.submit((input) => save.mutateAsync({ ...input, voterId }))}
+    />
   );
   return (
     <Sheet open onClose={onClose} title={t(voterId ? 'edit' : 'add')} footer={footer}>

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Callout, FormError, goBack, QueryState, Screen, toast, useLeaveGuard } from '@/components';
+import { Callout, goBack, QueryState, Screen, SubmitButton, toast, useLeaveGuard } from '@/components';
 import { useCallForm } from '@/lib/form';
 import { useAction, useCall } from '@/lib/query';
 import { PlaceFields, ProblemFields } from './fields';
@@ -22,16 +22,14 @@ function Editor({ complaint: { id, title, body, category, place, lat, lng, viewe
   }
 
   const footer = (
-    <>
-      <FormError form={form} />
-      <Button
-        label={t('edit.save')}
-        busy={form.submitting}
-        disabled={!viewer.canEdit}
-        reason={t('edit.frozen')}
-        onPress={form.submit(save)}
-      />
-    </>
+    <SubmitButton
+      form={form}
+      label={t('edit.save')}
+
+      disabled={!viewer.canEdit}
+      reason={t('edit.frozen')}
+      onPress={form.submit(save)}
+    />
   );
   return (
     <Screen title={t('edit.title')} footer={footer}>

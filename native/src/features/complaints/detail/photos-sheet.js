@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import * as z from 'zod';
-import { Button, FormError, Photo, PhotosField, Sheet } from '@/components';
+import { Button, FormError, Photo, PhotosField, Sheet, SubmitButton } from '@/components';
 import { api, errorMessage } from '@/lib/api';
 import { useCallForm } from '@/lib/form';
 import { useAction } from '@/lib/query';
@@ -51,10 +51,7 @@ export function PhotosSheet({ complaint: { id: complaintId, photoUrls }, ...shee
   }
 
   const footer = room > 0 && (
-    <>
-      <FormError form={form} />
-      <Button label={t('photos.publish')} busy={form.submitting} onPress={form.submit(publish)} />
-    </>
+    <SubmitButton form={form} label={t('photos.publish')} onPress={form.submit(publish)} />
   );
   return (
     <Sheet {...sheet} title={t('photos.title')} footer={footer}>

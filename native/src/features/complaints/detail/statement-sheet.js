@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, FormError, Sheet, TextField, toast } from '@/components';
+import { Sheet, SubmitButton, TextField, toast } from '@/components';
 import { useCallForm } from '@/lib/form';
 import { enqueue } from '@/lib/outbox';
 
@@ -21,12 +21,7 @@ export function StatementSheet({ action, complaintId, open, onClose }) {
     onClose();
   }
 
-  const footer = (
-    <>
-      <FormError form={form} />
-      <Button label={t(`${action}.send`)} busy={form.submitting} onPress={form.submit(send)} />
-    </>
-  );
+  const footer = <SubmitButton form={form} label={t(`${action}.send`)} onPress={form.submit(send)} />;
   return (
     <Sheet open={open} onClose={onClose} title={t(`${action}.title`)} footer={footer}>
       <TextField

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Hero, ProgressBar } from '@/components';
 import { formatDay, formatNumber, formatPercent } from '@/lib/format';
-import { useColors } from '@/lib/theme';
 
 function standingOf(t, { status, promotedAt }, count) {
   if (promotedAt) return t('support.promoted', { day: formatDay(promotedAt) });
@@ -25,7 +24,6 @@ function residentsOf(t, { supportCount, residentCount, constituencyName }) {
 /** `count` includes the reader's own support while it is on its way. */
 export function SupportSummary({ complaint, count }) {
   const { t } = useTranslation('complaints');
-  const { accent } = useColors();
   return (
     <Hero
       title={t('support.count', { count, number: formatNumber(count) })}
@@ -36,7 +34,7 @@ export function SupportSummary({ complaint, count }) {
         <View className="pt-2">
           <ProgressBar
             value={count / PETITION_THRESHOLD}
-            color={accent}
+            onBrand
             label={t('support.progress', { goal: PETITION_THRESHOLD })}
           />
         </View>

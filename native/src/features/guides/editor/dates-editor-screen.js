@@ -7,11 +7,11 @@ import {
   Callout,
   Chip,
   DateField,
-  FormError,
   MenuGroup,
   QueryState,
   Row,
   Screen,
+  SubmitButton,
   TextField,
   useConfirm,
   useLeaveGuard,
@@ -61,14 +61,12 @@ function KeyDateForm({ election, keyDate, onDone }) {
 
   const suggest = (label) => form.setValue('title', label, { shouldDirty: true, shouldValidate: true });
   const footer = (
-    <>
-      <FormError form={form} />
-      <Button
-        label={t('datesEditor.save')}
-        busy={form.submitting}
-        onPress={form.submit((input) => save.mutateAsync(input))}
-      />
-    </>
+    <SubmitButton
+      form={form}
+      label={t('datesEditor.save')}
+
+      onPress={form.submit((input) => save.mutateAsync(input))}
+    />
   );
   return (
     <Screen

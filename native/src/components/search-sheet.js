@@ -1,17 +1,24 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, ChoiceRow, PagedList, SearchField, Sheet } from '@/components';
 import { usePagedCall } from '@/lib/query';
+import { useIsWide } from '@/lib/theme';
+import { Card } from './card';
+import { ChoiceRow } from './fields/choice-field';
+import { PagedList } from './paged-list';
+import { SearchField } from './search-field';
+import { Sheet } from './sheet';
 
 function Matches({ call, input, searchLabel, empty, rowOf, onPick }) {
-  const { t } = useTranslation('teams');
+  const { t } = useTranslation();
+  // On a phone the keyboard would cover the list.
+  const wide = useIsWide();
   const [q, setQ] = useState('');
   const query = usePagedCall(call, { ...input, ...(q && { q }), limit: 50 }, { persist: !q });
   return (
     <>
       <View className="px-4">
-        <SearchField label={searchLabel} onSearch={setQ} />
+        <SearchField label={searchLabel} onSearch={setQ} autoFocus={wide} />
       </View>
       <PagedList
         query={query}
