@@ -5,10 +5,12 @@ import { test } from 'node:test';
 import { gzipSync } from 'node:zlib';
 import { neighbors } from 'topojson-client';
 import { electionOffice } from '../support/imports.js';
+import { AUSTRALIA_BOUNDARIES, UK_FIGURES, UK_FILES, UK_RESULTS } from '../support/real-files.js';
 
 const skip = !process.env.REAL_DATA_DIR && 'REAL_DATA_DIR is not set';
 const office = electionOffice();
 const file = (name) => readFileSync(path.join(process.env.REAL_DATA_DIR, name));
+const load = (election, [kind, name, options]) => election.load(kind, file(name), options);
 const percent = (share) => (share * 100).toFixed(1);
 const seatsBy = (field, { parties }) =>
   Object.fromEntries(parties.filter((party) => party.seats).map((party) => [party[field], party.seats]));
@@ -20,33 +22,13 @@ async function located(election, lat, lng) {
     ?.name;
 }
 
-const UK_FIGURES = {
-  columns: {
-    code: 'ONS ID',
-    name: 'Constituency name',
-    registeredVoters: 'Electorate',
-    spoiltBallots: 'Invalid votes',
-  },
-};
-const UK_RESULTS = {
-  winners: 'most-votes',
-  columns: {
-    constituency: 'ONS ID',
-    candidateCode: 'DC Person ID',
-    name: ['Candidate first name', 'Candidate surname'],
-    party: 'Party name',
-    partyShort: 'Party abbreviation',
-  },
-};
 let uk;
 
 test('the UK 2024 files give the published seats, votes and turnout', { skip }, async () => {
   uk = await office.election({ title: 'UK 2024', date: '2024-07-04', timeZone: 'Europe/London' });
-  const drawn = await uk.load('constituencies', file('uk-2024/boundaries.geojson'), {
-    columns: { code: 'PCON24CD', name: 'PCON24NM' },
-  });
-  await uk.load('constituencies', file('uk-2024/constituencies.csv'), UK_FIGURES);
-  const counted = await uk.load('results', file('uk-2024/candidacies.csv'), UK_RESULTS);
+  const reports = [];
+  for (const published of UK_FILES) reports.push(await load(uk, published));
+  const [drawn, , counted] = reports;
   assert.deepEqual([drawn.imported, counted.imported, counted.warnings], [650, 4515, []]);
 
   const summary = await uk.summary();
@@ -173,10 +155,7 @@ test(
   { skip },
   async () => {
     const house = await office.election({ date: '2019-05-18', timeZone: 'Australia/Sydney' });
-    const drawn = await house.load('constituencies', file('australia-2019/boundaries.geojson'), {
-      columns: { code: 'ced_code_2018', name: 'ced_name_2018' },
-      except: { areasqkm_2018: '0' },
-    });
+    const drawn = await load(house, AUSTRALIA_BOUNDARIES);
     const counted = await house.load(
       'results',
       file('australia-2019/HouseFirstPrefsByCandidateByVoteTypeDownload-24310.csv'),

@@ -42,6 +42,7 @@ export async function startPushService() {
   const app = express().use(express.json({ limit: '1mb' }));
   app.post('/--/api/v2/push/send', ({ body: messages, headers }, res) => {
     service.requests.push({ count: messages.length, authorization: headers.authorization });
+    service.onBatch?.(messages);
     if (service.failures.length) return refuse(res, service.failures.shift(), 'REQUEST_FAILED');
     if (messages.length > 100) return refuse(res, 400, 'PUSH_TOO_MANY_NOTIFICATIONS');
     const tokens = messages.map(({ to }) => to);
