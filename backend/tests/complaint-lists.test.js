@@ -98,7 +98,7 @@ test('a word that thousands of complaints hold gives the same answers as a rare 
     await indexWords(
       tx,
       'complaint',
-      rows.map(({ id, title }) => [id, title]),
+      rows.map(({ id, title, createdAt }) => [id, title, createdAt]),
     );
   });
   assert.deepEqual(await list({ q: 'ubiq poth', limit: 2 }), [rows[3199].title, rows[3197].title]);

@@ -18,6 +18,7 @@ export async function openReader(config) {
  * commit. Besides queries, `tx` offers:
  *
  * - `tx.now`: the clock's time, in milliseconds.
+ * - `tx.engine`: `sqlite` or `postgres`.
  * - `tx.publish(name, detail)`: an event for every process, sent only if the write commits. Under 7 KB.
  * - `tx.signal(name, detail)`: the same for this process alone.
  *
@@ -39,6 +40,7 @@ export async function openDatabase(parts) {
     const result = await transact(async (tx) => {
       messages = [];
       tx.now = clock.now();
+      tx.engine = engine.engine;
       tx.publish = (name, detail) => messages.push({ name, detail, shared: true });
       tx.signal = (name, detail) => messages.push({ name, detail });
       const value = await work(tx);

@@ -1,5 +1,10 @@
+import { preparedRow } from '../db/prepared.js';
 import { newId, skipExisting } from '../db/rows.js';
 import { refuse } from './refusal.js';
+
+const claim = preparedRow((tx, receipt) =>
+  skipExisting(tx.insertInto('receipts').values(receipt)).returning('kind'),
+);
 
 /**
  * Runs `work(id)` unless this user already sent this client-made id, in which case it gives what `work` gave
@@ -11,10 +16,7 @@ export async function once(tx, user, clientId, kind, work) {
   const isThis = (eb) => eb.and(receipt);
 
   // On PostgreSQL a second sender waits here until the first has committed.
-  const claimed = await skipExisting(
-    tx.insertInto('receipts').values({ ...receipt, kind }),
-  ).executeTakeFirst();
-  if (!claimed.numInsertedOrUpdatedRows) {
+  if (!(await claim(tx, { ...receipt, kind }))) {
     const first = await tx.selectFrom('receipts').select(['kind', 'result']).where(isThis).executeTakeFirst();
     if (first.kind !== kind) refuse('id_reused');
     return first.result === null ? clientId : JSON.parse(first.result);

@@ -1,9 +1,12 @@
+import { sql } from 'kysely';
 import { fold } from '@election-platform/contract/text';
+import { prepared, preparedRow } from '../db/prepared.js';
 import { chunksOf, insertRows } from '../db/rows.js';
 
 const LONGEST_TERM = 24;
 const MOST_QUERY_WORDS = 8;
 const COMMON = 3000;
+const MOST_COMPLETIONS = 64;
 const AFTER_EVERY_LETTER = '\u{10FFFF}';
 const UNSPACED_RUN =
   /([\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]+)/u;
@@ -21,10 +24,10 @@ export function wordsOf(text) {
   return [...new Set(words)].filter(Boolean);
 }
 
-/** Makes new subjects findable. `entries` are `[subjectId, text]` pairs. */
+/** Makes new subjects findable. `entries` are `[subjectId, text]`, then its time if `newestHolders` is to find it. */
 export function indexWords(tx, scope, entries) {
-  const rows = entries.flatMap(([subjectId, text]) =>
-    wordsOf(text).map((term) => ({ scope, term, subjectId })),
+  const rows = entries.flatMap(([subjectId, text, subjectTime = 0]) =>
+    wordsOf(text).map((term) => ({ scope, term, subjectTime, subjectId })),
   );
   return insertRows(tx, 'searchTerms', rows);
 }
@@ -44,50 +47,109 @@ export async function reindexWords(tx, scope, entries) {
   await indexWords(tx, scope, entries);
 }
 
-const queryWordsOf = (text) => wordsOf(text).slice(0, MOST_QUERY_WORDS);
+/** For each word of a query, the range of terms that it starts. */
+const rangesOf = (text) =>
+  wordsOf(text)
+    .slice(0, MOST_QUERY_WORDS)
+    .map((word) => ({ from: word, until: word + AFTER_EVERY_LETTER }));
 
-function holdersOf(q, scope, word) {
-  return q
-    .selectFrom('searchTerms')
-    .select('subjectId')
-    .where('scope', '=', scope)
-    .where('term', '>=', word)
-    .where('term', '<', word + AFTER_EVERY_LETTER);
-}
+const termsIn = (q, scope, { from, until }) =>
+  q.selectFrom('searchTerms').where('scope', '=', scope).where('term', '>=', from).where('term', '<', until);
+
+const holdersOf = (q, scope, range) => termsIn(q, scope, range).select('subjectId');
 
 /** Narrows a query to the subjects in which every word of `q` starts a word. Without `q`, changes nothing. */
 export function matchingWords(query, scope, idColumn, q) {
   if (!q) return query;
-  const words = queryWordsOf(q);
-  if (!words.length) return query.where((eb) => eb.lit(false));
-  return words.reduce(
-    (narrowed, word) => narrowed.where(idColumn, 'in', (eb) => holdersOf(eb, scope, word)),
-    query,
-  );
+  const listed = rangesOf(q);
+  return holding(query, idColumn, { scope, listed, tested: [], hopeless: !listed.length });
 }
 
-async function frequencyOf(q, scope, word) {
-  const { count } = await q
-    .selectFrom(holdersOf(q, scope, word).limit(COMMON).as('holders'))
-    .select((eb) => eb.fn.countAll().as('count'))
-    .executeTakeFirst();
-  return count;
+const countHolders = preparedRow((q, { scope, range }) =>
+  q
+    .selectFrom(holdersOf(q, scope, range).limit(COMMON).as('holders'))
+    .select((eb) => eb.fn.countAll().as('count')),
+);
+
+async function rarestFirst(q, scope, ranges) {
+  const counted = await Promise.all(
+    ranges.map(async (range) => ({ range, ...(await countHolders(q, { scope, range })) })),
+  );
+  return counted.sort((a, b) => a.count - b.count);
 }
 
 /**
- * The same for a page of a very large table, where listing the holders of a common word would take longer than
- * walking the rows in their order until the page is full. Only a rare word's holders are listed.
+ * How to search a very large table, for `holding`; undefined without `text`. Listing the holders of a common word
+ * would take longer than testing the rows in their order until a page is full, so only a rare word's are listed.
  */
-export async function matchingWordsOfMany(q, query, { scope, idColumn, text }) {
-  if (!text) return query;
-  const words = queryWordsOf(text);
-  const counts = await Promise.all(words.map((word) => frequencyOf(q, scope, word)));
-  if (!words.length || counts.includes(0)) return query.where((eb) => eb.lit(false));
-  const rarest = counts.indexOf(Math.min(...counts));
-  return words.reduce((narrowed, word, index) => {
-    const holders = holdersOf(q, scope, word);
-    if (index === rarest && counts[index] < COMMON) return narrowed.where(idColumn, 'in', holders);
-    // The limit keeps either engine from turning this test of one row back into a list.
-    return narrowed.where(holders.whereRef('subjectId', '=', idColumn).limit(1), 'is not', null);
-  }, query);
+export async function planSearch(q, scope, text) {
+  if (!text) return undefined;
+  const counted = await rarestFirst(q, scope, rangesOf(text));
+  const tested = counted.map(({ range }) => range);
+  const listed = tested.splice(0, Number(counted[0]?.count < COMMON));
+  return { scope, listed, tested, hopeless: !counted[0]?.count };
+}
+
+/** Narrows a query to what a planned search finds. */
+export function holding(query, idColumn, search) {
+  if (!search) return query;
+  const { scope, listed, tested, hopeless } = search;
+  if (hopeless) return query.where((eb) => eb.lit(false));
+  return query.where((eb) =>
+    eb.and([
+      ...listed.map((range) => eb(idColumn, 'in', holdersOf(eb, scope, range))),
+      // The limit keeps either engine from turning this test of one row back into a list.
+      ...tested.map((range) =>
+        eb(holdersOf(eb, scope, range).whereRef('subjectId', '=', idColumn).limit(1), 'is not', null),
+      ),
+    ]),
+  );
+}
+
+// Hops from each term to the next, and so never reads their holders.
+const completionsOf = prepared((q, { scope, range }) => {
+  const first = termsIn(q, scope, range).select('term').orderBy('term').limit(1);
+  const next = q
+    .selectFrom('searchTerms')
+    .select('term')
+    .where('scope', '=', scope)
+    .whereRef('term', '>', 'found.word')
+    .where('term', '<', range.until)
+    .orderBy('term')
+    .limit(1);
+  return q
+    .withRecursive(
+      'found(word)',
+      () => sql`(select ${first} union all select ${next} from found where word is not null)`,
+    )
+    .selectFrom('found')
+    .select('word')
+    .where('word', 'is not', null)
+    .limit(MOST_COMPLETIONS + 1);
+});
+
+/**
+ * How to search newest first, for `newestHolders`. Each term's holders are stored in that order, so a page costs the
+ * same however many there are. Undefined when the rarest word starts no term, or too many.
+ */
+export async function planNewestSearch(q, scope, text) {
+  const ranges = rangesOf(text);
+  const [range, ...tested] =
+    ranges.length > 1 ? (await rarestFirst(q, scope, ranges)).map((word) => word.range) : ranges;
+  const terms = range ? (await completionsOf(q, { scope, range })).map(({ word }) => word) : [];
+  return terms.length && terms.length <= MOST_COMPLETIONS ? { scope, terms, listed: [], tested } : undefined;
+}
+
+export const NEWEST_HOLDERS = { by: ['holders.subjectTime', 'holders.subjectId'] };
+
+/** A query to page by NEWEST_HOLDERS. `subjects` holds the rows that may be found, and `idColumn` is its id. */
+export function newestHolders(q, subjects, idColumn, search) {
+  const holders = q
+    .selectFrom('searchTerms as holders')
+    .select(NEWEST_HOLDERS.by)
+    .distinct()
+    .where('holders.scope', '=', search.scope)
+    .where('holders.term', 'in', search.terms);
+  const subject = subjects.select(idColumn).whereRef(idColumn, '=', 'holders.subjectId').limit(1);
+  return holding(holders, 'holders.subjectId', search).where(subject, 'is not', null);
 }

@@ -13,8 +13,8 @@ export async function up({ table, index }) {
   );
   await table(
     'searchTerms',
-    { scope: text, term: text, subjectId: text },
-    { primaryKey: ['scope', 'term', 'subjectId'], indexes: [['subjectId', 'scope', 'term']] },
+    { scope: text, term: text, subjectTime: counter, subjectId: text },
+    { primaryKey: ['scope', 'term', 'subjectTime', 'subjectId'], indexes: [['subjectId', 'scope', 'term']] },
   );
   await table(
     'media',

@@ -52,9 +52,10 @@ export async function up({ table, index }) {
     { indexes: [['authorId', 'createdAt', 'id']] },
   );
   await index('complaints', ['duplicateOfId', 'id'], { where: '"duplicateOfId" is not null' });
-  // The filters trail each sort, so that a rare status or category is skipped without reading its row.
+  // The filters trail each sort, so that lists skip rows, and an inbox counts them, without reading them.
+  const filters = ['status', 'category', 'hiddenAt', 'promotedAt', 'reopenedAt', 'firstResponseAt'];
   for (const sort of ['createdAt', 'supportCount', 'trendCount']) {
-    const columns = [...new Set([sort, 'createdAt', 'id', 'status', 'category'])];
+    const columns = [...new Set([sort, 'createdAt', 'id', ...filters])];
     await index('complaints', columns, { name: `complaints_by_${sort}` });
     await index('complaints', ['areaId', ...columns], { name: `complaints_in_area_by_${sort}` });
   }

@@ -1,7 +1,7 @@
 import { HOUR } from '@election-platform/contract/limits';
 import { hashToken, newToken } from '../../platform/secrets.js';
 import { rememberDevice } from './known-devices.js';
-import { loadUser, userChanged, viewOfUser } from './users.js';
+import { loadUser, loadUserOfSession, userChanged, viewOfUser } from './users.js';
 
 const KEEP = { tag: (user) => user.id, lifetime: HOUR };
 
@@ -11,12 +11,7 @@ export const bearerToken = (req) => /^Bearer +(\S+)$/i.exec(req.headers.authoriz
 export function userOfToken({ db, cache }, token) {
   return cache.get(`token ${token}`, KEEP, async () => {
     const sessionId = hashToken(token);
-    const session = await db.read
-      .selectFrom('sessions')
-      .select('userId')
-      .where('id', '=', sessionId)
-      .executeTakeFirst();
-    const user = session && (await loadUser(db.read, session.userId));
+    const user = await loadUserOfSession(db.read, sessionId);
     return user && { ...user, sessionId };
   });
 }

@@ -1,19 +1,26 @@
+import { prepared } from '../../db/prepared.js';
 import { isoTime } from '../../db/rows.js';
 import { invalidate } from '../../platform/cache.js';
 
 const distinct = (rows, field) => [...new Set(rows.map((row) => row[field]).filter(Boolean))];
 
-/** The `user` that every service receives: the account with its `roles`, home `areaId` and all `areaIds`. */
-export async function loadUser(q, userId) {
-  const rows = await q
+const accountRows = prepared((q, { userId, sessionId }) =>
+  q
     .selectFrom('users')
     .leftJoin('userRoles', 'userRoles.userId', 'users.id')
     .leftJoin('residences', 'residences.userId', 'users.id')
     .leftJoin('areas', 'areas.id', 'residences.areaId')
     .selectAll('users')
     .select(['role', 'areaId', 'isHome', 'areas.name as areaName', 'retired'])
-    .where('users.id', '=', userId)
-    .execute();
+    .where('users.id', '=', userId ?? q.selectFrom('sessions').select('userId').where('id', '=', sessionId)),
+);
+
+/** The `user` that every service receives: the account with its `roles`, home `areaId` and all `areaIds`. */
+export const loadUser = async (q, userId) => userOfRows(await accountRows(q, { userId }));
+
+export const loadUserOfSession = async (q, sessionId) => userOfRows(await accountRows(q, { sessionId }));
+
+function userOfRows(rows) {
   if (!rows.length) return undefined;
   const { id, name, phone, email, birthYear, gender, themes, recoveryCodeHash, suspendedAt, createdAt } =
     rows[0];

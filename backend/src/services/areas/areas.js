@@ -1,16 +1,16 @@
+import { preparedRow } from '../../db/prepared.js';
 import { pageOf } from '../../platform/paging.js';
 import { refuse } from '../../platform/refusal.js';
 import { matchingWords } from '../../platform/search.js';
 
 /** The lasting area that an area's or any constituency's id stands for, or undefined. */
-export function findArea(q, id) {
+export const findArea = preparedRow((q, id) => {
   const ofConstituency = q.selectFrom('constituencies').select('areaId').where('id', '=', id);
   return q
     .selectFrom('areas')
     .selectAll()
-    .where('id', '=', (eb) => eb.fn.coalesce(ofConstituency, eb.val(id)))
-    .executeTakeFirst();
-}
+    .where('id', '=', (eb) => eb.fn.coalesce(ofConstituency, eb.val(id)));
+});
 
 /** The same for a write, which refuses an unknown or redrawn area and names the input's field. */
 export async function currentArea(q, id, field = 'constituencyId') {

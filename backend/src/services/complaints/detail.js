@@ -9,44 +9,45 @@ import {
   supportBlocker,
 } from '@election-platform/contract/complaint-rules';
 import { DAY } from '@election-platform/contract/limits';
+import { prepared, preparedRow } from '../../db/prepared.js';
 import { isoTime } from '../../db/rows.js';
+import { readerOf } from '../moderation/blocks.js';
 import { listedComplaints } from './lists.js';
 import { representativesOf, viewOfRecipient } from './recipients.js';
 import { findComplaint, visible } from './records.js';
 import { viewsOfComplaints, viewsOfResponses } from './views.js';
 
-function duplicatesOf(q, complaintId, user) {
-  return listedComplaints(q, user)
+const duplicatesOf = prepared((q, { complaintId, reader }) =>
+  listedComplaints(q, reader)
     .select(['id', 'title', 'supportCount'])
     .where('duplicateOfId', '=', complaintId)
     .orderBy('id')
-    .limit(20)
-    .execute();
-}
+    .limit(20),
+);
 
-async function supportByDay(q, complaintId) {
-  const rows = await q
+const supportedDays = prepared((q, complaintId) =>
+  q
     .selectFrom('supportDays')
     .select(['day', 'supportCount'])
     .where('complaintId', '=', complaintId)
     .where('supportCount', '>', 0)
-    .orderBy('day')
-    .execute();
+    .orderBy('day'),
+);
+
+async function supportByDay(q, complaintId) {
+  const rows = await supportedDays(q, complaintId);
   return rows.map(({ day, supportCount }) => ({ day: isoTime(day * DAY).slice(0, 10), count: supportCount }));
 }
 
 /** `muted` is null unless the user supports it. */
-async function involvementOf(q, complaintId, user) {
-  if (!user) return { muted: null, isFixed: null };
+const involvementOf = preparedRow((q, person) => {
   const own = (table, column) =>
     q
       .selectFrom(table)
       .select(column)
-      .where((eb) => eb.and({ complaintId, userId: user.id }));
-  return q
-    .selectNoFrom([own('supports', 'muted').as('muted'), own('fixVotes', 'isFixed').as('isFixed')])
-    .executeTakeFirst();
-}
+      .where((eb) => eb.and(person));
+  return q.selectNoFrom([own('supports', 'muted').as('muted'), own('fixVotes', 'isFixed').as('isFixed')]);
+});
 
 function viewerOf(row, user, { muted, isFixed }, now) {
   const supported = muted !== null;
@@ -71,10 +72,10 @@ export async function detailOfComplaint(q, complaintId, user, now = q.now) {
   const [complaint] = await viewsOfComplaints(q, [row], user);
   const [responses, duplicates, recipients, days, involvement] = await Promise.all([
     viewsOfResponses(q, complaint, user),
-    duplicatesOf(q, row.id, user),
+    duplicatesOf(q, { complaintId, reader: readerOf(user) }),
     representativesOf(q, row.areaId),
     supportByDay(q, row.id),
-    involvementOf(q, row.id, user),
+    user ? involvementOf(q, { complaintId, userId: user.id }) : { muted: null, isFixed: null },
   ]);
   return {
     ...complaint,

@@ -1,5 +1,6 @@
 import { editBlocker, isAuthor } from '@election-platform/contract/complaint-rules';
-import { skipExisting } from '../../db/rows.js';
+import { preparedRow } from '../../db/prepared.js';
+import { findRow, skipExisting } from '../../db/rows.js';
 import { once } from '../../platform/once.js';
 import { refuse, refuseIf } from '../../platform/refusal.js';
 import { currentArea } from '../areas/areas.js';
@@ -7,16 +8,19 @@ import { attachMedia, deleteMedia } from '../media/attachments.js';
 import { announceFiling, tellViewers } from './announce.js';
 import { detailOfComplaint } from './detail.js';
 import { changeComplaint, lockComplaint } from './records.js';
-import { indexComplaint } from './search.js';
+import { indexComplaint, reindexComplaint } from './search.js';
 
 const attachPhotos = (tx, user, subjectId, urls) =>
   attachMedia(tx, user, { purpose: 'complaint', subjectId, urls });
 
+const insertIfNew = preparedRow((tx, values) =>
+  skipExisting(tx.insertInto('complaints').values(values)).returningAll(),
+);
+
 async function insertComplaint(tx, values) {
   // Photos hang on an id alone, so a complaint that took a response's id could add photos to that response.
-  const taken = await tx.selectFrom('responses').select('id').where('id', '=', values.id).executeTakeFirst();
-  const insert = skipExisting(tx.insertInto('complaints').values(values)).returningAll();
-  return (!taken && (await insert.executeTakeFirst())) || refuse('id_reused');
+  const taken = await findRow(tx, 'responses', values.id);
+  return (!taken && (await insertIfNew(tx, values))) || refuse('id_reused');
 }
 
 export function createComplaint({ db }, user, input) {
@@ -60,7 +64,7 @@ export function editComplaint({ db }, user, { complaintId, title, body, category
       ...(moved && { lat: lat ?? null, lng: lng ?? null }),
     };
     await changeComplaint(tx, complaintId, content);
-    await indexComplaint(tx, { id: complaintId, ...content });
+    await reindexComplaint(tx, { ...complaint, ...content });
     tellViewers(tx, complaintId);
     return detailOfComplaint(tx, complaintId, user);
   });

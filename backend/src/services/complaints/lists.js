@@ -1,9 +1,11 @@
 import { CLOSED_STATUSES } from '@election-platform/contract/complaint-rules';
-import { pageOf } from '../../platform/paging.js';
+import { prepared } from '../../db/prepared.js';
+import { preparedPage } from '../../platform/paging.js';
 import { refuse } from '../../platform/refusal.js';
+import { holding, NEWEST_HOLDERS, newestHolders } from '../../platform/search.js';
 import { findArea } from '../areas/areas.js';
-import { withoutBlocked } from '../moderation/blocks.js';
-import { matchingComplaints } from './search.js';
+import { readerOf, withoutBlocked } from '../moderation/blocks.js';
+import { planComplaintSearch, planNewestComplaintSearch } from './search.js';
 import { viewsOfComplaints } from './views.js';
 
 const RANKED_BY = { newest: [], trending: ['trendCount'], supported: ['supportCount'] };
@@ -20,7 +22,6 @@ export const inAreas = (query, areaIds) =>
   areaIds.length ? query.where('areaId', 'in', areaIds) : query.where((eb) => eb.lit(false));
 
 function complaintsIn(q, user, scope) {
-  if (scope && !user) refuse('sign_in_needed');
   if (scope === 'mine') return q.selectFrom('complaints').where('authorId', '=', user.id);
   const listed = listedComplaints(q, user);
   if (scope === 'areas') return inAreas(listed, user.areaIds);
@@ -32,17 +33,55 @@ function complaintsIn(q, user, scope) {
   );
 }
 
-export async function listComplaints({ db: { read: q } }, user, input) {
-  const { scope, constituencyId, status, category, located, sort } = input;
-  const areaId = constituencyId && ((await findArea(q, constituencyId))?.id ?? constituencyId);
-  const filtered = complaintsIn(q, user, scope)
-    .selectAll()
+function filtered(q, { reader, scope, areaId, status, category, located }) {
+  return complaintsIn(q, reader, scope)
     .$if(Boolean(areaId), (query) => query.where('areaId', '=', areaId))
     .$if(Boolean(status), (query) => query.where('status', '=', status))
     .$if(Boolean(category), (query) => query.where('category', '=', category))
     .$if(located, (query) => query.where('lat', 'is not', null));
-  const found = await matchingComplaints(q, filtered, input.q);
-  return pageOf(found, input, { by: [...RANKED_BY[sort], 'createdAt', 'id'] }, (rows) =>
-    viewsOfComplaints(q, rows, user),
+}
+
+const pageOfComplaints = preparedPage(
+  (q, { filters, search }) => holding(filtered(q, filters), 'complaints.id', search).selectAll(),
+  ['scope'],
+);
+const pageOfNewestFound = preparedPage((q, { filters, search }) =>
+  newestHolders(q, filtered(q, filters), 'complaints.id', search),
+);
+const newestAmong = prepared((q, ids) =>
+  q
+    .selectFrom('complaints')
+    .selectAll()
+    .where('id', 'in', ids)
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc'),
+);
+
+export async function listComplaints({ db: { read: q } }, user, input) {
+  const { scope, constituencyId, status, category, located, sort, q: words } = input;
+  if (scope && !user) refuse('sign_in_needed');
+  const areaId = constituencyId && ((await findArea(q, constituencyId))?.id ?? constituencyId);
+  const filters = { reader: readerOf(user), scope, areaId, status, category, located };
+  const present = (rows) => viewsOfComplaints(q, rows, user);
+
+  const newest =
+    words && sort === 'newest' && !scope && !areaId && (await planNewestComplaintSearch(q, words));
+  if (newest) {
+    return pageOfNewestFound(q, { filters, search: newest }, input, NEWEST_HOLDERS, async (found) =>
+      present(
+        await newestAmong(
+          q,
+          found.map(({ subjectId }) => subjectId),
+        ),
+      ),
+    );
+  }
+  const search = await planComplaintSearch(q, words);
+  return pageOfComplaints(
+    q,
+    { filters, search },
+    input,
+    { by: [...RANKED_BY[sort], 'createdAt', 'id'] },
+    present,
   );
 }

@@ -1,6 +1,6 @@
 import { chunksOf, isoTime } from '../../db/rows.js';
 import { tellViewers } from './announce.js';
-import { indexComplaint } from './search.js';
+import { reindexComplaint } from './search.js';
 import { viewsOfComplaints } from './views.js';
 import { removeSupportsOf } from './withdrawal.js';
 
@@ -31,10 +31,10 @@ export async function erase(tx, user) {
     .updateTable('complaints')
     .set({ authorId: null, hideName: 0, place: null, lat: null, lng: null })
     .where('authorId', '=', user.id)
-    .returning(['id', 'title', 'body'])
+    .returning(['id', 'title', 'body', 'createdAt'])
     .execute();
   for (const complaint of complaints) {
-    await indexComplaint(tx, complaint);
+    await reindexComplaint(tx, complaint);
     tellViewers(tx, complaint.id);
   }
 }

@@ -1,9 +1,11 @@
+import { prepared } from '../../db/prepared.js';
 import { found } from '../../platform/refusal.js';
 import { findArea } from '../areas/areas.js';
 import { representatives } from '../profiles/candidacies.js';
 
-export const representativesOf = (q, areaId) =>
-  representatives(q).where('candidacies.areaId', '=', areaId).orderBy('profiles.sortName').execute();
+export const representativesOf = prepared((q, areaId) =>
+  representatives(q).where('candidacies.areaId', '=', areaId).orderBy('profiles.sortName'),
+);
 
 export const viewOfRecipient = ({ profileId, name, holdsOffice }) => ({
   profileId,

@@ -1,5 +1,5 @@
 import { isAuthor } from '@election-platform/contract/complaint-rules';
-import { lockRow } from '../../db/rows.js';
+import { changeRow, findRow, lockRow } from '../../db/rows.js';
 import { refuse } from '../../platform/refusal.js';
 
 export const isOpenTo = (complaint, user) =>
@@ -10,15 +10,12 @@ export function visible(complaint, user) {
   return complaint && isOpenTo(complaint, user) ? complaint : refuse('not_found');
 }
 
-export function findComplaint(q, complaintId) {
-  return q.selectFrom('complaints').selectAll().where('id', '=', complaintId).executeTakeFirst();
-}
+export const findComplaint = (q, complaintId) => findRow(q, 'complaints', complaintId);
 
 /** Every write to a complaint starts here, so that its rules see the row that they will change. */
 export async function lockComplaint(tx, complaintId, user) {
   return visible(await lockRow(tx, 'complaints', complaintId), user);
 }
 
-export function changeComplaint(tx, complaintId, changes) {
-  return tx.updateTable('complaints').set(changes).where('id', '=', complaintId).execute();
-}
+export const changeComplaint = (tx, complaintId, changes) =>
+  changeRow(tx, 'complaints', complaintId, changes);

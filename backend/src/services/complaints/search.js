@@ -1,10 +1,10 @@
-import { matchingWordsOfMany, reindexWords } from '../../platform/search.js';
+import { indexWords, planNewestSearch, planSearch, reindexWords } from '../../platform/search.js';
 
-export function indexComplaint(tx, { id, title, body, place }) {
-  return reindexWords(tx, 'complaint', [[id, `${title} ${body} ${place ?? ''}`]]);
-}
+const SCOPE = 'complaint';
+const entryOf = ({ id, title, body, place, createdAt }) => [id, `${title} ${body} ${place ?? ''}`, createdAt];
 
-/** Resolves to the query, narrowed to the complaints in which each word of `text` starts a word. */
-export function matchingComplaints(q, query, text) {
-  return matchingWordsOfMany(q, query, { scope: 'complaint', idColumn: 'complaints.id', text });
-}
+export const indexComplaint = (tx, complaint) => indexWords(tx, SCOPE, [entryOf(complaint)]);
+export const reindexComplaint = (tx, complaint) => reindexWords(tx, SCOPE, [entryOf(complaint)]);
+
+export const planComplaintSearch = (q, text) => planSearch(q, SCOPE, text);
+export const planNewestComplaintSearch = (q, text) => planNewestSearch(q, SCOPE, text);

@@ -1,4 +1,5 @@
 import { PETITION_THRESHOLD, supportBlocker } from '@election-platform/contract/complaint-rules';
+import { prepared } from '../../db/prepared.js';
 import { insertRows, lockRow } from '../../db/rows.js';
 import { Refusal } from '../../platform/refusal.js';
 import { announce, tellViewers } from './announce.js';
@@ -7,29 +8,30 @@ import { countDay } from './support-days.js';
 
 const receiptKey = (userId, id) => `${userId} ${id}`;
 
-// These are the receipts of `once`, read and written for the whole batch in a statement each.
-async function receiptsOf(tx, requests) {
-  const replayable = requests.filter(({ id }) => id);
-  if (!replayable.length) return new Map();
-  const rows = await tx
+const storedReceipts = prepared((tx, keys) =>
+  tx
     .selectFrom('receipts')
     .selectAll()
-    .where((eb) => eb.or(replayable.map(({ user, id }) => eb.and({ userId: user.id, id }))))
-    .execute();
+    .where((eb) => eb.or(keys.map((key) => eb.and(key)))),
+);
+
+// These are the receipts of `once`, read and written for the whole batch in a statement each.
+async function receiptsOf(tx, requests) {
+  const keys = requests.filter(({ id }) => id).map(({ user, id }) => ({ userId: user.id, id }));
+  const rows = keys.length ? await storedReceipts(tx, keys) : [];
   return new Map(rows.map((row) => [receiptKey(row.userId, row.id), row]));
 }
 
-async function supportersAmong(tx, complaintId, requests) {
-  const rows = await tx
+const storedSupports = prepared((tx, { complaintId, userIds }) =>
+  tx
     .selectFrom('supports')
     .select('userId')
     .where('complaintId', '=', complaintId)
-    .where(
-      'userId',
-      'in',
-      requests.map(({ user }) => user.id),
-    )
-    .execute();
+    .where('userId', 'in', userIds),
+);
+
+async function supportersAmong(tx, complaintId, requests) {
+  const rows = await storedSupports(tx, { complaintId, userIds: requests.map(({ user }) => user.id) });
   return new Set(rows.map(({ userId }) => userId));
 }
 

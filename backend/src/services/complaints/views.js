@@ -1,7 +1,8 @@
 import { isAuthor } from '@election-platform/contract/complaint-rules';
+import { prepared } from '../../db/prepared.js';
 import { isoTime, namesIn } from '../../db/rows.js';
 import { mediaUrlsOf } from '../media/attachments.js';
-import { withoutBlocked } from '../moderation/blocks.js';
+import { readerOf, withoutBlocked } from '../moderation/blocks.js';
 
 /** The one place that decides who learns an author's identity. */
 const shownAuthorId = (row, user) => (row.hideName && !isAuthor(row, user) ? null : row.authorId);
@@ -51,25 +52,32 @@ export async function viewsOfComplaints(q, rows, user) {
   }));
 }
 
-/** The timeline's entries, oldest first. `complaint` is already a view, so a hidden name stays hidden. */
-export async function viewsOfResponses(q, complaint, user) {
+const entriesOf = prepared((q, { complaintId, hideName, reader }) => {
   const concealed = (eb) =>
     eb
       .case()
       .when('signedName', 'is', null)
-      .then(eb.lit(Number(complaint.hideName)))
+      .then(eb.lit(Number(hideName)))
       .else(eb.lit(0))
       .end();
   const entries = q
     .selectFrom('responses')
     .selectAll()
     .select((eb) => concealed(eb).as('hideName'))
-    .where('complaintId', '=', complaint.id);
+    .where('complaintId', '=', complaintId);
   const columns = { id: 'entries.id', authorId: 'entries.authorId', hideName: 'entries.hideName' };
-  const rows = await withoutBlocked(q.selectFrom(entries.as('entries')).selectAll(), user, columns)
+  return withoutBlocked(q.selectFrom(entries.as('entries')).selectAll(), reader, columns)
     .orderBy('createdAt')
-    .orderBy('id')
-    .execute();
+    .orderBy('id');
+});
+
+/** The timeline's entries, oldest first. `complaint` is already a view, so a hidden name stays hidden. */
+export async function viewsOfResponses(q, complaint, user) {
+  const rows = await entriesOf(q, {
+    complaintId: complaint.id,
+    hideName: complaint.hideName,
+    reader: readerOf(user),
+  });
   const photosOf = await mediaUrlsOf(
     q,
     rows.map((row) => row.id),

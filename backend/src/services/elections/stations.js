@@ -1,6 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { around, distance } from 'geokdbush';
 import KDBush from 'kdbush';
+import { prepared } from '../../db/prepared.js';
 import { chunksOf } from '../../db/rows.js';
 import { pageOf } from '../../platform/paging.js';
 import { constituenciesOf, holdingWords, keep } from './queries.js';
@@ -57,25 +58,28 @@ export async function getStation({ db }, _visitor, { stationId }) {
   return viewOfStation(await stationRow(db.read, stationId));
 }
 
-export async function listNearestStations(ctx, _visitor, { electionId, lat, lng, limit }) {
-  const { tree, ids } = await indexOf(ctx, electionId);
-  if (!ids.length) return { items: [] };
-  const rows = await ctx.db.read
+const stationsNamed = prepared((q, ids) =>
+  q
     .selectFrom('stations')
     .innerJoin('constituencies', 'constituencies.id', 'stations.constituencyId')
     .selectAll('stations')
     .select('constituencies.name as constituencyName')
-    .where(
-      'stations.id',
-      'in',
-      around(tree, lng, lat, limit).map((index) => ids[index]),
-    )
-    .execute();
-  const items = rows.map((row) => ({
-    ...viewOfStation(row),
-    constituencyName: row.constituencyName,
-    metres: Math.round(distance(lng, lat, row.lng, row.lat) * 1000),
-  }));
+    .where('stations.id', 'in', ids),
+);
+
+export async function listNearestStations(ctx, _visitor, { electionId, lat, lng, limit }) {
+  const { tree, ids } = await indexOf(ctx, electionId);
+  if (!ids.length) return { items: [] };
+  const rows = await stationsNamed(
+    ctx.db.read,
+    around(tree, lng, lat, limit).map((index) => ids[index]),
+  );
+  const items = rows.map((row) =>
+    Object.assign(viewOfStation(row), {
+      constituencyName: row.constituencyName,
+      metres: Math.round(distance(lng, lat, row.lng, row.lat) * 1000),
+    }),
+  );
   return { items: items.sort((a, b) => a.metres - b.metres) };
 }
 

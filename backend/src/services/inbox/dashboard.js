@@ -3,8 +3,8 @@ import { CATEGORIES } from '@election-platform/contract/complaint-rules';
 import { DAY, HOUR } from '@election-platform/contract/limits';
 import { isoTime } from '../../db/rows.js';
 import { csvFile } from '../../platform/csv-export.js';
-import { entriesBy, shownIn, viewsOf } from './items.js';
-import { countsOf, filtered } from './list.js';
+import { entriesBy, shownIn } from './items.js';
+import { countsOf, filtered, selectionOf } from './list.js';
 import { median } from './median.js';
 import { openInbox } from './offices.js';
 
@@ -57,12 +57,12 @@ async function firstResponseOf(q, { office, areaIds }, firstDay) {
 export async function getInboxDashboard({ db: { read: q }, clock }, user, input) {
   const now = clock.now();
   const inbox = await openInbox(q, user, input);
-  const unclosed = await filtered(q, user, inbox, { status: 'unclosed' });
+  const unclosed = await selectionOf(q, user, inbox, { status: 'unclosed', tab: 'petitions' }, now);
   const [counts, firstResponse, weeks, places] = await Promise.all([
-    countsOf(unclosed, viewsOf(q, inbox.office.profileId, now), 'petitions'),
+    countsOf(q, unclosed),
     firstResponseOf(q, inbox, firstDayOf(now)),
     weeksOf(q, inbox.areaIds, firstDayOf(now)),
-    unclosed
+    filtered(q, unclosed)
       .select(['id', 'title', 'category', 'supportCount', 'lat', 'lng'])
       .where('lat', 'is not', null)
       .orderBy('supportCount', 'desc')

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { CLOSED_STATUSES } from '@election-platform/contract/complaint-rules';
 import { actionBlocker, ACTIONS, OVERDUE_AFTER } from '@election-platform/contract/inbox-rules';
 import { DAY } from '@election-platform/contract/limits';
+import { prepared } from '../../db/prepared.js';
 import { isoTime } from '../../db/rows.js';
 import { standingsOf } from './standings.js';
 
@@ -19,8 +20,11 @@ export const entriesBy = (q, profileId) =>
 export const tasksBy = (q, profileId) =>
   entriesBy(q, profileId).innerJoin('tasks', 'tasks.id', 'responses.taskId').select('tasks.id');
 
+/** Whose handling the views look at, and from when a wait is too long. */
+export const viewpointOf = ({ profileId }, now) => ({ profileId, overdueIfSince: now - OVERDUE_AFTER });
+
 /** The condition behind each of the contract's INBOX_VIEWS. Each looks at this candidate's handling alone. */
-export function viewsOf(q, profileId, now) {
+export function viewsOf(q, { profileId, overdueIfSince }) {
   const since = entriesBy(q, profileId)
     .select('responses.id')
     .where('responses.createdAt', '>=', waitingSince);
@@ -32,15 +36,15 @@ export function viewsOf(q, profileId, now) {
   );
   const drafts = q
     .selectFrom('inboxNotes')
-    .select('inboxNotes.id')
-    .where('complaintId', '=', sql.ref('complaints.id'))
+    .select('complaintId')
     .where('profileId', '=', profileId)
     .where('action', 'is not', null);
+  const any = (entries) => sql`(complaints."firstResponseAt" is not null and exists ${entries})`;
   return {
-    unhandled: sql`not exists ${since}`,
-    overdue: sql`(${isUnclosed} and ${waitingSince} <= ${now - OVERDUE_AFTER} and not exists ${answers})`,
-    workDone: sql`(${isUnclosed} and exists ${tasks} and not exists ${tasks.where('isDone', '=', 0)})`,
-    drafted: sql`exists ${drafts}`,
+    unhandled: sql`not ${any(since)}`,
+    overdue: sql`(${isUnclosed} and ${waitingSince} <= ${overdueIfSince} and not ${any(answers)})`,
+    workDone: sql`(${any(tasks)} and ${isUnclosed} and not exists ${tasks.where('isDone', '=', 0)})`,
+    drafted: sql`(exists ${drafts} and complaints.id in ${drafts})`,
   };
 }
 
@@ -52,13 +56,14 @@ export const shownIn = (q, areaIds) =>
 
 export const withWaitingSince = (complaints) => complaints.select(waitingSince.as('waitingSince'));
 
+const markedComplaints = prepared((q, { ids, viewpoint }) => {
+  const marks = Object.entries(viewsOf(q, viewpoint)).map(([name, holds]) => holds.as(name));
+  return withWaitingSince(q.selectFrom('complaints').selectAll()).select(marks).where('id', 'in', ids);
+});
+
 /** The contract's inbox items for these ids, in their order. */
 export async function itemsOf(q, office, ids, now) {
-  const marks = Object.entries(viewsOf(q, office.profileId, now)).map(([name, holds]) => holds.as(name));
-  const rows = await withWaitingSince(q.selectFrom('complaints').selectAll())
-    .select(marks)
-    .where('id', 'in', ids)
-    .execute();
+  const rows = await markedComplaints(q, { ids, viewpoint: viewpointOf(office, now) });
   const standingOn = await standingsOf(q, office.profileId, rows, now);
   return rows
     .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))

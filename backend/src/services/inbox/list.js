@@ -1,9 +1,11 @@
 import { sql } from 'kysely';
+import { preparedRow } from '../../db/prepared.js';
 import { csvFile, everyItem } from '../../platform/csv-export.js';
-import { pageOf } from '../../platform/paging.js';
-import { matchingComplaints } from '../complaints/search.js';
-import { withoutBlocked } from '../moderation/blocks.js';
-import { isUnclosed, itemsOf, shownIn, tasksBy, viewsOf, withWaitingSince } from './items.js';
+import { preparedPage } from '../../platform/paging.js';
+import { holding } from '../../platform/search.js';
+import { planComplaintSearch } from '../complaints/search.js';
+import { readerOf, withoutBlocked } from '../moderation/blocks.js';
+import { isUnclosed, itemsOf, shownIn, tasksBy, viewpointOf, viewsOf, withWaitingSince } from './items.js';
 import { openInbox } from './offices.js';
 
 const TABS = {
@@ -23,34 +25,53 @@ const BLOCKABLE = {
   unless: TABS.petitions,
 };
 
+const CHOICES = ['status', 'tab', 'view'];
+
+/** What the queries below are asked for. */
+export async function selectionOf(q, user, { office, areaIds }, input, now) {
+  const { status, category, assigneeId, tab, view } = input;
+  const search = await planComplaintSearch(q, input.q);
+  const viewpoint = viewpointOf(office, now);
+  return { reader: readerOf(user), areaIds, viewpoint, status, category, assigneeId, search, tab, view };
+}
+
 /** Everything but the tab and the view, which are what the counts tell apart. */
-export function filtered(q, user, { office, areaIds }, { status, category, assigneeId, q: words }) {
-  let query = withoutBlocked(shownIn(q, areaIds), user, BLOCKABLE);
+export function filtered(q, { reader, areaIds, viewpoint, status, category, assigneeId, search }) {
+  let query = withoutBlocked(shownIn(q, areaIds), reader, BLOCKABLE);
   if (status === 'unclosed') query = query.where(isUnclosed);
   else if (status !== 'any') query = query.where('complaints.status', '=', status);
   if (category) query = query.where('category', '=', category);
   if (assigneeId)
-    query = query.where((eb) => eb.exists(tasksBy(q, office.profileId).where('assigneeId', '=', assigneeId)));
-  return matchingComplaints(q, query, words);
+    query = query.where((eb) =>
+      eb.exists(tasksBy(q, viewpoint.profileId).where('assigneeId', '=', assigneeId)),
+    );
+  return holding(query, 'complaints.id', search);
 }
 
-export function countsOf(query, views, tab) {
-  const countOf = ([name, holds]) => sql`count(case when ${holds} then 1 end)`.as(name);
+export const countsOf = preparedRow((q, selection) => {
+  const { tab, viewpoint } = selection;
+  const countOf = ([name, holds]) => sql`count(*) filter (where ${holds})`.as(name);
   const inTab = ([name, holds]) => [name, tab ? sql`${TABS[tab]} and ${holds}` : holds];
-  return query
-    .select([...Object.entries(TABS), ...Object.entries(views).map(inTab)].map(countOf))
-    .executeTakeFirst();
-}
+  return filtered(q, selection).select(
+    [...Object.entries(TABS), ...Object.entries(viewsOf(q, viewpoint)).map(inTab)].map(countOf),
+  );
+}, CHOICES);
+
+const pageOfKeys = preparedPage(
+  (q, selection) => {
+    const chosen = [TABS[selection.tab], viewsOf(q, selection.viewpoint)[selection.view]]
+      .filter(Boolean)
+      .reduce((rest, holds) => rest.where(holds), filtered(q, selection));
+    const keys = withWaitingSince(chosen.select(['complaints.id', 'supportCount', 'complaints.createdAt']));
+    return q.selectFrom(keys.as('keys')).select(SORTS[selection.sort].by);
+  },
+  [...CHOICES, 'sort'],
+);
 
 async function openList({ db: { read: q }, clock }, user, input) {
   const now = clock.now();
   const inbox = await openInbox(q, user, input);
-  const views = viewsOf(q, inbox.office.profileId, now);
-  const query = await filtered(q, user, inbox, input);
-  const chosen = [TABS[input.tab], views[input.view]]
-    .filter(Boolean)
-    .reduce((rest, holds) => rest.where(holds), query);
-  const keys = withWaitingSince(chosen.select(['complaints.id', 'supportCount', 'complaints.createdAt']));
+  const selection = await selectionOf(q, user, inbox, input, now);
   const present = (rows) =>
     itemsOf(
       q,
@@ -60,8 +81,8 @@ async function openList({ db: { read: q }, clock }, user, input) {
     );
   return {
     header: inbox.header,
-    counts: () => countsOf(query, views, input.tab),
-    page: (paging, sort) => pageOf(q.selectFrom(keys.as('keys')).selectAll(), paging, SORTS[sort], present),
+    counts: () => countsOf(q, selection),
+    page: (paging, sort) => pageOfKeys(q, { ...selection, sort }, paging, SORTS[sort], present),
   };
 }
 

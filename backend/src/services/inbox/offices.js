@@ -1,25 +1,27 @@
+import { prepared } from '../../db/prepared.js';
 import { groupBy } from '../../db/rows.js';
 import { refuse } from '../../platform/refusal.js';
 import { findArea } from '../areas/areas.js';
 import { representatives } from '../profiles/candidacies.js';
 import { ownersWhoAllow } from '../teams/standing.js';
 
+const candidaciesOf = prepared((q, userIds) =>
+  representatives(q)
+    .innerJoin('areas', 'areas.id', 'candidacies.areaId')
+    .select('areas.name as areaName')
+    .where('profiles.userId', 'in', userIds)
+    .orderBy('profiles.sortName')
+    .orderBy('areas.sortName'),
+);
+const teamsOf = prepared((q, ownerIds) =>
+  q.selectFrom('teams').select(['id', 'name', 'ownerId']).where('ownerId', 'in', ownerIds).orderBy('id'),
+);
+
 /** The inboxes that a user may read: their own first, then those of the candidates whom they aid. */
 async function officesOf(q, user) {
   const owners = [user.id, ...(await ownersWhoAllow(q, user.id, 'readsInbox'))];
-  const links = await representatives(q)
-    .innerJoin('areas', 'areas.id', 'candidacies.areaId')
-    .select('areas.name as areaName')
-    .where('profiles.userId', 'in', owners)
-    .orderBy('profiles.sortName')
-    .orderBy('areas.sortName')
-    .execute();
-  const teams = await q
-    .selectFrom('teams')
-    .selectAll()
-    .where('ownerId', 'in', owners)
-    .orderBy('id')
-    .execute();
+  const links = await candidaciesOf(q, owners);
+  const teams = await teamsOf(q, owners);
   const offices = [...groupBy(links, 'profileId').values()].map((areas) => {
     const [{ profileId, name, userId }] = areas;
     return {

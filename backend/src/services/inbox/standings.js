@@ -1,9 +1,12 @@
 import { LONGEST_HOLD } from '@election-platform/contract/inbox-rules';
+import { prepared } from '../../db/prepared.js';
 import { groupBy } from '../../db/rows.js';
 import { representatives } from '../profiles/candidacies.js';
 
-function entriesOn(q, complaintIds) {
-  return q
+const linkedTo = prepared((q, areaIds) => representatives(q).where('candidacies.areaId', 'in', areaIds));
+
+const entriesOn = prepared((q, complaintIds) =>
+  q
     .selectFrom('responses')
     .leftJoin('tasks', 'tasks.id', 'responses.taskId')
     .leftJoin('teamMembers', 'teamMembers.id', 'tasks.assigneeId')
@@ -11,9 +14,8 @@ function entriesOn(q, complaintIds) {
     .select(['tasks.status', 'teamMembers.name as memberName'])
     .where('responses.complaintId', 'in', complaintIds)
     .where('profileId', 'is not', null)
-    .orderBy('responses.createdAt')
-    .execute();
-}
+    .orderBy('responses.createdAt'),
+);
 
 // Counted from a rival's first assignment, so that assigning again cannot prolong it.
 function holdOf(rival, entries) {
@@ -46,10 +48,7 @@ function standingOn(complaint, profileId, linked, entries, now) {
 /** Gives a function from each of these complaints to the `standing` that the contract's `actionBlocker` takes. */
 export async function standingsOf(q, profileId, complaints, now) {
   const areaIds = [...new Set(complaints.map(({ areaId }) => areaId))];
-  const links = groupBy(
-    await representatives(q).where('candidacies.areaId', 'in', areaIds).execute(),
-    'areaId',
-  );
+  const links = groupBy(await linkedTo(q, areaIds), 'areaId');
   const complaintIds = complaints.map(({ id }) => id);
   const entries = groupBy(await entriesOn(q, complaintIds), 'complaintId');
   return (complaint) =>

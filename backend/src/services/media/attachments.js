@@ -1,4 +1,5 @@
 import { LIMITS } from '@election-platform/contract/limits';
+import { prepared } from '../../db/prepared.js';
 import { chunksOf, groupBy } from '../../db/rows.js';
 import { enqueue } from '../../platform/jobs.js';
 import { refuse } from '../../platform/refusal.js';
@@ -30,17 +31,20 @@ export async function attachMedia(tx, user, { purpose, subjectId, urls, field = 
   }
 }
 
-/** Gives a function from each of these subjects' ids to its URLs, less those that a moderator hid. */
-export async function mediaUrlsOf(q, subjectIds) {
-  if (!subjectIds.length) return () => [];
-  const rows = await q
+const shownMediaOf = prepared((q, subjectIds) =>
+  q
     .selectFrom('media')
     .select(['id', 'subjectId'])
     .where('subjectId', 'in', subjectIds)
     .where('hiddenAt', 'is', null)
     .orderBy('subjectId')
-    .orderBy('position')
-    .execute();
+    .orderBy('position'),
+);
+
+/** Gives a function from each of these subjects' ids to its URLs, less those that a moderator hid. */
+export async function mediaUrlsOf(q, subjectIds) {
+  if (!subjectIds.length) return () => [];
+  const rows = await shownMediaOf(q, subjectIds);
   const bySubject = groupBy(rows, 'subjectId');
   return (subjectId) => bySubject.get(subjectId)?.map((row) => mediaUrlOf(row.id)) ?? [];
 }

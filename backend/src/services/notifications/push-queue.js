@@ -1,5 +1,6 @@
 import { DAY, HOUR, MINUTE } from '@election-platform/contract/limits';
 import { describeNotice } from '@election-platform/contract/notice-kinds';
+import { prepared } from '../../db/prepared.js';
 import { insertRows, newId } from '../../db/rows.js';
 import { enqueue } from '../../platform/jobs.js';
 import { fitsInPush } from '../../platform/push.js';
@@ -31,20 +32,24 @@ function messageFor(notice, lane) {
   return fitsInPush(whole) ? whole : JSON.stringify({ ...message, data: { urgent } });
 }
 
-/** Stores a push for each phone of these users, who number 500 at most. */
-export async function queuePushes(tx, userIds, notice) {
-  if (!userIds.length) return;
+const devicesOf = prepared((tx, { userIds, topic }) => {
+  const devices = tx.selectFrom('devices').select('id').where('userId', 'in', userIds);
+  if (!topic) return devices;
   const muted = tx
     .selectFrom('mutedTopics')
     .select('topic')
     .whereRef('mutedTopics.userId', '=', 'devices.userId')
-    .where('topic', '=', describeNotice(notice).topic);
-  const devices = await tx
-    .selectFrom('devices')
-    .select('id')
-    .where('userId', 'in', userIds)
-    .$if(!notice.urgent, (query) => query.where((eb) => eb.not(eb.exists(muted))))
-    .execute();
+    .where('topic', '=', topic);
+  return devices.where((eb) => eb.not(eb.exists(muted)));
+});
+
+/** Stores a push for each phone of these users, who number 500 at most. */
+export async function queuePushes(tx, userIds, notice) {
+  if (!userIds.length) return;
+  const devices = await devicesOf(tx, {
+    userIds,
+    topic: notice.urgent ? undefined : describeNotice(notice).topic,
+  });
   if (!devices.length) return;
 
   const lane = notice.urgent ? 'emergency' : 'ordinary';

@@ -1,26 +1,29 @@
 import { csvFile, everyItem } from '../../platform/csv-export.js';
-import { pageOf } from '../../platform/paging.js';
-import { matchingWordsOfMany } from '../../platform/search.js';
+import { pageOf, preparedPage } from '../../platform/paging.js';
+import { holding, planSearch } from '../../platform/search.js';
 import { viewOfGig } from '../gigs/gigs.js';
 import { requireStanding } from '../teams/standing.js';
 import { readableBy, searchScope } from './readers.js';
 import { viewsOfReports } from './views.js';
 
 const NEWEST = ['reports.createdAt', 'reports.id'];
+const NEWEST_RECEIVED = ['reportRecipients.createdAt', 'reportRecipients.reportId'];
 
-/** The query that a feed starts from, and the columns that it walks. A narrow filter has a shorter index of its own. */
-function sourceFor(q, user, { team, manages, member }, isNarrow) {
-  const ofTeam = q.selectFrom('reports').selectAll('reports').where('reports.teamId', '=', team.id);
-  if (manages) return { query: ofTeam, by: NEWEST };
-  if (isNarrow) return { query: ofTeam.where(readableBy(user)), by: NEWEST };
-  const received = q
-    .selectFrom('reportRecipients')
-    .innerJoin('reports', 'reports.id', 'reportRecipients.reportId')
-    .selectAll('reports')
-    .select('reportRecipients.reportId')
-    .where('memberId', '=', member.id);
-  return { query: received, by: ['reportRecipients.createdAt', 'reportRecipients.reportId'] };
+/** What a feed starts from: what a seat received or else, for managers and narrow filters, the team's reports. */
+function sourceOf(q, { reader, teamId, manages, seatId }) {
+  if (seatId) {
+    return q
+      .selectFrom('reportRecipients')
+      .innerJoin('reports', 'reports.id', 'reportRecipients.reportId')
+      .selectAll('reports')
+      .select('reportRecipients.reportId')
+      .where('memberId', '=', seatId);
+  }
+  const ofTeam = q.selectFrom('reports').selectAll('reports').where('reports.teamId', '=', teamId);
+  return manages ? ofTeam : ofTeam.where(readableBy(reader));
 }
+
+const orderOf = ({ seatId }) => (seatId ? NEWEST_RECEIVED : NEWEST);
 
 const unreadBy = (user, teamId, timeColumn) => (eb) => {
   const mark = eb
@@ -40,29 +43,44 @@ const unreadBy = (user, teamId, timeColumn) => (eb) => {
   ]);
 };
 
-export async function listTeamReports({ db }, user, input) {
-  const { teamId, type, only, located, taskId, q } = input;
-  const standing = await requireStanding(db.read, teamId, user);
-  if (only === 'sent' && standing.isOwner) return { items: [], nextCursor: null };
-  const memberId = only === 'sent' ? standing.member.id : input.memberId;
-  const isNarrow = memberId || taskId || type === 'emergency' || only === 'escalated';
-  const { query, by } = sourceFor(db.read, user, standing, isNarrow);
+const pageOfReports = preparedPage(
+  (q, { source, type, memberId, taskId, located, only, search }) => {
+    const [timeColumn, idColumn] = orderOf(source);
+    const conditions = [
+      type && ['type', '=', type],
+      memberId && ['senderMemberId', '=', memberId],
+      taskId && ['taskId', '=', taskId],
+      located && ['lat', 'is not', null],
+      only === 'escalated' && ['escalatedAt', 'is not', null],
+      only === 'unread' && [unreadBy(source.reader, source.teamId, timeColumn)],
+    ].filter(Boolean);
+    const narrowed = conditions.reduce((query, condition) => query.where(...condition), sourceOf(q, source));
+    return holding(narrowed, idColumn, search);
+  },
+  ['only'],
+);
 
-  const conditions = [
-    type && ['type', '=', type],
-    memberId && ['senderMemberId', '=', memberId],
-    taskId && ['taskId', '=', taskId],
-    located && ['lat', 'is not', null],
-    only === 'escalated' && ['escalatedAt', 'is not', null],
-    only === 'unread' && [unreadBy(user, teamId, by[0])],
-  ].filter(Boolean);
-  const narrowed = conditions.reduce((result, condition) => result.where(...condition), query);
-  const matching = await matchingWordsOfMany(db.read, narrowed, {
-    scope: searchScope(teamId),
-    idColumn: by[1],
-    text: q,
-  });
-  return pageOf(matching, input, { by }, (rows) => viewsOfReports(db.read, user, rows));
+export async function listTeamReports({ db: { read: q } }, user, input) {
+  const { teamId, type, only, located, taskId } = input;
+  const { isOwner, manages, member } = await requireStanding(q, teamId, user);
+  if (only === 'sent' && isOwner) return { items: [], nextCursor: null };
+  const memberId = only === 'sent' ? member.id : input.memberId;
+  // Each of these has a shorter index of its own.
+  const isNarrow = memberId || taskId || type === 'emergency' || only === 'escalated';
+  const source = {
+    reader: { id: user.id },
+    teamId,
+    manages,
+    seatId: manages || isNarrow ? undefined : member.id,
+  };
+  const search = await planSearch(q, searchScope(teamId), input.q);
+  return pageOfReports(
+    q,
+    { source, type, memberId, taskId, located, only, search },
+    input,
+    { by: orderOf(source) },
+    (rows) => viewsOfReports(q, user, rows),
+  );
 }
 
 export async function listGigReports({ db }, user, input) {

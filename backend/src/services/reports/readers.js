@@ -1,6 +1,8 @@
+import { prepared } from '../../db/prepared.js';
 import { lockRow } from '../../db/rows.js';
 import { tellUsers } from '../../platform/live.js';
 import { found } from '../../platform/refusal.js';
+import { findTeam } from '../teams/standing.js';
 import { managersOf } from '../teams/tree.js';
 
 export const searchScope = (teamId) => `reports:${teamId}`;
@@ -46,6 +48,15 @@ export async function lockReport(tx, user, reportId) {
   return found(await findReport(tx, user, reportId));
 }
 
+const recipientsOf = prepared((q, reportId) =>
+  q
+    .selectFrom('reportRecipients')
+    .innerJoin('teamMembers', 'teamMembers.id', 'memberId')
+    .select(['userId', 'step'])
+    .where('reportId', '=', reportId)
+    .orderBy('step'),
+);
+
 /**
  * Those who can read a report now, as user ids. `chain` is the leads who had it and are still in the team, nearest
  * first and ending in the owner or the gig's poster. `above` adds the managers, and `all` adds the sender.
@@ -63,18 +74,8 @@ export async function readersOf(q, report) {
       all: [gig.posterId, report.senderId].filter(Boolean),
     };
   }
-  const seats = await q
-    .selectFrom('reportRecipients')
-    .innerJoin('teamMembers', 'teamMembers.id', 'memberId')
-    .select(['userId', 'step'])
-    .where('reportId', '=', report.id)
-    .orderBy('step')
-    .execute();
-  const team = await q
-    .selectFrom('teams')
-    .select('ownerId')
-    .where('id', '=', report.teamId)
-    .executeTakeFirst();
+  const seats = await recipientsOf(q, report.id);
+  const team = await findTeam(q, report.teamId);
   const idsOf = (rows) => rows.map((row) => row.userId);
   const chain = [...idsOf(seats.filter(({ step }) => step > 0)), team.ownerId];
   const all = [...new Set([...chain, ...idsOf(seats), ...idsOf(await managersOf(q, report.teamId))])];

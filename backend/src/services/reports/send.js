@@ -1,4 +1,4 @@
-import { insertRows } from '../../db/rows.js';
+import { changeRow, findRow, insertRow, insertRows } from '../../db/rows.js';
 import { tellUsers } from '../../platform/live.js';
 import { once } from '../../platform/once.js';
 import { found, refuse } from '../../platform/refusal.js';
@@ -7,13 +7,11 @@ import { viewOfGig } from '../gigs/gigs.js';
 import { attachMedia } from '../media/attachments.js';
 import { notify } from '../notifications/notify.js';
 import { inBranch } from '../teams/paths.js';
-import { lockStanding } from '../teams/standing.js';
-import { chainAbove } from '../teams/tree.js';
+import { holdStanding } from '../teams/standing.js';
+import { seatsAbove } from '../teams/tree.js';
 import { raiseEmergency } from './emergencies.js';
 import { announceChange, lockReport, readersOf, searchScope } from './readers.js';
 import { viewsOfReports } from './views.js';
-
-const insertReport = (tx, row) => tx.insertInto('reports').values(row).returningAll().executeTakeFirst();
 
 // A task can be deleted or reassigned while its report waits in a queue. The report then goes without the link.
 async function taskInReach(tx, { manages, branch }, taskId) {
@@ -31,7 +29,7 @@ async function taskInReach(tx, { manages, branch }, taskId) {
 
 async function fileInTeam(tx, user, row, { teamId, taskId }) {
   // The lock holds the tree still, so the report reaches exactly those who are above its sender as it arrives.
-  const standing = await lockStanding(tx, teamId, user);
+  const standing = await holdStanding(tx, teamId, user);
   const seat = standing.member ?? refuse('nobody_above');
   const link = {
     teamId,
@@ -39,25 +37,25 @@ async function fileInTeam(tx, user, row, { teamId, taskId }) {
     areaName: seat.areaName,
     taskId: await taskInReach(tx, standing, taskId),
   };
-  const report = await insertReport(tx, { ...row, ...link });
+  const report = await insertRow(tx, 'reports', { ...row, ...link });
 
-  const leads = (await chainAbove(tx, standing.team, seat)).map((lead) => lead.memberId).filter(Boolean);
-  const recipients = [seat.id, ...leads].map((memberId, step) => ({
-    memberId,
+  const leads = (await seatsAbove(tx, seat)).filter((lead) => lead.userId);
+  const recipients = [seat, ...leads].map(({ id }, step) => ({
+    memberId: id,
     step,
     reportId: row.id,
     createdAt: tx.now,
   }));
   await insertRows(tx, 'reportRecipients', recipients);
-  await indexWords(tx, searchScope(teamId), [[row.id, `${row.text} ${seat.areaName}`]]);
-  await tx.updateTable('teamMembers').set({ lastReportAt: tx.now }).where('id', '=', seat.id).execute();
+  await indexWords(tx, searchScope(teamId), [[row.id, `${row.text} ${seat.areaName}`, tx.now]]);
+  await changeRow(tx, 'teamMembers', seat.id, { lastReportAt: tx.now });
   return report;
 }
 
 async function fileForGig(tx, user, row, { gigId }) {
   const gig = await viewOfGig(tx, user, gigId);
   if (gig.myApplication !== 'accepted') refuse('not_gig_worker');
-  return insertReport(tx, { ...row, gigId, areaName: gig.area });
+  return insertRow(tx, 'reports', { ...row, gigId, areaName: gig.area });
 }
 
 async function deliver(tx, report) {
@@ -86,7 +84,7 @@ export function createReport({ db }, user, input) {
       await deliver(tx, report);
       return id;
     });
-    const report = await tx.selectFrom('reports').selectAll().where('id', '=', reportId).executeTakeFirst();
+    const report = await findRow(tx, 'reports', reportId);
     return (await viewsOfReports(tx, user, [found(report)]))[0];
   });
 }
@@ -111,5 +109,5 @@ export const addReportPhotos = addition('report.photos', (tx, user, report, { ph
 
 export const locateReport = addition('report.locate', (tx, _user, report, { lat, lng }) => {
   if (report.lat !== null) refuse('already_located');
-  return tx.updateTable('reports').set({ lat, lng }).where('id', '=', report.id).execute();
+  return changeRow(tx, 'reports', report.id, { lat, lng });
 });

@@ -1,23 +1,23 @@
-import { lockRow } from '../../db/rows.js';
+import { prepared, preparedRow } from '../../db/prepared.js';
+import { findRow, holdRow, lockRow } from '../../db/rows.js';
 import { found, refuse } from '../../platform/refusal.js';
+
+const seatOfUser = preparedRow((q, seat) =>
+  q
+    .selectFrom('teamMembers')
+    .selectAll()
+    .where((eb) => eb.and(seat)),
+);
 
 async function standingAt(q, team, userId) {
   const isOwner = team.ownerId === userId;
-  const member = isOwner
-    ? null
-    : await q
-        .selectFrom('teamMembers')
-        .selectAll()
-        .where('userId', '=', userId)
-        .where('teamId', '=', team.id)
-        .executeTakeFirst();
+  const member = isOwner ? null : await seatOfUser(q, { userId, teamId: team.id });
   if (!isOwner && !member) return undefined;
   const manages = isOwner || member.isManager === 1;
   return { team, member, isOwner, manages, branch: { teamId: team.id, path: manages ? '' : member.path } };
 }
 
-export const findTeam = (q, teamId) =>
-  q.selectFrom('teams').selectAll().where('id', '=', teamId).executeTakeFirst();
+export const findTeam = (q, teamId) => findRow(q, 'teams', teamId);
 
 /**
  * A user's place in a team, or undefined. `member` is their seat, null for the owner. `manages` holds for the
@@ -28,15 +28,17 @@ export async function standingIn(q, teamId, userId) {
   return team && standingAt(q, team, userId);
 }
 
-/** The same, refusing an outsider. */
-export async function requireStanding(q, teamId, user) {
-  return (await standingAt(q, found(await findTeam(q, teamId)), user.id)) ?? refuse('not_in_team');
-}
+const standingBy = (read) => async (q, teamId, user) =>
+  (await standingAt(q, found(await read(q, 'teams', teamId)), user.id)) ?? refuse('not_in_team');
 
-/** The same, and the tree cannot change until the commit. */
-export async function lockStanding(tx, teamId, user) {
-  return (await standingAt(tx, found(await lockRow(tx, 'teams', teamId)), user.id)) ?? refuse('not_in_team');
-}
+/** The same, refusing an outsider. */
+export const requireStanding = standingBy(findRow);
+
+/** The same for a write that only needs the tree to stay as it is. Many can run at once. */
+export const holdStanding = standingBy(holdRow);
+
+/** The same, and nobody else can change the tree until the commit. */
+export const lockStanding = standingBy(lockRow);
 
 export const reaches = (standing, seat) => seat.path.startsWith(standing.branch.path);
 
@@ -56,15 +58,19 @@ export async function seatInReach(q, standing, memberId, field) {
   return reaches(standing, seat) ? seat : refuse('outside_branch', { field });
 }
 
+const teamsAllowing = prepared(
+  (q, { userId, permission }) =>
+    q
+      .selectFrom('teamMembers')
+      .innerJoin('teams', 'teams.id', 'teamMembers.teamId')
+      .select('ownerId')
+      .distinct()
+      .where('userId', '=', userId)
+      .where(permission, '=', 1),
+  ['permission'],
+);
+
 /** The ids of the team owners who gave this user `readsInbox` or `usesVoterLists`. */
 export async function ownersWhoAllow(q, userId, permission) {
-  const rows = await q
-    .selectFrom('teamMembers')
-    .innerJoin('teams', 'teams.id', 'teamMembers.teamId')
-    .select('ownerId')
-    .distinct()
-    .where('userId', '=', userId)
-    .where(permission, '=', 1)
-    .execute();
-  return rows.map((row) => row.ownerId);
+  return (await teamsAllowing(q, { userId, permission })).map((row) => row.ownerId);
 }

@@ -1,16 +1,19 @@
+import { prepared } from '../../db/prepared.js';
 import { inBranch, pathsAbove } from './paths.js';
 
-/** The seats above this one, nearest first, pending ones included. */
-export async function seatsAbove(q, seat) {
-  const paths = pathsAbove(seat.path);
-  if (!paths.length) return [];
-  return q
+const seatsAt = prepared((q, { teamId, paths }) =>
+  q
     .selectFrom('teamMembers')
     .selectAll()
-    .where('teamId', '=', seat.teamId)
+    .where('teamId', '=', teamId)
     .where('path', 'in', paths)
-    .orderBy('path', 'desc')
-    .execute();
+    .orderBy('path', 'desc'),
+);
+
+/** The seats above this one, nearest first, pending ones included. */
+export async function seatsAbove(q, { teamId, path }) {
+  const paths = pathsAbove(path);
+  return paths.length ? seatsAt(q, { teamId, paths }) : [];
 }
 
 /** The owner in the shape of a link of a chain. */
@@ -40,11 +43,10 @@ export async function branchUserIds(q, branch) {
   return (await branchUsers(q, branch).execute()).map((row) => row.userId);
 }
 
-export function managersOf(q, teamId) {
-  return q
+export const managersOf = prepared((q, teamId) =>
+  q
     .selectFrom('teamMembers')
     .select(['id as memberId', 'userId'])
     .where('teamId', '=', teamId)
-    .where('isManager', '=', 1)
-    .execute();
-}
+    .where('isManager', '=', 1),
+);
