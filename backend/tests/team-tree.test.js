@@ -169,3 +169,24 @@ test('a deleted account leaves no name or contact in any team, pending seats inc
   await owner.deleteMe({ password: PASSWORD });
   await refused(lead.getTeam({ teamId }), 'not_found');
 });
+
+test("nobody in a team sees the owner's e-mail address, and only those next to the owner their number", async () => {
+  const phone = '+447400555123';
+  const owner = await server.person({ roles: ['candidate'], email: 'private@example.org', phone });
+  const { teamId, lead, worker, join, invite } = await smallTeam(server, owner);
+  const manager = await join({ under: lead, isManager: true });
+  const underPending = await join({ under: await invite() });
+  const seen = async (person) => {
+    const team = await person.getTeam({ teamId });
+    const member = await person.getMember({ teamId, memberId: person.memberId });
+    const replies = JSON.stringify([team, member, await person.listTeams()]);
+    assert.ok(!replies.includes(owner.user.email));
+    return replies.includes(phone);
+  };
+  assert.deepEqual(await Promise.all([lead, manager, underPending, worker].map(seen)), [
+    true,
+    true,
+    true,
+    false,
+  ]);
+});

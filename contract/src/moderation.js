@@ -5,14 +5,14 @@ export const REPORT_REASONS = ['abuse', 'untrue', 'privacy', 'other'];
 export const CASE_STATUSES = ['open', 'hidden', 'kept'];
 export const LONGEST_REASON = 500;
 
-const kind = z.enum(['complaint', 'response', 'photo', 'profile']);
+const kind = z.enum(['complaint', 'response', 'photo', 'profile', 'gig', 'survey']);
 const subject = { kind, subjectId: id };
 const reason = text(3, LONGEST_REASON);
 const maybeText = z.string().nullable();
 const admin = ['admin'];
 
-/** Where a piece of content is shown: on a complaint's page or a profile's. */
-const Page = z.object({ kind: z.enum(['complaint', 'profile']), id, title: z.string() });
+/** Where a piece of content is shown. */
+const Page = z.object({ kind: kind.exclude(['response', 'photo']), id, title: z.string() });
 
 const Case = z.object({
   id,
@@ -31,7 +31,8 @@ const Case = z.object({
 export const calls = {
   reportContent: {
     route: 'POST /moderation/reports',
-    summary: 'Report a complaint, response, photo or profile. No number of reports hides anything',
+    summary:
+      'Report a complaint, response, photo, profile, gig or survey. No number of reports hides anything',
     access: 'public',
     input: z.object({ ...subject, reason: z.enum(REPORT_REASONS), note: optional(text(1, LONGEST_REASON)) }),
     output: done,

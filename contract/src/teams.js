@@ -74,7 +74,7 @@ export const Team = z.object({
   role: z.enum(['owner', 'manager', 'lead', 'member']),
   memberId: id.nullable(),
   areaName: z.string().nullable(),
-  lead: z.object(reachable).nullable(),
+  lead: z.object(reachable).omit({ email: true }).nullable(),
   readsInbox: z.boolean(),
   usesVoterLists: z.boolean(),
   createdAt: time,

@@ -1,4 +1,4 @@
-import { counter, integer, key, partOf, text, time } from '../schema.js';
+import { counter, integer, key, nullable, partOf, text, time } from '../schema.js';
 
 export async function up({ table }) {
   await table(
@@ -13,6 +13,7 @@ export async function up({ table }) {
       slots: integer,
       acceptedCount: counter,
       status: text,
+      hiddenAt: nullable(time),
       createdAt: time,
     },
     {

@@ -15,6 +15,7 @@ export async function up({ table }) {
       opensAt: time,
       closesAt: time,
       publishedAt: nullable(time),
+      hiddenAt: nullable(time),
       responseCount: counter,
       createdAt: time,
     },

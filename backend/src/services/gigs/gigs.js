@@ -2,6 +2,7 @@ import { isoTime, lockRow } from '../../db/rows.js';
 import { once } from '../../platform/once.js';
 import { pageOf } from '../../platform/paging.js';
 import { found, refuse } from '../../platform/refusal.js';
+import { withoutBlocked } from '../moderation/blocks.js';
 
 function gigsSeenBy(q, user) {
   return q
@@ -11,10 +12,11 @@ function gigsSeenBy(q, user) {
       join.onRef('mine.gigId', '=', 'gigs.id').on('mine.userId', '=', user.id),
     )
     .selectAll('gigs')
-    .select(['users.name as posterName', 'users.phone', 'users.email', 'mine.status as myApplication']);
+    .select(['users.name as posterName', 'users.phone', 'users.email', 'mine.status as myApplication'])
+    .where((eb) => eb.or([eb('gigs.hiddenAt', 'is', null), eb('gigs.posterId', '=', user.id)]));
 }
 
-const present = ({ phone, email, ...gig }) => ({
+const present = ({ phone, email, hiddenAt, ...gig }) => ({
   ...gig,
   createdAt: isoTime(gig.createdAt),
   posterContact: gig.myApplication === 'accepted' ? { phone, email } : null,
@@ -30,11 +32,17 @@ export const getGig = ({ db }, user, { gigId }) => viewOfGig(db.read, user, gigI
 
 export function listGigs({ db }, user, input) {
   const narrowing = {
-    open: (eb) => eb.and([eb('gigs.status', '=', 'open'), eb('users.suspendedAt', 'is', null)]),
+    open: (eb) =>
+      eb.and([
+        eb('gigs.status', '=', 'open'),
+        eb('gigs.hiddenAt', 'is', null),
+        eb('users.suspendedAt', 'is', null),
+      ]),
     applied: (eb) => eb('mine.userId', '=', user.id),
     posted: (eb) => eb('gigs.posterId', '=', user.id),
   };
-  const gigs = gigsSeenBy(db.read, user).where(narrowing[input.show]);
+  let gigs = gigsSeenBy(db.read, user).where(narrowing[input.show]);
+  if (input.show === 'open') gigs = withoutBlocked(gigs, user, { id: 'gigs.id', authorId: 'gigs.posterId' });
   return pageOf(gigs, input, { by: ['gigs.createdAt', 'gigs.id'] }, (rows) => rows.map(present));
 }
 

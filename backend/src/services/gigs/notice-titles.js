@@ -1,4 +1,9 @@
 export const noticeTitles = {
   gig: (q, _user, ids) =>
-    q.selectFrom('gigs').select(['id', 'task as title']).where('id', 'in', ids).execute(),
+    q
+      .selectFrom('gigs')
+      .select(['id', 'task as title'])
+      .where('id', 'in', ids)
+      .where('hiddenAt', 'is', null)
+      .execute(),
 };

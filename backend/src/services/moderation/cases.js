@@ -53,6 +53,7 @@ async function setHidden(tx, { id, kind, pageId }, reason) {
     const photoUrl = reason ? null : mediaUrlOf(id);
     await tx.updateTable('profiles').set({ photoUrl }).where('id', '=', pageId).execute();
   }
+  if (kind === 'survey') invalidate(tx, 'surveys');
   tellViewers(tx, pageId);
   // Profiles, and the public records that count petitions, are cached under this tag.
   invalidate(tx, 'official');

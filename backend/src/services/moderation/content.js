@@ -36,25 +36,43 @@ const profile = (q) =>
     .selectFrom('profiles')
     .select(['id as pageId', 'userId as authorId', 'bio as text', NO_TEXT.as('unsignedId')]);
 
-/** The public content that can be reported and hidden. */
+const gig = (q) =>
+  q
+    .selectFrom('gigs')
+    .select(['id as pageId', 'posterId as authorId', 'task as text', NO_TEXT.as('unsignedId')]);
+
+const survey = (q) =>
+  q
+    .selectFrom('surveys')
+    .select(['id as pageId', 'ownerId as authorId', 'questions as text', NO_TEXT.as('unsignedId')])
+    .where('publishedAt', 'is not', null);
+
+const wordsOfQuestions = (json) =>
+  JSON.parse(json)
+    .map(({ text, options }) => [text, ...options].join(' · '))
+    .join('\n');
+
+/** The public content that can be reported and hidden. Those with a `title` column have a page of their own. */
 export const KINDS = {
-  complaint: { table: 'complaints', query: complaint },
+  complaint: { table: 'complaints', query: complaint, title: 'title' },
   response: { table: 'responses', query: response },
   photo: { table: 'media', query: photo },
-  profile: { table: 'profiles', query: profile },
+  profile: { table: 'profiles', query: profile, title: 'name' },
+  gig: { table: 'gigs', query: gig, title: 'area' },
+  survey: { table: 'surveys', query: survey, title: 'title', readText: wordsOfQuestions },
 };
 
 /** `{ id, kind, pageId, authorId, unsignedId, text, hiddenAt }` by id, for those `{ id, kind }` that still exist. */
 export async function contentsOf(q, subjects) {
   const contents = new Map();
   for (const [kind, ofKind] of groupBy(subjects, 'kind')) {
-    const { table, query } = KINDS[kind];
+    const { table, query, readText = (text) => text } = KINDS[kind];
     const ids = ofKind.map(({ id }) => id);
     const rows = await query(q)
       .select([`${table}.id`, `${table}.hiddenAt`])
       .where(`${table}.id`, 'in', ids)
       .execute();
-    for (const row of rows) contents.set(row.id, { ...row, kind });
+    for (const row of rows) contents.set(row.id, { ...row, kind, text: readText(row.text) });
   }
   return contents;
 }
@@ -63,22 +81,17 @@ export async function findContent(q, { kind, subjectId }) {
   return found((await contentsOf(q, [{ kind, id: subjectId }])).get(subjectId));
 }
 
-/** Gives a function from each case to the complaint or profile on which it shows, or null if that has gone. */
+/** Gives a function from each case to the page on which it shows, or null if that has gone. */
 export async function pagesOf(q, cases) {
   const ids = cases.map(({ pageId }) => pageId);
-  const complaints = await q
-    .selectFrom('complaints')
-    .select(['id', 'title'])
-    .where('id', 'in', ids)
-    .execute();
-  const profiles = await q
-    .selectFrom('profiles')
-    .select(['id', 'name as title'])
-    .where('id', 'in', ids)
-    .execute();
-  const pages = new Map([
-    ...complaints.map((page) => [page.id, { kind: 'complaint', ...page }]),
-    ...profiles.map((page) => [page.id, { kind: 'profile', ...page }]),
-  ]);
+  const pages = new Map();
+  for (const [kind, { table, title }] of Object.entries(KINDS).filter(([, each]) => each.title)) {
+    const rows = await q
+      .selectFrom(table)
+      .select(['id', `${title} as title`])
+      .where('id', 'in', ids)
+      .execute();
+    for (const row of rows) pages.set(row.id, { kind, ...row });
+  }
   return ({ pageId }) => pages.get(pageId) ?? null;
 }

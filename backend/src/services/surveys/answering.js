@@ -4,6 +4,7 @@ import { isoTime, lockRow } from '../../db/rows.js';
 import { once } from '../../platform/once.js';
 import { pageOf } from '../../platform/paging.js';
 import { refuse, refuseIf } from '../../platform/refusal.js';
+import { withoutBlocked } from '../moderation/blocks.js';
 import { loadSurvey, ownViewOf, summaryOf, surveyRows, viewOf, withDetails } from './views.js';
 
 const UNKNOWN = 'unknown';
@@ -21,7 +22,7 @@ const responsesBy = (q, user) =>
   q.selectFrom('surveyResponses').select('surveyId').where('userId', '=', user.id);
 
 async function answerBlocker(q, survey, user, now) {
-  if (!survey.publishedAt) return 'not_found';
+  if (!survey.publishedAt || survey.hiddenAt) return 'not_found';
   if (await responsesBy(q, user).where('surveyId', '=', survey.id).executeTakeFirst())
     return 'survey_answered';
   if (!matchesTarget(survey.target, user, now)) return 'survey_not_for_you';
@@ -94,7 +95,11 @@ async function eligibleSurveys({ db, cache, clock }, user, input, present) {
     return withDetails(db.read, await published.where('users.suspendedAt', 'is', null).execute());
   });
   const open = running.filter(
-    (survey) => survey.opensAt <= now && now < survey.closesAt && matchesTarget(survey.target, user, now),
+    (survey) =>
+      !survey.hiddenAt &&
+      survey.opensAt <= now &&
+      now < survey.closesAt &&
+      matchesTarget(survey.target, user, now),
   );
   if (!open.length) return { items: [], nextCursor: null };
 
@@ -104,7 +109,8 @@ async function eligibleSurveys({ db, cache, clock }, user, input, present) {
     .select(['id', 'closesAt'])
     .where('id', 'in', [...byId.keys()])
     .where('id', 'not in', responsesBy(db.read, user));
-  return pageOf(unanswered, input, { by: ['closesAt', 'id'], direction: 'asc' }, (rows) =>
+  const wanted = withoutBlocked(unanswered, user, { id: 'surveys.id', authorId: 'surveys.ownerId' });
+  return pageOf(wanted, input, { by: ['closesAt', 'id'], direction: 'asc' }, (rows) =>
     rows.map(({ id }) => present(byId.get(id), now)),
   );
 }

@@ -1,3 +1,9 @@
 export const noticeTitles = {
-  survey: (q, _user, ids) => q.selectFrom('surveys').select(['id', 'title']).where('id', 'in', ids).execute(),
+  survey: (q, _user, ids) =>
+    q
+      .selectFrom('surveys')
+      .select(['id', 'title'])
+      .where('id', 'in', ids)
+      .where('hiddenAt', 'is', null)
+      .execute(),
 };

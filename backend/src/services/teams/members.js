@@ -60,9 +60,13 @@ export async function listMembers({ db, clock }, user, { teamId, under, outsideO
   return pageOf(seats, page, order, (rows) => treeRows(db.read, rows, clock.now()));
 }
 
+/** An owner's e-mail address signs them in, so it stays private. Their number goes to those who may need to call. */
 export async function viewOfChain(q, standing, seat) {
-  const { name, phone, email } = await ownerOf(q, standing.team);
-  const leads = (await seatsAbove(q, seat)).map((lead) => ({
+  const { name, phone } = await ownerOf(q, standing.team);
+  const above = await seatsAbove(q, seat);
+  const mayCall = !above.some((lead) => lead.userId && !reaches(standing, lead));
+  const owner = { memberId: null, name, phone: mayCall ? phone : null, email: null };
+  const leads = above.map((lead) => ({
     memberId: lead.id,
     name: lead.name,
     phone: lead.phone,
@@ -70,7 +74,7 @@ export async function viewOfChain(q, standing, seat) {
     joined: lead.userId !== null,
     canOpen: reaches(standing, lead),
   }));
-  return [...leads, { memberId: null, name, phone, email, joined: true, canOpen: false }];
+  return [...leads, { ...owner, joined: true, canOpen: false }];
 }
 
 export async function getMember({ db, clock }, user, { teamId, memberId }) {

@@ -35,7 +35,7 @@ async function viewOfTeam(q, standing) {
     role: await roleOf(q, standing),
     memberId: member?.id ?? null,
     areaName: member?.areaName ?? null,
-    lead: lead ? { name: lead.name, phone: lead.phone, email: lead.email } : null,
+    lead: lead ? { name: lead.name, phone: lead.phone } : null,
     readsInbox: isOwner || member.readsInbox === 1,
     usesVoterLists: isOwner || member.usesVoterLists === 1,
     createdAt: isoTime(team.createdAt),

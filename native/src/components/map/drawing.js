@@ -71,8 +71,8 @@ export const Drawing = memo(function Drawing({
           <Label key={id} {...label} />
         ))}
       </G>
-      {markers.map(({ key, count, pin, ...place }) => (
-        <PinMark key={key} count={count} pin={pin} {...at(place)} />
+      {markers.map(({ key, count, color, ...place }) => (
+        <PinMark key={key} count={count} color={color} {...at(place)} />
       ))}
       {selectedPin && <SelectedMark {...at(selectedPin)} />}
       {me && <MeMark {...at(me)} />}

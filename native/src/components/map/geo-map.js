@@ -11,7 +11,8 @@ const pointsOf = ({ geometry }) => geometry.coordinates.flat(geometry.type === '
  * The app's one map. A screen must offer the same things as a list, since a map cannot be read aloud.
  *
  * - `areas`: `[{ id, geometry, fill, label }]`, with GeoJSON polygons. `selectedArea` is one more, drawn on top.
- * - `pins`: `[{ lat, lng, color, count }]`, clustered. `selectedPin` and `me` are `{ lat, lng }`.
+ * - `pins`: `[{ lat, lng, color, count, urgent }]`, clustered. A cluster takes the colour of an urgent pin in it.
+ *   `selectedPin` and `me` are `{ lat, lng }`.
  * - `bounds`: `[west, south, east, north]`, by default around everything. The map returns to them when they or `fitKey` change.
  * - `onPressArea(area)`, `onPressPin(pin, allPinsAtThatSpot)`, and `onViewChange(bounds)` once a move ends.
  * - `height`, for a block in a scrolling page. Without it the map fills its parent. Children lie over it.

@@ -6,25 +6,19 @@ export const LETTERING = { fontFamily: 'Inter_600SemiBold', fontSize: 11, textAn
 
 const shortCount = (count) => (count < 10_000 ? String(count) : `${Math.round(count / 1000)}k`);
 
-export function PinMark({ x, y, count, pin }) {
+export function PinMark({ x, y, count, color }) {
   const colors = useColors();
+  const ink = color ? colors.card : colors.accent;
   const radius = count > 1 ? 9 + shortCount(count).length * 2.5 : 9;
   return (
     <G testID="map-pin">
-      <Circle
-        cx={x}
-        cy={y}
-        r={radius}
-        fill={pin?.color ?? colors.brand}
-        stroke={colors.onBrand}
-        strokeWidth={2}
-      />
+      <Circle cx={x} cy={y} r={radius} fill={color ?? colors.brand} stroke={colors.onBrand} strokeWidth={2} />
       {count > 1 ? (
-        <Text x={x} y={y + 4} fill={colors.accent} {...LETTERING}>
+        <Text x={x} y={y + 4} fill={ink} {...LETTERING}>
           {shortCount(count)}
         </Text>
       ) : (
-        <Circle cx={x} cy={y} r={3} fill={pin.color ? colors.onBrand : colors.accent} />
+        <Circle cx={x} cy={y} r={3} fill={ink} />
       )}
     </G>
   );

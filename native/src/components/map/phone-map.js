@@ -123,7 +123,7 @@ export function PhoneMap({
         <Areas areas={selected} opacity={0.15} strokeColor={colors.positive} strokeWidth={3} zIndex={1} />
         {clusters.within(boundsOfView(view, size), zoomOf(view)).map((marker) => (
           <Mark key={marker.key} at={marker} stopPropagation onPress={() => press(marker)}>
-            <PinMark count={marker.count} pin={marker.pin} {...CENTRE} />
+            <PinMark count={marker.count} color={marker.color} {...CENTRE} />
           </Mark>
         ))}
         {selectedPin && (

@@ -10,19 +10,35 @@ function clustersOf(pins) {
     extent: 256,
     radius: 52,
     maxZoom: LAST_ZOOM,
-    map: ({ count }) => ({ count }),
-    reduce: (cluster, { count }) => (cluster.count += count),
+    map: ({ count, urgentColor }) => ({ count, urgentColor }),
+    reduce(cluster, { count, urgentColor }) {
+      cluster.count += count;
+      cluster.urgentColor ||= urgentColor;
+    },
   });
-  index.load(pins.map((pin) => point([pin.lng, pin.lat], { pin, count: pin.count ?? 1 })));
+  index.load(
+    pins.map((pin) =>
+      point([pin.lng, pin.lat], { pin, count: pin.count ?? 1, urgentColor: pin.urgent && pin.color }),
+    ),
+  );
 
   return {
     /** The markers to draw. Each stands for one `pin`, or is a cluster of `count`. */
     within: (bounds, zoom) =>
       index
         .getClusters(bounds, Math.round(zoom))
-        .map(({ geometry, properties: { pin, count, cluster_id } }) => {
+        .map(({ geometry, properties: { pin, count, urgentColor, cluster_id } }) => {
           const [lng, lat] = geometry.coordinates;
-          return { key: `${lng},${lat},${count},${pin?.color}`, lng, lat, count, pin, clusterId: cluster_id };
+          const color = urgentColor || pin?.color;
+          return {
+            key: `${lng},${lat},${count},${color}`,
+            lng,
+            lat,
+            count,
+            color,
+            pin,
+            clusterId: cluster_id,
+          };
         }),
 
     /** What tapping a marker leads to: the `zoom` at which it comes apart, or else its `pins`. */

@@ -8,7 +8,7 @@ import { HideForm, ReportForm } from './content-forms';
 
 const FORMS = { report: ReportForm, block: BlockForm, hide: HideForm };
 
-/** Report and block, for a complaint, response or profile. With `photoUrls`, one photo can be reported alone. */
+/** Report and block, for any public content. With `photoUrls`, one photo can be reported alone. */
 export function ContentMenu({ kind, id, photoUrls = [], own }) {
   const { t } = useTranslation('moderation');
   const { user } = useSession();

@@ -1,4 +1,11 @@
-export const KIND_ICONS = { complaint: 'flag', response: 'message-square', photo: 'image', profile: 'user' };
+export const KIND_ICONS = {
+  complaint: 'flag',
+  response: 'message-square',
+  photo: 'image',
+  profile: 'user',
+  gig: 'briefcase',
+  survey: 'clipboard',
+};
 
 /** Where reported content shows. A page that has gone has no address. */
 export const hrefOfPage = (page) => (page ? `/${page.kind}s/${page.id}` : undefined);

@@ -26,6 +26,7 @@ export function ReportMap({ reports, ...props }) {
         lat,
         lng,
         color: colors[LOOKS[type].tone] ?? colors.positive,
+        urgent: type === 'emergency',
       })),
     [reports, colors],
   );
