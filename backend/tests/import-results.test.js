@@ -160,3 +160,15 @@ test('a coming ballot links its candidates, and an older result does not unseat 
   await coming.load('results', table('A,Ann,Red,', 'A,Cy,Blue,'));
   assert.deepEqual(await candidaciesIn(last, 'Alder'), { Ann: 1, Cy: 0 });
 });
+
+test('a file whose codes are another agency’s is matched by name, and a row of spoilt ballots is pointed out', async () => {
+  const election = await office.election();
+  await election.load('constituencies', 'code,name\n101,Alder\n102,Birch');
+  const suggest = (file) => office.admin.inspectImport({ electionId: election.id, kind: 'results', file });
+  const file = 'DivisionID,DivisionNm,Candidate,Votes\n102,Alder,Ann Lee,9\n101,Birch,Informal,2';
+  const { columns, matchBy } = await suggest(file);
+  assert.deepEqual([columns.constituency, matchBy], [['DivisionNm'], 'name']);
+  assert.equal((await suggest(file.replace('102,A', '101,A').replace('101,B', '102,B'))).matchBy, 'code');
+  const { warnings } = await election.load('results', file, { columns, matchBy, dryRun: true });
+  assert.match(warnings[0], /listed as candidates.*: Informal\./);
+});

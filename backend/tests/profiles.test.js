@@ -107,3 +107,22 @@ test('someone with a profile who claims an imported one keeps their words, and g
   assert.equal((await visitor.listProfiles({ q: 'Marsh' })).items.length, 1);
   await refused(admin.approveRoleRequest({ requestId: rival.id }), 'profile_already_claimed');
 });
+
+test('a party or profile made by mistake is deleted, unless a ballot or an account has it', async () => {
+  const reason = 'Typed twice';
+  const election = await newElection(server, admin);
+  await election.load('constituencies', 'code,name\nG,Glen');
+  await election.load('results', 'constituency,name,party\nG,Una Best,Glen Party');
+  const [{ candidateProfileId, partyId }] = (await election.race('Glen')).results;
+  await refused(admin.deleteParty({ partyId, reason }), 'on_a_ballot');
+  await refused(admin.deleteProfile({ profileId: candidateProfileId, reason }), 'on_a_ballot');
+  const { profileId } = await server.candidate({ area });
+  await refused(admin.deleteProfile({ profileId, reason }), 'profile_has_account');
+
+  const party = await admin.createParty({ name: 'Glen Patry' });
+  const profile = await admin.createProfile({ name: 'Una Bset', partyId: party.id });
+  await admin.deleteParty({ partyId: party.id, reason });
+  assert.equal((await visitor.getProfile({ profileId: profile.id })).partyName, null);
+  await admin.deleteProfile({ profileId: profile.id, reason });
+  await refused(visitor.getProfile({ profileId: profile.id }), 'not_found');
+});

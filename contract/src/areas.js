@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { id, pageInput, pageOf, searchText } from './fields.js';
+import { id, optional, pageInput, pageOf, searchText } from './fields.js';
 
 /** An area's id serves as `constituencyId` wherever a home, complaint, survey or alert names one. */
 const Area = z.object({ id, code: z.string(), name: z.string(), setId: id, setName: z.string() });
@@ -10,7 +10,7 @@ export const calls = {
     summary: 'Search the current constituencies, each listed once however many elections use it',
     access: 'public',
     cache: 'official',
-    input: z.object({ q: searchText, ...pageInput }),
+    input: z.object({ q: searchText, setId: optional(id), ...pageInput }),
     output: pageOf(Area),
   },
 };

@@ -92,6 +92,7 @@ const Profile = ProfileSummary.extend({
 
 const forEveryone = { access: 'public', cache: 'official' };
 const access = ['admin'];
+const withReason = z.object({ reason: text(1, 500) });
 
 export const calls = {
   listProfiles: {
@@ -164,6 +165,13 @@ export const calls = {
     input: ProfileInput.partial(),
     output: Profile,
   },
+  deleteProfile: {
+    route: 'DELETE /admin/profiles/:profileId',
+    summary: 'Delete a profile that is on no ballot and belongs to no account',
+    access,
+    input: withReason,
+    output: done,
+  },
   addCandidacy: {
     route: 'POST /admin/profiles/:profileId/candidacies',
     summary: 'Link a profile to a constituency, or change whether it holds the office there',
@@ -191,10 +199,19 @@ export const calls = {
     input: PartyInput.partial(),
     output: Party,
   },
+  deleteParty: {
+    route: 'DELETE /admin/parties/:partyId',
+    summary: 'Delete a party that is on no ballot',
+    access,
+    input: withReason,
+    output: done,
+  },
 };
 
 export const errors = {
   own_words: [409, 'These are their own words. Hide the profile if it breaks the terms.'],
+  on_a_ballot: [409, 'It is on a ballot, so it stays. Change the ballot first.'],
+  profile_has_account: [409, 'This profile belongs to an account. Hide it if it breaks the terms.'],
   years_reversed: [422, 'The last year cannot be before the first.'],
   bad_colour: [422, 'Enter a colour such as #1d70b8.'],
   unknown_party: [422, 'Choose a party from the list.'],

@@ -20,7 +20,7 @@ jest.mock('expo-secure-store', () => {
 jest.mock('expo-file-system', () => (global.fileSystem ??= jest.requireActual('expo-file-system')));
 
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
-jest.mock('expo-notifications', () => ({}));
+jest.mock('expo-notifications', () => ({ getAllScheduledNotificationsAsync: async () => [] }));
 jest.mock('expo-device', () => ({ isDevice: false }));
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),

@@ -23,7 +23,8 @@ export function listAreas({ db }, _visitor, input) {
     .selectFrom('areas')
     .innerJoin('areaSets', 'areaSets.id', 'areas.setId')
     .select(['areas.id', 'code', 'areas.name', 'sortName', 'setId', 'areaSets.name as setName'])
-    .where('retired', '=', 0);
+    .where('retired', '=', 0)
+    .$if(Boolean(input.setId), (query) => query.where('setId', '=', input.setId));
   return pageOf(
     matchingWords(areas, 'area', 'areas.id', input.q),
     input,

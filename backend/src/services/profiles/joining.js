@@ -1,5 +1,4 @@
-import { forgetWords } from '../../platform/search.js';
-import { deleteMedia } from '../media/attachments.js';
+import { dropProfile } from './removal.js';
 
 /** Moves one profile's ballots and candidacies to another, which is the same person's. */
 export async function joinProfiles(tx, going, staying) {
@@ -42,7 +41,5 @@ export async function absorbProfile(tx, imported, ownId) {
     .set({ profileId: ownId })
     .where('profileId', '=', imported.id)
     .execute();
-  await tx.deleteFrom('profiles').where('id', '=', imported.id).execute();
-  await deleteMedia(tx, (media) => media.where('subjectId', '=', imported.id));
-  await forgetWords(tx, 'profile', [imported.id]);
+  await dropProfile(tx, imported.id);
 }

@@ -1,6 +1,4 @@
-import { invalidate } from '../../platform/cache.js';
-import { forgetWords } from '../../platform/search.js';
-import { deleteMedia } from '../media/attachments.js';
+import { dropProfile } from './removal.js';
 import { viewOfProfile } from './views.js';
 
 export const exportData = async ({ db }, user) => ({
@@ -17,12 +15,9 @@ export async function erase(tx, user) {
     .where('subjectId', 'is not', null)
     .execute();
   const profile = await tx
-    .deleteFrom('profiles')
+    .selectFrom('profiles')
+    .select('id')
     .where('userId', '=', user.id)
-    .returning('id')
     .executeTakeFirst();
-  if (!profile) return;
-  await deleteMedia(tx, (media) => media.where('subjectId', '=', profile.id));
-  await forgetWords(tx, 'profile', [profile.id]);
-  invalidate(tx, 'official');
+  if (profile) await dropProfile(tx, profile.id);
 }

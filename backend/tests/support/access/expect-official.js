@@ -79,6 +79,7 @@ export const officialCalls = {
 
   createProfile: [ADMIN, { name: 'Imported Politician', ...PROFILE }],
   updateProfile: [ADMIN, onNew('profile', PROFILE)],
+  deleteProfile: [ADMIN, onNew('profile', REASON)],
   addCandidacy: [ADMIN, async ({ make }) => ({ ...(await make.profile()), ...(await make.constituency()) })],
   endCandidacy: [
     ADMIN,
@@ -92,6 +93,10 @@ export const officialCalls = {
   ],
   createParty: [ADMIN, () => ({ name: `Party ${unique()}` })],
   updateParty: [ADMIN, { bio: 'Founded by the river.' }],
+  deleteParty: [
+    ADMIN,
+    async (_world, me) => ({ partyId: (await me.createParty({ name: `Party ${unique()}` })).id, ...REASON }),
+  ],
   addNewsSource: [ADMIN, ({ make }) => ({ name: 'Courier', feedUrl: make.feedUrl() })],
   updateNewsSource: [ADMIN, onNew('newsSource', { paused: true })],
   removeNewsSource: [ADMIN, onNew('newsSource')],

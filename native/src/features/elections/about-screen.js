@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Button, Callout, Card, MenuGroup, QueryState, Row, Screen, Section, Text } from '@/components';
 import { useCall, usePagedCall } from '@/lib/query';
-import { PlainPageRow, LinkRow, SourceRow } from './source-row';
+import { LinkRow, PlainPageRow } from './source-row';
 
 const METHODS = ['winners', 'turnout', 'majority', 'change', 'equal'];
 
@@ -32,8 +32,14 @@ function Sources({ electionId }) {
   return (
     <>
       <MenuGroup title={t('about.sources')}>
-        {elections.map((election) => (
-          <SourceRow key={election.id} of={election} hint={election.title} />
+        {elections.map(({ id, title, sourceName, sourceUrl }) => (
+          <LinkRow
+            key={id}
+            icon="link"
+            label={title}
+            hint={sourceName ?? sourceUrl ?? t('source.none')}
+            url={sourceUrl}
+          />
         ))}
       </MenuGroup>
       {!electionId && all.hasNextPage && (

@@ -24,7 +24,7 @@ export function Ballot({ constituency, candidates }) {
           <Row
             icon="columns"
             label={t('ballot.compare')}
-            href={`/profiles/compare?constituencyId=${constituency.id}`}
+            href={`/constituencies/${constituency.id}/compare`}
           />
         )}
       </MenuGroup>

@@ -4,6 +4,7 @@ import { MenuGroup, QueryState, Row, Screen } from '@/components';
 import { DownloadRow } from '@/components/download';
 import { formatDay, formatNumber } from '@/lib/format';
 import { useCall } from '@/lib/query';
+import { EditShortcut } from './edit-shortcut';
 import { OfficialNotice } from './official-notice';
 import { RaceResults } from './race-results';
 import { ScheduleNotice } from './schedule-notice';
@@ -38,6 +39,18 @@ function Details({ race }) {
         {(race.hasBoundary || stationCount > 0) && (
           <Row icon="map" label={t('constituency.map')} href={{ pathname: '/map', params: ids }} />
         )}
+        {race.totalVotes > 0 && race.results.length > 1 && (
+          <Row
+            icon="columns"
+            label={t('ballot.compare')}
+            href={`/constituencies/${constituency.id}/compare`}
+          />
+        )}
+        <Row
+          icon="message-square"
+          label={t('constituency.petitions')}
+          href={`/complaints?constituencyId=${constituency.areaId}`}
+        />
         {FIGURES.filter((field) => constituency[field] !== null).map((field) => (
           <Row
             key={field}
@@ -72,6 +85,7 @@ export function ConstituencyScreen() {
     <Screen
       title={query.data?.constituency.name ?? t('constituency.title')}
       subtitle={query.data?.election.title}
+      actions={<EditShortcut href={`/admin/constituencies/${constituencyId}`} />}
       onRefresh={query.refetch}
     >
       <QueryState query={query}>{(race) => <Details race={race} />}</QueryState>

@@ -65,15 +65,15 @@ function Downloads({ election }) {
   );
 }
 
-function Results({ election, hasResults }) {
+function Results({ election, hasResults, onList }) {
   const { t } = useTranslation('elections');
   if (election.summary.constituencyCount === 1) return <OnlyRace electionId={election.id} />;
-  if (hasResults) return <NationalResults election={election} />;
+  if (hasResults) return <NationalResults election={election} onList={onList} />;
   if (election.status === 'upcoming' || election.schedule !== 'scheduled') return null;
   return <Empty icon="clock" title={t('standing.awaited')} text={t('detail.awaited')} />;
 }
 
-export function ElectionOverview({ election }) {
+export function ElectionOverview({ election, onList }) {
   const hasResults = election.summary.totalVotes > 0 || election.summary.declaredCount > 0;
   const toCome = election.status === 'upcoming' && !hasResults;
   return (
@@ -82,7 +82,7 @@ export function ElectionOverview({ election }) {
       <ElectionHero plain election={election} hasResults={hasResults} />
       <ScheduleNotice election={election} />
       {toCome && <VoterLinks election={election} />}
-      <Results election={election} hasResults={hasResults} />
+      <Results election={election} hasResults={hasResults} onList={onList} />
       {!toCome && <VoterLinks election={election} />}
       <Downloads election={election} />
     </>

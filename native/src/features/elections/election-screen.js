@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryState, Screen, SearchField, Segmented } from '@/components';
 import { useCall } from '@/lib/query';
 import { ConstituencyList } from './constituency-list';
+import { EditShortcut } from './edit-shortcut';
 import { ElectionOverview } from './election-overview';
 
 export function ElectionScreen() {
@@ -28,6 +29,7 @@ export function ElectionScreen() {
     <Screen
       title={t('detail.title')}
       subtitle={query.data?.title}
+      actions={<EditShortcut href={`/admin/elections/${electionId}`} />}
       pinned={pinned}
       scroll={!listing}
       onRefresh={query.refetch}
@@ -35,7 +37,9 @@ export function ElectionScreen() {
       {listing ? (
         <ConstituencyList electionId={electionId} q={q} />
       ) : (
-        <QueryState query={query}>{(election) => <ElectionOverview election={election} />}</QueryState>
+        <QueryState query={query}>
+          {(election) => <ElectionOverview election={election} onList={() => setTab('constituencies')} />}
+        </QueryState>
       )}
     </Screen>
   );

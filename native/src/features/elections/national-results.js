@@ -57,7 +57,7 @@ function PartyTable({ parties }) {
   );
 }
 
-export function NationalResults({ election: { id, summary } }) {
+export function NationalResults({ election: { id, summary }, onList }) {
   const { t } = useTranslation('elections');
   const { parties, constituencyCount: total, declaredCount, turnoutCount } = summary;
   const seats = parties.reduce((sum, party) => sum + party.seats, 0);
@@ -80,7 +80,7 @@ export function NationalResults({ election: { id, summary } }) {
         </View>
       )}
       <PartyTable parties={parties} />
-      {summary.hasBoundaries && <ResultsMap electionId={id} parties={parties} />}
+      {summary.hasBoundaries && <ResultsMap electionId={id} parties={parties} onList={onList} />}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, QueryState, Row, Section, Text } from '@/components';
+import { Card, MenuGroup, QueryState, Row, Section, Text } from '@/components';
 import { GeoMap } from '@/components/map';
 import { useColors } from '@/lib/theme';
 import { PartyTag } from './party-tag';
@@ -22,7 +22,7 @@ function useLegend(parties, areas) {
   }, [parties, areas, t, colors]);
 }
 
-export function ResultsMap({ electionId, parties }) {
+export function ResultsMap({ electionId, parties, onList }) {
   const { t } = useTranslation('elections');
   const colors = useColors();
   const overview = useOverview(electionId);
@@ -81,6 +81,9 @@ export function ResultsMap({ electionId, parties }) {
           </Card>
         )}
       </QueryState>
+      <MenuGroup>
+        <Row icon="list" label={t('map.asList')} onPress={onList} />
+      </MenuGroup>
     </Section>
   );
 }

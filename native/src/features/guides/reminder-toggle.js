@@ -3,19 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { Button, Callout, Toggle } from '@/components';
 import { reportCrash } from '@/lib/crash';
+import { dueDates } from './follow-key-dates';
 import { reminders } from './reminders';
 
 export function ReminderToggle({ dates, now }) {
   const { t } = useTranslation('guides');
-  const { election, items } = dates;
+  const { election } = dates;
   const [on, setOn] = useState(false);
   const [refused, setRefused] = useState(false);
-  const due =
-    election.schedule === 'cancelled' ? [] : items.filter(({ remindAt }) => Date.parse(remindAt) > now);
+  const due = dueDates(dates, now);
 
   // Dates can move, so reminders that are on follow each fresh reply.
   const follow = useEffectEvent(async () => {
-    const areOn = await reminders.areOn(election.id);
+    const areOn = (await reminders.electionIds()).includes(election.id);
     if (areOn) await reminders.set(election, due);
     return areOn;
   });

@@ -4,16 +4,16 @@ import { i18n } from '@/lib/i18n';
 
 const CHANNEL = 'key-dates';
 
-async function scheduledFor(electionId) {
+const electionOf = (identifier) => identifier.split('/')[0];
+
+async function scheduled() {
   const all = await Notifications.getAllScheduledNotificationsAsync();
-  return all
-    .map(({ identifier }) => identifier)
-    .filter((identifier) => identifier.startsWith(`${electionId}/`));
+  return all.map(({ identifier }) => identifier).filter((identifier) => identifier.includes('/'));
 }
 
 /** Reminders are set on the phone itself, so they need no account or signal, and the server never learns of them. */
 export const reminders = {
-  areOn: async (electionId) => (await scheduledFor(electionId)).length > 0,
+  electionIds: async () => [...new Set((await scheduled()).map(electionOf))],
 
   async allow() {
     // Android 13 shows its permission prompt only once a channel exists.
@@ -28,11 +28,8 @@ export const reminders = {
 
   /** Replaces an election's reminders with one for each of these key dates. */
   async set(election, items) {
-    await Promise.all(
-      (await scheduledFor(election.id)).map((identifier) =>
-        Notifications.cancelScheduledNotificationAsync(identifier),
-      ),
-    );
+    const old = (await scheduled()).filter((identifier) => electionOf(identifier) === election.id);
+    await Promise.all(old.map((identifier) => Notifications.cancelScheduledNotificationAsync(identifier)));
     for (const { id, title, remindAt } of items) {
       await Notifications.scheduleNotificationAsync({
         identifier: `${election.id}/${id}`,

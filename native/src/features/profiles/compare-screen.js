@@ -71,12 +71,8 @@ export function CompareScreen() {
   const { constituencyId } = useLocalSearchParams();
   const candidates = useCall('compareCandidates', { constituencyId });
   return (
-    <Screen
-      title={t('compare.title')}
-      subtitle={candidates.data?.constituencyName}
-      pinned={<OfficialNotice />}
-      wide
-    >
+    <Screen title={t('compare.title')} subtitle={candidates.data?.constituencyName} wide>
+      <OfficialNotice />
       <QueryState query={candidates}>
         {({ items }) =>
           items.length ? (

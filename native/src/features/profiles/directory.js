@@ -38,7 +38,7 @@ export function ProfileList({ q, partyId, base = '/profiles', header }) {
   return <PagedList query={profiles} header={header} renderItem={renderItem} empty={useEmpty('people', q)} />;
 }
 
-export function PartyList({ q, base = '/parties' }) {
+export function PartyList({ q, base = '/parties', header }) {
   const parties = usePagedCall('listParties', { q: q || undefined });
   const renderItem = ({ item }) => (
     <FeedRow
@@ -48,5 +48,5 @@ export function PartyList({ q, base = '/parties' }) {
       detail={item.shortName}
     />
   );
-  return <PagedList query={parties} renderItem={renderItem} empty={useEmpty('parties', q)} />;
+  return <PagedList query={parties} header={header} renderItem={renderItem} empty={useEmpty('parties', q)} />;
 }

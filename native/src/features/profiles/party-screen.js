@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, MenuGroup, QueryState, Row, Screen, Section, Text } from '@/components';
+import { EditShortcut } from '@/features/elections/edit-shortcut';
 import { OfficialNotice } from '@/features/elections/official-notice';
 import { formatDay, formatNumber } from '@/lib/format';
 import { useCall } from '@/lib/query';
@@ -11,6 +12,7 @@ function PartyHeader({ party }) {
   const { t } = useTranslation('profiles');
   return (
     <>
+      <OfficialNotice />
       <View className="flex-row items-center gap-4">
         <PartyMark party={party} size={64} />
         <View className="flex-1 gap-1">
@@ -32,13 +34,13 @@ function PartyHeader({ party }) {
             href={`/elections/${electionId}`}
             label={electionTitle}
             hint={[
-              formatDay(date),
+              (votes !== null || seats > 0) && t('parties.seats', { count: seats }),
               t('parties.candidates', { count: candidates }),
               votes !== null && t('parties.votes', { count: votes, number: formatNumber(votes) }),
             ]
               .filter(Boolean)
-              .join(' · ')}
-            value={votes !== null || seats ? t('parties.seats', { count: seats }) : null}
+              .join(' · ')
+              .concat('\n', formatDay(date))}
           />
         ))}
       </MenuGroup>
@@ -52,7 +54,11 @@ export function PartyScreen() {
   const { id: partyId } = useLocalSearchParams();
   const party = useCall('getParty', { partyId });
   return (
-    <Screen title={t('party')} scroll={!party.data} pinned={<OfficialNotice />}>
+    <Screen
+      title={t('party')}
+      scroll={!party.data}
+      actions={<EditShortcut href={`/admin/parties/${partyId}`} />}
+    >
       <QueryState query={party}>
         {(data) => <ProfileList partyId={partyId} header={<PartyHeader party={data} />} />}
       </QueryState>

@@ -12,6 +12,7 @@ import {
   StatusBadge,
   Text,
 } from '@/components';
+import { EditShortcut } from '@/features/elections/edit-shortcut';
 import { OfficialNotice } from '@/features/elections/official-notice';
 import { ContentMenu } from '@/features/moderation/content-menu';
 import { useCall } from '@/lib/query';
@@ -55,12 +56,13 @@ function Profile({ profile, isOwn }) {
         {profile.partyId && (
           <Row icon="flag" label={profile.partyName} href={`/parties/${profile.partyId}`} />
         )}
-        {profile.candidacies.map(({ id, constituencyName, holdsOffice }) => (
+        {profile.candidacies.map(({ id, constituencyId, constituencyName, holdsOffice }) => (
           <Row
             key={id}
             icon="map-pin"
             label={constituencyName}
-            value={t(holdsOffice ? 'holdsOffice' : 'standing')}
+            hint={t(holdsOffice ? 'holdsOfficeHere' : 'standingHere')}
+            href={`/complaints?constituencyId=${constituencyId}`}
           />
         ))}
       </MenuGroup>
@@ -82,14 +84,22 @@ export function ProfileScreen() {
     <Screen
       title={t('profile')}
       onRefresh={profile.refetch}
-      pinned={<OfficialNotice />}
       actions={
-        profile.data &&
-        !isOwn && (
-          <ContentMenu kind="profile" id={profileId} photoUrls={[profile.data.photoUrl].filter(Boolean)} />
+        profile.data && (
+          <>
+            <EditShortcut href={`/admin/profiles/${profileId}`} />
+            {!isOwn && (
+              <ContentMenu
+                kind="profile"
+                id={profileId}
+                photoUrls={[profile.data.photoUrl].filter(Boolean)}
+              />
+            )}
+          </>
         )
       }
     >
+      <OfficialNotice />
       <QueryState query={profile}>{(data) => <Profile profile={data} isOwn={isOwn} />}</QueryState>
     </Screen>
   );

@@ -9,16 +9,16 @@ export function ProfilesScreen() {
   const [kind, setKind] = useState('people');
   const [q, setSearch] = useState('');
   const options = ['people', 'parties'].map((value) => ({ value, label: t(`${value}.title`) }));
+  const notice = <OfficialNotice />;
   const pinned = (
     <>
-      <OfficialNotice />
       <Segmented label={t('title')} options={options} value={kind} onChange={setKind} />
       <SearchField label={t('search')} onSearch={setSearch} />
     </>
   );
   return (
     <Screen title={t('title')} scroll={false} pinned={pinned}>
-      {kind === 'people' ? <ProfileList q={q} /> : <PartyList q={q} />}
+      {kind === 'people' ? <ProfileList q={q} header={notice} /> : <PartyList q={q} header={notice} />}
     </Screen>
   );
 }

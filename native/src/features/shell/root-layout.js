@@ -11,6 +11,7 @@ import { Platform, View } from 'react-native';
 import { Banners, ConfirmHost, ToastHost } from '@/components';
 import { useShowsWelcome } from '@/features/accounts/use-shows-welcome';
 import { forgetPlanOnSignOut } from '@/features/elections/voter-plan';
+import { followKeyDates } from '@/features/guides/follow-key-dates';
 import { NoticeRouting } from '@/features/notifications/notice-routing';
 import { DataProvider } from '@/lib/data-provider';
 import { loadPreferences, usePreferences } from '@/lib/preferences';
@@ -55,6 +56,7 @@ function Frame() {
   const dark = useScheme() === 'dark';
   useSignInOnExpiry();
   useEffect(() => forgetPlanOnSignOut(), []);
+  useEffect(() => followKeyDates(), []);
   return (
     <View className="flex-1 flex-row bg-page" style={useThemeVariables()}>
       <StatusBar style={dark || welcome ? 'light' : 'dark'} />

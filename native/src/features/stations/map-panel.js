@@ -39,7 +39,7 @@ function Whereabouts({ near: { position, constituency, error }, election, select
 }
 
 /** The list beside the map: the stations at a tapped pin, else the nearest, else the chosen constituency's. */
-export function MapPanel({ election, selected, listed, own, atPin, near, onFind, onOpen }) {
+export function MapPanel({ election, selected, listed, own, atPin, near, onFind, onSearch, onOpen }) {
   const { t } = useTranslation('stations');
   const mine = useOwnConstituency(election.id);
   const found = atPin ?? near?.stations;
@@ -65,6 +65,7 @@ export function MapPanel({ election, selected, listed, own, atPin, near, onFind,
           {!mine && (
             <Row icon="crosshair" label={t('map.whichAmIIn')} hint={t('map.orTap')} onPress={onFind} />
           )}
+          {!selected && <Row icon="list" label={t('map.chooseFromList')} onPress={onSearch} />}
         </MenuGroup>
       )}
       {items.length > 0 && (

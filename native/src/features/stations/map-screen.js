@@ -13,10 +13,20 @@ export function MapScreen() {
   const { electionId, constituencyId } = useLocalSearchParams();
   const { areaIds } = useVoterPlan();
   const [searching, setSearching] = useState(false);
+  const [searches, setSearches] = useState(0);
   // Choosing a constituency from the map must not restart it.
   const [home] = useState(areaIds[0]);
   const query = useCall('getMapStart', { electionId, constituencyId: constituencyId ?? home });
   const start = query.data;
+
+  // A constituency that this election does not have is shown in the election that does.
+  function show({ id, setId }) {
+    setSearches(searches + 1);
+    router.setParams({
+      constituencyId: id,
+      electionId: setId === start?.election?.setId ? start.election.id : undefined,
+    });
+  }
 
   return (
     <Screen
@@ -27,7 +37,11 @@ export function MapScreen() {
       actions={<IconButton icon="search" label={t('map.find')} onPress={() => setSearching(true)} />}
     >
       {start?.bounds ? (
-        <StationMap key={`${start.election.id}/${start.constituency?.id}`} {...start} />
+        <StationMap
+          key={`${start.election.id}/${start.constituency?.id}/${searches}`}
+          {...start}
+          onSearch={() => setSearching(true)}
+        />
       ) : (
         <View className="p-4">
           <QueryState query={query}>
@@ -42,12 +56,7 @@ export function MapScreen() {
           </QueryState>
         </View>
       )}
-      <AreaPicker
-        title={t('map.find')}
-        open={searching}
-        onClose={() => setSearching(false)}
-        onPick={({ id }) => router.setParams({ constituencyId: id })}
-      />
+      <AreaPicker title={t('map.find')} open={searching} onClose={() => setSearching(false)} onPick={show} />
     </Screen>
   );
 }

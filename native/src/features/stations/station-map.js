@@ -1,10 +1,10 @@
+import { boundsAround } from '@election-platform/contract/geo';
 import { LIMITS } from '@election-platform/contract/limits';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, toast } from '@/components';
 import { GeoMap } from '@/components/map';
-import { boundsOfPoints } from '@/components/map/camera';
 import { useOverview } from '@/features/elections/use-overview';
 import { api, errorMessage } from '@/lib/api';
 import { useCall, usePagedCall } from '@/lib/query';
@@ -17,7 +17,7 @@ import { useStationPins } from './use-station-pins';
 const NEAREST_IN_VIEW = 3;
 const SAME_SPOT = 1e-5;
 
-const around = (places) => boundsOfPoints(places.map(({ lng, lat }) => [lng, lat]));
+const around = (places) => boundsAround(places.map(({ lng, lat }) => [lng, lat]));
 const isAt = (pin) => (station) =>
   Math.abs(station.lat - pin.lat) < SAME_SPOT && Math.abs(station.lng - pin.lng) < SAME_SPOT;
 
@@ -32,7 +32,7 @@ function useSelectedArea(selected, areas) {
   return useMemo(() => outline && { ...outline, geometry: exact ?? outline.geometry }, [outline, exact]);
 }
 
-export function StationMap({ election, constituency: start, bounds }) {
+export function StationMap({ election, constituency: start, bounds, onSearch }) {
   const { t } = useTranslation('stations');
   const wide = useIsWide();
   const { areas } = useOverview(election.id);
@@ -115,7 +115,7 @@ export function StationMap({ election, constituency: start, bounds }) {
       </View>
       <View className="flex-1">
         <MapPanel
-          {...{ election, selected, listed, own, atPin }}
+          {...{ election, selected, listed, own, atPin, onSearch }}
           near={nearMe.near}
           onFind={goNearMe}
           onOpen={openFromList}

@@ -15,6 +15,8 @@ const UNDECIDED = {
   tie: 'A tie for the last seat is left for you to decide in',
   uncounted: 'No winner was worked out, as some candidates have no votes yet, in',
 };
+const NOT_A_PERSON =
+  /^(informal|(grand |sub)?total|spoilt|spoiled|invalid|rejected|turnout|electorate)( \1| votes| ballots| papers)?$/i;
 const LEAD_CHANGED =
   'With these votes the marked winner no longer leads. Add a winner column, or let the most votes win.';
 
@@ -30,6 +32,8 @@ async function readLines({ ground, table, options, report }) {
       incomplete.add(constituency);
     } else lines.push({ ...values, row, constituency });
   }
+  for (const name of new Set(lines.map((line) => line.name).filter((name) => NOT_A_PERSON.test(name))))
+    report.warn('These would be listed as candidates. If they are totals, leave their rows out', name);
   return { lines, incomplete };
 }
 

@@ -5,7 +5,7 @@ import { headerKey } from '../../../platform/tables/headers.js';
 import { openSource } from '../../../platform/tables/open-source.js';
 
 const PREVIEW_ROWS = 5;
-const SAMPLE_ROWS = 200;
+const SAMPLE_ROWS = 1000;
 const PLACE = '(constituency|division|district|ward|area|riding|seat)';
 const STATION = '(station|pollingplace|pollingunit|centre|center|venue)';
 
@@ -31,13 +31,15 @@ const LIKELY = {
   stations: {
     code: [`${STATION}(code|id|number|no)$`, '^id$'],
     name: [`${STATION}(name|nm)?$`],
-    address: ['address'],
     booths: ['booths'],
     opens: ['^open'],
     closes: ['^clos'],
     accessibility: ['access'],
   },
 };
+
+const ADDRESS_PART = /address|premises(name|nm)|suburb|town$|postcode/;
+const MOST_JOINED = 8;
 
 function likelyColumn(headers, [name, field], patterns = []) {
   const matching = (pattern) => headers.find((header) => new RegExp(pattern).test(headerKey(header)));
@@ -47,15 +49,24 @@ function likelyColumn(headers, [name, field], patterns = []) {
     .find((found) => found.every(Boolean));
 }
 
-/** The column whose cells are most often the code or name of a known constituency, if most of them are. */
-function constituencyColumn(headers, rows, known) {
-  const tries = ['code', 'name'].flatMap((matchBy) => {
-    const values = new Set(known.map((area) => fold(area[matchBy])));
-    const hitsIn = (column) => rows.filter((cells) => values.has(fold(cells[column]))).length;
-    return headers.map((header, column) => ({ matchBy, header, hits: hitsIn(column) }));
+/** The column whose cells most often hold a known constituency's code or name, with the one that each row means. */
+function bestColumn(headers, rows, known, matchBy) {
+  const areas = new Map(known.map((area) => [fold(area[matchBy]), area]));
+  const tries = headers.map((header, column) => {
+    const meant = rows.map((cells) => areas.get(fold(cells[column])));
+    return { matchBy, header, meant, hits: meant.filter(Boolean).length };
   });
   const [best] = tries.sort((a, b) => b.hits - a.hits);
   return best?.hits > rows.length / 2 ? best : null;
+}
+
+/** Codes are safer than names, unless they are another agency's, which may overlap ours and mean other places. */
+function constituencyColumn(headers, rows, known) {
+  if (!known.length) return null;
+  const [byCode, byName] = ['code', 'name'].map((way) => bestColumn(headers, rows, known, way));
+  if (!byCode || !byName) return byCode ?? byName;
+  const agreeing = byName.meant.filter((area, row) => area && area === byCode.meant[row]).length;
+  return agreeing > byName.hits / 2 ? byCode : byName;
 }
 
 /** Runs in a worker thread, and yields what the import screen shows before anything is chosen. */
@@ -72,6 +83,8 @@ export async function* inspectFile({ path, kind, known }) {
   const columns = Object.fromEntries(
     fields.map((entry) => [entry[0], likelyColumn(headers, entry, LIKELY[kind][entry[0]]) ?? null]),
   );
+  const addressParts = headers.filter((header) => ADDRESS_PART.test(headerKey(header)));
+  if (columns.address === null && addressParts.length) columns.address = addressParts.slice(0, MOST_JOINED);
   const { matchBy = 'code', header } = constituencyColumn(headers, rows, known) ?? {};
   if (header) columns[kind === 'constituencies' ? matchBy : 'constituency'] = [header];
   yield { format, total, headers, rows: rows.slice(0, PREVIEW_ROWS), columns, matchBy };
