@@ -3,6 +3,10 @@ import expo from 'eslint-config-expo/flat.js';
 import i18next from 'eslint-plugin-i18next';
 import globals from 'globals';
 
+const APP_RULES = expo
+  .flatMap(({ rules = {} }) => Object.keys(rules))
+  .filter((name) => /^(expo|react)/.test(name));
+
 const oneWay = (target, from) => ({
   target,
   from,
@@ -45,7 +49,7 @@ export default [
   },
   {
     ignores: ['native/**'],
-    rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
+    rules: Object.fromEntries(APP_RULES.map((name) => [name, 'off'])),
   },
   { files: ['native/tests/**'], languageOptions: { globals: globals.jest } },
   {

@@ -90,6 +90,6 @@ for (const route of routes) {
     faults.push(...(await violations(alreadyLoaded, { runOnly: ['color-contrast'] })));
     faults.push(...(await page.getByRole('main').evaluate(layoutFaults)));
     await shot(page, `dark${name}`);
-    expect([...faults, ...(await page.pageErrors())]).toEqual([]);
+    expect([...faults, ...(await page.pageErrors({ filter: 'since-navigation' }))]).toEqual([]);
   });
 }

@@ -1,6 +1,6 @@
 import { startPushService } from '../backend/tests/support/push-service.js';
 import { smallTeam } from '../backend/tests/support/teams.js';
-import { test as base, expect, shot, shown } from './support/test.js';
+import { test as base, expect, OFFLINE_READY, shot, shown } from './support/test.js';
 
 const test = base.extend({
   // eslint-disable-next-line no-empty-pattern
