@@ -104,7 +104,7 @@ test('a citizen browses their area, searches, filters, sorts and opens a pin', a
   await page.getByRole('button', { name: /Filter/ }).click();
   await page.getByRole('radio', { name: 'Trending' }).click();
   await page.getByRole('radio', { name: 'Roads' }).click();
-  await button(page, 'Show complaints').click();
+  await button(page, 'Show the list').click();
   await expect(shown(page, 'Nothing matches')).toBeVisible();
   await button(page, 'Remove the filter Roads').click();
   await expect(rows).toHaveText([/Burst/, /Café/]);

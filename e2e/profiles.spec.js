@@ -18,7 +18,7 @@ test('a candidate publishes a profile, and a visitor finds it labelled as their 
     '/profiles/me',
   );
   const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Add photos' }).click();
+  await page.getByRole('button', { name: 'Add photo' }).click();
   await (await chooser).setFiles({ name: 'me.jpg', mimeType: 'image/jpeg', buffer: await samplePhoto() });
   await page.getByRole('button', { name: /^Party/ }).click();
   await page.getByRole('radio', { name: 'River Party' }).click();

@@ -81,7 +81,7 @@ export function ChipGroup({ label, options, value, onChange, multiple, scroll })
 
 export function Segmented({ label, options, value, onChange }) {
   return (
-    <View role="tablist" aria-label={label} className="flex-row rounded-2xl bg-card p-1">
+    <View role="tablist" aria-label={label} className="flex-row flex-wrap rounded-2xl bg-card p-1">
       {options.map((option) => {
         const selected = option.value === value;
         return (
@@ -90,7 +90,7 @@ export function Segmented({ label, options, value, onChange }) {
             role="tab"
             aria-selected={selected}
             onPress={() => onChange(option.value)}
-            className={`min-h-11 min-w-11 shrink grow justify-center rounded-xl border px-2 py-1 ${selected ? 'border-brand-edge bg-brand' : 'border-transparent'}`}
+            className={`min-h-11 min-w-11 max-w-full grow justify-center rounded-xl border px-1.5 py-1 ${selected ? 'border-brand-edge bg-brand' : 'border-transparent'}`}
           >
             <Text variant="label" tone={selected ? 'accent' : 'muted'} className="text-center">
               {option.label}

@@ -16,6 +16,7 @@ export { SubmitButton } from './fields/submit-button';
 export { NumberField, PasswordField, TextField } from './fields/text-field';
 export { CheckboxField, SwitchField, Toggle } from './fields/toggle';
 export { ProgressBar, Stat, StatRow } from './figures';
+export { FilterButton } from './filter-button';
 export { Hero } from './hero';
 export { Icon, IconDisc } from './icon';
 export { Logo } from './logo';

@@ -1,5 +1,6 @@
 import { Children } from 'react';
 import { View } from 'react-native';
+import { useIsCramped } from '@/lib/theme';
 import { Card, Section, Surface } from './card';
 import { Icon, IconDisc } from './icon';
 import { Text } from './text';
@@ -20,6 +21,7 @@ export function MenuGroup({ title, children }) {
 }
 
 export function Row({ icon, label, hint, value, right, tone, ...props }) {
+  const end = right ?? ((props.href || props.onPress) && <Icon name="chevron-right" tone="faint" />);
   return (
     <Surface className="min-h-[52px] flex-row items-center gap-3 px-4 py-3" {...props}>
       {icon && <Icon name={icon} size={17} tone={tone ?? 'positive'} />}
@@ -38,7 +40,7 @@ export function Row({ icon, label, hint, value, right, tone, ...props }) {
           {value}
         </Text>
       )}
-      {right ?? ((props.href || props.onPress) && <Icon name="chevron-right" tone="faint" />)}
+      {end ? <View className="max-w-[60%]">{end}</View> : null}
     </Surface>
   );
 }
@@ -49,6 +51,13 @@ const UNREAD = {
 };
 
 export function FeedRow({ icon, tone, left, title, detail, meta, unread, children, ...props }) {
+  const cramped = useIsCramped();
+  const aside = meta ? (
+    <Text variant="caption" tone="muted" className={cramped ? '' : 'max-w-[40%] pt-[3px] text-right'}>
+      {meta}
+    </Text>
+  ) : null;
+  const hasFoot = Children.toArray(children).length > 0 || (cramped && aside);
   return (
     <Surface
       className={`flex-row gap-3 rounded-2xl p-4 ${unread ? (UNREAD[tone] ?? UNREAD.positive) : 'bg-card'}`}
@@ -60,19 +69,18 @@ export function FeedRow({ icon, tone, left, title, detail, meta, unread, childre
           <Text variant="strong" numberOfLines={3} className="flex-1">
             {title}
           </Text>
-          {meta ? (
-            <Text variant="caption" tone="muted" className="max-w-[40%] pt-[3px] text-right">
-              {meta}
-            </Text>
-          ) : null}
+          {!cramped && aside}
         </View>
         {detail ? (
           <Text tone="muted" numberOfLines={2}>
             {detail}
           </Text>
         ) : null}
-        {Children.toArray(children).length > 0 && (
-          <View className="mt-1 flex-row flex-wrap items-center gap-2">{children}</View>
+        {hasFoot && (
+          <View className="mt-1 flex-row flex-wrap items-center gap-2">
+            {children}
+            {cramped && aside}
+          </View>
         )}
       </View>
     </Surface>

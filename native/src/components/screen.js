@@ -3,6 +3,7 @@ import { createContext, use, useCallback } from 'react';
 import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSession } from '@/lib/session';
+import { useIsWide } from '@/lib/theme';
 import { AccessGate, mayEnter } from './access-gate';
 import { EnterScope } from './fields/enter-key';
 import { ScreenHeader } from './screen-header';
@@ -21,15 +22,16 @@ export function useWindowTitle(title) {
   );
 }
 
-function ScrollingBody({ column, onRefresh, children }) {
+function ScrollingBody({ column, hugs, onRefresh, children }) {
   const refresh = useRefresh(onRefresh);
   return (
     <ScrollView
       tabIndex={0}
+      style={hugs ? { flexGrow: 0 } : undefined}
       keyboardShouldPersistTaps="handled"
       refreshControl={onRefresh && Platform.OS !== 'web' ? <RefreshControl {...refresh} /> : undefined}
     >
-      <View className={`gap-3 p-4 pb-8 ${column}`}>{children}</View>
+      <View className={`gap-3 p-4 ${hugs ? '' : 'pb-8'} ${column}`}>{children}</View>
     </ScrollView>
   );
 }
@@ -51,6 +53,8 @@ export function Screen({
   const aboveTabBar = use(AboveTabBar);
   useWindowTitle(header.title);
 
+  // In a wide window the main button follows a short form, instead of waiting far below it.
+  const hugs = useIsWide() && scroll && Boolean(footer);
   const allowed = mayEnter(access, user);
   const column = `w-full self-center ${wide ? 'max-w-[1080px]' : 'max-w-[720px]'}`;
   const insets = {
@@ -71,7 +75,7 @@ export function Screen({
             </View>
           </View>
           {allowed && scroll ? (
-            <ScrollingBody column={column} onRefresh={onRefresh}>
+            <ScrollingBody column={column} hugs={hugs} onRefresh={onRefresh}>
               {children}
             </ScrollingBody>
           ) : (
@@ -80,7 +84,7 @@ export function Screen({
             </View>
           )}
           {allowed && footer ? (
-            <View className="border-t border-line">
+            <View className={hugs ? '' : 'border-t border-line'}>
               <View className={`gap-2 px-4 py-3 ${column}`}>{footer}</View>
             </View>
           ) : null}

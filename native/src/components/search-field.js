@@ -6,7 +6,7 @@ import { Icon } from './icon';
 
 const PAUSE = 250;
 
-export function SearchField({ label, onSearch, initial = '', ...props }) {
+export function SearchField({ label, onSearch, initial = '', beside, ...props }) {
   const { t } = useTranslation();
   const [text, setText] = useState(initial);
   const timer = useRef(null);
@@ -19,31 +19,34 @@ export function SearchField({ label, onSearch, initial = '', ...props }) {
   }
 
   return (
-    <View className="justify-center">
-      <TextInput
-        aria-label={label}
-        placeholder={label}
-        value={text}
-        onChangeText={change}
-        maxLength={200}
-        autoCorrect={false}
-        autoCapitalize="none"
-        enterKeyHint="search"
-        className="min-h-12 rounded-2xl border border-line bg-card px-11 py-2 font-normal text-[16px] text-ink placeholder:text-muted web:placeholder-shown:text-ink"
-        {...props}
-      />
-      <View pointerEvents="none" className="absolute left-4">
-        <Icon name="search" tone="muted" />
-      </View>
-      {text ? (
-        <IconButton
-          icon="x"
-          tone="muted"
-          label={t('clearSearch')}
-          onPress={() => change('')}
-          className="absolute right-0.5"
+    <View className="flex-row items-center gap-1">
+      <View className="flex-1 justify-center">
+        <TextInput
+          aria-label={label}
+          placeholder={label}
+          value={text}
+          onChangeText={change}
+          maxLength={200}
+          autoCorrect={false}
+          autoCapitalize="none"
+          enterKeyHint="search"
+          className={`min-h-12 rounded-2xl border border-field-edge bg-card py-2 pl-11 font-normal text-[16px] text-ink placeholder:text-muted web:text-ellipsis web:placeholder-shown:text-ink ${text ? 'pr-11' : 'pr-3'}`}
+          {...props}
         />
-      ) : null}
+        <View pointerEvents="none" className="absolute left-4">
+          <Icon name="search" tone="muted" />
+        </View>
+        {text ? (
+          <IconButton
+            icon="x"
+            tone="muted"
+            label={t('clearSearch')}
+            onPress={() => change('')}
+            className="absolute right-0.5"
+          />
+        ) : null}
+      </View>
+      {beside}
     </View>
   );
 }

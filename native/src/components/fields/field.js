@@ -34,7 +34,7 @@ export function Field({ label, aside, hint, error, children }) {
             {label}
           </Text>
           {aside ? (
-            <Text variant="caption" tone="muted">
+            <Text variant="caption" tone="muted" className="shrink-0">
               {aside}
             </Text>
           ) : null}
@@ -47,4 +47,4 @@ export function Field({ label, aside, hint, error, children }) {
 }
 
 export const boxClasses = (error) =>
-  `min-h-[52px] rounded-2xl border bg-card px-4 py-3 ${error ? 'border-danger' : 'border-line'}`;
+  `min-h-[52px] rounded-2xl border bg-card px-4 py-3 ${error ? 'border-danger' : 'border-field-edge'}`;

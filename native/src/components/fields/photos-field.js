@@ -66,7 +66,7 @@ export function PhotosField({ control, name, label, hint, max = LIMITS.photosPer
   return (
     <Field
       label={label}
-      aside={t('photos.count', { number: photos.length, max })}
+      aside={max > 1 && t('photos.count', { number: photos.length, max })}
       hint={hint}
       error={failure ? errorMessage(failure) : error}
     >
@@ -84,7 +84,7 @@ export function PhotosField({ control, name, label, hint, max = LIMITS.photosPer
             <AddTile icon="camera" label={t('photos.camera')} disabled={busy} onPress={() => add('camera')} />
             <AddTile
               icon="image"
-              label={t('photos.library')}
+              label={t('photos.library', { count: max })}
               disabled={busy}
               onPress={() => add('library')}
             />

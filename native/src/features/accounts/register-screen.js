@@ -9,7 +9,7 @@ export function RegisterScreen() {
   const switchTo = useReturn();
   return (
     <AccountForm title={t('register.title')} action={t('register.action')} onSession={startSession}>
-      <Button variant="secondary" label={t('register.haveOne')} onPress={() => switchTo('/sign-in')} />
+      <Button small variant="quiet" label={t('register.haveOne')} onPress={() => switchTo('/sign-in')} />
     </AccountForm>
   );
 }

@@ -14,13 +14,13 @@ export function SignInScreen() {
   const form = useCallForm('login', { ...ONE_CONTACT, defaultValues: { contact: '', password: '' } });
   const submit = form.submit(async (input) => startSession(await api.login(await withDeviceKey(input))));
 
-  const footer = <SubmitButton form={form} label={t('common:signIn')} onPress={submit} />;
   return (
-    <Screen title={t('common:signIn')} footer={footer}>
+    <Screen title={t('common:signIn')}>
       {expired && <Callout tone="attention" text={t('signIn.expired')} />}
       <ContactField
         control={form.control}
         enterKeyHint="next"
+        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
       />
       <PasswordField
@@ -30,6 +30,7 @@ export function SignInScreen() {
         enterKeyHint="go"
         onSubmitEditing={submit}
       />
+      <SubmitButton form={form} label={t('common:signIn')} onPress={submit} />
       <Button small variant="quiet" label={t('signIn.forgot')} onPress={() => switchTo('/reset')} />
       <Button variant="secondary" label={t('register.title')} onPress={() => switchTo('/register')} />
     </Screen>

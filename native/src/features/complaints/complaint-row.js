@@ -24,7 +24,7 @@ function RowFrame({ id, title, category, photoUrl, facts, createdAt, children })
             <Text variant="caption" tone="muted" numberOfLines={1} className="shrink">
               {facts.filter(Boolean).join(' · ')}
             </Text>
-            <Text variant="caption" tone="muted">
+            <Text variant="caption" tone="muted" className="shrink-0">
               {formatAge(createdAt)}
             </Text>
           </View>

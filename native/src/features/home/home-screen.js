@@ -24,20 +24,22 @@ function Work({ tiles, home }) {
   const { t } = useTranslation('home');
   if (tiles.length === 0) return null;
   return (
-    <Section title={t('groups.work')}>
-      {home?.waitingRoleRequests > 0 && (
-        <FeedRow
-          icon="key"
-          tone="attention"
-          title={t('roleRequests', { count: home.waitingRoleRequests })}
-          href="/admin/role-requests"
-        />
-      )}
-      <Tiles tiles={tiles} />
-      {home?.needsTeam && (
-        <Empty compact title={t('team.empty')} action={{ label: t('team.action'), href: '/teams' }} />
-      )}
-    </Section>
+    <View className="-mt-3 mb-2">
+      <Section title={t('groups.work')}>
+        {home?.waitingRoleRequests > 0 && (
+          <FeedRow
+            icon="key"
+            tone="attention"
+            title={t('roleRequests', { count: home.waitingRoleRequests })}
+            href="/admin/role-requests"
+          />
+        )}
+        <Tiles tiles={tiles} />
+        {home?.needsTeam && (
+          <Empty compact title={t('team.empty')} action={{ label: t('team.action'), href: '/teams' }} />
+        )}
+      </Section>
+    </View>
   );
 }
 
@@ -61,11 +63,11 @@ function Home() {
       onRefresh={query.refetch}
     >
       {user && <AccountPrompt user={user} />}
+      <Work tiles={tiles.filter(({ isWork }) => isWork)} home={query.data} />
       <QueryState query={query}>{({ elections }) => <UpcomingElections elections={elections} />}</QueryState>
       <View className="mt-1">
         <Tiles tiles={QUESTIONS.map((tile) => ({ ...tile, label: t(`questions.${tile.key}`) }))} />
       </View>
-      <Work tiles={tiles.filter(({ isWork }) => isWork)} home={query.data} />
       {query.data && <HomeFeed home={query.data} user={user} />}
       <Section title={t('more')}>
         <Tiles tiles={tiles.filter(({ key, isWork }) => !isWork && !LINKED_ABOVE.includes(key))} />

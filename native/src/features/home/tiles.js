@@ -1,10 +1,13 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Card, Icon, Text } from '@/components';
 import { useIsWide } from '@/lib/theme';
 
+const LARGE_TEXT = 1.3;
+
 /** A grid of links. Each tile is `{ key, icon, label, href }`. */
 export function Tiles({ tiles }) {
-  const width = useIsWide() ? 'w-1/4' : 'w-1/2';
+  const onPhone = useWindowDimensions().fontScale > LARGE_TEXT ? 'w-full' : 'w-1/2';
+  const width = useIsWide() ? 'w-1/4' : onPhone;
   return (
     <View className="-m-1 flex-row flex-wrap">
       {tiles.map(({ key, icon, label, href }) => (

@@ -10,7 +10,7 @@ import { toggled } from '@/components/chips';
 import { errorMessage } from '@/lib/api';
 import { formatNumber } from '@/lib/format';
 import { usePagedCall } from '@/lib/query';
-import { countFilters, FilterButton, NO_FILTERS } from './filter-sheet';
+import { countFilters, InboxFilters, NO_FILTERS } from './filters';
 import { InboxRow } from './inbox-row';
 import { hasNoInbox, NoInbox, OfficeChoice, useOfficeLine } from './office';
 import { SelectionBar } from './selection-bar';
@@ -107,12 +107,11 @@ export function InboxScreen() {
         value={filters.tab}
         onChange={(tab) => change({ tab, status: NO_FILTERS.status })}
       />
-      <View className="flex-row items-center gap-1">
-        <View className="flex-1">
-          <SearchField label={t('search')} onSearch={(q) => change({ q: q || undefined })} />
-        </View>
-        {office && <FilterButton filters={filters} input={input} office={office} onChange={change} />}
-      </View>
+      <SearchField
+        label={t('search')}
+        onSearch={(q) => change({ q: q || undefined })}
+        beside={office && <InboxFilters filters={filters} input={input} office={office} onChange={change} />}
+      />
     </>
   );
   const header = office && (

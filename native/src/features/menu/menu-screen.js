@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Avatar, CountBadge, FeedRow, MenuGroup, Row, Screen } from '@/components';
+import { useSignOut } from '@/features/accounts/sign-out';
 import { useOutbox } from '@/lib/outbox';
 import { useSession } from '@/lib/session';
 import { useSignInHref } from '@/lib/sign-in-gate';
@@ -32,6 +33,7 @@ export function MenuScreen() {
   const { t } = useTranslation('home');
   const { user } = useSession();
   const groups = useModules();
+  const signOut = useSignOut();
   const unsent = useOutbox().length;
   return (
     <Screen title={t('tabs.menu')} back={false}>
@@ -56,6 +58,7 @@ export function MenuScreen() {
         )}
         <Row icon="settings" label={t('menu.settings')} href="/settings" />
         <Row icon="info" label={t('menu.about')} href="/about" />
+        {user && <Row icon="log-out" label={t('accounts:signOut.action')} onPress={signOut} />}
       </MenuGroup>
     </Screen>
   );

@@ -7,7 +7,7 @@ const POLLSTERS = ['candidate', 'organisation', 'observer', 'news'];
 const GROUPS = {
   work: [
     { key: 'inbox', icon: 'inbox', href: '/inbox', needs: ['candidate', 'aide'] },
-    { key: 'dashboard', icon: 'bar-chart-2', href: '/inbox/dashboard', needs: ['candidate', 'aide'] },
+    { key: 'dashboard', icon: 'trending-up', href: '/inbox/dashboard', needs: ['candidate', 'aide'] },
     { key: 'team', icon: 'users', href: '/teams', needs: ['candidate', 'member'] },
     { key: 'tasks', icon: 'check-square', href: '/tasks', needs: ['candidate', 'member'] },
     { key: 'reports', icon: 'radio', href: '/reports', needs: ['candidate', 'member'] },
@@ -71,5 +71,7 @@ export function useModules() {
 
 export const useActions = () => openTo(useStanding(), ACTIONS);
 
-export const describeAccount = (user, t) =>
-  [...user.roles.map((role) => t(`common:roles.${role}`)), user.constituencyName].filter(Boolean).join(' · ');
+export function describeAccount({ roles, constituencyName }, t) {
+  const shown = roles.length > 1 ? roles.filter((role) => role !== 'citizen') : roles;
+  return [...shown.map((role) => t(`common:roles.${role}`)), constituencyName].filter(Boolean).join(' · ');
+}

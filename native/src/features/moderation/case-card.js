@@ -70,10 +70,16 @@ export function CaseCard({ item }) {
       <Gallery urls={item.photoUrls} />
       {item.reports.length > 0 && (
         <View className="gap-2 rounded-xl bg-page p-3">
-          {item.reports.map(({ id, reason, note }) => (
-            <View key={id}>
+          {[...new Set(item.reports.map(({ reason }) => reason))].map((reason) => (
+            <View key={reason}>
               <Text variant="label">{t(`reasons.${reason}`)}</Text>
-              {note && <Text tone="muted">{note}</Text>}
+              {item.reports
+                .filter((report) => report.reason === reason && report.note)
+                .map(({ id, note }) => (
+                  <Text key={id} tone="muted">
+                    {note}
+                  </Text>
+                ))}
             </View>
           ))}
         </View>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Callout, FeedRow, PagedList, Screen, Text } from '@/components';
+import { Callout, FeedRow, MenuGroup, PagedList, Row, Screen, Text } from '@/components';
 import { formatAge, formatDay } from '@/lib/format';
 import { usePagedCall } from '@/lib/query';
 import { hrefOfPage, KIND_ICONS } from './links';
@@ -17,11 +17,17 @@ export function NoticesScreen() {
       <Text>{t('notices.suspendedText')}</Text>
     </Callout>
   );
+  const footer = (suspension || notices.items.length > 0) && (
+    <MenuGroup>
+      <Row icon="mail" label={t('notices.mistake')} hint={t('notices.mistakeHint')} href="/about" />
+    </MenuGroup>
+  );
   return (
     <Screen title={t('notices.title')} access="user" scroll={false}>
       <PagedList
         query={notices}
         header={header}
+        footer={footer}
         empty={{ icon: 'shield', title: t('notices.empty') }}
         renderItem={({ item }) => (
           <FeedRow

@@ -54,10 +54,14 @@ export function NotificationSettingsScreen() {
         {({ push, mutedSenders }) => (
           <>
             <Section title={t('settings.push')}>
-              {TOPICS.map((topic) => (
-                <TopicToggle key={topic} topic={topic} saved={push[topic]} />
-              ))}
-              <Text tone="muted">{t('settings.always')}</Text>
+              <MenuGroup>
+                {TOPICS.map((topic) => (
+                  <TopicToggle key={topic} topic={topic} saved={push[topic]} />
+                ))}
+              </MenuGroup>
+              <Text variant="caption" tone="muted" className="px-1">
+                {t('settings.always')}
+              </Text>
             </Section>
             <MenuGroup title={t('settings.muted')}>
               {mutedSenders.map((sender) => (

@@ -11,6 +11,7 @@ import {
   Section,
   SubmitButton,
   TextField,
+  useConfirm,
   useLeaveGuard,
 } from '@/components';
 import { AreaField } from '@/features/areas/area-field';
@@ -51,9 +52,11 @@ export function RoleRequestScreen() {
   const role = useWatch({ control, name: 'role' });
   const request = useAction('requestRole');
   useLeaveGuard(form.formState.isDirty && !request.data);
-  const submit = form.submit(async (input, { proofs }) =>
-    request.mutateAsync({ ...input, docUrls: await upload(proofs) }),
-  );
+  const confirm = useConfirm();
+  const submit = form.submit(async (input, { proofs }) => {
+    if (!proofs.length && !(await confirm(t('requests.unproven', { returnObjects: true })))) return;
+    await request.mutateAsync({ ...input, docUrls: await upload(proofs) });
+  });
 
   if (request.data) {
     return (

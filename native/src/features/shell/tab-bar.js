@@ -9,9 +9,9 @@ import { useTabs } from './tabs';
 
 function Slot({ label, tone, children, ...props }) {
   return (
-    <Tappable className="min-h-[60px] flex-1 items-center justify-end gap-1 pb-2" {...props}>
+    <Tappable className="min-h-[60px] flex-1 items-center justify-end gap-1 px-0.5 pb-2" {...props}>
       {children}
-      <Text variant="tag" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      <Text variant="tag" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2} className="max-w-full">
         {label}
       </Text>
     </Tappable>

@@ -1,7 +1,7 @@
 import { GRANTED_ROLES } from '@election-platform/contract/accounts';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { MenuGroup, QueryState, Row, Screen, Section, Text, Toggle, useConfirm } from '@/components';
+import { MenuGroup, QueryState, Row, Screen, Text, Toggle, useConfirm } from '@/components';
 import { showFailure } from '@/components/show-failure';
 import { SecretCode } from '@/features/accounts/secret-code';
 import { SuspendButton } from '@/features/moderation/suspend-button';
@@ -61,7 +61,7 @@ function Account({ account }) {
       {issueCode.data && (
         <SecretCode code={issueCode.data.code} text={t('users.reset.hand', { name: account.name })} />
       )}
-      <Section title={t('users.roles')}>
+      <MenuGroup title={t('users.roles')}>
         {GRANTED_ROLES.map((role) => (
           <Toggle
             key={role}
@@ -72,7 +72,7 @@ function Account({ account }) {
             }
           />
         ))}
-      </Section>
+      </MenuGroup>
       {!account.suspended && !account.roles.includes('admin') && <SuspendButton userId={account.id} />}
     </>
   );

@@ -4,6 +4,7 @@ import { usePreferences } from '../preferences';
 import { cssName, palettes } from './palette';
 
 const WIDE_FROM = 900;
+const CRAMPED_UNDER = 350;
 
 const variablesOf = (palette) =>
   vars(Object.fromEntries(Object.entries(palette).map(([name, value]) => [`--${cssName(name)}`, value])));
@@ -22,3 +23,9 @@ export const useColors = () => palettes[useScheme()];
 export const useThemeVariables = () => variables[useScheme()];
 
 export const useIsWide = () => useWindowDimensions().width >= WIDE_FROM;
+
+/** True on a small phone, or where large text makes any phone hold as little. */
+export function useIsCramped() {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < CRAMPED_UNDER;
+}

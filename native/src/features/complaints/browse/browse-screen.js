@@ -8,7 +8,7 @@ import { useSession } from '@/lib/session';
 import { ComplaintRow, UnsentRow } from '../complaint-row';
 import { useUnsentComplaints } from '../use-unsent';
 import { ComplaintsMap } from './complaints-map';
-import { FilterBar } from './filter-bar';
+import { AppliedFilters, BrowseFilters, NO_FILTERS } from './filters';
 
 const SCOPES = ['areas', 'mine', 'supported', 'all'];
 
@@ -32,7 +32,8 @@ export function BrowseScreen() {
   const [chosenScope, setScope] = useState(null);
   const [onMap, setOnMap] = useState(false);
   const [filters, setFilters] = useState({
-    sort: params.sort === 'trending' ? 'trending' : 'newest',
+    ...NO_FILTERS,
+    ...(params.sort === 'trending' && { sort: params.sort }),
     area: params.constituencyId ? { id: params.constituencyId } : null,
   });
   const change = (changes) => setFilters((current) => ({ ...current, ...changes }));
@@ -47,7 +48,11 @@ export function BrowseScreen() {
 
   const pinned = (
     <>
-      <SearchField label={t('browse.search')} onSearch={(q) => change({ q: q || undefined })} />
+      <SearchField
+        label={t('browse.search')}
+        onSearch={(q) => change({ q: q || undefined })}
+        beside={<BrowseFilters filters={filters} onChange={change} />}
+      />
       {user && (
         <Segmented
           label={t('browse.scope')}
@@ -60,7 +65,7 @@ export function BrowseScreen() {
   );
   const header = (
     <>
-      <FilterBar
+      <AppliedFilters
         filters={filters}
         onChange={change}
         choosesArea={scope === 'all'}

@@ -1,7 +1,17 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Callout, goBack, Loading, PhotosField, Screen, useConfirm, Wizard } from '@/components';
+import {
+  Button,
+  Callout,
+  goBack,
+  Loading,
+  PhotosField,
+  Screen,
+  SubmitButton,
+  useConfirm,
+  Wizard,
+} from '@/components';
 import { AreaField } from '@/features/areas/area-field';
 import { useDraft } from '@/lib/drafts';
 import { useSession } from '@/lib/session';
@@ -83,7 +93,7 @@ function Composer({ user, draft, drafts, onDiscard }) {
         name === 'review' ? (
           <Button icon="send" label={t('compose.send')} busy={form.submitting} onPress={send} />
         ) : (
-          <Button label={t(`compose.next.${name}`)} onPress={next} />
+          <SubmitButton label={t(`compose.next.${name}`)} onPress={next} />
         )
       }
     >

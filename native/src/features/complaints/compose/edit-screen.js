@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Callout, goBack, QueryState, Screen, SubmitButton, toast, useLeaveGuard } from '@/components';
+import { Callout, Empty, goBack, QueryState, Screen, SubmitButton, toast, useLeaveGuard } from '@/components';
 import { useCallForm } from '@/lib/form';
 import { useAction, useCall } from '@/lib/query';
 import { PlaceFields, ProblemFields } from './fields';
@@ -46,7 +46,15 @@ export function EditScreen() {
   if (query.data?.viewer.isAuthor) return <Editor complaint={query.data} />;
   return (
     <Screen title={t('edit.title')} access="user">
-      <QueryState query={query}>{() => <Callout tone="attention" text={t('edit.notYours')} />}</QueryState>
+      <QueryState query={query}>
+        {({ id }) => (
+          <Empty
+            icon="lock"
+            title={t('edit.notYours')}
+            action={{ label: t('edit.open'), href: `/complaints/${id}` }}
+          />
+        )}
+      </QueryState>
     </Screen>
   );
 }

@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toast } from '@/components';
 import { useCallForm } from '@/lib/form';
 import { newId } from '@/lib/ids';
 import { enqueue, useOutbox } from '@/lib/outbox';
@@ -31,6 +33,7 @@ function useSavedAsTyped({ subscribe, getFieldState, trigger }, { save, clear })
 
 /** The wizard's form, its step, and sending. `drafts` is the `save` and `clear` of `useDraft`. */
 export function useComposer(defaultValues, drafts) {
+  const { t } = useTranslation('complaints');
   const form = useCallForm('createComplaint', { defaultValues });
   const [id] = useState(newId);
   const [step, setStep] = useState(0);
@@ -51,7 +54,10 @@ export function useComposer(defaultValues, drafts) {
         throw error;
       },
     );
-    if (reply) queryClient.setQueryData(callKey('getComplaint', { complaintId: id }), reply);
+    if (reply) {
+      queryClient.setQueryData(callKey('getComplaint', { complaintId: id }), reply);
+      toast(t('compose.sent'));
+    }
     clear();
     router.replace(`/complaints/${id}`);
   }

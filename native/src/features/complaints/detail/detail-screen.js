@@ -1,3 +1,4 @@
+import { isClosed } from '@election-platform/contract/complaint-rules';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Button, Callout, Empty, MenuGroup, QueryState, Row, Screen } from '@/components';
@@ -69,12 +70,15 @@ function ComplaintPage({ complaint, onRefresh }) {
   const supporting = useSupport(complaint);
   const { isAuthor, isRepresentative, supported } = complaint.viewer;
   const unconfirmed = supporting.unconfirmed && !supported;
+  // A representative comes to answer, and a closed complaint is there to be read.
+  const pinsSupport = !isRepresentative && !isClosed(complaint);
+  const supportButton = <SupportButton viewer={complaint.viewer} {...supporting} />;
   return (
     <Screen
       title={t(complaint.promotedAt ? 'detail.petition' : 'detail.complaint')}
       subtitle={complaint.constituencyName}
       actions={<HeaderActions complaint={complaint} />}
-      footer={<SupportButton viewer={complaint.viewer} {...supporting} />}
+      footer={pinsSupport && supportButton}
       onRefresh={onRefresh}
     >
       <Notices complaint={complaint} />
@@ -86,6 +90,7 @@ function ComplaintPage({ complaint, onRefresh }) {
       <Reopening complaint={complaint} />
       <RepresentativeActions complaint={complaint} />
       <History complaint={complaint} />
+      {!pinsSupport && supportButton}
       {isAuthor && <AuthorTools complaint={complaint} />}
       <Duplicates duplicates={complaint.duplicates} />
       <Place complaint={complaint} />

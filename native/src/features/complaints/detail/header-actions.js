@@ -3,16 +3,13 @@ import { IconButton, toast } from '@/components';
 import { showFailure } from '@/components/show-failure';
 import { useAction } from '@/lib/query';
 import { ContentMenu } from '@/features/moderation/content-menu';
-import { shareLink } from '@/lib/share';
+import { useShare } from './use-share';
 
 export function HeaderActions({ complaint: { id, title, photoUrls, hiddenReason, viewer } }) {
   const { t } = useTranslation('complaints');
   const mute = useAction('muteComplaint', { onError: showFailure });
   const { muted } = viewer;
-
-  async function share() {
-    if ((await shareLink({ path: `/p/${id}`, title })) === 'copied') toast(t('share.copied'));
-  }
+  const share = useShare({ id, title });
 
   const toggleMute = () =>
     mute.mutate(

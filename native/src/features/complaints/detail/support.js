@@ -1,8 +1,9 @@
-import { PETITION_THRESHOLD } from '@election-platform/contract/complaint-rules';
+import { isClosed, PETITION_THRESHOLD } from '@election-platform/contract/complaint-rules';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Hero, ProgressBar } from '@/components';
 import { formatDay, formatNumber, formatPercent } from '@/lib/format';
+import { useShare } from './use-share';
 
 function standingOf(t, { status, promotedAt }, count) {
   if (promotedAt) return t('support.promoted', { day: formatDay(promotedAt) });
@@ -24,6 +25,9 @@ function residentsOf(t, { supportCount, residentCount, constituencyName }) {
 /** `count` includes the reader's own support while it is on its way. */
 export function SupportSummary({ complaint, count }) {
   const { t } = useTranslation('complaints');
+  const share = useShare(complaint);
+  const { isAuthor, supported } = complaint.viewer;
+  const invites = (isAuthor || supported) && !isClosed(complaint) && !complaint.hiddenReason;
   return (
     <Hero
       title={t('support.count', { count, number: formatNumber(count) })}
@@ -39,6 +43,16 @@ export function SupportSummary({ complaint, count }) {
           />
         </View>
       )}
+      {invites && (
+        <Button
+          small
+          variant="accent"
+          icon="share-2"
+          className="mt-3 max-w-full self-start"
+          label={t('share.invite')}
+          onPress={share}
+        />
+      )}
     </Hero>
   );
 }
@@ -53,6 +67,7 @@ export function SupportButton({ viewer, support, unconfirmed, waitsForSignal }) 
   return (
     <Button
       icon="thumbs-up"
+      variant={viewer.isRepresentative ? 'secondary' : 'primary'}
       label={t('support.action')}
       disabled={Boolean(viewer.supportBlocker)}
       reason={viewer.supportBlocker && t(`support.blocked.${viewer.supportBlocker}`)}
