@@ -23,6 +23,7 @@ export async function openReader(config) {
  * - `tx.signal(name, detail)`: the same for this process alone.
  *
  * `work` awaits nothing but `tx`, never calls `db.write`, and may run twice after a deadlock.
+ * `db.aside` is `db.read` for a query that must go through many rows: on SQLite it runs in another thread.
  * `db.direct` is the bare writing connection, for migrations and restores alone.
  */
 export async function openDatabase(parts) {

@@ -6,7 +6,7 @@ const GROUP_MS = 10;
  * Runs SQLite writes one after another, each under its own savepoint, and commits those that arrived
  * together with one sync to disk. No write is answered before that commit.
  */
-export function groupCommits(database, tx) {
+export function groupCommits(database, tx, afterCommit) {
   const [begin, commit, rollback, mark, release, undo] = [
     'begin immediate',
     'commit',
@@ -55,6 +55,7 @@ export function groupCommits(database, tx) {
     do {
       await nextTurn();
       await runGroup();
+      afterCommit();
     } while (waiting.length);
     draining = null;
   }

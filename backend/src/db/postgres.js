@@ -66,6 +66,7 @@ export async function openPostgres({ config, events, log }) {
     engine: 'postgres',
     pool,
     read: db,
+    aside: db,
     direct: db,
     transact,
     async broadcast(tx, messages) {

@@ -2,7 +2,9 @@ import path from 'node:path';
 import Database from 'better-sqlite3';
 import { Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { checkpoints } from './checkpoints.js';
 import { groupCommits } from './group-commit.js';
+import { connectionInThread } from './sqlite-thread.js';
 
 const OTHER_WRITERS_POLL_MS = 200;
 
@@ -39,10 +41,10 @@ function prepare(database, sql) {
 }
 
 // Kysely's own driver prepares every statement afresh and queues all callers behind one lock.
-function kyselyOn(database) {
+function kyselyOn(database, executeQuery) {
   const statements = new LRUCache({ max: 500, memoMethod: (sql) => prepare(database, sql) });
   const connection = {
-    executeQuery: async ({ sql, parameters }) => statements.memo(sql)(parameters),
+    executeQuery: executeQuery ?? (async ({ sql, parameters }) => statements.memo(sql)(parameters)),
     async *streamQuery({ sql, parameters }) {
       for (const row of database.prepare(sql).iterate(parameters)) yield { rows: [row] };
     },
@@ -75,15 +77,15 @@ export function openSqlite({ config, events }) {
   writing.pragma('foreign_keys = ON');
   // Each write's savepoint keeps the pages that it changes, which would otherwise spill to a file.
   writing.pragma('temp_store = MEMORY');
-  // A page that is written often then reaches the main file once, not many times.
-  writing.pragma('wal_autocheckpoint = 8000');
   // Erased personal data must not linger in free pages.
   writing.pragma('secure_delete = ON');
   if (config.sqliteMaxPages) writing.pragma(`max_page_count = ${config.sqliteMaxPages}`);
   const reading = new Database(file, { readonly: true });
   reading.pragma('cache_size = -65536');
+  const aside = connectionInThread(file, { readonly: true });
   const writer = kyselyOn(writing);
-  const commits = groupCommits(writing, writer);
+  const copier = checkpoints(writing);
+  const commits = groupCommits(writing, writer, copier.afterCommit);
 
   // The command line can write while a server runs. SQLite counts other connections' commits.
   const dataVersion = writing.prepare('pragma data_version').pluck();
@@ -97,12 +99,14 @@ export function openSqlite({ config, events }) {
   return {
     engine: 'sqlite',
     read: kyselyOn(reading),
+    aside: kyselyOn(reading, aside.executeQuery),
     direct: writer,
     transact: commits.transact,
     broadcast: async () => {},
     async close() {
       clearInterval(watch);
       await commits.settled();
+      await Promise.all([aside.close(), copier.close()]);
       reading.close();
       writing.close();
     },

@@ -19,13 +19,18 @@ export async function enqueue(tx, name, payload = {}, { runAt = tx.now, uniqueKe
   if (runAt <= tx.now) tx.signal('job', name);
 }
 
-/**
- * Removes a running job in the write that does its work, so that a crash can neither repeat the work nor skip it.
- * False if another process got there first.
- */
-export async function finishJob(tx, job) {
+/** False if another process got there first. */
+async function finishJob(tx, job) {
   return Boolean(await tx.deleteFrom('jobs').where('id', '=', job.id).returning('id').executeTakeFirst());
 }
+
+/** Makes a job of `work(tx, payload)`. It is removed in the same write, so a crash can neither repeat nor skip it. */
+export const inOneWrite =
+  (work) =>
+  ({ db }, payload, job) =>
+    db.write(async (tx) => {
+      if (await finishJob(tx, job)) await work(tx, payload);
+    });
 
 export function cancelJob(tx, uniqueKey) {
   return tx.deleteFrom('jobs').where('uniqueKey', '=', uniqueKey).execute();

@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import { gzipSync } from 'node:zlib';
 import { neighbors } from 'topojson-client';
 import { electionOffice } from '../support/imports.js';
-import { AUSTRALIA_BOUNDARIES, UK_FIGURES, UK_FILES, UK_RESULTS } from '../support/real-files.js';
+import { AUSTRALIA_BOUNDARIES, UK_FILES, UK_RESULTS } from '../support/real-files.js';
 
 const skip = !process.env.REAL_DATA_DIR && 'REAL_DATA_DIR is not set';
 const office = electionOffice();

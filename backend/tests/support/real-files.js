@@ -1,6 +1,6 @@
 // Published files under REAL_DATA_DIR, each as the `[kind, file, options]` of its import.
 
-export const UK_FIGURES = {
+const UK_FIGURES = {
   columns: {
     code: 'ONS ID',
     name: 'Constituency name',

@@ -134,6 +134,12 @@ async function addElections({ table }) {
     indexes: [['electionId', 'sortName', 'id'], ['areaId']],
   });
   await table('boundaries', BOUNDARY);
+  // An election's simplified map, and a digest of the boundaries that it was drawn from.
+  await table('overviews', {
+    electionId: { ...partOf('elections'), primary: true },
+    digest: text,
+    topology: text,
+  });
 }
 
 async function addPeople({ table }) {
@@ -201,7 +207,7 @@ async function addStations({ db, table, index }) {
     { ...STATION, addedIn: counter, replacedIn: nullable(integer) },
     {
       unique: [['id', 'addedIn']],
-      indexes: [['constituencyId', 'sortName', 'id'], ['electionId'], ['addedIn']],
+      indexes: [['constituencyId', 'sortName', 'id'], ['electionId', 'addedIn', 'replacedIn'], ['addedIn']],
     },
   );
   await index('stationRows', ['replacedIn'], { where: '"replacedIn" is not null' });

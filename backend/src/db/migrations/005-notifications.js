@@ -13,7 +13,7 @@ export async function up({ table, index }) {
       readAt: nullable(time),
       createdAt: time,
     },
-    { indexes: [['userId', 'createdAt', 'id']] },
+    { indexes: [['userId', 'createdAt', 'id'], ['createdAt']] },
   );
   await index('notifications', ['userId', 'subjectId'], { where: '"readAt" is null' });
 

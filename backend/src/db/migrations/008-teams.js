@@ -1,9 +1,10 @@
 import { counter, flag, key, nullable, partOf, reference, text, time } from '../schema.js';
 
 export async function up({ table }) {
+  // A deleted team has no owner while its records are cleared away.
   await table(
     'teams',
-    { id: key, ownerId: partOf('users'), name: text, seatsMade: counter, createdAt: time },
+    { id: key, ownerId: nullable(partOf('users')), name: text, seatsMade: counter, createdAt: time },
     { indexes: [['ownerId']] },
   );
   // A seat is pending until it has a `userId`. Its `path` is its lead's path plus one step, so a branch is a

@@ -14,7 +14,7 @@ export async function up({ table, index }) {
       contactStatus: withDefault(text, 'not_contacted'),
       tags: withDefault(text, '[]'),
     },
-    { unique: [['ownerId', 'areaId', 'serialNo']], indexes: [['ownerId', 'sortName', 'id']] },
+    { unique: [['areaId', 'ownerId', 'serialNo']], indexes: [['ownerId', 'sortName', 'id']] },
   );
   // Partial, so that an import writes to neither.
   await index('voters', ['ownerId', 'contactStatus', 'sortName', 'id'], {

@@ -16,13 +16,21 @@ function ownUploads(media, userId) {
     .where((eb) => eb.not(eb.or([belongsTo(eb, 'parties'), belongsTo(eb, 'profiles')])));
 }
 
+async function lockErasable(tx, userId) {
+  found(await lockRow(tx, 'users', userId));
+  const user = await loadUser(tx, userId);
+  if (user.roles.includes('admin')) await refuseLastAdmin(tx, userId);
+  return user;
+}
+
 export async function eraseAccount({ db }, userId) {
   const features = await featureModules('personal-data.js');
-  await db.write(async (tx) => {
-    found(await lockRow(tx, 'users', userId));
-    const user = await loadUser(tx, userId);
-    if (user.roles.includes('admin')) await refuseLastAdmin(tx, userId);
+  // What is too large for one write goes first. An erasure that is interrupted there is finished by asking again.
+  const leaving = await db.write((tx) => lockErasable(tx, userId));
+  for (const feature of features) await feature.eraseBulk?.(db, leaving);
 
+  await db.write(async (tx) => {
+    const user = await lockErasable(tx, userId);
     const ownProfile = tx.selectFrom('profiles').select('id').where('userId', '=', userId);
     await deleteMedia(tx, (media) => media.where('subjectId', 'in', ownProfile));
     for (const feature of features) await feature.erase?.(tx, user);

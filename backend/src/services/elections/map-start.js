@@ -74,7 +74,9 @@ async function boundsOf(ctx, electionId, constituencyId) {
   const drawn = (await boxesOf(ctx, electionId)).filter(({ id }) => !constituencyId || id === constituencyId);
   const boxes = drawn.length
     ? drawn
-    : await stationBoxes(q, constituencyId ? { constituencyId } : { electionId });
+    : await (constituencyId
+        ? stationBoxes(q, { constituencyId })
+        : stationBoxes(ctx.db.aside, { electionId }));
   const corners = await Promise.all(boxes.map((box) => cornersOf(q, box)));
   return boundsAround(corners.flat()) ?? (constituencyId ? boundsOf(ctx, electionId) : null);
 }

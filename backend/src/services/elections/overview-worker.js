@@ -2,7 +2,7 @@ import { parentPort, workerData } from 'node:worker_threads';
 import { bbox } from '@turf/bbox';
 import { quantize } from 'topojson-client';
 import { topology } from 'topojson-server';
-import { filter, filterWeight, presimplify, quantile, simplify } from 'topojson-simplify';
+import { filter, filterWeight, presimplify, simplify } from 'topojson-simplify';
 
 const MOST_INNER_POINTS = 18_000;
 const GRID = 40_000;
@@ -27,7 +27,9 @@ const geometries = workerData.map((text) => JSON.parse(text));
 const weighed = presimplify(topology({ areas: { type: 'GeometryCollection', geometries } }));
 weighByNeighbours(weighed, geometries);
 
-const innerPoints = weighed.arcs.reduce((count, points) => count + points.length - 2, 0);
-const threshold = innerPoints > MOST_INNER_POINTS ? quantile(weighed, MOST_INNER_POINTS / innerPoints) : 0;
-const simplified = simplify(weighed, threshold);
-parentPort.postMessage(quantize(filter(simplified, filterWeight(simplified)), GRID));
+// The library's own quantile takes several times as long as a typed array's sort.
+const weights = new Float64Array(
+  weighed.arcs.flatMap((points) => points.slice(1, -1).map((point) => point[2])),
+);
+const simplified = simplify(weighed, weights.sort().at(-MOST_INNER_POINTS) ?? 0);
+parentPort.postMessage(JSON.stringify(quantize(filter(simplified, filterWeight(simplified)), GRID)));

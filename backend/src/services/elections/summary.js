@@ -71,7 +71,7 @@ async function summarise(q, electionId) {
 
 export function summaryOf(ctx, electionId) {
   const size = ({ parties }) => 500 + parties.length * 300;
-  return keep(ctx, `summary:${electionId}`, size, () => summarise(ctx.db.read, electionId));
+  return keep(ctx, `summary:${electionId}`, size, () => summarise(ctx.db.aside, electionId));
 }
 
 /** A function from a party's id to its colour, which is the same on every screen of one election. */

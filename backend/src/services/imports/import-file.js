@@ -1,4 +1,5 @@
 import { newId } from '../../db/rows.js';
+import { enqueue } from '../../platform/jobs.js';
 import { refuse } from '../../platform/refusal.js';
 import { inWorker } from '../../platform/tables/in-worker.js';
 import { namedElection, recordChange } from '../official-data/elections.js';
@@ -42,15 +43,16 @@ export async function importFile(ctx, user, input) {
   const fileName = file.name.replaceAll('\0', '').slice(0, 200).toWellFormed();
   const record = { id, electionId, kind, fileName, actorId: user?.id ?? null };
   return inTurn(ctx.db, record, async ({ write, edition }) => {
-    let changesSomething = false;
+    const changed = new Set();
     function keep(chunk) {
-      changesSomething ||= chunk.rows.length > 0;
+      if (chunk.rows.length) changed.add(chunk.table);
       return write((tx) => stage(tx, edition, chunk), { progress: Math.min(chunk.progress, 1) });
     }
     const report = await plan(ctx, input, keep);
     const publish = async (tx) => {
-      if (!changesSomething) return;
+      if (!changed.size) return;
       await publishStaged(tx);
+      if (changed.has('boundaries')) await enqueue(tx, 'drawOverview', { electionId });
       await recordChange(tx, user, electionId, `import.${kind}`, options.reason);
     };
     await write(publish, { edition, progress: 1, report: JSON.stringify(report) });

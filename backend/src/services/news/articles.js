@@ -13,15 +13,22 @@ const articles = (q) =>
 const viewOf = (row) => ({ ...row, publishedAt: isoTime(row.publishedAt) });
 
 export async function getNews({ db }) {
-  const newest = (eb) =>
+  const oldestShown = (eb) =>
     eb
       .selectFrom('articles as own')
-      .select('own.id')
+      .select('own.publishedAt')
       .whereRef('own.sourceId', '=', 'newsSources.id')
       .orderBy('own.publishedAt', 'desc')
-      .limit(NEWEST_PER_SOURCE);
-  const rows = await articles(db.read)
-    .where('articles.id', 'in', newest)
+      .limit(1)
+      .offset(NEWEST_PER_SOURCE - 1);
+  // A cross join makes SQLite start from the sources, and not read every article.
+  const rows = await db.read
+    .selectFrom('newsSources')
+    .crossJoin('articles')
+    .selectAll('articles')
+    .select('name as sourceName')
+    .whereRef('sourceId', '=', 'newsSources.id')
+    .where('publishedAt', '>=', (eb) => eb.fn.coalesce(oldestShown(eb), eb.lit(Number.MIN_SAFE_INTEGER)))
     .orderBy('sortName')
     .orderBy('publishedAt', 'desc')
     .execute();
@@ -29,7 +36,7 @@ export async function getNews({ db }) {
     sources: [...groupBy(rows, 'sourceId')].map(([id, own]) => ({
       id,
       name: own[0].sourceName,
-      articles: own.map(viewOf),
+      articles: own.slice(0, NEWEST_PER_SOURCE).map(viewOf),
     })),
   };
 }

@@ -60,7 +60,8 @@ const pageOfReports = preparedPage(
   ['only'],
 );
 
-export async function listTeamReports({ db: { read: q } }, user, input) {
+export async function listTeamReports({ db }, user, input) {
+  const q = db.read;
   const { teamId, type, only, located, taskId } = input;
   const { isOwner, manages, member } = await requireStanding(q, teamId, user);
   if (only === 'sent' && isOwner) return { items: [], nextCursor: null };
@@ -74,8 +75,10 @@ export async function listTeamReports({ db: { read: q } }, user, input) {
     seatId: manages || isNarrow ? undefined : member.id,
   };
   const search = await planSearch(q, searchScope(teamId), input.q);
+  // What a seat received has no index by these, so a rare value means going through all of it.
+  const mayBeLong = source.seatId && (type || located);
   return pageOfReports(
-    q,
+    mayBeLong ? db.aside : q,
     { source, type, memberId, taskId, located, only, search },
     input,
     { by: orderOf(source) },

@@ -71,7 +71,7 @@ export async function getTeamOverview(ctx, user, { teamId, since }) {
         fn.countAll().filterWhere(quietSince(since)).as('quietCount'),
       ])
       .executeTakeFirst(),
-    countTasks(q, standing, ctx.clock.now()),
+    countTasks(ctx.db.aside, standing, ctx.clock.now()),
   ]);
 
   async function headNamer(paths) {

@@ -1,5 +1,5 @@
 import { withIsoTimes } from '../../db/rows.js';
-import { deleteReportsOf } from './removal.js';
+import { deleteSomeReports } from './removal.js';
 
 export async function exportData({ db }, user) {
   const reports = await db.read
@@ -19,6 +19,6 @@ export async function exportData({ db }, user) {
 /** What the user sent stays with its readers, without a name or a position. Their gigs' reports go. */
 export async function erase(tx, user) {
   const gigs = await tx.selectFrom('gigs').select('id as gigId').where('posterId', '=', user.id).execute();
-  for (const gig of gigs) await deleteReportsOf(tx, gig);
+  for (const gig of gigs) while (await deleteSomeReports(tx, gig));
   await tx.updateTable('reports').set({ lat: null, lng: null }).where('senderId', '=', user.id).execute();
 }

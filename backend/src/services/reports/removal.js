@@ -1,17 +1,18 @@
 import { deleteMedia } from '../media/attachments.js';
-import { searchScope } from './readers.js';
 
-/** Deletes the reports of a team or a gig, with the photos and search words that no reference would follow. */
-export async function deleteReportsOf(tx, { teamId, gigId }) {
-  const isTheirs = teamId ? ['teamId', '=', teamId] : ['gigId', '=', gigId];
-  const ids = tx
+const REPORTS_PER_STEP = 100;
+
+/** Deletes some reports of a `{ teamId }` or a `{ gigId }` with their photos, and says whether there may be more. */
+export async function deleteSomeReports(tx, source) {
+  const rows = await tx
     .selectFrom('reports')
     .select('id')
-    .where(...isTheirs);
-  await deleteMedia(tx, (media) => media.where('subjectId', 'in', ids));
-  if (teamId) await tx.deleteFrom('searchTerms').where('scope', '=', searchScope(teamId)).execute();
-  await tx
-    .deleteFrom('reports')
-    .where(...isTheirs)
+    .where((eb) => eb.and(source))
+    .limit(REPORTS_PER_STEP)
     .execute();
+  const ids = rows.map(({ id }) => id);
+  if (!ids.length) return false;
+  await deleteMedia(tx, (media) => media.where('subjectId', 'in', ids));
+  await tx.deleteFrom('reports').where('id', 'in', ids).execute();
+  return ids.length === REPORTS_PER_STEP;
 }

@@ -1,4 +1,5 @@
 import { isoTime } from '../../db/rows.js';
+import { deleteSome, writeInSteps } from '../../db/steps.js';
 import { invalidate } from '../../platform/cache.js';
 import { ownViewOf, surveyRows, withDetails } from './views.js';
 
@@ -21,6 +22,14 @@ export async function exportData({ db, clock }, user) {
       })),
     })),
   };
+}
+
+export function eraseBulk(db, user) {
+  const own = db.read.selectFrom('surveys').select('id').where('ownerId', '=', user.id);
+  const toOwn = (responses) => responses.where('surveyId', 'in', own);
+  return writeInSteps(db, (tx) =>
+    deleteSome(tx, 'surveyResponses', toOwn, { key: ['surveyId', 'position'] }),
+  );
 }
 
 // The user's own surveys go with their row, and their answers lose the link to it.

@@ -1,5 +1,7 @@
-import { setImmediate as breathe } from 'node:timers/promises';
 import { MINUTE } from '@election-platform/contract/limits';
+import { writeInSteps } from '../../db/steps.js';
+import { inOneWrite } from '../../platform/jobs.js';
+import { assignMore } from './create.js';
 import { notifyHolders, TASKS_PER_STEP } from './notices.js';
 
 // Clearing `remindAt` claims a task, so each due date brings one reminder however often this runs.
@@ -18,20 +20,7 @@ async function remindSome(tx) {
 }
 
 export const jobs = {
-  remindOverdueTasks: {
-    every: MINUTE,
-    async run({ db }) {
-      while (await db.write(remindSome)) await breathe();
-    },
-  },
-  notifyTaskHolders: {
-    async run({ db }, step, job) {
-      await db.write(async (tx) => {
-        // Removing the job with its work keeps a crash from repeating it.
-        if (await tx.deleteFrom('jobs').where('id', '=', job.id).returning('id').executeTakeFirst())
-          await notifyHolders(tx, step);
-      });
-      await breathe();
-    },
-  },
+  remindOverdueTasks: { every: MINUTE, run: ({ db }) => writeInSteps(db, remindSome) },
+  notifyTaskHolders: { run: inOneWrite(notifyHolders) },
+  assignMoreTasks: { run: inOneWrite(assignMore) },
 };

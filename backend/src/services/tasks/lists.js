@@ -54,7 +54,8 @@ export async function listTeamTasks(
   { teamId, status, area, assigneeId, overdue, ...page },
 ) {
   const standing = await requireStanding(db.read, teamId, user);
-  let tasks = withPeople(tasksOfBranch(db.read, standing));
+  // No index holds these two filters, and a rare value means going through the whole branch.
+  let tasks = withPeople(tasksOfBranch(status || area ? db.aside : db.read, standing));
   if (status) tasks = tasks.where('isDone', '=', Number(status === 'done')).where('status', '=', status);
   if (area) tasks = tasks.where('tasks.areaKey', '=', fold(area));
   if (assigneeId) tasks = tasks.where('assigneeId', '=', assigneeId).where('byFormerMember', '=', 0);

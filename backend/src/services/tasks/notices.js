@@ -6,7 +6,7 @@ import { reaches, standingIn } from '../teams/standing.js';
 import { chainAbove, managersOf } from '../teams/tree.js';
 import { tasksById } from './queries.js';
 
-export const TASKS_PER_STEP = 100;
+export const TASKS_PER_STEP = 50;
 
 /** Notifies whoever has each of these tasks now, unless it is `actorId`. */
 export async function notifyHolders(tx, { taskIds, actorId, ...notice }) {

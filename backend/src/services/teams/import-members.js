@@ -8,6 +8,7 @@ import { readPeople } from './sheet-rows.js';
 import { lockStanding, reaches, requireStanding } from './standing.js';
 
 const SAMPLE_ROWS = 5;
+const PEOPLE_PER_STEP = 100;
 
 async function seatsWith(q, standing, column, values) {
   const seats = [];
@@ -61,34 +62,54 @@ function summaryOf({ added, seated, rejected }) {
   };
 }
 
+/** Adds some of a sheet's people, whose leads are among them or already in the team. Gives their seats. */
 async function addPeople(tx, user, { id, teamId }, people, req) {
   const standing = await lockStanding(tx, teamId, user);
-  const plan = await planFor(tx, standing, user, people);
+  let rejected = [];
   const rowOf = await once(tx, user, id, 'team.import', async () => {
+    // Planned again, since the team may have changed after the whole sheet was.
+    const plan = await planFor(tx, standing, user, people);
+    rejected = plan.rejected;
     await insertSeats(tx, standing.team, plan.added);
-    announceTo(tx, standing.team, [user.id, standing.team.ownerId]);
     return Object.fromEntries(plan.added.map((person) => [person.id, person.row]));
   });
   const seats = await seatsWith(tx, standing, 'id', Object.keys(rowOf));
-  // When the sheet is sent again, the people that it added are found in the team.
-  const addedRows = new Set(Object.values(rowOf));
-  const seated = plan.seated.filter((person) => !addedRows.has(person.row));
-  const numbered = seats.map((seat) => ({ ...seat, row: rowOf[seat.id] })).sort((a, b) => a.row - b.row);
-  return {
-    summary: { ...summaryOf({ ...plan, seated }), imported: seats.length },
-    seats: await firstCodes(tx, req, numbered),
-  };
+  const numbered = seats.map((seat) => ({ ...seat, row: rowOf[seat.id] }));
+  return { rejected, seats: await firstCodes(tx, req, numbered) };
 }
 
+/** Each step is a write of its own, so others get their turn. An interrupted import is finished by sending it again. */
 export async function importMembers(ctx, user, input, req) {
   const { db, config } = ctx;
-  const standing = await requireStanding(db.read, input.teamId, user);
+  const { id, teamId } = input;
+  const standing = await requireStanding(db.read, teamId, user);
   const people = await readPeople(config, input.file);
-  if (input.dryRun) {
-    const plan = await planFor(db.read, standing, user, people);
-    await refuseIfFull(db.read, standing.team, plan.added.length);
-    return { ...summaryOf(plan), members: [], linksFile: '' };
+  const plan = await planFor(db.aside, standing, user, people);
+  await refuseIfFull(db.read, standing.team, plan.added.length);
+  if (input.dryRun) return { ...summaryOf(plan), members: [], linksFile: '' };
+
+  // A sheet sent again takes the same steps, though its people are now found in the team.
+  const rows = await db.write((tx) =>
+    once(tx, user, id, 'team.sheet', () => plan.added.map(({ row }) => row)),
+  );
+  const personAt = new Map(people.map((person) => [person.row, person]));
+  const seats = [];
+  for (const step of chunksOf(rows, PEOPLE_PER_STEP)) {
+    const some = step.map((row) => personAt.get(row)).filter(Boolean);
+    const done = await db.write((tx) =>
+      addPeople(tx, user, { id: id && `${id} ${step[0]}`, teamId }, some, req),
+    );
+    seats.push(...done.seats);
+    plan.rejected.push(...done.rejected);
   }
-  const { summary, seats } = await db.write((tx) => addPeople(tx, user, input, people, req));
-  return { ...summary, ...(await joinLinksOf(ctx, req, seats)) };
+  await db.write((tx) => announceTo(tx, standing.team, [user.id, standing.team.ownerId]));
+
+  const addedRows = new Set(rows);
+  const seated = plan.seated.filter((person) => !addedRows.has(person.row));
+  seats.sort((a, b) => a.row - b.row);
+  return {
+    ...summaryOf({ ...plan, seated }),
+    imported: seats.length,
+    ...(await joinLinksOf(ctx, req, seats)),
+  };
 }

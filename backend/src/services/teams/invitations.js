@@ -1,9 +1,12 @@
 import { TEAM_LIMITS } from '@election-platform/contract/teams';
+import { chunksOf } from '../../db/rows.js';
 import { refuse } from '../../platform/refusal.js';
 import { endInvitation, joinLinksOf, replaceCodes, withLink } from './join-codes.js';
 import { viewOfMember } from './member-view.js';
 import { inBranch } from './paths.js';
-import { lockStanding, seatInReach } from './standing.js';
+import { lockStanding, reaches, requireStanding, seatInReach } from './standing.js';
+
+const SEATS_PER_STEP = 250;
 
 async function lockPendingSeat(tx, user, { teamId, memberId }) {
   const seat = await seatInReach(tx, await lockStanding(tx, teamId, user), memberId);
@@ -24,18 +27,37 @@ export function revokeInvitation({ db }, user, input) {
 }
 
 export async function renewInvitations(ctx, user, { teamId }, req) {
-  const seats = await ctx.db.write(async (tx) => {
-    const { branch } = await lockStanding(tx, teamId, user);
-    const waiting = await tx
-      .selectFrom('teamMembers')
-      .selectAll()
-      .where(inBranch(branch))
-      .where('invitation', '=', 'open')
-      .orderBy('invitedAt')
-      .orderBy('path')
-      .limit(TEAM_LIMITS.sheetRows)
-      .execute();
-    return replaceCodes(tx, waiting);
-  });
+  const { db } = ctx;
+  const { branch } = await requireStanding(db.read, teamId, user);
+  const oldest = await db.read
+    .selectFrom('teamMembers')
+    .select('id')
+    .where(inBranch(branch))
+    .where('invitation', '=', 'open')
+    .orderBy('invitedAt')
+    .orderBy('path')
+    .limit(TEAM_LIMITS.sheetRows)
+    .execute();
+  const seats = [];
+  for (const step of chunksOf(
+    oldest.map(({ id }) => id),
+    SEATS_PER_STEP,
+  )) {
+    const renewed = await db.write(async (tx) => {
+      const standing = await lockStanding(tx, teamId, user);
+      const some = await tx
+        .selectFrom('teamMembers')
+        .selectAll()
+        .where('id', 'in', step)
+        .orderBy('invitedAt')
+        .orderBy('path')
+        .execute();
+      return replaceCodes(
+        tx,
+        some.filter((seat) => seat.invitation === 'open' && reaches(standing, seat)),
+      );
+    });
+    seats.push(...renewed);
+  }
   return joinLinksOf(ctx, req, seats);
 }

@@ -99,7 +99,7 @@ export async function listTeamAreas({ db }, user, { teamId, of, q, ...page }) {
   const standing = await requireStanding(db.read, teamId, user);
   const [rows, column] =
     of === 'tasks'
-      ? [tasksOfBranch(db.read, standing), 'area']
+      ? [tasksOfBranch(db.aside, standing), 'area']
       : [db.read.selectFrom('teamMembers').where(inBranch(standing.branch)), 'areaName'];
   const areas = rows
     .select((eb) => ['areaKey', eb.fn.min(column).as('name'), count(eb)])

@@ -1,8 +1,9 @@
 import { isoTime, lockRow } from '../../db/rows.js';
+import { writeInSteps } from '../../db/steps.js';
+import { clearSome, disband } from './disbanding.js';
 import { removeSeat } from './removal.js';
 import { holdsContact } from './seats.js';
 import { findSeat } from './standing.js';
-import { disband } from './teams.js';
 
 const ownedBy = (q, user) => q.selectFrom('teams').where('ownerId', '=', user.id);
 
@@ -21,9 +22,19 @@ export async function exportData({ db }, user) {
   };
 }
 
+async function disbandOwn(tx, user) {
+  const teams = await ownedBy(tx, user).select('id').execute();
+  for (const { id } of teams) await disband(tx, await lockRow(tx, 'teams', id));
+  return teams;
+}
+
+export async function eraseBulk(db, user) {
+  for (const { id } of await db.write((tx) => disbandOwn(tx, user)))
+    await writeInSteps(db, (tx) => clearSome(tx, id));
+}
+
 export async function erase(tx, user) {
-  for (const { id } of await ownedBy(tx, user).select('id').execute())
-    await disband(tx, await lockRow(tx, 'teams', id));
+  await disbandOwn(tx, user);
 
   const seats = await tx
     .selectFrom('teamMembers')

@@ -1,16 +1,12 @@
 import { isoTime } from '../../db/rows.js';
 import { once } from '../../platform/once.js';
 import { refuse } from '../../platform/refusal.js';
-import { notifyMany } from '../notifications/fan-out.js';
-import { deleteReportsOf } from '../reports/removal.js';
-import { tellListeners } from '../tasks/history.js';
 import { countBranchTasks } from '../tasks/queries.js';
-import { announceTo } from './announce.js';
+import { disband } from './disbanding.js';
 import { viewOfChain } from './members.js';
 import { inBranch } from './paths.js';
-import { searchScope } from './seats.js';
 import { lockStanding, requireStanding, standingIn } from './standing.js';
-import { branchUserIds, chainAbove } from './tree.js';
+import { chainAbove } from './tree.js';
 
 async function roleOf(q, { isOwner, manages, member }) {
   if (manages) return isOwner ? 'owner' : 'manager';
@@ -91,23 +87,6 @@ export function renameTeam({ db }, user, { teamId, name }) {
     await tx.updateTable('teams').set({ name }).where('id', '=', teamId).execute();
     return viewOfTeam(tx, { ...standing, team: { ...standing.team, name } });
   });
-}
-
-/** Deletes a locked team and all that is part of it. */
-export async function disband(tx, team) {
-  const userIds = await branchUserIds(tx, { teamId: team.id, path: '' });
-  announceTo(tx, team, [team.ownerId, ...userIds]);
-  await notifyMany(tx, { userIds }, { kind: 'team.removed', subjectId: team.id });
-  const linked = tx
-    .selectFrom('tasks')
-    .selectAll()
-    .where('teamId', '=', team.id)
-    .where('complaintId', 'is not', null);
-  await tellListeners(tx, await linked.execute(), 'deleted');
-  await tx.deleteFrom('searchTerms').where('scope', '=', searchScope(team.id)).execute();
-  await deleteReportsOf(tx, { teamId: team.id });
-  await tx.deleteFrom('tasks').where('teamId', '=', team.id).execute();
-  await tx.deleteFrom('teams').where('id', '=', team.id).execute();
 }
 
 export function deleteTeam({ db }, user, { teamId }) {

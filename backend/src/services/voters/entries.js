@@ -31,7 +31,7 @@ const holding = (column, text) =>
 
 export async function listVoters({ db }, user, { q, contactStatus, tag, ...input }) {
   const { ownerId, ownerIds } = await openList(db.read, user, input.ownerId);
-  let query = voters(db.read).where('ownerId', '=', ownerId);
+  let query = voters(q || tag ? db.aside : db.read).where('ownerId', '=', ownerId);
   for (const word of q ? fold(q).split(' ') : []) query = query.where(holding('sortName', word));
   // The literal conditions let either engine choose the partial indexes.
   if (contactStatus) query = query.where('contactStatus', '=', contactStatus);

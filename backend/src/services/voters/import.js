@@ -1,5 +1,6 @@
 import { fold } from '@election-platform/contract/text';
-import { groupBy, insertRows, newId } from '../../db/rows.js';
+import { prepared } from '../../db/prepared.js';
+import { groupBy, newId } from '../../db/rows.js';
 import { refuse } from '../../platform/refusal.js';
 import { readTable } from '../../platform/tables/read-table.js';
 import { representatives } from '../profiles/candidacies.js';
@@ -59,13 +60,17 @@ function rowChecker(findAreas) {
 }
 
 // Tags and contact status stay as they are.
-const renameExisting = (insert) =>
-  insert.onConflict((conflict) =>
-    conflict
-      .columns(['ownerId', 'areaId', 'serialNo'])
-      .doUpdateSet((eb) => ({ name: eb.ref('excluded.name'), sortName: eb.ref('excluded.sortName') }))
-      .whereRef('voters.name', '!=', 'excluded.name'),
-  );
+const addOrRename = prepared((tx, rows) =>
+  tx
+    .insertInto('voters')
+    .values(rows)
+    .onConflict((conflict) =>
+      conflict
+        .columns(['ownerId', 'areaId', 'serialNo'])
+        .doUpdateSet((eb) => ({ name: eb.ref('excluded.name'), sortName: eb.ref('excluded.sortName') }))
+        .whereRef('voters.name', '!=', 'excluded.name'),
+    ),
+);
 
 /** Each chunk is a write of its own, so others get their turn. An interrupted import is finished by sending it again. */
 export async function importVoters({ db }, user, input) {
@@ -81,7 +86,7 @@ export async function importVoters({ db }, user, input) {
       else if (++outcome.rejected <= MOST_ROWS_LISTED)
         outcome.rejectedRows.push({ row: record.row, problems: record.problems });
     }
-    await db.write((tx) => insertRows(tx, 'voters', rows, renameExisting));
+    if (rows.length) await db.write((tx) => addOrRename(tx, rows));
     outcome.imported += rows.length;
   }
   return outcome.rejected ? refuse('voter_rows_rejected', { extra: outcome }) : outcome;
