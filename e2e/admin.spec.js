@@ -17,7 +17,7 @@ test('a new administrator follows the checklist to a published set of constituen
   open,
 }) => {
   const page = await open(await server.admin(), '/admin');
-  await shown(page, 'Who runs this service').click();
+  await shown(page, 'People see this beside all official data').click();
   await field(page, 'Organisation').fill('Open Verrin');
   await press(page, 'Save changes');
   await expect(shown(page, '1 of 3 done')).toBeVisible();
@@ -25,7 +25,9 @@ test('a new administrator follows the checklist to a published set of constituen
 
   await shown(page, 'An election', { exact: true }).click();
   await field(page, 'Title').fill('Assembly election 2099');
-  await field(page, 'Polling day').fill('2099-05-01');
+  await field(page, 'Election day').fill('2099-05-01');
+  await field(page, 'Time zone').fill('lagos');
+  await shown(page, 'Africa/Lagos', { exact: true }).click();
   await shot(page, 'admin-new-election');
   await press(page, 'Create an election');
   await shown(page, 'Import boundaries or a list').click();
@@ -95,8 +97,8 @@ test('a small race and its station are entered by hand', async ({ server, open }
   await shown(page, 'Add a constituency').click();
   await field(page, 'Code').fill('BAR');
   await field(page, 'Name').fill('The Bar');
-  await field(page, 'Registered voters').fill('100');
-  await press(page, 'Add a constituency');
+  await field(page, 'Registered voters (optional)').fill('100');
+  await press(page, 'Save the constituency');
 
   await shown(page, 'Candidates and results').click();
   await field(page, 'Name').fill('Ann Lee');
@@ -124,7 +126,7 @@ test('a small race and its station are entered by hand', async ({ server, open }
   await expect(shown(page, 'No stations here yet')).toBeVisible();
 });
 
-test('twin constituencies are linked afterwards, and a mistaken election is deleted', async ({
+test('twin constituencies are linked afterwards, redrawn ones are retired, and a mistaken election is deleted', async ({
   server,
   open,
 }) => {
@@ -140,12 +142,23 @@ test('twin constituencies are linked afterwards, and a mistaken election is dele
   await page.getByRole('radio', { name: /First/ }).click();
   await shot(page, 'admin-areas');
   await press(page, 'Check the link');
-  await expect(shown(page, 'Areas joined with a twin: 1.')).toBeVisible();
+  await expect(shown(page, 'Areas to join: 1.')).toBeVisible();
   await press(page, 'Link the elections');
   await expect(shown(page, 'Shares its areas with')).toBeVisible();
   expect((await server.visitor.listAreas()).items).toHaveLength(1);
 
-  await press(page, 'Back');
+  const old = await newElection(server, admin, { title: 'Old' });
+  await old.load('constituencies', 'code,name\nZ,Yew');
+  await page.reload();
+  await press(page, /Election with the old areas/);
+  await page.getByRole('radio', { name: /Old/ }).click();
+  await press(page, 'Check the redraw');
+  await expect(shown(page, 'Areas to retire: 1.')).toBeVisible();
+  await press(page, 'Retire the old areas');
+  await expect(shown(page, 'The old areas are retired')).toBeVisible();
+  expect((await server.visitor.listAreas()).items.map(({ name }) => name)).toEqual(['Alder']);
+
+  await page.goto(`/admin/elections/${second.id}`);
   await press(page, 'Delete this election');
   await page.getByRole('dialog').getByRole('textbox').fill('Made twice');
   await page.getByRole('dialog').getByRole('button', { name: 'Delete this election' }).click();

@@ -8,7 +8,7 @@ test('a candidate publishes a profile, and a visitor finds it labelled as their 
   const admin = await open(await server.admin(), '/admin/parties');
   await admin.getByRole('link', { name: 'Add a party' }).click();
   await admin.getByLabel('Name', { exact: true }).fill('River Party');
-  await admin.getByLabel('Colour').fill('#1d70b8');
+  await admin.getByRole('button', { name: 'Blue' }).click();
   await shot(admin, 'party-edit');
   await admin.getByRole('button', { name: 'Save' }).click();
   await expect(admin.getByRole('link', { name: /River Party/ })).toBeVisible();

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { Election } from './election-records.js';
 import { flag, id, optional, text, webUrl } from './fields.js';
 
 /** Who runs this service. The name is null until an administrator gives it. */
@@ -27,7 +28,7 @@ export const calls = {
     output: z.object({
       operator: Operator,
       election: z
-        .object({ id, title: z.string(), counts: ElectionCounts })
+        .object({ id, title: z.string(), status: Election.shape.status, counts: ElectionCounts })
         .nullable()
         .describe('The next election, or else the latest'),
       newsSources: z.int(),

@@ -4,6 +4,8 @@ import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-librar
 import path from 'node:path';
 import { Platform } from 'react-native';
 import MapView from 'react-native-maps';
+import { fitView, toScreen, toWorld } from '@/components/map/camera';
+import { frameOf, holds, pathOf } from '@/components/map/shapes';
 import { SvgMap } from '@/components/map/svg-map';
 import { queryClient } from '@/lib/query';
 import { startSession } from '@/lib/session';
@@ -61,4 +63,25 @@ test('Acceptance check 10: without a Google key, Android draws it as SVG and iOS
   if (Platform.OS === 'ios') return expectPhoneMapOnHome();
   expect(screen.UNSAFE_queryByType(MapView)).toBeNull();
   return expect(screen.UNSAFE_getByType(SvgMap).props.bounds).toEqual(HOME);
+});
+
+test('a country across the 180th meridian is drawn in one piece, and can be tapped on both sides', () => {
+  const size = { width: 400, height: 400 };
+  const view = fitView([179, -17, -179, -16], size);
+  const ring = (west) => [
+    [
+      [west, -17],
+      [west + 1, -17],
+      [west + 1, -16],
+      [west, -16],
+      [west, -17],
+    ],
+  ];
+  const geometry = { type: 'MultiPolygon', coordinates: [ring(179), ring(-180)] };
+  const xs = pathOf(geometry, frameOf(view, size))
+    .match(/(?<=[ML])[\d.-]+/g)
+    .map(Number);
+  expect([Math.min(...xs), Math.max(...xs)]).toEqual([24, 376]);
+  for (const lng of [179.5, -179.5])
+    expect(holds(geometry, toWorld(view, size, toScreen(view, size, { lng, lat: -16.5 })))).toBe(true);
 });

@@ -5,22 +5,27 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '@/lib/session';
 import { useConfirm } from './confirm';
 
-export function useLeaveGuard(dirty, words) {
+/** Gives a function that asks whether what was typed may be lost. */
+export function useMayDiscard(words) {
   const { t } = useTranslation();
+  const confirm = useConfirm();
+  const question = {
+    title: t('leave.title'),
+    text: t('leave.text'),
+    action: t('leave.action'),
+    cancel: t('leave.stay'),
+  };
+  return () => confirm({ ...question, ...words, danger: true });
+}
+
+export function useLeaveGuard(dirty, words) {
   const { user } = useSession();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const mayDiscard = useMayDiscard(words);
   const allowed = useRef(false);
 
   usePreventRemove(Boolean(dirty && user), async ({ data }) => {
-    const question = {
-      title: t('leave.title'),
-      text: t('leave.text'),
-      action: t('leave.action'),
-      cancel: t('leave.stay'),
-    };
-    if (allowed.current || (await confirm({ ...question, ...words, danger: true })))
-      navigation.dispatch(data.action);
+    if (allowed.current || (await mayDiscard())) navigation.dispatch(data.action);
   });
 
   return () => {

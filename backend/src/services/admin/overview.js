@@ -7,10 +7,17 @@ export async function getAdminOverview({ db: { read: q }, clock }) {
   const elections = await q.selectFrom('elections').selectAll().orderBy('date').execute();
   const isNext = (election) =>
     election.schedule === 'scheduled' && electionStatus(election, clock.now()) === 'upcoming';
-  const { id, title } = elections.find(isNext) ?? elections.at(-1) ?? {};
+  const shown = elections.find(isNext) ?? elections.at(-1);
   return {
     operator: await operatorOf(q),
-    election: id ? { id, title, counts: await electionCounts(q, id) } : null,
+    election: shown
+      ? {
+          id: shown.id,
+          title: shown.title,
+          status: electionStatus(shown, clock.now()),
+          counts: await electionCounts(q, shown.id),
+        }
+      : null,
     newsSources: await countRows(q.selectFrom('newsSources')),
     roleRequests: await countRows(q.selectFrom('roleRequests').where('status', '=', 'pending')),
     openCases: await countRows(q.selectFrom('moderationCases').where('status', '=', 'open')),

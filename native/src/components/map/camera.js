@@ -14,6 +14,9 @@ export const worldY = (lat) =>
 const lngOf = (x) => (x - 0.5) * 360;
 const latOf = (y) => (Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) * 180) / Math.PI;
 
+/** The world repeats sideways. This is how many times round to move `x`, to be nearest to `centre`. */
+export const turnsTo = (centre, x) => Math.round(centre - x);
+
 export const zoomOf = ({ scale }) => Math.log2(scale / TILE);
 export const viewAt = ({ lng, lat }, zoom) => ({ x: worldX(lng), y: worldY(lat), scale: TILE * 2 ** zoom });
 
@@ -31,7 +34,12 @@ export function boundsOfPoints(points) {
 
 export function fitView(bounds, size) {
   const [west, south, east, north] = bounds ?? WORLD;
-  const [left, right, top, bottom] = [worldX(west), worldX(east), worldY(north), worldY(south)];
+  const [left, right, top, bottom] = [
+    worldX(west),
+    worldX(east < west ? east + 360 : east),
+    worldY(north),
+    worldY(south),
+  ];
   const scale = Math.min(
     (size.width - 2 * MARGIN) / (right - left),
     (size.height - 2 * MARGIN) / (bottom - top),
@@ -45,7 +53,7 @@ export const toWorld = (view, size, point) => ({
 });
 
 export const toScreen = (view, size, { lng, lat }) => ({
-  x: (worldX(lng) - view.x) * view.scale + size.width / 2,
+  x: (worldX(lng) + turnsTo(view.x, worldX(lng)) - view.x) * view.scale + size.width / 2,
   y: (worldY(lat) - view.y) * view.scale + size.height / 2,
 });
 
@@ -56,7 +64,7 @@ export function boundsOfView(view, size) {
 }
 
 export const panned = ({ x, y, scale }, dx, dy) => ({
-  x: clamp(x - dx / scale, 0, 1),
+  x: clamp(x - dx / scale, -0.5, 1.5),
   y: clamp(y - dy / scale, 0, 1),
   scale,
 });

@@ -1,6 +1,6 @@
+import { boundsAround } from '@election-platform/contract/geo';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { boundsOfPoints } from './camera';
 import { Engine } from './engine';
 import { useClusters } from './use-clusters';
 
@@ -13,7 +13,8 @@ const pointsOf = ({ geometry }) => geometry.coordinates.flat(geometry.type === '
  * - `areas`: `[{ id, geometry, fill, label }]`, with GeoJSON polygons. `selectedArea` is one more, drawn on top.
  * - `pins`: `[{ lat, lng, color, count, urgent }]`, clustered. A cluster takes the colour of an urgent pin in it.
  *   `selectedPin` and `me` are `{ lat, lng }`.
- * - `bounds`: `[west, south, east, north]`, by default around everything. The map returns to them when they or `fitKey` change.
+ * - `bounds`: `[west, south, east, north]`, by default around everything; across the 180th meridian west is the greater.
+ *   The map returns to them when they or `fitKey` change.
  * - `onPressArea(area)`, `onPressPin(pin, allPinsAtThatSpot)`, and `onViewChange(bounds)` once a move ends.
  * - `height`, for a block in a scrolling page. Without it the map fills its parent. Children lie over it.
  */
@@ -22,7 +23,7 @@ export function GeoMap({ label, height, areas = NONE, pins = NONE, bounds, fitKe
   const clusters = useClusters(pins);
   const everything = useMemo(
     () =>
-      bounds ? null : boundsOfPoints([...areas.flatMap(pointsOf), ...pins.map(({ lng, lat }) => [lng, lat])]),
+      bounds ? null : boundsAround([...areas.flatMap(pointsOf), ...pins.map(({ lng, lat }) => [lng, lat])]),
     [bounds, areas, pins],
   );
 

@@ -22,7 +22,7 @@ function regionOf(view, size) {
   const [west, south, east, north] = boundsOfView(view, size);
   return {
     latitude: (south + north) / 2,
-    longitude: (west + east) / 2,
+    longitude: (((west + east) / 2 + 540) % 360) - 180,
     latitudeDelta: north - south,
     longitudeDelta: east - west,
   };

@@ -1,4 +1,4 @@
-import { boundsOfPoints, toWorld, worldX, worldY } from './camera';
+import { boundsOfPoints, toWorld, turnsTo, worldX, worldY } from './camera';
 
 const LABEL = { characterWidth: 6.4, height: 18, most: 30 };
 const projected = new WeakMap();
@@ -33,7 +33,8 @@ function crossings({ points, box }, y) {
   return xs;
 }
 
-export function holds(geometry, { x, y }) {
+export function holds(geometry, { x: anywhere, y }) {
+  const x = anywhere + turnsTo(0.5, anywhere);
   return (
     ringsOf(geometry)
       .flatMap((ring) => crossings(ring, y))
@@ -54,13 +55,20 @@ export function frameOf(view, size) {
   };
 }
 
+/** The frame moved round the world to a ring, which may lie across the 180th meridian from it. */
+function frameAt({ box }, frame) {
+  const turns = turnsTo((box[0] + box[2]) / 2, (frame.left + frame.right) / 2);
+  return turns ? { ...frame, left: frame.left + turns, right: frame.right + turns } : frame;
+}
+
 const isSeen = ({ box }, frame) =>
   box[2] > frame.left && box[0] < frame.right && box[3] > frame.top && box[1] < frame.bottom;
 
 /** SVG path data for the rings in the frame, without the points that fall within half a pixel of the one before. */
-export function pathOf(geometry, frame) {
+export function pathOf(geometry, shown) {
   let path = '';
   for (const ring of ringsOf(geometry)) {
+    const frame = frameAt(ring, shown);
     if (!isSeen(ring, frame)) continue;
     let lastX, lastY;
     for (const point of ring.points) {
@@ -76,10 +84,11 @@ export function pathOf(geometry, frame) {
 }
 
 /** The middle of the widest stretch across an area, halfway down what is seen of it, if its label fits there. */
-function placeLabel({ id, geometry, label }, frame) {
+function placeLabel({ id, geometry, label }, shown) {
   const rings = ringsOf(geometry);
   const width = label.length * LABEL.characterWidth;
-  if (!rings.length || !isSeen(rings[0], frame)) return null;
+  const frame = rings.length && frameAt(rings[0], shown);
+  if (!frame || !isSeen(rings[0], frame)) return null;
   const [left, top, right, bottom] = rings[0].box;
   if ((right - left) * frame.scale < width) return null;
 

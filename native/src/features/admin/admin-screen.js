@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { MenuGroup, QueryState, Row, Screen } from '@/components';
 import { Checklist, electionSteps } from './checklist';
-import { ADMIN, useAdminCall } from './frames';
+import { ADMIN, useFreshCall } from './frames';
 
 const GROUPS = {
   review: [
@@ -34,7 +34,7 @@ function setUpSteps({ operator, election, newsSources }) {
 
 export function AdminScreen() {
   const { t } = useTranslation('admin');
-  const overview = useAdminCall('getAdminOverview');
+  const overview = useFreshCall('getAdminOverview');
 
   function checklist(data) {
     const steps = setUpSteps(data);

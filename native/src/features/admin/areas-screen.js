@@ -18,7 +18,7 @@ import { errorMessage } from '@/lib/api';
 import { formatDay } from '@/lib/format';
 import { useAction } from '@/lib/query';
 import { ElectionPicker } from './election-picker';
-import { ADMIN, Loaded, useAdminCall } from './frames';
+import { ADMIN, Loaded, useFreshCall } from './frames';
 
 /** Picks another election, tries the change without writing, and asks with the outcome before making it. */
 function AreaChange({ kind, call, inputFor, describe, accepts, children }) {
@@ -105,7 +105,7 @@ export function AreasScreen() {
   const { t } = useTranslation('admin');
   const { electionId } = useLocalSearchParams();
   return (
-    <Loaded title={t('areas.title')} query={useAdminCall('getElectionSetup', { electionId })}>
+    <Loaded title={t('areas.title')} query={useFreshCall('getElectionSetup', { electionId })}>
       {(election) => <Areas election={election} />}
     </Loaded>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, CheckboxField, IconButton, NumberField, Text, TextField } from '@/components';
 import { useCallForm } from '@/lib/form';
-import { FormScreen, Loaded, useAdminCall } from './frames';
+import { FormScreen, Loaded, useFreshCall } from './frames';
 import { ReasonField } from './reason-field';
 
 const BLANK_LINE = { id: null, name: '', party: '', votes: '', isWinner: false };
@@ -67,7 +67,7 @@ export function BallotScreen() {
   const { t } = useTranslation('admin');
   const { constituencyId } = useLocalSearchParams();
   return (
-    <Loaded title={t('ballot.title')} query={useAdminCall('getContest', { constituencyId })}>
+    <Loaded title={t('ballot.title')} query={useFreshCall('getContest', { constituencyId })}>
       {(contest) => <BallotForm contest={contest} />}
     </Loaded>
   );

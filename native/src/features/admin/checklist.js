@@ -5,14 +5,16 @@ import { formatNumber } from '@/lib/format';
 export const importPath = (electionId, kind = 'constituencies') =>
   `/admin/imports?electionId=${electionId}&kind=${kind}`;
 
-/** What an election needs before voters can rely on it. An empty part leads to the import that fills it. */
-export function electionSteps({ id, counts }) {
+/** What an election needs, which once it is past is only its results. An empty part leads to the import that fills it. */
+export function electionSteps({ id, status, counts }) {
   const list = `/admin/elections/${id}/constituencies`;
   const imported = (key, kind) => ({
     key,
     count: counts[key],
     href: counts[key] ? list : importPath(id, kind),
   });
+  if (status === 'past')
+    return [imported('constituencies', 'constituencies'), imported('declared', 'results')];
   return [
     imported('constituencies', 'constituencies'),
     imported('candidates', 'results'),

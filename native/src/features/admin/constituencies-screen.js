@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, FeedRow, IconButton, PagedList, Screen, SearchField, StatusBadge } from '@/components';
-import { usePagedCall } from '@/lib/query';
+import { useCall, usePagedCall } from '@/lib/query';
 import { importPath } from './checklist';
 import { ADMIN } from './frames';
 
@@ -11,6 +11,8 @@ export function ConstituenciesScreen() {
   const { electionId } = useLocalSearchParams();
   const [q, setQ] = useState('');
   const constituencies = usePagedCall('listConstituencies', { electionId, q });
+
+  const election = useCall('getElection', { electionId });
 
   const row = ({ item: { id, code, name, schedule, winners } }) => (
     <FeedRow
@@ -26,6 +28,7 @@ export function ConstituenciesScreen() {
   return (
     <Screen
       title={t('checklist.constituencies.label')}
+      subtitle={election.data?.title}
       access={ADMIN}
       scroll={false}
       actions={<IconButton icon="upload" label={t('hub.imports')} href={importPath(electionId)} />}
@@ -44,7 +47,10 @@ export function ConstituenciesScreen() {
         empty={{
           icon: 'map',
           title: t(q ? 'noMatch' : 'constituency.none'),
-          text: q ? null : t('addOrImport'),
+          ...(!q && {
+            text: t('addOrImport'),
+            action: { label: t('hub.imports'), href: importPath(electionId) },
+          }),
         }}
       />
     </Screen>

@@ -1,8 +1,8 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { NumberField, TextField } from '@/components';
 import { useCallForm } from '@/lib/form';
-import { FormScreen, Loaded, useAdminCall } from './frames';
+import { FormScreen, Loaded, useFreshCall } from './frames';
 import { ReasonField } from './reason-field';
 import { ScheduleField } from './schedule-field';
 
@@ -18,7 +18,7 @@ function ConstituencyFields({ control }) {
           key={name}
           control={control}
           name={name}
-          label={t(`imports:fields.${name}`)}
+          label={t('optional', { label: t(`imports:fields.${name}`) })}
           hint={name === 'seats' ? t('constituency.seatsHint') : null}
         />
       ))}
@@ -36,11 +36,11 @@ export function NewConstituencyScreen() {
   return (
     <FormScreen
       title={t('constituency.new')}
-      action={t('constituency.add')}
+      action={t('constituency.save')}
       form={form}
       call="addConstituency"
       params={{ electionId }}
-      next={({ id }) => `/admin/constituencies/${id}`}
+      onSaved={({ id }) => router.replace(`/admin/constituencies/${id}`)}
     >
       <TextField
         control={form.control}
@@ -77,7 +77,7 @@ export function EditConstituencyScreen() {
   const { t } = useTranslation('admin');
   const { constituencyId } = useLocalSearchParams();
   return (
-    <Loaded title={t('constituency.edit')} query={useAdminCall('getContest', { constituencyId })}>
+    <Loaded title={t('constituency.edit')} query={useFreshCall('getContest', { constituencyId })}>
       {(contest) => <EditConstituencyForm contest={contest} />}
     </Loaded>
   );

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { MenuGroup, Row, Screen, Stat, StatRow, Table } from '@/components';
 import { DeleteButton } from './delete-button';
-import { ADMIN, Loaded, useAdminCall } from './frames';
+import { ADMIN, Loaded, useFreshCall } from './frames';
 
 const UNKNOWN = '–';
 
@@ -57,7 +57,7 @@ export function ContestScreen() {
   const { t } = useTranslation('admin');
   const { constituencyId } = useLocalSearchParams();
   return (
-    <Loaded title={t('imports:fields.constituency')} query={useAdminCall('getContest', { constituencyId })}>
+    <Loaded title={t('imports:fields.constituency')} query={useFreshCall('getContest', { constituencyId })}>
       {(contest) => <Contest contest={contest} />}
     </Loaded>
   );

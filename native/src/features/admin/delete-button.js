@@ -4,7 +4,7 @@ import { FormError, MenuGroup, Row, toast, useConfirm } from '@/components';
 import { errorMessage } from '@/lib/api';
 import { useAction } from '@/lib/query';
 
-/** Deletes an election or a constituency, after asking why. */
+/** Deletes a record, after asking why. */
 export function DeleteButton({ call, params, label, text, leaveTo }) {
   const { t } = useTranslation('admin');
   const confirm = useConfirm();

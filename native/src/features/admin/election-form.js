@@ -1,11 +1,12 @@
 import { LEVELS } from '@election-platform/contract/election-records';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField, DateField, Section, TextField, useField } from '@/components';
 import { useCallForm } from '@/lib/form';
 import { ElectionPicker } from './election-picker';
-import { FormScreen, Loaded, useAdminCall } from './frames';
+import { FormScreen, Loaded, useFreshCall } from './frames';
 import { ScheduleField } from './schedule-field';
+import { TimeZoneField } from './time-zone-field';
 
 function ElectionFields({ control, children }) {
   const { t } = useTranslation('admin');
@@ -15,14 +16,7 @@ function ElectionFields({ control, children }) {
       <TextField control={control} name="title" label={t('election.title')} hint={t('election.titleHint')} />
       <ChoiceField control={control} name="level" label={t('election.level')} options={levels} />
       <DateField control={control} name="date" label={t('election.date')} />
-      <TextField
-        control={control}
-        name="timeZone"
-        label={t('election.timeZone')}
-        hint={t('election.timeZoneHint')}
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      <TimeZoneField control={control} />
       {children}
       <Section title={t('election.source')}>
         <TextField
@@ -58,7 +52,7 @@ export function NewElectionScreen() {
       action={t('create')}
       form={form}
       call="createElection"
-      next={({ id }) => `/admin/elections/${id}`}
+      onSaved={({ id }) => router.replace(`/admin/elections/${id}`)}
     >
       <ElectionFields control={form.control}>
         <ElectionPicker
@@ -95,7 +89,7 @@ export function EditElectionScreen() {
   const { t } = useTranslation('admin');
   const { electionId } = useLocalSearchParams();
   return (
-    <Loaded title={t('election.edit')} query={useAdminCall('getElectionSetup', { electionId })}>
+    <Loaded title={t('election.edit')} query={useFreshCall('getElectionSetup', { electionId })}>
       {(election) => <EditElectionForm election={election} />}
     </Loaded>
   );

@@ -6,7 +6,7 @@ import { formatAge, formatDay } from '@/lib/format';
 import { useAction } from '@/lib/query';
 import { Checklist, electionSteps, importPath } from './checklist';
 import { DeleteButton } from './delete-button';
-import { ADMIN, Loaded, useAdminCall } from './frames';
+import { ADMIN, Loaded, useFreshCall } from './frames';
 
 function SharedAreasOffer({ election: { id, unusedAreas } }) {
   const { t } = useTranslation('admin', { keyPrefix: 'setup' });
@@ -22,14 +22,6 @@ function SharedAreasOffer({ election: { id, unusedAreas } }) {
       />
     </Callout>
   );
-}
-
-function stepsOf(election) {
-  const { id, status, counts } = election;
-  const steps = electionSteps(election);
-  if (status === 'upcoming') return steps;
-  const href = counts.declared ? `/admin/elections/${id}/constituencies` : importPath(id, 'results');
-  return [steps[0], { key: 'declared', count: counts.declared, href }];
 }
 
 function ElectionSetup({ election, onRefresh }) {
@@ -50,7 +42,7 @@ function ElectionSetup({ election, onRefresh }) {
   return (
     <Screen title={title} subtitle={subtitle} access={ADMIN} footer={footer} onRefresh={onRefresh}>
       {unusedAreas > 0 && !counts.constituencies && <SharedAreasOffer election={election} />}
-      <Checklist title={t(`setup.${status}`)} steps={stepsOf(election)} />
+      <Checklist title={t(`setup.${status}`)} steps={electionSteps(election)} />
       <MenuGroup title={t('setup.undecided')}>
         {undecided.map((seat) => (
           <Row
@@ -109,7 +101,7 @@ function ElectionSetup({ election, onRefresh }) {
 export function ElectionSetupScreen() {
   const { t } = useTranslation('admin');
   const { electionId } = useLocalSearchParams();
-  const setup = useAdminCall('getElectionSetup', { electionId });
+  const setup = useFreshCall('getElectionSetup', { electionId });
   return (
     <Loaded title={t('setup.title')} query={setup}>
       {(election) => <ElectionSetup election={election} onRefresh={setup.refetch} />}

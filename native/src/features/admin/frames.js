@@ -1,35 +1,37 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { goBack, QueryState, Screen, SubmitButton, toast, useLeaveGuard } from '@/components';
 import { useAction, useCall } from '@/lib/query';
 
 export const ADMIN = ['admin'];
 
-/** Reads what an administrator edits. It stays off the disk, so a form never starts from old values. */
-export const useAdminCall = (name, input) => useCall(name, input, { persist: false });
+/** Reads what a form edits. No copy is kept, since saving an old one would undo later changes. */
+export const useFreshCall = (name, input, options) =>
+  useCall(name, input, { persist: false, gcTime: 0, ...options });
 
-/** Shows the screen that `children` makes from a reply, and a waiting screen until there is one. */
-export function Loaded({ title, query, children }) {
-  if (query.data) return children(query.data);
+/** Shows the screen that `children` makes from a reply, and a waiting screen until there is one. A new record is `{}`. */
+export function Loaded({ query, isNew, children, ...screen }) {
+  if (isNew || query.data) return children(isNew ? {} : query.data);
   return (
-    <Screen title={title} access={ADMIN}>
+    <Screen access={ADMIN} {...screen}>
       <QueryState query={query}>{() => null}</QueryState>
     </Screen>
   );
 }
 
-/** A form whose one button sends `call`, with `params` for its path. `next(reply)` names where to go on to. */
-export function FormScreen({ form, call, params, action, next, children, ...screen }) {
+/**
+ * A form whose one button sends `call`, with `params` for its path and whatever `prepare(values)` adds.
+ * It then goes back, unless `onSaved(reply)` leads elsewhere.
+ */
+export function FormScreen({ form, call, params, prepare, action, onSaved, children, ...screen }) {
   const { t } = useTranslation('admin');
   const save = useAction(call);
   const allowLeaving = useLeaveGuard(form.formState.isDirty);
 
-  async function send(input) {
-    const reply = await save.mutateAsync({ ...input, ...params });
+  async function send(input, values) {
+    const reply = await save.mutateAsync({ ...input, ...params, ...(await prepare?.(values)) });
     allowLeaving();
-    if (next) return router.replace(next(reply));
     toast(t('saved'));
-    return goBack();
+    return onSaved ? onSaved(reply) : goBack();
   }
 
   const footer = <SubmitButton form={form} label={action ?? t('save')} onPress={form.submit(send)} />;

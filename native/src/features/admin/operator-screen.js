@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { SwitchField, Text, TextField } from '@/components';
 import { useCallForm } from '@/lib/form';
-import { FormScreen, Loaded, useAdminCall } from './frames';
+import { FormScreen, Loaded, useFreshCall } from './frames';
 
 function OperatorForm({ operator }) {
   const { t } = useTranslation('admin', { keyPrefix: 'operator' });
@@ -26,7 +26,7 @@ function OperatorForm({ operator }) {
 export function OperatorScreen() {
   const { t } = useTranslation('admin');
   return (
-    <Loaded title={t('operator.title')} query={useAdminCall('getAdminOverview')}>
+    <Loaded title={t('operator.title')} query={useFreshCall('getAdminOverview')}>
       {({ operator }) => <OperatorForm operator={operator} />}
     </Loaded>
   );

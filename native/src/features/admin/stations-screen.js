@@ -12,17 +12,20 @@ import {
   useConfirm,
 } from '@/components';
 import { showFailure } from '@/components/show-failure';
+import { useMayDiscard } from '@/components/use-leave-guard';
 import { useAction, usePagedCall } from '@/lib/query';
-import { ADMIN, useAdminCall } from './frames';
+import { importPath } from './checklist';
+import { ADMIN, useFreshCall } from './frames';
 import { StationSheet } from './station-sheet';
 
 export function StationsScreen() {
   const { t } = useTranslation('admin');
   const confirm = useConfirm();
+  const mayDiscard = useMayDiscard();
   const { constituencyId } = useLocalSearchParams();
   const [q, setQ] = useState('');
   const [editing, setEditing] = useState(null);
-  const contest = useAdminCall('getContest', { constituencyId });
+  const contest = useFreshCall('getContest', { constituencyId });
   const stations = usePagedCall('listStations', { constituencyId, q });
   const removal = useAction('deleteStation', {
     onSuccess: () => toast(t('deleted')),
@@ -31,12 +34,7 @@ export function StationsScreen() {
 
   async function close(unsaved) {
     setEditing(null);
-    if (!unsaved) return;
-    const [title, text, action, cancel] = ['title', 'text', 'action', 'stay'].map((key) =>
-      t(`common:leave.${key}`),
-    );
-    if (!(await confirm({ title, text, action, cancel, danger: true })))
-      setEditing({ ...unsaved, id: editing.id });
+    if (unsaved && !(await mayDiscard())) setEditing({ ...unsaved, id: editing.id });
   }
 
   async function remove() {
@@ -66,7 +64,7 @@ export function StationsScreen() {
       subtitle={contest.data?.name}
       access={ADMIN}
       scroll={false}
-      pinned={<SearchField label={t('station.search')} onSearch={setQ} />}
+      pinned={<SearchField label={t('stations:search')} onSearch={setQ} />}
       footer={<Button icon="plus" label={t('station.new')} onPress={() => setEditing({})} />}
     >
       <PagedList
@@ -75,7 +73,10 @@ export function StationsScreen() {
         empty={{
           icon: 'map-pin',
           title: t(q ? 'noMatch' : 'station.none'),
-          text: q ? null : t('addOrImport'),
+          ...(!q && {
+            text: t('addOrImport'),
+            action: { label: t('hub.imports'), href: importPath(contest.data?.electionId ?? '', 'stations') },
+          }),
         }}
       />
       {editing && (

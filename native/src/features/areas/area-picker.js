@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Button, SearchSheet } from '@/components';
 
-/** `onPick` gets an area, or null for "Not listed yet". `selected` is an id or a list of them. */
-export function AreaPicker({ open, onClose, onPick, title, selected, multiple, allowNone }) {
+/** `onPick` gets an area, or null for "Not listed yet". `selected` is an id or a list of them. `setId` keeps to one election's areas. */
+export function AreaPicker({ open, onClose, onPick, title, selected, multiple, allowNone, setId }) {
   const { t } = useTranslation();
   function pick(area) {
     if (!multiple) onClose();
@@ -24,6 +24,7 @@ export function AreaPicker({ open, onClose, onPick, title, selected, multiple, a
       {...{ open, onClose, footer, rowOf }}
       title={title ?? t('areas.choose')}
       call="listAreas"
+      input={{ setId }}
       searchLabel={t('areas.search')}
       empty={{ icon: 'map', title: t('areas.none') }}
       onPick={pick}

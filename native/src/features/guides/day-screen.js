@@ -43,6 +43,7 @@ function MyConstituency({ election, constituency }) {
         open={picking}
         onClose={() => setPicking(false)}
         selected={constituency?.areaId}
+        setId={election.setId}
         onPick={chooseArea}
       />
     </Section>

@@ -1,7 +1,7 @@
 import { IMPORT_FIELDS } from '@election-platform/contract/imports';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChipGroup, Field, MenuGroup, Row } from '@/components';
+import { Callout, ChipGroup, Field, MenuGroup, Row } from '@/components';
 import { formatNumber } from '@/lib/format';
 import { ColumnSheet } from './column-sheet';
 import { StepFrame } from './frame';
@@ -38,6 +38,7 @@ export function ColumnsStep({ job }) {
   }
 
   const missing = names.find((name) => fields[name].required && !sourceOf(name));
+  const nobodyWins = choices.winners === 'column' && sourceOf('votes') && !sourceOf('isWinner');
   const action = {
     label: t('columns.check'),
     disabled: Boolean(missing),
@@ -60,9 +61,10 @@ export function ColumnsStep({ job }) {
           />
         ))}
       </MenuGroup>
-      <Preview table={table} choices={choices} fields={names.filter(sourceOf)} />
-      <WayField job={job} name="matchBy" />
       {target.kind === 'results' && <WayField job={job} name="winners" />}
+      {nobodyWins && <Callout tone="attention" text={t('winners.nobody')} />}
+      <WayField job={job} name="matchBy" />
+      <Preview table={table} choices={choices} fields={names.filter(sourceOf)} />
       <RowFilters job={job} />
       {editing && <ColumnSheet job={job} field={editing} onClose={() => setEditing(null)} />}
     </StepFrame>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChoiceRow, Field, MenuGroup } from '@/components';
 import { ElectionPicker } from '@/features/admin/election-picker';
+import { useFreshCall } from '@/features/admin/frames';
 import { StepFrame } from './frame';
 
 const ICONS = { constituencies: 'map', results: 'users', stations: 'map-pin' };
@@ -10,19 +11,23 @@ const ICONS = { constituencies: 'map', results: 'users', stations: 'map-pin' };
 export function FileStep({ job }) {
   const { t } = useTranslation('imports');
   const { target, setTarget, pickFile } = job;
+  const { electionId, kind: chosenKind } = target;
+  const setup = useFreshCall('getElectionSetup', { electionId }, { enabled: Boolean(electionId) }).data;
+  const tooEarly =
+    chosenKind !== 'constituencies' && setup?.counts.constituencies === 0 && !setup.unusedAreas;
   const action = {
     icon: 'upload',
     label: t('file.choose'),
-    disabled: !target.electionId,
-    reason: t('file.electionFirst'),
+    disabled: !electionId || tooEarly,
+    reason: t(electionId ? 'file.constituenciesFirst' : 'file.electionFirst'),
     onPress: pickFile,
   };
   return (
     <StepFrame job={job} instruction={t('file.instruction')} action={action}>
       <ElectionPicker
         label={t('file.election')}
-        value={target.electionId}
-        onChange={(electionId) => setTarget({ ...target, electionId })}
+        value={electionId}
+        onChange={(id) => setTarget({ ...target, electionId: id })}
       />
       <Field label={t('file.kind')} hint={t('file.formats')}>
         <View role="radiogroup" aria-label={t('file.kind')}>
@@ -33,7 +38,7 @@ export function FileStep({ job }) {
                 icon={ICONS[kind]}
                 label={t(`kinds.${kind}.label`)}
                 hint={t(`kinds.${kind}.hint`)}
-                checked={kind === target.kind}
+                checked={kind === chosenKind}
                 onPress={() => setTarget({ ...target, kind })}
               />
             ))}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Section, Text, Toggle, useConfirm } from '@/components';
+import { Button, MenuGroup, Row, Section, Text, Toggle, useConfirm } from '@/components';
 import { showFailure } from '@/components/show-failure';
 import { AreaPicker } from '@/features/areas/area-picker';
 import { useAction } from '@/lib/query';
@@ -32,8 +32,8 @@ export function CandidacyEditor({ profile: { id: profileId, candidacies } }) {
     <Section title={t('candidacy.title')}>
       <Text tone="muted">{t('candidacy.hint')}</Text>
       {candidacies.map((candidacy) => (
-        <Card key={candidacy.id}>
-          <Text variant="strong">{candidacy.constituencyName}</Text>
+        <MenuGroup key={candidacy.id}>
+          <Row icon="map-pin" label={candidacy.constituencyName} />
           <Toggle
             label={t('holdsOffice')}
             value={candidacy.holdsOffice}
@@ -41,8 +41,8 @@ export function CandidacyEditor({ profile: { id: profileId, candidacies } }) {
               link.mutate({ profileId, constituencyId: candidacy.constituencyId, holdsOffice })
             }
           />
-          <Button small variant="quiet" label={t('candidacy.end')} onPress={() => askToEnd(candidacy)} />
-        </Card>
+          <Row tone="danger" icon="x-circle" label={t('candidacy.end')} onPress={() => askToEnd(candidacy)} />
+        </MenuGroup>
       ))}
       <Button variant="secondary" icon="plus" label={t('candidacy.add')} onPress={() => setPicking(true)} />
       <AreaPicker

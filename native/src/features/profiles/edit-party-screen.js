@@ -1,31 +1,28 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { goBack, PhotosField, TextField } from '@/components';
+import { PhotosField, TextField } from '@/components';
+import { DeleteButton } from '@/features/admin/delete-button';
+import { FormScreen, Loaded, useFreshCall } from '@/features/admin/frames';
 import { useCallForm } from '@/lib/form';
-import { useCall } from '@/lib/query';
-import { Editor, FRESH, Loaded, pictureValue } from './editor';
+import { ColourField } from './colour-field';
+import { pictureValue, sendingPictureAs } from './picture';
 
-function PartyForm({ party: { id: partyId, name = '', shortName, colour, bio = '', symbolUrl }, ...screen }) {
+function PartyForm({ party, ...screen }) {
   const { t } = useTranslation('profiles');
+  const { id: partyId, name = '', shortName, colour, bio = '', symbolUrl, contests } = party;
   const call = partyId ? 'updateParty' : 'createParty';
   const form = useCallForm(call, {
     defaultValues: { name, shortName, colour, bio, picture: pictureValue(symbolUrl) },
   });
   const { control } = form;
-  const typed = useWatch({ control, name: 'colour' });
-  const swatch = /^#[0-9a-f]{6}$/i.test(typed) && (
-    <View className="mr-3 h-7 w-7 rounded-full" style={{ backgroundColor: typed }} />
-  );
   return (
-    <Editor
+    <FormScreen
       {...screen}
       form={form}
       call={call}
-      extra={{ partyId }}
-      pictureField="symbolUrl"
-      onSaved={() => goBack()}
+      params={{ partyId }}
+      prepare={sendingPictureAs('symbolUrl')}
+      action={partyId ? undefined : t('parties.save')}
     >
       <TextField control={control} name="name" label={t('form.name')} />
       <TextField
@@ -34,17 +31,19 @@ function PartyForm({ party: { id: partyId, name = '', shortName, colour, bio = '
         label={t('form.shortName')}
         hint={t('form.shortNameHint')}
       />
-      <TextField
-        control={control}
-        name="colour"
-        label={t('form.colour')}
-        hint={t('form.colourHint')}
-        autoCapitalize="none"
-        right={swatch}
-      />
+      <ColourField control={control} name="colour" />
       <PhotosField control={control} name="picture" label={t('form.symbol')} max={1} />
       <TextField control={control} name="bio" label={t('about')} multiline maxLength={4000} />
-    </Editor>
+      {contests?.length === 0 && (
+        <DeleteButton
+          call="deleteParty"
+          params={{ partyId }}
+          label={t('parties.delete')}
+          text={t('parties.deleteText')}
+          leaveTo="/admin/parties"
+        />
+      )}
+    </FormScreen>
   );
 }
 
@@ -52,9 +51,9 @@ export function EditPartyScreen() {
   const { t } = useTranslation('profiles');
   const { id: partyId } = useLocalSearchParams();
   const isNew = partyId === 'new';
-  const screen = { title: t(isNew ? 'parties.add' : 'parties.edit'), access: ['admin'] };
+  const screen = { title: t(isNew ? 'parties.add' : 'parties.edit') };
   return (
-    <Loaded {...screen} isNew={isNew} query={useCall('getParty', { partyId }, { ...FRESH, enabled: !isNew })}>
+    <Loaded {...screen} isNew={isNew} query={useFreshCall('getParty', { partyId }, { enabled: !isNew })}>
       {(party) => <PartyForm {...screen} party={party} />}
     </Loaded>
   );

@@ -1,10 +1,11 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Callout, goBack, TextField } from '@/components';
+import { DeleteButton } from '@/features/admin/delete-button';
+import { FormScreen, Loaded, useFreshCall } from '@/features/admin/frames';
 import { useCallForm } from '@/lib/form';
-import { useCall } from '@/lib/query';
 import { CandidacyEditor } from './candidacy-editor';
-import { Editor, FRESH, Loaded } from './editor';
+import { sendingPictureAs } from './picture';
 import { ProfileFields, profileValues } from './profile-fields';
 
 function ProfileForm({ profile, ...screen }) {
@@ -17,19 +18,29 @@ function ProfileForm({ profile, ...screen }) {
   // A new profile stays open, since its candidacies come next.
   const onSaved = ({ id }) => (profile.id ? goBack() : router.replace(`/admin/profiles/${id}`));
   return (
-    <Editor
+    <FormScreen
       {...screen}
       form={form}
       call={call}
-      extra={{ profileId: profile.id }}
-      pictureField="photoUrl"
+      action={profile.id ? undefined : t('people.save')}
+      params={{ profileId: profile.id }}
+      prepare={sendingPictureAs('photoUrl')}
       onSaved={onSaved}
     >
       <TextField control={form.control} name="name" label={t('form.name')} />
       <ProfileFields control={form.control} profile={profile} withWords={withWords} />
       {!withWords && <Callout text={t('form.ownWords')} />}
       {profile.id && <CandidacyEditor profile={profile} />}
-    </Editor>
+      {profile.id && !profile.userId && profile.contests.length === 0 && (
+        <DeleteButton
+          call="deleteProfile"
+          params={{ profileId: profile.id }}
+          label={t('people.delete')}
+          text={t('people.deleteText')}
+          leaveTo="/admin/profiles"
+        />
+      )}
+    </FormScreen>
   );
 }
 
@@ -37,13 +48,9 @@ export function EditProfileScreen() {
   const { t } = useTranslation('profiles');
   const { id: profileId } = useLocalSearchParams();
   const isNew = profileId === 'new';
-  const screen = { title: t(isNew ? 'people.add' : 'people.edit'), access: ['admin'] };
+  const screen = { title: t(isNew ? 'people.add' : 'people.edit') };
   return (
-    <Loaded
-      {...screen}
-      isNew={isNew}
-      query={useCall('getProfile', { profileId }, { ...FRESH, enabled: !isNew })}
-    >
+    <Loaded {...screen} isNew={isNew} query={useFreshCall('getProfile', { profileId }, { enabled: !isNew })}>
       {(profile) => <ProfileForm {...screen} key={profileId} profile={profile} />}
     </Loaded>
   );

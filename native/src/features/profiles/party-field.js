@@ -1,28 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ChoiceRow,
-  Field,
-  MenuGroup,
-  PickerBox,
-  QueryState,
-  SearchField,
-  Sheet,
-  useField,
-} from '@/components';
-import { useCall } from '@/lib/query';
+import { Button, Field, PickerBox, SearchSheet, useField } from '@/components';
 
 export function PartyField({ control, name, partyName }) {
   const { t } = useTranslation('profiles');
   const { value, onChange, error } = useField({ control, name });
   const [open, setOpen] = useState(false);
-  const [q, setSearch] = useState('');
   const [shownName, setShownName] = useState(partyName);
-  const parties = useCall('listParties', { q: q || undefined, limit: 30 }, { enabled: open });
 
   function pick(party) {
-    onChange(party.id);
-    setShownName(party.name);
+    onChange(party?.id ?? null);
+    setShownName(party?.name);
     setOpen(false);
   }
 
@@ -34,23 +22,17 @@ export function PartyField({ control, name, partyName }) {
         error={error}
         onPress={() => setOpen(true)}
       />
-      <Sheet open={open} onClose={() => setOpen(false)} title={t('party')}>
-        <SearchField label={t('search')} initial={q} onSearch={setSearch} />
-        <QueryState query={parties}>
-          {({ items }) => (
-            <MenuGroup>
-              {[{ id: null, name: t('noParty') }, ...items].map((party) => (
-                <ChoiceRow
-                  key={String(party.id)}
-                  label={party.name}
-                  checked={party.id === value}
-                  onPress={() => pick(party)}
-                />
-              ))}
-            </MenuGroup>
-          )}
-        </QueryState>
-      </Sheet>
+      <SearchSheet
+        open={open}
+        onClose={() => setOpen(false)}
+        title={t('party')}
+        call="listParties"
+        searchLabel={t('search')}
+        empty={{ icon: 'users', title: t('parties.none') }}
+        rowOf={(party) => ({ label: party.name, checked: party.id === value })}
+        onPick={pick}
+        footer={<Button variant="secondary" label={t('noParty')} onPress={() => pick(null)} />}
+      />
     </Field>
   );
 }

@@ -2,7 +2,7 @@ import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, IconButton, NumberField, PhotosField, Section, TextField } from '@/components';
-import { pictureValue } from './editor';
+import { pictureValue } from './picture';
 import { PartyField } from './party-field';
 
 export function profileValues(

@@ -10,10 +10,12 @@ const SMALLEST_STEP = 0.125;
 function snapped([west, south, east, north]) {
   const step = Math.max(SMALLEST_STEP, 2 ** Math.floor(Math.log2(east - west) - 1));
   const down = (value, limit) => Math.max(-limit, Math.min(limit, Math.floor(value / step) * step));
+  // A view across the 180th meridian takes its whole band of latitude.
+  const wraps = west < -180 || east > 180;
   return {
-    west: down(west, 180),
+    west: wraps ? -180 : down(west, 180),
     south: down(south, 90),
-    east: down(east + step, 180),
+    east: wraps ? 180 : down(east + step, 180),
     north: down(north + step, 90),
   };
 }

@@ -17,6 +17,7 @@ import {
   useLeaveGuard,
 } from '@/components';
 import { showFailure } from '@/components/show-failure';
+import { useMayDiscard } from '@/components/use-leave-guard';
 import { useCallForm } from '@/lib/form';
 import { useAction, useCall } from '@/lib/query';
 import { whenOf } from '../dates-screen';
@@ -26,6 +27,7 @@ const SUGGESTIONS = ['register', 'postal', 'nominations', 'early', 'results'];
 function KeyDateForm({ election, keyDate, onDone }) {
   const { t } = useTranslation('guides');
   const confirm = useConfirm();
+  const mayDiscard = useMayDiscard();
   const { id: keyDateId, title = '', date = null, time, note } = keyDate;
   const call = keyDateId ? 'updateKeyDate' : 'addKeyDate';
   const form = useCallForm(call, {
@@ -50,13 +52,7 @@ function KeyDateForm({ election, keyDate, onDone }) {
   }
 
   async function close() {
-    const question = {
-      title: t('common:leave.title'),
-      text: t('common:leave.text'),
-      action: t('common:leave.action'),
-      cancel: t('common:leave.stay'),
-    };
-    if (!isDirty || (await confirm({ ...question, danger: true }))) onDone();
+    if (!isDirty || (await mayDiscard())) onDone();
   }
 
   const suggest = (label) => form.setValue('title', label, { shouldDirty: true, shouldValidate: true });
@@ -64,7 +60,6 @@ function KeyDateForm({ election, keyDate, onDone }) {
     <SubmitButton
       form={form}
       label={t('datesEditor.save')}
-
       onPress={form.submit((input) => save.mutateAsync(input))}
     />
   );
@@ -138,7 +133,7 @@ export function DatesEditorScreen() {
       <Callout text={t('datesEditor.intro')} />
       <QueryState query={query}>{({ items }) => <MenuGroup>{items.map(rowOf)}</MenuGroup>}</QueryState>
       <MenuGroup>
-        <Row icon="eye" label={t('editor.seePublic')} href={`/vote/dates?electionId=${electionId}`} />
+        <Row icon="eye" label={t('admin:seePublic')} href={`/vote/dates?electionId=${electionId}`} />
       </MenuGroup>
     </Screen>
   );

@@ -93,7 +93,7 @@ function Outline({ election, parts }) {
           hint={t('editor.copyHint')}
           onPress={() => setCopying(true)}
         />
-        <Row icon="eye" label={t('editor.seePublic')} href={`/vote?electionId=${election.id}`} />
+        <Row icon="eye" label={t('admin:seePublic')} href={`/vote?electionId=${election.id}`} />
       </MenuGroup>
       {Object.entries(TOPIC_GROUPS).map(([group, topics]) => (
         <MenuGroup key={group} title={t(`group.${group}`)}>
