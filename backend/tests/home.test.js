@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 import { DAY } from '@election-platform/contract/limits';
 import { filedComplaint } from './support/complaints.js';
 import { startTestServer } from './support/server.js';
-import { emptyTeam } from './support/teams.js';
+import { emptyTeam, smallTeam } from './support/teams.js';
 
 const server = await startTestServer();
 after(server.close);
@@ -63,4 +63,24 @@ test('Home tells a candidate without members to add one, and only an administrat
   const { needsTeam, waitingRoleRequests } = await owner.getHome();
   assert.deepEqual([needsTeam, waitingRoleRequests], [false, 0]);
   assert.equal((await (await server.admin()).getHome()).waitingRoleRequests, 1);
+});
+
+test('one request gives each person what the six calls around every screen would', async () => {
+  const { teamId, lead, worker } = await smallTeam(server);
+  await lead.assignTasks({ teamId, title: 'Canvass', assigneeIds: [worker.memberId] });
+  await worker.createReport({ teamId, type: 'emergency', text: 'A crowd is blocking the door' });
+  assert.deepEqual(titles((await worker.getShell()).tasks.items), ['Canvass']);
+  assert.equal((await lead.getShell()).emergencies.count, 1);
+
+  await (await server.admin()).saveOperator({ name: 'Open Verrin', isAuthority: false });
+  for (const person of [lead, worker, await server.person()]) {
+    assert.deepEqual(await person.getShell(), {
+      user: await person.getMe(),
+      unreadCount: (await person.countUnread()).count,
+      operator: await person.getOperator(),
+      teams: await person.listTeams(),
+      emergencies: await person.listEmergencies(),
+      tasks: await person.listTasks({ limit: 100 }),
+    });
+  }
 });

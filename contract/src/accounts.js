@@ -40,7 +40,7 @@ const deviceKey = optional(id).describe(
 );
 const grantedRole = z.enum(GRANTED_ROLES);
 
-const User = z.object({
+export const User = z.object({
   id,
   name: z.string(),
   phone: z.string().nullable(),

@@ -18,6 +18,7 @@ import * as officialData from './official-data.js';
 import * as profiles from './profiles.js';
 import * as reports from './reports.js';
 import * as roleRequests from './role-requests.js';
+import * as shell from './shell.js';
 import * as surveys from './surveys.js';
 import * as tasks from './tasks.js';
 import * as teams from './teams.js';
@@ -45,6 +46,7 @@ export const features = {
   profiles,
   reports,
   roleRequests,
+  shell,
   surveys,
   tasks,
   teams,

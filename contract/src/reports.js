@@ -66,7 +66,7 @@ const ReportDetail = Report.extend({
   viewer: z.object({ isSender: z.boolean(), mayTake: z.boolean(), escalatesTo: name }),
 });
 
-const Emergencies = z.object({ items: z.array(Report), count: z.int() });
+export const Emergencies = z.object({ items: z.array(Report), count: z.int() });
 const Progress = z.object({ name, todo: z.int(), doing: z.int(), blocked: z.int(), done: z.int() });
 
 const filters = {

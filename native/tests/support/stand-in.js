@@ -10,6 +10,15 @@ export function resetStandIn() {
     let fixture;
     standIn[name] = jest.fn(async () => (fixture ??= fixtureFor(output)));
   }
+  // As on the server, the shell repeats what the calls for its parts answer.
+  standIn.getShell.mockImplementation(async (...request) => ({
+    user: await standIn.getMe(...request),
+    unreadCount: (await standIn.countUnread(...request)).count,
+    operator: await standIn.getOperator(...request),
+    teams: await standIn.listTeams(...request),
+    emergencies: await standIn.listEmergencies(...request),
+    tasks: await standIn.listTasks(...request),
+  }));
 }
 
 /** Any error of the contract, to reject with: `standIn.supportComplaint.mockRejectedValue(refusal('not_allowed'))`. */

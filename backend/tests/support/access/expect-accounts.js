@@ -31,7 +31,7 @@ export const accountCalls = {
   ],
   setUpAdmin: [[], () => ({ ...newAccount(), code: 'a guess' })],
   logout: [SIGNED_IN, {}, { endsSession: true }],
-  ...each(SIGNED_IN, 'getMe exportMe listBlocks listModerationNotices listMyRoleRequests'),
+  ...each(SIGNED_IN, 'getMe getShell exportMe listBlocks listModerationNotices listMyRoleRequests'),
   updateMe: [ACTIVE, { birthYear: 1980, gender: 'other', themes: ['health'] }],
   changeContacts: [ACTIVE, (_scene, { user }) => ({ email: user.email, phone: user.phone, password })],
   makeRecoveryCode: [SIGNED_IN, { password }],

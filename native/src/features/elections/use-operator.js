@@ -1,4 +1,10 @@
 import { HOUR } from '@election-platform/contract/limits';
-import { useCall } from '@/lib/query';
+import { useCall, useShell } from '@/lib/query';
+import { useUserId } from '@/lib/session';
 
-export const useOperator = () => useCall('getOperator', {}, { staleTime: HOUR }).data;
+export function useOperator() {
+  const signedIn = Boolean(useUserId());
+  const inShell = useShell('operator').data;
+  const forVisitor = useCall('getOperator', {}, { staleTime: HOUR, enabled: !signedIn }).data;
+  return inShell ?? forVisitor;
+}

@@ -1,3 +1,3 @@
-import { useCall } from '@/lib/query';
+import { useShell } from '@/lib/query';
 
-export const useUnreadCount = () => useCall('countUnread').data?.count ?? 0;
+export const useUnreadCount = () => useShell('unreadCount').data ?? 0;

@@ -1,10 +1,8 @@
-import { MINUTE } from '@election-platform/contract/limits';
 import { usePathname } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Tappable, Text } from '@/components';
-import { useMyTeams } from '@/features/teams/use-my-teams';
-import { useCall } from '@/lib/query';
+import { useShell } from '@/lib/query';
 import { useUnsentReports } from './use-unsent-reports';
 
 function Banner({ reportId, title, text }) {
@@ -33,12 +31,10 @@ function Banner({ reportId, title, text }) {
 export function EmergencyBanner() {
   const { t } = useTranslation('reports');
   const pathname = usePathname();
-  const enabled = useMyTeams().data?.items.length > 0;
-  // Some networks block sockets, so this also asks on its own.
-  const { data } = useCall('listEmergencies', {}, { enabled, refetchInterval: MINUTE });
+  const { data } = useShell('emergencies');
   const isElsewhere = ({ id }) => pathname !== `/reports/${id}`;
   const unsent = useUnsentReports({ type: 'emergency' }).find(isElsewhere);
-  const waiting = enabled ? (data?.items.filter(isElsewhere) ?? []) : [];
+  const waiting = data?.items.filter(isElsewhere) ?? [];
   const [newest] = waiting;
   const count = newest && data.count - (data.items.length - waiting.length);
 

@@ -3,7 +3,6 @@ import { Tabs } from 'expo-router/js-tabs';
 import { Platform, View } from 'react-native';
 import { AboveTabBar } from '@/components';
 import { useShowsWelcome } from '@/features/accounts/use-shows-welcome';
-import { useOfflineTasks } from '@/features/tasks/use-offline-tasks';
 import { useIsWide } from '@/lib/theme';
 import { TabBar } from './tab-bar';
 
@@ -18,7 +17,6 @@ const inScene = ({ children }) => <TabScene>{children}</TabScene>;
 export function TabsLayout() {
   const wide = useIsWide();
   const welcome = useShowsWelcome();
-  useOfflineTasks();
   return (
     <AboveTabBar value={!wide}>
       <Tabs

@@ -1,4 +1,4 @@
-import { useCall } from '@/lib/query';
+import { useShell } from '@/lib/query';
 
 /** The teams that the user owns or belongs to, each with their `role` in it. */
-export const useMyTeams = () => useCall('listTeams');
+export const useMyTeams = () => useShell('teams');

@@ -1,0 +1,1 @@
+export { getShell } from '../services/home/shell.js';
