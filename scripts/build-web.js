@@ -5,7 +5,8 @@ import { existsSync, readdirSync, readFileSync, renameSync, rmSync, statSync, wr
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
 
 const root = fileURLToPath(new URL('..', import.meta.url));
 const native = path.join(root, 'native');
@@ -14,6 +15,7 @@ const staging = path.join(native, '.expo', 'web-build');
 const STAMP = '.sources';
 const SOURCES = [
   'package-lock.json',
+  'scripts/build-web.js',
   'contract/src',
   'native/src',
   'native/assets',
@@ -51,38 +53,56 @@ function exportWeb() {
   if (status !== 0) process.exit(status ?? 1);
 }
 
-function compress(file) {
-  const bytes = readFileSync(file);
-  writeFileSync(`${file}.gz`, gzipSync(bytes));
-  writeFileSync(`${file}.br`, brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } }));
+const addressOf = (file) => `/${path.relative(staging, file).replaceAll(path.sep, '/')}`;
+const built = (pattern) =>
+  filesUnder(staging)
+    .map(addressOf)
+    .filter((address) => pattern.test(address));
+
+function rewrite(name, change) {
+  const file = path.join(staging, name);
+  writeFileSync(file, change(readFileSync(file, 'utf8')));
+}
+
+// Every screen needs the layouts, which would otherwise cost a round trip after the entry has run.
+function loadLayoutsWithPage() {
+  const scripts = built(/\/_layout-\w+\.js$/).map((address) => `<script src="${address}" defer></script>`);
+  rewrite('index.html', (html) => html.replace(/(?=<script src="[^"]*\/entry-)/, scripts.join('')));
 }
 
 function fillServiceWorker(version) {
-  const worker = path.join(staging, 'sw.js');
-  const files = filesUnder(staging)
-    .filter((file) => file !== worker && /\.(html|js|css|ttf|png)$/.test(file))
-    .map((file) => `/${path.relative(staging, file).replaceAll(path.sep, '/')}`);
-  writeFileSync(
-    worker,
-    readFileSync(worker, 'utf8').replace('self.BUILD', JSON.stringify({ version, files })),
-  );
+  const page = readFileSync(path.join(staging, 'index.html'), 'utf8');
+  const files = built(/^\/(_expo|assets)\//);
+  const core = files.filter((file) => page.includes(file) || /\/(Feather|inter-latin|logo)\./.test(file));
+  const rest = files.filter((file) => !core.includes(file));
+  const screens = rest.filter((file) => file.endsWith('.js'));
+  const extras = rest.filter((file) => file.endsWith('.woff2'));
+  rewrite('sw.js', (code) => code.replace('self.BUILD', JSON.stringify({ version, core, screens, extras })));
 }
 
-function build() {
+async function compress(address) {
+  const file = path.join(staging, address);
+  const bytes = readFileSync(file);
+  // 11 takes twice as long to save another 2%.
+  const params = { [constants.BROTLI_PARAM_QUALITY]: 10 };
+  writeFileSync(`${file}.gz`, await promisify(gzip)(bytes));
+  writeFileSync(`${file}.br`, await promisify(brotliCompress)(bytes, { params }));
+}
+
+async function build() {
   const sources = fingerprint();
   const stamp = path.join(dist, STAMP);
   if (existsSync(stamp) && readFileSync(stamp, 'utf8') === sources) return;
 
   console.log('Building the web app. The first build takes a minute or two.');
   exportWeb();
+  loadLayoutsWithPage();
   fillServiceWorker(sources);
-  filesUnder(staging)
-    .filter((file) => /\.(js|css|ttf)$/.test(file))
-    .forEach(compress);
+  await Promise.all(built(/\.(js|css|ttf)$/).map(compress));
   writeFileSync(path.join(staging, STAMP), sources);
   // The old build stays in place until the new one is whole.
   rmSync(dist, { recursive: true, force: true });
   renameSync(staging, dist);
 }
 
-if (!process.env.SKIP_WEB_BUILD) build();
+if (!process.env.SKIP_WEB_BUILD) await build();

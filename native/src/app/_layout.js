@@ -1,5 +1,25 @@
 import '../../global.css';
 import '@/lib/i18n';
+import { keepAppOffline } from '@/lib/offline-shell';
 
 export { CrashScreen as ErrorBoundary } from '@/features/shell/crash-screen';
 export { RootLayout as default } from '@/features/shell/root-layout';
+
+// These work offline even in a browser that saves data.
+keepAppOffline([
+  () => import('./(tabs)/index'),
+  () => import('./(tabs)/elections'),
+  () => import('./(tabs)/alerts'),
+  () => import('./(tabs)/menu'),
+  () => import('./reports/new'),
+  () => import('./reports/[reportId]'),
+  () => import('./complaints/new'),
+  () => import('./complaints/[id]/index'),
+  () => import('./complaints/index'),
+  () => import('./outbox'),
+  () => import('./tasks/index'),
+  () => import('./tasks/[taskId]/index'),
+  () => import('./vote/index'),
+  () => import('./vote/day'),
+  () => import('./vote/[topic]'),
+]);

@@ -1,21 +1,24 @@
+import { MINUTE } from '@election-platform/contract/limits';
 import { useEffect } from 'react';
 import { watchConnection } from './connection';
 import { reportCrash, startCrashReports } from './crash';
 import { forgetCachedFiles } from './files/device-files';
-import { keepAppOffline } from './offline-shell';
 import { onOtherTabChange } from './other-tabs';
 import { startOutbox } from './outbox/sender';
 import { startPush } from './push';
-import { QueryProvider, useCall } from './query';
+import { QueryProvider, useShell } from './query';
 import { onUserChange, restoreSession, setUser } from './session';
 import { startSocket } from './socket';
 
 // Roles change on the server, so the saved account is refreshed with everything else.
 function FreshAccount() {
-  const { data: user } = useCall('getMe', {}, { persist: false });
+  // Some networks block sockets, and an emergency must still arrive.
+  const refetchInterval = ({ state }) => state.data?.teams.items.length > 0 && MINUTE;
+  const { data: user, isFetchedAfterMount, isSuccess } = useShell('user', { refetchInterval });
+  const isFresh = isFetchedAfterMount && isSuccess;
   useEffect(() => {
-    if (user) setUser(user);
-  }, [user]);
+    if (user && isFresh) setUser(user);
+  }, [user, isFresh]);
   return null;
 }
 
@@ -24,7 +27,6 @@ export function DataProvider({ children }) {
   useEffect(() => {
     startCrashReports();
     watchConnection();
-    keepAppOffline();
     const stops = [
       startOutbox(),
       startSocket(),

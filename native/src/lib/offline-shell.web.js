@@ -1,7 +1,17 @@
 // The first screen gets the connection to itself before the rest of the app is fetched.
 const HEAD_START = 1500;
 
-/** Browsers allow this only over HTTPS or on localhost. */
-export function keepAppOffline() {
-  if (!__DEV__) setTimeout(() => navigator.serviceWorker?.register('/sw.js').catch(() => {}), HEAD_START);
+async function stockUp(everydayScreens) {
+  for (const load of everydayScreens) await load().catch(() => {});
+  // Browsers allow this only over HTTPS or on localhost.
+  const registration = await navigator.serviceWorker?.register('/sw.js').catch(() => {});
+  registration?.active?.postMessage('keep the rest');
+}
+
+/** Loads the everyday screens, so that they open at once, and then has the service worker keep the app. */
+export function keepAppOffline(everydayScreens) {
+  if (__DEV__) return;
+  const soon = () => setTimeout(() => stockUp(everydayScreens), HEAD_START);
+  soon();
+  window.addEventListener('online', soon);
 }

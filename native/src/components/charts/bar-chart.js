@@ -1,8 +1,8 @@
-import { BarChart as Bars } from 'react-native-gifted-charts';
 import { useColors } from '@/lib/theme';
 import { useColored } from './colors';
 import { sumOf, useSeriesColumns, useValueColumns } from './columns';
 import { Frame } from './frame';
+import { Bars } from './library';
 import { Plot, PLOT_HEIGHT } from './plot';
 
 const WIDEST_BAR = 44;

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
-import { PieChart } from 'react-native-gifted-charts';
 import { useColors } from '@/lib/theme';
 import { Text } from '../text';
 import { useColored } from './colors';
 import { sumOf, useValueColumns } from './columns';
 import { Frame } from './frame';
+import { Slices } from './library';
 
 const RADIUS = 88;
 const HOLE = 58;
@@ -17,7 +17,7 @@ export function DonutChart({ label, table = true, centre, ...figures }) {
   const slices = rows.filter((row) => row.value > 0).map(({ value, color }) => ({ value, color }));
   const draw = () => (
     <View className="items-center justify-center">
-      <PieChart
+      <Slices
         donut
         data={slices.length ? slices : [{ value: 1, color: colors.disabled }]}
         radius={RADIUS}

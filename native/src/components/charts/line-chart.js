@@ -1,7 +1,7 @@
-import { LineChart as Lines } from 'react-native-gifted-charts';
 import { useColored } from './colors';
 import { useSeriesColumns } from './columns';
 import { Frame } from './frame';
+import { Lines } from './library';
 import { Plot, PLOT_HEIGHT } from './plot';
 
 /** `series` are `{ key, label, color? }`, and each row, oldest first, holds its `label` and a number under each key. */

@@ -1,2 +1,4 @@
+import { onDemand } from '../on-demand';
+
 // react-native-maps throws as soon as a browser loads it.
-export { SvgMap as Engine } from './svg-map';
+export const Engine = onDemand(async () => (await import('./svg-map')).SvgMap);

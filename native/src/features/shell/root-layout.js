@@ -1,13 +1,8 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import Feather from '@expo/vector-icons/Feather';
-import { FontDisplay, useFonts } from 'expo-font';
 import { Stack, ThemeProvider } from 'expo-router';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { Banners, ConfirmHost, ToastHost } from '@/components';
 import { useShowsWelcome } from '@/features/accounts/use-shows-welcome';
 import { forgetPlanOnSignOut } from '@/features/elections/voter-plan';
@@ -21,25 +16,18 @@ import { Chooser } from './chooser';
 import { GlobalBanners } from './global-banners';
 import { SideRail } from './side-rail';
 import { useAppearance } from './use-appearance';
+import { useFontsReady } from './use-fonts-ready';
 import { useSignInOnExpiry } from './use-sign-in-on-expiry';
 
 preventAutoHideAsync();
 
-const face = (uri) => (Platform.OS === 'web' ? { uri, display: FontDisplay.SWAP } : uri);
-const FONTS = {
-  ...Feather.font,
-  Inter_400Regular: face(Inter_400Regular),
-  Inter_600SemiBold: face(Inter_600SemiBold),
-  Inter_700Bold: face(Inter_700Bold),
-};
 const BANNERS = <GlobalBanners />;
 
 function useReady() {
-  const [fontsLoaded, fontError] = useFonts(FONTS);
+  const fontsReady = useFontsReady();
   const sessionKnown = useSession((session) => session.ready);
   const themeKnown = usePreferences((preferences) => preferences.ready);
-  // A browser on a weak signal shows text at once and swaps the font in.
-  const ready = sessionKnown && themeKnown && (Platform.OS === 'web' || fontsLoaded || Boolean(fontError));
+  const ready = sessionKnown && themeKnown && fontsReady;
 
   useEffect(() => {
     loadPreferences();
