@@ -49,7 +49,7 @@ export function schemaFor(db, engine) {
       builder = builder.addColumn(columnName, typeOf(column), (added) => describeColumn(added, column));
     }
     if (primaryKey) builder = builder.addPrimaryKeyConstraint(`${name}_key`, primaryKey);
-    // Rows of a link table are small, so SQLite keeps them in the key's own tree.
+    // SQLite then keeps the rows in the key's own tree, which suits small rows and spares a search.
     if (primaryKey && engine === 'sqlite') builder = builder.modifyEnd(sql`without rowid`);
     await builder.execute();
     for (const fields of unique) await index(name, fields, { unique: true });

@@ -41,5 +41,9 @@ export async function up({ table }) {
   // An id is the hash of a code that a server without an administrator printed.
   await table('setupCodes', { id: key });
   // A session's id is the hash of its token.
-  await table('sessions', { id: key, userId: partOf('users'), createdAt: time }, { indexes: [['userId']] });
+  await table(
+    'sessions',
+    { id: text, userId: partOf('users'), createdAt: time },
+    { primaryKey: ['id'], indexes: [['userId']] },
+  );
 }

@@ -59,6 +59,10 @@ export async function up({ table, index }) {
     await index('complaints', columns, { name: `complaints_by_${sort}` });
     await index('complaints', ['areaId', ...columns], { name: `complaints_in_area_by_${sort}` });
   }
+  await index('complaints', ['areaId', 'createdAt', 'id', 'supportCount', ...filters], {
+    name: 'petitions_in_area',
+    where: '"promotedAt" is not null',
+  });
 
   await table('supports', { ...person, isResident: flag, muted: flag, createdAt: time }, oneEach);
   // `day` counts days since 1970 in UTC. `trending` is 1 while the day is part of `trendCount`.

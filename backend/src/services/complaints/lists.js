@@ -6,7 +6,7 @@ import { holding, NEWEST_HOLDERS, newestHolders } from '../../platform/search.js
 import { findArea } from '../areas/areas.js';
 import { readerOf, withoutBlocked } from '../moderation/blocks.js';
 import { planComplaintSearch, planNewestComplaintSearch } from './search.js';
-import { viewsOfComplaints } from './views.js';
+import { SHOWN_COLUMNS, viewsOfComplaints } from './views.js';
 
 const RANKED_BY = { newest: [], trending: ['trendCount'], supported: ['supportCount'] };
 const AUTHORSHIP = { id: 'complaints.id', authorId: 'complaints.authorId', hideName: 'complaints.hideName' };
@@ -42,7 +42,7 @@ function filtered(q, { reader, scope, areaId, status, category, located }) {
 }
 
 const pageOfComplaints = preparedPage(
-  (q, { filters, search }) => holding(filtered(q, filters), 'complaints.id', search).selectAll(),
+  (q, { filters, search }) => holding(filtered(q, filters), 'complaints.id', search).select(SHOWN_COLUMNS),
   ['scope'],
 );
 const pageOfNewestFound = preparedPage((q, { filters, search }) =>
@@ -51,7 +51,7 @@ const pageOfNewestFound = preparedPage((q, { filters, search }) =>
 const newestAmong = prepared((q, ids) =>
   q
     .selectFrom('complaints')
-    .selectAll()
+    .select(SHOWN_COLUMNS)
     .where('id', 'in', ids)
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc'),

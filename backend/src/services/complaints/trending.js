@@ -1,13 +1,13 @@
 import { prepared } from '../../db/prepared.js';
 import { readerOf } from '../moderation/blocks.js';
 import { inAreas, listedComplaints, unclosed } from './lists.js';
-import { viewsOfComplaints } from './views.js';
+import { SHOWN_COLUMNS, viewsOfComplaints } from './views.js';
 
 const mostTrending = prepared(
   (q, { reader, limit }) => {
     const listed = unclosed(listedComplaints(q, reader));
     return (reader ? inAreas(listed, reader.areaIds) : listed)
-      .selectAll()
+      .select(SHOWN_COLUMNS)
       .orderBy('trendCount', 'desc')
       .orderBy('createdAt', 'desc')
       .limit(limit);

@@ -7,7 +7,30 @@ import { readerOf, withoutBlocked } from '../moderation/blocks.js';
 /** The one place that decides who learns an author's identity. */
 const shownAuthorId = (row, user) => (row.hideName && !isAuthor(row, user) ? null : row.authorId);
 
-/** Turns whole rows of `complaints` into the contract's Complaint, as `user` (null for a visitor) sees it. */
+export const SHOWN_COLUMNS = [
+  'id',
+  'authorId',
+  'hideName',
+  'areaId',
+  'title',
+  'body',
+  'category',
+  'place',
+  'lat',
+  'lng',
+  'status',
+  'supportCount',
+  'residentCount',
+  'trendCount',
+  'promotedAt',
+  'closedAt',
+  'reopenedAt',
+  'duplicateOfId',
+  'hiddenReason',
+  'createdAt',
+];
+
+/** Turns rows with the SHOWN_COLUMNS into the contract's Complaint, as `user` (null for a visitor) sees it. */
 export async function viewsOfComplaints(q, rows, user) {
   const [authorNameOf, areaNameOf, photosOf] = await Promise.all([
     namesIn(

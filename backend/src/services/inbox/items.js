@@ -56,9 +56,27 @@ export const shownIn = (q, areaIds) =>
 
 export const withWaitingSince = (complaints) => complaints.select(waitingSince.as('waitingSince'));
 
+const ITEM_COLUMNS = [
+  'id',
+  'areaId',
+  'title',
+  'category',
+  'status',
+  'supportCount',
+  'residentCount',
+  'duplicateOfId',
+  'createdAt',
+  'promotedAt',
+  'reopenedAt',
+  'closedAt',
+  'closedBy',
+];
+
 const markedComplaints = prepared((q, { ids, viewpoint }) => {
   const marks = Object.entries(viewsOf(q, viewpoint)).map(([name, holds]) => holds.as(name));
-  return withWaitingSince(q.selectFrom('complaints').selectAll()).select(marks).where('id', 'in', ids);
+  return withWaitingSince(q.selectFrom('complaints').select(ITEM_COLUMNS))
+    .select(marks)
+    .where('id', 'in', ids);
 });
 
 /** The contract's inbox items for these ids, in their order. */
