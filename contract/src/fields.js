@@ -53,6 +53,8 @@ export const contact = {
 export const someContact = z.refine(({ email, phone }) => Boolean(email || phone), {
   path: ['email'],
   error: 'contact_needed',
+  // Checked beside the other fields' problems, so that a form shows them all at once.
+  when: ({ issues }) => issues.every(({ path }) => path?.length && !(path[0] in contact)),
 });
 
 export const searchText = optional(text(1, 200));

@@ -25,6 +25,16 @@
         outline-offset: -2px;
         box-shadow: inset 0 0 0 4px var(--card);
       }
+      /* A child with its own fill would cover them. */
+      :is(a, [role='radio'], [role='checkbox']):focus-visible::after {
+        content: '';
+        position: absolute;
+        inset: 0;
+        border-radius: inherit;
+        outline: inherit;
+        outline-offset: inherit;
+        box-shadow: inherit;
+      }
       [tabindex='-1']:focus-visible {
         outline: none !important;
         box-shadow: none;

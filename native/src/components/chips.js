@@ -27,7 +27,7 @@ export function Chip({ label, selected, icon, role, ...props }) {
 /** What a picker holds, as chips that a tap removes. `removeLabel(name)` words that for a screen reader. */
 export function ChosenChips({ ids, nameOf, removeLabel, onChange }) {
   return (
-    <View className="flex-row flex-wrap gap-x-2">
+    <ChipRow>
       {ids.map((id) => (
         <Chip
           key={id}
@@ -38,21 +38,32 @@ export function ChosenChips({ ids, nameOf, removeLabel, onChange }) {
           onPress={() => onChange(toggled(ids, id))}
         />
       ))}
-    </View>
+    </ChipRow>
+  );
+}
+
+/** Chips that wrap, or with `scroll` keep to one line on a phone. */
+export function ChipRow({ scroll, ...props }) {
+  // A mouse cannot drag a row sideways.
+  const wide = useIsWide();
+  if (wide || !scroll) return <View className="flex-row flex-wrap gap-x-2" {...props} />;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="-mx-4 shrink-0 grow-0"
+      contentContainerClassName="px-4"
+    >
+      <View className="flex-row gap-x-2" {...props} />
+    </ScrollView>
   );
 }
 
 export function ChipGroup({ label, options, value, onChange, multiple, scroll }) {
-  // A mouse cannot drag a row sideways.
-  const wide = useIsWide();
-  const scrolls = scroll && !wide;
   const chosen = multiple ? (value ?? []) : [value];
-  const chips = (
-    <View
-      role={multiple ? 'group' : 'radiogroup'}
-      aria-label={label}
-      className={`flex-row gap-x-2 ${scrolls ? '' : 'flex-wrap'}`}
-    >
+  return (
+    <ChipRow role={multiple ? 'group' : 'radiogroup'} aria-label={label} scroll={scroll}>
       {options.map((option) => (
         <Chip
           key={String(option.value)}
@@ -63,19 +74,7 @@ export function ChipGroup({ label, options, value, onChange, multiple, scroll })
           onPress={() => onChange(multiple ? toggled(chosen, option.value) : option.value)}
         />
       ))}
-    </View>
-  );
-  if (!scrolls) return chips;
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      className="-mx-4 shrink-0 grow-0"
-      contentContainerClassName="px-4"
-    >
-      {chips}
-    </ScrollView>
+    </ChipRow>
   );
 }
 

@@ -2,7 +2,7 @@ export { CountBadge, StatusBadge } from './badges';
 export { Button, IconButton } from './button';
 export { Callout } from './callout';
 export { Card, Section } from './card';
-export { Chip, ChipGroup, Segmented } from './chips';
+export { Chip, ChipGroup, ChipRow, Segmented } from './chips';
 export { ConfirmHost, useConfirm } from './confirm';
 export { ChoiceField, ChoiceRow } from './fields/choice-field';
 export { DateField } from './fields/date-field';

@@ -45,7 +45,7 @@ export function Sheet({ open, onClose, title, footer, scroll = true, centred, ch
         ) : (
           <View className="flex-1">{children}</View>
         )}
-        {footer ? <View className="gap-2 px-4 pb-4 pt-1">{footer}</View> : null}
+        {footer ? <View className="gap-2 border-t border-line px-4 pb-4 pt-3">{footer}</View> : null}
       </View>
     </Overlay>
   );

@@ -8,7 +8,8 @@ function Cell({ column, header, value }) {
     <Text
       variant={header ? 'tag' : 'body'}
       tone={header ? 'muted' : 'ink'}
-      className={column.numeric ? 'text-right' : ''}
+      className={column.numeric ? 'max-w-full text-right' : ''}
+      maxFontSizeMultiplier={header ? 1.2 : 1.5}
       style={column.numeric && { fontVariant: ['tabular-nums'] }}
     >
       {typeof value === 'number' ? formatNumber(value) : value}

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { IconDisc } from './icon';
 import { Text } from './text';
 
-function Entry({ icon = 'circle', tone, title, text, meta, content, last }) {
+function Entry({ icon = 'circle', tone, title, text, meta, content, action, last }) {
   return (
     <View role="listitem" className="flex-row gap-3">
       <View className="items-center">
@@ -10,7 +10,12 @@ function Entry({ icon = 'circle', tone, title, text, meta, content, last }) {
         {!last && <View className="w-0.5 flex-1 bg-line" />}
       </View>
       <View className={`flex-1 gap-1 pt-1.5 ${last ? '' : 'pb-5'}`}>
-        <Text variant="label">{title}</Text>
+        <View className="flex-row items-start">
+          <Text variant="label" className="flex-1">
+            {title}
+          </Text>
+          {action ? <View className="-my-3 -mr-2">{action}</View> : null}
+        </View>
         {meta ? (
           <Text variant="caption" tone="muted">
             {meta}

@@ -45,8 +45,8 @@ export function useCallForm(callOrSchema, { toInput = (values) => values, fieldF
 
   function showFailure(error) {
     if (!(error instanceof ApiError)) reportCrash(error);
-    for (const [name, message] of placed(error.fields ?? {}))
-      form.setError(name, { type: 'server', message });
+    for (const [index, [name, message]] of placed(error.fields ?? {}).entries())
+      form.setError(name, { type: 'server', message }, { shouldFocus: index === 0 });
     const repeatsField = Object.values(error.fields ?? {}).includes(error.message);
     summarise(error.fields ?? {}, repeatsField ? describeProblem('invalid_input') : errorMessage(error));
   }

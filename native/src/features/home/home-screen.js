@@ -5,6 +5,7 @@ import { AccountPrompt } from '@/features/accounts/account-prompts';
 import { useShowsWelcome } from '@/features/accounts/use-shows-welcome';
 import { WelcomeScreen } from '@/features/accounts/welcome-screen';
 import { describeAccount, useModules } from '@/features/menu/modules';
+import { StuckNotice } from '@/features/outbox/stuck-notice';
 import { useCall } from '@/lib/query';
 import { useSession } from '@/lib/session';
 import { HomeFeed } from './home-feed';
@@ -62,6 +63,7 @@ function Home() {
       actions={!user && <Button small variant="quiet" label={t('common:signIn')} href="/sign-in" />}
       onRefresh={query.refetch}
     >
+      <StuckNotice />
       {user && <AccountPrompt user={user} />}
       <Work tiles={tiles.filter(({ isWork }) => isWork)} home={query.data} />
       <QueryState query={query}>{({ elections }) => <UpcomingElections elections={elections} />}</QueryState>

@@ -1,7 +1,5 @@
 import { INBOX_VIEWS } from '@election-platform/contract/inbox';
 import { LIMITS } from '@election-platform/contract/limits';
-import { keepPreviousData } from '@tanstack/react-query';
-import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,35 +7,11 @@ import { Callout, ChipGroup, IconButton, PagedList, Screen, SearchField, Segment
 import { toggled } from '@/components/chips';
 import { errorMessage } from '@/lib/api';
 import { formatNumber } from '@/lib/format';
-import { usePagedCall } from '@/lib/query';
 import { countFilters, InboxFilters, NO_FILTERS } from './filters';
 import { InboxRow } from './inbox-row';
 import { hasNoInbox, NoInbox, OfficeChoice, useOfficeLine } from './office';
 import { SelectionBar } from './selection-bar';
-
-function useInbox() {
-  const { tab, view, profileId, constituencyId } = useLocalSearchParams();
-  const [filters, setFilters] = useState({
-    ...NO_FILTERS,
-    tab: tab === 'complaints' ? tab : 'petitions',
-    sort: 'waiting',
-    view,
-    profileId,
-    constituencyId,
-  });
-  const { assigneeName, ...input } = filters;
-  const query = usePagedCall(
-    'listInbox',
-    { ...input, limit: 50 },
-    { placeholderData: keepPreviousData, persist: !input.q },
-  );
-  return {
-    filters,
-    input,
-    query,
-    change: (changes) => setFilters((current) => ({ ...current, ...changes })),
-  };
-}
+import { useInbox } from './use-inbox';
 
 function useCounted(counts) {
   const { t } = useTranslation('inbox');

@@ -3,7 +3,8 @@ import { LIMITS } from '@election-platform/contract/limits';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Chip, Text } from '@/components';
+import { Button, Chip, ChipRow, Text } from '@/components';
+import { useIsCramped } from '@/lib/theme';
 import { ActionSheet } from './action-sheet';
 import { ACTION_ICONS } from './actions';
 
@@ -12,6 +13,7 @@ export function SelectionBar({ office, shown, selected, onSelect, onSent }) {
   const { t } = useTranslation('inbox');
   // Fixed when chosen, since the list refreshes under the open sheet.
   const [chosen, setChosen] = useState(null);
+  const cramped = useIsCramped();
   const count = selected.length;
   const everything = shown.slice(0, LIMITS.pageItems).map(({ id }) => id);
   const hasAll = count === everything.length;
@@ -32,7 +34,7 @@ export function SelectionBar({ office, shown, selected, onSelect, onSent }) {
           onPress={() => onSelect(hasAll ? [] : everything)}
         />
       </View>
-      <View className="flex-row flex-wrap gap-x-2">
+      <ChipRow scroll={cramped}>
         {choices
           .filter(({ items }) => items.length > 0)
           .map(({ action, items }) => (
@@ -43,7 +45,7 @@ export function SelectionBar({ office, shown, selected, onSelect, onSent }) {
               onPress={() => setChosen({ action, items, skipped: count - items.length })}
             />
           ))}
-      </View>
+      </ChipRow>
       {chosen && <ActionSheet {...chosen} office={office} onClose={() => setChosen(null)} onSent={onSent} />}
     </>
   );

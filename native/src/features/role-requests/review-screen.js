@@ -1,14 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Callout, Gallery, MenuGroup, QueryState, Row, Screen, Section } from '@/components';
-import { showFailure } from '@/components/show-failure';
-import { downloadCall } from '@/lib/files';
+import { DownloadRow } from '@/components/download';
 import { useCall } from '@/lib/query';
 import { Decision } from './decision';
 import { RequestRow } from './request-row';
-
-const download = (url, number) =>
-  downloadCall('getMedia', { mediaId: url.split('/').pop() }, `proof-${number}.pdf`).catch(showFailure);
 
 function Request({ request }) {
   const { t } = useTranslation('accounts');
@@ -37,11 +33,13 @@ function Request({ request }) {
         <Gallery urls={docUrls.filter((url) => !pdfUrls.includes(url))} />
         <MenuGroup>
           {pdfUrls.map((url, index) => (
-            <Row
+            <DownloadRow
               key={url}
-              icon="download"
+              icon="file-text"
               label={t('review.pdf', { number: index + 1 })}
-              onPress={() => download(url, index + 1)}
+              call="getMedia"
+              input={{ mediaId: url.split('/').pop() }}
+              fileName={`proof-${index + 1}.pdf`}
             />
           ))}
         </MenuGroup>

@@ -1,14 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Button, MenuGroup, Row, Screen, Section, Segmented } from '@/components';
-import { showFailure } from '@/components/show-failure';
+import { DownloadRow } from '@/components/download';
 import { useSignOut } from '@/features/accounts/sign-out';
-import { downloadCall } from '@/lib/files';
 import { setPreferences, usePreferences } from '@/lib/preferences';
 import { useSession } from '@/lib/session';
 
 const THEMES = ['system', 'light', 'dark'];
-
-const downloadData = () => downloadCall('exportMe', {}, 'my-data.json').catch(showFailure);
 
 function AccountGroups({ user }) {
   const { t } = useTranslation('settings');
@@ -66,7 +63,9 @@ export function SettingsScreen() {
       <MenuGroup title={t('groups.data')}>
         <Row icon="file-text" label={t('accounts:terms.title')} href="/terms" />
         <Row icon="eye-off" label={t('accounts:privacy.title')} href="/privacy" />
-        {user && <Row icon="download" label={t('download')} onPress={downloadData} />}
+        {user && (
+          <DownloadRow icon="database" label={t('download')} call="exportMe" fileName="my-data.json" />
+        )}
         {user && <Row icon="trash-2" tone="danger" label={t('delete.title')} href="/settings/delete" />}
       </MenuGroup>
       {user && (

@@ -8,7 +8,7 @@ import { useOutline } from '../use-outline';
 export function ComplaintsMap({ complaints, constituencyId, partial }) {
   const { t } = useTranslation('complaints');
   const [chosenIds, setChosenIds] = useState([]);
-  const [outline] = useOutline(constituencyId || undefined);
+  const areas = useOutline(constituencyId || undefined);
   const pins = useMemo(() => complaints.map(({ id, lat, lng }) => ({ id, lat, lng })), [complaints]);
   const chosen = complaints.filter(({ id }) => chosenIds.includes(id));
   return (
@@ -16,9 +16,10 @@ export function ComplaintsMap({ complaints, constituencyId, partial }) {
       <GeoMap
         label={t('browse.map')}
         height={300}
-        selectedArea={outline}
+        areas={areas}
+        selectedArea={areas[0]}
         pins={pins}
-        fitKey={`${pins.length}/${pins[0].id}`}
+        fitKey={`${areas.length}/${pins.length}/${pins[0].id}`}
         selectedPin={chosen[0]}
         onPressPin={(pin, here = [pin]) => setChosenIds(here.map(({ id }) => id))}
       />

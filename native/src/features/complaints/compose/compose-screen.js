@@ -16,7 +16,7 @@ import { AreaField } from '@/features/areas/area-field';
 import { useDraft } from '@/lib/drafts';
 import { useSession } from '@/lib/session';
 import { PlaceFields, ProblemFields } from './fields';
-import { ReviewStep } from './review-step';
+import { ReviewStep, Signature } from './review-step';
 import { STEPS, useComposer } from './use-composer';
 
 const BLANK = {
@@ -91,7 +91,10 @@ function Composer({ user, draft, drafts, onDiscard }) {
       error={name === 'review' && form.formError}
       footer={
         name === 'review' ? (
-          <Button icon="send" label={t('compose.send')} busy={form.submitting} onPress={send} />
+          <>
+            <Button icon="send" label={t('compose.send')} busy={form.submitting} onPress={send} />
+            <Signature control={form.control} user={user} />
+          </>
         ) : (
           <SubmitButton label={t(`compose.next.${name}`)} onPress={next} />
         )

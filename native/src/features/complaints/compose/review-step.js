@@ -1,7 +1,7 @@
 import { PETITION_THRESHOLD } from '@election-platform/contract/complaint-rules';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Callout, Gallery, MenuGroup, Row, Section, SwitchField } from '@/components';
+import { Callout, Gallery, MenuGroup, Row, Section, SwitchField, Text } from '@/components';
 import { useCall } from '@/lib/query';
 import { CATEGORY_ICONS } from '../categories';
 import { Recipients } from '../recipients';
@@ -46,6 +46,17 @@ function Answers({ values, onEdit }) {
   );
 }
 
+/** Sits under the send button, since a small screen may not show the switch that hides the name. */
+export function Signature({ control, user }) {
+  const { t } = useTranslation('complaints');
+  const hideName = useWatch({ control, name: 'hideName' });
+  return (
+    <Text variant="caption" tone="muted" className="text-center">
+      {t(hideName ? 'review.unsigned' : 'review.signed', { name: user.name })}
+    </Text>
+  );
+}
+
 export function ReviewStep({ control, user, onEdit, onSupported }) {
   const { t } = useTranslation('complaints');
   const values = useWatch({ control });
@@ -57,7 +68,6 @@ export function ReviewStep({ control, user, onEdit, onSupported }) {
   return (
     <>
       <SimilarComplaints draft={values} onSupported={onSupported} />
-      <Answers values={values} onEdit={onEdit} />
       <Section title={t('review.public')}>
         <Callout text={exposure.filter(Boolean).join('\n')} />
         <SwitchField
@@ -68,6 +78,7 @@ export function ReviewStep({ control, user, onEdit, onSupported }) {
           hint={t('fields.hideNameHint')}
         />
       </Section>
+      <Answers values={values} onEdit={onEdit} />
       <WhoReceives {...values} />
       <Callout tone="positive" text={t('review.next', { goal: PETITION_THRESHOLD })} />
     </>

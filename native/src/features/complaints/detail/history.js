@@ -1,6 +1,5 @@
 import { PETITION_THRESHOLD } from '@election-platform/contract/complaint-rules';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Gallery, Section, StatusBadge, Text, Timeline } from '@/components';
 import { ContentMenu } from '@/features/moderation/content-menu';
 import { PendingBadge } from '@/features/outbox/pending-badge';
@@ -23,9 +22,7 @@ const TASK_TONES = { doing: 'attention', done: 'positive', blocked: 'danger' };
 
 function EntryContent({ response }) {
   const { t } = useTranslation('complaints');
-  const { id, authorId, text, hiddenReason, photoUrls, assignedArea, taskStatus } = response;
-  const userId = useUserId();
-  const reportable = Boolean(text || photoUrls.length) && !(userId && userId === authorId);
+  const { text, hiddenReason, photoUrls, assignedArea, taskStatus } = response;
   return (
     <>
       {text === null && <Text tone="muted">{t('hidden.entry')}</Text>}
@@ -35,18 +32,14 @@ function EntryContent({ response }) {
         <StatusBadge tone={TASK_TONES[taskStatus]} label={t(`history.task.${taskStatus}`)} />
       ) : null}
       <Gallery urls={photoUrls} />
-      {reportable && (
-        <View className="-mb-4 -mr-2 -mt-2 self-end">
-          <ContentMenu kind="response" id={id} photoUrls={photoUrls} />
-        </View>
-      )}
     </>
   );
 }
 
-function entryOf(t, response) {
-  const { id, action, text, byAuthor, authorName, holdsOffice, createdAt } = response;
+function entryOf(t, response, userId) {
+  const { id, action, text, photoUrls, authorId, byAuthor, authorName, holdsOffice, createdAt } = response;
   const office = !byAuthor && t(holdsOffice ? 'recipients.holder' : 'recipients.candidate');
+  const reportable = Boolean(text || photoUrls.length) && !(userId && userId === authorId);
   return {
     ...LOOKS[action],
     key: id,
@@ -55,6 +48,7 @@ function entryOf(t, response) {
     meta: [office, formatDateTime(createdAt)].filter(Boolean).join(' · '),
     text,
     content: <EntryContent response={response} />,
+    action: reportable && <ContentMenu kind="response" id={id} photoUrls={photoUrls} />,
   };
 }
 
@@ -85,12 +79,13 @@ function unsentEntryOf(t, item) {
 
 export function History({ complaint }) {
   const { t } = useTranslation('complaints');
+  const userId = useUserId();
   const unsent = useOutbox({ call: Object.values(STATEMENT_CALLS), complaintId: complaint.id }).filter(
     ({ input }) => !complaint.responses.some(({ byAuthor, text }) => byAuthor && text === input.text),
   );
   const items = [
     ...milestonesOf(t, complaint),
-    ...complaint.responses.map((response) => entryOf(t, response)),
+    ...complaint.responses.map((response) => entryOf(t, response, userId)),
   ].sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
   return (
     <Section title={t('history.title')}>

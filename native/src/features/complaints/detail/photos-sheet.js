@@ -1,5 +1,6 @@
 import { LIMITS } from '@election-platform/contract/limits';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import * as z from 'zod';
@@ -8,7 +9,7 @@ import { api, errorMessage } from '@/lib/api';
 import { useCallForm } from '@/lib/form';
 import { useAction } from '@/lib/query';
 
-const Picked = z.object({ photos: z.array(z.unknown()).min(1) });
+const Picked = z.object({ photos: z.array(z.unknown()) });
 
 function PublishedPhoto({ complaintId, url, number }) {
   const { t } = useTranslation('complaints');
@@ -37,6 +38,7 @@ function PublishedPhoto({ complaintId, url, number }) {
 export function PhotosSheet({ complaint: { id: complaintId, photoUrls }, ...sheet }) {
   const { t } = useTranslation('complaints');
   const form = useCallForm(Picked, { defaultValues: { photos: [] } });
+  const picked = useWatch({ control: form.control, name: 'photos' });
   const attach = useAction('addComplaintPhotos');
   const room = LIMITS.photosPerItem - photoUrls.length;
 
@@ -51,7 +53,13 @@ export function PhotosSheet({ complaint: { id: complaintId, photoUrls }, ...shee
   }
 
   const footer = room > 0 && (
-    <SubmitButton form={form} label={t('photos.publish')} onPress={form.submit(publish)} />
+    <SubmitButton
+      form={form}
+      label={t('photos.publish')}
+      disabled={picked.length === 0}
+      reason={t('photos.pickFirst')}
+      onPress={form.submit(publish)}
+    />
   );
   return (
     <Sheet {...sheet} title={t('photos.title')} footer={footer}>
