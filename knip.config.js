@@ -12,9 +12,9 @@ export default {
     },
     contract: { includeEntryExports: true },
     native: {
-      entry: ['src/**/*.web.js', 'public/sw.js', 'tests/support/{setup,no-styles,transformer}.js'],
-      // The first two come with Expo. The third is named in app.config.js only when Firebase's files exist.
-      ignoreDependencies: ['babel-jest', 'babel-preset-expo', 'expo-build-properties'],
+      entry: ['src/**/*.web.js', 'public/sw.js', 'tests/support/{setup,styles,compile-styles,transformer}.js'],
+      // The first four come with Expo and NativeWind. The last is named in app.config.js only when Firebase's files exist.
+      ignoreDependencies: ['babel-jest', 'babel-preset-expo', '@babel/core', 'react-native-css-interop', 'expo-build-properties'],
     },
   },
 };

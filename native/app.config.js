@@ -1,12 +1,20 @@
 const { existsSync } = require('node:fs');
 const path = require('node:path');
+const { withGradleProperties } = require('expo/config-plugins');
 const { version } = require('./package.json');
 const { palettes } = require('./src/lib/theme/palette');
 
-const GOOGLE_MAPS_KEY = process.env.GOOGLE_MAPS_KEY;
+const API_URL = process.env.API_URL;
 const EAS_PROJECT_ID = process.env.EAS_PROJECT_ID;
-const APP_ID = process.env.APP_ID ?? 'org.example.electionplatform';
+const GOOGLE_MAPS_KEY = process.env.GOOGLE_MAPS_KEY;
+const APP_ID = process.env.APP_ID || 'org.example.electionplatform';
+const BUILD_NUMBER = process.env.BUILD_NUMBER || '1';
 const { brand } = palettes.light;
+
+if (API_URL && !/^https?:\/\/[^/\s]+\/api\/?$/.test(API_URL))
+  throw new Error(`API_URL must look like https://vote.example.org/api, not ${API_URL}`);
+if (!/^[1-9]\d*$/.test(BUILD_NUMBER))
+  throw new Error(`BUILD_NUMBER must be a whole number, not ${BUILD_NUMBER}`);
 
 // Firebase's plugins fail the build when a service file is missing.
 const FIREBASE_FILES = { android: './google-services.json', ios: './GoogleService-Info.plist' };
@@ -18,6 +26,14 @@ const firebasePlugins = [
   ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
 ];
 
+// Android's default of 6 MB could fill with saved maps and leave no room for an unsent report.
+const withRoomForStorage = (config) =>
+  withGradleProperties(config, (gradle) => {
+    const key = 'AsyncStorage_db_size_in_MB';
+    const others = gradle.modResults.filter((property) => property.key !== key);
+    return { ...gradle, modResults: [...others, { type: 'property', key, value: '100' }] };
+  });
+
 module.exports = {
   name: 'Election Platform',
   slug: 'election-platform',
@@ -27,6 +43,7 @@ module.exports = {
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: BUILD_NUMBER,
     supportsTablet: true,
     // Lets an emergency through a Focus mode.
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
@@ -34,6 +51,7 @@ module.exports = {
   },
   android: {
     package: APP_ID,
+    versionCode: Number(BUILD_NUMBER),
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: brand },
     // Caches and unsent items are private, so they stay out of cloud backups.
     allowBackup: false,
@@ -70,14 +88,17 @@ module.exports = {
         motionUsagePermission: false,
       },
     ],
-    'expo-localization',
+    // Android would otherwise mirror the layout, though not its arrows, on a phone set to Arabic or Hebrew.
+    ['expo-localization', { supportsRTL: false }],
+    withRoomForStorage,
     '@react-native-community/datetimepicker',
     ...(GOOGLE_MAPS_KEY ? [['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_KEY }]] : []),
     ...(firebase ? firebasePlugins : []),
   ],
   extra: {
-    apiUrl: process.env.API_URL,
+    apiUrl: API_URL,
     firebase,
+    androidPush: isPresent(FIREBASE_FILES.android),
     androidMaps: Boolean(GOOGLE_MAPS_KEY),
     ...(EAS_PROJECT_ID && { eas: { projectId: EAS_PROJECT_ID } }),
   },

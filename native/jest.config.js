@@ -4,17 +4,19 @@ const UNTRANSPILED = 'nativewind|@gorhom|@shopify/flash-list|gifted-charts-core|
 const [packages, ...otherIgnored] = expoPreset.transformIgnorePatterns;
 
 const project = (platform) => ({
+  displayName: platform,
   preset: `jest-expo/${platform}`,
   transform: {
     '\\.[jt]sx?$': [
       '<rootDir>/tests/support/transformer.js',
-      { caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform } },
+      { caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform, supportsReactCompiler: true } },
     ],
   },
   testMatch: ['<rootDir>/tests/**/*.test.js'],
   modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/.expo'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
-  moduleNameMapper: { '\\.css$': '<rootDir>/tests/support/no-styles.js', '^@/(.*)$': '<rootDir>/src/$1' },
+  globalSetup: '<rootDir>/tests/support/compile-styles.js',
+  moduleNameMapper: { '\\.css$': '<rootDir>/tests/support/styles.js', '^@/(.*)$': '<rootDir>/src/$1' },
   transformIgnorePatterns: [packages.replace('(?!(', `(?!(${UNTRANSPILED}|`), ...otherIgnored],
 });
 

@@ -81,6 +81,9 @@ function checkAndroid(app, run, { firebase, maps }) {
 
   assert.deepEqual(distinct(asked.filter((name) => !removed.includes(name))), ANDROID_PERMISSIONS);
   assert.match(manifest, /android:allowBackup="false"/);
+  assert.match(read(app, 'android/gradle.properties'), /^AsyncStorage_db_size_in_MB=100$/m);
+  assert.match(read(app, 'android/app/src/main/res/values/strings.xml'), /supportsRTL[^>]*>false</);
+  assert.match(read(app, 'android/app/build.gradle'), /versionCode 7\b/);
   assert.equal(manifest.includes(MAPS_KEY), maps);
   assert.equal(
     libraries.some((folder) => folder.includes('crashlytics')),
@@ -100,7 +103,7 @@ function checkIos(app, { firebase }) {
 
 function check(options) {
   const app = mkdtempSync(path.join(tmpdir(), 'election-prebuild-'));
-  const settings = { APP_ID, GOOGLE_MAPS_KEY: options.maps ? MAPS_KEY : '' };
+  const settings = { APP_ID, BUILD_NUMBER: '7', GOOGLE_MAPS_KEY: options.maps ? MAPS_KEY : '' };
   const env = { ...process.env, ...settings, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
   const run = (script, ...args) =>
     execFileSync(process.execPath, [path.join(root, 'node_modules', script), ...args], {

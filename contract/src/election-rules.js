@@ -2,11 +2,20 @@ import { DAY } from './limits.js';
 
 const calendars = new Map();
 
+/** A date formatter. An old phone lacks newer zone names, such as Europe/Kyiv, and then its own zone stands in. */
+export function dateFormatter(locale, { timeZone, ...style }) {
+  try {
+    return new Intl.DateTimeFormat(locale, { ...style, timeZone });
+  } catch {
+    return new Intl.DateTimeFormat(locale, style);
+  }
+}
+
 /** The date that it is in a time zone at a moment, as `2030-05-01`. */
 export function dayIn(timeZone, now) {
   if (!calendars.has(timeZone)) {
     const digits = { year: 'numeric', month: '2-digit', day: '2-digit' };
-    calendars.set(timeZone, new Intl.DateTimeFormat('en-US', { ...digits, timeZone }));
+    calendars.set(timeZone, dateFormatter('en-US', { ...digits, timeZone }));
   }
   const [month, day, year] = calendars.get(timeZone).format(now).split('/');
   return `${year}-${month}-${day}`;

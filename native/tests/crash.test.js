@@ -26,3 +26,16 @@ test('a report names nobody, and one that cannot be sent breaks nothing', () => 
   expect(sent.message).toBe('Failed for … on … with … at /voters…');
   expect(sent.stack).not.toMatch(/ada@|7400/);
 });
+
+test('a fatal error in a store build reaches the handler that Crashlytics installs without its personal words', () => {
+  const theirs = jest.fn();
+  const ours = global.ErrorUtils.getGlobalHandler();
+  getCrashlytics.mockImplementation(() => global.ErrorUtils.setGlobalHandler(theirs));
+  startCrashReports();
+  global.__DEV__ = false;
+  global.ErrorUtils.getGlobalHandler()(new Error('No account for ada@example.org'), true);
+  global.__DEV__ = true;
+  global.ErrorUtils.setGlobalHandler(ours);
+
+  expect(theirs.mock.calls).toEqual([[new Error('No account for …'), true]]);
+});

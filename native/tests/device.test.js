@@ -49,6 +49,12 @@ test('backing out of a picker gives nothing, and a refused camera says what to d
   expect(await pickPhotos({ source: 'camera' }).catch(errorMessage)).toMatch(/Allow the camera/);
 });
 
+test('on Android 9, refusing storage for the camera says what to do too', async () => {
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  ImagePicker.launchCameraAsync.mockRejectedValue({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
+  await expect(pickPhotos({ source: 'camera' })).rejects.toMatchObject({ code: 'camera_denied' });
+});
+
 test('a picked document is ready to upload', async () => {
   const { uri } = pickedPhoto('name,serialNo');
   getDocumentAsync.mockResolvedValue({ assets: [{ uri, name: 'voters.csv', mimeType: 'text/csv' }] });
@@ -86,6 +92,16 @@ test('location gives a recent fix, and nothing when it is denied or never comes'
   const indoors = currentPosition();
   await jest.advanceTimersByTimeAsync(8000);
   expect(await indoors).toBeNull();
+});
+
+test('a position taken without asking shows neither a prompt nor Android’s settings dialog', async () => {
+  Location.requestForegroundPermissionsAsync.mockClear();
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+  Location.getCurrentPositionAsync.mockRejectedValue(new Error('Location services are disabled'));
+
+  expect(await currentPosition({ ask: false })).toBeNull();
+  expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+  expect(Location.getCurrentPositionAsync.mock.lastCall[0].mayShowUserSettingsDialog).toBe(false);
 });
 
 test("messages and shared links take this platform's form, and only web pages are opened", async () => {

@@ -4,6 +4,7 @@ import { api } from '@/lib/api';
 import { useDraft } from '@/lib/drafts';
 import { useCallForm } from '@/lib/form';
 import '@/lib/i18n';
+import { enqueue } from '@/lib/outbox';
 import { startSession } from '@/lib/session';
 import { empty, filesIn, pickedPhoto, sessionOf, wipePhone } from './support/phone';
 import { NO_REPLY, refusal, standIn } from './support/stand-in';
@@ -71,4 +72,23 @@ test("the form's summary goes once the last problem is fixed", async () => {
 
   await act(async () => result.current.setValue('password', typed.password, { shouldValidate: true }));
   expect(result.current.formError).toBeNull();
+});
+
+test('a draft is not offered again while the queue holds it, and returns if the server refuses it', async () => {
+  await startSession(sessionOf('Ada'));
+  const draft = await openDraft();
+  const values = { title: 'No water' };
+  let refuse;
+  standIn.createComplaint.mockReturnValueOnce(new Promise((_resolve, reject) => (refuse = reject)));
+  await draft.save(values);
+  const sending = enqueue('createComplaint', values, { draft });
+  await waitFor(() => expect(standIn.createComplaint).toHaveBeenCalled());
+  expect((await openDraft()).draft).toBeNull();
+
+  refuse(refusal('invalid_input'));
+  await expect(sending).rejects.toMatchObject({ status: 422 });
+  expect((await openDraft()).draft).toEqual(values);
+
+  await enqueue('createComplaint', values, { draft });
+  expect((await openDraft()).draft).toBeNull();
 });

@@ -1,39 +1,31 @@
 import { calls } from '@election-platform/contract/calls';
 import Constants from 'expo-constants';
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import path from 'node:path';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 import MapView from 'react-native-maps';
 import { fitView, toScreen, toWorld } from '@/components/map/camera';
 import { frameOf, holds, pathOf } from '@/components/map/shapes';
 import { SvgMap } from '@/components/map/svg-map';
 import { queryClient } from '@/lib/query';
-import { startSession } from '@/lib/session';
+import { launch, settle, signIn } from './support/app';
 import { fixtureFor } from './support/fixtures';
-import { sessionOf, wipePhone } from './support/phone';
+import { wipePhone } from './support/phone';
 import { standIn } from './support/stand-in';
 
 jest.mock('expo-location', () => ({ requestForegroundPermissionsAsync: async () => ({ granted: false }) }));
 
 const HOME = [10, 20, 11, 21];
 
-async function settle() {
-  for (let round = 0; round < 4; round++) await act(() => jest.advanceTimersByTimeAsync(100));
-}
-
 async function openMapDenied({ androidMaps }) {
   Constants.expoConfig.extra = { ...Constants.expoConfig.extra, androidMaps };
-  const session = sessionOf('Ada');
+  const session = await signIn();
   const start = fixtureFor(calls.getMapStart.output);
-  standIn.getMe.mockResolvedValue(session.user);
   standIn.getMapStart.mockResolvedValue({
     ...start,
     bounds: HOME,
     constituency: { ...start.constituency, name: 'Westfield' },
   });
-  await startSession(session);
-  renderRouter(path.join(__dirname, '../src/app'), { initialUrl: '/map' });
-  await settle();
+  await launch('/map');
   fireEvent(screen.getByLabelText(/^Map of constituencies/), 'layout', {
     nativeEvent: { layout: { width: 390, height: 400 } },
   });
@@ -46,7 +38,7 @@ async function openMapDenied({ androidMaps }) {
 }
 
 function expectPhoneMapOnHome() {
-  const [region] = screen.UNSAFE_getByType(MapView).instance.animateToRegion.mock.lastCall;
+  const { region } = screen.UNSAFE_getByType(MapView).instance;
   expect([region.longitude, region.latitude]).toEqual([expect.closeTo(10.5, 1), expect.closeTo(20.5, 1)]);
 }
 

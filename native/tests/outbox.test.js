@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { File, Paths } from 'expo-file-system';
 import { empty, filesIn, pickedPhoto, sessionOf, wipePhone } from './support/phone';
 import { NO_REPLY, refusal, standIn } from './support/stand-in';
@@ -198,4 +199,23 @@ test("one user's queue is neither shown to nor sent as the next user of the phon
   await app.startSession(ada);
   await wait();
   expect(standIn.createComplaint).toHaveBeenCalledWith(expect.anything(), ada.token);
+});
+
+test('when the phone fails to note a delivery, the form still gets its reply and the resend has the same id', async () => {
+  await reconnect();
+  AsyncStorage.removeItem.mockRejectedValueOnce(new Error('Disk full'));
+  const { id, queued } = await complain('No water');
+  await wait(5);
+
+  expect(queued).toBe(false);
+  expect(sent('createComplaint').map((input) => input.id)).toEqual([id, id]);
+  expect(app.storedItems()).toEqual([]);
+});
+
+test('an item that this version cannot send is kept, and stops blocking the others', async () => {
+  await app.enqueue('aRetiredCall', {});
+  await report('All quiet');
+  await reconnect();
+  await wait(60);
+  expect(app.storedItems()).toMatchObject([{ call: 'aRetiredCall' }]);
 });

@@ -1,15 +1,13 @@
 import { ROLES } from '@election-platform/contract/accounts';
 import { NOTICE_KINDS } from '@election-platform/contract/notice-kinds';
-import { act, renderRouter, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { queryClient } from '@/lib/query';
-import { startSession } from '@/lib/session';
-import { sessionOf, wipePhone } from './support/phone';
-import { standIn } from './support/stand-in';
-
-const ROUTES = path.join(__dirname, '../src/app');
+import { launch, ROUTES, signIn } from './support/app';
+import { drawingFaults } from './support/drawing-faults';
+import { wipePhone } from './support/phone';
 
 const urlOf = (file, parameter = randomUUID) =>
   `/${file}`
@@ -23,13 +21,16 @@ const routes = readdirSync(ROUTES, { recursive: true }).filter(
 
 async function open(file) {
   const errors = jest.spyOn(console, 'error').mockImplementation(() => {});
-  renderRouter(ROUTES, { initialUrl: urlOf(file) });
-  // One round for the session, and more for reads that depend on one another.
-  for (let round = 0; round < 4; round++) await act(() => jest.advanceTimersByTimeAsync(100));
+  const notes = jest.spyOn(console, 'log').mockImplementation(() => {});
+  await launch(urlOf(file));
   const thrown = errors.mock.calls.flat().filter((logged) => logged instanceof Error);
+  // NativeWind says here that it had to remount a view.
+  const logged = notes.mock.calls.flat();
   errors.mockRestore();
+  notes.mockRestore();
 
-  expect(thrown).toEqual([]);
+  expect([...thrown, ...logged]).toEqual([]);
+  expect(drawingFaults(screen.toJSON())).toEqual([]);
   expect(screen.queryAllByText(/\w/)).not.toHaveLength(0);
   expect(
     screen.queryAllByText(/undefined|NaN|\[object|Invalid Date|{{/).map(({ children }) => children),
@@ -40,9 +41,7 @@ beforeEach(wipePhone);
 afterEach(() => queryClient.clear());
 
 test.each(routes)('%s shows its data to somebody who holds every role', async (file) => {
-  const session = sessionOf('Ada', ROLES);
-  standIn.getMe.mockResolvedValue(session.user);
-  await startSession(session);
+  await signIn(ROLES);
   await open(file);
 });
 

@@ -1,5 +1,6 @@
 import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
+import { unescape } from 'node:querystring';
 import { promisify } from 'node:util';
 import express from 'express';
 import multer from 'multer';
@@ -32,7 +33,9 @@ function uploadReader(bytes) {
       if (error.syscall) throw error;
       return error.code === 'LIMIT_FILE_SIZE' ? tooLarge(bytes) : refuse('bad_upload', { field: 'file' });
     });
-    const { path, originalname: name, size } = req.file ?? refuse('bad_upload', { field: 'file' });
+    const { path, originalname, size } = req.file ?? refuse('bad_upload', { field: 'file' });
+    // React Native percent-encodes a file's name.
+    const name = unescape(originalname);
     return { values: { ...req.body }, file: { path, name, size }, discard: () => rm(path, { force: true }) };
   };
 }

@@ -1,9 +1,13 @@
+import { Platform } from 'react-native';
 import '../../global.css';
 import '@/lib/i18n';
 import { keepAppOffline } from '@/lib/offline-shell';
 
 export { CrashScreen as ErrorBoundary } from '@/features/shell/crash-screen';
 export { RootLayout as default } from '@/features/shell/root-layout';
+
+// On a phone, Back from a link that launched the app leads Home. A browser has its own history.
+export const unstable_settings = Platform.OS === 'web' ? {} : { anchor: '(tabs)' };
 
 // These work offline even in a browser that saves data.
 keepAppOffline([

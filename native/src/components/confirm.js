@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { create } from 'zustand';
 import { Button } from './button';
 import { Input } from './fields/input';
 import { IconDisc } from './icon';
+import { OnTop } from './layers';
 import { Sheet } from './sheet';
 import { Text } from './text';
 
@@ -15,7 +16,6 @@ function confirm(options) {
   return new Promise((resolve) => useQuestion.setState({ question: { ...options, resolve } }));
 }
 
-/** iOS shows one modal at a time, so close any sheet before asking. */
 export const useConfirm = () => confirm;
 
 function Question({ title, text, action, cancel, icon, danger, reason, notice, resolve }) {
@@ -59,5 +59,8 @@ function Question({ title, text, action, cancel, icon, danger, reason, notice, r
 
 export function ConfirmHost() {
   const question = useQuestion((state) => state.question);
-  return question && <Question {...question} />;
+  if (!question) return null;
+  const sheet = <Question {...question} />;
+  // iOS presents no second modal from the root while a sheet is open.
+  return Platform.OS === 'ios' ? <OnTop>{sheet}</OnTop> : sheet;
 }

@@ -6,6 +6,7 @@ import { useIsWide } from '@/lib/theme';
 import { IconButton } from './button';
 import { Logo } from './logo';
 import { Text } from './text';
+import { useSystemBack } from './use-system-back';
 
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
 
@@ -21,13 +22,14 @@ function useStartHere() {
   return ref;
 }
 
-export function ScreenHeader({ title, subtitle, back, onBack = goBack, actions }) {
+export function ScreenHeader({ title, subtitle, back, onBack, actions }) {
   const { t } = useTranslation();
   const wide = useIsWide();
   const start = useStartHere();
+  useSystemBack(onBack);
   return (
     <View className={`min-h-[52px] flex-row items-center pr-2 ${back ? 'gap-1 pl-1' : 'gap-2.5 pl-4'}`}>
-      {back && <IconButton icon="arrow-left" label={t('back')} onPress={() => onBack()} />}
+      {back && <IconButton icon="arrow-left" label={t('back')} onPress={() => (onBack ?? goBack)()} />}
       {!back && !wide && <Logo size={30} />}
       <View ref={start} tabIndex={-1} className="flex-1 py-1">
         <Text variant="title" level={1} numberOfLines={2} maxFontSizeMultiplier={1.4}>

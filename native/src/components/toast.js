@@ -2,6 +2,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { Icon } from './icon';
+import { OnTop } from './layers';
 import { Text } from './text';
 
 const SHOWN_FOR = 4000;
@@ -17,7 +18,7 @@ export function toast(text, tone = 'positive') {
   timer = setTimeout(() => useMessage.setState({ message: null }), SHOWN_FOR);
 }
 
-export function ToastHost() {
+function Toast() {
   const message = useMessage((state) => state.message);
   const { top } = useSafeAreaInsets();
   const failed = message?.tone === 'danger';
@@ -44,3 +45,9 @@ export function ToastHost() {
     </View>
   );
 }
+
+export const ToastHost = () => (
+  <OnTop>
+    <Toast />
+  </OnTop>
+);

@@ -10,6 +10,9 @@ import { QueryProvider, useShell } from './query';
 import { onUserChange, restoreSession, setUser } from './session';
 import { startSocket } from './socket';
 
+// Not in an effect, which a crash in the first render would never reach.
+startCrashReports();
+
 // Roles change on the server, so the saved account is refreshed with everything else.
 function FreshAccount() {
   // Some networks block sockets, and an emergency must still arrive.
@@ -22,10 +25,9 @@ function FreshAccount() {
   return null;
 }
 
-/** Starts the session, the read cache, the queue, the socket, pushes and crash reports. */
+/** Starts the session, the read cache, the queue, the socket and pushes. */
 export function DataProvider({ children }) {
   useEffect(() => {
-    startCrashReports();
     watchConnection();
     const stops = [
       startOutbox(),

@@ -4,27 +4,29 @@ import { reportCrash } from './crash';
 import { keptPhoto } from './photos/kept-photo';
 import { dropPhotos, keepPhoto } from './photos/photo-store';
 import { useUserId } from './session';
+import { takingTurns } from './waiting';
 
 const FORMAT = 1;
 const prefixOf = (userId) => `draft.${userId}.`;
 
+const turn = takingTurns();
 // One at a time, so that a slow save cannot land after the clear that followed it.
-let lastWork = Promise.resolve(null);
-const inTurn = (work) => (lastWork = lastWork.then(work).catch(reportCrash));
+const inTurn = (work) => turn(work).catch(reportCrash);
+const beingSent = new Set();
 
 async function read(key) {
   const stored = JSON.parse(await AsyncStorage.getItem(key));
-  if (stored?.format !== FORMAT) return null;
+  if (stored?.format !== FORMAT || stored.beingSent) return null;
   if (!stored.photoIds) return stored.values;
   const photos = await Promise.all(stored.photoIds.map((id) => keptPhoto(key, id)));
   return { ...stored.values, photos: photos.filter(Boolean) };
 }
 
+const store = (key, draft) =>
+  AsyncStorage.setItem(key, JSON.stringify({ ...draft, beingSent: beingSent.has(key) }));
+
 async function write(key, { photos, ...values }) {
-  await AsyncStorage.setItem(
-    key,
-    JSON.stringify({ format: FORMAT, values, photoIds: photos?.map(({ id }) => id) }),
-  );
+  await store(key, { format: FORMAT, values, photoIds: photos?.map(({ id }) => id) });
   for (const photo of photos ?? []) await keepPhoto(key, photo);
 }
 
@@ -33,8 +35,23 @@ async function remove(key) {
   await dropPhotos(key);
 }
 
+// If the app dies while the queue holds the text, the draft must not come back to be sent a second time.
+async function handOver(key, sending) {
+  const mark = () => inTurn(async () => store(key, JSON.parse(await AsyncStorage.getItem(key))));
+  beingSent.add(key);
+  mark();
+  try {
+    const outcome = await sending.finally(() => beingSent.delete(key));
+    await inTurn(() => remove(key));
+    return outcome;
+  } catch (error) {
+    await mark();
+    throw error;
+  }
+}
+
 /**
- * The signed-in user's unfinished form: `{ ready, draft, save(values), clear() }`.
+ * The signed-in user's unfinished form: `{ ready, draft, save(values), clear() }`, and `handOver` for `enqueue`.
  * `draft` is what was stored when the screen opened, or null. `values.photos` are kept with it.
  */
 export function useDraft(name) {
@@ -46,7 +63,11 @@ export function useDraft(name) {
   }, [key]);
 
   const actions = useMemo(
-    () => ({ save: (values) => inTurn(() => write(key, values)), clear: () => inTurn(() => remove(key)) }),
+    () => ({
+      save: (values) => inTurn(() => write(key, values)),
+      clear: () => inTurn(() => remove(key)),
+      handOver: (sending) => handOver(key, sending),
+    }),
     [key],
   );
   const ready = found?.key === key;

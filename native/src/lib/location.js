@@ -1,11 +1,14 @@
 import { MINUTE } from '@election-platform/contract/limits';
 import * as Location from 'expo-location';
+import { within } from './waiting';
 
 const DEADLINE = 8000;
 
-async function fix() {
+async function fix(ask) {
   const recent = await Location.getLastKnownPositionAsync({ maxAge: 2 * MINUTE });
-  return recent ?? Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced });
+  // With location switched off, Android would cover the screen with a dialog of its own.
+  const options = { accuracy: Location.Accuracy.Balanced, mayShowUserSettingsDialog: ask };
+  return recent ?? Location.getCurrentPositionAsync(options);
 }
 
 /**
@@ -13,18 +16,14 @@ async function fix() {
  * With `ask: false` it shows no prompt, and uses only a permission given earlier.
  */
 export async function currentPosition({ ask = true } = {}) {
-  let timer;
   try {
     const permission = ask
       ? await Location.requestForegroundPermissionsAsync()
       : await Location.getForegroundPermissionsAsync();
     if (!permission.granted) return null;
-    const late = new Promise((resolve) => (timer = setTimeout(resolve, DEADLINE)));
-    const position = await Promise.race([fix(), late]);
+    const position = await within(DEADLINE, fix(ask));
     return position ? { lat: position.coords.latitude, lng: position.coords.longitude } : null;
   } catch {
     return null;
-  } finally {
-    clearTimeout(timer);
   }
 }

@@ -18,6 +18,7 @@ export async function shareLink({ path, title }) {
   return 'shared';
 }
 
+// expo-linking's `openURL` would replace the app's own tab in a browser.
 const open = (url) =>
   Linking.openURL(url).then(
     () => true,

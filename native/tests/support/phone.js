@@ -2,6 +2,7 @@ import { calls } from '@election-platform/contract/calls';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Directory, File, Paths } from 'expo-file-system';
 import { randomUUID } from 'node:crypto';
+import { tray } from './fake-notifications';
 import { fixtureFor } from './fixtures';
 import { resetStandIn } from './stand-in';
 
@@ -16,6 +17,7 @@ export async function wipePhone() {
   await AsyncStorage.clear();
   global.keychain?.clear();
   for (const folder of [Paths.cache, Paths.document]) empty(folder);
+  tray.reset();
   resetStandIn();
 }
 

@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import './hermes';
 
 jest.mock('@/lib/api/transport', () => ({
   ...jest.requireActual('@/lib/api/transport'),
@@ -20,7 +21,7 @@ jest.mock('expo-secure-store', () => {
 jest.mock('expo-file-system', () => (global.fileSystem ??= jest.requireActual('expo-file-system')));
 
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
-jest.mock('expo-notifications', () => ({ getAllScheduledNotificationsAsync: async () => [] }));
+jest.mock('expo-notifications', () => require('./fake-notifications').notifications);
 jest.mock('expo-device', () => ({ isDevice: false }));
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
@@ -35,12 +36,17 @@ jest.mock('react-native-webview', () => ({ __esModule: true, default: 'WebView',
 jest.mock('react-native-maps', () => {
   const { Component } = require('react');
   class MapView extends Component {
-    fitToCoordinates = jest.fn();
-    animateToRegion = jest.fn();
+    // The map takes a while to start, and Android ignores every move until then.
+    animateToRegion = (region) => this.started && (this.region = region);
+    componentDidMount() {
+      setTimeout(() => {
+        this.started = true;
+        this.props.onMapReady();
+      }, 150);
+    }
     render = () => this.props.children;
   }
-  const parts = ['Marker', 'Polygon', 'Geojson', 'Circle', 'Callout'].map((name) => [name, name]);
-  return { __esModule: true, default: MapView, ...Object.fromEntries(parts) };
+  return { __esModule: true, default: MapView, Marker: 'Marker', Geojson: 'Geojson' };
 });
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = (height) => () => ({ x: 0, y: 0, width: 390, height });

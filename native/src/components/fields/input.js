@@ -23,6 +23,8 @@ export function Input({ label, hint, error, kind, right, value, multiline, maxLe
           aria-invalid={Boolean(error)}
           accessibilityHint={error ?? hint}
           textAlignVertical={multiline ? 'top' : 'center'}
+          // iOS keeps a field above the keyboard only if the field does not scroll by itself.
+          scrollEnabled={multiline ? false : undefined}
           className={`font-normal text-[16px] text-ink placeholder:text-muted web:placeholder-shown:text-ink ${boxClasses(error)} ${right ? 'pr-12' : ''}`}
           style={{ ...directionStyle(value), ...(multiline && { minHeight: 120 }) }}
           {...{ value, multiline, maxLength }}

@@ -18,6 +18,6 @@ export function Engine(props) {
   return state === 'unavailable' ? (
     <SvgMap {...props} />
   ) : (
-    <PhoneMap {...props} onReady={() => setState('ready')} />
+    <PhoneMap {...props} ready={state === 'ready'} onReady={() => setState('ready')} />
   );
 }

@@ -9,6 +9,8 @@ import { Controls } from './controls';
 import { MARK_SIZE, MeMark, PinMark, SelectedMark } from './marks';
 
 const FIRST_PAINT = 500;
+// Both platforms' maps reject a region that is wider than the world.
+const WIDEST = 350;
 const CENTRE = { x: MARK_SIZE / 2, y: MARK_SIZE / 2 };
 const PLAIN = {
   rotateEnabled: false,
@@ -24,7 +26,7 @@ function regionOf(view, size) {
     latitude: (south + north) / 2,
     longitude: (((west + east) / 2 + 540) % 360) - 180,
     latitudeDelta: north - south,
-    longitudeDelta: east - west,
+    longitudeDelta: Math.min(east - west, WIDEST),
   };
 }
 
@@ -78,7 +80,7 @@ export function PhoneMap({
   me,
   ...events
 }) {
-  const { onReady, onPressArea, onPressPin, onViewChange } = events;
+  const { ready, onReady, onPressArea, onPressPin, onViewChange } = events;
   const colors = useColors();
   const map = useRef(null);
   const [moved, setMoved] = useState(null);
@@ -86,16 +88,17 @@ export function PhoneMap({
   const view = moved ?? fitted;
   const selected = useMemo(() => (selectedArea ? [selectedArea] : []), [selectedArea]);
 
-  const goTo = (next) => map.current.animateToRegion(regionOf(next, size));
-  const refit = useEffectEvent(() => goTo(fitted));
-  const isEmpty = !bounds;
-  useEffect(() => void refit(), [cameraKey, isEmpty]);
-
   function settle(region) {
     const next = viewOfRegion(region, size);
     setMoved(next);
     onViewChange?.(boundsOfView(next, size));
   }
+
+  const goTo = (next) => map.current.animateToRegion(regionOf(next, size));
+  const refit = useEffectEvent(() => goTo(fitted));
+  const isEmpty = !bounds;
+  // Android ignores a move until its map has started.
+  useEffect(() => void (ready && refit()), [ready, cameraKey, isEmpty]);
 
   function press(marker) {
     const { zoom, pins } = clusters.open(marker);

@@ -1,19 +1,16 @@
-import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 import { toast, useConfirm } from '@/components';
 import { api } from '@/lib/api';
 import { useOutbox } from '@/lib/outbox';
 import { setPreferences } from '@/lib/preferences';
 import { endSession } from '@/lib/session';
 
-/** Forgets the account on this device, down to the photos that it looked at, and goes Home. */
+/** Forgets the account on this device, and goes Home. */
 export async function leaveAccount() {
   setPreferences({ welcomed: true });
   router.dismissTo('/');
   await endSession();
-  if (Platform.OS !== 'web') await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
 }
 
 export function useSignOut() {

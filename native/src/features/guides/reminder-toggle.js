@@ -1,6 +1,6 @@
+import { openSettings } from 'expo-linking';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { Button, Callout, Toggle } from '@/components';
 import { reportCrash } from '@/lib/crash';
 import { dueDates } from './follow-key-dates';
@@ -40,12 +40,7 @@ export function ReminderToggle({ dates, now }) {
       />
       {refused && (
         <Callout tone="attention" text={t('reminders.refused')}>
-          <Button
-            small
-            variant="secondary"
-            label={t('common:openSettings')}
-            onPress={() => Linking.openSettings()}
-          />
+          <Button small variant="secondary" label={t('common:openSettings')} onPress={() => openSettings()} />
         </Callout>
       )}
     </>

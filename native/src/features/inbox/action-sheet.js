@@ -41,13 +41,15 @@ function ActionForm({ action, items, skipped, office, draft, typed, onClose, onS
 
   const send = form.submit(async (input, { photos }) => {
     const label = `${t(`actions.${action}.label`)}: ${about}`;
-    const outcome = await enqueue(call, input, { photos: takesPhotos ? photos : [], label }).catch(
-      (error) => {
-        // Part of a selection has changed, so sending the form again would repeat that part.
-        if (error.code !== 'some_items_refused') throw error;
-        return { partly: error };
-      },
-    );
+    const outcome = await enqueue(call, input, {
+      photos: takesPhotos ? photos : [],
+      label,
+      draft: typed,
+    }).catch((error) => {
+      // Part of a selection has changed, so sending the form again would repeat that part.
+      if (error.code !== 'some_items_refused') throw error;
+      return { partly: error };
+    });
     await typed.clear();
     onClose();
     onSent?.(outcome.partly);

@@ -38,7 +38,7 @@ export function ReportForm({ teams, start, drafts, emergencyOnly }) {
   const online = useOnline();
   const form = useCallForm('createReport', { defaultValues: start });
   const { control, subscribe } = form;
-  const { save, clear } = drafts;
+  const { save } = drafts;
   const [type, teamId] = useWatch({ control, name: ['type', 'teamId'] });
   const urgent = type === 'emergency';
   const team = teams.find((each) => each.id === teamId);
@@ -56,9 +56,8 @@ export function ReportForm({ teams, start, drafts, emergencyOnly }) {
     const { id } = await enqueue(
       'createReport',
       { ...input, writtenAt: new Date().toISOString() },
-      { photos, urgent },
+      { photos, urgent, draft: drafts },
     );
-    clear();
     router.replace(`/reports/${id}`);
   }
 

@@ -2,6 +2,7 @@ import { api, ApiError } from '../api';
 import { keptPhoto } from '../photos/kept-photo';
 import { refreshAll } from '../query/client';
 import { currentUserId } from '../session';
+import { within } from '../waiting';
 import { changeItem, removeItem } from './store';
 
 /** For each call whose record takes photos: why they are uploaded, and the call that attaches them. */
@@ -12,6 +13,7 @@ export const ATTACHMENTS = {
 };
 
 const REFRESH_PATIENCE = 1500;
+const refreshBriefly = () => within(REFRESH_PATIENCE, refreshAll());
 
 /** Whether the same request may succeed later with nothing changed. */
 export const willPass = (error) => !(error instanceof ApiError) || error.temporary || error.status === 401;
@@ -36,12 +38,6 @@ async function finishText(item, reply, isLast) {
   if (item.photos.length)
     await changeItem(item, { state: 'photos', recordId: reply.id, error: null, faults: 0 });
   else await removeItem(item);
-}
-
-function refreshBriefly() {
-  let timer;
-  const patience = new Promise((resolve) => (timer = setTimeout(resolve, REFRESH_PATIENCE)));
-  return Promise.race([refreshAll(), patience]).finally(() => clearTimeout(timer));
 }
 
 async function attachPhoto(item, photo) {

@@ -28,9 +28,10 @@ function firstAnswer(id) {
 /**
  * Saves a write on this device, then sends it. Gives `{ id, queued: false, reply }` if the server took it within
  * a few seconds, or `{ id, queued: true }` if it will go later. A refusal within that time is thrown instead.
- * `label` names the item in the outbox when its input has no title or text.
+ * `label` names the item in the outbox when its input has no title or text. `draft` is the form's `useDraft`: it is
+ * cleared unless this throws.
  */
-export async function enqueue(call, input, { photos = [], urgent = false, label } = {}) {
+export async function enqueue(call, input, { photos = [], urgent = false, label, draft } = {}) {
   const userId = currentUserId();
   if (!userId) throw new ApiError({ status: 401, body: { error: { code: 'sign_in_needed' } } });
   if (photos.length && !ATTACHMENTS[call]) throw new Error(`No call attaches photos to ${call}`);
@@ -45,10 +46,10 @@ export async function enqueue(call, input, { photos = [], urgent = false, label 
   const item = { id, userId, call, input: { ...input, id }, label, urgent, photos: kept };
   await addItem({ ...item, state: 'pending', faults: 0, error: null, createdAt: new Date().toISOString() });
 
-  if (!isOnline()) return { id, queued: true };
-  const answer = firstAnswer(id);
+  const answer = isOnline() ? firstAnswer(id) : Promise.resolve({ id, queued: true });
+  const outcome = draft ? draft.handOver(answer) : answer;
   flush();
-  return answer;
+  return outcome;
 }
 
 const matches = (item, { call, state, ...input }) =>

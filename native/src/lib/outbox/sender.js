@@ -1,4 +1,5 @@
 import { MINUTE } from '@election-platform/contract/limits';
+import { ApiError } from '../api';
 import { backoff } from '../backoff';
 import { isOnline, onWake } from '../connection';
 import { reportCrash } from '../crash';
@@ -8,30 +9,34 @@ import { onUserChange } from '../session';
 import { deliverPhoto, deliverText, reasonOf, willPass } from './deliver';
 import { changeItem, KEY_PREFIX, loadItems, removeItem, storedItems, useOutboxStore } from './store';
 
-// After this many faults of the server on one item, later items pass it. It is still retried.
+// After this many faults on one item, the server's or the app's own, later items pass it. It is still retried.
 const FAULTS_BEFORE_PASSING = 3;
 
 /** The people still waiting on a screen for an item's first answer, by the item's id. */
 export const waiting = new Map();
 
-async function sendText(item, lane) {
-  try {
-    const { reply, finish } = await deliverText(item);
-    const waiter = waiting.get(item.id);
-    waiter?.hold();
-    await finish(storedItems().filter(lane.holds).length === 1);
-    waiter?.resolve(reply);
-  } catch (error) {
-    if (willPass(error)) throw error;
-    const waiter = waiting.get(item.id);
-    waiter?.hold();
-    // A form that is still open shows the refusal itself, and still holds the text.
-    if (waiter) await removeItem(item);
-    else await changeItem(item, { state: 'refused', error: reasonOf(error) });
-    waiter?.reject(error);
-    refreshAll();
-  }
+async function settleText(item, lane, { finish, reply }) {
+  const waiter = waiting.get(item.id);
+  waiter?.hold();
+  // The server has it, even if the phone fails to note that and sends it again.
+  await finish(storedItems().filter(lane.holds).length === 1).finally(() => waiter?.resolve(reply));
 }
+
+async function refuseText(item, error) {
+  if (willPass(error)) throw error;
+  const waiter = waiting.get(item.id);
+  waiter?.hold();
+  // A form that is still open shows the refusal itself, and still holds the text.
+  if (waiter) await removeItem(item).finally(() => waiter.reject(error));
+  else await changeItem(item, { state: 'refused', error: reasonOf(error) });
+  refreshAll();
+}
+
+const sendText = (item, lane) =>
+  deliverText(item).then(
+    (delivery) => settleText(item, lane, delivery),
+    (error) => refuseText(item, error),
+  );
 
 const isText = (item) => item.state === 'pending';
 const hasPhotoToSend = (item) => item.state === 'photos' && item.photos.some(({ error }) => !error);
@@ -55,9 +60,12 @@ async function drain(lane) {
       lane.failures = 0;
     } catch (error) {
       failure = error;
-      const faults = item.faults + (error.status === 500 ? 1 : 0);
+      const isOurs = !(error instanceof ApiError);
+      if (isOurs && !item.faults) reportCrash(error);
+      const isFault = isOurs || error.status === 500;
+      const faults = item.faults + (isFault ? 1 : 0);
       await changeItem(item, { faults, error: reasonOf(error) });
-      if (error.status !== 500 || faults < FAULTS_BEFORE_PASSING) break;
+      if (!isFault || faults < FAULTS_BEFORE_PASSING) break;
       passed.add(item.id);
     }
   }

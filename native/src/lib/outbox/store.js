@@ -1,7 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
+import { reportCrash } from '../crash';
 import { dropPhotos } from '../photos/photo-store';
 import { currentUserId } from '../session';
+import { takingTurns } from '../waiting';
 
 export const KEY_PREFIX = 'outbox.';
 const FORMAT = 1;
@@ -16,12 +18,7 @@ export const useOutboxStore = create(() => ({ items: [] }));
 export const storedItems = () =>
   useOutboxStore.getState().items.filter(({ userId }) => userId === currentUserId());
 
-let lastWork = Promise.resolve();
-function inTurn(work) {
-  const result = lastWork.then(work);
-  lastWork = result.catch(() => {});
-  return result;
-}
+const inTurn = takingTurns();
 
 function show(id, item) {
   const others = storedItems().filter((other) => other.id !== id);
@@ -62,5 +59,5 @@ export const removeItem = (item) =>
   inTurn(async () => {
     await AsyncStorage.removeItem(keyOf(item));
     show(item.id, null);
-    if (item.photos.length) await dropPhotos(item.id);
+    if (item.photos.length) await dropPhotos(item.id).catch(reportCrash);
   });

@@ -49,7 +49,9 @@ export async function pickPhotos({ source = 'library', limit = LIMITS.photosPerI
     // Browsers ignore the limit. One at a time, since a decoded photo can fill a cheap phone's memory.
     for (const asset of (assets ?? []).slice(0, limit)) photos.push(await shrink(asset));
   } catch (error) {
-    throw error?.code === 'camera_denied' ? error : failure('unreadable_photo');
+    // Android 9 and older also ask for storage, from inside the picker.
+    const denied = ['camera_denied', 'ERR_USER_REJECTED_PERMISSIONS'].includes(error?.code);
+    throw failure(denied ? 'camera_denied' : 'unreadable_photo');
   }
   return photos;
 }

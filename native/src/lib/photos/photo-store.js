@@ -9,7 +9,10 @@ export async function keepPhoto(owner, photo) {
   const copy = fileOf(owner, photo.id);
   if (copy.exists) return;
   folderOf(owner).create({ intermediates: true, idempotent: true });
-  await new File(photo.uri).copy(copy);
+  // An app killed during the copy must not leave half a photo under the final name.
+  const partial = new File(folderOf(owner), `${photo.id}.part`);
+  await new File(photo.uri).copy(partial, { overwrite: true });
+  await partial.move(copy);
 }
 
 /** The address of a kept photo, or null if it is gone. */

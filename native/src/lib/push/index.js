@@ -1,17 +1,21 @@
 import Constants from 'expo-constants';
 import * as Device from 'expo-device';
+import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import i18next from 'i18next';
 import { useEffect } from 'react';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { api } from '../api';
 import { onWake } from '../connection';
 import { onUserChange, useSession } from '../session';
 import { refreshSoon } from '../socket';
 
-const projectId = () => Constants.expoConfig?.extra?.eas?.projectId;
+const settings = () => Constants.expoConfig?.extra ?? {};
+const projectId = () => settings().eas?.projectId;
 const isPossible = () =>
-  Device.isDevice && Constants.executionEnvironment !== 'storeClient' && Boolean(projectId());
+  Device.isDevice &&
+  Constants.executionEnvironment !== 'storeClient' &&
+  Boolean(projectId() && (Platform.OS === 'ios' || settings().androidPush));
 
 let registeredSession = null;
 
@@ -53,7 +57,7 @@ async function registerDevice() {
 /** Asks for permission, or opens the phone's settings after a final refusal. Gives the status after that. */
 export async function enablePush() {
   const status = await pushStatus();
-  if (status === 'blocked') await Linking.openSettings();
+  if (status === 'blocked') await openSettings();
   if (status === 'off') {
     await createChannels();
     await Notifications.requestPermissionsAsync();
@@ -64,7 +68,7 @@ export async function enablePush() {
 
 /** Registers this phone for each session once permission is given. It never prompts. */
 export function startPush() {
-  if (!isPossible()) return () => {};
+  // Reminders set on the phone need this too, in a build without pushes.
   Notifications.setNotificationHandler({
     async handleNotification({ request }) {
       refreshSoon();
@@ -80,10 +84,9 @@ export function startPush() {
   return () => stops.forEach((stop) => stop());
 }
 
-/** Calls back once with the data of each tapped push, including the one that launched the app. */
+/** Calls back once with the data of each tapped push or reminder, including the one that launched the app. */
 export function usePushTaps(onTap) {
   useEffect(() => {
-    if (!isPossible()) return undefined;
     function handle(response) {
       if (!response) return;
       Notifications.clearLastNotificationResponse();

@@ -113,11 +113,11 @@ function Composer({ user, draft, drafts, onDiscard }) {
 export function ComposeScreen() {
   const { t } = useTranslation('complaints');
   const { user } = useSession();
-  const { ready, draft, save, clear } = useDraft('complaint');
+  const { ready, draft, ...drafts } = useDraft('complaint');
   const [discarded, setDiscarded] = useState(false);
 
   function discard() {
-    clear();
+    drafts.clear();
     setDiscarded(true);
   }
 
@@ -128,13 +128,13 @@ export function ComposeScreen() {
       </Screen>
     );
   }
-  const resumed = discarded || draft?.handedOver ? null : draft;
+  const resumed = discarded ? null : draft;
   return (
     <Composer
       key={`${user.id}/${discarded}`}
       user={user}
       draft={resumed}
-      drafts={{ save, clear }}
+      drafts={drafts}
       onDiscard={discard}
     />
   );

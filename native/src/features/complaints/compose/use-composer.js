@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { toast } from '@/components';
 import { useCallForm } from '@/lib/form';
 import { newId } from '@/lib/ids';
-import { enqueue, useOutbox } from '@/lib/outbox';
+import { enqueue } from '@/lib/outbox';
 import { callKey, queryClient } from '@/lib/query';
 
 export const STEPS = [
@@ -31,34 +31,20 @@ function useSavedAsTyped({ subscribe, getFieldState, trigger }, { save, clear })
   );
 }
 
-/** The wizard's form, its step, and sending. `drafts` is the `save` and `clear` of `useDraft`. */
+/** The wizard's form, its step, and sending. `drafts` holds the actions of `useDraft`. */
 export function useComposer(defaultValues, drafts) {
   const { t } = useTranslation('complaints');
   const form = useCallForm('createComplaint', { defaultValues });
   const [id] = useState(newId);
   const [step, setStep] = useState(0);
-  const { save, clear } = drafts;
-  const { getValues } = form;
   useSavedAsTyped(form, drafts);
 
-  // If the app dies while the queue holds the complaint, its draft must not come back to be sent twice.
-  const isQueued = useOutbox({ call: 'createComplaint', id }).length > 0;
-  useEffect(() => {
-    if (isQueued) save({ ...getValues(), handedOver: true });
-  }, [isQueued, save, getValues]);
-
-  async function deliver(input, values) {
-    const { reply } = await enqueue('createComplaint', { ...input, id }, { photos: values.photos }).catch(
-      (error) => {
-        save(values);
-        throw error;
-      },
-    );
+  async function deliver(input, { photos }) {
+    const { reply } = await enqueue('createComplaint', { ...input, id }, { photos, draft: drafts });
     if (reply) {
       queryClient.setQueryData(callKey('getComplaint', { complaintId: id }), reply);
       toast(t('compose.sent'));
     }
-    clear();
     router.replace(`/complaints/${id}`);
   }
 
