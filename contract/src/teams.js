@@ -142,6 +142,7 @@ export const calls = {
     output: z.object({
       imported: z.int(),
       alreadyInTeam: z.int(),
+      warnings: z.array(z.string()),
       rejectedRows: z.array(
         z.object({ row: z.int(), name: z.string().nullable(), problems: z.array(z.string()) }),
       ),

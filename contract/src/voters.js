@@ -71,6 +71,7 @@ export const calls = {
       imported: z.int(),
       rejected: z.int(),
       rejectedRows: z.array(z.object({ row: z.int(), problems: z.array(z.string()) })),
+      warnings: z.array(z.string()),
     }),
   },
 };

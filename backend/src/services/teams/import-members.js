@@ -83,10 +83,10 @@ export async function importMembers(ctx, user, input, req) {
   const { db, config } = ctx;
   const { id, teamId } = input;
   const standing = await requireStanding(db.read, teamId, user);
-  const people = await readPeople(config, input.file);
+  const { people, warnings } = await readPeople(config, input.file);
   const plan = await planFor(db.aside, standing, user, people);
   await refuseIfFull(db.read, standing.team, plan.added.length);
-  if (input.dryRun) return { ...summaryOf(plan), members: [], linksFile: '' };
+  if (input.dryRun) return { ...summaryOf(plan), warnings, members: [], linksFile: '' };
 
   // A sheet sent again takes the same steps, though its people are now found in the team.
   const rows = await db.write((tx) =>
@@ -109,6 +109,7 @@ export async function importMembers(ctx, user, input, req) {
   seats.sort((a, b) => a.row - b.row);
   return {
     ...summaryOf({ ...plan, seated }),
+    warnings,
     imported: seats.length,
     ...(await joinLinksOf(ctx, req, seats)),
   };

@@ -46,12 +46,14 @@ function personOf(config, { row, values, problems }) {
   };
 }
 
-/** A sheet's people as `{ row, name, phone, email, areaName, leadContact, problems }`. */
+/** A sheet's `warnings`, and its `people` as `{ row, name, phone, email, areaName, leadContact, problems }`. */
 export async function readPeople(config, file) {
   const people = [];
+  const warnings = [];
   for await (const chunk of readTable(file.path, { fields: FIELDS, tablesOnly: true })) {
+    warnings.push(...(chunk[0].warnings ?? []));
     people.push(...chunk.map((record) => personOf(config, record)));
     if (people.length > TEAM_LIMITS.sheetRows) refuse('sheet_too_long', { field: 'file' });
   }
-  return people;
+  return { people, warnings };
 }

@@ -76,10 +76,11 @@ const addOrRename = prepared((tx, rows) =>
 export async function importVoters({ db }, user, input) {
   const { ownerId } = await openList(db.read, user, input.ownerId);
   const checkRow = rowChecker(await areaFinder(db.read, ownerId));
-  const outcome = { imported: 0, rejected: 0, rejectedRows: [] };
+  const outcome = { imported: 0, rejected: 0, rejectedRows: [], warnings: [] };
 
   for await (const records of readTable(input.file.path, { fields: FIELDS, tablesOnly: true })) {
     const rows = [];
+    outcome.warnings.push(...(records[0].warnings ?? []));
     for (const record of records) {
       const voter = checkRow(record);
       if (voter) rows.push({ id: newId(), ownerId, ...voter, sortName: sortNameOf(voter) });

@@ -68,6 +68,9 @@ function ElectionSetup({ election, onRefresh }) {
           hint={t('setup.sharedWith', { count: sharedWith.length })}
           href={`${base}/areas`}
         />
+        {counts.candidates > 0 && (
+          <Row icon="droplet" label={t('hub.parties')} hint={t('setup.coloursHint')} href="/admin/parties" />
+        )}
         {status === 'past' && (
           <Row icon="clock" label={t('checklist.keyDates.label')} href={`/admin/dates/${id}`} />
         )}

@@ -30,8 +30,9 @@ export function FormScreen({ form, call, params, prepare, action, onSaved, child
   async function send(input, values) {
     const reply = await save.mutateAsync({ ...input, ...params, ...(await prepare?.(values)) });
     allowLeaving();
+    if (onSaved) return onSaved(reply);
     toast(t('saved'));
-    return onSaved ? onSaved(reply) : goBack();
+    return goBack();
   }
 
   const footer = <SubmitButton form={form} label={action ?? t('save')} onPress={form.submit(send)} />;

@@ -4,14 +4,11 @@ import { DownloadRow } from '@/components/download';
 import { countdownText, useNow } from '@/features/elections/countdown';
 import { ElectionHero } from '@/features/elections/election-hero';
 import { PlainPageRow, SourceRow } from '@/features/elections/source-row';
-import { formatDay, formatTime } from '@/lib/format';
 import { useCall } from '@/lib/query';
 import { ReminderToggle } from './reminder-toggle';
 import { reminders } from './reminders';
 import { useVoterInput, VoterScreen } from './voter-screen';
-
-export const whenOf = ({ date, time, endsAt }, { timeZone }) =>
-  [formatDay(date, { long: true }), time && formatTime(endsAt, { timeZone })].filter(Boolean).join(' · ');
+import { whenOf } from './when';
 
 function Dates({ dates }) {
   const { t } = useTranslation('guides');

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout, Card, Input, Section, Stat, StatRow, Text, Toggle } from '@/components';
 import { StepFrame } from './frame';
-import { RejectedRows, Warnings } from './report';
+import { RejectedRows } from './report';
+import { Warnings } from './warnings';
 
 function blockerOf({ changes, rejectedCount }, { skipRejected, reason }) {
   if (rejectedCount && !skipRejected) return 'rejected';
@@ -42,7 +43,7 @@ export function CheckStep({ job }) {
           />
         </Callout>
       )}
-      <Warnings report={report} />
+      <Warnings warnings={report.warnings} />
       {rejectedCount > 0 && (
         <Toggle
           label={t('check.skip')}

@@ -6,7 +6,8 @@ import { ADMIN } from '@/features/admin/frames';
 import { CheckStep } from './check-step';
 import { ColumnsStep } from './columns-step';
 import { FileStep } from './file-step';
-import { RejectedRows, Warnings } from './report';
+import { RejectedRows } from './report';
+import { Warnings } from './warnings';
 import { useImport } from './use-import';
 
 function DoneStep({ job: { report, target, goTo } }) {
@@ -23,7 +24,7 @@ function DoneStep({ job: { report, target, goTo } }) {
   return (
     <Screen title={t('title')} access={ADMIN} footer={footer}>
       <Done title={t('done.title')} text={t('summary', report.changes)} />
-      <Warnings report={report} />
+      <Warnings warnings={report.warnings} />
       <RejectedRows report={report} />
     </Screen>
   );

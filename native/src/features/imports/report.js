@@ -1,13 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Callout, MenuGroup, Row, Section } from '@/components';
+import { Button, MenuGroup, Row, Section } from '@/components';
 import { formatNumber } from '@/lib/format';
 import { saveFile } from '@/lib/files';
 
 const MOST_SHOWN = 20;
-
-export function Warnings({ report }) {
-  return report.warnings.map((warning) => <Callout key={warning} tone="attention" text={warning} />);
-}
 
 export function RejectedRows({ report: { rejectedRows, rejectedCount } }) {
   const { t } = useTranslation('imports', { keyPrefix: 'check' });

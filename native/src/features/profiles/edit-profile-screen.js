@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Callout, goBack, TextField } from '@/components';
+import { Callout, TextField } from '@/components';
 import { DeleteButton } from '@/features/admin/delete-button';
 import { FormScreen, Loaded, useFreshCall } from '@/features/admin/frames';
 import { useCallForm } from '@/lib/form';
@@ -16,7 +16,7 @@ function ProfileForm({ profile, ...screen }) {
     defaultValues: { name: profile.name ?? '', ...profileValues(profile, { withWords }) },
   });
   // A new profile stays open, since its candidacies come next.
-  const onSaved = ({ id }) => (profile.id ? goBack() : router.replace(`/admin/profiles/${id}`));
+  const onSaved = profile.id ? undefined : ({ id }) => router.replace(`/admin/profiles/${id}`);
   return (
     <FormScreen
       {...screen}

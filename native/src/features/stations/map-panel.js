@@ -5,7 +5,7 @@ import { ScheduleNotice } from '@/features/elections/schedule-notice';
 import { chooseArea } from '@/features/elections/voter-plan';
 import { errorMessage } from '@/lib/api';
 import { StationRow } from './station-card';
-import { useOwnConstituency } from './station-sheet';
+import { useOwnConstituency } from './use-own-constituency';
 
 function Whereabouts({ near: { position, constituency, error }, election, selected, mine }) {
   const { t } = useTranslation('stations');

@@ -42,9 +42,12 @@ export function StationRow({ station, elsewhere, ...props }) {
 /** Children are further rows. */
 export function StationFacts({ station, named, children }) {
   const { t } = useTranslation('stations');
-  const fact = (icon, key, value) => (
-    <Row icon={icon} label={value ?? t('notPublished')} hint={t(`fact.${key}`)} />
-  );
+  const fact = (icon, key, value) =>
+    value ? (
+      <Row icon={icon} label={value} hint={t(`fact.${key}`)} />
+    ) : (
+      <Row icon={icon} tone="faint" label={t(`fact.${key}`)} hint={t('notPublished')} />
+    );
   return (
     <MenuGroup>
       {named && fact('home', 'name', station.name)}

@@ -1,16 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Button, Callout, Row, Sheet, Text, toast } from '@/components';
 import { chooseArea, chooseStation, useVoterPlan } from '@/features/elections/voter-plan';
-import { useCall } from '@/lib/query';
 import { StationFacts } from './station-card';
-
-/** The voter's own constituency in an election, or null. It is undefined until known. */
-export function useOwnConstituency(electionId) {
-  const { areaIds } = useVoterPlan();
-  const input = { constituencyIds: areaIds.join(), electionId };
-  const { data } = useCall('getElectionDay', input, { enabled: areaIds.length > 0 });
-  return areaIds.length > 0 ? data?.constituency : null;
-}
+import { useOwnConstituency } from './use-own-constituency';
 
 /** `station` carries its `constituencyName`. */
 export function StationSheet({ election, station, onClose, onSaved }) {

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Card, MenuGroup, PagedList, Row, Section, Stat, StatRow, Text } from '@/components';
+import { Warnings } from '@/features/imports/warnings';
 import { formatNumber } from '@/lib/format';
 
-function Summary({ preview: { imported, alreadyInTeam, rejectedRows } }) {
+function Summary({ preview: { imported, alreadyInTeam, rejectedRows, warnings } }) {
   const { t } = useTranslation('teams');
   return (
     <>
@@ -15,6 +16,7 @@ function Summary({ preview: { imported, alreadyInTeam, rejectedRows } }) {
         />
         {alreadyInTeam > 0 && <Stat value={alreadyInTeam} label={t('import.already')} />}
       </StatRow>
+      <Warnings warnings={warnings} />
       {rejectedRows.length > 0 && (
         <Section title={t('import.problems')}>
           <Text tone="muted" className="px-1">

@@ -13,12 +13,13 @@ import {
   Table,
   Text,
 } from '@/components';
+import { Warnings } from '@/features/imports/warnings';
 import { errorMessage } from '@/lib/api';
 import { pickDocuments } from '@/lib/files';
 import { formatNumber } from '@/lib/format';
 import { useAction } from '@/lib/query';
 
-function Outcome({ imported, rejected, rejectedRows }) {
+function Outcome({ imported, rejected, rejectedRows, warnings }) {
   const { t } = useTranslation('voters');
   const columns = [
     { key: 'row', title: t('import.row') },
@@ -30,6 +31,7 @@ function Outcome({ imported, rejected, rejectedRows }) {
         tone={imported ? 'positive' : 'attention'}
         title={t('import.imported', { count: imported, number: formatNumber(imported) })}
       />
+      <Warnings warnings={warnings} />
       {rejected > 0 && (
         <Section title={t('import.rejected', { count: rejected, number: formatNumber(rejected) })}>
           <Text tone="muted">

@@ -20,7 +20,7 @@ import { showFailure } from '@/components/show-failure';
 import { useMayDiscard } from '@/components/use-leave-guard';
 import { useCallForm } from '@/lib/form';
 import { useAction, useCall } from '@/lib/query';
-import { whenOf } from '../dates-screen';
+import { whenOf } from '../when';
 
 const SUGGESTIONS = ['register', 'postal', 'nominations', 'early', 'results'];
 

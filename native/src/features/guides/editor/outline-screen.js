@@ -10,7 +10,6 @@ import {
   Row,
   Screen,
   Sheet,
-  StatusBadge,
   Text,
   toast,
 } from '@/components';
@@ -18,17 +17,7 @@ import { showFailure } from '@/components/show-failure';
 import { formatDay } from '@/lib/format';
 import { useAction, useCall, usePagedCall } from '@/lib/query';
 import { TOPIC_GROUPS, TOPIC_ICONS } from '../topics';
-
-const TONES = { blank: 'neutral', draft: 'attention', changed: 'attention', published: 'positive' };
-
-export const publishedOf = ({ versions: [latest] }) => (latest?.body ? latest : null);
-
-export function PartBadge({ part }) {
-  const { t } = useTranslation('guides');
-  const [settled, drafted] = publishedOf(part) ? ['published', 'changed'] : ['blank', 'draft'];
-  const state = part.draft ? drafted : settled;
-  return <StatusBadge tone={TONES[state]} label={t(`editor.state.${state}`)} />;
-}
+import { PartBadge, publishedOf } from './part-badge';
 
 function CopySheet({ electionId, onClose }) {
   const { t } = useTranslation('guides');

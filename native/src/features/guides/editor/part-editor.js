@@ -23,7 +23,7 @@ import { useCallForm } from '@/lib/form';
 import { localDay } from '@/lib/local-time';
 import { useAction } from '@/lib/query';
 import { PartText } from '../part-text';
-import { PartBadge, publishedOf } from './outline-screen';
+import { PartBadge, publishedOf } from './part-badge';
 import { PartHistory } from './part-history';
 
 const TABS = ['write', 'preview', 'history'];
