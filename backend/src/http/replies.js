@@ -1,20 +1,33 @@
 import { createHash } from 'node:crypto';
 import { pipeline } from 'node:stream/promises';
 import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import { gzip, gzipSync } from 'node:zlib';
 
 const JSON_TYPE = 'application/json; charset=utf-8';
 const SMALLEST_TO_COMPRESS = 1024;
+// A stream would cost more than a small reply's compression, and wait for several turns of a busy event loop.
+const LARGEST_AT_ONCE = 32 * 1024;
 const compress = promisify(gzip);
 
+const isWorthCompressing = (req, bytes) =>
+  bytes >= SMALLEST_TO_COMPRESS && req.headers['accept-encoding'] && req.acceptsEncodings('gzip');
+
 export function sendJson(res, status, value) {
-  const body = JSON.stringify(value);
-  res.writeHead(status, {
+  let body = JSON.stringify(value);
+  const headers = {
     'Content-Type': JSON_TYPE,
     'Content-Length': Buffer.byteLength(body),
     'Cache-Control': 'no-store',
-  });
-  res.end(body);
+  };
+  if (body.length < LARGEST_AT_ONCE && isWorthCompressing(res.req, body.length)) {
+    body = gzipSync(body);
+    Object.assign(headers, {
+      'Content-Encoding': 'gzip',
+      'Content-Length': body.length,
+      Vary: 'Accept-Encoding',
+    });
+  }
+  res.writeHead(status, headers).end(body);
 }
 
 /** Sends what a call that `produces` a file gives: `{ body, name?, type?, cacheControl? }`. */
@@ -42,7 +55,7 @@ export async function sendFrozen(req, res, reply) {
   if (req.headers['if-none-match'] === reply.etag) return res.writeHead(304, headers).end();
 
   let { body } = reply;
-  if (body.length >= SMALLEST_TO_COMPRESS && req.headers['accept-encoding'] && req.acceptsEncodings('gzip')) {
+  if (isWorthCompressing(req, body.length)) {
     body = await (reply.gzipped ??= compress(body));
     headers['Content-Encoding'] = 'gzip';
   }

@@ -1,6 +1,16 @@
 import { Readable } from 'node:stream';
 import { stringify } from 'csv-stringify';
 
+const ROWS_PER_TURN = 250;
+
+async function* withPauses(rows) {
+  let count = 0;
+  for await (const row of rows) {
+    yield row;
+    if (++count % ROWS_PER_TURN === 0) await new Promise(setImmediate);
+  }
+}
+
 /**
  * The reply of a call that produces a spreadsheet. `rows` is any iterable, or async iterable, of objects, and
  * `columns` maps their keys to headers. Text that a spreadsheet would run as a formula stays text.
@@ -19,7 +29,7 @@ export function csvFile(name, columns, rows) {
     quoted_match: /[\r\n;\t]/,
     cast,
   };
-  return { name, body: Readable.from(rows).compose(stringify(options)) };
+  return { name, body: Readable.from(withPauses(rows)).compose(stringify(options)) };
 }
 
 /** Every item of a list, a page at a time, for an export too large to hold. */

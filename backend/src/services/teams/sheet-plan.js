@@ -7,6 +7,22 @@ export const contactsOf = ({ phone, email }) => [phone, email].filter(Boolean);
 
 const levelUnder = (lead) => 1 + (lead ? (lead.level ?? levelOf(lead.path.length)) : 0);
 
+// Every field is named from the start: adding them to 10,000 spread copies takes several times as long.
+const unplaced = ({ row, name, phone, email, areaName, leadContact, problems }) => ({
+  id: newId(),
+  row,
+  name,
+  phone,
+  email,
+  areaName,
+  leadContact,
+  problems: [...problems],
+  seated: false,
+  lead: undefined,
+  leadRow: undefined,
+  level: undefined,
+});
+
 /** Who holds each contact: a seat, else the first row to give it. Marks later rows as repeats or as `seated`. */
 function holdersOf(people, seats) {
   const holders = new Map(seats.flatMap((seat) => contactsOf(seat).map((contact) => [contact, seat])));
@@ -34,7 +50,7 @@ function leadsBackToItself(person) {
  * and the rows that are already in the team or cannot be added.
  */
 export function planSeats(rows, { seats, top, ownContacts }) {
-  const people = rows.map((row) => ({ ...row, id: newId(), problems: [...row.problems] }));
+  const people = rows.map(unplaced);
   const holders = holdersOf(people, seats);
   const newcomers = people.filter((person) => !person.seated);
   for (const person of newcomers) {
