@@ -2,8 +2,9 @@ export default {
   rules: { cycles: 'error' },
   workspaces: {
     '.': {
-      // The server finds these by name, and workers load the last three by address.
+      // The server and its tests find these by name, and workers load the last three by address.
       entry: [
+        'backend/tests/*.test.js',
         'backend/src/{routes,pages,commands,db/migrations,demo/parts}/*.js',
         'backend/src/services/*/{jobs,personal-data,media-access,notice-titles}.js',
         'backend/src/platform/tables/{worker-thread,records}.js',

@@ -35,4 +35,5 @@ if (!isCurrent()) {
   });
   if (status !== 0) process.exit(status ?? 1);
 }
-writeFileSync(stamp, wanted);
+// Never rewritten, since a command running beside this one could read it empty and install again.
+if (!existsSync(stamp)) writeFileSync(stamp, wanted);
