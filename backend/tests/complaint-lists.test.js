@@ -103,6 +103,30 @@ test('a word that thousands of complaints hold gives the same answers as a rare 
   });
   assert.deepEqual(await list({ q: 'ubiq poth', limit: 2 }), [rows[3199].title, rows[3197].title]);
   assert.deepEqual(await list({ q: 'ubiq n3000' }), [rows[3000].title]);
+  const anywhere = (q) => list({ q, limit: 2, constituencyId: undefined });
+  assert.deepEqual(await anywhere('poth ubiq'), [rows[3199].title, rows[3197].title]);
+  assert.deepEqual(await anywhere('n31'), [rows[3199].title, rows[3197].title]);
+});
+
+test('a search of the whole country pages newest first, each complaint once, and follows filters and edits', async () => {
+  const { author, reader, file } = await neighbourhood();
+  const filed = [];
+  for (const title of ['Culvert 1', 'Culverts and a culvert 2', 'Kerb 3', 'Culverting 4', 'Culverts 5'])
+    filed.push(await file(title, { category: title.endsWith('4') ? 'roads' : 'other' }));
+  await author.editComplaint({ ...filed[2], title: 'Culvert kerb 3' });
+  await author.editComplaint({ ...filed[4], title: 'Drain 5' });
+
+  async function found(input) {
+    const { items, nextCursor: cursor } = await reader.listComplaints({ limit: 1, ...input });
+    return (
+      items.map(({ title }) => title.at(-1)).join('') + (cursor ? await found({ ...input, cursor }) : '')
+    );
+  }
+  assert.equal(await found({ q: 'culv' }), '4321');
+  assert.equal(await found({ q: 'culv', category: '' }), '4321');
+  assert.equal(await found({ q: 'culv', category: 'other' }), '321');
+  assert.equal(await found({ q: 'culv kerb' }), '3');
+  assert.equal(await found({ q: 'culv drain' }), '');
 });
 
 test('similar complaints are found by words, or by category and distance, and are never closed ones', async () => {

@@ -67,6 +67,17 @@ test('old reports stay with the leads who had them when their sender moves', asy
   assert.deepEqual([await feedOf(lead, teamId), await feedOf(newLead, teamId)], [[old.id], [recent.id]]);
 });
 
+test('each report sent while its sender is moved reaches exactly one of the two leads', async () => {
+  const { teamId, owner, lead, worker, join } = await smallTeam(server);
+  const newLead = await join();
+  const send = () => Array.from({ length: 8 }, () => report(worker, teamId));
+  const earlier = send();
+  const move = owner.updateMember({ teamId, memberId: worker.memberId, parentMemberId: newLead.memberId });
+  const [sent] = await Promise.all([Promise.all([...earlier, ...send()]), move]);
+  const received = [...(await feedOf(lead, teamId)), ...(await feedOf(newLead, teamId))];
+  assert.deepEqual(received.sort(), sent.map(({ id }) => id).sort());
+});
+
 test('a manager reads what the owner does, for as long as they manage', async () => {
   const { teamId, owner, worker, join } = await smallTeam(server);
   const { id } = await report(worker, teamId);
