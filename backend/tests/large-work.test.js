@@ -88,3 +88,19 @@ test('a long read that fails says why, and the next one works', async () => {
   await assert.rejects(sql`select * from nothing_here`.execute(aside), /nothing_here/);
   assert.deepEqual((await sql`select 1 as one`.execute(aside)).rows, [{ one: 1 }]);
 });
+
+test('the kept index of stations follows an import, a move and a deletion', async () => {
+  const admin = await server.admin();
+  const { id: electionId, load, stations } = await newElection(server, admin);
+  const world = { electionId, west: -10, south: -10, east: 10, north: 10 };
+  const pins = async () => (await server.visitor.getStationPins(world)).pins;
+  await load('constituencies', 'code,name\nH1,Hilltop');
+  assert.deepEqual(await pins(), []);
+  await load('stations', 'constituency,name,lat,lng\nH1,Hall,1,2');
+  assert.deepEqual(await pins(), [[2, 1, 1]]);
+  const [{ id: stationId }] = await stations('Hilltop');
+  await admin.updateStation({ stationId, name: 'Hall', lat: 3, lng: 4 });
+  assert.deepEqual(await pins(), [[4, 3, 1]]);
+  await admin.deleteStation({ stationId });
+  assert.deepEqual(await pins(), []);
+});

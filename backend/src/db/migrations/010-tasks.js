@@ -28,7 +28,7 @@ export async function up({ table, index }) {
     {
       indexes: [
         ['teamId', 'isDone', 'dueAt', 'id'],
-        ['assigneeId', 'teamId', 'isDone', 'dueAt'],
+        ['assigneeId', 'teamId', 'isDone', 'dueAt', 'id'],
         ['assignerId'],
         ['complaintId'],
       ],

@@ -18,8 +18,10 @@ async function uploadsOf(q, user) {
 
 export async function exportMe(ctx, user) {
   await ctx.rates.spend('export', user.id);
-  const data = { account: await getMe(ctx, user), uploads: await uploadsOf(ctx.db.read, user) };
+  // Each feature reads all that it holds of this person, however much that is.
+  const unhurried = { ...ctx, db: { ...ctx.db, read: ctx.db.aside } };
+  const data = { account: await getMe(ctx, user), uploads: await uploadsOf(ctx.db.aside, user) };
   for (const feature of await featureModules('personal-data.js'))
-    Object.assign(data, await feature.exportData?.(ctx, user));
+    Object.assign(data, await feature.exportData?.(unhurried, user));
   return { name: 'my-data.json', body: JSON.stringify(data, null, 2) };
 }

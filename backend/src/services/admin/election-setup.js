@@ -55,7 +55,7 @@ async function importsOf(q, electionId) {
   }));
 }
 
-export async function getElectionSetup({ db: { read: q }, clock }, _user, { electionId }) {
+export async function getElectionSetup({ db: { read: q, aside }, clock }, _user, { electionId }) {
   const election = await electionRow(q, electionId);
   const inSet = (table) => q.selectFrom(table).where('setId', '=', election.setId);
   const used = q.selectFrom('constituencies').select('areaId').where('electionId', '=', electionId);
@@ -66,7 +66,7 @@ export async function getElectionSetup({ db: { read: q }, clock }, _user, { elec
     .execute();
   return {
     ...viewOfElection(election, clock.now()),
-    counts: await electionCounts(q, electionId),
+    counts: await electionCounts(aside, electionId),
     unusedAreas: await countRows(inSet('areas').where('retired', '=', 0).where('id', 'not in', used)),
     sharedWith: others.map((other) => viewOfElection(other, clock.now())),
     undecided: await undecidedIn(q, electionId),

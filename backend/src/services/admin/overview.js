@@ -3,7 +3,7 @@ import { countRows } from '../elections/queries.js';
 import { electionCounts } from './election-setup.js';
 import { operatorOf } from './operator.js';
 
-export async function getAdminOverview({ db: { read: q }, clock }) {
+export async function getAdminOverview({ db: { read: q, aside }, clock }) {
   const elections = await q.selectFrom('elections').selectAll().orderBy('date').execute();
   const isNext = (election) =>
     election.schedule === 'scheduled' && electionStatus(election, clock.now()) === 'upcoming';
@@ -15,7 +15,7 @@ export async function getAdminOverview({ db: { read: q }, clock }) {
           id: shown.id,
           title: shown.title,
           status: electionStatus(shown, clock.now()),
-          counts: await electionCounts(q, shown.id),
+          counts: await electionCounts(aside, shown.id),
         }
       : null,
     newsSources: await countRows(q.selectFrom('newsSources')),

@@ -1,10 +1,12 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { DAY } from '@election-platform/contract/limits';
 import { around, distance } from 'geokdbush';
 import KDBush from 'kdbush';
 import { prepared } from '../../db/prepared.js';
 import { chunksOf } from '../../db/rows.js';
+import { invalidate } from '../../platform/cache.js';
 import { pageOf } from '../../platform/paging.js';
-import { constituenciesOf, holdingWords, keep } from './queries.js';
+import { constituenciesOf, holdingWords } from './queries.js';
 import { constituencyRow, electionRow, stationRow, viewOfStation } from './views.js';
 
 const CONSTITUENCIES_PER_READ = 20;
@@ -42,9 +44,14 @@ async function buildIndex(q, electionId) {
   };
 }
 
-function indexOf(ctx, electionId) {
+/** Call in any write that adds, moves or removes a station. A new result then need not rebuild the index. */
+export const stationsChanged = (tx) => invalidate(tx, 'stations');
+
+function indexOf({ db, cache }, electionId) {
   const size = ({ ids }) => 500 + ids.length * BYTES_PER_STATION;
-  return keep(ctx, `stations:${electionId}`, size, () => buildIndex(ctx.db.read, electionId));
+  return cache.get(`stations:${electionId}`, { tag: 'stations', lifetime: 30 * DAY, size }, () =>
+    buildIndex(db.read, electionId),
+  );
 }
 
 export async function listStations({ db }, _visitor, { constituencyId, q, ...paging }) {

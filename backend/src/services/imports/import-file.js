@@ -2,6 +2,7 @@ import { newId } from '../../db/rows.js';
 import { enqueue } from '../../platform/jobs.js';
 import { refuse } from '../../platform/refusal.js';
 import { inWorker } from '../../platform/tables/in-worker.js';
+import { stationsChanged } from '../elections/stations.js';
 import { namedElection, recordChange } from '../official-data/elections.js';
 import { publishStaged, stage } from './staging.js';
 import { inTurn } from './turn.js';
@@ -52,6 +53,7 @@ export async function importFile(ctx, user, input) {
     const publish = async (tx) => {
       if (!changed.size) return;
       await publishStaged(tx);
+      if (changed.has('stations')) stationsChanged(tx);
       if (changed.has('boundaries')) await enqueue(tx, 'drawOverview', { electionId });
       await recordChange(tx, user, electionId, `import.${kind}`, options.reason);
     };

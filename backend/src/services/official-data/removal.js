@@ -1,6 +1,7 @@
 import { chunksOf } from '../../db/rows.js';
 import { refuse } from '../../platform/refusal.js';
 import { attachedTables, deleteAreas } from '../areas/repoint.js';
+import { stationsChanged } from '../elections/stations.js';
 import { constituencyRow } from '../elections/views.js';
 import { electionToEdit, recordChange } from './elections.js';
 import { dropUnusedProfiles } from './people.js';
@@ -42,6 +43,7 @@ async function removeConstituencies(tx, engine, column, value) {
     .where('constituencyId', 'in', ids)
     .execute();
   await tx.deleteFrom('stationRows').where('constituencyId', 'in', ids).execute();
+  stationsChanged(tx);
   const removed = await tx
     .deleteFrom('constituencies')
     .where(column, '=', value)

@@ -1,6 +1,6 @@
 import { deleteMedia } from '../media/attachments.js';
 
-const REPORTS_PER_STEP = 100;
+const REPORTS_PER_STEP = 50;
 
 /** Deletes some reports of a `{ teamId }` or a `{ gigId }` with their photos, and says whether there may be more. */
 export async function deleteSomeReports(tx, source) {
