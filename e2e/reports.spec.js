@@ -56,7 +56,7 @@ test('a lead filters, searches and maps the feed, reads the overview and exports
   const { teamId, owner, lead, worker, join } = await smallTeam(server);
   const quiet = await join({ name: 'Quentin Quiet', areaName: 'Quarry Side', phone: '+2348030000002' });
   await emergency(worker, teamId, { lat: 9.05, lng: 7.49 });
-  await report(worker, teamId, { type: 'situation', text: TEXT, lat: 9.07, lng: 7.52 });
+  await report(worker, teamId, { type: 'situation', text: TEXT, lat: 9.0501, lng: 7.4901 });
   await report(lead, teamId, { text: 'Lunch has arrived' });
   const assigneeIds = [lead, worker, quiet].map(({ memberId }) => memberId);
   await owner.assignTasks({ teamId, title: 'Knock on doors', assigneeIds });
@@ -72,10 +72,12 @@ test('a lead filters, searches and maps the feed, reads the overview and exports
   await button(page, 'Clear the search').click();
   await button(page, 'Show on a map').click();
   await expect(shown(page, 'The newest 2 reports with a position.')).toBeVisible();
+  // The two share a marker, which must show that one is an emergency.
+  await expect(page.getByTestId('map-pin').locator('circle')).toHaveAttribute('fill', '#b91c1c');
   await shot(page, 'reports-map');
   await button(page, 'Show as a list').click();
   await page.getByRole('radio', { name: 'Unread' }).click();
-  await button(page, 'Clear the unread marks').click();
+  await button(page, 'Mark all as read').click();
   await expect(shown(page, 'No report matches')).toBeVisible();
 
   await page.getByRole('link', { name: 'Overview' }).click();

@@ -74,4 +74,17 @@ test('a pollster builds and publishes a survey, a citizen answers it, and the to
   await page.goto(`/surveys/${surveyId}/results`);
   await expect(shown(page, 'Average: 3.4 out of 5')).toBeVisible();
   await shot(page, 'survey-results');
+
+  await page.getByRole('button', { name: 'About this survey' }).click();
+  await expect(shown(page, 'Single choice · North · South')).toBeVisible();
+  await page.getByRole('button', { name: 'Copy it to ask again' }).click();
+  await page.getByRole('button', { name: 'Remove question 1' }).click();
+  await page.getByRole('button', { name: 'Remove it' }).click();
+  await page.getByRole('button', { name: 'Save draft' }).click();
+  await expect(shown(page, 'Draft saved')).toBeVisible();
+  const { items } = await owner.listMySurveys();
+  expect(items.map((survey) => [survey.status, survey.questions.length])).toEqual([
+    ['draft', 1],
+    ['open', 2],
+  ]);
 });

@@ -38,11 +38,11 @@ test('a lead assigns a task; the worker sees it at once, is blocked, finishes, a
   await press(field, 'Mark as blocked');
   await press(desk, /Canvass Mill Lane/, 'link');
   await expect(shown(desk, 'Wale Worker was blocked')).toBeVisible();
-  await desk.getByLabel('Write a comment').fill('Take the footbridge');
-  await press(desk, 'Send the comment');
+  await desk.getByLabel('Add a comment').fill('Take the footbridge');
+  await press(desk, 'Send comment');
   await expect(shown(field, 'Take the footbridge')).toBeVisible();
 
-  await move(field, 'Carry on');
+  await move(field, 'Resume the task');
   await move(field, 'Mark as done');
   await press(desk, 'Reopen the task');
   await desk.getByLabel('Reason').fill('The odd numbers are left');
@@ -82,15 +82,19 @@ test('a worker opens and finishes a task offline, across a restart, and it syncs
   await page.getByRole('button', { name: 'Start the task' }).dblclick();
   await move(page, 'Mark as done');
   await expect(shown(page, 'Done', { exact: true })).toBeVisible();
+  await page.getByLabel('Add a comment').fill('There are four');
+  await press(page, 'Send comment');
+  await expect(shown(page, 'Pending')).toHaveCount(2);
   await shot(page, 'task-offline');
   await page.reload();
-  await expect(shown(page, 'Pending')).toBeVisible();
+  await expect(shown(page, 'Pending')).toHaveCount(2);
   expect((await lead.getTask({ taskId })).status).toBe('todo');
 
   await page.context().setOffline(false);
   await expect(shown(page, 'Wale Worker finished it')).toBeVisible();
-  await expect(shown(page, 'Pending')).toBeHidden();
+  await expect(shown(page, 'Pending')).toHaveCount(0);
   expect((await lead.listTaskEvents({ taskId })).items.map(({ kind }) => kind)).toEqual([
+    'comment',
     'done',
     'doing',
     'assigned',

@@ -111,7 +111,8 @@ test('a member leaves a team', async ({ server, open }) => {
   await press(page, 'Team settings', 'link');
   await press(page, 'Leave this team');
   await press(page, 'Leave the team');
-  await expect(shown(page, 'You are not in a team yet')).toBeVisible();
+  await expect(shown(page, 'You left Riverside campaign')).toBeVisible();
+  expect((await worker.listTeams()).items).toEqual([]);
 });
 
 test('a spreadsheet is previewed with its bad row, added, and its links saved; a long branch loads as it scrolls', async ({

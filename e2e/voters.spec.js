@@ -32,7 +32,7 @@ test('a candidate adds, tags, finds and deletes a voter', async ({ server, open 
   await page.getByRole('button', { name: 'Save voter' }).click();
   await expect(shown(page, '#keen')).toBeVisible();
   await shot(page, 'voters-list');
-  await page.getByLabel('Name, serial number or #tag').fill('#lift');
+  await page.getByLabel('Name, number or #tag').fill('#lift');
   await expect(shown(page, 'Cy Eren')).toHaveCount(0);
   await shown(page, 'Ama Pell').click();
   await page.getByRole('button', { name: 'Delete this entry' }).click();

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { after, before, test } from 'node:test';
 import { refused } from './support/client.js';
 import { startTestServer } from './support/server.js';
+import { publishedSurvey } from './support/surveys.js';
 
 let server;
 before(async () => (server = await startTestServer()));
@@ -31,6 +32,21 @@ test('an observer posts a gig with an exact fee, and a citizen cannot', async ()
     'invalid_input',
   );
   assert.deepEqual(Object.keys(fields), ['fee', 'currency', 'slots']);
+});
+
+test('a gig and a survey go out under the approved organisation, but a candidate signs their own', async () => {
+  const [admin, poster] = [await server.admin(), await server.person({ name: 'Pat Poster' })];
+  const { id: requestId } = await poster.requestRole({ role: 'observer', orgName: 'Poll Watch' });
+  await admin.approveRoleRequest({ requestId });
+  await poster.requestRole({ role: 'news', orgName: 'Not approved yet' });
+  const names = async () => [
+    (await poster.createGig(GIG)).posterName,
+    (await publishedSurvey(server, poster)).ownerName,
+  ];
+  assert.deepEqual(await names(), ['Poll Watch', 'Poll Watch']);
+
+  await admin.setUserRole({ userId: poster.id, role: 'candidate', held: true, reason: 'Now standing' });
+  assert.deepEqual(await names(), ['Pat Poster', 'Pat Poster']);
 });
 
 test('a person applies once, never for their own gig, and a replay changes nothing', async () => {

@@ -185,6 +185,7 @@ test('an accepted worker reports to a gig’s poster, and sees only their own re
   assert.deepEqual([await seenBy(poster), await seenBy(first), await seenBy(second)], [[id], [id], []]);
   assert.deepEqual(await noticesAbout(poster, id), ['report.created']);
   await refused(second.getReport({ reportId: id }), 'not_found');
+  await refused(waiting.listGigReports({ gigId }), 'not_gig_worker');
   await refused(report(waiting, null, { gigId }), 'not_gig_worker');
   await refused(report(first, null, { gigId, type: 'emergency' }), 'invalid_input');
 });

@@ -98,7 +98,7 @@ export const calls = {
 export const errors = {
   own_gig: [403, 'You cannot apply for your own gig.'],
   not_gig_poster: [403, 'Only the person who posted this gig can do that.'],
-  not_gig_worker: [403, 'Only an accepted worker can report on this gig.'],
+  not_gig_worker: [403, 'A gig’s reports are for its poster and accepted workers.'],
   gig_filled: [409, 'This gig is filled: every slot is taken.'],
   gig_closed: [409, 'This gig is closed.'],
   already_applied: [409, 'You have already applied for this gig.'],

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { day, done, flag, id, optional, pageInput, pageOf, replayId, text, time } from './fields.js';
 import { areaName } from './teams.js';
 
+export const TASK_COMMENT_LENGTH = 2000;
 export const TASK_STATUSES = ['todo', 'doing', 'blocked', 'done'];
 export const MOST_TASKS_AT_ONCE = 10_000;
 /** Who can be given a task at once, and the field that says which of them. */
@@ -145,7 +146,7 @@ export const calls = {
   commentOnTask: {
     route: 'POST /tasks/:taskId/comments',
     summary: 'Comment on a task',
-    input: z.object({ id: replayId, text: text(1, 2000) }),
+    input: z.object({ id: replayId, text: text(1, TASK_COMMENT_LENGTH) }),
     output: done,
   },
 };

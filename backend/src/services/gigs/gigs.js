@@ -3,6 +3,7 @@ import { once } from '../../platform/once.js';
 import { pageOf } from '../../platform/paging.js';
 import { found, refuse } from '../../platform/refusal.js';
 import { withoutBlocked } from '../moderation/blocks.js';
+import { publicName } from '../role-requests/public-name.js';
 
 function gigsSeenBy(q, user) {
   return q
@@ -12,7 +13,8 @@ function gigsSeenBy(q, user) {
       join.onRef('mine.gigId', '=', 'gigs.id').on('mine.userId', '=', user.id),
     )
     .selectAll('gigs')
-    .select(['users.name as posterName', 'users.phone', 'users.email', 'mine.status as myApplication'])
+    .select(publicName('posterName'))
+    .select(['users.phone', 'users.email', 'mine.status as myApplication'])
     .where((eb) => eb.or([eb('gigs.hiddenAt', 'is', null), eb('gigs.posterId', '=', user.id)]));
 }
 

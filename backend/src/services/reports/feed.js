@@ -1,5 +1,6 @@
 import { csvFile, everyItem } from '../../platform/csv-export.js';
 import { pageOf, preparedPage } from '../../platform/paging.js';
+import { refuse } from '../../platform/refusal.js';
 import { holding, planSearch } from '../../platform/search.js';
 import { viewOfGig } from '../gigs/gigs.js';
 import { requireStanding } from '../teams/standing.js';
@@ -88,6 +89,7 @@ export async function listTeamReports({ db }, user, input) {
 
 export async function listGigReports({ db }, user, input) {
   const gig = await viewOfGig(db.read, user, input.gigId);
+  if (gig.posterId !== user.id && gig.myApplication !== 'accepted') refuse('not_gig_worker');
   const reports = db.read
     .selectFrom('reports')
     .selectAll()

@@ -1,12 +1,13 @@
 import { groupBy, isoTime } from '../../db/rows.js';
 import { found, refuse } from '../../platform/refusal.js';
+import { publicName } from '../role-requests/public-name.js';
 
 export const surveyRows = (q) =>
   q
     .selectFrom('surveys')
     .innerJoin('users', 'users.id', 'surveys.ownerId')
     .selectAll('surveys')
-    .select('users.name as ownerName');
+    .select(publicName('ownerName'));
 
 /** Rows as surveys: with their `questions`, `target` and the names of its `constituencies`. */
 export async function withDetails(q, rows) {

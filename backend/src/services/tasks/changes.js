@@ -120,9 +120,9 @@ export function deleteTask({ db }, user, { taskId }) {
 
 export async function commentOnTask({ db }, user, { id, taskId, text }) {
   await db.write((tx) =>
-    once(tx, user, id, 'task.comment', async () => {
+    once(tx, user, id, 'task.comment', async (eventId) => {
       const { task, standing } = await lockTask(tx, taskId, user);
-      await recordEvents(tx, [task], { kind: 'comment', actorId: user.id, text });
+      await recordEvents(tx, [task], { id: eventId, kind: 'comment', actorId: user.id, text });
       const involved = [task.holderId, await overseerOf(tx, standing.team, task)];
       await notifyOthers(tx, user, involved, task, 'comment', 'task.commented');
       await refreshReaders(tx, standing.team, task);

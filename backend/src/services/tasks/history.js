@@ -16,10 +16,15 @@ export async function tellListeners(tx, tasks, change) {
   }
 }
 
-/** Adds the same entry to each task's history. */
-export function recordEvents(tx, tasks, { kind, actorId = null, text = null }) {
+/** Adds the same entry to each task's history. A comment brings the `id` by which the app knows it. */
+export function recordEvents(tx, tasks, { id, kind, actorId = null, text = null }) {
   const entry = { kind, actorId, text, createdAt: tx.now };
-  const rows = tasks.map((task) => ({ id: newId(), taskId: task.id, memberId: task.assigneeId, ...entry }));
+  const rows = tasks.map((task) => ({
+    id: id ?? newId(),
+    taskId: task.id,
+    memberId: task.assigneeId,
+    ...entry,
+  }));
   return insertRows(tx, 'taskEvents', rows);
 }
 

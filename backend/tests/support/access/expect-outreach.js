@@ -32,8 +32,7 @@ export const outreachCalls = {
   listGigApplications: [OBSERVER],
   acceptGigApplication: [OBSERVER, onNew('application')],
   declineGigApplication: [OBSERVER, onNew('application')],
-  // Each gets their own reports, which for most is none: the secrets check that it is no more.
-  listGigReports: [SIGNED_IN],
+  listGigReports: [[...OBSERVER, 'freelancer']],
 
   listVoters: [OFFICE, candidatesList],
   addVoter: [OFFICE, (scene) => ({ ...candidatesList(scene), ...scene.make.voterFields() })],

@@ -1,1 +1,1 @@
-export { NewSurveyScreen as default } from '@/features/surveys/builder-screen';
+export { BuilderScreen as default } from '@/features/surveys/builder-screen';

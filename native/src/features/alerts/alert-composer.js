@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import {
   ChoiceField,
   Empty,
-  IconButton,
+  MenuGroup,
   QueryState,
+  Row,
   Screen,
   SubmitButton,
   TextField,
@@ -98,12 +99,7 @@ function ComposerForm({ targets, anyConstituency }) {
   );
 
   return (
-    <Screen
-      title={t('compose.title')}
-      access="user"
-      footer={footer}
-      actions={<IconButton icon="clock" label={t('sent.title')} href="/alerts/sent" />}
-    >
+    <Screen title={t('compose.title')} access="user" footer={footer}>
       <ChoiceField
         control={control}
         name="choice"
@@ -130,6 +126,9 @@ function ComposerForm({ targets, anyConstituency }) {
         multiline
         maxLength={ALERT_LENGTH}
       />
+      <MenuGroup>
+        <Row icon="clock" label={t('sent.title')} href="/alerts/sent" />
+      </MenuGroup>
     </Screen>
   );
 }

@@ -18,6 +18,8 @@ import {
   Text,
   useConfirm,
 } from '@/components';
+import { ContentMenu } from '@/features/moderation/content-menu';
+import { ModerationNotice } from '@/features/moderation/moderation-notice';
 import { errorMessage } from '@/lib/api';
 import { formatMoney } from '@/lib/format';
 import { useAction, useCall, usePagedCall } from '@/lib/query';
@@ -67,6 +69,7 @@ function PosterBody({ gig }) {
       keyExtractor={({ userId }) => userId}
       header={
         <>
+          <ModerationNotice pageId={gig.id} />
           <Summary gig={gig} reportsLabel={t('deliveredWork')} />
           <Section title={t('applicants.title')} />
         </>
@@ -141,6 +144,7 @@ export function GigScreen() {
       title={t('one')}
       access="user"
       onRefresh={query.refetch}
+      actions={gig && <ContentMenu kind="gig" id={gig.id} />}
       footer={gig && <WorkerAction gig={gig} />}
     >
       <QueryState query={query}>{() => <WorkerBody gig={gig} />}</QueryState>

@@ -1,7 +1,7 @@
 import { GIG_POSTERS } from '@election-platform/contract/gigs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, FeedRow, PagedList, Screen, Segmented, Text } from '@/components';
+import { Button, Fact, FeedRow, PagedList, Screen, Segmented, Text } from '@/components';
 import { formatAge, formatMoney } from '@/lib/format';
 import { usePagedCall } from '@/lib/query';
 import { useSession } from '@/lib/session';
@@ -15,11 +15,12 @@ function GigRow({ gig }) {
       icon="briefcase"
       title={gig.task}
       detail={t('byline', { area: gig.area, name: gig.posterName })}
-      meta={formatAge(gig.createdAt)}
     >
       <Text variant="label">{formatMoney(gig.fee, gig.currency)}</Text>
-      <GigBadge status={gig.status} />
+      {gig.status !== 'open' && <GigBadge status={gig.status} />}
       <GigBadge status={gig.myApplication} />
+      <Fact icon="users" text={t('slotsOf', { taken: gig.acceptedCount, count: gig.slots })} />
+      <Fact icon="clock" text={formatAge(gig.createdAt)} />
     </FeedRow>
   );
 }

@@ -62,10 +62,19 @@ function useStanding() {
 const openTo = (standing, entries) =>
   entries.filter(({ needs }) => !needs || needs.some((role) => standing.includes(role)));
 
+/** Someone with one team has no list to choose from, and its owner gives tasks rather than gets them. */
+const shortcutsInto = ({ id, role }) => ({
+  team: `/teams/${id}`,
+  ...(role === 'owner' && { tasks: `/teams/${id}/tasks` }),
+});
+
 export function useModules() {
   const standing = useStanding();
+  const teams = useMyTeams().data?.items ?? [];
+  const shortcuts = teams.length === 1 ? shortcutsInto(teams[0]) : {};
+  const direct = (entry) => ({ ...entry, href: shortcuts[entry.key] ?? entry.href });
   return Object.entries(GROUPS)
-    .map(([key, entries]) => ({ key, entries: openTo(standing, entries) }))
+    .map(([key, entries]) => ({ key, entries: openTo(standing, entries).map(direct) }))
     .filter(({ entries }) => entries.length > 0);
 }
 

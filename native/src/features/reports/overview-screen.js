@@ -14,6 +14,7 @@ import {
   StatRow,
 } from '@/components';
 import { DownloadButton } from '@/components/download';
+import { useMyTeam } from '@/features/teams/use-my-teams';
 import { formatAge } from '@/lib/format';
 import { useCall, usePagedCall } from '@/lib/query';
 import { dial } from '@/lib/share';
@@ -61,9 +62,14 @@ function Summary({ teamId, overview }) {
         <Callout tone="positive" title={t('overview.noEmergency')} />
       )}
       <StatRow>
-        <Stat value={overdueCount} label={t('overview.overdue')} tone={overdueCount ? 'attention' : 'ink'} />
         <Stat
-          value={t('overview.outOf', { part: memberCount - quietCount, whole: memberCount })}
+          value={overdueCount}
+          label={t('overview.overdue')}
+          tone={overdueCount ? 'danger' : 'ink'}
+          href={`/teams/${teamId}/tasks?overdue=true`}
+        />
+        <Stat
+          value={t('teams:outOf', { part: memberCount - quietCount, whole: memberCount })}
           label={t('overview.reported')}
           href={`/reports?teamId=${teamId}`}
         />
@@ -92,13 +98,14 @@ export function OverviewScreen() {
   'use no memo'; // The day can turn while the screen is open.
   const { t } = useTranslation('reports');
   const { teamId } = useLocalSearchParams();
+  const team = useMyTeam(teamId);
   const input = { teamId, since: startOfToday() };
   const overview = useCall('getTeamOverview', input);
   const quiet = usePagedCall('listQuietMembers', input);
   const refetch = () => Promise.all([overview.refetch(), quiet.refetch()]);
 
   return (
-    <Screen title={t('overview.title')} access="user" scroll={!overview.data}>
+    <Screen title={t('overview.title')} subtitle={team?.name} access="user" scroll={!overview.data}>
       <QueryState query={overview}>
         {(data) => (
           <PagedList

@@ -13,6 +13,7 @@ import {
   Screen,
   TextField,
 } from '@/components';
+import { useMyTasks } from '@/features/tasks/use-tasks';
 import { useOnline } from '@/lib/connection';
 import { useCallForm } from '@/lib/form';
 import { currentPosition } from '@/lib/location';
@@ -36,7 +37,15 @@ function usePositionIfAllowed({ setValue }, wanted) {
 export function ReportForm({ teams, start, drafts, emergencyOnly }) {
   const { t } = useTranslation('reports');
   const online = useOnline();
-  const form = useCallForm('createReport', { defaultValues: start });
+  const tasks = useMyTasks({ enabled: false }).items;
+  const form = useCallForm('createReport', {
+    defaultValues: start,
+    // A task that was ticked before another team was chosen is no longer on the screen.
+    toInput: (values) =>
+      tasks.some(({ id, teamId }) => id === values.taskId && teamId !== values.teamId)
+        ? { ...values, taskId: null }
+        : values,
+  });
   const { control, subscribe } = form;
   const { save } = drafts;
   const [type, teamId] = useWatch({ control, name: ['type', 'teamId'] });

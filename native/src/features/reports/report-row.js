@@ -1,22 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { FeedRow, Icon, StatusBadge, Text } from '@/components';
+import { Fact, FeedRow, StatusBadge } from '@/components';
 import { PendingBadge } from '@/features/outbox/pending-badge';
 import { formatAge } from '@/lib/format';
 import { useUserId } from '@/lib/session';
 import { isUntaken, LOOKS } from './looks';
-
-function Fact({ icon, text, tone = 'muted' }) {
-  if (!text) return null;
-  return (
-    <View className="max-w-full flex-row items-center gap-1">
-      <Icon name={icon} size={13} tone={tone} />
-      <Text variant="caption" tone={tone} className="shrink">
-        {text}
-      </Text>
-    </View>
-  );
-}
 
 export function TypeBadge({ type }) {
   const { t } = useTranslation('reports');

@@ -1,7 +1,7 @@
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, FormError, QueryState, Screen } from '@/components';
+import { Button, FormError, QueryState, Screen, toast } from '@/components';
 import { showFailure } from '@/components/show-failure';
 import { errorMessage } from '@/lib/api';
 import { useAction, useCall } from '@/lib/query';
@@ -15,7 +15,10 @@ function Answer({ report }) {
   const { t } = useTranslation('reports');
   const { mayTake, escalatesTo: name } = report.viewer;
   const onError = (error) => !error.offline && showFailure(error);
-  const action = useAction(mayTake ? 'takeEmergency' : 'escalateReport', { onError });
+  const action = useAction(mayTake ? 'takeEmergency' : 'escalateReport', {
+    onError,
+    onSuccess: () => mayTake || toast(t('detail.escalated', { name })),
+  });
   const look = mayTake
     ? { variant: 'danger', icon: 'user-check', label: t('emergency.take') }
     : { variant: 'secondary', icon: 'arrow-up', label: t('detail.escalate', { name }) };

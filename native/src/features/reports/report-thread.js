@@ -1,54 +1,20 @@
 import { REPORT_COMMENT_LENGTH } from '@election-platform/contract/reports';
 import { useTranslation } from 'react-i18next';
-import { Button, FormError, MenuGroup, Row, Section, TextField, Timeline, useLeaveGuard } from '@/components';
-import { PendingBadge } from '@/features/outbox/pending-badge';
-import { useCallForm } from '@/lib/form';
+import { MenuGroup, Row, Section, Timeline } from '@/components';
+import { COMMENT_LOOK, CommentForm, useUnsentComments } from '@/features/teams/comments';
 import { formatAge, formatDateTime } from '@/lib/format';
-import { enqueue, useOutbox } from '@/lib/outbox';
 
 const EVENT_LOOKS = {
-  comment: { icon: 'message-circle', tone: 'neutral' },
+  comment: COMMENT_LOOK,
   escalated: { icon: 'arrow-up', tone: 'attention' },
   taken: { icon: 'user-check', tone: 'positive' },
 };
 
-function CommentForm({ reportId }) {
-  const { t } = useTranslation('reports');
-  const form = useCallForm('commentOnReport', { defaultValues: { text: '' } });
-  const { isDirty } = form.formState;
-  useLeaveGuard(isDirty);
-
-  async function send(input) {
-    await enqueue('commentOnReport', { ...input, reportId });
-    form.reset();
-  }
-
-  return (
-    <>
-      <TextField
-        control={form.control}
-        name="text"
-        label={t('thread.add')}
-        multiline
-        maxLength={REPORT_COMMENT_LENGTH}
-      />
-      <FormError message={form.formError} />
-      <Button
-        small
-        variant="secondary"
-        className="self-end"
-        label={t('thread.send')}
-        busy={form.submitting}
-        onPress={form.submit(send)}
-      />
-    </>
-  );
-}
-
 /** What has been said and done about a report, and who has read it. */
 export function ReportThread({ report }) {
   const { t } = useTranslation('reports');
-  const queued = useOutbox({ call: 'commentOnReport', reportId: report.id });
+  const subject = { reportId: report.id };
+  const unsent = useUnsentComments('commentOnReport', subject, report.events);
   const named = (name) => name ?? t('formerUser');
   const items = [
     ...report.events.map((event) => ({
@@ -58,15 +24,7 @@ export function ReportThread({ report }) {
       meta: formatDateTime(event.createdAt),
       text: event.text,
     })),
-    ...queued
-      .filter((item) => !report.events.some((event) => event.id === item.id))
-      .map((item) => ({
-        key: item.id,
-        ...EVENT_LOOKS.comment,
-        title: t('you'),
-        text: item.input.text,
-        content: <PendingBadge item={item} />,
-      })),
+    ...unsent,
   ];
   return (
     <>
@@ -78,7 +36,7 @@ export function ReportThread({ report }) {
       </MenuGroup>
       <Section title={t('thread.title')}>
         {items.length > 0 && <Timeline items={items} />}
-        <CommentForm reportId={report.id} />
+        <CommentForm call="commentOnReport" subject={subject} maxLength={REPORT_COMMENT_LENGTH} />
       </Section>
     </>
   );

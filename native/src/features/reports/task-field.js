@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '@/components';
-import { usePagedCall } from '@/lib/query';
+import { useMyTasks } from '@/features/tasks/use-tasks';
 
 const MOST_OFFERED = 5;
 
 /** Offers the sender's most pressing tasks in a team, and the one that the report was started from. */
 export function TaskField({ control, teamId, startedFrom }) {
   const { t } = useTranslation('reports');
-  const tasks = usePagedCall('listTasks').items.filter((task) => task.teamId === teamId);
+  const tasks = useMyTasks().items.filter((task) => task.teamId === teamId);
   const options = tasks
     .filter((task, index) => task.id === startedFrom || (task.status !== 'done' && index < MOST_OFFERED))
     .map((task) => ({ value: task.id, label: task.title }));

@@ -3,12 +3,12 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Chip, ChipGroup, IconButton, Screen, SearchField, Text } from '@/components';
+import { Button, Chip, ChipGroup, IconButton, Screen, SearchField } from '@/components';
 import { showFailure } from '@/components/show-failure';
 import { PushOffer } from '@/features/notifications/push-offer';
 import { useAction, useCall, usePagedCall } from '@/lib/query';
+import { FeedMap } from './feed-map';
 import { ReportList } from './report-list';
-import { ReportMap } from './report-map';
 import { UntakenEmergencies } from './untaken-emergencies';
 import { useUnsentReports } from './use-unsent-reports';
 
@@ -33,25 +33,6 @@ function ClearUnread({ teamId, reports }) {
       busy={clear.isPending}
       onPress={press}
     />
-  );
-}
-
-function FeedMap({ reports, spot, onSpot }) {
-  const { t } = useTranslation('reports');
-  if (!reports.length) return null;
-  const press = (pin, pins) =>
-    pins.length > 1 ? onSpot(pins.map(({ id }) => id)) : router.navigate(`/reports/${pin.id}`);
-  return (
-    <>
-      <ReportMap label={t('feed.map')} height={300} reports={reports} onPressPin={press} />
-      {spot ? (
-        <Chip selected icon="x" label={t('feed.spot', { count: spot.length })} onPress={() => onSpot(null)} />
-      ) : (
-        <Text variant="caption" tone="muted" className="px-1">
-          {t('feed.mapped', { count: reports.length })}
-        </Text>
-      )}
-    </>
   );
 }
 

@@ -15,9 +15,11 @@ import {
   useLeaveGuard,
   Wizard,
 } from '@/components';
+import { ContentMenu } from '@/features/moderation/content-menu';
 import { useCallForm } from '@/lib/form';
 import { enqueue, useOutbox } from '@/lib/outbox';
 import { useCall } from '@/lib/query';
+import { useUserId } from '@/lib/session';
 
 // An API client may choose question ids that a form would read as paths.
 const fieldOf = (index) => `question${index}`;
@@ -38,8 +40,9 @@ function AnswerField({ question: { kind, options }, ...field }) {
   );
 }
 
-function Questions({ survey: { id: surveyId, title, ownerName, questions } }) {
+function Questions({ survey: { id: surveyId, title, ownerId, ownerName, questions } }) {
   const { t } = useTranslation('surveys');
+  const userId = useUserId();
   const [step, setStep] = useState(0);
   const form = useCallForm(
     z.object(
@@ -59,6 +62,7 @@ function Questions({ survey: { id: surveyId, title, ownerName, questions } }) {
   return (
     <Wizard
       title={title}
+      actions={<ContentMenu kind="survey" id={surveyId} own={ownerId === userId} />}
       steps={questions.length}
       step={step}
       instruction={questions[step].text}
@@ -80,9 +84,14 @@ function Questions({ survey: { id: surveyId, title, ownerName, questions } }) {
   );
 }
 
-function Outcome({ blocker, queued }) {
+function Outcome({ survey: { id, ownerId, answerBlocker: blocker }, queued }) {
   const { t } = useTranslation('surveys');
-  const more = { label: t('answer.more'), href: '/surveys', variant: 'secondary' };
+  const isOwn = ownerId === useUserId();
+  const more = {
+    label: t(isOwn ? 'results.title' : 'answer.more'),
+    href: isOwn ? `/surveys/${id}/results` : '/surveys',
+    variant: 'secondary',
+  };
   if (!queued && blocker !== 'survey_answered')
     return <Empty icon="lock" title={t(`answer.blocked.${blocker}`)} action={more} />;
   return (
@@ -104,9 +113,7 @@ export function AnswerScreen() {
   if (survey.data && !survey.data.answerBlocker && !queued) return <Questions survey={survey.data} />;
   return (
     <Screen title={survey.data?.title ?? t('title')} access="user">
-      <QueryState query={survey}>
-        {({ answerBlocker }) => <Outcome blocker={answerBlocker} queued={queued} />}
-      </QueryState>
+      <QueryState query={survey}>{(data) => <Outcome survey={data} queued={queued} />}</QueryState>
     </Screen>
   );
 }

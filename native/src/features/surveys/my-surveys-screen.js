@@ -4,11 +4,13 @@ import { Button, FeedRow, PagedList, Screen, StatusBadge, Text } from '@/compone
 import { formatDay } from '@/lib/format';
 import { usePagedCall } from '@/lib/query';
 
-const TONES = { draft: 'attention', open: 'positive', closed: 'neutral' };
+const TONES = { draft: 'attention', scheduled: 'neutral', open: 'positive', closed: 'neutral' };
 
 function OwnSurveyRow({ survey }) {
   const { t } = useTranslation('surveys');
   const isDraft = survey.status === 'draft';
+  const status =
+    survey.status === 'open' && new Date(survey.opensAt) > new Date() ? 'scheduled' : survey.status;
   return (
     <FeedRow
       href={`/surveys/${survey.id}/${isDraft ? 'edit' : 'results'}`}
@@ -16,7 +18,7 @@ function OwnSurveyRow({ survey }) {
       title={survey.title}
       detail={t('period', { from: formatDay(survey.opensAt), to: formatDay(survey.closesAt) })}
     >
-      <StatusBadge label={t(`status.${survey.status}`)} tone={TONES[survey.status]} />
+      <StatusBadge label={t(`status.${status}`)} tone={TONES[status]} />
       {!isDraft && <Text variant="label">{t('responses', { count: survey.responseCount })}</Text>}
     </FeedRow>
   );

@@ -2,9 +2,8 @@ import { hasOptions, MOST_QUESTIONS, QUESTION_KINDS } from '@election-platform/c
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, ChoiceField, IconButton, Text, TextField } from '@/components';
-
-export const BLANK_QUESTION = { kind: 'single', text: '', options: '' };
+import { Button, ChoiceField, IconButton, Text, TextField, useConfirm } from '@/components';
+import { BLANK_QUESTION } from './form-values';
 
 function QuestionFields({ control, name }) {
   const { t } = useTranslation('surveys');
@@ -27,9 +26,22 @@ function QuestionFields({ control, name }) {
   );
 }
 
-export function QuestionEditor({ control }) {
+export function QuestionEditor({ control, getValues }) {
   const { t } = useTranslation('surveys');
+  const confirm = useConfirm();
   const { fields, append, remove, move } = useFieldArray({ control, name: 'questions', keyName: 'key' });
+
+  async function askToRemove(index) {
+    const { text, options } = getValues(`questions.${index}`);
+    const question = {
+      title: t('removing.title', { number: index + 1 }),
+      text,
+      action: t('removing.action'),
+      danger: true,
+    };
+    if (!(text || options) || (await confirm(question))) remove(index);
+  }
+
   return (
     <>
       {fields.map(({ key }, index) => (
@@ -48,7 +60,7 @@ export function QuestionEditor({ control }) {
               icon="trash-2"
               label={t('build.remove', { number: index + 1 })}
               disabled={fields.length === 1}
-              onPress={() => remove(index)}
+              onPress={() => askToRemove(index)}
             />
           </View>
           <QuestionFields control={control} name={`questions.${index}`} />

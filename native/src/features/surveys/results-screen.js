@@ -4,9 +4,10 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout, ChipGroup, QueryState, Screen, Segmented, Stat, StatRow, Text } from '@/components';
-import { formatNumber } from '@/lib/format';
+import { ModerationNotice } from '@/features/moderation/moderation-notice';
 import { useCall } from '@/lib/query';
 import { QuestionFigure } from './question-figure';
+import { SurveyDetails } from './survey-details';
 
 const EVERYONE = 'everyone';
 
@@ -28,7 +29,7 @@ function Figures({ results, by }) {
   return (
     <>
       <StatRow>
-        <Stat value={formatNumber(responseCount)} label={t('results.responses', { count: responseCount })} />
+        <Stat value={responseCount} label={t('results.responses', { count: responseCount })} />
       </StatRow>
       {(groupsHidden || !shown?.counted) && (
         <Callout title={t('results.hidden')} text={t('results.hiddenText')} />
@@ -58,10 +59,12 @@ export function SurveyResultsScreen() {
     <Screen
       title={t('results.title')}
       subtitle={survey.data?.title}
+      actions={survey.data?.constituencies && <SurveyDetails survey={survey.data} />}
       access={SURVEY_ROLES}
       onRefresh={results.refetch}
       pinned={<Segmented label={t('results.breakdown')} options={options} value={view} onChange={setView} />}
     >
+      <ModerationNotice pageId={surveyId} />
       <QueryState query={results}>{(data) => <Figures results={data} by={by} />}</QueryState>
     </Screen>
   );

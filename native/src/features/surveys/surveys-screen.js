@@ -6,7 +6,7 @@ import { SurveyRow } from './survey-row';
 export function SurveysScreen() {
   const { t } = useTranslation('surveys');
   const surveys = usePagedCall('listEligibleSurveys');
-  const action = { label: t('none.action'), href: '/settings', variant: 'secondary' };
+  const action = { label: t('none.action'), href: '/settings/details', variant: 'secondary' };
   return (
     <Screen title={t('title')} access="user" scroll={false}>
       <PagedList

@@ -5,6 +5,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   ChoiceField,
+  Empty,
   Field,
   goBack,
   PickerBox,
@@ -74,6 +75,7 @@ function Audience({ control, teamId, memberId }) {
 export function AssignScreen() {
   const { t } = useTranslation('tasks');
   const { teamId, memberId } = useLocalSearchParams();
+  const team = useCall('getTeam', { teamId }).data;
   const assign = useAction('assignTasks');
   const audience = {
     audience: 'members',
@@ -93,8 +95,16 @@ export function AssignScreen() {
     goBack();
   });
   const footer = <SubmitButton form={form} label={t('assign.action')} onPress={submit} />;
+  if (team?.memberCount === 0) {
+    const action = { label: t('teams:add.title'), href: `/teams/${teamId}/add` };
+    return (
+      <Screen title={t('assign.title')} subtitle={team.name}>
+        <Empty icon="users" title={t('teams:empty')} text={t('assign.nobody')} action={action} />
+      </Screen>
+    );
+  }
   return (
-    <Screen access="user" title={t('assign.title')} footer={footer}>
+    <Screen access="user" title={t('assign.title')} subtitle={team?.name} footer={footer}>
       <Audience control={form.control} teamId={teamId} memberId={memberId} />
       <TaskFields control={form.control} areaHint={t('fields.areaHint')} />
     </Screen>

@@ -7,6 +7,7 @@ import { Button, Chip, ChipGroup, IconButton, PagedList, Screen } from '@/compon
 import { showFailure } from '@/components/show-failure';
 import { AreaSheet } from '@/features/teams/area-sheet';
 import { MemberSheet } from '@/features/teams/member-picker';
+import { useMyTeam } from '@/features/teams/use-my-teams';
 import { downloadCall } from '@/lib/files';
 import { useCall, usePagedCall } from '@/lib/query';
 import { TaskRow } from './task-row';
@@ -86,6 +87,7 @@ export function BoardScreen() {
   const { t } = useTranslation('tasks');
   const { teamId, status, area, assigneeId, overdue } = useLocalSearchParams();
   const filters = { teamId, status, area, assigneeId, overdue };
+  const team = useMyTeam(teamId);
   const query = usePagedCall('listTeamTasks', { ...filters, limit: 50 });
   const empty =
     status || area || assigneeId || overdue
@@ -103,6 +105,7 @@ export function BoardScreen() {
     <Screen
       access="user"
       title={t('board.title')}
+      subtitle={team?.name}
       scroll={false}
       actions={
         <IconButton

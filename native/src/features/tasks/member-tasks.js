@@ -1,23 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { Empty, QueryState, Section } from '@/components';
-import { useCall } from '@/lib/query';
+import { LatestFew } from '@/features/teams/latest-few';
 import { TaskRow } from './task-row';
 
 export function MemberTasks({ teamId, memberId }) {
   const { t } = useTranslation('tasks');
-  const query = useCall('listTeamTasks', { teamId, assigneeId: memberId, limit: 3 });
-  const all = { label: t('member.all'), href: `/teams/${teamId}/tasks?assigneeId=${memberId}` };
   return (
-    <Section title={t('member.title')} action={query.data?.nextCursor ? all : undefined}>
-      <QueryState query={query}>
-        {({ items }) =>
-          items.length ? (
-            items.map((task) => <TaskRow key={task.id} task={task} />)
-          ) : (
-            <Empty compact title={t('member.empty')} />
-          )
-        }
-      </QueryState>
-    </Section>
+    <LatestFew
+      call="listTeamTasks"
+      input={{ teamId, assigneeId: memberId }}
+      title={t('member.title')}
+      none={t('member.empty')}
+      href={`/teams/${teamId}/tasks?assigneeId=${memberId}`}
+      renderItem={(task) => <TaskRow key={task.id} task={task} />}
+    />
   );
 }

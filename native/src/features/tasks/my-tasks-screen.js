@@ -13,13 +13,12 @@ export function MyTasksScreen() {
   const withMoves = useQueuedMoves();
   // A task finished offline stays in sight until the server has heard.
   const tasks = query.items.filter((task) => (task.status === 'done') === (show === 'done')).map(withMoves);
+  const led = teams.filter(({ role }) => role !== 'member');
   const boards = (
     <MenuGroup>
-      {teams
-        .filter(({ role }) => role !== 'member')
-        .map(({ id, name }) => (
-          <Row key={id} icon="trello" label={t('mine.board', { name })} href={`/teams/${id}/tasks`} />
-        ))}
+      {led.map(({ id, name }) => (
+        <Row key={id} icon="trello" label={t('mine.board', { name })} href={`/teams/${id}/tasks`} />
+      ))}
     </MenuGroup>
   );
   const options = ['open', 'done'].map((value) => ({ value, label: t(`mine.${value}`) }));
@@ -33,11 +32,15 @@ export function MyTasksScreen() {
       <PagedList
         query={query}
         items={tasks}
-        footer={boards}
+        header={led.length > 0 && boards}
         renderItem={({ item }) => <TaskRow task={item} about={teams.length > 1 && item.teamName} />}
         empty={
           show === 'open'
-            ? { icon: 'check-square', title: t('mine.empty'), text: t('mine.emptyHint') }
+            ? {
+                icon: 'check-square',
+                title: t('mine.empty'),
+                text: t(led.length ? 'mine.leadHint' : 'mine.emptyHint'),
+              }
             : { icon: 'check-square', title: t('mine.noneDone') }
         }
       />

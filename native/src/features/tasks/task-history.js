@@ -1,65 +1,22 @@
-import { useWatch } from 'react-hook-form';
+import { TASK_COMMENT_LENGTH } from '@election-platform/contract/tasks';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  Empty,
-  FormError,
-  QueryState,
-  Section,
-  TextField,
-  Timeline,
-  useLeaveGuard,
-} from '@/components';
-import { useCallForm } from '@/lib/form';
+import { Button, Empty, QueryState, Section, Timeline } from '@/components';
+import { COMMENT_LOOK, CommentForm, useUnsentComments } from '@/features/teams/comments';
 import { formatDateTime } from '@/lib/format';
-import { useAction, usePagedCall } from '@/lib/query';
+import { usePagedCall } from '@/lib/query';
 import { STATUS_LOOKS } from './task-row';
 
 const ICONS = {
-  comment: 'message-circle',
+  comment: COMMENT_LOOK.icon,
   edited: 'edit-2',
   reopened: 'rotate-ccw',
   inherited: 'corner-left-up',
 };
 
-function CommentForm({ taskId }) {
-  const { t } = useTranslation('tasks');
-  const comment = useAction('commentOnTask');
-  const form = useCallForm('commentOnTask', { defaultValues: { taskId, text: '' } });
-  const isTyped = Boolean(useWatch({ control: form.control, name: 'text' }).trim());
-  useLeaveGuard(isTyped);
-  const submit = form.submit(async (input) => {
-    await comment.mutateAsync(input);
-    form.reset();
-  });
-  return (
-    <>
-      <TextField
-        control={form.control}
-        name="text"
-        aria-label={t('history.comment')}
-        placeholder={t('history.comment')}
-        multiline
-        maxLength={2000}
-        style={{ minHeight: 72 }}
-      />
-      <FormError form={form} />
-      {isTyped && (
-        <Button
-          variant="secondary"
-          icon="send"
-          label={t('history.send')}
-          busy={form.submitting}
-          onPress={submit}
-        />
-      )}
-    </>
-  );
-}
-
 export function TaskHistory({ taskId }) {
   const { t } = useTranslation('tasks');
   const query = usePagedCall('listTaskEvents', { taskId });
+  const unsent = useUnsentComments('commentOnTask', { taskId }, query.items);
   const entryOf = ({ id, kind, actorName, memberName, text, createdAt }) => ({
     key: id,
     ...(STATUS_LOOKS[kind] ?? { icon: ICONS[kind] ?? 'user', tone: 'neutral' }),
@@ -72,7 +29,8 @@ export function TaskHistory({ taskId }) {
   });
   return (
     <Section title={t('history.title')}>
-      <CommentForm taskId={taskId} />
+      <CommentForm call="commentOnTask" subject={{ taskId }} maxLength={TASK_COMMENT_LENGTH} />
+      {unsent.length > 0 && <Timeline items={[...unsent].reverse()} />}
       {!query.data && query.error?.offline ? (
         <Empty compact title={t('history.offline')} />
       ) : (

@@ -34,7 +34,7 @@ export function TaskRow({ task, about }) {
       href={`/tasks/${task.id}`}
       {...STATUS_LOOKS[task.status]}
       title={task.title}
-      detail={[due, about, task.area].filter(Boolean).join(' · ')}
+      detail={[about, due, task.area].filter(Boolean).join(' · ')}
     >
       <TaskBadges task={task} />
     </FeedRow>

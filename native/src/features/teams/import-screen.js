@@ -1,47 +1,36 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, FormError, MenuGroup, Row, Screen, Text } from '@/components';
-import { showFailure } from '@/components/show-failure';
+import { Button, FormError, Screen } from '@/components';
+import { FileColumns } from '@/components/file-columns';
 import { errorMessage } from '@/lib/api';
-import { pickDocuments, saveFile } from '@/lib/files';
-import { useAction, useCall } from '@/lib/query';
+import { pickDocuments } from '@/lib/files';
+import { useAction } from '@/lib/query';
 import { JoinLinks } from './join-links';
 import { SheetPreview } from './sheet-preview';
+import { useMyTeam } from './use-my-teams';
 
 const COLUMNS = { name: 'user', contact: 'phone', lead: 'corner-left-up', area: 'map-pin' };
 const EXAMPLE = [
   'Name,Contact,Lead contact,Area',
   'Ada Example,ada@example.org,,North district',
   'Bayo Example,+1 202 555 0100,ada@example.org,Mill Lane',
-].join('\r\n');
+];
 
 function Instructions() {
   const { t } = useTranslation('teams');
-  const saveExample = () =>
-    saveFile({ name: 'team.csv', type: 'text/csv', content: EXAMPLE }).catch(showFailure);
-  return (
-    <>
-      <Text className="px-1">{t('import.intro')}</Text>
-      <MenuGroup title={t('import.columns')}>
-        {Object.entries(COLUMNS).map(([column, icon]) => (
-          <Row
-            key={column}
-            icon={icon}
-            label={t(`import.column.${column}`)}
-            hint={t(`import.column.${column}Hint`)}
-          />
-        ))}
-      </MenuGroup>
-      <Button variant="quiet" icon="download" label={t('import.example')} onPress={saveExample} />
-    </>
-  );
+  const columns = Object.entries(COLUMNS).map(([column, icon]) => ({
+    icon,
+    label: t(`import.column.${column}`),
+    hint: t(`import.column.${column}Hint`),
+  }));
+  return <FileColumns intro={t('import.intro')} columns={columns} example={EXAMPLE} fileName="team.csv" />;
 }
 
 export function ImportScreen() {
   const { t } = useTranslation('teams');
   const { teamId } = useLocalSearchParams();
-  const teamName = useCall('getTeam', { teamId }).data?.name;
+  const teamName = useMyTeam(teamId)?.name;
   const [file, setFile] = useState(null);
   const check = useAction('importMembers', { refresh: false });
   const add = useAction('importMembers');

@@ -4,13 +4,13 @@ import { Button, Callout } from '@/components';
 import { showFailure } from '@/components/show-failure';
 import { useAction } from '@/lib/query';
 import { InvitationCard } from './invitation-card';
-import { useMyTeams } from './use-my-teams';
+import { useMyTeam } from './use-my-teams';
 
 /** Where a pending seat's invitation stands, with a new code on request. */
 export function MemberInvitation({ member }) {
   const { t } = useTranslation('teams');
   const { teamId, id: memberId, invitation } = member;
-  const teamName = useMyTeams().data?.items.find(({ id }) => id === teamId)?.name ?? '';
+  const teamName = useMyTeam(teamId)?.name ?? '';
   const resend = useAction('resendInvitation', { onError: showFailure });
   const revoke = useAction('revokeInvitation', { onError: showFailure, onSuccess: resend.reset });
   return (

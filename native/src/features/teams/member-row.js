@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { Button, Icon, Tappable, Text } from '@/components';
+import { Button, Fact, Icon, Tappable, Text } from '@/components';
 import { formatAge, formatNumber } from '@/lib/format';
 import { useColors } from '@/lib/theme';
 
@@ -17,17 +17,6 @@ function Indented({ depth, children }) {
         <View key={level} className="ml-1.5 w-2.5 border-l-2 border-disabled" />
       ))}
       <View className="flex-1 pb-1.5">{children}</View>
-    </View>
-  );
-}
-
-function Fact({ icon, text, tone = 'muted' }) {
-  return (
-    <View className="max-w-full flex-row items-center gap-1">
-      <Icon name={icon} size={12} tone={tone} />
-      <Text variant="caption" tone={tone} className="shrink">
-        {text}
-      </Text>
     </View>
   );
 }

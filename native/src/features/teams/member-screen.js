@@ -8,6 +8,7 @@ import { formatAge } from '@/lib/format';
 import { useCall } from '@/lib/query';
 import { composeMessage, dial } from '@/lib/share';
 import { Chain } from './chain';
+import { DirectMembers } from './direct-members';
 import { MemberActions, Permissions } from './member-actions';
 import { MemberInvitation } from './member-invitation';
 
@@ -83,6 +84,7 @@ export function MemberScreen() {
             {member.invitation && <MemberInvitation member={member} />}
             <MemberTasks teamId={teamId} memberId={memberId} />
             {member.userId && <MemberReports teamId={teamId} memberId={memberId} />}
+            {member.directCount > 0 && <DirectMembers teamId={teamId} memberId={memberId} />}
             <Chain teamId={teamId} chain={member.chain} title={t('chain.theirs')} />
             {member.can.grant && <Permissions member={member} />}
             <MemberActions member={member} />

@@ -1,11 +1,13 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Screen, SubmitButton, TextField } from '@/components';
+import { Button, Callout, Screen, SubmitButton, TextField } from '@/components';
 import { useCallForm } from '@/lib/form';
 import { useAction } from '@/lib/query';
+import { useSession } from '@/lib/session';
 
 export function NewTeamScreen() {
   const { t } = useTranslation('teams');
+  const hasPhone = Boolean(useSession().user?.phone);
   const form = useCallForm('createTeam', { defaultValues: { name: '' } });
   const create = useAction('createTeam', { onSuccess: (team) => router.replace(`/teams/${team.id}`) });
   const submit = form.submit((input) => create.mutateAsync(input));
@@ -21,6 +23,17 @@ export function NewTeamScreen() {
         autoFocus
         onSubmitEditing={submit}
       />
+      <Callout title={t(hasPhone ? 'new.phoneShown' : 'new.noPhone')} text={t('new.phoneText')}>
+        {!hasPhone && (
+          <Button
+            small
+            variant="secondary"
+            className="self-start"
+            label={t('new.addPhone')}
+            href="/settings/contacts"
+          />
+        )}
+      </Callout>
     </Screen>
   );
 }

@@ -18,7 +18,6 @@ import {
   Text,
 } from '@/components';
 import { PushOffer } from '@/features/notifications/push-offer';
-import { formatNumber } from '@/lib/format';
 import { useCall } from '@/lib/query';
 import { Chain } from './chain';
 import { TeamTree } from './team-tree';
@@ -46,21 +45,22 @@ function Shortcuts({ teamId }) {
 function LeadHeader({ team }) {
   const { t } = useTranslation('teams');
   const { id, memberCount, pendingCount, openTasks, overdueTasks } = team;
-  const members = pendingCount
-    ? t('team.joinedOf', { total: formatNumber(memberCount) })
-    : t('team.members', { count: memberCount });
   return (
     <>
-      <StatRow>
-        <Stat value={memberCount - pendingCount} label={members} />
-        <Stat value={openTasks} label={t('team.openTasks')} href={`/teams/${id}/tasks`} />
-        <Stat
-          value={overdueTasks}
-          label={t('team.overdue')}
-          tone={overdueTasks ? 'danger' : 'ink'}
-          href={`/teams/${id}/tasks?overdue=true`}
-        />
-      </StatRow>
+      {memberCount > 0 && (
+        <StatRow>
+          <Stat
+            value={t('outOf', { part: memberCount - pendingCount, whole: memberCount })}
+            label={t('team.joined')}
+          />
+          <Stat
+            value={t('outOf', { part: overdueTasks, whole: openTasks })}
+            label={t('team.overdue')}
+            tone={overdueTasks ? 'danger' : 'ink'}
+            href={`/teams/${id}/tasks${overdueTasks ? '?overdue=true' : ''}`}
+          />
+        </StatRow>
+      )}
       <Shortcuts teamId={id} />
       <PushOffer />
       <Section

@@ -8,18 +8,20 @@ import { JoinLinks } from './join-links';
 
 function Rename({ team }) {
   const { t } = useTranslation('teams');
-  const form = useCallForm('renameTeam', { defaultValues: { teamId: team.id, name: team.name } });
+  const form = useCallForm('renameTeam', { values: { teamId: team.id, name: team.name } });
   const rename = useAction('renameTeam', { onSuccess: () => toast(t('settings.renamed')) });
   return (
     <>
       <TextField control={form.control} name="name" label={t('new.name')} maxLength={80} />
-      <SubmitButton
-        form={form}
-        variant="secondary"
-        label={t('settings.rename')}
+      {form.formState.isDirty && (
+        <SubmitButton
+          form={form}
+          variant="secondary"
+          label={t('settings.rename')}
 
-        onPress={form.submit((input) => rename.mutateAsync(input))}
-      />
+          onPress={form.submit((input) => rename.mutateAsync(input))}
+        />
+      )}
     </>
   );
 }
@@ -30,7 +32,10 @@ function Choices({ team, renew }) {
   const { id: teamId, memberId, name } = team;
   const exit = useAction(memberId ? 'removeMember' : 'deleteTeam', {
     onError: showFailure,
-    onSuccess: () => router.dismissTo('/teams'),
+    onSuccess() {
+      toast(t(memberId ? 'settings.leave.done' : 'settings.delete.done', { name }));
+      router.dismissTo('/');
+    },
   });
   const row = (key, onConfirmed, danger) => ({
     label: t(`settings.${key}.label`),
@@ -42,6 +47,7 @@ function Choices({ team, renew }) {
   });
   return (
     <MenuGroup>
+      <Row icon="users" label={t('settings.others')} hint={t('settings.othersHint')} href="/teams" />
       {team.pendingCount > 0 && (
         <Row
           icon="link"

@@ -1,23 +1,31 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  Callout,
-  Card,
-  FormError,
-  goBack,
-  ProgressBar,
-  Screen,
-  Section,
-  Table,
-  Text,
-} from '@/components';
+import { Button, Callout, FormError, goBack, ProgressBar, Screen, Section, Table, Text } from '@/components';
+import { FileColumns } from '@/components/file-columns';
 import { Warnings } from '@/features/imports/warnings';
 import { errorMessage } from '@/lib/api';
 import { pickDocuments } from '@/lib/files';
 import { formatNumber } from '@/lib/format';
 import { useAction } from '@/lib/query';
+
+const COLUMNS = { name: 'user', serialNo: 'hash', constituencyCode: 'map-pin' };
+const EXAMPLE = [Object.keys(COLUMNS).join(), 'Ada Example,001,CODE'];
+
+function Instructions() {
+  const { t } = useTranslation('voters');
+  const columns = Object.entries(COLUMNS).map(([label, icon]) => ({
+    icon,
+    label,
+    hint: t(`import.column.${label}`),
+  }));
+  return (
+    <>
+      <FileColumns intro={t('import.intro')} columns={columns} example={EXAMPLE} fileName="voters.csv" />
+      <Callout text={t('import.private')} />
+    </>
+  );
+}
 
 function Outcome({ imported, rejected, rejectedRows, warnings }) {
   const { t } = useTranslation('voters');
@@ -79,15 +87,7 @@ export function VoterImportScreen() {
   );
   return (
     <Screen title={t('import.title')} access="user" footer={footer}>
-      {outcome ? (
-        <Outcome {...outcome} />
-      ) : (
-        <Card>
-          <Text variant="strong">{t('import.columns')}</Text>
-          <Text>{t('import.again')}</Text>
-          <Text tone="muted">{t('import.private')}</Text>
-        </Card>
-      )}
+      {outcome ? <Outcome {...outcome} /> : <Instructions />}
     </Screen>
   );
 }

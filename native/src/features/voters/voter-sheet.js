@@ -2,6 +2,7 @@ import { CONTACT_STATUSES } from '@election-platform/contract/voters';
 import { useTranslation } from 'react-i18next';
 import { Button, ChoiceField, Sheet, SubmitButton, TextField, useConfirm } from '@/components';
 import { showFailure } from '@/components/show-failure';
+import { useMayDiscard } from '@/components/use-leave-guard';
 import { AreaField } from '@/features/areas/area-field';
 import { useCallForm } from '@/lib/form';
 import { useAction } from '@/lib/query';
@@ -37,6 +38,10 @@ export function VoterSheet({ voter, onClose }) {
     onError: showFailure,
   });
 
+  const { isDirty } = form.formState;
+  const mayDiscard = useMayDiscard();
+  const close = async () => (!isDirty || (await mayDiscard())) && onClose();
+
   async function askToDelete() {
     if (
       await confirm({
@@ -58,7 +63,7 @@ export function VoterSheet({ voter, onClose }) {
     />
   );
   return (
-    <Sheet open onClose={onClose} title={t(voterId ? 'edit' : 'add')} footer={footer}>
+    <Sheet open onClose={close} title={t(voterId ? 'edit' : 'add')} footer={footer}>
       <TextField control={control} name="name" label={t('name')} />
       <ChoiceField
         control={control}
@@ -72,7 +77,7 @@ export function VoterSheet({ voter, onClose }) {
         control={control}
         name="constituencyId"
         label={t('constituency')}
-        known={voterId ? [{ id: constituencyId, name: voter.constituencyName }] : []}
+        known={voter.constituencyName ? [{ id: constituencyId, name: voter.constituencyName }] : []}
       />
       {voterId && <Button variant="quiet" icon="trash-2" label={t('deleteEntry')} onPress={askToDelete} />}
     </Sheet>

@@ -57,6 +57,8 @@ export function VotersScreen() {
     { persist: false },
   );
   const { ownerId = chosenOwner, lists = [] } = voters.firstPage ?? {};
+  // A new voter most likely belongs with those on the screen.
+  const { constituencyId, constituencyName } = voters.items[0] ?? {};
   const statuses = [
     { value: null, label: t('all') },
     ...CONTACT_STATUSES.map((value) => ({ value, label: t(`status.${value}`) })),
@@ -69,7 +71,13 @@ export function VotersScreen() {
       access="user"
       scroll={false}
       actions={
-        isOpen && <IconButton icon="user-plus" label={t('add')} onPress={() => setEditing({ ownerId })} />
+        isOpen && (
+          <IconButton
+            icon="user-plus"
+            label={t('add')}
+            onPress={() => setEditing({ ownerId, constituencyId, constituencyName })}
+          />
+        )
       }
       pinned={
         isOpen && (

@@ -1,1 +1,1 @@
-export { EditSurveyScreen as default } from '@/features/surveys/builder-screen';
+export { BuilderScreen as default } from '@/features/surveys/builder-screen';
