@@ -35,6 +35,11 @@ test('a candidate adds, tags, finds and deletes a voter', async ({ server, open 
   await page.getByLabel('Name, number or #tag').fill('#lift');
   await expect(shown(page, 'Cy Eren')).toHaveCount(0);
   await shown(page, 'Ama Pell').click();
+  const [{ id: voterId }] = (await owner.listVoters({ q: 'Ama' })).items;
+  await owner.updateVoter({ voterId, contactStatus: 'do_not_contact' });
+  await page.getByLabel('Tags').fill('lift, moved');
+  await page.getByRole('button', { name: 'Save voter' }).click();
+  await page.getByRole('button', { name: /Ama Pell.*Do not contact.*#moved/ }).click();
   await page.getByRole('button', { name: 'Delete this entry' }).click();
   await page.getByRole('button', { name: 'Delete voter' }).click();
   await expect(shown(page, 'No voter matches that')).toBeVisible();

@@ -38,7 +38,9 @@ export function VoterSheet({ voter, onClose }) {
     onError: showFailure,
   });
 
-  const { isDirty } = form.formState;
+  const { isDirty, dirtyFields } = form.formState;
+// A teammate may have changed this entry meanwhile, so only what was edited here is sent.
+const edited = (input) => Object.fromEntries(Object.entries(input).filter(([field]) => dirtyFields[field]));
   const mayDiscard = useMayDiscard();
   const close = async () => (!isDirty || (await mayDiscard())) && onClose();
 
@@ -59,7 +61,7 @@ export function VoterSheet({ voter, onClose }) {
       form={form}
       label={t('save')}
 
-      onPress={form.submit((input) => save.mutateAsync({ ...input, voterId }))}
+      onPress={form.submit((input) => save.mutateAsync(voterId ? { ...edited(input), voterId } : input))}
     />
   );
   return (
