@@ -39,8 +39,8 @@ export function VoterSheet({ voter, onClose }) {
   });
 
   const { isDirty, dirtyFields } = form.formState;
-// A teammate may have changed this entry meanwhile, so only what was edited here is sent.
-const edited = (input) => Object.fromEntries(Object.entries(input).filter(([field]) => dirtyFields[field]));
+  // A teammate may have changed this entry meanwhile, so only what was edited here is sent.
+  const edited = (input) => Object.fromEntries(Object.entries(input).filter(([field]) => dirtyFields[field]));
   const mayDiscard = useMayDiscard();
   const close = async () => (!isDirty || (await mayDiscard())) && onClose();
 
