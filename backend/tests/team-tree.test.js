@@ -1,12 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { newId } from '../src/db/rows.js';
-import { insertSeats } from '../src/services/teams/seats.js';
-import { findTeam } from '../src/services/teams/standing.js';
 import { refused } from './support/client.js';
 import { PASSWORD } from './support/fixtures.js';
 import { startTestServer } from './support/server.js';
-import { emptyTeam, smallTeam } from './support/teams.js';
+import { addBlankSeats, emptyTeam, smallTeam } from './support/teams.js';
 
 const server = await startTestServer();
 after(() => server.close());
@@ -110,9 +107,7 @@ test('a team stops at 20 levels, whether by adding or by moving', async () => {
 
 test('a team stops at 50,000 members, has room again after a removal, and can still be deleted', async () => {
   const { teamId, owner, invite } = await emptyTeam(server);
-  const blank = { name: '', areaName: '', phone: null, email: null, lead: null };
-  const seats = Array.from({ length: 50_000 }, () => ({ ...blank, id: newId() }));
-  await server.ctx.db.write(async (tx) => insertSeats(tx, await findTeam(tx, teamId), seats));
+  const seats = await addBlankSeats(server.ctx.db, teamId, 50_000);
   await refused(invite(), 'team_full');
   await owner.removeMember({ teamId, memberId: seats[0].id });
   await invite();

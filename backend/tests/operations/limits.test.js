@@ -1,5 +1,4 @@
-// The team's limits are in team-tree.test.js, a feed's size and redirects in news.test.js, and the
-// upload quota in media.test.js.
+// Each limit, against a server with a heap of 512 MB.
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
@@ -14,12 +13,17 @@ import { newElection } from '../support/imports.js';
 import { eventually } from '../support/ports.js';
 import { serverProcess } from '../support/processes.js';
 import { swollenWorkbook } from '../support/swollen-workbook.js';
+import { addBlankSeats, emptyTeam } from '../support/teams.js';
 
 const MB = 2 ** 20;
 const url = process.env.TEST_DATABASE_URL;
 const deployment = await emptyDeployment(url && { url }, FEEDS_ON_LOOPBACK);
 const server = await serverProcess(deployment.env, { nodeFlags: ['--max-old-space-size=512'] });
-const site = await startFeedSite({ '/endless': (_req, res) => res.writeHead(200).write('<rss>') });
+const site = await startFeedSite({
+  '/endless': (_req, res) => res.writeHead(200).write('<rss>'),
+  '/loop': (_req, res) => res.writeHead(302, { location: '/loop' }).end(),
+  '/huge': Buffer.alloc(6 * MB, ' '),
+});
 after(() => server.stop().then(site.close).then(deployment.remove));
 
 const visitor = clientFor(server.url);
@@ -34,8 +38,9 @@ const { area, admin, candidate, citizen } = await deployment.inside(async (_ctx,
 }, server.url);
 const election = await newElection({ visitor }, admin);
 const complaint = { ...WATER_MAIN, constituencyId: area.id };
-// Added first, so that its 15 seconds pass beside the other tests.
-await admin.addNewsSource({ name: 'Endless', feedUrl: `${site.url}/endless` });
+// Added first, so that the 15 seconds pass beside the other tests.
+const FEEDS = { endless: /15 s/, loop: /5 times/, huge: /5 MB/ };
+for (const name of Object.keys(FEEDS)) await admin.addNewsSource({ name, feedUrl: `${site.url}/${name}` });
 
 function assertRefused({ status, body }, wanted, limit) {
   assert.equal(status, wanted, JSON.stringify(body));
@@ -108,10 +113,29 @@ test('a town behind one address can register 1,000 people, and is stopped at 3,0
   assertRefused(await tryAgain(), 429, /3000 in 10 min/);
 });
 
-test('a feed that never ends is given up after 15 seconds', async () => {
-  const errorOf = async () => (await admin.listNewsSources()).items[0].error;
-  await eventually('the feed', errorOf);
-  assert.match(await errorOf(), /15 s/);
+test('a team is refused a 21st level, a sheet of over 10,000, and a 50,001st member', async () => {
+  const { teamId, invite } = await emptyTeam(null, candidate);
+  const add = (more) =>
+    candidate.attempt('addMember', {
+      teamId,
+      name: 'One more',
+      email: 'more@example.org',
+      areaName: 'Ward',
+      ...more,
+    });
+  let under;
+  for (let level = 1; level <= 20; level++) under = await invite({ under });
+  assertRefused(await add({ parentMemberId: under.id }), 422, /20 levels/);
+  const file = `name,contact,lead,area\n${'Member,member@example.org,,Ward\n'.repeat(10_001)}`;
+  assertRefused(await candidate.attempt('importMembers', { teamId, file }), 413, /10,000/);
+  await deployment.inside(({ db }) => addBlankSeats(db, teamId, 50_000 - 20));
+  assertRefused(await add(), 422, /50,000/);
+});
+
+test('a feed is given up after 15 seconds, 5 redirects or 5 MB', async () => {
+  const sources = async () => (await admin.listNewsSources()).items;
+  await eventually('the feeds', async () => (await sources()).every(({ error }) => error));
+  for (const { name, error } of await sources()) assert.match(error, FEEDS[name]);
 });
 
 test('the server outlived it all, and logged no fault', async () => {

@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { newId } from '../../src/db/rows.js';
+import { insertSeats } from '../../src/services/teams/seats.js';
+import { findTeam } from '../../src/services/teams/standing.js';
 
 /**
  * An empty team, owned by `owner` or by a new candidate. `invite(options)` makes a pending seat. `join(options)`
@@ -39,4 +42,11 @@ export async function smallTeam(server, owner) {
   const lead = await team.join({ name: 'Lena Lead', phone: '+2348030000001' });
   const worker = await team.join({ name: 'Wale Worker', under: lead });
   return { ...team, lead, worker };
+}
+
+/** Fills a team quickly, and gives the new seats. */
+export function addBlankSeats(db, teamId, count) {
+  const blank = { name: '', areaName: '', phone: null, email: null, lead: null };
+  const seats = Array.from({ length: count }, () => ({ ...blank, id: newId() }));
+  return db.write(async (tx) => insertSeats(tx, await findTeam(tx, teamId), seats));
 }
