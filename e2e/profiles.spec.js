@@ -38,7 +38,7 @@ test('a candidate publishes a profile, and a visitor finds it labelled as their 
   await shot(visitor, 'profile');
 });
 
-test('an administrator adds a profile, links it to a constituency and ends the link', async ({
+test('an administrator adds a profile, links it to a constituency, ends the link and deletes it', async ({
   server,
   open,
 }) => {
@@ -51,4 +51,9 @@ test('an administrator adds a profile, links it to a constituency and ends the l
   await page.getByRole('button', { name: 'End this candidacy' }).click();
   await page.getByRole('button', { name: 'End candidacy' }).click();
   await expect(shown(page, 'Mill Ward')).toHaveCount(0);
+
+  await page.getByRole('button', { name: 'Delete this profile' }).click();
+  await page.getByRole('dialog').getByRole('textbox').fill('Made twice');
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete this profile' }).click();
+  await expect(shown(page, 'No politicians yet')).toBeVisible();
 });

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { Avatar, Empty, QueryState, Screen, Tappable, Text } from '@/components';
 import { OfficialNotice } from '@/features/elections/official-notice';
 import { useCall } from '@/lib/query';
-import { useRecordLines } from './profile-parts';
+import { NOTHING, useRecordLines } from './profile-parts';
 
 // An election that is still to come is neither won nor lost.
 const standingOf = (contests) => ({
@@ -24,16 +24,19 @@ function Band({ people, children }) {
   );
 }
 
-/** One column a candidate. Each fact repeats its label, so that it reads alone wherever the table is scrolled to. */
+/** One column a candidate, and a line for each fact that any has. Labels repeat, to read alone when scrolled to. */
 function Comparison({ people }) {
   const { t } = useTranslation('profiles');
   const recordLines = useRecordLines();
   const factsOf = ({ contests, record, experience, bio, selfPublished }) => [
     [t('compare.won'), t('compare.wonOf', standingOf(contests))],
     ...recordLines(record),
-    [t('experience'), experience.map(({ role }) => role).join('\n') || '–'],
-    [t(selfPublished ? 'selfPublished' : 'about'), bio || '–'],
+    [t('experience'), experience.map(({ role }) => role).join('\n') || NOTHING],
+    [t(selfPublished ? 'selfPublished' : 'about'), bio || NOTHING],
   ];
+  const lines = [...factsOf(people[0]).keys()].filter((line) =>
+    people.some((person) => factsOf(person)[line][1] !== NOTHING),
+  );
   return (
     <ScrollView
       horizontal
@@ -50,7 +53,7 @@ function Comparison({ people }) {
           </Tappable>
         )}
       </Band>
-      {factsOf(people[0]).map((_, line) => (
+      {lines.map((line) => (
         <Band key={line} people={people}>
           {(person) => (
             <>

@@ -13,7 +13,7 @@ function PartyHeader({ party }) {
   return (
     <>
       <OfficialNotice />
-      <View className="flex-row items-center gap-4">
+      <View className="flex-row items-center gap-4 py-2">
         <PartyMark party={party} size={64} />
         <View className="flex-1 gap-1">
           <Text variant="title" level={2}>

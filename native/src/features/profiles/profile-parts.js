@@ -3,12 +3,13 @@ import { View } from 'react-native';
 import { Avatar, MenuGroup, Row, StatusBadge, Text } from '@/components';
 import { formatDay, formatNumber, formatPercent } from '@/lib/format';
 
+export const NOTHING = '–';
 const RECORD = ['received', 'answered', 'resolved', 'medianDaysToAnswer'];
 
 export function ProfileHeading({ profile }) {
   const { t } = useTranslation('profiles');
   return (
-    <View className="flex-row items-center gap-4">
+    <View className="flex-row items-center gap-4 py-2">
       <Avatar name={profile.name} url={profile.photoUrl} size={64} />
       <View className="flex-1 items-start gap-1">
         <Text variant="title" level={2}>
@@ -27,7 +28,7 @@ export function useRecordLines() {
   return (record) =>
     RECORD.map((key) => [
       t(`record.${key}`),
-      record?.[key] == null ? '–' : formatNumber(Math.round(record[key] * 10) / 10),
+      record?.[key] == null ? NOTHING : formatNumber(Math.round(record[key] * 10) / 10),
     ]);
 }
 

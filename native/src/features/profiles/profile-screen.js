@@ -31,7 +31,7 @@ function PublicRecord({ record }) {
           ))}
         </MenuGroup>
       )}
-      <Text variant="caption" tone="muted">
+      <Text variant="caption" tone="muted" className="px-1">
         {t(record ? 'record.how' : 'record.none')}
       </Text>
     </Section>

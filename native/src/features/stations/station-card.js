@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { FeedRow, MenuGroup, Row, StatusBadge } from '@/components';
+import { FeedRow, MenuGroup, Row, StatusBadge, Text } from '@/components';
 import { formatNumber, formatTime } from '@/lib/format';
 import { i18n } from '@/lib/i18n';
 
@@ -23,15 +23,17 @@ function distanceOf(metres) {
 /** `elsewhere` marks a station that serves another constituency than the voter's. */
 export function StationRow({ station, elsewhere, ...props }) {
   const { t } = useTranslation('stations');
+  const hours = hoursOf(station);
   return (
     <FeedRow
       icon="map-pin"
       tone={elsewhere ? 'attention' : 'positive'}
       title={station.name}
-      detail={[station.address, hoursOf(station)].filter(Boolean).join('\n')}
+      detail={station.address}
       meta={station.metres === undefined ? null : distanceOf(station.metres)}
       {...props}
     >
+      {hours && <Text tone="muted">{hours}</Text>}
       {elsewhere && (
         <StatusBadge tone="attention" label={t('elsewhere', { name: station.constituencyName })} />
       )}
