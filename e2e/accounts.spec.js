@@ -184,6 +184,8 @@ test('the first administrator sets the server up, reads a proof, approves a cand
   await phone.getByRole('radio', { name: /^Candidate/ }).click();
   await phone.getByRole('button', { name: /^Constituency that you stand in/ }).click();
   await phone.getByRole('radio', { name: /Riverside/ }).click();
+  await button(phone, 'Send my request').click();
+  await button(phone, 'Add proof first').click();
   const chooser = phone.waitForEvent('filechooser');
   await button(phone, 'Add a file').click();
   await (

@@ -67,9 +67,10 @@ test('a refused item needs attention with its reason and words, and goes when it
   const retire = (retired) => server.ctx.db.write((tx) => tx.updateTable('areas').set({ retired }).execute());
   await device.setOffline(true);
   await complain(page, 'Dry taps on Mill Road', 1);
-  await page.goto('/outbox');
+  await page.goto('/');
   await retire(1);
   await device.setOffline(false);
+  await page.getByRole('link', { name: /1 item could not be sent/ }).click();
 
   await expect(page.getByRole('heading', { name: 'Needs attention' })).toBeVisible();
   await expect(shown(page, 'It has been like this for a week.')).toBeVisible();

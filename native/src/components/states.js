@@ -57,18 +57,16 @@ export function Offline({ onRetry }) {
   );
 }
 
+const REFUSAL_ICONS = { 403: 'lock', 404: 'compass' };
+
+/** A refusal is an answer, so it offers no second try. */
 export function Failed({ error, onRetry }) {
   const { t } = useTranslation();
+  const action = useRetry(onRetry);
+  const icon = REFUSAL_ICONS[error?.status];
   const text = errorMessage(error);
-  return (
-    <Empty
-      icon="alert-circle"
-      tone="danger"
-      title={t('failed.title')}
-      text={text}
-      action={useRetry(onRetry)}
-    />
-  );
+  if (icon) return <Empty icon={icon} title={t('failed.refused')} text={text} />;
+  return <Empty icon="alert-circle" tone="danger" title={t('failed.title')} text={text} action={action} />;
 }
 
 export function Done({ title, text, queued, children }) {

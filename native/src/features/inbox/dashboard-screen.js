@@ -49,7 +49,7 @@ function Dashboard({ data: { office, offices, counts, firstResponse, weeks, plac
       <Card>
         <Text variant="label">{t('dashboard.firstResponse')}</Text>
         <Text variant="figure">{durationOf(firstResponse.medianHours, t)}</Text>
-        <Text tone="muted">{t('dashboard.responded', firstResponse)}</Text>
+        {firstResponse.filed > 0 && <Text tone="muted">{t('dashboard.responded', firstResponse)}</Text>}
       </Card>
       <WeeklyTrend weeks={weeks} scope={scope} />
       <Places places={places} areaId={areaId} />

@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { ChipGroup, Empty } from '@/components';
 import { errorMessage } from '@/lib/api';
+import { useSession } from '@/lib/session';
 
 export const hasNoInbox = (query) => query.error?.code === 'no_inbox';
 
 export function NoInbox({ error }) {
   const { t } = useTranslation('inbox');
-  const action = { label: t('empty.askForRole'), href: '/role-request' };
+  const isCandidate = useSession(({ user }) => user?.roles.includes('candidate'));
+  const action = { label: t(isCandidate ? 'empty.askForSeat' : 'empty.askForRole'), href: '/role-request' };
   return <Empty icon="lock" title={t('empty.noInbox')} text={errorMessage(error)} action={action} />;
 }
 

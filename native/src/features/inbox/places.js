@@ -21,6 +21,7 @@ export function Places({ places, areaId }) {
             label={t('dashboard.mapLabel')}
             height={280}
             areas={areas}
+            selectedArea={areas[0]}
             pins={places}
             fitKey={areas.length}
             selectedPin={tapped?.[0]}

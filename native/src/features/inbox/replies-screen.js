@@ -88,7 +88,7 @@ export function RepliesScreen() {
       title={t('replies.title')}
       access="user"
       scroll={false}
-      footer={<Button icon="plus" label={t('replies.add')} onPress={() => edit(BLANK)} />}
+      footer={replies.data && <Button icon="plus" label={t('replies.add')} onPress={() => edit(BLANK)} />}
     >
       <PagedList
         query={replies}

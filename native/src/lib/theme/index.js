@@ -1,5 +1,6 @@
 import { vars } from 'nativewind';
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance, useWindowDimensions } from 'react-native';
 import { usePreferences } from '../preferences';
 import { cssName, palettes } from './palette';
 
@@ -10,10 +11,17 @@ const variablesOf = (palette) =>
   vars(Object.fromEntries(Object.entries(palette).map(([name, value]) => [`--${cssName(name)}`, value])));
 const variables = { light: variablesOf(palettes.light), dark: variablesOf(palettes.dark) };
 
+// In a browser `useColorScheme` subscribes afresh on each render, and misses a change that comes with one.
+function onSystemChange(notify) {
+  const subscription = Appearance.addChangeListener(notify);
+  return () => subscription.remove();
+}
+
 /** 'light' or 'dark': the stored choice, or else the system's. */
 export function useScheme() {
   const choice = usePreferences((preferences) => preferences.theme);
-  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const system =
+    useSyncExternalStore(onSystemChange, Appearance.getColorScheme) === 'dark' ? 'dark' : 'light';
   return choice === 'system' ? system : choice;
 }
 
