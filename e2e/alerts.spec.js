@@ -49,7 +49,7 @@ test("an owner alerts one lead's branch, after seeing how many that is", async (
   const page = await open(owner, '/alerts/new');
   await page.getByRole('radio', { name: /Riverside campaign/ }).click();
   await expect(shown(page, 'Reaches 3 people')).toBeVisible();
-  await page.getByRole('button', { name: /Only one member/ }).click();
+  await page.getByRole('button', { name: /Who in the team/ }).click();
   await shown(page, 'Lena Lead').first().click();
   await expect(shown(page, 'Reaches 2 people')).toBeVisible();
   await shot(page, 'alert-branch');

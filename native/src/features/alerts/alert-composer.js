@@ -115,6 +115,7 @@ function ComposerForm({ targets, anyConstituency }) {
           name={`branches.${values.choice}`}
           teamId={values.choice}
           label={t('compose.branch')}
+          hint={t('compose.branchHint')}
           noneLabel={t('compose.wholeBranch')}
         />
       )}

@@ -1,8 +1,7 @@
 import { GIG_POSTERS, GIG_TASK_LENGTH } from '@election-platform/contract/gigs';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, Callout, FormError, NumberField, Screen, TextField, useLeaveGuard } from '@/components';
+import { Callout, NumberField, Screen, SubmitButton, TextField, useLeaveGuard } from '@/components';
 import { useCallForm } from '@/lib/form';
 import { useAction } from '@/lib/query';
 
@@ -21,31 +20,21 @@ export function NewGigScreen() {
     router.replace(`/gigs/${gig.id}`);
   }
 
-  const footer = (
-    <>
-      <FormError message={form.formError} />
-      <Button label={t('post.action')} busy={form.submitting} onPress={form.submit(post)} />
-    </>
-  );
+  const footer = <SubmitButton form={form} label={t('post.action')} onPress={form.submit(post)} />;
   return (
     <Screen title={t('post.title')} access={GIG_POSTERS} footer={footer}>
       <TextField control={control} name="task" label={t('post.task')} multiline maxLength={GIG_TASK_LENGTH} />
       <TextField control={control} name="area" label={t('post.area')} maxLength={120} />
-      <View className="flex-row gap-3">
-        <View className="flex-[3]">
-          <NumberField control={control} name="fee" label={t('fee')} decimal />
-        </View>
-        <View className="flex-[2]">
-          <TextField
-            control={control}
-            name="currency"
-            label={t('post.currency')}
-            hint={t('post.currencyHint')}
-            kind="code"
-            maxLength={3}
-          />
-        </View>
-      </View>
+
+      <NumberField control={control} name="fee" label={t('fee')} decimal />
+      <TextField
+        control={control}
+        name="currency"
+        label={t('post.currency')}
+        hint={t('post.currencyHint')}
+        kind="code"
+        maxLength={3}
+      />
       <NumberField control={control} name="slots" label={t('post.slots')} hint={t('post.slotsHint')} />
       <Callout text={t('payment')} />
     </Screen>

@@ -40,9 +40,9 @@ export function ReportBody({ report }) {
   return (
     <>
       <Card className="gap-3">
-        <View className="flex-row items-center gap-3">
+        <View className="flex-row flex-wrap items-center gap-3">
           <Avatar name={name} size={40} />
-          <View className="flex-1">
+          <View className="min-w-[110px] shrink grow basis-0">
             <Text variant="label">{name}</Text>
             {report.areaName ? (
               <Text variant="caption" tone="muted">

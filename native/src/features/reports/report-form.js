@@ -4,13 +4,12 @@ import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
-  Button,
   Callout,
   ChoiceField,
-  FormError,
   LocationField,
   PhotosField,
   Screen,
+  SubmitButton,
   TextField,
 } from '@/components';
 import { useMyTasks } from '@/features/tasks/use-tasks';
@@ -72,16 +71,13 @@ export function ReportForm({ teams, start, drafts, emergencyOnly }) {
 
   const types = REPORT_TYPES.filter((value) => team || value !== 'emergency');
   const footer = (
-    <>
-      <FormError message={form.formError} />
-      <Button
-        label={t(urgent ? 'compose.sendEmergency' : 'compose.send')}
-        variant={urgent ? 'danger' : 'primary'}
-        icon={urgent ? 'alert-triangle' : 'send'}
-        busy={form.submitting}
-        onPress={form.submit(send)}
-      />
-    </>
+    <SubmitButton
+      form={form}
+      label={t(urgent ? 'compose.sendEmergency' : 'compose.send')}
+      variant={urgent ? 'danger' : 'primary'}
+      icon={urgent ? 'alert-triangle' : 'send'}
+      onPress={form.submit(send)}
+    />
   );
   const recipient = team
     ? t(urgent ? 'compose.toChain' : 'compose.toLead', { name: team.lead.name })

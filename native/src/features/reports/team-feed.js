@@ -2,11 +2,11 @@ import { REPORT_TYPES } from '@election-platform/contract/reports';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button, Chip, ChipGroup, IconButton, Screen, SearchField } from '@/components';
 import { showFailure } from '@/components/show-failure';
 import { PushOffer } from '@/features/notifications/push-offer';
 import { useAction, useCall, usePagedCall } from '@/lib/query';
+import { ComposeButtons } from './compose-buttons';
 import { FeedMap } from './feed-map';
 import { ReportList } from './report-list';
 import { UntakenEmergencies } from './untaken-emergencies';
@@ -33,22 +33,6 @@ function ClearUnread({ teamId, reports }) {
       busy={clear.isPending}
       onPress={press}
     />
-  );
-}
-
-function Compose({ teamId }) {
-  const { t } = useTranslation('reports');
-  const href = `/reports/new?teamId=${teamId}`;
-  return (
-    <View className="flex-row flex-wrap gap-2">
-      <Button
-        className="grow"
-        variant="danger"
-        label={t('types.emergency.name')}
-        href={`${href}&type=emergency`}
-      />
-      <Button className="grow" label={t('compose.title')} href={href} />
-    </View>
   );
 }
 
@@ -142,7 +126,7 @@ export function TeamFeed({ team, teams, subject }) {
       subtitle={team.name}
       scroll={false}
       {...{ actions, pinned }}
-      footer={team.lead && <Compose teamId={teamId} />}
+      footer={team.lead && <ComposeButtons teamId={teamId} />}
     >
       <ReportList
         query={

@@ -17,7 +17,7 @@ export function InvitationTerms({ invitation }) {
         strip={[t('reportsTo', { name: leadName }), areaName].filter(Boolean).join(' · ')}
       />
       <MenuGroup title={t('join.seen')}>
-        <Row icon="user" label={t('join.details')} hint={details} />
+        <Row icon="user" label={t('join.details')} hint={`${details}\n${t('join.detailsHint')}`} />
         <Row icon="radio" label={t('join.work')} hint={t('join.workHint')} />
       </MenuGroup>
       <MenuGroup title={t('join.yours')}>

@@ -18,6 +18,7 @@ import {
   Text,
 } from '@/components';
 import { PushOffer } from '@/features/notifications/push-offer';
+import { ComposeButtons } from '@/features/reports/compose-buttons';
 import { useCall } from '@/lib/query';
 import { Chain } from './chain';
 import { TeamTree } from './team-tree';
@@ -54,8 +55,8 @@ function LeadHeader({ team }) {
             label={t('team.joined')}
           />
           <Stat
-            value={t('outOf', { part: overdueTasks, whole: openTasks })}
-            label={t('team.overdue')}
+            value={overdueTasks ? t('outOf', { part: overdueTasks, whole: openTasks }) : openTasks}
+            label={t(overdueTasks ? 'team.overdue' : 'team.openTasks')}
             tone={overdueTasks ? 'danger' : 'ink'}
             href={`/teams/${id}/tasks${overdueTasks ? '?overdue=true' : ''}`}
           />
@@ -98,9 +99,11 @@ export function TeamScreen() {
   const query = useCall('getTeam', { teamId });
   const team = query.data;
   const leads = Boolean(team) && team.role !== 'member';
-  const action = leads
-    ? { icon: 'user-plus', label: t('add.title'), href: `/teams/${teamId}/add` }
-    : { icon: 'radio', label: t('team.sendReport'), href: `/reports/new?teamId=${teamId}` };
+  const footer = leads ? (
+    <Button icon="user-plus" label={t('add.title')} href={`/teams/${teamId}/add`} />
+  ) : (
+    <ComposeButtons teamId={teamId} />
+  );
   return (
     <Screen
       access="user"
@@ -110,7 +113,7 @@ export function TeamScreen() {
         team && <IconButton icon="settings" label={t('settings.title')} href={`/teams/${teamId}/settings`} />
       }
       pinned={leads && team.memberCount > 0 && <SearchField label={t('search')} onSearch={setQ} />}
-      footer={team && <Button {...action} />}
+      footer={team && footer}
       scroll={!leads}
       onRefresh={query.refetch}
     >

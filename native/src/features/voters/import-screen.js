@@ -31,7 +31,7 @@ function Outcome({ imported, rejected, rejectedRows, warnings }) {
   const { t } = useTranslation('voters');
   const columns = [
     { key: 'row', title: t('import.row') },
-    { key: 'problems', title: t('import.problems'), flex: 5, render: ({ problems }) => problems.join(' ') },
+    { key: 'problems', title: t('import.problems'), flex: 5, render: ({ problems }) => problems.join('\n') },
   ];
   return (
     <>

@@ -59,6 +59,7 @@ export function VotersScreen() {
   const { ownerId = chosenOwner, lists = [] } = voters.firstPage ?? {};
   // A new voter most likely belongs with those on the screen.
   const { constituencyId, constituencyName } = voters.items[0] ?? {};
+  const add = () => setEditing({ ownerId, constituencyId, constituencyName });
   const statuses = [
     { value: null, label: t('all') },
     ...CONTACT_STATUSES.map((value) => ({ value, label: t(`status.${value}`) })),
@@ -70,15 +71,7 @@ export function VotersScreen() {
       title={t('title')}
       access="user"
       scroll={false}
-      actions={
-        isOpen && (
-          <IconButton
-            icon="user-plus"
-            label={t('add')}
-            onPress={() => setEditing({ ownerId, constituencyId, constituencyName })}
-          />
-        )
-      }
+      actions={isOpen && <IconButton icon="user-plus" label={t('add')} onPress={add} />}
       pinned={
         isOpen && (
           <>
@@ -119,7 +112,12 @@ export function VotersScreen() {
         empty={
           search || contactStatus
             ? { icon: 'search', title: t('noMatch') }
-            : { icon: 'list', title: t('none'), text: t('next') }
+            : {
+                icon: 'list',
+                title: t('none'),
+                text: t('next'),
+                action: { label: t('addFirst'), variant: 'secondary', onPress: add },
+              }
         }
       />
       {editing && <VoterSheet voter={editing} onClose={() => setEditing(null)} />}
