@@ -19,7 +19,7 @@ async function run(action) {
 
 async function openSheet() {
   await launch('/complaints');
-  fireEvent.press(screen.getByText(/ · Filter$/));
+  fireEvent.press(screen.getByLabelText('Filter and sort'));
   await settle();
   expect(modals()).toHaveLength(1);
 }

@@ -23,7 +23,7 @@ export function MenuGroup({ title, children }) {
 export function Row({ icon, label, hint, value, right, tone, ...props }) {
   const end = right ?? ((props.href || props.onPress) && <Icon name="chevron-right" tone="faint" />);
   return (
-    <Surface className="min-h-[52px] flex-row items-center gap-3 px-4 py-3" {...props}>
+    <Surface className="min-h-[52px] flex-row items-center gap-3 rounded-2xl px-4 py-3" {...props}>
       {icon && <Icon name={icon} size={17} tone={tone ?? 'positive'} />}
       <View className="flex-1 gap-0.5">
         <Text variant="label" tone={tone === 'danger' ? 'danger' : 'ink'}>
