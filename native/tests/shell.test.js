@@ -1,9 +1,11 @@
+import { errors } from '@election-platform/contract/errors';
 import { router } from 'expo-router';
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { randomUUID } from 'node:crypto';
-import { BackHandler, Modal, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, DeviceEventEmitter, KeyboardAvoidingView, Modal, Platform } from 'react-native';
 import { toast, useConfirm } from '@/components';
 import { queryClient } from '@/lib/query';
+import { endSession } from '@/lib/session';
 import { palettes } from '@/lib/theme/palette';
 import { launch, settle, signIn } from './support/app';
 import { tray } from './support/fake-notifications';
@@ -106,4 +108,22 @@ test("going back in a wizard returns one step, by Android's Back as by the arrow
 
   await (Platform.OS === 'android' ? pressBack() : run(() => fireEvent.press(screen.getByLabelText('Back'))));
   expect(screen.getByLabelText('Step 1 of 3')).toBeTruthy();
+});
+
+test('a form shrinks to stay above the keyboard', async () => {
+  await launch('/complaints/new');
+  const frame = () => screen.UNSAFE_getAllByType(KeyboardAvoidingView).at(-1).find(({ type }) => type === 'View');
+  const layout = { x: 0, y: 0, width: 390, height: 844 };
+  await run(() => frame().props.onLayout({ persist() {}, nativeEvent: { layout } }));
+  const event = Platform.select({ ios: 'keyboardWillShow', android: 'keyboardDidShow' });
+  await run(() => DeviceEventEmitter.emit(event, { endCoordinates: { screenY: 544, height: 300 } }));
+
+  expect(frame()).toHaveStyle({ paddingBottom: 300 });
+});
+
+test('a phone’s screen reader is told when a form was not sent', async () => {
+  await endSession();
+  await launch('/sign-in');
+  await run(() => fireEvent.press(screen.getByRole('button', { name: 'Sign in' })));
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(errors.invalid_input.message);
 });

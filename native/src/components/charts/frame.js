@@ -25,7 +25,7 @@ export function Frame({ label, height, draw, legend = [], table = true, columns,
   return (
     <Card padded={false}>
       <View className="gap-3 p-4">
-        <View role="img" aria-label={label}>
+        <View accessible role="img" aria-label={label}>
           <View
             aria-hidden
             style={{ minHeight: height, pointerEvents: 'none' }}
