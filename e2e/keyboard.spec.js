@@ -39,7 +39,12 @@ test('a citizen files a complaint with the keyboard alone', async ({ server, ope
   await press(page, title);
   await expect(title).toHaveAttribute('aria-invalid', 'true');
   await keyboard.type('No water on Mill Lane');
-  await press(page, page.getByRole('radio', { name: 'Water' }), 'Space');
+  const water = page.getByRole('radio', { name: 'Water' });
+  await press(page, water, 'ArrowLeft');
+  await expect(page.getByRole('radio', { name: 'Other' })).toBeFocused();
+  await keyboard.press('ArrowRight');
+  await keyboard.press('Space');
+  await expect(water).toBeChecked();
   await keyboard.press('Shift+Tab');
   await keyboard.press('Enter');
 

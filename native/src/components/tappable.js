@@ -3,6 +3,17 @@ import { Platform, Pressable } from 'react-native';
 
 const WEB = Platform.OS === 'web';
 const TOGGLES = ['checkbox', 'radio', 'switch', 'tab'];
+const ARROWS = { ArrowLeft: -1, ArrowUp: -1, ArrowRight: 1, ArrowDown: 1 };
+
+/** Moves the focus to a neighbour among the radios or tabs of one group. Choosing can open a screen, so it does not. */
+function focusNeighbour(event, role) {
+  const own = event.currentTarget;
+  const group = own.closest('[role=radiogroup], [role=tablist]');
+  if (!group) return;
+  const choices = [...group.querySelectorAll(`[role=${role}]:not([aria-disabled=true])`)];
+  event.preventDefault();
+  choices.at((choices.indexOf(own) + ARROWS[event.key]) % choices.length).focus();
+}
 
 export function Tappable({ href, onPress, role = href ? 'link' : 'button', className = '', ...props }) {
   function press(event) {
@@ -15,8 +26,9 @@ export function Tappable({ href, onPress, role = href ? 'link' : 'button', class
     if (href) router.navigate(href);
   }
 
-  // react-native-web answers the space bar on buttons only.
-  function pressOnSpace(event) {
+  function answerKey(event) {
+    if (event.key in ARROWS) focusNeighbour(event, role);
+    // react-native-web answers the space bar on buttons only.
     if (event.key !== ' ' || props.disabled) return;
     event.preventDefault();
     press(event);
@@ -28,7 +40,7 @@ export function Tappable({ href, onPress, role = href ? 'link' : 'button', class
       onPress={press}
       className={`active:opacity-70 ${className}`}
       {...(WEB && href && !props.disabled && { href: Link.resolveHref(href) })}
-      {...(WEB && TOGGLES.includes(role) && { onKeyDown: pressOnSpace })}
+      {...(WEB && TOGGLES.includes(role) && { onKeyDown: answerKey })}
       {...props}
     />
   );
