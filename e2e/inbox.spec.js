@@ -49,6 +49,12 @@ test('Acceptance check 5: a candidate assigns a member and responds; the member 
   await expect(shown(home, 'In progress').first()).toBeVisible();
   await expect(photos(home)).toHaveCount(1);
   await expect(shown(home, 'Wale')).toHaveCount(0);
+
+  await act(miriam, ref, 'resolve');
+  await expect(shown(home, 'Closed before this was marked done')).toBeVisible();
+  await link(field, WATER).click();
+  await expect(shown(field, 'Its complaint has been closed')).toBeVisible();
+  await shot(field, 'task-of-closed-petition');
 });
 
 test('an aide keeps a note and drafts a saved reply, which the candidate edits and sends', async ({

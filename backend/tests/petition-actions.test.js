@@ -107,6 +107,19 @@ test("the public follows an assignment without learning the worker's name, and t
   assert.equal((await miriam.getInboxItem(ref)).workDone, true);
 });
 
+test('an unfinished task says that its petition was closed, until the author reopens it', async () => {
+  const { ref, author, miriam } = await petition();
+  const { worker } = await smallTeam(server, miriam);
+  await assign(miriam, ref, worker);
+  const isClosed = async () => (await worker.listTasks()).items[0].complaintClosed;
+
+  assert.equal(await isClosed(), false);
+  await act(miriam, ref, 'resolve');
+  assert.equal(await isClosed(), true);
+  await author.reopenComplaint({ ...ref, text: 'It still leaks.' });
+  assert.equal(await isClosed(), false);
+});
+
 test("a rival's unfinished assignment holds a petition open for 14 days, however often they assign", async () => {
   const { ref, miriam, stefan } = await petition();
   const { worker } = await smallTeam(server, stefan);

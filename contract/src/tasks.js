@@ -36,6 +36,7 @@ export const Task = z.object({
   assigneeName: z.string().nullable(),
   assignerName: z.string().nullable(),
   complaintId: id.nullable(),
+  complaintClosed: z.boolean(),
   title: z.string(),
   instructions: z.string(),
   area: z.string(),

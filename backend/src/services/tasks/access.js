@@ -1,3 +1,4 @@
+import { isClosed } from '@election-platform/contract/complaint-rules';
 import { isoTime, lockRow } from '../../db/rows.js';
 import { found, refuse } from '../../platform/refusal.js';
 import { reaches, standingIn } from '../teams/standing.js';
@@ -49,6 +50,7 @@ export function viewOfTask(task, standing, user) {
   return {
     ...Object.fromEntries(AS_STORED.map((field) => [field, task[field]])),
     assigneeName: task.byFormerMember ? null : task.assigneeName,
+    complaintClosed: isClosed({ status: task.complaintStatus }),
     dueAt: task.due && isoTime(task.dueAt),
     ...rightsOver(task, standing, user),
     createdAt: isoTime(task.createdAt),

@@ -40,6 +40,11 @@ export function withPeople(tasks) {
     .selectAll('tasks')
     .select(['teams.name as teamName', 'assigner.name as assignerName'])
     .select((eb) => [
+      eb
+        .selectFrom('complaints')
+        .select('complaints.status')
+        .whereRef('complaints.id', '=', 'tasks.complaintId')
+        .as('complaintStatus'),
       eb.fn.coalesce('seat.name', 'owner.name').as('assigneeName'),
       eb.fn.coalesce('seat.path', eb.val('')).as('path'),
       eb

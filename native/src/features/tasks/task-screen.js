@@ -70,6 +70,9 @@ function TaskDetail({ task }) {
         {task.instructions ? <Text selectable>{task.instructions}</Text> : null}
       </Card>
       {task.blockedReason && <Callout tone="danger" title={t('detail.blocked')} text={task.blockedReason} />}
+      {task.complaintClosed && task.status !== 'done' && (
+        <Callout tone="attention" text={t('detail.complaintClosed')} />
+      )}
       <Facts task={task} />
       {task.canManage && <TaskManagement task={task} />}
       <TaskHistory taskId={task.id} />

@@ -1,4 +1,4 @@
-import { PETITION_THRESHOLD } from '@election-platform/contract/complaint-rules';
+import { isClosed, PETITION_THRESHOLD } from '@election-platform/contract/complaint-rules';
 import { useTranslation } from 'react-i18next';
 import { Gallery, Section, StatusBadge, Text, Timeline } from '@/components';
 import { ContentMenu } from '@/features/moderation/content-menu';
@@ -19,10 +19,12 @@ const LOOKS = {
   reopen: { icon: 'rotate-ccw', tone: 'attention' },
 };
 const TASK_TONES = { doing: 'attention', done: 'positive', blocked: 'danger' };
+const UNFINISHED = ['todo', 'doing', 'blocked'];
 
-function EntryContent({ response }) {
+function EntryContent({ response, closed }) {
   const { t } = useTranslation('complaints');
-  const { text, hiddenReason, photoUrls, assignedArea, taskStatus } = response;
+  const { text, hiddenReason, photoUrls, assignedArea } = response;
+  const taskStatus = closed && UNFINISHED.includes(response.taskStatus) ? 'overtaken' : response.taskStatus;
   return (
     <>
       {text === null && <Text tone="muted">{t('hidden.entry')}</Text>}
@@ -36,7 +38,7 @@ function EntryContent({ response }) {
   );
 }
 
-function entryOf(t, response, userId) {
+function entryOf(t, response, { userId, closed }) {
   const { id, action, text, photoUrls, authorId, byAuthor, authorName, holdsOffice, createdAt } = response;
   const office = !byAuthor && t(holdsOffice ? 'recipients.holder' : 'recipients.candidate');
   const reportable = Boolean(text || photoUrls.length) && !(userId && userId === authorId);
@@ -47,7 +49,7 @@ function entryOf(t, response, userId) {
     title: t(`history.${action}`, { name: byAuthor ? t('history.author') : authorName }),
     meta: [office, formatDateTime(createdAt)].filter(Boolean).join(' · '),
     text,
-    content: <EntryContent response={response} />,
+    content: <EntryContent response={response} closed={closed} />,
     action: reportable && <ContentMenu kind="response" id={id} photoUrls={photoUrls} />,
   };
 }
@@ -85,7 +87,7 @@ export function History({ complaint }) {
   );
   const items = [
     ...milestonesOf(t, complaint),
-    ...complaint.responses.map((response) => entryOf(t, response, userId)),
+    ...complaint.responses.map((response) => entryOf(t, response, { userId, closed: isClosed(complaint) })),
   ].sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
   return (
     <Section title={t('history.title')}>
