@@ -2,7 +2,14 @@ import { errors } from '@election-platform/contract/errors';
 import { router } from 'expo-router';
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { randomUUID } from 'node:crypto';
-import { AccessibilityInfo, BackHandler, DeviceEventEmitter, KeyboardAvoidingView, Modal, Platform } from 'react-native';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  DeviceEventEmitter,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+} from 'react-native';
 import { toast, useConfirm } from '@/components';
 import { queryClient } from '@/lib/query';
 import { endSession } from '@/lib/session';
@@ -112,7 +119,11 @@ test("going back in a wizard returns one step, by Android's Back as by the arrow
 
 test('a form shrinks to stay above the keyboard', async () => {
   await launch('/complaints/new');
-  const frame = () => screen.UNSAFE_getAllByType(KeyboardAvoidingView).at(-1).find(({ type }) => type === 'View');
+  const frame = () =>
+    screen
+      .UNSAFE_getAllByType(KeyboardAvoidingView)
+      .at(-1)
+      .find(({ type }) => type === 'View');
   const layout = { x: 0, y: 0, width: 390, height: 844 };
   await run(() => frame().props.onLayout({ persist() {}, nativeEvent: { layout } }));
   const event = Platform.select({ ios: 'keyboardWillShow', android: 'keyboardDidShow' });
