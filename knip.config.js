@@ -18,11 +18,10 @@ export default {
         'public/sw.js',
         'tests/support/{setup,styles,compile-styles,transformer}.js',
       ],
-      // The first four come with Expo and NativeWind. The last is named in app.config.js only when Firebase's files exist.
+      // The first three come with Expo and NativeWind. The last is named in app.config.js only when Firebase's files exist.
       ignoreDependencies: [
         'babel-jest',
         'babel-preset-expo',
-        '@babel/core',
         'react-native-css-interop',
         'expo-build-properties',
       ],

@@ -16,7 +16,12 @@ const project = (platform) => ({
   modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/.expo'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
   globalSetup: '<rootDir>/tests/support/compile-styles.js',
-  moduleNameMapper: { '\\.css$': '<rootDir>/tests/support/styles.js', '^@/(.*)$': '<rootDir>/src/$1' },
+  moduleNameMapper: {
+    // Metro takes the source too. The compiled copy's worklets hold the whole of react-native.
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    '\\.css$': '<rootDir>/tests/support/styles.js',
+    '^@/(.*)$': '<rootDir>/src/$1',
+  },
   transformIgnorePatterns: [packages.replace('(?!(', `(?!(${UNTRANSPILED}|`), ...otherIgnored],
 });
 

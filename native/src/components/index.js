@@ -30,7 +30,7 @@ export { goBack } from './screen-header';
 export { SearchField } from './search-field';
 export { SearchSheet } from './search-sheet';
 export { Sheet } from './sheet';
-export { Done, Empty, Failed, Loading } from './states';
+export { Done, Empty, Loading } from './states';
 export { Table } from './table';
 export { Tappable } from './tappable';
 export { Text } from './text';
