@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
+import { NamingClient } from './postgres-client.js';
 
 const CHANNEL = 'election_platform';
 const RELISTEN_MS = 500;
@@ -47,7 +48,7 @@ export async function openPostgres({ config, events, log }) {
   const connection = { connectionString: config.databaseUrl, connectionTimeoutMillis: 10_000 };
   const origin = randomUUID();
   const stopListening = await listen({ connection, origin, events, log });
-  const pool = new pg.Pool({ ...connection, max: 10 });
+  const pool = new pg.Pool({ ...connection, max: 10, Client: NamingClient });
   // A dropped connection also fails its query, which is where it is reported.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
