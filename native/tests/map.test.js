@@ -4,7 +4,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 import MapView from 'react-native-maps';
 import { fitView, toScreen, toWorld } from '@/components/map/camera';
-import { frameOf, holds, pathOf } from '@/components/map/shapes';
+import { frameOf, holds, PATH_STEP, pathOf } from '@/components/map/shapes';
 import { SvgMap } from '@/components/map/svg-map';
 import { queryClient } from '@/lib/query';
 import { launch, settle, signIn } from './support/app';
@@ -70,10 +70,9 @@ test('a country across the 180th meridian is drawn in one piece, and can be tapp
     ],
   ];
   const geometry = { type: 'MultiPolygon', coordinates: [ring(179), ring(-180)] };
-  const xs = pathOf(geometry, frameOf(view, size))
-    .match(/(?<=[ML])[\d.-]+/g)
-    .map(Number);
-  expect([Math.min(...xs), Math.max(...xs)]).toEqual([24, 376]);
+  const rings = [...pathOf(geometry, frameOf(view, size)).matchAll(/M(\S+) \S+l(\S+)/g)];
+  const edges = rings.map(([, west, width]) => [Number(west), Number(west) + Number(width)]);
+  expect(edges.flat().map((x) => x * PATH_STEP)).toEqual([24, 200, 200, 376]);
   for (const lng of [179.5, -179.5])
     expect(holds(geometry, toWorld(view, size, toScreen(view, size, { lng, lat: -16.5 })))).toBe(true);
 });

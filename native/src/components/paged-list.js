@@ -1,8 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
+import { startTransition, useState } from 'react';
 import { View } from 'react-native';
 import { QueryState } from './query-state';
 import { Empty, Failed, Loading } from './states';
 import { useRefresh } from './use-refresh';
+
+const DRAW_AHEAD = 250;
 
 const byId = (item, index) => String(item.id ?? index);
 
@@ -18,6 +21,7 @@ export function PagedList({
   ...props
 }) {
   const refresh = useRefresh(query.refetch);
+  const [drawDistance, setDrawDistance] = useState(0);
   const loaded = query.items ?? query.data?.items ?? [];
 
   return (
@@ -36,6 +40,9 @@ export function PagedList({
           {footer}
         </View>
       }
+      // The rows in view are shown before those beyond it are made.
+      drawDistance={drawDistance}
+      onLoad={() => startTransition(() => setDrawDistance(DRAW_AHEAD))}
       onEndReached={query.loadMore}
       onEndReachedThreshold={1}
       // New items arrive at the top, where they must be seen.

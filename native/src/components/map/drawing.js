@@ -3,9 +3,9 @@ import Svg, { G, Path, Text } from 'react-native-svg';
 import { useColors } from '@/lib/theme';
 import { toScreen } from './camera';
 import { LETTERING, MeMark, PinMark, SelectedMark } from './marks';
-import { frameOf, labelsOf, pathOf } from './shapes';
+import { frameOf, labelsOf, PATH_STEP, pathOf } from './shapes';
 
-const SHAPE = { fillRule: 'evenodd', strokeLinejoin: 'round' };
+const SHAPE = { fillRule: 'evenodd', strokeLinejoin: 'round', transform: `scale(${PATH_STEP})` };
 
 // Areas of one colour share a path, since a phone pays for each element far more than for each point.
 const Areas = memo(function Areas({ areas, view, canvas }) {
@@ -20,7 +20,7 @@ const Areas = memo(function Areas({ areas, view, canvas }) {
       d={path}
       fill={fill ?? colors.mapEmpty}
       stroke={fill ? colors.card : colors.mapBorder}
-      strokeWidth={fill ? 0.5 : 1}
+      strokeWidth={(fill ? 0.5 : 1) / PATH_STEP}
       {...SHAPE}
     />
   ));
@@ -62,7 +62,7 @@ export const Drawing = memo(function Drawing({
           d={pathOf(selectedArea.geometry, frameOf(view, canvas))}
           fill={selectedArea.fill ?? colors.positiveFill}
           stroke={selectedArea.fill ? colors.ink : colors.positive}
-          strokeWidth={2}
+          strokeWidth={2 / PATH_STEP}
           {...SHAPE}
         />
       )}

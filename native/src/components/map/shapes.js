@@ -64,21 +64,28 @@ function frameAt({ box }, frame) {
 const isSeen = ({ box }, frame) =>
   box[2] > frame.left && box[0] < frame.right && box[3] > frame.top && box[1] < frame.bottom;
 
-/** SVG path data for the rings in the frame, without the points that fall within half a pixel of the one before. */
+/** Paths are in whole steps of this many points, since whole numbers are much quicker to write and to parse. */
+export const PATH_STEP = 0.5;
+
+/** SVG path data for the rings in the frame, without the points that fall within a step of the one before. */
 export function pathOf(geometry, shown) {
+  const scale = shown.scale / PATH_STEP;
   let path = '';
   for (const ring of ringsOf(geometry)) {
     const frame = frameAt(ring, shown);
     if (!isSeen(ring, frame)) continue;
-    let lastX, lastY;
+    const moves = [];
+    let [lastX, lastY] = [0, 0];
     for (const point of ring.points) {
-      const x = Math.round((point[0] - frame.left) * frame.scale * 2) / 2;
-      const y = Math.round((point[1] - frame.top) * frame.scale * 2) / 2;
-      if (x !== lastX || y !== lastY) path += `${lastX === undefined ? 'M' : 'L'}${x} ${y}`;
+      const x = Math.round((point[0] - frame.left) * scale);
+      const y = Math.round((point[1] - frame.top) * scale);
+      if (moves.length && Math.abs(x - lastX) <= 1 && Math.abs(y - lastY) <= 1) continue;
+      moves.push(x - lastX, y - lastY);
       lastX = x;
       lastY = y;
     }
-    path += 'Z';
+    const [x, y, ...rest] = moves;
+    if (rest.length) path += `M${x} ${y}l${rest.join(' ')}z`;
   }
   return path;
 }

@@ -49,7 +49,7 @@ export function SvgMap({
       .sort((a, b) => distanceTo(a) - distanceTo(b));
     if (marker) {
       const { zoom, pins } = clusters.open(marker);
-      return pins ? onPressPin?.(pins[0], pins) : move(() => viewAt(marker, zoom), { atOnce: true });
+      return pins ? onPressPin?.(pins[0], pins) : move(() => viewAt(marker, zoom), { jump: true });
     }
     const ground = toWorld(view, size, point);
     const area = [content.selectedArea, ...content.areas].find(
@@ -96,10 +96,7 @@ export function SvgMap({
           </View>
         </GestureDetector>
       </View>
-      <Controls
-        onZoom={(factor) => move((last) => zoomed(last, size, factor), { atOnce: true })}
-        onFit={fit}
-      />
+      <Controls onZoom={(factor) => move((last) => zoomed(last, size, factor), { jump: true })} onFit={fit} />
     </GestureHandlerRootView>
   );
 }

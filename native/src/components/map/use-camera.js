@@ -1,7 +1,9 @@
-import { useEffect, useMemo, useState } from 'react';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 import { fitView } from './camera';
 
 const REST = 120;
+
+const caughtUp = (state) => state && { ...state, drawn: state.view };
 
 /**
  * `view` follows the fingers. `drawn` is the view last drawn, which is only moved and scaled meanwhile, and catches
@@ -20,7 +22,7 @@ export function useCamera({ bounds, cameraKey, size, canvas }) {
 
   useEffect(() => {
     if (view === drawn) return undefined;
-    const timer = setTimeout(() => setMoved((state) => state && { ...state, drawn: state.view }), REST);
+    const timer = setTimeout(() => startTransition(() => setMoved(caughtUp)), REST);
     return () => clearTimeout(timer);
   }, [view, drawn]);
 
@@ -31,12 +33,14 @@ export function useCamera({ bounds, cameraKey, size, canvas }) {
     return ratio < 3 && reaches('x', 'width') && reaches('y', 'height');
   }
 
-  function move(change, { atOnce } = {}) {
+  /** A `jump`, unlike a drag, ends at once, so its drawing can be made in pieces without being interrupted. */
+  function move(change, { jump } = {}) {
     setMoved((state) => {
       const last = current(state);
       const next = change(last.view);
-      return { cameraKey, view: next, drawn: !atOnce && stillCovers(last.drawn, next) ? last.drawn : next };
+      return { cameraKey, view: next, drawn: jump || stillCovers(last.drawn, next) ? last.drawn : next };
     });
+    if (jump) startTransition(() => setMoved(caughtUp));
   }
 
   return { view, drawn, move, fit: () => setMoved(null) };

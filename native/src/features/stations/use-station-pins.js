@@ -34,6 +34,7 @@ export function useStationPins(electionId) {
   const pins = useMemo(() => shown?.pins.map(([lng, lat, count]) => ({ lng, lat, count })) ?? [], [shown]);
 
   function onViewChange(bounds) {
+    if (whole && !whole.merged) return;
     const next = snapped(bounds);
     setBox((last) => (JSON.stringify(last) === JSON.stringify(next) ? last : next));
   }
