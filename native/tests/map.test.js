@@ -4,7 +4,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 import MapView from 'react-native-maps';
 import { fitView, toScreen, toWorld } from '@/components/map/camera';
-import { frameOf, holds, PATH_STEP, pathOf } from '@/components/map/shapes';
+import { frameOf, holds, labelsOf, PATH_STEP, pathOf } from '@/components/map/shapes';
 import { SvgMap } from '@/components/map/svg-map';
 import { queryClient } from '@/lib/query';
 import { launch, settle, signIn } from './support/app';
@@ -75,4 +75,25 @@ test('a country across the 180th meridian is drawn in one piece, and can be tapp
   expect(edges.flat().map((x) => x * PATH_STEP)).toEqual([24, 200, 200, 376]);
   for (const lng of [179.5, -179.5])
     expect(holds(geometry, toWorld(view, size, toScreen(view, size, { lng, lat: -16.5 })))).toBe(true);
+});
+
+test('an area’s name moves out from under a pin', () => {
+  const size = { width: 400, height: 400 };
+  const geometry = {
+    type: 'Polygon',
+    coordinates: [
+      [
+        [0, 0],
+        [1, 0],
+        [1, 1],
+        [0, 1],
+        [0, 0],
+      ],
+    ],
+  };
+  const frame = frameOf(fitView([0, 0, 1, 1], size), size);
+  const labelAmong = (pins) => labelsOf([{ id: 'hendon', label: 'Hendon', geometry }], frame, pins)[0];
+
+  expect(labelAmong([]).y).toBeCloseTo(200);
+  expect(labelAmong([{ x: 200, y: 200 }]).y).toBeGreaterThan(230);
 });

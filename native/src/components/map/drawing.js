@@ -52,7 +52,8 @@ export const Drawing = memo(function Drawing({
 }) {
   const colors = useColors();
   const at = (place) => toScreen(view, canvas, place);
-  const labels = labelsOf(selectedArea ? [selectedArea, ...areas] : areas, frameOf(view, size));
+  const pins = markers.map((marker) => toScreen(view, size, marker));
+  const labels = labelsOf(selectedArea ? [selectedArea, ...areas] : areas, frameOf(view, size), pins);
   return (
     <Svg width={canvas.width} height={canvas.height}>
       <Areas areas={areas} view={view} canvas={canvas} />

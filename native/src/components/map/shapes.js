@@ -1,6 +1,7 @@
 import { boundsOfPoints, toWorld, turnsTo, worldX, worldY } from './camera';
 
-const LABEL = { characterWidth: 6.4, height: 18, most: 30 };
+const LABEL = { characterWidth: 6.4, height: 18, most: 30, levels: [0.5, 0.65, 0.35, 0.8, 0.2] };
+const PIN_ROOM = 30;
 const projected = new WeakMap();
 
 const boxSize = ([left, top, right, bottom]) => (right - left) * (bottom - top);
@@ -90,8 +91,8 @@ export function pathOf(geometry, shown) {
   return path;
 }
 
-/** The middle of the widest stretch across an area, halfway down what is seen of it, if its label fits there. */
-function placeLabel({ id, geometry, label }, shown) {
+/** The middle of the widest stretch across an area, at a `level` from 0 to 1 down what is seen of it, if its label fits. */
+function placeLabel({ id, geometry, label }, shown, level) {
   const rings = ringsOf(geometry);
   const width = label.length * LABEL.characterWidth;
   const frame = rings.length && frameAt(rings[0], shown);
@@ -99,7 +100,7 @@ function placeLabel({ id, geometry, label }, shown) {
   const [left, top, right, bottom] = rings[0].box;
   if ((right - left) * frame.scale < width) return null;
 
-  const y = (Math.max(top, frame.top) + Math.min(bottom, frame.bottom)) / 2;
+  const y = Math.max(top, frame.top) * (1 - level) + Math.min(bottom, frame.bottom) * level;
   const xs = rings.flatMap((ring) => crossings(ring, y)).sort((a, b) => a - b);
   let widest = { span: 0 };
   for (let index = 0; index < xs.length; index += 2) {
@@ -107,16 +108,32 @@ function placeLabel({ id, geometry, label }, shown) {
     if (to - from > widest.span) widest = { span: to - from, x: (from + to) / 2 };
   }
   if (widest.span * frame.scale < width * 0.8) return null;
-  return { id, label, width, x: (widest.x - frame.left) * frame.scale, y: (y - frame.top) * frame.scale };
+  return {
+    id,
+    label,
+    width,
+    height: LABEL.height,
+    x: (widest.x - frame.left) * frame.scale,
+    y: (y - frame.top) * frame.scale,
+  };
 }
 
-export function labelsOf(areas, frame) {
+const overlap = (a, b) =>
+  Math.abs(a.y - b.y) < (a.height + b.height) / 2 && Math.abs(a.x - b.x) < (a.width + b.width) / 2;
+
+/** Labels that are clear of each other and of `pins`, which are points on the screen. */
+export function labelsOf(areas, frame, pins) {
   const placed = [];
-  const overlap = (a, b) =>
-    Math.abs(a.y - b.y) < LABEL.height && Math.abs(a.x - b.x) < (a.width + b.width) / 2;
+  const taken = pins.map((pin) => ({ ...pin, width: PIN_ROOM, height: PIN_ROOM }));
   for (const area of areas) {
-    const label = area.label && placed.length < LABEL.most && placeLabel(area, frame);
-    if (label && !placed.some((other) => other.id === label.id || overlap(other, label))) placed.push(label);
+    if (!area.label || placed.length === LABEL.most || placed.some(({ id }) => id === area.id)) continue;
+    for (const level of LABEL.levels) {
+      const label = placeLabel(area, frame, level);
+      if (!label || taken.some((other) => overlap(other, label))) continue;
+      placed.push(label);
+      taken.push(label);
+      break;
+    }
   }
   return placed;
 }

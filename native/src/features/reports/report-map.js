@@ -30,6 +30,10 @@ export function ReportMap({ reports, ...props }) {
       })),
     [reports, colors],
   );
-  const bounds = useMemo(() => boundsAround(pins), [pins]);
-  return <GeoMap pins={pins} areas={areas} bounds={bounds} {...props} />;
+  // Several pins give each other a scale, and are spread out. One alone shows only where it lies in the outline.
+  const bounds = useMemo(
+    () => (pins.length === 1 && areas.length ? undefined : boundsAround(pins)),
+    [pins, areas],
+  );
+  return <GeoMap pins={pins} areas={areas} selectedArea={areas[0]} bounds={bounds} {...props} />;
 }
