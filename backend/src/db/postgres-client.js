@@ -1,24 +1,23 @@
-import { LRUCache } from 'lru-cache';
 import pg from 'pg';
 
-const USES_BEFORE_NAMING = 20;
+// PostgreSQL may keep one plan for a named statement, which is safe only where no value could call for another.
+// A plan that suits the usual petition would read all 100,000 supports of the largest.
+const READ_BY_ID = /^select .* where ("\w+"\.)?"id" (=|in) [$\d, ()]+$/s;
 // Each costs memory in every connection for as long as that lives.
 const MOST_NAMED = 300;
 
-const uses = new LRUCache({ max: 1000 });
 const names = new Map();
 
 function nameOf(text) {
-  if (names.has(text) || names.size >= MOST_NAMED) return names.get(text);
-  uses.set(text, (uses.get(text) ?? 0) + 1);
-  if (uses.get(text) >= USES_BEFORE_NAMING) names.set(text, `read${names.size}`);
+  if (!names.has(text) && names.size < MOST_NAMED && READ_BY_ID.test(text))
+    names.set(text, `read${names.size}`);
   return names.get(text);
 }
 
-/** Names the reads that come often, so that PostgreSQL keeps them parsed and planned. That is most of their cost. */
+/** Names the reads of rows by their ids, so that PostgreSQL keeps them parsed and planned. That is most of their cost. */
 export class NamingClient extends pg.Client {
   query(text, values, callback) {
-    const name = !callback && /^(select|with) /.test(text) && nameOf(text);
+    const name = !callback && nameOf(text);
     return name ? super.query({ name, text, values }) : super.query(text, values, callback);
   }
 }
