@@ -13,12 +13,13 @@ async function jobDefinitions() {
 /** Serves the API, the socket and the web app, and runs jobs. Closing it closes the context's database. */
 export async function startServer(ctx) {
   const { config } = ctx;
+  // Before any request: on a full disk, a write that finds no room also fails those that share its commit.
+  const jobs = await startJobs(ctx, await jobDefinitions());
   const server = createHttpServer(ctx);
   const closeSockets = attachSockets(ctx, server);
   await once(server.listen({ port: config.port, host: config.host, backlog: 4096 }), 'listening');
   const url = `http://${config.host.includes(':') ? `[${config.host}]` : config.host}:${server.address().port}`;
   config.publicUrl ??= url;
-  const jobs = await startJobs(ctx, await jobDefinitions());
 
   async function close() {
     ctx.draining = true;

@@ -8,7 +8,9 @@ export async function serve(ctx) {
   for (const signal of ['SIGINT', 'SIGTERM'])
     process.once(signal, () => server.close().then(() => process.exit()));
   console.log(`Election platform is running at ${server.url}`);
-  const link = await setupLink(ctx);
+  const link = await setupLink(ctx).catch((err) =>
+    ctx.log.error({ err }, 'There is no administrator, and no set-up link could be stored'),
+  );
   if (link)
     console.log(`It has no administrator yet. Become the first with this link, which works once:\n${link}`);
 }
