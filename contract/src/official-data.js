@@ -123,7 +123,8 @@ export const calls = {
   },
   linkElections: {
     route: 'POST /admin/elections/:electionId/link',
-    summary: "Make an election share another's areas, joining the twins and all that is attached to them",
+    summary:
+      "Make an election share another's areas, joining the matching ones and all that is attached to them",
     access,
     input: z.object({ sameAreasAs: id, matchBy: z.enum(['code', 'name']).default('code'), ...preview }),
     output: z.object({ matched: z.int(), unmatched: z.int(), renamed: z.array(z.array(z.string())) }),

@@ -4,7 +4,7 @@ import { api } from '@/lib/api';
 import { useDraft } from '@/lib/drafts';
 import { useCallForm } from '@/lib/form';
 import '@/lib/i18n';
-import { enqueue } from '@/lib/outbox';
+import { sendOrQueue } from '@/lib/outbox';
 import { startSession } from '@/lib/session';
 import { empty, filesIn, pickedPhoto, sessionOf, wipePhone } from './support/phone';
 import { NO_REPLY, refusal, standIn } from './support/stand-in';
@@ -81,7 +81,7 @@ test('a draft is not offered again while the queue holds it, and returns if the 
   let refuse;
   standIn.createComplaint.mockReturnValueOnce(new Promise((_resolve, reject) => (refuse = reject)));
   await draft.save(values);
-  const sending = enqueue('createComplaint', values, { draft });
+  const sending = sendOrQueue('createComplaint', values, { draft });
   await waitFor(() => expect(standIn.createComplaint).toHaveBeenCalled());
   expect((await openDraft()).draft).toBeNull();
 
@@ -89,6 +89,6 @@ test('a draft is not offered again while the queue holds it, and returns if the 
   await expect(sending).rejects.toMatchObject({ status: 422 });
   expect((await openDraft()).draft).toEqual(values);
 
-  await enqueue('createComplaint', values, { draft });
+  await sendOrQueue('createComplaint', values, { draft });
   expect((await openDraft()).draft).toBeNull();
 });

@@ -24,8 +24,8 @@ async function restart({ online = true } = {}) {
 
 const wait = (seconds = 0) => jest.advanceTimersByTimeAsync(seconds * 1000);
 const sent = (name) => standIn[name].mock.calls.map(([input]) => input);
-const complain = (title, options) => app.enqueue('createComplaint', { title }, options);
-const report = (text, options) => app.enqueue('createReport', { text }, options);
+const complain = (title, options) => app.sendOrQueue('createComplaint', { title }, options);
+const report = (text, options) => app.sendOrQueue('createReport', { text }, options);
 const never = () => new Promise(() => {});
 
 async function reconnect() {
@@ -213,7 +213,7 @@ test('when the phone fails to note a delivery, the form still gets its reply and
 });
 
 test('an item that this version cannot send is kept, and stops blocking the others', async () => {
-  await app.enqueue('aRetiredCall', {});
+  await app.sendOrQueue('aRetiredCall', {});
   await report('All quiet');
   await reconnect();
   await wait(60);

@@ -2,7 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { renderHook } from '@testing-library/react-native';
 import { queryClient } from '@/lib/query/client';
 import { endSession, startSession, useSession } from '@/lib/session';
-import { startSocket, useWatch } from '@/lib/socket';
+import { startSocket, useLiveSubject } from '@/lib/socket';
 import { FakeSocket } from './support/fake-socket';
 import { sessionOf } from './support/phone';
 
@@ -37,7 +37,7 @@ test('a hundred events in a burst cost two refreshes', async () => {
 });
 
 test('after a drop it reconnects, follows the same subjects and refetches what it missed', async () => {
-  renderHook(() => useWatch('petition'));
+  renderHook(() => useLiveSubject('petition'));
   latest().drop();
   await wait(1);
   latest().accept();
@@ -62,7 +62,7 @@ test('being signed out by the server ends the session, with no reconnecting', as
 
 test('a visitor can follow a petition', async () => {
   await endSession();
-  renderHook(() => useWatch('petition'));
+  renderHook(() => useLiveSubject('petition'));
   latest().accept();
   expect(latest().sent[0]).toEqual({ type: 'watch', subjectId: 'petition' });
 });

@@ -19,7 +19,7 @@ function clip(text, length) {
   return letters.length > length ? `${letters.slice(0, length).join('')}…` : text;
 }
 
-function standingOf({ status, supportCount }) {
+function supportLine({ status, supportCount }) {
   const supports = `${supportCount.toLocaleString('en')} ${supportCount === 1 ? 'support' : 'supports'}`;
   if (status !== 'open') return supports;
   return `${supports}, ${PETITION_THRESHOLD - supportCount} more to become a petition`;
@@ -27,7 +27,7 @@ function standingOf({ status, supportCount }) {
 
 function previewTags(complaint, origin) {
   const { title, body, constituencyName, photoUrls } = complaint;
-  const description = `${constituencyName}: ${standingOf(complaint)}. ${clip(body, 120)}`;
+  const description = `${constituencyName}: ${supportLine(complaint)}. ${clip(body, 120)}`;
   return html`<meta name="description" content="${description}" />
     <meta property="og:type" content="article" />
     <meta property="og:title" content="${title}" />
@@ -59,7 +59,7 @@ async function sharePage({ db, clock, config }, { params }) {
     body: html`<small>${STATUS[complaint.status]} · <bdi>${complaint.constituencyName}</bdi></small>
       <h1 dir="auto">${complaint.title}</h1>
       <section>
-        <h2>${standingOf(complaint)}</h2>
+        <h2>${supportLine(complaint)}</h2>
         <a class="button" href="/complaints/${complaintId}"
           >${isClosed(complaint) ? 'Read the full story' : 'Read and support'}</a
         >

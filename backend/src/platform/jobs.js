@@ -9,7 +9,7 @@ const LEASE_MS = 20_000;
  * Stores a job with the write that calls for it. A job can run more than once, so its handler must be safe to
  * repeat. Waiting jobs with the same `uniqueKey` merge into one, at the earlier time.
  */
-export async function enqueue(tx, name, payload = {}, { runAt = tx.now, uniqueKey = null } = {}) {
+export async function scheduleJob(tx, name, payload = {}, { runAt = tx.now, uniqueKey = null } = {}) {
   const earlier = sql`case when jobs."runAt" < excluded."runAt" then jobs."runAt" else excluded."runAt" end`;
   await tx
     .insertInto('jobs')

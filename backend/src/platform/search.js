@@ -62,7 +62,7 @@ const holdersOf = (q, scope, range) => termsIn(q, scope, range).select('subjectI
 export function matchingWords(query, scope, idColumn, q) {
   if (!q) return query;
   const listed = rangesOf(q);
-  return holding(query, idColumn, { scope, listed, tested: [], hopeless: !listed.length });
+  return whereMatching(query, idColumn, { scope, listed, tested: [], matchesNothing: !listed.length });
 }
 
 const countHolders = preparedRow((q, { scope, range }) =>
@@ -79,7 +79,7 @@ async function rarestFirst(q, scope, ranges) {
 }
 
 /**
- * How to search a very large table, for `holding`; undefined without `text`. Listing the holders of a common word
+ * How to search a very large table, for `whereMatching`; undefined without `text`. Listing the holders of a common word
  * would take longer than testing the rows in their order until a page is full, so only a rare word's are listed.
  */
 export async function planSearch(q, scope, text) {
@@ -87,14 +87,14 @@ export async function planSearch(q, scope, text) {
   const counted = await rarestFirst(q, scope, rangesOf(text));
   const tested = counted.map(({ range }) => range);
   const listed = tested.splice(0, Number(counted[0]?.count < COMMON));
-  return { scope, listed, tested, hopeless: !counted[0]?.count };
+  return { scope, listed, tested, matchesNothing: !counted[0]?.count };
 }
 
 /** Narrows a query to what a planned search finds. */
-export function holding(query, idColumn, search) {
+export function whereMatching(query, idColumn, search) {
   if (!search) return query;
-  const { scope, listed, tested, hopeless } = search;
-  if (hopeless) return query.where((eb) => eb.lit(false));
+  const { scope, listed, tested, matchesNothing } = search;
+  if (matchesNothing) return query.where((eb) => eb.lit(false));
   return query.where((eb) =>
     eb.and([
       ...listed.map((range) => eb(idColumn, 'in', holdersOf(eb, scope, range))),
@@ -151,5 +151,5 @@ export function newestHolders(q, subjects, idColumn, search) {
     .where('holders.scope', '=', search.scope)
     .where('holders.term', 'in', search.terms);
   const subject = subjects.select(idColumn).whereRef(idColumn, '=', 'holders.subjectId').limit(1);
-  return holding(holders, 'holders.subjectId', search).where(subject, 'is not', null);
+  return whereMatching(holders, 'holders.subjectId', search).where(subject, 'is not', null);
 }

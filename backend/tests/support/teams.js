@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { newId } from '../../src/db/rows.js';
 import { insertSeats } from '../../src/services/teams/seats.js';
-import { findTeam } from '../../src/services/teams/standing.js';
+import { findTeam } from '../../src/services/teams/membership.js';
 
 /**
  * An empty team, owned by `owner` or by a new candidate. `invite(options)` makes a pending seat. `join(options)`

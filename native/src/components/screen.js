@@ -6,7 +6,7 @@ import { useSession } from '@/lib/session';
 import { useIsWide } from '@/lib/theme';
 import { AccessGate, mayEnter } from './access-gate';
 import { EnterScope } from './fields/enter-key';
-import { ScreenHeader } from './screen-header';
+import { TitleBar } from './title-bar';
 import { useRefresh } from './use-refresh';
 
 /** What the root layout shows under every screen's header. */
@@ -69,7 +69,7 @@ export function Screen({
         <View role="main" className="flex-1 bg-page" style={insets}>
           <View className="border-b border-line">
             <View className={column}>
-              <ScreenHeader {...header} back={back} actions={allowed && header.actions} />
+              <TitleBar {...header} back={back} actions={allowed && header.actions} />
               {banners}
               {allowed && pinned ? <View className="gap-2 px-4 pb-3 pt-2">{pinned}</View> : null}
             </View>

@@ -51,7 +51,7 @@ async function handOver(key, sending) {
 }
 
 /**
- * The signed-in user's unfinished form: `{ ready, draft, save(values), clear() }`, and `handOver` for `enqueue`.
+ * The signed-in user's unfinished form: `{ ready, draft, save(values), clear() }`, and `handOver` for `sendOrQueue`.
  * `draft` is what was stored when the screen opened, or null. `values.photos` are kept with it.
  */
 export function useDraft(name) {

@@ -4,7 +4,7 @@ import { refuse } from '../../platform/refusal.js';
 import { currentArea } from '../areas/areas.js';
 import { representatives } from '../profiles/candidacies.js';
 import { inBranch } from '../teams/paths.js';
-import { reaches, standingIn } from '../teams/standing.js';
+import { reaches, membershipIn } from '../teams/membership.js';
 
 const isAdmin = (user) => user.roles.includes('admin');
 const linksOf = (q, user) => representatives(q).where('profiles.userId', '=', user.id);
@@ -37,15 +37,15 @@ async function teamAudience(q, user, { targetKind, targetId }) {
   const seats = q.selectFrom('teamMembers');
   const seat =
     targetKind === 'subtree' && (await seats.selectAll().where('id', '=', targetId).executeTakeFirst());
-  const standing = seat !== undefined && (await standingIn(q, seat ? seat.teamId : targetId, user.id));
-  if (!standing || (seat && !reaches(standing, seat))) refuse('alert_out_of_reach');
+  const membership = seat !== undefined && (await membershipIn(q, seat ? seat.teamId : targetId, user.id));
+  if (!membership || (seat && !reaches(membership, seat))) refuse('alert_out_of_reach');
   return {
     targetId,
-    teamId: standing.team.id,
-    targetName: standing.team.name,
+    teamId: membership.team.id,
+    targetName: membership.team.name,
     official: false,
     leftToday: null,
-    people: seats.where(inBranch(seat || standing.branch)),
+    people: seats.where(inBranch(seat || membership.branch)),
   };
 }
 

@@ -31,12 +31,15 @@ export async function joinAreas(tx, engine, pairs) {
           some.map(([from]) => from),
         );
       for (const columns of uniqueWith) {
-        const twin = columns.reduce(
-          (query, column) => query.whereRef(`twin.${column}`, '=', `${name}.${column}`),
-          tx.selectFrom(`${name} as twin`).select('twin.areaId').where('twin.areaId', '=', target),
+        const duplicate = columns.reduce(
+          (query, column) => query.whereRef(`duplicate.${column}`, '=', `${name}.${column}`),
+          tx
+            .selectFrom(`${name} as duplicate`)
+            .select('duplicate.areaId')
+            .where('duplicate.areaId', '=', target),
         );
         await moving(tx.deleteFrom(name))
-          .where((eb) => eb.exists(twin))
+          .where((eb) => eb.exists(duplicate))
           .execute();
       }
       await moving(tx.updateTable(name).set({ areaId: target })).execute();

@@ -2,7 +2,7 @@ import { CLOSED_STATUSES } from '@election-platform/contract/complaint-rules';
 import { prepared } from '../../db/prepared.js';
 import { preparedPage } from '../../platform/paging.js';
 import { refuse } from '../../platform/refusal.js';
-import { holding, NEWEST_HOLDERS, newestHolders } from '../../platform/search.js';
+import { whereMatching, NEWEST_HOLDERS, newestHolders } from '../../platform/search.js';
 import { findArea } from '../areas/areas.js';
 import { readerOf, withoutBlocked } from '../moderation/blocks.js';
 import { planComplaintSearch, planNewestComplaintSearch } from './search.js';
@@ -42,7 +42,8 @@ function filtered(q, { reader, scope, areaId, status, category, located }) {
 }
 
 const pageOfComplaints = preparedPage(
-  (q, { filters, search }) => holding(filtered(q, filters), 'complaints.id', search).select(SHOWN_COLUMNS),
+  (q, { filters, search }) =>
+    whereMatching(filtered(q, filters), 'complaints.id', search).select(SHOWN_COLUMNS),
   ['scope'],
 );
 const pageOfNewestFound = preparedPage((q, { filters, search }) =>

@@ -35,7 +35,7 @@ async function supportersAmong(tx, complaintId, requests) {
   return new Set(rows.map(({ userId }) => userId));
 }
 
-function standingAfter({ status, supportCount }, added) {
+function figuresAfter({ status, supportCount }, added) {
   const count = supportCount + added;
   return {
     supportCount: count,
@@ -51,19 +51,19 @@ async function addSupporters(tx, complaint, users) {
     createdAt: tx.now,
   }));
   const residents = rows.filter(({ isResident }) => isResident).length;
-  const standing = standingAfter(complaint, rows.length);
-  const promoted = standing.status !== complaint.status;
+  const figures = figuresAfter(complaint, rows.length);
+  const promoted = figures.status !== complaint.status;
 
   await insertRows(tx, 'supports', rows);
   await countDay(tx, complaint, { supportCount: rows.length, residentCount: residents });
   await changeComplaint(tx, complaint.id, {
-    ...standing,
+    ...figures,
     residentCount: complaint.residentCount + residents,
     trendCount: complaint.trendCount + residents,
     firstSupportAt: complaint.firstSupportAt ?? tx.now,
     promotedAt: promoted ? tx.now : complaint.promotedAt,
   });
-  if (promoted) await announce(tx, { ...complaint, ...standing }, { event: 'petition' });
+  if (promoted) await announce(tx, { ...complaint, ...figures }, { event: 'petition' });
   else tellViewers(tx, complaint.id);
 }
 
@@ -84,7 +84,7 @@ export async function recordSupports(tx, complaintId, take) {
     if (blocker) return new Refusal(blocker);
 
     supporters.add(user.id);
-    const reply = standingAfter(complaint, accepted.push(user));
+    const reply = figuresAfter(complaint, accepted.push(user));
     if (id) {
       newReceipts.push({ userId: user.id, id, kind, result: JSON.stringify(reply) });
       receipts.set(receiptKey(user.id, id), newReceipts.at(-1));

@@ -3,7 +3,7 @@ import { DAY } from '@election-platform/contract/limits';
 import { groupBy } from '../../db/rows.js';
 import { pageOf } from '../../platform/paging.js';
 import { candidatesIn } from './candidates.js';
-import { constituenciesOf, holdingWords, isDecided, resultsOf } from './queries.js';
+import { constituenciesOf, containingWords, isDecided, resultsOf } from './queries.js';
 import { summaryOf } from './summary.js';
 import { electionRow, viewOfConstituency, viewOfElection } from './views.js';
 
@@ -63,7 +63,7 @@ export async function getElection(ctx, _visitor, { electionId }) {
 
 export async function listConstituencies(ctx, _visitor, { electionId, q, ...paging }) {
   await electionRow(ctx.db.read, electionId);
-  const matching = holdingWords(constituenciesOf(ctx.db.read, electionId).selectAll(), q, 'code');
+  const matching = containingWords(constituenciesOf(ctx.db.read, electionId).selectAll(), q, 'code');
   return pageOf(matching, paging, { by: ['sortName', 'id'], direction: 'asc' }, async (rows) => {
     const winners = groupBy(await candidatesIn(ctx, rows, { winnersOnly: true }), 'constituencyId');
     return rows.map((row) => ({ ...viewOfConstituency(row), winners: winners.get(row.id) ?? [] }));

@@ -9,7 +9,7 @@ export const keep = ({ cache }, key, size, load) =>
   cache.get(key, { tag: 'official', lifetime: 30 * DAY, size }, load);
 
 /** Narrows a query, already limited to one election or constituency, to rows whose name or `other` column holds every word. */
-export function holdingWords(query, q, other) {
+export function containingWords(query, q, other) {
   if (!q) return query;
   const holds = (column, text) => sql`${column} like ${`%${text.replace(/[%_!]/g, '!$&')}%`} escape '!'`;
   const hasWord = (word) => (eb) =>

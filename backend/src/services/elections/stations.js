@@ -6,7 +6,7 @@ import { prepared } from '../../db/prepared.js';
 import { chunksOf } from '../../db/rows.js';
 import { invalidate } from '../../platform/cache.js';
 import { pageOf } from '../../platform/paging.js';
-import { constituenciesOf, holdingWords } from './queries.js';
+import { constituenciesOf, containingWords } from './queries.js';
 import { constituencyRow, electionRow, stationRow, viewOfStation } from './views.js';
 
 const CONSTITUENCIES_PER_READ = 20;
@@ -58,7 +58,7 @@ export async function listStations({ db }, _visitor, { constituencyId, q, ...pag
   await constituencyRow(db.read, constituencyId);
   const stations = db.read.selectFrom('stations').selectAll().where('constituencyId', '=', constituencyId);
   const order = { by: ['sortName', 'id'], direction: 'asc' };
-  return pageOf(holdingWords(stations, q, 'address'), paging, order, (rows) => rows.map(viewOfStation));
+  return pageOf(containingWords(stations, q, 'address'), paging, order, (rows) => rows.map(viewOfStation));
 }
 
 export async function getStation({ db }, _visitor, { stationId }) {

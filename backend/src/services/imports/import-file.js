@@ -1,5 +1,5 @@
 import { newId } from '../../db/rows.js';
-import { enqueue } from '../../platform/jobs.js';
+import { scheduleJob } from '../../platform/jobs.js';
 import { refuse } from '../../platform/refusal.js';
 import { inWorker } from '../../platform/tables/in-worker.js';
 import { stationsChanged } from '../elections/stations.js';
@@ -54,7 +54,7 @@ export async function importFile(ctx, user, input) {
       if (!changed.size) return;
       await publishStaged(tx);
       if (changed.has('stations')) stationsChanged(tx);
-      if (changed.has('boundaries')) await enqueue(tx, 'drawOverview', { electionId });
+      if (changed.has('boundaries')) await scheduleJob(tx, 'drawOverview', { electionId });
       await recordChange(tx, user, electionId, `import.${kind}`, options.reason);
     };
     await write(publish, { edition, progress: 1, report: JSON.stringify(report) });

@@ -73,7 +73,7 @@ export async function publishStaged(tx) {
   }
 }
 
-async function emptyTwins(tx) {
+async function emptyStagingTables(tx) {
   for (const table of Object.keys(SEARCHED)) {
     const unpublished = tx
       .selectFrom(twinOf(table))
@@ -87,7 +87,7 @@ async function emptyTwins(tx) {
 
 /** Removes what readers cannot see: an unfinished stage, and the stations that a published one replaced. */
 export async function clearStage(write) {
-  const edition = await write(emptyTwins);
+  const edition = await write(emptyStagingTables);
 
   async function inSteps(condition, change) {
     const step = (tx) => {

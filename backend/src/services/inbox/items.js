@@ -4,7 +4,7 @@ import { actionBlocker, ACTIONS, OVERDUE_AFTER } from '@election-platform/contra
 import { DAY } from '@election-platform/contract/limits';
 import { prepared } from '../../db/prepared.js';
 import { isoTime } from '../../db/rows.js';
-import { standingsOf } from './standings.js';
+import { involvementOf } from './involvement.js';
 
 const filedOrPromoted = sql`coalesce(complaints."promotedAt", complaints."createdAt")`;
 /** Becoming a petition and being reopened each call for a new answer. */
@@ -82,15 +82,15 @@ const markedComplaints = prepared((q, { ids, viewpoint }) => {
 /** The contract's inbox items for these ids, in their order. */
 export async function itemsOf(q, office, ids, now) {
   const rows = await markedComplaints(q, { ids, viewpoint: viewpointOf(office, now) });
-  const standingOn = await standingsOf(q, office.profileId, rows, now);
+  const involvementOn = await involvementOf(q, office.profileId, rows, now);
   return rows
     .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
     .map((row) => {
       const { id, title, category, status, supportCount, residentCount } = row;
-      const standing = standingOn(row);
+      const involvement = involvementOn(row);
       const waitedUntil = CLOSED_STATUSES.includes(status) ? row.closedAt : now;
       const blockers = Object.fromEntries(
-        ACTIONS.map((action) => [action, actionBlocker(action, row, standing)]),
+        ACTIONS.map((action) => [action, actionBlocker(action, row, involvement)]),
       );
       return {
         id,
@@ -108,9 +108,9 @@ export async function itemsOf(q, office, ids, now) {
         overdue: Boolean(row.overdue),
         workDone: Boolean(row.workDone),
         drafted: Boolean(row.drafted),
-        assignments: standing.assignments,
+        assignments: involvement.assignments,
         blockers,
-        heldUntil: isoTime(standing.heldUntil),
+        heldUntil: isoTime(involvement.heldUntil),
       };
     });
 }

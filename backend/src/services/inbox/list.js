@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { preparedRow } from '../../db/prepared.js';
 import { csvFile, everyItem } from '../../platform/csv-export.js';
 import { preparedPage } from '../../platform/paging.js';
-import { holding } from '../../platform/search.js';
+import { whereMatching } from '../../platform/search.js';
 import { planComplaintSearch } from '../complaints/search.js';
 import { readerOf, withoutBlocked } from '../moderation/blocks.js';
 import { isUnclosed, itemsOf, shownIn, tasksBy, viewpointOf, viewsOf, withWaitingSince } from './items.js';
@@ -45,7 +45,7 @@ export function filtered(q, { reader, areaIds, viewpoint, status, category, assi
     query = query.where((eb) =>
       eb.exists(tasksBy(q, viewpoint.profileId).where('assigneeId', '=', assigneeId)),
     );
-  return holding(query, 'complaints.id', search);
+  return whereMatching(query, 'complaints.id', search);
 }
 
 export const countsOf = preparedRow((q, selection) => {

@@ -3,7 +3,7 @@ import { groupBy } from '../../db/rows.js';
 import { refuse } from '../../platform/refusal.js';
 import { findArea } from '../areas/areas.js';
 import { representatives } from '../profiles/candidacies.js';
-import { ownersWhoAllow } from '../teams/standing.js';
+import { ownersWhoAllow } from '../teams/membership.js';
 
 const candidaciesOf = prepared((q, userIds) =>
   representatives(q)

@@ -10,7 +10,7 @@ import { appendEntry } from '../complaints/timeline.js';
 import { attachMedia } from '../media/attachments.js';
 import { representatives } from '../profiles/candidacies.js';
 import { createLinkedTask } from '../tasks/create.js';
-import { standingsOf } from './standings.js';
+import { involvementOf } from './involvement.js';
 
 // The spec's Response carries a member, so responding with one is an assignment.
 const actionOf = ({ action, assignedMemberId }) =>
@@ -35,8 +35,8 @@ export function originalBlocker(complaint, original) {
 async function weigh(tx, user, complaintIds, { action, duplicateOfId }) {
   const rows = await lockAll(tx, [...complaintIds, duplicateOfId]);
   const links = await representatives(tx).where('profiles.userId', '=', user.id).execute();
-  const standingOn =
-    links.length && rows.size && (await standingsOf(tx, links[0].profileId, [...rows.values()], tx.now));
+  const involvementOn =
+    links.length && rows.size && (await involvementOf(tx, links[0].profileId, [...rows.values()], tx.now));
 
   return [...new Set(complaintIds)].map((complaintId) => {
     const complaint = rows.get(complaintId);
@@ -44,7 +44,7 @@ async function weigh(tx, user, complaintIds, { action, duplicateOfId }) {
     const representative = links.find(({ areaId }) => areaId === complaint.areaId);
     if (!representative) return { complaintId, complaint, blocker: 'not_a_representative' };
     const blocker =
-      actionBlocker(action, complaint, standingOn(complaint)) ??
+      actionBlocker(action, complaint, involvementOn(complaint)) ??
       (action === 'duplicate' ? originalBlocker(complaint, rows.get(duplicateOfId)) : null);
     return { complaintId, complaint, representative, blocker };
   });

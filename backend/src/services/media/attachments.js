@@ -1,7 +1,7 @@
 import { LIMITS } from '@election-platform/contract/limits';
 import { prepared } from '../../db/prepared.js';
 import { chunksOf, groupBy } from '../../db/rows.js';
-import { enqueue } from '../../platform/jobs.js';
+import { scheduleJob } from '../../platform/jobs.js';
 import { refuse } from '../../platform/refusal.js';
 
 export const mediaUrlOf = (mediaId) => `/api/media/${mediaId}`;
@@ -53,5 +53,5 @@ export async function mediaUrlsOf(q, subjectIds) {
 export async function deleteMedia(tx, narrow) {
   const rows = await narrow(tx.deleteFrom('media')).returning('fileKey').execute();
   for (const chunk of chunksOf(rows))
-    await enqueue(tx, 'removeFiles', { keys: chunk.map((row) => row.fileKey) });
+    await scheduleJob(tx, 'removeFiles', { keys: chunk.map((row) => row.fileKey) });
 }

@@ -2,7 +2,7 @@ import { fold } from '@election-platform/contract/text';
 import { isoTime } from '../../db/rows.js';
 import { audit } from '../../platform/audit.js';
 import { invalidate } from '../../platform/cache.js';
-import { enqueue } from '../../platform/jobs.js';
+import { scheduleJob } from '../../platform/jobs.js';
 import { once } from '../../platform/once.js';
 import { pageOf } from '../../platform/paging.js';
 import { found, refuse } from '../../platform/refusal.js';
@@ -27,7 +27,7 @@ async function columnsOf(tx, { id, name, feedUrl, paused }) {
 
 async function changed(tx, user, action, sourceId) {
   await audit(tx, user, action, sourceId);
-  await enqueue(tx, 'fetchChangedSources', {}, { uniqueKey: 'fetchChangedSources' });
+  await scheduleJob(tx, 'fetchChangedSources', {}, { uniqueKey: 'fetchChangedSources' });
   invalidate(tx, 'news');
 }
 

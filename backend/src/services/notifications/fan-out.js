@@ -1,6 +1,6 @@
 import { prepared } from '../../db/prepared.js';
 import { chunksOf } from '../../db/rows.js';
-import { enqueue } from '../../platform/jobs.js';
+import { scheduleJob } from '../../platform/jobs.js';
 import { notify } from './notify.js';
 
 export const PEOPLE_PER_STEP = 200;
@@ -14,7 +14,7 @@ export async function notifyMany(tx, audience, notice) {
   const parts = audience.userIds
     ? [...chunksOf(audience.userIds, 10 * PEOPLE_PER_STEP)].map((userIds) => ({ userIds }))
     : [audience];
-  for (const part of parts) await enqueue(tx, 'fanOut', { audience: part, notice });
+  for (const part of parts) await scheduleJob(tx, 'fanOut', { audience: part, notice });
 }
 
 async function nextStep(tx, { userIds, table, where }, after) {
@@ -45,5 +45,6 @@ export async function fanOut(tx, { audience, notice, after = '' }) {
     .map(({ id }) => id)
     .filter((id) => !audience.except?.includes(id));
   await notify(tx, recipients, notice);
-  if (step.length === PEOPLE_PER_STEP) await enqueue(tx, 'fanOut', { audience, notice, after: step.at(-1) });
+  if (step.length === PEOPLE_PER_STEP)
+    await scheduleJob(tx, 'fanOut', { audience, notice, after: step.at(-1) });
 }

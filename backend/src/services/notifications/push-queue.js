@@ -2,7 +2,7 @@ import { DAY, HOUR, MINUTE } from '@election-platform/contract/limits';
 import { describeNotice } from '@election-platform/contract/notice-kinds';
 import { prepared } from '../../db/prepared.js';
 import { insertRows, newId } from '../../db/rows.js';
-import { enqueue } from '../../platform/jobs.js';
+import { scheduleJob } from '../../platform/jobs.js';
 import { fitsInPush } from '../../platform/push.js';
 
 /** Expo allows 600 pushes a second. Emergencies keep a share and a job of their own, so they never queue behind others. */
@@ -16,7 +16,7 @@ export const AWAITING_RECEIPT = 'receipt';
 const EMERGENCY = { priority: 'high', channelId: 'emergency', interruptionLevel: 'time-sensitive' };
 
 export function wakeLane(tx, lane, runAt = tx.now) {
-  return enqueue(tx, LANES[lane].job, {}, { runAt, uniqueKey: LANES[lane].job });
+  return scheduleJob(tx, LANES[lane].job, {}, { runAt, uniqueKey: LANES[lane].job });
 }
 
 function messageFor(notice, lane) {
@@ -65,5 +65,5 @@ export async function queuePushes(tx, userIds, notice) {
     devices.map(({ id }) => ({ id: newId(), deviceId: id, ...push })),
   );
   // No unique key here: on PostgreSQL, every write that notifies would wait on that one row.
-  await enqueue(tx, LANES[lane].job);
+  await scheduleJob(tx, LANES[lane].job);
 }

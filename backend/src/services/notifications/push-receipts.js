@@ -1,4 +1,4 @@
-import { enqueue } from '../../platform/jobs.js';
+import { scheduleJob } from '../../platform/jobs.js';
 import { fetchReceipts, RECEIPTS_PER_REQUEST } from '../../platform/push.js';
 import { dropPushes, RECEIPT_DELAY, settlePushes } from './push-outcomes.js';
 import { AWAITING_RECEIPT } from './push-queue.js';
@@ -39,6 +39,6 @@ export async function readReceipts(ctx) {
       unanswered.filter(({ expiresAt }) => expiresAt <= tx.now),
     );
     if (due.length === RECEIPTS_PER_REQUEST)
-      await enqueue(tx, 'readMorePushReceipts', {}, { uniqueKey: 'receipts' });
+      await scheduleJob(tx, 'readMorePushReceipts', {}, { uniqueKey: 'receipts' });
   });
 }

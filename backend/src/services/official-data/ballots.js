@@ -2,7 +2,7 @@ import { fold } from '@election-platform/contract/text';
 import { groupBy, newId } from '../../db/rows.js';
 import { differ } from './changes.js';
 import { correctionOf, seatsOf } from './figures.js';
-import { putConstituency } from './ground.js';
+import { putConstituency } from './workspace.js';
 import { candidacyChanges } from './offices.js';
 import { resolveParties } from './parties.js';
 
@@ -26,8 +26,8 @@ export function resultsOfSet(q, setId) {
 }
 
 /** Who stood where in the elections that share these areas, or in one area alone. `lines` name parties. */
-export async function loadBallots(q, ground, { lines = [], areaId } = {}) {
-  const { setId } = ground.election;
+export async function readContests(q, workspace, { lines = [], areaId } = {}) {
+  const { setId } = workspace.election;
   const inArea = (query) => (areaId ? query.where('areaId', '=', areaId) : query);
   const results = await inArea(resultsOfSet(q, setId)).execute();
   const areaIds = q.selectFrom('areas').select('id').where('setId', '=', setId);
@@ -81,28 +81,28 @@ function refreshProfile({ changes, election, now }, ballots, { candidateProfileI
 }
 
 /** Plans what turns one constituency and its ballot from `before` into `after`. Gives whether that is a correction. */
-export function putContest(ground, ballots, { before, after, reason }) {
-  const { changes, now } = ground;
+export function putContest(workspace, ballots, { before, after, reason }) {
+  const { changes, now } = workspace;
   const constituency = { ...after.constituency, seats: seatsOf(after.constituency, after.results) };
   const stored = new Map(before.results.map((result) => [result.id, result]));
   const taken = new Set(before.results.map((result) => result.candidateProfileId));
   const inArea = ballots.byArea.get(constituency.areaId) ?? [];
   const elsewhere = inArea.filter((result) => result.constituencyId !== constituency.id);
 
-  putConstituency(ground, constituency);
+  putConstituency(workspace, constituency);
   const results = after.results.map((result) => {
     if (stored.has(result.id)) return result;
-    return { ...result, candidateProfileId: profileFor(ground, ballots, result, elsewhere, taken) };
+    return { ...result, candidateProfileId: profileFor(workspace, ballots, result, elsewhere, taken) };
   });
   for (const result of results.filter((row) => differ('results', stored.get(row.id), row))) {
     if (ballots.parties.get(result.partyId)?.unsaved)
       changes.put('parties', ballots.parties.get(result.partyId));
-    refreshProfile(ground, ballots, result);
+    refreshProfile(workspace, ballots, result);
     changes.put('results', result);
   }
   const candidacies = ballots.candidacies.get(constituency.areaId) ?? [];
   const contest = { before, after: { constituency, results }, elsewhere, candidacies };
-  for (const candidacy of candidacyChanges(ground, contest)) changes.put('candidacies', candidacy);
+  for (const candidacy of candidacyChanges(workspace, contest)) changes.put('candidacies', candidacy);
 
   const correction = correctionOf(before, after);
   if (correction) changes.put('corrections', { id: newId(), ...correction, reason, createdAt: now });

@@ -9,7 +9,7 @@ const MOST_RENAMED = 10;
 
 const areasOf = (q, setId) => q.selectFrom('areas').selectAll().where('setId', '=', setId);
 
-/** Areas are twins when each is the only one on its side with that code or name. */
+/** Two areas match when each is the only one on its side with that code or name. */
 function pairUp(ours, theirs, matchBy) {
   const keyed = (areas) =>
     groupBy(

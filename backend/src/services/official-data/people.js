@@ -43,10 +43,10 @@ function duplicatesIn(results) {
       (other) => other.constituencyId !== result.constituencyId && isSamePerson(result, other),
     );
     const isTarget = (other) => other.candidateProfileId !== id && !replacement.has(other.candidateProfileId);
-    const twin = same.find((other) => other.userId) ?? same.find(isTarget);
-    if (!twin || kept.has(id) || replacement.has(id)) continue;
-    replacement.set(id, twin.candidateProfileId);
-    kept.add(twin.candidateProfileId);
+    const duplicate = same.find((other) => other.userId) ?? same.find(isTarget);
+    if (!duplicate || kept.has(id) || replacement.has(id)) continue;
+    replacement.set(id, duplicate.candidateProfileId);
+    kept.add(duplicate.candidateProfileId);
   }
   return [...replacement];
 }

@@ -1,6 +1,6 @@
 import { HOUR, MINUTE } from '@election-platform/contract/limits';
 import { lockRow } from '../../db/rows.js';
-import { enqueue } from '../../platform/jobs.js';
+import { scheduleJob } from '../../platform/jobs.js';
 import { notify, repeatPush } from '../notifications/notify.js';
 import { readableBy, readersOf } from './readers.js';
 import { viewsOfReports } from './views.js';
@@ -19,7 +19,7 @@ const noticeOf = (report) => ({
 async function scheduleRepeat(tx, report) {
   const age = (Math.floor((tx.now - report.createdAt) / REPEAT_EVERY) + 1) * REPEAT_EVERY;
   const options = { runAt: report.createdAt + age, uniqueKey: `emergency:${report.id}` };
-  if (age < REPEAT_FOR) await enqueue(tx, 'repeatEmergency', { reportId: report.id }, options);
+  if (age < REPEAT_FOR) await scheduleJob(tx, 'repeatEmergency', { reportId: report.id }, options);
 }
 
 export async function raiseEmergency(tx, report, userIds) {

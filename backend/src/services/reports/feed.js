@@ -1,9 +1,9 @@
 import { csvFile, everyItem } from '../../platform/csv-export.js';
 import { pageOf, preparedPage } from '../../platform/paging.js';
 import { refuse } from '../../platform/refusal.js';
-import { holding, planSearch } from '../../platform/search.js';
+import { whereMatching, planSearch } from '../../platform/search.js';
 import { viewOfGig } from '../gigs/gigs.js';
-import { requireStanding } from '../teams/standing.js';
+import { requireMembership } from '../teams/membership.js';
 import { readableBy, searchScope } from './readers.js';
 import { viewsOfReports } from './views.js';
 
@@ -56,7 +56,7 @@ const pageOfReports = preparedPage(
       only === 'unread' && [unreadBy(source.reader, source.teamId, timeColumn)],
     ].filter(Boolean);
     const narrowed = conditions.reduce((query, condition) => query.where(...condition), sourceOf(q, source));
-    return holding(narrowed, idColumn, search);
+    return whereMatching(narrowed, idColumn, search);
   },
   ['only'],
 );
@@ -64,7 +64,7 @@ const pageOfReports = preparedPage(
 export async function listTeamReports({ db }, user, input) {
   const q = db.read;
   const { teamId, type, only, located, taskId } = input;
-  const { isOwner, manages, member } = await requireStanding(q, teamId, user);
+  const { isOwner, manages, member } = await requireMembership(q, teamId, user);
   if (only === 'sent' && isOwner) return { items: [], nextCursor: null };
   const memberId = only === 'sent' ? member.id : input.memberId;
   // Each of these has a shorter index of its own.
@@ -116,7 +116,7 @@ const COLUMNS = {
 };
 
 export async function exportReports(ctx, user, input) {
-  await requireStanding(ctx.db.read, input.teamId, user);
+  await requireMembership(ctx.db.read, input.teamId, user);
   return csvFile(
     'reports.csv',
     COLUMNS,

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { groupBy, isoTime } from '../../db/rows.js';
 import { pageOf } from '../../platform/paging.js';
 import { inBranch, pathUnder } from '../teams/paths.js';
-import { requireStanding } from '../teams/standing.js';
+import { requireMembership } from '../teams/membership.js';
 import { listEmergencies } from './emergencies.js';
 
 const MOST_GROUPS = 8;
@@ -62,16 +62,16 @@ async function progressBy(counts, field, namerFor) {
 
 export async function getTeamOverview(ctx, user, { teamId, since }) {
   const q = ctx.db.read;
-  const standing = await requireStanding(q, teamId, user);
+  const membership = await requireMembership(q, teamId, user);
   const [emergencies, people, counts] = await Promise.all([
     listEmergencies(ctx, user, { teamId }),
-    peopleUnder(q, user, standing)
+    peopleUnder(q, user, membership)
       .select(({ fn }) => [
         fn.countAll().as('memberCount'),
         fn.countAll().filterWhere(quietSince(since)).as('quietCount'),
       ])
       .executeTakeFirst(),
-    countTasks(ctx.db.aside, standing, ctx.clock.now()),
+    countTasks(ctx.db.aside, membership, ctx.clock.now()),
   ]);
 
   async function headNamer(paths) {
@@ -94,7 +94,7 @@ export async function getTeamOverview(ctx, user, { teamId, since }) {
 }
 
 export async function listQuietMembers({ db }, user, input) {
-  const quiet = peopleUnder(db.read, user, await requireStanding(db.read, input.teamId, user))
+  const quiet = peopleUnder(db.read, user, await requireMembership(db.read, input.teamId, user))
     .select(['id', 'name', 'sortName', 'areaName', 'phone', 'lastReportAt'])
     .where(quietSince(input.since));
   return pageOf(quiet, input, { by: ['sortName', 'id'], direction: 'asc' }, (rows) =>

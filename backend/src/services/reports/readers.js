@@ -2,7 +2,7 @@ import { prepared } from '../../db/prepared.js';
 import { lockRow } from '../../db/rows.js';
 import { tellUsers } from '../../platform/live.js';
 import { found } from '../../platform/refusal.js';
-import { findTeam } from '../teams/standing.js';
+import { findTeam } from '../teams/membership.js';
 import { managersOf } from '../teams/tree.js';
 
 export const searchScope = (teamId) => `reports:${teamId}`;

@@ -2,7 +2,7 @@ import { skipExisting } from '../../db/rows.js';
 import { tellUsers } from '../../platform/live.js';
 import { found } from '../../platform/refusal.js';
 import { markNotificationsRead } from '../notifications/feed.js';
-import { requireStanding } from '../teams/standing.js';
+import { requireMembership } from '../teams/membership.js';
 import { findReport } from './readers.js';
 
 export async function leaveReceipt(tx, user, report) {
@@ -24,7 +24,7 @@ export async function markReportRead(ctx, user, { reportId }) {
 
 export async function clearUnreadReports({ db }, user, { teamId, upTo }) {
   await db.write(async (tx) => {
-    await requireStanding(tx, teamId, user);
+    await requireMembership(tx, teamId, user);
     const seenUpTo = Math.min(Date.parse(upTo), tx.now);
     await tx
       .insertInto('reportMarks')

@@ -7,7 +7,7 @@ import { viewOfGig } from '../gigs/gigs.js';
 import { attachMedia } from '../media/attachments.js';
 import { notify } from '../notifications/notify.js';
 import { inBranch } from '../teams/paths.js';
-import { holdStanding } from '../teams/standing.js';
+import { holdMembership } from '../teams/membership.js';
 import { seatsAbove } from '../teams/tree.js';
 import { raiseEmergency } from './emergencies.js';
 import { announceChange, lockReport, readersOf, searchScope } from './readers.js';
@@ -29,13 +29,13 @@ async function taskInReach(tx, { manages, branch }, taskId) {
 
 async function fileInTeam(tx, user, row, { teamId, taskId }) {
   // The lock holds the tree still, so the report reaches exactly those who are above its sender as it arrives.
-  const standing = await holdStanding(tx, teamId, user);
-  const seat = standing.member ?? refuse('nobody_above');
+  const membership = await holdMembership(tx, teamId, user);
+  const seat = membership.member ?? refuse('nobody_above');
   const link = {
     teamId,
     senderMemberId: seat.id,
     areaName: seat.areaName,
-    taskId: await taskInReach(tx, standing, taskId),
+    taskId: await taskInReach(tx, membership, taskId),
   };
   const report = await insertRow(tx, 'reports', { ...row, ...link });
 

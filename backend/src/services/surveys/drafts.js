@@ -2,7 +2,7 @@ import { hasOptions } from '@election-platform/contract/survey-rules';
 import { SurveyInput } from '@election-platform/contract/surveys';
 import { insertRows, lockRow, newId, skipExisting } from '../../db/rows.js';
 import { invalidate } from '../../platform/cache.js';
-import { enqueue } from '../../platform/jobs.js';
+import { scheduleJob } from '../../platform/jobs.js';
 import { once } from '../../platform/once.js';
 import { pageOf } from '../../platform/paging.js';
 import { parseInput, refuse } from '../../platform/refusal.js';
@@ -87,7 +87,7 @@ export function publishSurvey({ db }, user, { surveyId }) {
     if (!publishedAt) {
       if (closesAt <= tx.now) refuse('closing_time_passed', { field: 'closesAt' });
       await tx.updateTable('surveys').set({ publishedAt: tx.now }).where('id', '=', surveyId).execute();
-      await enqueue(tx, 'announceSurvey', { surveyId }, { runAt: Math.max(opensAt, tx.now) });
+      await scheduleJob(tx, 'announceSurvey', { surveyId }, { runAt: Math.max(opensAt, tx.now) });
       invalidate(tx, 'surveys');
     }
     return replyFor(tx, surveyId);

@@ -1,5 +1,5 @@
 import { matchesTarget } from '@election-platform/contract/survey-rules';
-import { enqueue, inOneWrite } from '../../platform/jobs.js';
+import { scheduleJob, inOneWrite } from '../../platform/jobs.js';
 import { PEOPLE_PER_STEP } from '../notifications/fan-out.js';
 import { notify } from '../notifications/notify.js';
 import { surveyRows, withDetails } from './views.js';
@@ -33,7 +33,7 @@ async function announceSurvey(tx, { surveyId, after = '' }) {
   const userIds = people.filter((person) => person.id !== ownerId && isMeant(person)).map(({ id }) => id);
   await notify(tx, userIds, { kind: 'survey.published', subjectId: surveyId });
   if (people.length === PEOPLE_PER_STEP)
-    await enqueue(tx, 'announceSurvey', { surveyId, after: people.at(-1).id });
+    await scheduleJob(tx, 'announceSurvey', { surveyId, after: people.at(-1).id });
 }
 
 export const jobs = { announceSurvey: { run: inOneWrite(announceSurvey) } };

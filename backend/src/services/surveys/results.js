@@ -1,5 +1,5 @@
 import { namesIn } from '../../db/rows.js';
-import { figuresOf, shownGroups, WHOLE } from './tallies.js';
+import { answerTotals, shownGroups, WHOLE } from './tallies.js';
 import { loadOwnSurvey, summaryOf, surveyRows, withDetails } from './views.js';
 
 const TREND_LENGTH = 12;
@@ -14,12 +14,12 @@ export async function getSurveyResults(ctx, user, { surveyId, by }) {
   const shown = by && whole ? await shownGroups(ctx, survey, by, whole.upTo) : new Map();
   const nameOf = await namesIn(ctx.db.read, 'areas', by === 'constituency' ? [...shown.keys()] : []);
   const groups = [...shown]
-    .map(([key, group]) => ({ key, name: nameOf(key), ...figuresOf(survey, group) }))
+    .map(([key, group]) => ({ key, name: nameOf(key), ...answerTotals(survey, group) }))
     .sort((a, b) => (a.name ?? a.key).localeCompare(b.name ?? b.key));
   const inGroups = groups.reduce((sum, group) => sum + group.counted, 0);
   return {
     responseCount: survey.responseCount,
-    ...figuresOf(survey, whole),
+    ...answerTotals(survey, whole),
     groups,
     groupsHidden: Boolean(by) && inGroups < survey.responseCount,
   };
@@ -39,7 +39,7 @@ export async function getSurveyTrend(ctx, user) {
     items.unshift({
       ...summaryOf(survey, clock.now()),
       responseCount: survey.responseCount,
-      ...figuresOf(survey, await wholeOf(ctx, survey)),
+      ...answerTotals(survey, await wholeOf(ctx, survey)),
     });
   }
   return { items };

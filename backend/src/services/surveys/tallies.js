@@ -105,7 +105,7 @@ function countsOf({ kind, options }, tally) {
   return (kind === 'scale' ? SCALE.map(String) : options).map((option) => [option, tally.get(option) ?? 0]);
 }
 
-export function figuresOf({ questions }, group) {
+export function answerTotals({ questions }, group) {
   if (!group) return { counted: 0, questions: [] };
   const figures = questions.map(({ options, ...question }, index) => {
     const counts = countsOf({ ...question, options }, group.tallies[index]).map(([option, people]) => ({

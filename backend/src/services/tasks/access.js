@@ -1,7 +1,7 @@
 import { isClosed } from '@election-platform/contract/complaint-rules';
 import { isoTime, lockRow } from '../../db/rows.js';
 import { found, refuse } from '../../platform/refusal.js';
-import { reaches, standingIn } from '../teams/standing.js';
+import { reaches, membershipIn } from '../teams/membership.js';
 import { tasksById } from './queries.js';
 
 const AS_STORED = [
@@ -19,11 +19,11 @@ const AS_STORED = [
   'blockedReason',
 ];
 
-/** A task that this user may read, as `{ task, standing }`. */
+/** A task that this user may read, as `{ task, membership }`. */
 export async function openTask(q, taskId, user) {
   const task = found((await tasksById(q, [taskId]))[0]);
-  const standing = await standingIn(q, task.teamId, user.id);
-  return standing && reaches(standing, task) ? { task, standing } : refuse('task_out_of_reach');
+  const membership = await membershipIn(q, task.teamId, user.id);
+  return membership && reaches(membership, task) ? { task, membership } : refuse('task_out_of_reach');
 }
 
 /** The same, and neither the task nor the tree can change until the commit. */
@@ -36,9 +36,9 @@ export async function lockTask(tx, taskId, user) {
 }
 
 /** What a reader of a task may do. Whoever inherited one can hand it on. */
-export function rightsOver(task, standing, user) {
+export function rightsOver(task, membership, user) {
   const isMine = task.holderId === user.id;
-  const isAssigner = standing.manages || task.assignerId === user.id;
+  const isAssigner = membership.manages || task.assignerId === user.id;
   return {
     isMine: isMine && !task.byFormerMember,
     canManage: isAssigner || !isMine || task.inherited === 1,
@@ -46,27 +46,27 @@ export function rightsOver(task, standing, user) {
   };
 }
 
-export function viewOfTask(task, standing, user) {
+export function viewOfTask(task, membership, user) {
   return {
     ...Object.fromEntries(AS_STORED.map((field) => [field, task[field]])),
     assigneeName: task.byFormerMember ? null : task.assigneeName,
     complaintClosed: isClosed({ status: task.complaintStatus }),
     dueAt: task.due && isoTime(task.dueAt),
-    ...rightsOver(task, standing, user),
+    ...rightsOver(task, membership, user),
     createdAt: isoTime(task.createdAt),
     updatedAt: isoTime(task.updatedAt),
   };
 }
 
 export async function readTask(q, taskId, user) {
-  const { task, standing } = await openTask(q, taskId, user);
-  return viewOfTask(task, standing, user);
+  const { task, membership } = await openTask(q, taskId, user);
+  return viewOfTask(task, membership, user);
 }
 
-/** The user's standing in each team that these tasks belong to. */
-export async function standingsFor(q, tasks, user) {
-  const standings = new Map();
+/** The user's membership in each team that these tasks belong to. */
+export async function membershipsFor(q, tasks, user) {
+  const memberships = new Map();
   for (const teamId of new Set(tasks.map((task) => task.teamId)))
-    standings.set(teamId, await standingIn(q, teamId, user.id));
-  return standings;
+    memberships.set(teamId, await membershipIn(q, teamId, user.id));
+  return memberships;
 }

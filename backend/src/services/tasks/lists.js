@@ -3,8 +3,8 @@ import { fold } from '@election-platform/contract/text';
 import { isoTime } from '../../db/rows.js';
 import { csvFile, everyItem } from '../../platform/csv-export.js';
 import { pageOf } from '../../platform/paging.js';
-import { reaches, requireStanding } from '../teams/standing.js';
-import { openTask, readTask, standingsFor, viewOfTask } from './access.js';
+import { reaches, requireMembership } from '../teams/membership.js';
+import { openTask, readTask, membershipsFor, viewOfTask } from './access.js';
 import { tasksOfBranch, withPeople } from './queries.js';
 
 const ORDER = { by: ['tasks.isDone', 'tasks.dueAt', 'tasks.id'], direction: 'asc' };
@@ -41,10 +41,10 @@ export function heldBy(q, user) {
 export function listTasks({ db }, user, page) {
   const tasks = withPeople(db.read.selectFrom('tasks')).where(heldBy(db.read, user));
   return pageOf(tasks, page, ORDER, async (rows) => {
-    const standings = await standingsFor(db.read, rows, user);
+    const memberships = await membershipsFor(db.read, rows, user);
     return rows
-      .filter((task) => standings.get(task.teamId))
-      .map((task) => viewOfTask(task, standings.get(task.teamId), user));
+      .filter((task) => memberships.get(task.teamId))
+      .map((task) => viewOfTask(task, memberships.get(task.teamId), user));
   });
 }
 
@@ -53,18 +53,18 @@ export async function listTeamTasks(
   user,
   { teamId, status, area, assigneeId, overdue, ...page },
 ) {
-  const standing = await requireStanding(db.read, teamId, user);
+  const membership = await requireMembership(db.read, teamId, user);
   // No index holds these two filters, and a rare value means going through the whole branch.
-  let tasks = withPeople(tasksOfBranch(status || area ? db.aside : db.read, standing));
+  let tasks = withPeople(tasksOfBranch(status || area ? db.aside : db.read, membership));
   if (status) tasks = tasks.where('isDone', '=', Number(status === 'done')).where('status', '=', status);
   if (area) tasks = tasks.where('tasks.areaKey', '=', fold(area));
   if (assigneeId) tasks = tasks.where('assigneeId', '=', assigneeId).where('byFormerMember', '=', 0);
   if (overdue) tasks = tasks.where('isDone', '=', 0).where('dueAt', '<', clock.now());
-  return pageOf(tasks, page, ORDER, (rows) => rows.map((task) => viewOfTask(task, standing, user)));
+  return pageOf(tasks, page, ORDER, (rows) => rows.map((task) => viewOfTask(task, membership, user)));
 }
 
 export async function exportTasks(ctx, user, filters) {
-  await requireStanding(ctx.db.read, filters.teamId, user);
+  await requireMembership(ctx.db.read, filters.teamId, user);
   async function* rows() {
     for await (const task of everyItem((page) => listTeamTasks(ctx, user, { ...filters, ...page })))
       yield { ...task, overdue: isOverdue(task, ctx.clock.now()) };
@@ -73,7 +73,7 @@ export async function exportTasks(ctx, user, filters) {
 }
 
 export async function listTaskEvents({ db }, user, { taskId, ...page }) {
-  const { standing } = await openTask(db.read, taskId, user);
+  const { membership } = await openTask(db.read, taskId, user);
   const events = db.read
     .selectFrom('taskEvents')
     .leftJoin('users', 'users.id', 'taskEvents.actorId')
@@ -92,7 +92,7 @@ export async function listTaskEvents({ db }, user, { taskId, ...page }) {
     rows.map(({ name, path, createdAt, ...event }) => ({
       ...event,
       // An earlier assignee may sit in a branch that this reader cannot see.
-      memberName: path && reaches(standing, { path }) ? name : null,
+      memberName: path && reaches(membership, { path }) ? name : null,
       createdAt: isoTime(createdAt),
     })),
   );

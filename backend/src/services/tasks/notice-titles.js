@@ -1,13 +1,13 @@
-import { reaches } from '../teams/standing.js';
-import { standingsFor } from './access.js';
+import { reaches } from '../teams/membership.js';
+import { membershipsFor } from './access.js';
 import { tasksById } from './queries.js';
 
 export const noticeTitles = {
   async task(q, user, ids) {
     const tasks = await tasksById(q, ids);
-    const standings = await standingsFor(q, tasks, user);
+    const memberships = await membershipsFor(q, tasks, user);
     return tasks
-      .filter((task) => standings.get(task.teamId) && reaches(standings.get(task.teamId), task))
+      .filter((task) => memberships.get(task.teamId) && reaches(memberships.get(task.teamId), task))
       .map(({ id, title, teamName }) => ({ id, title, from: teamName }));
   },
 };

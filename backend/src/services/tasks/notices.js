@@ -1,8 +1,8 @@
 import { chunksOf } from '../../db/rows.js';
-import { enqueue } from '../../platform/jobs.js';
+import { scheduleJob } from '../../platform/jobs.js';
 import { tellUsers } from '../../platform/live.js';
 import { notify } from '../notifications/notify.js';
-import { reaches, standingIn } from '../teams/standing.js';
+import { reaches, membershipIn } from '../teams/membership.js';
 import { chainAbove, managersOf } from '../teams/tree.js';
 import { tasksById } from './queries.js';
 
@@ -25,12 +25,12 @@ export async function announceAssignments(tx, tasks, { actorId, detail }) {
   ];
   const [first, ...rest] = steps.map((taskIds) => ({ taskIds, actorId, detail, kind: 'task.assigned' }));
   if (first) await notifyHolders(tx, first);
-  for (const step of rest) await enqueue(tx, 'notifyTaskHolders', step);
+  for (const step of rest) await scheduleJob(tx, 'notifyTaskHolders', step);
 }
 
 /** Who hears how a task is going: its assigner while they may still read it, otherwise the nearest lead. */
 export async function overseerOf(tx, team, task) {
-  const assigner = task.assignerId && (await standingIn(tx, team.id, task.assignerId));
+  const assigner = task.assignerId && (await membershipIn(tx, team.id, task.assignerId));
   if (assigner && reaches(assigner, task)) return task.assignerId;
   return (await chainAbove(tx, team, task))[0].userId;
 }

@@ -1,6 +1,6 @@
 import { inBranch } from '../teams/paths.js';
 
-/** A query, with nothing selected yet, for the tasks that a standing may read. */
+/** A query, with nothing selected yet, for the tasks that a membership may read. */
 export function tasksOfBranch(q, { team, manages, branch }) {
   const tasks = q.selectFrom('tasks');
   if (manages) return tasks.where('tasks.teamId', '=', team.id);
@@ -16,8 +16,8 @@ function countOpen(tasks, now) {
     .where('isDone', '=', 0);
 }
 
-export const countBranchTasks = (q, standing, now) =>
-  countOpen(tasksOfBranch(q, standing), now).executeTakeFirst();
+export const countBranchTasks = (q, membership, now) =>
+  countOpen(tasksOfBranch(q, membership), now).executeTakeFirst();
 
 /** Gives a function from a seat's id to its `{ openTasks, overdueTasks }`. */
 export async function countTasksBySeat(q, seatIds, now) {

@@ -1,5 +1,5 @@
 import { deleteSome } from '../../db/steps.js';
-import { enqueue } from '../../platform/jobs.js';
+import { scheduleJob } from '../../platform/jobs.js';
 import { notifyMany } from '../notifications/fan-out.js';
 import { searchScope as reportScope } from '../reports/readers.js';
 import { deleteSomeReports } from '../reports/removal.js';
@@ -26,7 +26,7 @@ export async function clearSome(tx, teamId) {
 }
 
 export async function clearTeam(tx, { teamId }) {
-  if (await clearSome(tx, teamId)) await enqueue(tx, 'clearTeam', { teamId });
+  if (await clearSome(tx, teamId)) await scheduleJob(tx, 'clearTeam', { teamId });
 }
 
 /** Ends a locked team for everybody at once. What a large one holds is deleted in the minutes after. */

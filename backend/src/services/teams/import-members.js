@@ -5,39 +5,39 @@ import { firstCodes, joinLinksOf } from './join-codes.js';
 import { insertSeats, refuseIfFull } from './seats.js';
 import { contactsOf, planSeats } from './sheet-plan.js';
 import { readPeople } from './sheet-rows.js';
-import { lockStanding, reaches, requireStanding } from './standing.js';
+import { lockMembership, reaches, requireMembership } from './membership.js';
 
 const SAMPLE_ROWS = 5;
 const PEOPLE_PER_STEP = 100;
 
-async function seatsWith(q, standing, column, values) {
+async function seatsWith(q, membership, column, values) {
   const seats = [];
   for (const chunk of chunksOf(values)) {
     seats.push(...(await q.selectFrom('teamMembers').selectAll().where(column, 'in', chunk).execute()));
   }
-  return seats.filter((seat) => seat.teamId === standing.team.id && reaches(standing, seat));
+  return seats.filter((seat) => seat.teamId === membership.team.id && reaches(membership, seat));
 }
 
-async function planFor(q, standing, user, people) {
+async function planFor(q, membership, user, people) {
   const named = [...new Set(people.flatMap((person) => [...contactsOf(person), person.leadContact]))].filter(
     Boolean,
   );
   const seats = [
     ...(await seatsWith(
       q,
-      standing,
+      membership,
       'email',
       named.filter((contact) => contact.includes('@')),
     )),
     ...(await seatsWith(
       q,
-      standing,
+      membership,
       'phone',
       named.filter((contact) => !contact.includes('@')),
     )),
   ];
-  const top = standing.manages ? null : standing.member;
-  const ownContacts = standing.isOwner || top ? contactsOf(user) : [];
+  const top = membership.manages ? null : membership.member;
+  const ownContacts = membership.isOwner || top ? contactsOf(user) : [];
   return planSeats(people, { seats, top, ownContacts });
 }
 
@@ -64,16 +64,16 @@ function summaryOf({ added, seated, rejected }) {
 
 /** Adds some of a sheet's people, whose leads are among them or already in the team. Gives their seats. */
 async function addPeople(tx, user, { id, teamId }, people, req) {
-  const standing = await lockStanding(tx, teamId, user);
+  const membership = await lockMembership(tx, teamId, user);
   let rejected = [];
   const rowOf = await once(tx, user, id, 'team.import', async () => {
     // Planned again, since the team may have changed after the whole sheet was.
-    const plan = await planFor(tx, standing, user, people);
+    const plan = await planFor(tx, membership, user, people);
     rejected = plan.rejected;
-    await insertSeats(tx, standing.team, plan.added);
+    await insertSeats(tx, membership.team, plan.added);
     return Object.fromEntries(plan.added.map((person) => [person.id, person.row]));
   });
-  const seats = await seatsWith(tx, standing, 'id', Object.keys(rowOf));
+  const seats = await seatsWith(tx, membership, 'id', Object.keys(rowOf));
   const numbered = seats.map((seat) => ({ ...seat, row: rowOf[seat.id] }));
   return { rejected, seats: await firstCodes(tx, req, numbered) };
 }
@@ -82,10 +82,10 @@ async function addPeople(tx, user, { id, teamId }, people, req) {
 export async function importMembers(ctx, user, input, req) {
   const { db, config } = ctx;
   const { id, teamId } = input;
-  const standing = await requireStanding(db.read, teamId, user);
+  const membership = await requireMembership(db.read, teamId, user);
   const { people, warnings } = await readPeople(config, input.file);
-  const plan = await planFor(db.aside, standing, user, people);
-  await refuseIfFull(db.read, standing.team, plan.added.length);
+  const plan = await planFor(db.aside, membership, user, people);
+  await refuseIfFull(db.read, membership.team, plan.added.length);
   if (input.dryRun) return { ...summaryOf(plan), warnings, members: [], linksFile: '' };
 
   // A sheet sent again takes the same steps, though its people are now found in the team.
@@ -102,7 +102,7 @@ export async function importMembers(ctx, user, input, req) {
     seats.push(...done.seats);
     plan.rejected.push(...done.rejected);
   }
-  await db.write((tx) => announceTo(tx, standing.team, [user.id, standing.team.ownerId]));
+  await db.write((tx) => announceTo(tx, membership.team, [user.id, membership.team.ownerId]));
 
   const addedRows = new Set(rows);
   const seated = plan.seated.filter((person) => !addedRows.has(person.row));

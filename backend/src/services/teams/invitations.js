@@ -4,12 +4,12 @@ import { refuse } from '../../platform/refusal.js';
 import { endInvitation, joinLinksOf, replaceCodes, withLink } from './join-codes.js';
 import { viewOfMember } from './member-view.js';
 import { inBranch } from './paths.js';
-import { lockStanding, reaches, requireStanding, seatInReach } from './standing.js';
+import { lockMembership, reaches, requireMembership, seatInReach } from './membership.js';
 
 const SEATS_PER_STEP = 250;
 
 async function lockPendingSeat(tx, user, { teamId, memberId }) {
-  const seat = await seatInReach(tx, await lockStanding(tx, teamId, user), memberId);
+  const seat = await seatInReach(tx, await lockMembership(tx, teamId, user), memberId);
   return seat.userId ? refuse('already_joined') : seat;
 }
 
@@ -28,7 +28,7 @@ export function revokeInvitation({ db }, user, input) {
 
 export async function renewInvitations(ctx, user, { teamId }, req) {
   const { db } = ctx;
-  const { branch } = await requireStanding(db.read, teamId, user);
+  const { branch } = await requireMembership(db.read, teamId, user);
   const oldest = await db.read
     .selectFrom('teamMembers')
     .select('id')
@@ -44,7 +44,7 @@ export async function renewInvitations(ctx, user, { teamId }, req) {
     SEATS_PER_STEP,
   )) {
     const renewed = await db.write(async (tx) => {
-      const standing = await lockStanding(tx, teamId, user);
+      const membership = await lockMembership(tx, teamId, user);
       const some = await tx
         .selectFrom('teamMembers')
         .selectAll()
@@ -54,7 +54,7 @@ export async function renewInvitations(ctx, user, { teamId }, req) {
         .execute();
       return replaceCodes(
         tx,
-        some.filter((seat) => seat.invitation === 'open' && reaches(standing, seat)),
+        some.filter((seat) => seat.invitation === 'open' && reaches(membership, seat)),
       );
     });
     seats.push(...renewed);

@@ -8,7 +8,7 @@ import { viewOfMember } from './member-view.js';
 import { inBranch } from './paths.js';
 import { mayRemove } from './removal.js';
 import { countSeats, searchScope } from './seats.js';
-import { reaches, requireStanding, seatInReach } from './standing.js';
+import { reaches, requireMembership, seatInReach } from './membership.js';
 import { ownerOf, seatsAbove } from './tree.js';
 
 const count = (eb) => eb.fn.countAll().as('count');
@@ -38,21 +38,22 @@ async function treeRows(q, seats, now) {
     .map((seat) => ({ ...viewOfMember(seat, now), ...familyOf.get(seat.id), ...tasks(seat.id) }));
 }
 
-async function seatsUnder(q, standing, under) {
+async function seatsUnder(q, membership, under) {
   const seats = q.selectFrom('teamMembers').selectAll();
-  const inTeam = seats.where('teamId', '=', standing.team.id);
-  if (!under) return standing.manages ? inTeam : seats.where(inBranch(standing.branch));
-  if (under !== 'top') return inTeam.where('parentMemberId', '=', (await seatInReach(q, standing, under)).id);
-  return standing.manages
+  const inTeam = seats.where('teamId', '=', membership.team.id);
+  if (!under) return membership.manages ? inTeam : seats.where(inBranch(membership.branch));
+  if (under !== 'top')
+    return inTeam.where('parentMemberId', '=', (await seatInReach(q, membership, under)).id);
+  return membership.manages
     ? inTeam.where('parentMemberId', 'is', null)
-    : seats.where('id', '=', standing.member.id);
+    : seats.where('id', '=', membership.member.id);
 }
 
 export async function listMembers({ db, clock }, user, { teamId, under, outsideOf, status, q, ...page }) {
-  const standing = await requireStanding(db.read, teamId, user);
-  let seats = matchingWords(await seatsUnder(db.read, standing, under), searchScope(teamId), 'id', q);
+  const membership = await requireMembership(db.read, teamId, user);
+  let seats = matchingWords(await seatsUnder(db.read, membership, under), searchScope(teamId), 'id', q);
   if (outsideOf) {
-    const inside = inBranch(await seatInReach(db.read, standing, outsideOf));
+    const inside = inBranch(await seatInReach(db.read, membership, outsideOf));
     seats = seats.where((eb) => eb.not(inside(eb)));
   }
   if (status) seats = seats.where('joinedAt', status === 'active' ? 'is not' : 'is', null);
@@ -61,10 +62,10 @@ export async function listMembers({ db, clock }, user, { teamId, under, outsideO
 }
 
 /** An owner's e-mail address signs them in, so it stays private. Their number goes to those who may need to call. */
-export async function viewOfChain(q, standing, seat) {
-  const { name, phone } = await ownerOf(q, standing.team);
+export async function viewOfChain(q, membership, seat) {
+  const { name, phone } = await ownerOf(q, membership.team);
   const above = await seatsAbove(q, seat);
-  const mayCall = !above.some((lead) => lead.userId && !reaches(standing, lead));
+  const mayCall = !above.some((lead) => lead.userId && !reaches(membership, lead));
   const owner = { memberId: null, name, phone: mayCall ? phone : null, email: null };
   const leads = above.map((lead) => ({
     memberId: lead.id,
@@ -72,35 +73,35 @@ export async function viewOfChain(q, standing, seat) {
     phone: lead.phone,
     email: lead.email,
     joined: lead.userId !== null,
-    canOpen: reaches(standing, lead),
+    canOpen: reaches(membership, lead),
   }));
   return [...leads, { ...owner, joined: true, canOpen: false }];
 }
 
 export async function getMember({ db, clock }, user, { teamId, memberId }) {
-  const standing = await requireStanding(db.read, teamId, user);
-  const seat = await seatInReach(db.read, standing, memberId);
+  const membership = await requireMembership(db.read, teamId, user);
+  const seat = await seatInReach(db.read, membership, memberId);
   const isMe = seat.userId === user.id;
   return {
     ...found((await treeRows(db.read, [seat], clock.now()))[0]),
-    chain: await viewOfChain(db.read, standing, seat),
+    chain: await viewOfChain(db.read, membership, seat),
     branchCount: (await countSeats(db.read, seat)) - 1,
     isMe,
     can: {
-      edit: standing.manages || !isMe,
-      move: standing.manages,
-      grant: standing.isOwner && seat.userId !== null,
-      remove: mayRemove(standing, seat),
+      edit: membership.manages || !isMe,
+      move: membership.manages,
+      grant: membership.isOwner && seat.userId !== null,
+      remove: mayRemove(membership, seat),
     },
   };
 }
 
 export async function listTeamAreas({ db }, user, { teamId, of, q, ...page }) {
-  const standing = await requireStanding(db.read, teamId, user);
+  const membership = await requireMembership(db.read, teamId, user);
   const [rows, column] =
     of === 'tasks'
-      ? [tasksOfBranch(db.aside, standing), 'area']
-      : [db.read.selectFrom('teamMembers').where(inBranch(standing.branch)), 'areaName'];
+      ? [tasksOfBranch(db.aside, membership), 'area']
+      : [db.read.selectFrom('teamMembers').where(inBranch(membership.branch)), 'areaName'];
   const areas = rows
     .select((eb) => ['areaKey', eb.fn.min(column).as('name'), count(eb)])
     .where('areaKey', '!=', '')

@@ -3,7 +3,7 @@ import { writeInSteps } from '../../db/steps.js';
 import { clearSome, disband } from './disbanding.js';
 import { removeSeat } from './removal.js';
 import { holdsContact } from './seats.js';
-import { findSeat } from './standing.js';
+import { findSeat } from './membership.js';
 
 const ownedBy = (q, user) => q.selectFrom('teams').where('ownerId', '=', user.id);
 

@@ -7,7 +7,7 @@ import { announceSeat, announceTo } from './announce.js';
 import { rewritePaths } from './moves.js';
 import { leadPathOf } from './paths.js';
 import { searchScope } from './seats.js';
-import { lockStanding, seatInReach } from './standing.js';
+import { lockMembership, seatInReach } from './membership.js';
 import { branchUserIds, chainAbove } from './tree.js';
 
 /** Takes a seat out of a locked team. Its members and tasks pass to its lead. */
@@ -28,20 +28,20 @@ export async function removeSeat(tx, team, seat) {
 }
 
 /** Anyone may leave, and a lead may take back a seat of their branch that nobody has filled. */
-export const mayRemove = (standing, seat) =>
-  standing.manages || !seat.userId || seat.id === standing.member.id;
+export const mayRemove = (membership, seat) =>
+  membership.manages || !seat.userId || seat.id === membership.member.id;
 
 export function removeMember({ db }, user, { teamId, memberId }) {
   const received = (recipients) => recipients.where('memberId', '=', memberId);
   return writeInSteps(db, async (tx) => {
-    const standing = await lockStanding(tx, teamId, user);
-    const seat = await seatInReach(tx, standing, memberId);
+    const membership = await lockMembership(tx, teamId, user);
+    const seat = await seatInReach(tx, membership, memberId);
     if (user.suspended && seat.userId !== user.id) refuse('account_suspended');
-    if (!mayRemove(standing, seat)) refuse('managers_only');
+    if (!mayRemove(membership, seat)) refuse('managers_only');
     // The head of a large branch has received too many reports to lose in one write.
     if (await deleteSome(tx, 'reportRecipients', received, { key: ['memberId', 'createdAt', 'reportId'] }))
       return true;
-    await removeSeat(tx, standing.team, seat);
+    await removeSeat(tx, membership.team, seat);
     if (seat.userId !== user.id) await notify(tx, [seat.userId], { kind: 'team.removed', subjectId: teamId });
     return false;
   });

@@ -1,5 +1,5 @@
 import { refuse } from '../../platform/refusal.js';
-import { ownersWhoAllow } from '../teams/standing.js';
+import { ownersWhoAllow } from '../teams/membership.js';
 
 /** The owners whose lists this user may open, their own first, and the one that `ownerId` asks for. */
 export async function openList(q, user, ownerId) {

@@ -26,18 +26,18 @@ const viewOf = ({ sortName, areaId, tags, ...voter }) => ({
   tags: JSON.parse(tags),
 });
 const loadView = async (q, id) => viewOf(found(await voters(q).where('id', '=', id).executeTakeFirst()));
-const holding = (column, text) =>
+const contains = (column, text) =>
   sql`${sql.ref(column)} like ${`%${text.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
 
 export async function listVoters({ db }, user, { q, contactStatus, tag, ...input }) {
   const { ownerId, ownerIds } = await openList(db.read, user, input.ownerId);
   let query = voters(q || tag ? db.aside : db.read).where('ownerId', '=', ownerId);
-  for (const word of q ? fold(q).split(' ') : []) query = query.where(holding('sortName', word));
+  for (const word of q ? fold(q).split(' ') : []) query = query.where(contains('sortName', word));
   // The literal conditions let either engine choose the partial indexes.
   if (contactStatus) query = query.where('contactStatus', '=', contactStatus);
   if (contactStatus && contactStatus !== 'not_contacted')
     query = query.where('contactStatus', '<>', sql.lit('not_contacted'));
-  if (tag) query = query.where('tags', '<>', sql.lit('[]')).where(holding('tags', JSON.stringify(tag)));
+  if (tag) query = query.where('tags', '<>', sql.lit('[]')).where(contains('tags', JSON.stringify(tag)));
 
   const lists = await db.read
     .selectFrom('users')
@@ -56,13 +56,13 @@ async function columnsOf(tx, { id, ownerId, areaId, constituencyId, name, serial
     serialNo,
     areaId: constituencyId === areaId ? areaId : (await currentArea(tx, constituencyId)).id,
   };
-  const twin = await tx
+  const sameSerial = await tx
     .selectFrom('voters')
     .select('id')
     .where((eb) => eb.and(place))
     .where('id', '!=', id)
     .executeTakeFirst();
-  if (twin) refuse('serial_taken', { field: 'serialNo' });
+  if (sameSerial) refuse('serial_taken', { field: 'serialNo' });
   return {
     id,
     ...place,

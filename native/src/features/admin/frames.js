@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { goBack, QueryState, Screen, SubmitButton, toast, useLeaveGuard } from '@/components';
+import { goBack, QueryState, Screen, SubmitButton, toast, useConfirmExit } from '@/components';
 import { useAction, useCall } from '@/lib/query';
 
 export const ADMIN = ['admin'];
@@ -25,7 +25,7 @@ export function Loaded({ query, isNew, children, ...screen }) {
 export function FormScreen({ form, call, params, prepare, action, onSaved, children, ...screen }) {
   const { t } = useTranslation('admin');
   const save = useAction(call);
-  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  const allowLeaving = useConfirmExit(form.formState.isDirty);
 
   async function send(input, values) {
     const reply = await save.mutateAsync({ ...input, ...params, ...(await prepare?.(values)) });

@@ -12,7 +12,7 @@ import {
   useConfirm,
 } from '@/components';
 import { showFailure } from '@/components/show-failure';
-import { useMayDiscard } from '@/components/use-leave-guard';
+import { useMayDiscard } from '@/components/use-confirm-exit';
 import { useAction, usePagedCall } from '@/lib/query';
 import { importPath } from './checklist';
 import { ADMIN, useFreshCall } from './frames';

@@ -13,7 +13,7 @@ import {
   TextField,
   toast,
   useConfirm,
-  useLeaveGuard,
+  useConfirmExit,
 } from '@/components';
 import { AreaField } from '@/features/areas/area-field';
 import { MemberPicker } from '@/features/teams/member-picker';
@@ -69,7 +69,7 @@ function ComposerForm({ targets, anyConstituency }) {
   const target = targetOf(targets, values);
   const preview = useCall('previewAlert', target, { enabled: Boolean(target), persist: false });
   const send = useAction('sendAlert');
-  const allowLeaving = useLeaveGuard(Boolean(values.text));
+  const allowLeaving = useConfirmExit(Boolean(values.text));
   const blocker = blockerOf(preview.data);
   const isTeam = targets.some(
     ({ targetKind, targetId }) => targetKind === 'team' && targetId === values.choice,

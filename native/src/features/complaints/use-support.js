@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from '@/components';
 import { showFailure } from '@/components/show-failure';
-import { enqueue, useOutbox } from '@/lib/outbox';
+import { sendOrQueue, useOutbox } from '@/lib/outbox';
 import { callKey, queryClient } from '@/lib/query';
 import { useRequireUser } from '@/lib/sign-in-gate';
 
@@ -43,7 +43,10 @@ export function useSupport({ id: complaintId, title }) {
     if (tapped.current || queued || !requireUser()) return false;
     tapped.current = true;
     setSending(true);
-    const counted = await enqueue('supportComplaint', { complaintId }, { label: title }).then(taken, refused);
+    const counted = await sendOrQueue('supportComplaint', { complaintId }, { label: title }).then(
+      taken,
+      refused,
+    );
     tapped.current = false;
     setSending(false);
     return counted;

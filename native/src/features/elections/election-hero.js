@@ -5,7 +5,7 @@ import { formatDay } from '@/lib/format';
 import { countdownText, useNow } from './countdown';
 
 /** Where an election stands, in a few words. */
-export function useStanding(election, hasResults) {
+export function useStatusLine(election, hasResults) {
   const { t } = useTranslation('elections');
   const now = useNow();
   if (election.schedule !== 'scheduled') return t(`schedule.${election.schedule}`);
@@ -21,7 +21,7 @@ export function ElectionHero({ election, hasResults = election.hasResults, plain
       overline={t(`levelLong.${election.level}`)}
       title={election.title}
       text={formatDay(election.date, { long: true })}
-      strip={useStanding(election, hasResults)}
+      strip={useStatusLine(election, hasResults)}
       {...(!plain && { href: `/elections/${election.id}`, stripAction: t('open') })}
       {...props}
     />

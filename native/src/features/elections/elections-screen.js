@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, ChipGroup, FeedRow, PagedList, Screen, Section, StatusBadge } from '@/components';
 import { formatDay } from '@/lib/format';
 import { usePagedCall } from '@/lib/query';
-import { ElectionHero, useStanding } from './election-hero';
+import { ElectionHero, useStatusLine } from './election-hero';
 import { OfficialNotice } from './official-notice';
 
 const HEROES = 2;
@@ -20,7 +20,7 @@ function ElectionRow({ election }) {
       href={`/elections/${election.id}`}
     >
       <StatusBadge
-        label={useStanding(election, election.hasResults)}
+        label={useStatusLine(election, election.hasResults)}
         tone={settled ? 'positive' : 'attention'}
       />
     </FeedRow>

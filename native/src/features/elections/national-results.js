@@ -5,7 +5,7 @@ import { Button, ProgressBar, Section, Stat, StatRow, Table, Text } from '@/comp
 import { formatNumber } from '@/lib/format';
 import { Figures, TurnoutStat } from './figures';
 import { NameCell } from './name-cell';
-import { ResultsMap } from './results-map';
+import { WinnersMap } from './winners-map';
 
 const PARTIES_AT_FIRST = 6;
 
@@ -80,7 +80,7 @@ export function NationalResults({ election: { id, summary }, onList }) {
         </View>
       )}
       <PartyTable parties={parties} />
-      {summary.hasBoundaries && <ResultsMap electionId={id} parties={parties} onList={onList} />}
+      {summary.hasBoundaries && <WinnersMap electionId={id} parties={parties} onList={onList} />}
     </>
   );
 }

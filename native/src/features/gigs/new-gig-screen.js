@@ -1,7 +1,7 @@
 import { GIG_POSTERS, GIG_TASK_LENGTH } from '@election-platform/contract/gigs';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Callout, NumberField, Screen, SubmitButton, TextField, useLeaveGuard } from '@/components';
+import { Callout, NumberField, Screen, SubmitButton, TextField, useConfirmExit } from '@/components';
 import { useCallForm } from '@/lib/form';
 import { useAction } from '@/lib/query';
 
@@ -12,7 +12,7 @@ export function NewGigScreen() {
   });
   const { control, formState } = form;
   const create = useAction('createGig');
-  const allowLeaving = useLeaveGuard(formState.isDirty);
+  const allowLeaving = useConfirmExit(formState.isDirty);
 
   async function post(input) {
     const gig = await create.mutateAsync(input);

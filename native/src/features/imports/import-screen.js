@@ -1,7 +1,7 @@
 import { IMPORT_KINDS } from '@election-platform/contract/imports';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Button, Done, Screen, useLeaveGuard } from '@/components';
+import { Button, Done, Screen, useConfirmExit } from '@/components';
 import { ADMIN } from '@/features/admin/frames';
 import { CheckStep } from './check-step';
 import { ColumnsStep } from './columns-step';
@@ -35,7 +35,7 @@ const STEPS = [FileStep, ColumnsStep, CheckStep, DoneStep];
 export function ImportScreen() {
   const { electionId, kind } = useLocalSearchParams();
   const job = useImport({ electionId, kind: IMPORT_KINDS.includes(kind) ? kind : IMPORT_KINDS[0] });
-  useLeaveGuard(job.step === 1 || job.step === 2);
+  useConfirmExit(job.step === 1 || job.step === 2);
   const Step = STEPS[job.step];
   return <Step job={job} />;
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Callout, PhotosField, Sheet, SubmitButton, Text, TextField, toast } from '@/components';
 import { useDraft } from '@/lib/drafts';
 import { useCallForm } from '@/lib/form';
-import { enqueue } from '@/lib/outbox';
+import { sendOrQueue } from '@/lib/outbox';
 import { AssigneeField } from './assignee-field';
 import { OriginalField } from './original-field';
 import { SavedReplies } from './saved-replies';
@@ -41,7 +41,7 @@ function ActionForm({ action, items, skipped, office, draft, typed, onClose, onS
 
   const send = form.submit(async (input, { photos }) => {
     const label = `${t(`actions.${action}.label`)}: ${about}`;
-    const outcome = await enqueue(call, input, {
+    const outcome = await sendOrQueue(call, input, {
       photos: takesPhotos ? photos : [],
       label,
       draft: typed,

@@ -16,7 +16,7 @@ import {
 import { showFailure } from '@/components/show-failure';
 import { useCallForm } from '@/lib/form';
 import { formatAge } from '@/lib/format';
-import { enqueue, useOutbox } from '@/lib/outbox';
+import { sendOrQueue, useOutbox } from '@/lib/outbox';
 import { useAction } from '@/lib/query';
 
 /** A private note, or with `title` a drafted action. */
@@ -67,7 +67,7 @@ export function OfficeNotes({ item: { id: complaintId, office, notes } }) {
     toInput: ({ text }) => ({ text, complaintId, profileId: office.profileId }),
   });
   const save = form.submit(async (input) => {
-    await enqueue('addInboxNote', input);
+    await sendOrQueue('addInboxNote', input);
     form.reset();
     setOpen(false);
   });

@@ -47,7 +47,7 @@ const ACTIONS = [
 ];
 
 /** A person's roles, and the parts that they play in teams. */
-function useStanding() {
+function useRoles() {
   const { user } = useSession();
   const teams = useMyTeams().data?.items ?? [];
   const parts = teams.flatMap(({ role, readsInbox, usesVoterLists }) => [
@@ -59,8 +59,8 @@ function useStanding() {
   return [...(user?.roles ?? []), ...parts];
 }
 
-const openTo = (standing, entries) =>
-  entries.filter(({ needs }) => !needs || needs.some((role) => standing.includes(role)));
+const openTo = (roles, entries) =>
+  entries.filter(({ needs }) => !needs || needs.some((role) => roles.includes(role)));
 
 /** Someone with one team has no list to choose from, and its owner gives tasks rather than gets them. */
 const shortcutsInto = ({ id, role }) => ({
@@ -69,16 +69,16 @@ const shortcutsInto = ({ id, role }) => ({
 });
 
 export function useModules() {
-  const standing = useStanding();
+  const roles = useRoles();
   const teams = useMyTeams().data?.items ?? [];
   const shortcuts = teams.length === 1 ? shortcutsInto(teams[0]) : {};
   const direct = (entry) => ({ ...entry, href: shortcuts[entry.key] ?? entry.href });
   return Object.entries(GROUPS)
-    .map(([key, entries]) => ({ key, entries: openTo(standing, entries).map(direct) }))
+    .map(([key, entries]) => ({ key, entries: openTo(roles, entries).map(direct) }))
     .filter(({ entries }) => entries.length > 0);
 }
 
-export const useActions = () => openTo(useStanding(), ACTIONS);
+export const useActions = () => openTo(useRoles(), ACTIONS);
 
 export function describeAccount({ roles, constituencyName }, t) {
   const shown = roles.length > 1 ? roles.filter((role) => role !== 'citizen') : roles;

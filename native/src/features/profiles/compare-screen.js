@@ -7,7 +7,7 @@ import { useCall } from '@/lib/query';
 import { NOTHING, useRecordLines } from './profile-parts';
 
 // An election that is still to come is neither won nor lost.
-const standingOf = (contests) => ({
+const winsOf = (contests) => ({
   won: contests.filter(({ isWinner }) => isWinner).length,
   count: contests.filter(({ isWinner, votes }) => isWinner || votes !== null).length,
 });
@@ -29,7 +29,7 @@ function Comparison({ people }) {
   const { t } = useTranslation('profiles');
   const recordLines = useRecordLines();
   const factsOf = ({ contests, record, experience, bio, selfPublished }) => [
-    [t('compare.won'), t('compare.wonOf', standingOf(contests))],
+    [t('compare.won'), t('compare.wonOf', winsOf(contests))],
     ...recordLines(record),
     [t('experience'), experience.map(({ role }) => role).join('\n') || NOTHING],
     [t(selfPublished ? 'selfPublished' : 'about'), bio || NOTHING],

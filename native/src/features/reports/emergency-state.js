@@ -4,7 +4,7 @@ import { Button, Callout, toast } from '@/components';
 import { showFailure } from '@/components/show-failure';
 import { formatTime } from '@/lib/format';
 import { currentPosition } from '@/lib/location';
-import { enqueue } from '@/lib/outbox';
+import { sendOrQueue } from '@/lib/outbox';
 import { CallLead } from './call-lead';
 
 function AddPosition({ reportId }) {
@@ -14,7 +14,7 @@ function AddPosition({ reportId }) {
   async function add() {
     const position = await currentPosition();
     if (!position) return toast(t('emergency.noPosition'), 'danger');
-    const { queued } = await enqueue(
+    const { queued } = await sendOrQueue(
       'locateReport',
       { reportId, ...position },
       { urgent: true, label: t('emergency.position') },

@@ -16,7 +16,7 @@ import { useMyTasks } from '@/features/tasks/use-tasks';
 import { useOnline } from '@/lib/connection';
 import { useCallForm } from '@/lib/form';
 import { currentPosition } from '@/lib/location';
-import { enqueue } from '@/lib/outbox';
+import { sendOrQueue } from '@/lib/outbox';
 import { CallLead } from './call-lead';
 import { TaskField } from './task-field';
 
@@ -61,7 +61,7 @@ export function ReportForm({ teams, start, drafts, emergencyOnly }) {
   );
 
   async function send(input, { photos }) {
-    const { id } = await enqueue(
+    const { id } = await sendOrQueue(
       'createReport',
       { ...input, writtenAt: new Date().toISOString() },
       { photos, urgent, draft: drafts },

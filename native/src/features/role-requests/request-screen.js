@@ -12,7 +12,7 @@ import {
   SubmitButton,
   TextField,
   useConfirm,
-  useLeaveGuard,
+  useConfirmExit,
 } from '@/components';
 import { AreaField } from '@/features/areas/area-field';
 import { api } from '@/lib/api';
@@ -51,7 +51,7 @@ export function RoleRequestScreen() {
   const { control } = form;
   const role = useWatch({ control, name: 'role' });
   const request = useAction('requestRole');
-  useLeaveGuard(form.formState.isDirty && !request.data);
+  useConfirmExit(form.formState.isDirty && !request.data);
   const confirm = useConfirm();
   const submit = form.submit(async (input, { proofs }) => {
     if (!proofs.length && !(await confirm(t('requests.unproven', { returnObjects: true })))) return;

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { goBack, Screen, SubmitButton, toast, useLeaveGuard } from '@/components';
+import { goBack, Screen, SubmitButton, toast, useConfirmExit } from '@/components';
 import { useAction } from '@/lib/query';
 import { setUser } from '@/lib/session';
 
@@ -7,7 +7,7 @@ import { setUser } from '@/lib/session';
 export function SettingsForm({ form, call, title, action, saved, children }) {
   const { t } = useTranslation('settings');
   const save = useAction(call);
-  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  const allowLeaving = useConfirmExit(form.formState.isDirty);
   const submit = form.submit(async (input) => {
     const reply = await save.mutateAsync(input);
     if (reply.id) await setUser(reply);

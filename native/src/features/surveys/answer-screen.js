@@ -12,12 +12,12 @@ import {
   Screen,
   Text,
   TextField,
-  useLeaveGuard,
+  useConfirmExit,
   Wizard,
 } from '@/components';
 import { ContentMenu } from '@/features/moderation/content-menu';
 import { useCallForm } from '@/lib/form';
-import { enqueue, useOutbox } from '@/lib/outbox';
+import { sendOrQueue, useOutbox } from '@/lib/outbox';
 import { useCall } from '@/lib/query';
 import { useUserId } from '@/lib/session';
 
@@ -50,11 +50,11 @@ function Questions({ survey: { id: surveyId, title, ownerId, ownerName, question
     ),
     { mode: 'onChange' },
   );
-  useLeaveGuard(form.formState.isDirty);
+  useConfirmExit(form.formState.isDirty);
 
   const send = form.submit((input) => {
     const answers = Object.fromEntries(questions.map(({ id }, index) => [id, input[fieldOf(index)]]));
-    return enqueue('answerSurvey', { surveyId, answers }, { label: title });
+    return sendOrQueue('answerSurvey', { surveyId, answers }, { label: title });
   });
   const next = async () => (await form.trigger(fieldOf(step))) && setStep(step + 1);
   const isLast = step === questions.length - 1;

@@ -12,7 +12,7 @@ import {
   TextField,
   toast,
   useConfirm,
-  useLeaveGuard,
+  useConfirmExit,
 } from '@/components';
 import { showFailure } from '@/components/show-failure';
 import { useCallForm } from '@/lib/form';
@@ -30,7 +30,7 @@ export function Builder({ source }) {
   const [defaultValues] = useState(() => valuesOf(source));
   const form = useCallForm('createSurvey', { defaultValues, toInput });
   const { control } = form;
-  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  const allowLeaving = useConfirmExit(form.formState.isDirty);
   const [create, update, publish, remove] = [
     useAction('createSurvey'),
     useAction('updateSurvey'),

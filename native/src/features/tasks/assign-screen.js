@@ -13,7 +13,7 @@ import {
   SubmitButton,
   toast,
   useField,
-  useLeaveGuard,
+  useConfirmExit,
 } from '@/components';
 import { AreaSheet } from '@/features/teams/area-sheet';
 import { MemberPicker } from '@/features/teams/member-picker';
@@ -87,7 +87,7 @@ export function AssignScreen() {
     defaultValues: { title: '', instructions: '', due: '', area: '', ...audience },
     toInput: (values) => ({ ...values, teamId, timeZone: deviceTimeZone() }),
   });
-  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  const allowLeaving = useConfirmExit(form.formState.isDirty);
   const submit = form.submit(async (input) => {
     const { count } = await assign.mutateAsync(input);
     toast(t('assign.done', { count }));

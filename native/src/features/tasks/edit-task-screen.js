@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { goBack, QueryState, Screen, SubmitButton, useLeaveGuard } from '@/components';
+import { goBack, QueryState, Screen, SubmitButton, useConfirmExit } from '@/components';
 import { useCallForm } from '@/lib/form';
 import { useAction } from '@/lib/query';
 import { deviceTimeZone, TaskFields } from './task-fields';
@@ -13,7 +13,7 @@ function EditForm({ task: { id, title, instructions, area, due } }) {
     defaultValues: { title, instructions, area, due: due ?? '' },
     toInput: (values) => ({ ...values, taskId: id, timeZone: deviceTimeZone() }),
   });
-  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  const allowLeaving = useConfirmExit(form.formState.isDirty);
   const submit = form.submit(async (input) => {
     await update.mutateAsync(input);
     allowLeaving();

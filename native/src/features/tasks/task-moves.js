@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, useConfirm } from '@/components';
 import { showFailure } from '@/components/show-failure';
-import { enqueue } from '@/lib/outbox';
+import { sendOrQueue } from '@/lib/outbox';
 import { STATUS_LOOKS } from './task-row';
 
 // The next move's button takes the place of the last at once, where the second half of a double tap would land.
@@ -26,7 +26,7 @@ export function TaskMoves({ task }) {
     if (reason === false) return;
     movedAt.current = Date.now();
     const label = t('move.label', { title: task.title, status: t(`status.${status}`) });
-    await enqueue('moveTask', { taskId: task.id, status, reason }, { label }).catch(showFailure);
+    await sendOrQueue('moveTask', { taskId: task.id, status, reason }, { label }).catch(showFailure);
   }
 
   const [main, other] = NEXT_STATUSES[task.status];

@@ -11,7 +11,7 @@ import {
   Screen,
   SubmitButton,
   TextField,
-  useLeaveGuard,
+  useConfirmExit,
 } from '@/components';
 import { useCallForm } from '@/lib/form';
 import { useAction, useCall } from '@/lib/query';
@@ -40,7 +40,7 @@ function AddForm({ team, start, onAdded }) {
   });
   const { control } = form;
   const [by, name, contact] = useWatch({ control, name: ['by', 'name', 'contact'] });
-  useLeaveGuard(Boolean(name || contact));
+  useConfirmExit(Boolean(name || contact));
 
   function pickLead(member) {
     setLead(member);

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { SubmitButton, TextField, useLeaveGuard } from '@/components';
+import { SubmitButton, TextField, useConfirmExit } from '@/components';
 import { PendingBadge } from '@/features/outbox/pending-badge';
 import { useCallForm } from '@/lib/form';
-import { enqueue, useOutbox } from '@/lib/outbox';
+import { sendOrQueue, useOutbox } from '@/lib/outbox';
 
 export const COMMENT_LOOK = { icon: 'message-circle', tone: 'neutral' };
 
@@ -11,10 +11,10 @@ export function CommentForm({ call, subject, maxLength }) {
   const { t } = useTranslation('teams');
   const form = useCallForm(call, { defaultValues: { text: '' } });
   const { isDirty } = form.formState;
-  useLeaveGuard(isDirty);
+  useConfirmExit(isDirty);
 
   async function send(input) {
-    await enqueue(call, { ...input, ...subject });
+    await sendOrQueue(call, { ...input, ...subject });
     form.reset();
   }
 

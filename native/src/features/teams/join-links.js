@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Done, IconButton, PagedList, Row, Screen, useLeaveGuard } from '@/components';
+import { Button, Card, Done, IconButton, PagedList, Row, Screen, useConfirmExit } from '@/components';
 import { showFailure } from '@/components/show-failure';
 import { saveFile } from '@/lib/files';
 import { useInvitationMessage } from './invitation-card';
@@ -11,7 +11,7 @@ export function JoinLinks({ title, heading, teamName, links: { members, linksFil
   const { send } = useInvitationMessage(teamName);
   const [sent, setSent] = useState({});
   const [saved, setSaved] = useState(false);
-  useLeaveGuard(!saved && Object.keys(sent).length < members.length, {
+  useConfirmExit(!saved && Object.keys(sent).length < members.length, {
     title: t('links.leaveTitle'),
     text: t('links.leaveText'),
     action: t('links.leave'),

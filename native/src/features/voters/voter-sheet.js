@@ -2,7 +2,7 @@ import { CONTACT_STATUSES } from '@election-platform/contract/voters';
 import { useTranslation } from 'react-i18next';
 import { Button, ChoiceField, Sheet, SubmitButton, TextField, useConfirm } from '@/components';
 import { showFailure } from '@/components/show-failure';
-import { useMayDiscard } from '@/components/use-leave-guard';
+import { useMayDiscard } from '@/components/use-confirm-exit';
 import { AreaField } from '@/features/areas/area-field';
 import { useCallForm } from '@/lib/form';
 import { useAction } from '@/lib/query';

@@ -31,7 +31,7 @@ function firstAnswer(id) {
  * `label` names the item in the outbox when its input has no title or text. `draft` is the form's `useDraft`: it is
  * cleared unless this throws.
  */
-export async function enqueue(call, input, { photos = [], urgent = false, label, draft } = {}) {
+export async function sendOrQueue(call, input, { photos = [], urgent = false, label, draft } = {}) {
   const userId = currentUserId();
   if (!userId) throw new ApiError({ status: 401, body: { error: { code: 'sign_in_needed' } } });
   if (photos.length && !ATTACHMENTS[call]) throw new Error(`No call attaches photos to ${call}`);

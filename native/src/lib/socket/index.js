@@ -71,7 +71,7 @@ function countWatcher(subjectId, change) {
 }
 
 /** Keeps the screen live while a public subject, such as a petition, changes. Works signed out too. */
-export function useWatch(subjectId) {
+export function useLiveSubject(subjectId) {
   useEffect(() => {
     if (!subjectId) return undefined;
     countWatcher(subjectId, 1);

@@ -1,12 +1,12 @@
 import { fold } from '@election-platform/contract/text';
 import { refuse } from '../../../platform/refusal.js';
-import { contestOf, loadBallots, putContest } from '../../official-data/ballots.js';
+import { contestOf, readContests, putContest } from '../../official-data/ballots.js';
 import { figureProblems } from '../../official-data/figures.js';
-import { constituencyFinder, draftConstituency, latestBoundaries } from '../../official-data/ground.js';
+import { constituencyFinder, draftConstituency, latestBoundaries } from '../../official-data/workspace.js';
 import { boundaryOf, extentOf, readPolygons } from './geometry.js';
 import { ambiguous, withoutBlanks } from './lookup.js';
 import { inWords } from './report.js';
-import { warnOfTwins } from './twins.js';
+import { warnOfSameAreas } from './same-areas.js';
 
 const COMPARED = ['name', 'registeredVoters', 'ballotsCast', 'spoiltBallots', 'statedSeats', 'boundary'];
 
@@ -42,14 +42,14 @@ async function mergeRows({ table, report }, matchBy, extent) {
   return entries.values();
 }
 
-function startingPoint(ground, found, { code, name }, codes) {
+function startingPoint(workspace, found, { code, name }, codes) {
   if (found.length)
     return found.length === 1 ? { constituency: found[0] } : { problem: ambiguous(name ?? code) };
   if (!name) return { problem: `No constituency has the code “${code}”, and a new one needs a name.` };
   const area = { code: code ?? name, name, sortName: fold(name) };
   if (codes.has(fold(area.code))) return { problem: `Another constituency has the code “${area.code}”.` };
   codes.add(fold(area.code));
-  return { constituency: draftConstituency(ground.election, area) };
+  return { constituency: draftConstituency(workspace.election, area) };
 }
 
 function withValues(constituency, { code, seats, ...values }, matchBy) {
@@ -59,23 +59,27 @@ function withValues(constituency, { code, seats, ...values }, matchBy) {
 }
 
 export async function planConstituencies(q, job) {
-  const { ground, table, options, report } = job;
+  const { workspace, table, options, report } = job;
   const matchBy = table.present.includes('code') ? options.matchBy : 'name';
   if (!table.present.includes(matchBy))
     refuse('missing_column', {
       field: 'file',
       values: { column: matchBy, headers: table.headers.join(', ') },
     });
-  const ballots = await loadBallots(q, ground);
-  const drawn = await latestBoundaries(q, ground, table.format === 'geojson' ? [...ground.areas.keys()] : []);
-  const find = constituencyFinder(ground, matchBy);
+  const ballots = await readContests(q, workspace);
+  const drawn = await latestBoundaries(
+    q,
+    workspace,
+    table.format === 'geojson' ? [...workspace.areas.keys()] : [],
+  );
+  const find = constituencyFinder(workspace, matchBy);
   const codes = new Set(
-    [...ground.areas.values(), ...ground.constituencies.values()].map(({ code }) => fold(code)),
+    [...workspace.areas.values(), ...workspace.constituencies.values()].map(({ code }) => fold(code)),
   );
   const rowOf = new Map();
 
   for (const { row, values, pieces } of await mergeRows(job, matchBy, extentOf([...drawn.values()]))) {
-    const { constituency: start, problem } = startingPoint(ground, find(values[matchBy]), values, codes);
+    const { constituency: start, problem } = startingPoint(workspace, find(values[matchBy]), values, codes);
     if (problem || rowOf.has(start.id)) {
       report.reject(row, [problem ?? `Row ${rowOf.get(start.id)} is about the same constituency.`]);
       continue;
@@ -89,15 +93,15 @@ export async function planConstituencies(q, job) {
     }
     rowOf.set(start.id, row);
     const after = { constituency, results: before.results };
-    if (putContest(ground, ballots, { before, after, reason: options.reason })) report.countCorrection();
+    if (putContest(workspace, ballots, { before, after, reason: options.reason })) report.countCorrection();
 
     const boundary = pieces.size && boundaryOf([...pieces.values()]);
     const old = drawn.get(start.areaId);
     const isRedrawn = boundary && (old?.constituencyId !== start.id || old.geometry !== boundary.geometry);
-    if (isRedrawn) ground.changes.put('boundaries', { constituencyId: start.id, ...boundary });
+    if (isRedrawn) workspace.changes.put('boundaries', { constituencyId: start.id, ...boundary });
     if (!boundary && table.format === 'geojson') report.warn('These features have no boundary', start.name);
     const shown = { ...constituency, boundary: isRedrawn ? 'redrawn' : undefined };
-    report.count(start.name, ground.constituencies.get(start.id), shown, COMPARED);
+    report.count(start.name, workspace.constituencies.get(start.id), shown, COMPARED);
   }
-  await warnOfTwins(q, ground, report);
+  await warnOfSameAreas(q, workspace, report);
 }

@@ -1,4 +1,4 @@
-import { constituencyFinder } from '../../official-data/ground.js';
+import { constituencyFinder } from '../../official-data/workspace.js';
 
 /** A file's blank cell leaves what is stored as it is. */
 export const withoutBlanks = (values) =>
@@ -7,13 +7,14 @@ export const withoutBlanks = (values) =>
 export const ambiguous = (text) => `Several constituencies are called “${text}”. Match by code instead.`;
 
 /** Gives `lookUp(text)`: `{ constituency }`, or a `problem` that says how to put the row right. */
-export function constituencyLookup(ground, matchBy) {
+export function constituencyLookup(workspace, matchBy) {
   const other = matchBy === 'code' ? 'name' : 'code';
-  const [find, findOtherwise] = [matchBy, other].map((way) => constituencyFinder(ground, way));
+  const [find, findOtherwise] = [matchBy, other].map((way) => constituencyFinder(workspace, way));
   return (text) => {
     const found = find(text);
     if (found.length) return found.length === 1 ? { constituency: found[0] } : { problem: ambiguous(text) };
-    if (!ground.areas.size) return { problem: 'This election has no constituencies yet. Import them first.' };
+    if (!workspace.areas.size)
+      return { problem: 'This election has no constituencies yet. Import them first.' };
     const advice = findOtherwise(text).length ? ` One has that ${other}: match by ${other} instead.` : '';
     return { problem: `No constituency has the ${matchBy} “${text}”.${advice}` };
   };

@@ -1,7 +1,7 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { errorText } from '@election-platform/contract/errors';
 import { refuse } from '../../../platform/refusal.js';
-import { latestBoundaries } from '../../official-data/ground.js';
+import { latestBoundaries } from '../../official-data/workspace.js';
 import { extentOf, holds, positionProblem, SWAPPED } from './geometry.js';
 import { constituencyLookup } from './lookup.js';
 
@@ -16,14 +16,14 @@ function positionOf({ values: { lat = null, lng = null }, geometry, problems }, 
 }
 
 /** Gives `place(record)`: a station's `constituency`, `lat` and `lng`, or its `problems`. */
-export async function stationPlacer(q, { ground, table, options }) {
-  const boundaries = [...(await latestBoundaries(q, ground, [...ground.areas.keys()])).values()];
+export async function stationPlacer(q, { workspace, table, options }) {
+  const boundaries = [...(await latestBoundaries(q, workspace, [...workspace.areas.keys()])).values()];
   if (!boundaries.length && !table.present.includes('constituency'))
     refuse('no_boundaries', { field: 'file' });
   const extent = extentOf(boundaries);
-  const lookUp = constituencyLookup(ground, options.matchBy);
+  const lookUp = constituencyLookup(workspace, options.matchBy);
   // Areas that this election contests come first, as another election of the set may have drawn over them.
-  const isOwn = ({ constituencyId }) => Number(ground.constituencies.has(constituencyId));
+  const isOwn = ({ constituencyId }) => Number(workspace.constituencies.has(constituencyId));
   boundaries.sort((a, b) => isOwn(b) - isOwn(a));
   const boundaryAt = (lng, lat) =>
     boundaries.find(
@@ -35,7 +35,7 @@ export async function stationPlacer(q, { ground, table, options }) {
   function byBoundary({ lat, lng }) {
     if (lat === undefined) return { problem: 'Give this station a constituency, or a position inside one.' };
     const boundary = boundaryAt(lng, lat);
-    if (boundary) return { constituency: ground.constituencyOn(boundary.areaId), byBoundary: true };
+    if (boundary) return { constituency: workspace.constituencyOn(boundary.areaId), byBoundary: true };
     return {
       problem: boundaryAt(lat, lng) ? SWAPPED : 'No boundary holds this position. Give its constituency.',
     };

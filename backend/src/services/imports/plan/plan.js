@@ -2,7 +2,7 @@ import { IMPORT_FIELDS } from '@election-platform/contract/imports';
 import { openReader } from '../../../db/database.js';
 import { openRecords } from '../../../platform/tables/records.js';
 import { namedElection } from '../../official-data/elections.js';
-import { inheritBoundaries, loadGround } from '../../official-data/ground.js';
+import { inheritBoundaries, loadWorkspace } from '../../official-data/workspace.js';
 import { planConstituencies } from './constituencies.js';
 import { createReport } from './report.js';
 import { planResults } from './results.js';
@@ -26,9 +26,9 @@ function* chunksBySize(rows) {
 async function* chunksFor(q, kind, job) {
   if (kind === 'stations') yield* planStations(q, job);
   else await (kind === 'results' ? planResults : planConstituencies)(q, job);
-  await inheritBoundaries(q, job.ground);
+  await inheritBoundaries(q, job.workspace);
 
-  const tables = job.ground.changes.byTable();
+  const tables = job.workspace.changes.byTable();
   const chunks = tables.flatMap(([table, rows]) =>
     [...chunksBySize(rows)].map((part) => ({ table, rows: part })),
   );
@@ -45,10 +45,14 @@ export async function* planImport({ config, path, electionId, kind, options, now
   const table = await openRecords(path, { fields: IMPORT_FIELDS[kind], ...options });
   const db = await openReader(config);
   try {
-    const ground = await loadGround(db.read, await namedElection(db.read, electionId, 'electionId'), now);
+    const workspace = await loadWorkspace(
+      db.read,
+      await namedElection(db.read, electionId, 'electionId'),
+      now,
+    );
     const report = createReport();
     for (const warning of table.warnings) report.warn(warning);
-    const job = { ground, table, report, options: { ...options, reason: options.reason ?? '' } };
+    const job = { workspace, table, report, options: { ...options, reason: options.reason ?? '' } };
     for await (const chunk of chunksFor(db.read, kind, job)) {
       if (!options.dryRun && (options.skipRejected || !report.hasRejected())) yield chunk;
     }

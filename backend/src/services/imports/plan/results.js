@@ -1,6 +1,6 @@
 import { fold } from '@election-platform/contract/text';
 import { groupBy, newId } from '../../../db/rows.js';
-import { contestOf, isSamePerson, loadBallots, putContest } from '../../official-data/ballots.js';
+import { contestOf, isSamePerson, readContests, putContest } from '../../official-data/ballots.js';
 import {
   figureProblems,
   hasTrailingWinner,
@@ -20,8 +20,8 @@ const NOT_A_PERSON =
 const LEAD_CHANGED =
   'With these votes the marked winner no longer leads. Add a winner column, or let the most votes win.';
 
-async function readLines({ ground, table, options, report }) {
-  const lookUp = constituencyLookup(ground, options.matchBy);
+async function readLines({ workspace, table, options, report }) {
+  const lookUp = constituencyLookup(workspace, options.matchBy);
   const lines = [];
   const incomplete = new Set();
   for await (const { row, values, problems } of table.records) {
@@ -66,10 +66,11 @@ function overlay({ table, options, report }, ballots, before, lines) {
     if (namesParties) result.partyId = line.partyId;
     if (marksWinners) result.isWinner = Number(Boolean(rest.isWinner));
 
-    const [twin] =
+    const [earlierRow] =
       [...byRow].find(([, other]) => other.id === result.id || isSamePerson(other, result)) ?? [];
     const advice = 'Give namesakes different candidate codes.';
-    if (twin) report.reject(row, [`Row ${twin} has the same candidate in this constituency. ${advice}`]);
+    if (earlierRow)
+      report.reject(row, [`Row ${earlierRow} has the same candidate in this constituency. ${advice}`]);
     else if (stored.length > 1)
       report.reject(row, [`Several candidates here are called “${name}”. ${advice}`]);
     else byRow.set(row, result);
@@ -92,7 +93,7 @@ function warnAbout(report, { constituency, results }, kept, undecided) {
 }
 
 function planContest(job, ballots, before, lines, isComplete) {
-  const { ground, options, report } = job;
+  const { workspace, options, report } = job;
   const { constituency } = before;
   const { byRow, marksWinners } = overlay(job, ballots, before, lines);
   const listed = new Set([...byRow.values()].map(({ id }) => id));
@@ -117,7 +118,7 @@ function planContest(job, ballots, before, lines, isComplete) {
   }
 
   const after = { constituency, results };
-  if (putContest(ground, ballots, { before, after, reason: options.reason })) report.countCorrection();
+  if (putContest(workspace, ballots, { before, after, reason: options.reason })) report.countCorrection();
   warnAbout(report, after, kept, undecided);
   const shown = (result) =>
     result && {
@@ -133,7 +134,7 @@ function planContest(job, ballots, before, lines, isComplete) {
 
 export async function planResults(q, job) {
   const { lines, incomplete } = await readLines(job);
-  const ballots = await loadBallots(q, job.ground, { lines });
+  const ballots = await readContests(q, job.workspace, { lines });
   for (const [constituency, ownLines] of groupBy(lines, 'constituency')) {
     planContest(job, ballots, contestOf(ballots, constituency), ownLines, !incomplete.has(constituency));
   }

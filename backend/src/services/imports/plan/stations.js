@@ -1,6 +1,6 @@
 import { fold } from '@election-platform/contract/text';
 import { newId } from '../../../db/rows.js';
-import { putConstituency } from '../../official-data/ground.js';
+import { putConstituency } from '../../official-data/workspace.js';
 import { BLANK_STATION } from '../../official-data/stations.js';
 import { withoutBlanks } from './lookup.js';
 import { stationPlacer } from './placing.js';
@@ -23,9 +23,9 @@ async function storedStations(q, election) {
 
 /** Yields its rows as it reads, since a country's stations are too many to hold. */
 export async function* planStations(q, job) {
-  const { ground, table, report } = job;
+  const { workspace, table, report } = job;
   const place = await stationPlacer(q, job);
-  const { byIdentity, byCode } = await storedStations(q, ground.election);
+  const { byIdentity, byCode } = await storedStations(q, workspace.election);
   const seen = new Map();
   const matched = new Set();
   let unlocated = 0;
@@ -56,10 +56,10 @@ export async function* planStations(q, job) {
     seen.set(identity, { row: record.row, details });
 
     const stored = storedFor(identity, values, byBoundary);
-    const fresh = { id: newId(), electionId: ground.election.id, ...BLANK_STATION };
+    const fresh = { id: newId(), electionId: workspace.election.id, ...BLANK_STATION };
     const station = { ...(stored ?? fresh), ...values, sortName: fold(values.name) };
     if (station.lat === null) unlocated++;
-    if (!ground.constituencies.has(constituency.id)) putConstituency(ground, constituency);
+    if (!workspace.constituencies.has(constituency.id)) putConstituency(workspace, constituency);
     report.count(station.name, stored, station, COMPARED);
     if (stored && COMPARED.every((field) => stored[field] === station[field])) return undefined;
     if (stored) chunk.replaced.push(stored.id);

@@ -1,7 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Callout, Empty, goBack, QueryState, Screen, SubmitButton, toast, useLeaveGuard } from '@/components';
+import {
+  Callout,
+  Empty,
+  goBack,
+  QueryState,
+  Screen,
+  SubmitButton,
+  toast,
+  useConfirmExit,
+} from '@/components';
 import { useCallForm } from '@/lib/form';
 import { useAction, useCall } from '@/lib/query';
 import { PlaceFields, ProblemFields } from './fields';
@@ -12,7 +21,7 @@ function Editor({ complaint: { id, title, body, category, place, lat, lng, viewe
     defaultValues: { complaintId: id, title, body, category, place: place ?? '', lat, lng },
   });
   const edit = useAction('editComplaint');
-  const allowLeaving = useLeaveGuard(useFormState({ control: form.control }).isDirty);
+  const allowLeaving = useConfirmExit(useFormState({ control: form.control }).isDirty);
 
   async function save(input) {
     await edit.mutateAsync(input);

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { toast } from '@/components';
 import { useCallForm } from '@/lib/form';
 import { newId } from '@/lib/ids';
-import { enqueue } from '@/lib/outbox';
+import { sendOrQueue } from '@/lib/outbox';
 import { callKey, queryClient } from '@/lib/query';
 
 export const STEPS = [
@@ -40,7 +40,7 @@ export function useComposer(defaultValues, drafts) {
   useSavedAsTyped(form, drafts);
 
   async function deliver(input, { photos }) {
-    const { reply } = await enqueue('createComplaint', { ...input, id }, { photos, draft: drafts });
+    const { reply } = await sendOrQueue('createComplaint', { ...input, id }, { photos, draft: drafts });
     if (reply) {
       queryClient.setQueryData(callKey('getComplaint', { complaintId: id }), reply);
       toast(t('compose.sent'));

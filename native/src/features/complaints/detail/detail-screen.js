@@ -7,7 +7,7 @@ import { ModerationNotice } from '@/features/moderation/moderation-notice';
 import { PendingPhotos } from '@/features/outbox/pending-photos';
 import { formatNumber } from '@/lib/format';
 import { useCall } from '@/lib/query';
-import { useWatch } from '@/lib/socket';
+import { useLiveSubject } from '@/lib/socket';
 import { Recipients } from '../recipients';
 import { useSupport } from '../use-support';
 import { useUnsentComplaints } from '../use-unsent';
@@ -105,7 +105,7 @@ export function DetailScreen() {
   const { id } = useLocalSearchParams();
   const unsent = useUnsentComplaints().find((item) => item.id === id);
   const query = useCall('getComplaint', { complaintId: id }, { enabled: !unsent });
-  useWatch(query.data?.id);
+  useLiveSubject(query.data?.id);
 
   if (query.data) return <ComplaintPage key={id} complaint={query.data} onRefresh={query.refetch} />;
   if (unsent) return <UnsentComplaint item={unsent} />;

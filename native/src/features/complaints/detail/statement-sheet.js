@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Sheet, SubmitButton, TextField, toast } from '@/components';
 import { useCallForm } from '@/lib/form';
-import { enqueue } from '@/lib/outbox';
+import { sendOrQueue } from '@/lib/outbox';
 
 export const STATEMENT_CALLS = {
   update: 'postComplaintUpdate',
@@ -15,7 +15,7 @@ export function StatementSheet({ action, complaintId, open, onClose }) {
   const form = useCallForm(STATEMENT_CALLS[action], { defaultValues: { complaintId, text: '' } });
 
   async function send(input) {
-    const { queued } = await enqueue(STATEMENT_CALLS[action], input);
+    const { queued } = await sendOrQueue(STATEMENT_CALLS[action], input);
     toast(t(queued ? 'queued' : `${action}.done`), queued ? 'attention' : 'positive');
     form.reset();
     onClose();

@@ -5,7 +5,7 @@ import { Button, Hero, ProgressBar } from '@/components';
 import { formatDay, formatNumber, formatPercent } from '@/lib/format';
 import { useShare } from './use-share';
 
-function standingOf(t, { status, promotedAt }, count) {
+function supportLine(t, { status, promotedAt }, count) {
   if (promotedAt) return t('support.promoted', { day: formatDay(promotedAt) });
   if (status !== 'open') return t('support.closedEarly');
   const missing = PETITION_THRESHOLD - count;
@@ -31,7 +31,7 @@ export function SupportSummary({ complaint, count }) {
   return (
     <Hero
       title={t('support.count', { count, number: formatNumber(count) })}
-      text={standingOf(t, complaint, count)}
+      text={supportLine(t, complaint, count)}
       strip={residentsOf(t, complaint)}
     >
       {complaint.status === 'open' && (

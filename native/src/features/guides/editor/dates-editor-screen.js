@@ -14,10 +14,10 @@ import {
   SubmitButton,
   TextField,
   useConfirm,
-  useLeaveGuard,
+  useConfirmExit,
 } from '@/components';
 import { showFailure } from '@/components/show-failure';
-import { useMayDiscard } from '@/components/use-leave-guard';
+import { useMayDiscard } from '@/components/use-confirm-exit';
 import { useCallForm } from '@/lib/form';
 import { useAction, useCall } from '@/lib/query';
 import { whenOf } from '../when';
@@ -40,7 +40,7 @@ function KeyDateForm({ election, keyDate, onDone }) {
     onSuccess: onDone,
     onError: showFailure,
   });
-  useLeaveGuard(isDirty);
+  useConfirmExit(isDirty);
 
   async function askToRemove() {
     const question = {

@@ -16,7 +16,7 @@ import {
   TextField,
   toast,
   useConfirm,
-  useLeaveGuard,
+  useConfirmExit,
 } from '@/components';
 import { showFailure } from '@/components/show-failure';
 import { useCallForm } from '@/lib/form';
@@ -87,7 +87,7 @@ export function PartEditor({ election, part }) {
     defaultValues: valuesOf(part.draft ?? publishedOf(part) ?? blank),
     toInput: (values) => ({ ...values, ...subject }),
   });
-  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  const allowLeaving = useConfirmExit(form.formState.isDirty);
   const save = useAction('saveGuideDraft');
   const publish = useAction('publishGuidePart');
   const discard = useAction('discardGuideDraft');

@@ -9,7 +9,7 @@ const seatOfUser = preparedRow((q, seat) =>
     .where((eb) => eb.and(seat)),
 );
 
-async function standingAt(q, team, userId) {
+async function membershipAt(q, team, userId) {
   const isOwner = team.ownerId === userId;
   const member = isOwner ? null : await seatOfUser(q, { userId, teamId: team.id });
   if (!isOwner && !member) return undefined;
@@ -23,24 +23,24 @@ export const findTeam = (q, teamId) => findRow(q, 'teams', teamId);
  * A user's place in a team, or undefined. `member` is their seat, null for the owner. `manages` holds for the
  * owner and managers. `branch` is the part of the tree that they may read, for `inBranch`.
  */
-export async function standingIn(q, teamId, userId) {
+export async function membershipIn(q, teamId, userId) {
   const team = await findTeam(q, teamId);
-  return team && standingAt(q, team, userId);
+  return team && membershipAt(q, team, userId);
 }
 
-const standingBy = (read) => async (q, teamId, user) =>
-  (await standingAt(q, found(await read(q, 'teams', teamId)), user.id)) ?? refuse('not_in_team');
+const membershipBy = (read) => async (q, teamId, user) =>
+  (await membershipAt(q, found(await read(q, 'teams', teamId)), user.id)) ?? refuse('not_in_team');
 
 /** The same, refusing an outsider. */
-export const requireStanding = standingBy(findRow);
+export const requireMembership = membershipBy(findRow);
 
 /** The same for a write that only needs the tree to stay as it is. Many can run at once. */
-export const holdStanding = standingBy(holdRow);
+export const holdMembership = membershipBy(holdRow);
 
 /** The same, and nobody else can change the tree until the commit. */
-export const lockStanding = standingBy(lockRow);
+export const lockMembership = membershipBy(lockRow);
 
-export const reaches = (standing, seat) => seat.path.startsWith(standing.branch.path);
+export const reaches = (membership, seat) => seat.path.startsWith(membership.branch.path);
 
 export function findSeat(q, teamId, memberId) {
   return q
@@ -52,10 +52,10 @@ export function findSeat(q, teamId, memberId) {
 }
 
 /** A seat of the caller's branch. With `field`, the id came from that input and not from the path. */
-export async function seatInReach(q, standing, memberId, field) {
-  const seat = await findSeat(q, standing.team.id, memberId);
+export async function seatInReach(q, membership, memberId, field) {
+  const seat = await findSeat(q, membership.team.id, memberId);
   if (!seat) refuse(field ? 'unknown_member' : 'not_found', { field });
-  return reaches(standing, seat) ? seat : refuse('outside_branch', { field });
+  return reaches(membership, seat) ? seat : refuse('outside_branch', { field });
 }
 
 const teamsAllowing = prepared(

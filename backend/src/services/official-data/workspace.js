@@ -27,7 +27,7 @@ export function draftConstituency(election, area) {
 }
 
 /** An election with its constituencies and its set's areas, and the changes being planned for them. */
-export async function loadGround(q, row, now) {
+export async function loadWorkspace(q, row, now) {
   const election = { ...row, status: electionStatus(row, now) };
   const constituencies = await q
     .selectFrom('constituencies')
@@ -102,19 +102,19 @@ export async function latestBoundaries(q, { election }, areaIds) {
 }
 
 /** A constituency newly drawn on a known area starts with that area's boundary. */
-export async function inheritBoundaries(q, ground) {
-  const planned = Object.fromEntries(ground.changes.byTable());
+export async function inheritBoundaries(q, workspace) {
+  const planned = Object.fromEntries(workspace.changes.byTable());
   const drawn = new Set(planned.boundaries.map(({ constituencyId }) => constituencyId));
   const bare = planned.constituencies.filter(
-    ({ id, areaId }) => !ground.constituencies.has(id) && !drawn.has(id) && ground.areas.has(areaId),
+    ({ id, areaId }) => !workspace.constituencies.has(id) && !drawn.has(id) && workspace.areas.has(areaId),
   );
   const boundaries = await latestBoundaries(
     q,
-    ground,
+    workspace,
     bare.map(({ areaId }) => areaId),
   );
   for (const { id, areaId } of bare) {
     if (boundaries.has(areaId))
-      ground.changes.put('boundaries', { ...boundaries.get(areaId), constituencyId: id });
+      workspace.changes.put('boundaries', { ...boundaries.get(areaId), constituencyId: id });
   }
 }

@@ -24,7 +24,7 @@ function holdOf(rival, entries) {
   return unfinished ? assignments[0].createdAt + LONGEST_HOLD : 0;
 }
 
-function standingOn(complaint, profileId, linked, entries, now) {
+function involvementOn(complaint, profileId, linked, entries, now) {
   const rivals = linked.filter((link) => link.profileId !== profileId);
   const own = entries.filter((entry) => entry.profileId === profileId);
   const isCurrent = ({ createdAt }) => createdAt >= (complaint.reopenedAt ?? 0);
@@ -45,12 +45,18 @@ function standingOn(complaint, profileId, linked, entries, now) {
   };
 }
 
-/** Gives a function from each of these complaints to the `standing` that the contract's `actionBlocker` takes. */
-export async function standingsOf(q, profileId, complaints, now) {
+/** Gives a function from each of these complaints to the `involvement` that the contract's `actionBlocker` takes. */
+export async function involvementOf(q, profileId, complaints, now) {
   const areaIds = [...new Set(complaints.map(({ areaId }) => areaId))];
   const links = groupBy(await linkedTo(q, areaIds), 'areaId');
   const complaintIds = complaints.map(({ id }) => id);
   const entries = groupBy(await entriesOn(q, complaintIds), 'complaintId');
   return (complaint) =>
-    standingOn(complaint, profileId, links.get(complaint.areaId) ?? [], entries.get(complaint.id) ?? [], now);
+    involvementOn(
+      complaint,
+      profileId,
+      links.get(complaint.areaId) ?? [],
+      entries.get(complaint.id) ?? [],
+      now,
+    );
 }

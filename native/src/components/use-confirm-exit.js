@@ -18,7 +18,7 @@ export function useMayDiscard(words) {
   return () => confirm({ ...question, ...words, danger: true });
 }
 
-export function useLeaveGuard(dirty, words) {
+export function useConfirmExit(dirty, words) {
   const { user } = useSession();
   const navigation = useNavigation();
   const mayDiscard = useMayDiscard(words);

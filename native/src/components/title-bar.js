@@ -22,7 +22,7 @@ function useStartHere() {
   return ref;
 }
 
-export function ScreenHeader({ title, subtitle, back, onBack, actions }) {
+export function TitleBar({ title, subtitle, back, onBack, actions }) {
   const { t } = useTranslation();
   const wide = useIsWide();
   const start = useStartHere();

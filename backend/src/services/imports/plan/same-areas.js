@@ -1,7 +1,7 @@
 import { groupBy } from '../../../db/rows.js';
 
 /** Warns when most of the new areas have the name of a current area in another set. */
-export async function warnOfTwins(q, { election, changes, areas }, report) {
+export async function warnOfSameAreas(q, { election, changes, areas }, report) {
   const added = Object.fromEntries(changes.byTable()).areas.filter(({ id }) => !areas.has(id));
   if (!added.length) return;
   const others = await q
@@ -13,13 +13,13 @@ export async function warnOfTwins(q, { election, changes, areas }, report) {
 
   for (const [setId, rows] of groupBy(others, 'setId')) {
     const names = new Set(rows.map(({ sortName }) => sortName));
-    const twins = added.filter(({ sortName }) => names.has(sortName)).length;
-    if (twins * 2 < Math.min(added.length, rows.length)) continue;
+    const sameNamed = added.filter(({ sortName }) => names.has(sortName)).length;
+    if (sameNamed * 2 < Math.min(added.length, rows.length)) continue;
     const elections = q.selectFrom('elections').select('title').where('setId', '=', setId);
-    const twin = await elections.orderBy('date', 'desc').executeTakeFirst();
-    if (!twin) continue;
+    const other = await elections.orderBy('date', 'desc').executeTakeFirst();
+    if (!other) continue;
     report.warn(
-      `${twins} of these constituencies have the same name as one in “${twin.title}”. If they are the same areas, ` +
+      `${sameNamed} of these constituencies have the same name as one in “${other.title}”. If they are the same areas, ` +
         'link the two elections, or people will find each one twice.',
     );
   }

@@ -22,7 +22,7 @@ function useLegend(parties, areas) {
   }, [parties, areas, t, colors]);
 }
 
-export function ResultsMap({ electionId, parties, onList }) {
+export function WinnersMap({ electionId, parties, onList }) {
   const { t } = useTranslation('elections');
   const colors = useColors();
   const overview = useOverview(electionId);
