@@ -17,6 +17,7 @@ const SOURCES = [
   'package-lock.json',
   'scripts/build-web.js',
   'contract/src',
+  'contract/locales',
   'native/src',
   'native/assets',
   'native/public',

@@ -4,6 +4,7 @@ import * as z from 'zod';
 import { validate } from '@election-platform/contract/errors';
 import { flag, integer, webUrl } from '@election-platform/contract/fields';
 import { UsageError } from './platform/refusal.js';
+import { errorText } from './platform/words.js';
 
 // Express takes a count of proxies or a list of their addresses. "true" means one proxy, since trusting
 // every hop would let a client choose its own address.
@@ -53,7 +54,7 @@ function objectStoreOf(settings) {
 
 export function readConfig(env = process.env) {
   const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value !== ''));
-  const { data, problems } = validate(Settings, given);
+  const { data, problems } = validate(Settings, given, errorText);
   if (problems) {
     const lines = Object.entries(problems).map(([name, problem]) => `${name}: ${problem}`);
     throw new UsageError(lines.join('\n'));

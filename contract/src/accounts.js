@@ -209,23 +209,20 @@ export const calls = {
 };
 
 export const errors = {
-  wrong_sign_in: [401, 'That contact and password do not match.'],
-  account_suspended: [403, 'Your account is suspended, so you cannot do that.'],
-  wrong_code: [401, 'That contact and code do not match, or the code was used or has expired.'],
-  wrong_password: [403, 'That is not your password.'],
-  setup_closed: [
-    403,
-    'This set-up link no longer works. A server without an administrator prints a new one when it starts.',
-  ],
-  last_admin: [409, 'The last administrator must stay. Make someone else an administrator first.'],
-  admin_contact: [409, "An administrator's contact cannot be released. Remove the role first."],
-  moved_too_soon: [409, 'You can change this constituency once in 30 days. Days left: {{days}}.'],
-  same_set_as_home: [409, 'Your home is already in this set of constituencies. Change your home instead.'],
-  too_many_constituencies: [422, 'You can belong to at most {{maximum}} constituencies besides your home.'],
-  contact_in_use: [409, 'Another account uses this. If it is yours, ask an administrator to release it.'],
-  future_year: [422, 'Enter a year that is not in the future.'],
-  contact_taken: [409, 'An account already uses this. Sign in instead.'],
-  terms_needed: [422, 'Accept the terms to continue.'],
+  wrong_sign_in: 401,
+  account_suspended: 403,
+  wrong_code: 401,
+  wrong_password: 403,
+  setup_closed: 403,
+  last_admin: 409,
+  admin_contact: 409,
+  moved_too_soon: 409,
+  same_set_as_home: 409,
+  too_many_constituencies: 422,
+  contact_in_use: 409,
+  future_year: 422,
+  contact_taken: 409,
+  terms_needed: 422,
 };
 
 /** One box takes either kind of contact. Anything with a letter or an @ is meant as an e-mail address. */

@@ -56,5 +56,3 @@ export const calls = {
     output: Operator,
   },
 };
-
-export const errors = {};

@@ -77,10 +77,11 @@ export const calls = {
 };
 
 export const errors = {
-  alert_out_of_reach: [403, 'You can alert only your own constituencies and the people whom you lead.'],
-  alert_not_mutable: [409, 'Only a campaign message from someone else can be muted.'],
-  alerts_used_up: [
-    429,
-    `The limit is ${ALERTS_PER_DAY} alerts to a constituency in 24 hours. Try again later.`,
-  ],
+  alert_out_of_reach: 403,
+  alert_not_mutable: 409,
+  alerts_used_up: 429,
+};
+
+export const noticeKinds = {
+  'alert.sent': { topic: 'alerts', path: '/alerts/:id' },
 };

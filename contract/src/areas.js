@@ -16,5 +16,5 @@ export const calls = {
 };
 
 export const errors = {
-  unknown_constituency: [422, 'Choose a constituency from the list.'],
+  unknown_constituency: 422,
 };

@@ -221,19 +221,20 @@ export const calls = {
 };
 
 export const errors = {
-  own_complaint: [403, 'You cannot support your own complaint.'],
-  not_the_author: [403, 'Only the person who filed this complaint can do that.'],
-  supporters_only: [403, 'Only people who support this can do that.'],
-  already_supported: [409, 'You already support this.'],
-  complaint_closed: [409, 'This has been closed.'],
-  complaint_hidden: [409, 'A moderator has hidden this complaint.'],
-  complaint_frozen: [
-    409,
-    'People have supported these words, so they cannot change. Post an update instead.',
-  ],
-  complaint_not_closed: [409, 'Only a resolved or rejected complaint can be reopened.'],
-  complaint_not_resolved: [409, 'You can answer once this is marked resolved.'],
-  already_reopened: [409, 'A complaint can be reopened only once.'],
-  reopen_too_late: [409, 'The 14 days for reopening have passed. File a new complaint instead.'],
-  too_many_updates: [409, 'A complaint takes at most {{maximum}} updates from its author.'],
+  own_complaint: 403,
+  not_the_author: 403,
+  supporters_only: 403,
+  already_supported: 409,
+  complaint_closed: 409,
+  complaint_hidden: 409,
+  complaint_frozen: 409,
+  complaint_not_closed: 409,
+  complaint_not_resolved: 409,
+  already_reopened: 409,
+  reopen_too_late: 409,
+  too_many_updates: 409,
+};
+
+export const noticeKinds = {
+  'petition.updated': { topic: 'petitions', path: '/complaints/:id' },
 };

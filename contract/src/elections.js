@@ -152,5 +152,3 @@ export const calls = {
     produces: 'application/geo+json',
   },
 };
-
-export const errors = {};

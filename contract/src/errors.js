@@ -1,21 +1,18 @@
 import { features } from './features.js';
-import { fillGaps } from './text.js';
 
-/** Every error's status and English text, by code. Other languages translate by the same codes. */
+/** Every error's status and the key of its words, by code. */
 export const errors = {};
 
-for (const feature of Object.values(features)) {
-  for (const [code, [status, message]] of Object.entries(feature.errors)) {
+for (const [feature, definitions] of Object.entries(features)) {
+  for (const [code, status] of Object.entries(definitions.errors ?? {})) {
     if (errors[code]) throw new Error(`Two errors are named ${code}`);
-    errors[code] = { status, message };
+    errors[code] = { status, key: `${feature}:errors.${code}` };
   }
 }
 
-export const errorText = (code, values) => fillGaps(errors[code].message, values);
-
 const BOUNDS = {
-  too_small: { string: 'too_short', array: 'too_few', other: 'too_low' },
-  too_big: { string: 'too_long', array: 'too_many', other: 'too_high' },
+  too_small: { string: 'too_short', array: 'too_few_items', other: 'too_low' },
+  too_big: { string: 'too_long', array: 'too_many_items', other: 'too_high' },
 };
 const FORMATS = { date: 'bad_date', datetime: 'bad_time', url: 'bad_url' };
 const TYPES = { number: 'not_a_number', int: 'not_a_whole_number' };
@@ -31,9 +28,9 @@ function codeOf(issue) {
 
 /**
  * Checks a value against a schema. Gives `{ data }`, or `{ problems }` with the first problem of each field,
- * put into words by `describe(code, values)`.
+ * as `{ code, values }` or put into words by `describe(code, values)`.
  */
-export function validate(schema, value, describe = errorText) {
+export function validate(schema, value, describe = (code, values) => ({ code, values })) {
   const result = schema.safeParse(value, { reportInput: true });
   if (result.success) return { data: result.data };
   const problems = {};

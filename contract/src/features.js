@@ -24,7 +24,7 @@ import * as tasks from './tasks.js';
 import * as teams from './teams.js';
 import * as voters from './voters.js';
 
-/** Each feature exports its `calls` and the `errors` that they can answer with. */
+/** Each feature exports its `calls`, and any `errors` and `noticeKinds`. Their words are in `locales/`, under its name. */
 export const features = {
   accounts,
   admin,

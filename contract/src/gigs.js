@@ -96,15 +96,21 @@ export const calls = {
 };
 
 export const errors = {
-  own_gig: [403, 'You cannot apply for your own gig.'],
-  not_gig_poster: [403, 'Only the person who posted this gig can do that.'],
-  not_gig_worker: [403, 'A gig’s reports are for its poster and accepted workers.'],
-  gig_filled: [409, 'This gig is filled: every slot is taken.'],
-  gig_closed: [409, 'This gig is closed.'],
-  already_applied: [409, 'You have already applied for this gig.'],
-  application_decided: [409, 'This application has already been answered.'],
-  bad_fee: [422, 'Enter an amount such as 25 or 25.50.'],
-  bad_currency: [422, 'Enter the three letters of a currency, such as USD.'],
+  own_gig: 403,
+  not_gig_poster: 403,
+  not_gig_worker: 403,
+  gig_filled: 409,
+  gig_closed: 409,
+  already_applied: 409,
+  application_decided: 409,
+  bad_fee: 422,
+  bad_currency: 422,
+};
+
+export const noticeKinds = {
+  'gig.applied': { topic: 'gigs', path: '/gigs/:id' },
+  'gig.accepted': { topic: 'gigs', path: '/gigs/:id' },
+  'gig.declined': { topic: 'gigs', path: '/gigs/:id' },
 };
 
 /** Why a gig can take nobody more, if it cannot. */

@@ -170,8 +170,13 @@ export const calls = {
 };
 
 export const errors = {
-  bad_glossary: [422, 'Write each line as the term, a colon and its meaning.'],
-  bad_key_date_time: [422, 'Enter a 24-hour time such as 09:00 or 17:30.'],
-  checked_in_future: [422, 'Choose today or an earlier day.'],
-  too_many_key_dates: [422, `An election can have at most ${MOST_KEY_DATES} key dates.`],
+  bad_glossary: 422,
+  bad_key_date_time: 422,
+  checked_in_future: 422,
+  too_many_key_dates: 422,
+};
+
+export const noticeKinds = {
+  // Set by the phone itself, so it never reaches the feed.
+  'keyDate.due': { topic: 'dates', path: '/vote/dates?electionId=:electionId' },
 };

@@ -19,5 +19,3 @@ export const calls = {
     }),
   },
 };
-
-export const errors = {};

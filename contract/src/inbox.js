@@ -13,7 +13,7 @@ import {
   text,
   time,
 } from './fields.js';
-import { ACTIONS, ACTIONS_NEEDING_TEXT, MOST_ENTRIES } from './inbox-rules.js';
+import { ACTIONS, ACTIONS_NEEDING_TEXT } from './inbox-rules.js';
 import { LIMITS } from './limits.js';
 
 export const INBOX_SORTS = ['waiting', 'supported', 'newest'];
@@ -221,23 +221,22 @@ export const calls = {
 };
 
 export const errors = {
-  no_inbox: [403, 'The inbox is for verified candidates who are linked to a constituency, and their aides.'],
-  not_a_representative: [403, 'Only a verified candidate linked to this constituency can act on it.'],
-  not_yours_to_resolve: [403, 'Until it is a petition, only the office-holder or its author can resolve it.'],
-  petitions_only: [409, 'This is only possible once it has 50 supports.'],
-  already_acknowledged: [409, 'You have already taken this up.'],
-  closing_was_reopened: [409, 'The author reopened your closing, so someone else must close it now.'],
-  rival_at_work: [
-    409,
-    'Another candidate has someone working on this. That holds it open for up to 14 days.',
-  ],
-  already_a_duplicate: [409, 'This is already marked as a duplicate.'],
-  too_many_responses: [409, `A candidate can post at most ${MOST_ENTRIES} times on one item.`],
-  some_items_refused: [
-    409,
-    '{{refused}} of {{total}} did not allow that. The others were changed. {{reason}}',
-  ],
-  too_many_notes: [409, 'An item takes at most {{maximum}} notes and drafts. Delete an old one first.'],
-  too_many_saved_replies: [409, 'You can save at most {{maximum}} replies. Delete one first.'],
-  bad_original: [422, 'Choose another complaint of the same constituency that is not a duplicate itself.'],
+  no_inbox: 403,
+  not_a_representative: 403,
+  not_yours_to_resolve: 403,
+  petitions_only: 409,
+  already_acknowledged: 409,
+  closing_was_reopened: 409,
+  rival_at_work: 409,
+  already_a_duplicate: 409,
+  too_many_responses: 409,
+  some_items_refused: 409,
+  too_many_notes: 409,
+  too_many_saved_replies: 409,
+  bad_original: 422,
+};
+
+export const noticeKinds = {
+  'petition.filed': { topic: 'petitions', path: '/complaints/:id' },
+  'petition.handled': { topic: 'petitions', path: '/complaints/:id' },
 };

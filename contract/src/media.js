@@ -21,10 +21,10 @@ export const calls = {
 };
 
 export const errors = {
-  upload_quota: [413, 'You have reached the limit of {{limit}} MB of uploads in 30 days.'],
-  unsupported_photo: [422, 'Use a JPEG, PNG or WebP photo.'],
-  unsupported_proof: [422, 'Use a JPEG, PNG or WebP photo, or a PDF.'],
-  too_many_pixels: [422, 'That photo is too large. The limit is 100 megapixels.'],
-  unknown_media: [422, 'That file is not one that you uploaded for this. Upload it again.'],
-  too_many_photos: [422, 'An item takes at most {{maximum}} photos.'],
+  upload_quota: 413,
+  unsupported_photo: 422,
+  unsupported_proof: 422,
+  too_many_pixels: 422,
+  unknown_media: 422,
+  too_many_photos: 422,
 };

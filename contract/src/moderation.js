@@ -127,9 +127,13 @@ export const calls = {
 };
 
 export const errors = {
-  cannot_block_yourself: [409, 'This is your own, so there is nobody to block.'],
-  no_account_behind_it: [409, 'No account stands behind this.'],
-  content_is_hidden: [409, 'This is hidden already.'],
-  content_is_not_hidden: [409, 'This is not hidden.'],
-  cannot_suspend_admin: [409, 'An administrator cannot be suspended. Take away the role first.'],
+  cannot_block_yourself: 409,
+  no_account_behind_it: 409,
+  content_is_hidden: 409,
+  content_is_not_hidden: 409,
+  cannot_suspend_admin: 409,
+};
+
+export const noticeKinds = {
+  'content.moderated': { topic: 'account', path: '/moderation' },
 };

@@ -73,5 +73,5 @@ export const calls = {
 };
 
 export const errors = {
-  feed_listed: [409, 'That feed is already listed.'],
+  feed_listed: 409,
 };

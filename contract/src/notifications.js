@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { done, id, pageInput, pageOf, time } from './fields.js';
 import { LIMITS } from './limits.js';
-import { TOPICS } from './notice-kinds.js';
+import { TOPICS } from './notice-topics.js';
 
 export const MOST_UNREAD_COUNTED = 100;
 
@@ -72,5 +72,5 @@ export const calls = {
 };
 
 export const errors = {
-  bad_push_token: [422, 'Give an Expo push token, such as ExponentPushToken[…].'],
+  bad_push_token: 422,
 };

@@ -193,21 +193,15 @@ export const calls = {
 };
 
 export const errors = {
-  unknown_time_zone: [422, 'Enter a time zone such as Africa/Lagos or Asia/Karachi.'],
-  unknown_election: [422, 'Choose another election from the list.'],
-  correction_needs_reason: [
-    422,
-    'This changes published figures. Give the reason, which the public will see.',
-  ],
-  impossible_figures: [422, '{{problems}}'],
-  constituency_code_taken: [409, 'Another constituency of this election has that code.'],
-  station_code_taken: [409, 'Another station of this constituency has that code.'],
-  area_in_use: [
-    409,
-    'People, complaints or lists are attached to {{name}}. Rename it, or link or redraw its election first.',
-  ],
-  ballot_changed: [409, 'This ballot was changed by someone else. Open it again.'],
-  no_new_areas: [409, 'Add this election’s constituencies first, so that people have somewhere to move to.'],
-  areas_already_shared: [409, 'These elections share their areas already.'],
-  area_codes_clash: [409, 'Both elections use the code {{code}}, for different constituencies.'],
+  unknown_time_zone: 422,
+  unknown_election: 422,
+  correction_needs_reason: 422,
+  impossible_figures: 422,
+  constituency_code_taken: 409,
+  station_code_taken: 409,
+  area_in_use: 409,
+  ballot_changed: 409,
+  no_new_areas: 409,
+  areas_already_shared: 409,
+  area_codes_clash: 409,
 };

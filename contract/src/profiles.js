@@ -209,10 +209,10 @@ export const calls = {
 };
 
 export const errors = {
-  own_words: [409, 'These are their own words. Hide the profile if it breaks the terms.'],
-  on_a_ballot: [409, 'It is on a ballot, so it stays. Change the ballot first.'],
-  profile_has_account: [409, 'This profile belongs to an account. Hide it if it breaks the terms.'],
-  years_reversed: [422, 'The last year cannot be before the first.'],
-  bad_colour: [422, 'Enter a colour such as #1d70b8.'],
-  unknown_party: [422, 'Choose a party from the list.'],
+  own_words: 409,
+  on_a_ballot: 409,
+  profile_has_account: 409,
+  years_reversed: 422,
+  bad_colour: 422,
+  unknown_party: 422,
 };

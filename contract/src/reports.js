@@ -210,14 +210,21 @@ export const calls = {
 };
 
 export const errors = {
-  not_report_sender: [403, 'Only the person who sent this report can add to it.'],
-  own_emergency: [403, 'Someone above you has to take your emergency.'],
-  nobody_above: [409, 'There is nobody above you to send this to.'],
-  already_escalated: [409, 'You have already escalated this report.'],
-  already_taken: [409, 'Someone is already handling this emergency.'],
-  not_an_emergency: [409, 'This report is not an emergency.'],
-  already_located: [409, 'This report already has a position.'],
-  too_many_comments: [409, 'A report takes at most {{maximum}} comments.'],
-  team_or_gig: [422, 'Choose one team or one gig to report to.'],
-  gig_emergency: [422, 'A gig takes status and situation reports, not emergencies.'],
+  not_report_sender: 403,
+  own_emergency: 403,
+  nobody_above: 409,
+  already_escalated: 409,
+  already_taken: 409,
+  not_an_emergency: 409,
+  already_located: 409,
+  too_many_comments: 409,
+  team_or_gig: 422,
+  gig_emergency: 422,
+};
+
+export const noticeKinds = {
+  'report.created': { topic: 'reports', path: '/reports/:id' },
+  'report.escalated': { topic: 'reports', path: '/reports/:id' },
+  'report.commented': { topic: 'reports', path: '/reports/:id' },
+  'report.taken': { topic: 'reports', path: '/reports/:id' },
 };

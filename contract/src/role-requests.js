@@ -81,8 +81,12 @@ export const calls = {
 };
 
 export const errors = {
-  role_request_waiting: [409, 'Your earlier request for this role is still waiting for an administrator.'],
-  role_already_held: [409, 'You already have this role.'],
-  role_request_decided: [409, 'This request has already been decided.'],
-  profile_already_claimed: [409, 'That profile already belongs to an account.'],
+  role_request_waiting: 409,
+  role_already_held: 409,
+  role_request_decided: 409,
+  profile_already_claimed: 409,
+};
+
+export const noticeKinds = {
+  'role.decided': { topic: 'account', path: '/role-request' },
 };

@@ -20,5 +20,3 @@ export const calls = {
     }),
   },
 };
-
-export const errors = {};

@@ -181,16 +181,20 @@ export const calls = {
 };
 
 export const errors = {
-  survey_not_for_you: [403, 'This survey is meant for other people.'],
-  survey_not_open: [409, 'This survey has not opened yet.'],
-  survey_closed: [409, 'This survey has closed.'],
-  survey_answered: [409, 'You have already answered this survey.'],
-  survey_frozen: [409, 'A published survey cannot be changed.'],
-  closing_time_passed: [422, 'Choose a closing time that is still to come.'],
-  closes_before_opening: [422, 'The survey must close after it opens.'],
-  ages_reversed: [422, 'The oldest age cannot be below the youngest.'],
-  two_options_needed: [422, 'Give at least two options.'],
-  option_repeated: [422, 'Each option can appear only once.'],
-  question_id_repeated: [422, 'Each question needs its own id.'],
-  unknown_question: [422, 'This survey has no such question.'],
+  survey_not_for_you: 403,
+  survey_not_open: 409,
+  survey_closed: 409,
+  survey_answered: 409,
+  survey_frozen: 409,
+  closing_time_passed: 422,
+  closes_before_opening: 422,
+  ages_reversed: 422,
+  two_options_needed: 422,
+  option_repeated: 422,
+  question_id_repeated: 422,
+  unknown_question: 422,
+};
+
+export const noticeKinds = {
+  'survey.published': { topic: 'surveys', path: '/surveys/:id' },
 };

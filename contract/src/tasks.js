@@ -153,16 +153,23 @@ export const calls = {
 };
 
 export const errors = {
-  task_out_of_reach: [403, 'This task is not with you or your branch.'],
-  assignee_only: [403, 'Only the person who has this task can move it.'],
-  assigner_only: [403, 'Only whoever assigned this task, or a lead above it, can change it.'],
-  bad_task_move: [409, 'This task cannot go there from where it stands now.'],
-  task_not_done: [409, 'Only a finished task can be reopened.'],
-  task_is_done: [409, 'Reopen this task before you reassign it.'],
-  task_is_linked: [409, 'A task that answers a complaint cannot be deleted.'],
-  audience_needed: [422, 'Choose who gets this task.'],
-  audience_empty: [422, 'Nobody in your branch matches that.'],
-  audience_too_large: [422, 'A task goes to at most 10,000 people at once. Choose a branch or an area.'],
-  due_day_passed: [422, 'Choose today or a later day.'],
-  unknown_due_zone: [422, 'Give a time zone such as Africa/Lagos.'],
+  task_out_of_reach: 403,
+  assignee_only: 403,
+  assigner_only: 403,
+  bad_task_move: 409,
+  task_not_done: 409,
+  task_is_done: 409,
+  task_is_linked: 409,
+  audience_needed: 422,
+  audience_empty: 422,
+  audience_too_large: 422,
+  due_day_passed: 422,
+  unknown_due_zone: 422,
+};
+
+export const noticeKinds = {
+  'task.assigned': { topic: 'tasks', path: '/tasks/:id' },
+  'task.updated': { topic: 'tasks', path: '/tasks/:id' },
+  'task.commented': { topic: 'tasks', path: '/tasks/:id' },
+  'task.overdue': { topic: 'tasks', path: '/tasks/:id' },
 };

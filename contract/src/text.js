@@ -22,8 +22,3 @@ export function fold(text) {
     .replace(/\s+/g, ' ')
     .trim();
 }
-
-/** Fills `{{name}}` gaps, in the syntax that the app's translations use. */
-export function fillGaps(template, values = {}) {
-  return template.replace(/\{\{(\w+)\}\}/g, (gap, name) => values[name] ?? gap);
-}

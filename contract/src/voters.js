@@ -77,7 +77,7 @@ export const calls = {
 };
 
 export const errors = {
-  no_voter_list: [403, 'Voter lists open to candidates, and to the team members whom they choose.'],
-  serial_taken: [409, 'The list already has this serial number in that constituency.'],
-  voter_rows_rejected: [422, 'Some rows were not imported. The others were.'],
+  no_voter_list: 403,
+  serial_taken: 409,
+  voter_rows_rejected: 422,
 };

@@ -1,4 +1,3 @@
-import { errors } from '@election-platform/contract/errors';
 import { router } from 'expo-router';
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { randomUUID } from 'node:crypto';
@@ -136,5 +135,7 @@ test('a phone’s screen reader is told when a form was not sent', async () => {
   await endSession();
   await launch('/sign-in');
   await run(() => fireEvent.press(screen.getByRole('button', { name: 'Sign in' })));
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(errors.invalid_input.message);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Some answers need another look.',
+  );
 });

@@ -1,3 +1,5 @@
+import { errors } from '@election-platform/contract/errors';
+import { NOTICE_KINDS } from '@election-platform/contract/notice-kinds';
 import path from 'node:path';
 import { i18n } from '@/lib/i18n';
 import { GAP, sourcesIn, usesIn } from './support/string-uses';
@@ -10,9 +12,16 @@ const others = ['contract', 'backend'].flatMap((part) =>
   sourcesIn(path.join(__dirname, '../..', part, 'src')),
 );
 const words = new Set([...app, ...others].flatMap(({ code }) => code.match(WORD) ?? []));
-const uses = app
+const declared = [
+  ...Object.values(errors).map(({ key }) => key),
+  ...Object.entries(NOTICE_KINDS).flatMap(([kind, { feature }]) =>
+    ['default', GAP].map((event) => `${feature}:noticeKinds.${kind}.${event}`),
+  ),
+].map((key) => ({ file: 'the contract', key }));
+const uses = [...app, ...others]
   .filter(({ code }) => /\bt\(/.test(code))
   .flatMap(usesIn)
+  .concat(declared)
   .map((use) => ({
     ...use,
     pattern: new RegExp(`^${use.key.replaceAll('.', '\\.').replaceAll(GAP, '(.+)')}$`),

@@ -1,13 +1,23 @@
-import { errors, errorText, validate } from '@election-platform/contract/errors';
+import { errors, validate } from '@election-platform/contract/errors';
+import { errorText } from './words.js';
+
+const inEnglish = (problems) =>
+  Object.fromEntries(
+    Object.entries(problems).map(([field, { code, values }]) => [field, errorText(code, values)]),
+  );
 
 /** A request that the rules turn down, named by a code of the contract's catalogue. */
 export class Refusal extends Error {
-  /** `field` shows the message beside that input, `values` fills its gaps, and `extra` joins the reply. */
-  constructor(code, { field, fields, values, extra } = {}) {
+  /**
+   * `field` shows the message beside that input, `values` fills its gaps, and `extra` joins the reply.
+   * `problems` gives several fields one each, as `{ code, values }`.
+   */
+  constructor(code, { field, problems, values, extra } = {}) {
     super(errorText(code, values));
     this.code = code;
     this.status = errors[code].status;
-    this.fields = field ? { [field]: this.message } : fields;
+    this.problems = field ? { [field]: { code, values } } : problems;
+    this.fields = this.problems && inEnglish(this.problems);
     this.values = values;
     this.extra = extra;
   }
@@ -29,5 +39,5 @@ export const found = (row) => row ?? refuse('not_found');
 
 export function parseInput(schema, value) {
   const { data, problems } = validate(schema, value);
-  return problems ? refuse('invalid_input', { fields: problems }) : data;
+  return problems ? refuse('invalid_input', { problems }) : data;
 }

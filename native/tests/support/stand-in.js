@@ -1,5 +1,6 @@
 import { calls } from '@election-platform/contract/calls';
 import { errors } from '@election-platform/contract/errors';
+import i18next from 'i18next';
 import { fixtureFor } from './fixtures';
 
 /** The server, in memory: one mock function for each call, answering from fixtures. It holds no rules. */
@@ -23,7 +24,8 @@ export function resetStandIn() {
 
 /** Any error of the contract, to reject with: `standIn.supportComplaint.mockRejectedValue(refusal('not_allowed'))`. */
 export function refusal(code, { fields, retryAfter, ...body } = {}) {
-  const { status, message } = errors[code];
+  const { status, key } = errors[code];
+  const message = i18next.t(key, { lng: 'en' });
   return { status, retryAfter, body: { ...body, error: { code, message, fields } } };
 }
 

@@ -1,12 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
-import { errorText } from '@election-platform/contract/errors';
 import { LIMITS } from '@election-platform/contract/limits';
 import { refuse } from '../refusal.js';
 import { cellText } from './cells.js';
 import { csvSource } from './csv-source.js';
 import { geojsonSource } from './geojson-source.js';
+import { errorText } from '../words.js';
 
 // What spreadsheets save. Offered every code page, the detector reads one "Zoë" in a short file as Baltic.
 const ENCODINGS = [

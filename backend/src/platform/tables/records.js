@@ -1,8 +1,8 @@
-import { errorText } from '@election-platform/contract/errors';
 import { refuse } from '../refusal.js';
 import { cellText, readCell } from './cells.js';
 import { columnOf, headerKey } from './headers.js';
 import { openSource } from './open-source.js';
+import { errorText } from '../words.js';
 
 const CHUNK_ROWS = 500;
 const LONGEST_QUOTE = 40;

@@ -13,7 +13,7 @@ parentPort.on('message', async (message) => {
     parentPort.postMessage(await step(message));
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
-    const { code, fields, values } = error;
-    parentPort.postMessage({ refusal: { code, fields, values } });
+    const { code, problems, values } = error;
+    parentPort.postMessage({ refusal: { code, problems, values } });
   }
 });

@@ -1,5 +1,4 @@
 import { authorBlocker, isAuthor, statusAfter } from '@election-platform/contract/complaint-rules';
-import { errorText } from '@election-platform/contract/errors';
 import { actionBlocker } from '@election-platform/contract/inbox-rules';
 import { lockRow } from '../../db/rows.js';
 import { once } from '../../platform/once.js';
@@ -11,6 +10,7 @@ import { attachMedia } from '../media/attachments.js';
 import { representatives } from '../profiles/candidacies.js';
 import { createLinkedTask } from '../tasks/create.js';
 import { involvementOf } from './involvement.js';
+import { errorText } from '../../platform/words.js';
 
 // The spec's Response carries a member, so responding with one is an assignment.
 const actionOf = ({ action, assignedMemberId }) =>

@@ -4,6 +4,7 @@ import { prepared } from '../../db/prepared.js';
 import { insertRows, newId } from '../../db/rows.js';
 import { scheduleJob } from '../../platform/jobs.js';
 import { fitsInPush } from '../../platform/push.js';
+import { translator } from '../../platform/words.js';
 
 /** Expo allows 600 pushes a second. Emergencies keep a share and a job of their own, so they never queue behind others. */
 export const LANES = {
@@ -22,7 +23,7 @@ export function wakeLane(tx, lane, runAt = tx.now) {
 function messageFor(notice, lane) {
   const { kind, subjectId, detail, urgent } = notice;
   const message = {
-    body: describeNotice(notice).text,
+    body: translator()(describeNotice(notice).textKeys),
     sound: 'default',
     channelId: 'default',
     ttl: LANES[lane].lifetime / 1000,

@@ -1,4 +1,4 @@
-import { TOPICS } from '@election-platform/contract/notice-kinds';
+import { TOPICS } from '@election-platform/contract/notice-topics';
 import { insertRows, skipExisting } from '../../db/rows.js';
 
 export async function getNotificationSettings({ db }, user) {

@@ -1,4 +1,4 @@
-import { errorText, validate } from '@election-platform/contract/errors';
+import { validate } from '@election-platform/contract/errors';
 import { ageOf, answerSchema, matchesTarget } from '@election-platform/contract/survey-rules';
 import { isoTime, lockRow } from '../../db/rows.js';
 import { once } from '../../platform/once.js';
@@ -40,8 +40,8 @@ function readAnswers({ questions }, answers) {
     given.delete(question.id);
     return data ?? null;
   });
-  for (const id of given.keys()) fields[`answers.${id}`] = errorText('unknown_question');
-  return Object.keys(fields).length ? refuse('invalid_input', { fields }) : values;
+  for (const id of given.keys()) fields[`answers.${id}`] = { code: 'unknown_question' };
+  return Object.keys(fields).length ? refuse('invalid_input', { problems: fields }) : values;
 }
 
 function groupsOf(user, { target }, now) {

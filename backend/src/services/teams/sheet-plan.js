@@ -1,7 +1,7 @@
-import { errorText } from '@election-platform/contract/errors';
 import { TEAM_LIMITS } from '@election-platform/contract/teams';
 import { groupBy, newId } from '../../db/rows.js';
 import { levelOf } from './paths.js';
+import { errorText } from '../../platform/words.js';
 
 export const contactsOf = ({ phone, email }) => [phone, email].filter(Boolean);
 

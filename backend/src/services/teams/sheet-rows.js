@@ -1,9 +1,9 @@
-import { errorText } from '@election-platform/contract/errors';
 import { contact } from '@election-platform/contract/fields';
 import { TEAM_LIMITS } from '@election-platform/contract/teams';
 import { readPhone } from '../../platform/contacts.js';
 import { refuse } from '../../platform/refusal.js';
 import { readTable } from '../../platform/tables/read-table.js';
+import { errorText } from '../../platform/words.js';
 
 const CONTACT_HEADERS = ['phone or email', 'phone', 'phone number', 'mobile', 'email', 'email address'];
 const LEAD_HEADERS = ['lead', 'leads', 'leader', 'supervisor'].flatMap((lead) =>

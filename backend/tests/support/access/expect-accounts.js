@@ -18,7 +18,7 @@ const anotherArea = async ({ server }) => ({
   constituencyId: (await server.area('Union', { ownSet: true })).id,
 });
 
-export const accountCalls = {
+export const expected = {
   ...each(EVERYONE, 'health openApi getHome'),
   register: [EVERYONE, newAccount],
   login: [EVERYONE, async ({ make }) => ({ email: (await make.person()).user.email, password })],

@@ -14,7 +14,7 @@ const onNewInOffice = (fields) => async (scene) => ({
   ...inOffice(fields)(scene),
 });
 
-export const complaintCalls = {
+export const expected = {
   createComplaint: [ACTIVE, ({ make }) => ({ ...make.complaintFields(), hideName: true })],
   listComplaints: [EVERYONE, { limit: 100 }],
   getComplaint: [EVERYONE],

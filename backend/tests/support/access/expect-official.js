@@ -25,7 +25,7 @@ const guideAfter =
     return part;
   };
 
-export const officialCalls = {
+export const expected = {
   ...each(
     EVERYONE,
     'getOperator listAreas listElections getElection listConstituencies getResults getMapStart',

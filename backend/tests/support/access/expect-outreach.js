@@ -7,7 +7,7 @@ const OBSERVER = ['observer'];
 const leadsBranch = ({ cast }) => ({ targetKind: 'subtree', targetId: cast.lead.memberId });
 const candidatesList = ({ cast }) => ({ ownerId: cast.candidate.id });
 
-export const outreachCalls = {
+export const expected = {
   ...each(SIGNED_IN, 'listAlertTargets listSentAlerts listEligibleSurveys getSurvey listGigs getGig'),
   previewAlert: [ABOVE_WORKER, leadsBranch],
   sendAlert: [ABOVE_WORKER, (scene) => ({ ...leadsBranch(scene), text: 'Meet at noon' })],

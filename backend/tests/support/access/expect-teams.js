@@ -16,7 +16,7 @@ const SINCE = { since: '2020-01-01T00:00:00Z' };
 const invitation = async ({ make }) => ({ code: (await make.seat()).code });
 const spareTeam = async (_scene, me) => ({ teamId: (await me.createTeam({ name: 'Spare' })).id });
 
-export const teamCalls = {
+export const expected = {
   ...each(SIGNED_IN, 'listTeams listTasks listEmergencies'),
   // Every member may ask, and gets their own branch: the secrets check that it is no more.
   ...each(TEAM, 'getTeam listMembers listTeamAreas listTeamTasks exportTasks listTeamReports exportReports'),

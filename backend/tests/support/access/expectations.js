@@ -1,28 +1,29 @@
+import { readdirSync } from 'node:fs';
 import { calls } from '@election-platform/contract/calls';
-import { accountCalls } from './expect-accounts.js';
-import { complaintCalls } from './expect-complaints.js';
-import { officialCalls } from './expect-official.js';
-import { outreachCalls } from './expect-outreach.js';
-import { teamCalls } from './expect-teams.js';
+
+const files = readdirSync(import.meta.dirname).filter((name) => name.startsWith('expect-'));
+
+/** Each `expect-*.js` exports `expected`, and may export `addToScene(scene)`, which makes records and gives their ids. */
+export const expectationFiles = await Promise.all(files.sort().map((name) => import(`./${name}`)));
 
 /**
  * Who may make each call, as `[readers, input?, options?]`. Everyone else must be refused.
  *
  * - `input` is valid input, or `(scene, me)` that gives it and makes any record that the call uses up. A path
- *   parameter that it leaves out names the scene's standing record.
+ *   parameter that it leaves out names the scene's own record.
  * - `options.refusal` is a rule's status, where a rule keeps the others out. Where they get an empty
  *   success, `options.isIntact(scene, input)` says that the record is still there.
  * - `options.endsSession` and `options.last` are for calls that the cast would not survive.
  */
-const written = { ...accountCalls, ...officialCalls, ...complaintCalls, ...teamCalls, ...outreachCalls };
+const written = Object.assign({}, ...expectationFiles.map(({ expected }) => expected));
 
 export const withoutExpectation = Object.keys(calls).filter((name) => !written[name]);
 
 function expectationOf([name, [readers, input = {}, options]]) {
   const call = calls[name];
   async function inputFor(scene, reader) {
-    const standing = Object.fromEntries(call.params.map((param) => [param, scene.ids[param]]));
-    return { ...standing, ...(typeof input === 'function' ? await input(scene, scene.cast[reader]) : input) };
+    const params = Object.fromEntries(call.params.map((param) => [param, scene.ids[param]]));
+    return { ...params, ...(typeof input === 'function' ? await input(scene, scene.cast[reader]) : input) };
   }
   const clientFor = (scene, reader) =>
     options?.endsSession && reader !== 'visitor'

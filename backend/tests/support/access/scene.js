@@ -3,6 +3,7 @@ import { FEEDS_ON_LOOPBACK, rssOf, startFeedSite } from '../feed-site.js';
 import { boundariesFile, newElection, square } from '../imports.js';
 import { startTestServer } from '../server.js';
 import { assembleCast } from './cast.js';
+import { expectationFiles } from './expectations.js';
 import { ELECTION, GUIDE_PART, KEY_DATE, makersFor, mediaIdOf, REASON, upload } from './makers.js';
 
 // These tests make thousands of calls a minute from one account. The rates have tests of their own.
@@ -106,6 +107,7 @@ export async function startScene({ env, typed = (text) => text, prepare } = {}) 
   await prepare?.(scene);
   scene.make = makersFor(scene);
   scene.ids = { ...official, ...(await addRecords(scene)) };
+  for (const { addToScene } of expectationFiles) Object.assign(scene.ids, await addToScene?.(scene));
   await candidate.removeMember({ teamId: scene.team.teamId, memberId: exMember.memberId });
   await admin.suspendAccount({ userId: suspended.id, ...REASON });
 

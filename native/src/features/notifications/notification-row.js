@@ -8,7 +8,7 @@ import { TOPIC_ICONS } from './topic-icons';
 
 export function NotificationRow({ notice }) {
   const { t } = useTranslation('notifications');
-  const { topic, path, text, textKey } = describeNotice(notice);
+  const { topic, path, textKeys } = describeNotice(notice);
   const isAlert = notice.kind === 'alert.sent';
   const calmTone = notice.read ? 'positive' : 'accent';
   return (
@@ -17,7 +17,7 @@ export function NotificationRow({ notice }) {
       onPress={() => notice.read || markRead(notice)}
       icon={notice.urgent ? 'alert-triangle' : TOPIC_ICONS[topic]}
       tone={notice.urgent ? 'danger' : calmTone}
-      title={(isAlert && notice.from) || t(`kinds.${textKey}`, { defaultValue: text })}
+      title={(isAlert && notice.from) || t(textKeys)}
       detail={isAlert ? notice.title : [notice.from, notice.title].filter(Boolean).join(': ')}
       meta={formatAge(notice.createdAt)}
       unread={!notice.read}

@@ -1,4 +1,4 @@
-import { TOPICS } from '@election-platform/contract/notice-kinds';
+import { TOPICS } from '@election-platform/contract/notice-topics';
 import { useTranslation } from 'react-i18next';
 import { Button, Callout, MenuGroup, QueryState, Row, Screen, Section, Text, Toggle } from '@/components';
 import { showFailure } from '@/components/show-failure';

@@ -1,8 +1,8 @@
+import { en } from '@election-platform/contract/locales/en';
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { Platform } from 'react-native';
-import { en } from './en';
 
 const resources = { en };
 

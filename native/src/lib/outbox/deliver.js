@@ -18,7 +18,7 @@ const refreshBriefly = () => within(REFRESH_PATIENCE, refreshAll());
 /** Whether the same request may succeed later with nothing changed. */
 export const willPass = (error) => !(error instanceof ApiError) || error.temporary || error.status === 401;
 
-export const reasonOf = ({ code, message, fields }) => ({ code, message, fields });
+export const reasonOf = ({ code, message, fields, values }) => ({ code, message, fields, values });
 
 // Phones are shared: the user may have changed since the item was picked up.
 function sendAsOwner(item, name, input) {

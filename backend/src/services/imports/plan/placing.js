@@ -1,9 +1,9 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
-import { errorText } from '@election-platform/contract/errors';
 import { refuse } from '../../../platform/refusal.js';
 import { latestBoundaries } from '../../official-data/workspace.js';
 import { extentOf, holds, positionProblem, SWAPPED } from './geometry.js';
 import { constituencyLookup } from './lookup.js';
+import { errorText } from '../../../platform/words.js';
 
 function positionOf({ values: { lat = null, lng = null }, geometry, problems }, extent) {
   const point = geometry?.type === 'MultiPoint' ? geometry.coordinates?.[0] : geometry?.coordinates;

@@ -1,0 +1,12 @@
+/** What a person can switch pushes off for. */
+export const TOPICS = [
+  'petitions',
+  'tasks',
+  'reports',
+  'team',
+  'alerts',
+  'dates',
+  'surveys',
+  'gigs',
+  'account',
+];
