@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { checkKeys, withKeysOff } from './sqlite-keys.js';
 
 const ROWS_PER_CHUNK = 500;
 
@@ -45,12 +46,5 @@ export async function withReferencesDeferred({ direct, engine }, work) {
     return sql`analyze`.execute(direct);
   }
   // SQLite's own deferral searches the referring tables for every row that it is given.
-  await sql`pragma foreign_keys = off`.execute(direct);
-  await direct.transaction().execute(async (tx) => {
-    await work(tx);
-    const { rows } = await sql`pragma foreign_key_check`.execute(tx);
-    if (rows.length)
-      throw new Error(`A row of ${rows[0].table} refers to a missing row of ${rows[0].parent}`);
-  });
-  return sql`pragma foreign_keys = on`.execute(direct);
+  return withKeysOff(direct, () => direct.transaction().execute((tx) => work(tx).then(() => checkKeys(tx))));
 }

@@ -30,7 +30,7 @@ export async function openDatabase(parts) {
   const { clock, events } = parts;
   const { transact, broadcast, ...engine } = await openEngine(parts);
   try {
-    await migrate(engine.direct, engine.engine, parts.migrations);
+    await migrate(engine, parts.migrations);
   } catch (error) {
     await engine.close();
     throw error;

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { alterInPlace, rebuild } from './reshape.js';
 
 // Column kinds. Every column is NOT NULL unless wrapped in `nullable`.
 export const text = { type: 'text' };
@@ -30,13 +31,15 @@ function describeColumn(builder, column) {
     .modifyEnd(sql`deferrable`);
 }
 
-/** What a migration's `up` receives. `db` is there for anything that `table` and `index` cannot say. */
+const indexName = (table, columns) => `${table}_${columns.join('_')}`;
+
+/** What a migration's `up` receives. `db` is there for anything that the rest cannot say. */
 export function schemaFor(db, engine) {
   // Text sorts by its bytes on both engines, so that prefix ranges and pages agree.
   const typeOf = ({ type }) => (type === 'text' && engine === 'postgres' ? sql`text collate "C"` : type);
 
   /** `where` makes a partial index, as SQL with quoted column names. */
-  async function index(table, columns, { unique, where, name = `${table}_${columns.join('_')}` } = {}) {
+  async function index(table, columns, { unique, where, name = indexName(table, columns) } = {}) {
     let builder = db.schema.createIndex(name).on(table).columns(columns);
     if (unique) builder = builder.unique();
     if (where) builder = builder.where(sql.raw(where));
@@ -56,5 +59,23 @@ export function schemaFor(db, engine) {
     for (const fields of indexes) await index(name, fields);
   }
 
-  return { db, engine, table, index };
+  /** Unique keys are indexes too, so one is changed by dropping it and making another. */
+  const dropIndex = (table, columns, { name = indexName(table, columns) } = {}) =>
+    db.schema.dropIndex(name).execute();
+
+  /** Each must be nullable or have a default. Fill it, then tighten it with `changeColumns`. */
+  async function addColumns(name, columns) {
+    for (const [columnName, column] of Object.entries(columns)) {
+      await db.schema
+        .alterTable(name)
+        .addColumn(columnName, typeOf(column), (added) => describeColumn(added, column))
+        .execute();
+    }
+  }
+
+  /** Gives existing columns the nullability, default and reference of these kinds, and the table a new `primaryKey`. */
+  const changeColumns = (name, columns, { primaryKey } = {}) =>
+    (engine === 'sqlite' ? rebuild : alterInPlace)({ db, table }, name, columns, primaryKey);
+
+  return { db, engine, table, index, dropIndex, addColumns, changeColumns };
 }
