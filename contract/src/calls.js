@@ -10,7 +10,11 @@ import { features } from './features.js';
  * - `input`: the query of a GET, or the body of anything else, without the path's parameters.
  * - `output`: the JSON reply. A call that sends a file gives its content type as `produces` instead.
  * - `upload`: the byte limit of a multipart call's `file`.
- * - `cache`: the tag under which a reply that is the same for everyone is kept.
+ * - `cache`: the tag or tags under which a reply that is the same for everyone is kept, or a function
+ *   `(input, reply)` that gives them. Invalidating any one of them drops the reply.
+ * - `refreshes`: the features and calls whose replies a write can change, where `changes.js` does not fit it.
+ * - `priority`: what an overloaded server answers first: `emergency`, `field` (field work), `normal` (the default)
+ *   or `low`. A function gives it from the body, which has not been validated yet.
  * - `rate`: the name of the rate that a write counts against, or a function of the input that gives it.
  * - `whileSuspended`: a write that a suspended account may still make.
  */
@@ -24,6 +28,10 @@ for (const [feature, definitions] of Object.entries(features)) {
     calls[name] = { access: 'user', input: z.object({}), ...call, name, feature, method, path, params };
   }
 }
+
+/** The value of a call's field that may be a function. */
+export const settingOf = (setting, ...values) =>
+  typeof setting === 'function' ? setting(...values) : setting;
 
 /** Splits a call's one flat argument into the path, with its parameters filled in, and the rest. */
 export function fillPath(call, values = {}) {

@@ -1,5 +1,5 @@
 import express from 'express';
-import { accessBlocker, calls } from '@election-platform/contract/calls';
+import { accessBlocker, calls, settingOf } from '@election-platform/contract/calls';
 import { id } from '@election-platform/contract/fields';
 import { parseInput, refuse, refuseIf } from '../platform/refusal.js';
 import { bearerToken, userOfToken } from '../services/accounts/sessions.js';
@@ -20,8 +20,7 @@ function readParams(call, req) {
 
 function spendRate({ rates }, call, user, input, req) {
   if (call.access === 'public') return rates.spend('address', req.ip);
-  const rate = typeof call.rate === 'function' ? call.rate(input) : call.rate;
-  return rates.spend(rate ?? 'write', user.id);
+  return rates.spend(settingOf(call.rate, input) ?? 'write', user.id);
 }
 
 async function callerOf(ctx, call, req) {
@@ -43,21 +42,24 @@ function answer(ctx, call) {
       if (call.method !== 'GET') await spendRate(ctx, call, user, input, req);
       const reply = (await handlers[call.name](ctx, user, input, req)) ?? { ok: true };
       ctx.checkReply?.(call, reply);
-      return reply;
+      return { input, reply };
     } finally {
       await discard?.();
     }
   }
 
   if (call.cache) {
-    const options = { tag: call.cache, size: (reply) => 500 + reply.body.length * 2 };
+    const options = { tag: (frozen) => frozen.tags, size: (frozen) => 500 + frozen.body.length * 2 };
     return async (req, res) => {
-      const load = async () => freezeReply(await run(null, req, res));
+      async function load() {
+        const { input, reply } = await run(null, req, res);
+        return { ...freezeReply(reply), tags: settingOf(call.cache, input, reply) };
+      }
       await sendFrozen(req, res, await ctx.cache.get(req.originalUrl, options, load));
     };
   }
   return async (req, res) => {
-    const reply = await run(await callerOf(ctx, call, req), req, res);
+    const { reply } = await run(await callerOf(ctx, call, req), req, res);
     if (call.produces) await sendFile(res, call, reply);
     else sendJson(res, 200, reply);
   };

@@ -1,10 +1,15 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { WebSocketServer } from 'ws';
 import * as z from 'zod';
 import { id } from '@election-platform/contract/fields';
+import { gatherEvents } from '../platform/live.js';
 import { bearerToken, userOfToken } from '../services/accounts/sessions.js';
 
 const HEARTBEAT_MS = 30_000;
 const MOST_WATCHED = 20;
+const SENDS_PER_TURN = 200;
+// Watchers are asked to spread their refetches, so that a crowd of any size makes 250 a second.
+const SPREAD_MS_EACH = 4;
 const SIGNED_OUT = 4401;
 const TRY_LATER = 1013;
 const GOING_AWAY = 1001;
@@ -79,6 +84,14 @@ export function attachSockets(ctx, server) {
   ctx.events.on('live', ({ keys, event }) => {
     const text = JSON.stringify(event);
     for (const key of keys) listeners.get(key)?.forEach((socket) => socket.send(text));
+  });
+  gatherEvents(ctx.events, async (event) => {
+    const watchers = [...(listeners.get(`watch:${event.subjectId}`) ?? [])];
+    const text = JSON.stringify({ ...event, spreadMs: watchers.length * SPREAD_MS_EACH });
+    for (const [index, socket] of watchers.entries()) {
+      if (index && index % SENDS_PER_TURN === 0) await nextTurn();
+      socket.send(text);
+    }
   });
   // A user's cache tag is their id, so a sign-out anywhere arrives here.
   ctx.events.on('invalidate', (tag) => listeners.get(tag)?.forEach(userOf));

@@ -25,14 +25,15 @@ export function createCache({ events, clock }) {
   events.on('invalidate', (tag) => (changedAt.size < MOST_TAGS ? changedAt.set(tag, ++tick) : reset()));
 
   // An entry is stamped before its load starts, so a write that lands during the load still outdates it.
+  const isCurrent = ({ stamp, expiresAt }) => stamp >= resetAt && clock.now() < expiresAt;
   const isFresh = (entry) =>
-    entry.stamp >= resetAt && entry.stamp >= (changedAt.get(entry.tag) ?? 0) && clock.now() < entry.expiresAt;
+    isCurrent(entry) && entry.tags?.every((tag) => entry.stamp >= (changedAt.get(tag) ?? 0));
 
   async function fill(key, entry, load, { tag, size }) {
     try {
       const value = await load();
       if (value === undefined) return value;
-      entry.tag ??= tag(value);
+      entry.tags = [typeof tag === 'function' ? tag(value) : tag].flat();
       entries.set(key, { ...entry, value }, { size: key.length + (size?.(value) ?? 1000) });
       return value;
     } finally {
@@ -40,23 +41,31 @@ export function createCache({ events, clock }) {
     }
   }
 
+  function get(key, options, load, askedAt) {
+    const kept = entries.get(key);
+    if (kept && isFresh(kept)) return kept.value;
+
+    // One load of a key at a time, however fast writes outdate it. Whoever asked after such a write shares the next.
+    const shared = loading.get(key);
+    if (shared && isCurrent(shared.entry)) {
+      if (shared.entry.stamp >= askedAt) return shared.promise;
+      const settled = () => (isFresh(shared.entry) ? shared.promise : get(key, options, load, askedAt));
+      return shared.promise.then(settled, settled);
+    }
+
+    const { lifetime = MINUTE } = options;
+    const entry = { stamp: tick, expiresAt: (Math.floor(clock.now() / lifetime) + 1) * lifetime };
+    const promise = Promise.resolve().then(() => fill(key, entry, load, options));
+    loading.set(key, { entry, promise });
+    return promise;
+  }
+
   return {
     /**
-     * The value kept under `key`, or else `load()`'s. `tag` is a text, or a function of the value. An entry ends
-     * at a whole multiple of `lifetime`, so by default nothing outlives the minute in which a day turns.
+     * The value kept under `key`, or else `load()`'s. `tag` is a text, a list of them, or a function of the value that
+     * gives either. An entry ends at a whole multiple of `lifetime`, so by default nothing outlives the minute in
+     * which a day turns.
      */
-    get(key, options, load) {
-      const kept = entries.get(key);
-      if (kept && isFresh(kept)) return kept.value;
-      const shared = loading.get(key);
-      if (shared?.entry.tag && isFresh(shared.entry)) return shared.promise;
-
-      const { tag, lifetime = MINUTE } = options;
-      const expiresAt = (Math.floor(clock.now() / lifetime) + 1) * lifetime;
-      const entry = { stamp: tick, expiresAt, tag: typeof tag === 'string' ? tag : undefined };
-      const promise = Promise.resolve().then(() => fill(key, entry, load, options));
-      loading.set(key, { entry, promise });
-      return promise;
-    },
+    get: (key, options, load) => get(key, options, load, tick),
   };
 }

@@ -1,6 +1,6 @@
-import { preparedRow } from '../db/prepared.js';
-import { newId, skipExisting } from '../db/rows.js';
-import { refuse } from './refusal.js';
+import { prepared, preparedRow } from '../db/prepared.js';
+import { insertRows, newId, skipExisting } from '../db/rows.js';
+import { Refusal, refuse } from './refusal.js';
 
 const claim = preparedRow((tx, receipt) =>
   skipExisting(tx.insertInto('receipts').values(receipt)).returning('kind'),
@@ -31,4 +31,34 @@ export async function once(tx, user, clientId, kind, work) {
       .execute();
   }
   return result;
+}
+
+const storedReceipts = prepared((tx, keys) =>
+  tx
+    .selectFrom('receipts')
+    .selectAll()
+    .where((eb) => eb.or(keys.map((key) => eb.and(key)))),
+);
+const keyOf = ({ userId, id }) => `${userId} ${id}`;
+
+/**
+ * `once` for a batch of `{ user, id }`, in two statements. `decide(request)` gives each new request's result or
+ * Refusal, and the batch's outcomes come back in order. The caller holds a lock that a second sender would wait for.
+ */
+export async function onceEach(tx, requests, kind, decide) {
+  const keys = requests.map(({ user, id }) => id && { userId: user.id, id });
+  const stored = keys.some(Boolean) ? await storedReceipts(tx, keys.filter(Boolean)) : [];
+  const receipts = new Map(stored.map((receipt) => [keyOf(receipt), receipt]));
+
+  const outcomes = requests.map((request, index) => {
+    const key = keys[index];
+    const first = key && receipts.get(keyOf(key));
+    if (first) return first.kind === kind ? JSON.parse(first.result) : new Refusal('id_reused');
+    const outcome = decide(request);
+    if (key && !(outcome instanceof Refusal))
+      receipts.set(keyOf(key), { ...key, kind, result: JSON.stringify(outcome) });
+    return outcome;
+  });
+  await insertRows(tx, 'receipts', [...receipts.values()].slice(stored.length));
+  return outcomes;
 }

@@ -1,4 +1,5 @@
 import { calls } from '@election-platform/contract/calls';
+import { changedByWrite } from '@election-platform/contract/changes';
 import { DAY } from '@election-platform/contract/limits';
 import { QueryClient } from '@tanstack/react-query';
 import { isOnline } from '../connection';
@@ -31,3 +32,9 @@ export const isWithdrawn = (error) => [403, 404].includes(error?.status) && !err
 
 /** Refetches what is on screen now, and everything else when it is next shown. */
 export const refreshAll = () => queryClient.invalidateQueries();
+
+/** The same, for only the replies that this write can change. */
+export function refreshAfter(name) {
+  const isChanged = changedByWrite(name);
+  return queryClient.invalidateQueries({ predicate: ({ queryKey }) => isChanged(queryKey[0]) });
+}

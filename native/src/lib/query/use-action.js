@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { api } from '../api';
 import { newId } from '../ids';
-import { refreshAll } from './client';
+import { refreshAfter, refreshAll } from './client';
 
 const takesReplayId = ({ input }) => 'id' in ((input.in ?? input).shape ?? { id: true });
 
@@ -28,7 +28,8 @@ export function useAction(name, { onProgress, refresh = true, ...options } = {})
     mutationFn: send,
     onSettled(reply, error, ...rest) {
       // A refusal often means that the screen was out of date, and a partial import refuses yet writes.
-      if (refresh && !error?.offline) refreshAll();
+      if (refresh && [403, 404].includes(error?.status)) refreshAll();
+      else if (refresh && !error?.temporary) refreshAfter(name);
       return options.onSettled?.(reply, error, ...rest);
     },
   });

@@ -2,35 +2,28 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { flush } from '../outbox/sender';
-import { queryClient } from '../query/client';
 import { useSession } from '../session';
 import { keepSocketOpen } from './connection';
+import { applyOwnEvent, applyPublicEvent, refreshSoon } from './refresh';
 
-const REFRESH_GAP = 1000;
+export { refreshSoon };
 
-const watchers = new Map();
+const watchers = new Set();
 let link = null;
 let reconsider = () => {};
-let refreshing = false;
-let refreshAgain = false;
 
-/** An event carries only ids, so the app refetches. A burst of them costs one refresh at a time. */
-export async function refreshSoon() {
-  refreshAgain = true;
-  if (refreshing) return;
-  refreshing = true;
-  while (refreshAgain) {
-    refreshAgain = false;
-    // A request already under way may have been answered before the event.
-    refreshAgain ||= queryClient.isFetching() > 0;
-    await queryClient.invalidateQueries({}, { cancelRefetch: false });
-    await new Promise((resolve) => setTimeout(resolve, REFRESH_GAP));
-  }
-  refreshing = false;
+const watchersOf = (subjectId) => [...watchers].filter((watcher) => watcher.subjectId === subjectId);
+
+function onEvent(event) {
+  if (event.spreadMs === undefined) return applyOwnEvent(event);
+  return applyPublicEvent(
+    event,
+    watchersOf(event.subjectId).flatMap(({ also }) => also),
+  );
 }
 
 function onReady(isReturn) {
-  for (const subjectId of watchers.keys()) link.send({ type: 'watch', subjectId });
+  for (const { subjectId } of watchers) link.send({ type: 'watch', subjectId });
   if (!isReturn) return;
   refreshSoon();
   flush();
@@ -48,7 +41,7 @@ export function startSocket() {
     link?.close();
     const isReturn = token === linkedToken;
     if (wanted) linkedToken = token;
-    link = wanted ? keepSocketOpen({ token, isReturn, onReady, onEvent: refreshSoon }) : null;
+    link = wanted ? keepSocketOpen({ token, isReturn, onReady, onEvent }) : null;
   };
   const stops = [useSession, onlineManager, focusManager].map((source) =>
     source.subscribe(() => reconsider()),
@@ -62,19 +55,22 @@ export function startSocket() {
   };
 }
 
-function countWatcher(subjectId, change) {
-  const count = (watchers.get(subjectId) ?? 0) + change;
-  if (count) watchers.set(subjectId, count);
-  else watchers.delete(subjectId);
-  link?.send({ type: count ? 'watch' : 'unwatch', subjectId });
-  reconsider();
-}
-
-/** Keeps the screen live while a public subject, such as a petition, changes. Works signed out too. */
-export function useLiveSubject(subjectId) {
+/**
+ * Keeps the screen live while a public subject, such as a petition, changes. Works signed out too. Its events refresh
+ * the reads whose input holds the subject's id, and any calls named in `also`.
+ */
+export function useLiveSubject(subjectId, also = []) {
+  const names = also.join();
   useEffect(() => {
     if (!subjectId) return undefined;
-    countWatcher(subjectId, 1);
-    return () => countWatcher(subjectId, -1);
-  }, [subjectId]);
+    const watcher = { subjectId, also: names.split(',') };
+    watchers.add(watcher);
+    link?.send({ type: 'watch', subjectId });
+    reconsider();
+    return () => {
+      watchers.delete(watcher);
+      if (!watchersOf(subjectId).length) link?.send({ type: 'unwatch', subjectId });
+      reconsider();
+    };
+  }, [subjectId, names]);
 }
