@@ -9,6 +9,8 @@ const RATES = {
   emergency: { limit: 60, minutes: 1 },
   address: { limit: 3000, minutes: 10 },
   export: { limit: 10, minutes: 10 },
+  complaint: { limit: 30, minutes: 60 },
+  contentReport: { limit: 60, minutes: 60 },
   wrongSecret: { limit: 10, minutes: 15 },
 };
 
