@@ -3,6 +3,7 @@ import { day, id, time } from './fields.js';
 
 export const LEVELS = ['national', 'provincial', 'local', 'union', 'bar', 'other'];
 export const SCHEDULES = ['scheduled', 'postponed', 'cancelled'];
+export const STAGES = ['provisional', 'final'];
 
 const words = z.string().nullable();
 const figure = z.number().nullable();
@@ -32,6 +33,10 @@ export const Constituency = z.object({
   spoiltBallots: figure,
   seats: figure,
   schedule: z.enum(SCHEDULES),
+  office: z.string().describe('What is elected, where an area has several races. `name` includes it'),
+  firstRaceId: id.nullable().describe("The area's first race, which holds the boundary and the stations"),
+  stage: z.enum(STAGES).nullable().describe('Null until there are figures'),
+  stationsCounted: z.int(),
 });
 
 export const Station = z.object({

@@ -27,6 +27,9 @@ export const daysUntil = ({ date, timeZone }, now) =>
 
 export const electionStatus = (election, now) => (daysUntil(election, now) < 0 ? 'past' : 'upcoming');
 
+/** The constituency that holds a race's boundary, districts and stations. */
+export const placeIdOf = (race) => race.firstRaceId ?? race.id;
+
 const seatsOf = (constituency, winnerCount) => constituency.seats ?? Math.max(1, winnerCount);
 
 /** The ballots that count towards turnout. Where voters mark several names, votes say nothing of ballots. */

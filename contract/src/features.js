@@ -17,6 +17,7 @@ import * as notifications from './notifications.js';
 import * as officialData from './official-data.js';
 import * as profiles from './profiles.js';
 import * as reports from './reports.js';
+import * as results from './results.js';
 import * as roleRequests from './role-requests.js';
 import * as shell from './shell.js';
 import * as surveys from './surveys.js';
@@ -45,6 +46,7 @@ export const features = {
   officialData,
   profiles,
   reports,
+  results,
   roleRequests,
   shell,
   surveys,

@@ -8,6 +8,8 @@ const isStorable = (value) => !/[\0\p{Surrogate}]/u.test(value);
 export const id = z.guid().toLowerCase();
 /** The client-made id that lets a write be sent again without a second effect. */
 export const replayId = id.optional();
+/** The `version` that an editor was opened with. The write is refused if the record has changed since. */
+export const formVersion = z.string().max(100).optional();
 // A zone's offset, or a reminder the day before, must not carry a time out of the four-digit years.
 export const time = z.iso
   .datetime({ offset: true })

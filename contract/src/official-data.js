@@ -24,6 +24,9 @@ function isTimeZone(timeZone) {
   }
 }
 
+/** Who may edit official data. An officer is further limited to what an administrator gave them. */
+export const EDITOR_ROLES = ['admin', 'officer'];
+
 const access = ['admin'];
 const figure = ({ min, max }) => optional(integer(min, max));
 const clockTime = optional(

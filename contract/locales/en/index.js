@@ -20,6 +20,7 @@ import officialData from './official-data.json' with { type: 'json' };
 import outbox from './outbox.json' with { type: 'json' };
 import profiles from './profiles.json' with { type: 'json' };
 import reports from './reports.json' with { type: 'json' };
+import results from './results.json' with { type: 'json' };
 import roleRequests from './role-requests.json' with { type: 'json' };
 import settings from './settings.json' with { type: 'json' };
 import stations from './stations.json' with { type: 'json' };
@@ -51,6 +52,7 @@ export const en = {
   outbox,
   profiles,
   reports,
+  results,
   roleRequests,
   settings,
   stations,

@@ -1,0 +1,1 @@
+export { getStationResults } from '../services/elections/station-results.js';

@@ -1,0 +1,3 @@
+import { EVERYONE } from './readers.js';
+
+export const expected = { getStationResults: [EVERYONE] };
