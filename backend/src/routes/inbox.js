@@ -1,6 +1,3 @@
-import { followLinkedTask } from '../services/inbox/assignments.js';
-import { onLinkedTaskChange } from '../services/tasks/history.js';
-
 export { exportInboxTrend, getInboxDashboard } from '../services/inbox/dashboard.js';
 export { exportInbox, listInbox } from '../services/inbox/list.js';
 export {
@@ -11,5 +8,3 @@ export {
 } from '../services/inbox/notes.js';
 export { addResponsePhotos, respondToPetition, respondToPetitions } from '../services/inbox/respond.js';
 export { deleteSavedReply, listSavedReplies, saveReply } from '../services/inbox/saved-replies.js';
-
-onLinkedTaskChange(followLinkedTask);

@@ -11,7 +11,7 @@ import {
 import { DAY } from '@election-platform/contract/limits';
 import { prepared, preparedRow } from '../../db/prepared.js';
 import { isoTime } from '../../db/rows.js';
-import { readerOf } from '../moderation/blocks.js';
+import { readerOf } from '../blocks/blocks.js';
 import { listedComplaints } from './lists.js';
 import { representativesOf, viewOfRecipient } from './recipients.js';
 import { findComplaint, visible } from './records.js';

@@ -4,7 +4,7 @@ import { preparedPage } from '../../platform/paging.js';
 import { refuse } from '../../platform/refusal.js';
 import { whereMatching, NEWEST_HOLDERS, newestHolders } from '../../platform/search.js';
 import { findArea } from '../areas/areas.js';
-import { readerOf, withoutBlocked } from '../moderation/blocks.js';
+import { readerOf, withoutBlocked } from '../blocks/blocks.js';
 import { planComplaintSearch, planNewestComplaintSearch } from './search.js';
 import { SHOWN_COLUMNS, viewsOfComplaints } from './views.js';
 

@@ -1,5 +1,5 @@
 import { prepared } from '../../db/prepared.js';
-import { readerOf } from '../moderation/blocks.js';
+import { readerOf } from '../blocks/blocks.js';
 import { inAreas, listedComplaints, unclosed } from './lists.js';
 import { SHOWN_COLUMNS, viewsOfComplaints } from './views.js';
 

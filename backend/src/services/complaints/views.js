@@ -2,7 +2,7 @@ import { isAuthor } from '@election-platform/contract/complaint-rules';
 import { prepared } from '../../db/prepared.js';
 import { isoTime, namesIn } from '../../db/rows.js';
 import { mediaUrlsOf } from '../media/attachments.js';
-import { readerOf, withoutBlocked } from '../moderation/blocks.js';
+import { readerOf, withoutBlocked } from '../blocks/blocks.js';
 
 /** The one place that decides who learns an author's identity. */
 const shownAuthorId = (row, user) => (row.hideName && !isAuthor(row, user) ? null : row.authorId);

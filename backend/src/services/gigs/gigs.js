@@ -2,7 +2,7 @@ import { isoTime, lockRow } from '../../db/rows.js';
 import { once } from '../../platform/once.js';
 import { pageOf } from '../../platform/paging.js';
 import { found, refuse } from '../../platform/refusal.js';
-import { withoutBlocked } from '../moderation/blocks.js';
+import { withoutBlocked } from '../blocks/blocks.js';
 import { publicName } from '../role-requests/public-name.js';
 
 function gigsSeenBy(q, user) {

@@ -5,7 +5,7 @@ import { isoTime } from '../../db/rows.js';
 import { csvFile } from '../../platform/csv-export.js';
 import { entriesBy, shownIn } from './items.js';
 import { countsOf, filtered, selectionOf } from './list.js';
-import { median } from './median.js';
+import { median } from '../../platform/median.js';
 import { openInbox } from './offices.js';
 
 const WEEKS = 12;

@@ -4,7 +4,7 @@ import { csvFile, everyItem } from '../../platform/csv-export.js';
 import { preparedPage } from '../../platform/paging.js';
 import { whereMatching } from '../../platform/search.js';
 import { planComplaintSearch } from '../complaints/search.js';
-import { readerOf, withoutBlocked } from '../moderation/blocks.js';
+import { readerOf, withoutBlocked } from '../blocks/blocks.js';
 import { isUnclosed, itemsOf, shownIn, tasksBy, viewpointOf, viewsOf, withWaitingSince } from './items.js';
 import { openInbox } from './offices.js';
 

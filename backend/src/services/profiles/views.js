@@ -1,5 +1,5 @@
 import { groupBy } from '../../db/rows.js';
-import { publicRecordOf } from '../inbox/public-record.js';
+import { publicRecordOf } from './public-record.js';
 
 function placeOf(eb) {
   const linked = eb

@@ -4,7 +4,7 @@ import { isoTime, lockRow } from '../../db/rows.js';
 import { once } from '../../platform/once.js';
 import { pageOf } from '../../platform/paging.js';
 import { refuse, refuseIf } from '../../platform/refusal.js';
-import { withoutBlocked } from '../moderation/blocks.js';
+import { withoutBlocked } from '../blocks/blocks.js';
 import { loadSurvey, ownViewOf, summaryOf, surveyRows, viewOf, withDetails } from './views.js';
 
 const UNKNOWN = 'unknown';

@@ -3,7 +3,7 @@ import { scheduleJob } from '../../platform/jobs.js';
 import { notifyMany } from '../notifications/fan-out.js';
 import { searchScope as reportScope } from '../reports/readers.js';
 import { deleteSomeReports } from '../reports/removal.js';
-import { tellListeners } from '../tasks/history.js';
+import { followLinkedTasks } from '../complaints/assignments.js';
 import { announceTo } from './announce.js';
 import { searchScope } from './seats.js';
 import { branchUserIds } from './tree.js';
@@ -39,7 +39,7 @@ export async function disband(tx, team) {
     .selectAll()
     .where('teamId', '=', team.id)
     .where('complaintId', 'is not', null);
-  await tellListeners(tx, await linked.execute(), 'deleted');
+  await followLinkedTasks(tx, await linked.execute(), 'deleted');
   await tx.updateTable('teams').set({ ownerId: null }).where('id', '=', team.id).execute();
   await tx
     .updateTable('teamMembers')

@@ -1,1 +1,1 @@
-export { DetailScreen as default } from '@/features/complaints/detail/detail-screen';
+export { DetailScreen as default } from '@/features/complaint-page/detail-screen';

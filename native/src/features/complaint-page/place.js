@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section, Text } from '@/components';
 import { GeoMap } from '@/components/map';
-import { useOutline } from '../use-outline';
+import { useOutline } from '@/features/complaints/use-outline';
 
 export function Place({ complaint: { lat, lng, constituencyId, constituencyName } }) {
   const { t } = useTranslation('complaints');

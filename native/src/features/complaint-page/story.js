@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Gallery, Icon, StatusBadge, Text } from '@/components';
 import { formatAge } from '@/lib/format';
-import { CATEGORY_ICONS } from '../categories';
-import { ComplaintStatus } from '../status-badge';
+import { CATEGORY_ICONS } from '@/features/complaints/categories';
+import { ComplaintStatus } from '@/features/complaints/status-badge';
 
 function bylineOf(t, { hideName, authorName, viewer }) {
   if (hideName) return t(viewer.isAuthor ? 'author.youHidden' : 'author.hidden');

@@ -1,10 +1,10 @@
 import { isClosed } from '@election-platform/contract/complaint-rules';
-import { tellViewers } from '../complaints/announce.js';
-import { findComplaint } from '../complaints/records.js';
+import { tellViewers } from './announce.js';
+import { findComplaint } from './records.js';
 import { notify } from '../notifications/notify.js';
 
 /** Shows a task's progress on the public timeline, and asks the candidate to resolve once it is done. */
-export async function followLinkedTask(tx, task, change) {
+async function followTask(tx, task, change) {
   const cancelled = change === 'deleted' && task.status !== 'done';
   const entry = await tx
     .updateTable('responses')
@@ -21,4 +21,12 @@ export async function followLinkedTask(tx, task, change) {
   if (change !== 'done' || isClosed(await findComplaint(tx, task.complaintId))) return;
   const notice = { kind: 'petition.handled', subjectId: task.complaintId, detail: { event: 'workDone' } };
   await notify(tx, [entry.authorId], notice);
+}
+
+/**
+ * Call inside each write that changes tasks, with their new rows. `change` is doing, blocked, todo, done, reopened,
+ * reassigned, inherited, edited or deleted.
+ */
+export async function followLinkedTasks(tx, tasks, change) {
+  for (const task of tasks.filter(({ complaintId }) => complaintId)) await followTask(tx, task, change);
 }

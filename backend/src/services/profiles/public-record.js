@@ -1,9 +1,8 @@
-import { sql } from 'kysely';
+import { CLOSED_STATUSES } from '@election-platform/contract/complaint-rules';
 import { DAY } from '@election-platform/contract/limits';
 import { groupBy } from '../../db/rows.js';
-import { entriesBy, isUnclosed } from './items.js';
-import { median } from './median.js';
-import { representatives } from '../profiles/candidacies.js';
+import { median } from '../../platform/median.js';
+import { representatives } from './candidacies.js';
 
 function recordOf(petitions) {
   const answered = petitions.filter(({ answeredAt }) => answeredAt !== null);
@@ -23,7 +22,10 @@ function recordOf(petitions) {
  */
 export async function publicRecordOf(q, profileIds) {
   if (!profileIds.length) return () => recordOf([]);
-  const firstAnswer = entriesBy(q, sql.ref('candidacies.profileId'))
+  const firstAnswer = q
+    .selectFrom('responses')
+    .whereRef('responses.complaintId', '=', 'complaints.id')
+    .whereRef('responses.profileId', '=', 'candidacies.profileId')
     .select((eb) => eb.fn.min('responses.createdAt').as('at'))
     .where('action', '!=', 'acknowledge')
     .where('responses.createdAt', '>=', sql.ref('complaints.promotedAt'));
@@ -39,7 +41,9 @@ export async function publicRecordOf(q, profileIds) {
     .where('candidacies.profileId', 'in', profileIds)
     .where('promotedAt', 'is not', null)
     .where('complaints.hiddenAt', 'is', null)
-    .where(sql`(${isUnclosed} or "closedAt" >= candidacies."createdAt")`)
+    .where((eb) =>
+      eb('status', 'not in', CLOSED_STATUSES).or('closedAt', '>=', eb.ref('candidacies.createdAt')),
+    )
     .execute();
   const byProfile = groupBy(rows, 'profileId');
   return (profileId) => recordOf(byProfile.get(profileId) ?? []);
