@@ -35,6 +35,13 @@ export const IMPORT_FIELDS = {
     closes: { kind: 'time' },
     accessibility: { max: 500 },
   },
+  districts: {
+    code: { required: true, headers: ['district code', 'polling district'] },
+    name: { max: 500, headers: ['district name', 'locality'] },
+    constituency: { headers: ['constituency code'] },
+    station: { headers: ['station code', 'polling station'] },
+    registeredVoters: count,
+  },
 };
 
 export const IMPORT_KINDS = Object.keys(IMPORT_FIELDS);

@@ -1,4 +1,5 @@
 import escapeHtml from 'escape-html';
+import { dir } from 'i18next';
 
 class Markup extends String {}
 
@@ -122,9 +123,9 @@ const STYLE = html`<style>
 </style>`;
 
 /** A whole script-free page. `head` takes further tags, such as a link preview's. */
-export function page({ title, head, body }) {
+export function page({ title, head, body, language = 'en' }) {
   return html`<!doctype html>
-    <html lang="en">
+    <html lang="${language}" dir="${dir(language)}">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />

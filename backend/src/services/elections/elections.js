@@ -13,13 +13,15 @@ async function hasStatus({ db, clock }, status) {
   const [from, to] = [dayIn('UTC', now - DAY), dayIn('UTC', now + DAY)];
   const near = await db.read
     .selectFrom('elections')
-    .select(['id', 'date', 'timeZone'])
+    .select(['id', 'date', 'timeZone', 'schedule'])
     .where((eb) => eb.between('date', from, to))
     .execute();
   const matching = near.filter((election) => electionStatus(election, now) === status);
   return (eb) =>
     eb.or([
-      status === 'past' ? eb('date', '<', from) : eb('date', '>', to),
+      status === 'past'
+        ? eb('date', '<', from).and('elections.schedule', '!=', 'postponed')
+        : eb('date', '>', to).or('elections.schedule', '=', 'postponed'),
       ...matching.map(({ id }) => eb('elections.id', '=', id)),
     ]);
 }

@@ -5,6 +5,9 @@ import { COLUMNS, replacing, SEARCHED } from '../official-data/changes.js';
 
 const ROWS_PER_WRITE = 1000;
 
+/** Too many to move in one write: each row belongs to a range of editions, and readers see the current one. */
+const EDITIONED = { stations: 'stationRows', districts: 'districtRows' };
+
 const twinOf = (table) => `staged${table[0].toUpperCase()}${table.slice(1)}`;
 
 export async function currentEdition(q) {
@@ -15,12 +18,12 @@ export async function currentEdition(q) {
   return edition ?? 0;
 }
 
-async function stageStations(tx, edition, { rows, replaced }) {
+async function stageEdition(tx, edition, { table, rows, replaced }) {
   if (replaced.length)
-    await tx.updateTable('stationRows').set({ replacedIn: edition }).where('id', 'in', replaced).execute();
+    await tx.updateTable(EDITIONED[table]).set({ replacedIn: edition }).where('id', 'in', replaced).execute();
   await insertRows(
     tx,
-    'stationRows',
+    EDITIONED[table],
     rows.map((row) => ({ ...row, addedIn: edition })),
   );
 }
@@ -44,7 +47,9 @@ async function indexNewRows(tx, table, rows) {
 /** Writes one chunk of a plan where readers do not look. */
 export async function stage(tx, edition, chunk) {
   const { table, rows } = chunk;
-  if (table === 'stations') return stageStations(tx, edition, chunk);
+  if (EDITIONED[table]) return stageEdition(tx, edition, chunk);
+  // Keys show and go with their districts.
+  if (table === 'districtKeys') return insertRows(tx, table, rows);
   if (SEARCHED[table]) await indexNewRows(tx, table, rows);
   return insertRows(tx, twinOf(table), rows);
 }
@@ -85,14 +90,14 @@ async function emptyStagingTables(tx) {
   return currentEdition(tx);
 }
 
-/** Removes what readers cannot see: an unfinished stage, and the stations that a published one replaced. */
+/** Removes what readers cannot see: an unfinished stage, and the rows that a published one replaced. */
 export async function clearStage(write) {
   const edition = await write(emptyStagingTables);
 
-  async function inSteps(condition, change) {
+  async function inSteps(table, condition, change) {
     const step = (tx) => {
       const some = tx
-        .selectFrom('stationRows')
+        .selectFrom(table)
         .select('id')
         .where(...condition)
         .limit(ROWS_PER_WRITE);
@@ -106,9 +111,11 @@ export async function clearStage(write) {
     };
     while ((await write(step)).length);
   }
-  await inSteps(['addedIn', '>', edition], (tx) => tx.deleteFrom('stationRows'));
-  await inSteps(['replacedIn', '>', edition], (tx) =>
-    tx.updateTable('stationRows').set({ replacedIn: null }),
-  );
-  await inSteps(['replacedIn', '<=', edition], (tx) => tx.deleteFrom('stationRows'));
+  for (const table of Object.values(EDITIONED)) {
+    await inSteps(table, ['addedIn', '>', edition], (tx) => tx.deleteFrom(table));
+    await inSteps(table, ['replacedIn', '>', edition], (tx) =>
+      tx.updateTable(table).set({ replacedIn: null }),
+    );
+    await inSteps(table, ['replacedIn', '<=', edition], (tx) => tx.deleteFrom(table));
+  }
 }

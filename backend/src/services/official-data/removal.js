@@ -43,6 +43,7 @@ async function removeConstituencies(tx, engine, column, value) {
     .where('constituencyId', 'in', ids)
     .execute();
   await tx.deleteFrom('stationRows').where('constituencyId', 'in', ids).execute();
+  await tx.deleteFrom('districtRows').where('constituencyId', 'in', ids).execute();
   stationsChanged(tx);
   const removed = await tx
     .deleteFrom('constituencies')

@@ -6,7 +6,7 @@ import { ElectionPicker } from '@/features/admin/election-picker';
 import { useFreshCall } from '@/features/admin/frames';
 import { StepFrame } from './frame';
 
-const ICONS = { constituencies: 'map', results: 'users', stations: 'map-pin' };
+const ICONS = { constituencies: 'map', results: 'users', stations: 'map-pin', districts: 'home' };
 
 export function FileStep({ job }) {
   const { t } = useTranslation('imports');

@@ -15,6 +15,25 @@ function positionOf({ values: { lat = null, lng = null }, geometry, problems }, 
   return { lng: x, lat: y, problem: positionProblem(x, y, extent) };
 }
 
+/** The boundaries of an election's areas: their `extent`, and the constituency at a position. */
+export async function boundaryMap(q, workspace) {
+  const boundaries = [...(await latestBoundaries(q, workspace, [...workspace.areas.keys()])).values()];
+  // Areas that this election contests come first, as another election of the set may have drawn over them.
+  const isOwn = ({ constituencyId }) => Number(workspace.constituencies.has(constituencyId));
+  boundaries.sort((a, b) => isOwn(b) - isOwn(a));
+  return {
+    extent: extentOf(boundaries),
+    constituencyAt({ lng, lat }) {
+      const found = boundaries.find(
+        (boundary) =>
+          holds(boundary, lng, lat) &&
+          booleanPointInPolygon([lng, lat], (boundary.shape ??= JSON.parse(boundary.geometry))),
+      );
+      return found && workspace.constituencyOn(found.areaId);
+    },
+  };
+}
+
 /** Gives `place(record)`: a station's `constituency`, `lat` and `lng`, or its `problems`. */
 export async function stationPlacer(q, { workspace, table, options }) {
   const boundaries = [...(await latestBoundaries(q, workspace, [...workspace.areas.keys()])).values()];

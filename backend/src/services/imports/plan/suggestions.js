@@ -36,6 +36,12 @@ const LIKELY = {
     closes: ['^clos'],
     accessibility: ['access'],
   },
+  districts: {
+    code: ['(district|precinct|block|^pd)(code|id|number|no|ref)$', '^pollingdistrict$'],
+    name: ['(district|precinct|block|area)(name|nm)$', '^(village|ward)(name)?$'],
+    station: [`${STATION}(code|id|number|no)$`, `${STATION}(name|nm)?$`],
+    registeredVoters: ['electorate|electors|registered|voters$'],
+  },
 };
 
 const ADDRESS_PART = /address|premises(name|nm)|suburb|town$|postcode/;
