@@ -28,7 +28,7 @@ export async function publicRecordOf(q, profileIds) {
     .whereRef('responses.profileId', '=', 'candidacies.profileId')
     .select((eb) => eb.fn.min('responses.createdAt').as('at'))
     .where('action', '!=', 'acknowledge')
-    .where('responses.createdAt', '>=', sql.ref('complaints.promotedAt'));
+    .whereRef('responses.createdAt', '>=', 'complaints.promotedAt');
   const rows = await representatives(q)
     .innerJoin('complaints', 'complaints.areaId', 'candidacies.areaId')
     .select([
