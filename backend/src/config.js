@@ -14,6 +14,9 @@ function trustedProxies(value) {
   return on.success ? Number(on.data) : value;
 }
 
+const country = z.string().toUpperCase().refine(isSupportedCountry);
+const listOf = (item) => z.preprocess((value) => value.split(/[\s,]+/).filter(Boolean), z.array(item));
+
 const Settings = z.object({
   PORT: integer(0, 65535).default(4000),
   HOST: z.string().default('127.0.0.1'),
@@ -25,12 +28,31 @@ const Settings = z.object({
   SQLITE_MAX_PAGES: integer(1, 2 ** 32 - 2).optional(),
   PUBLIC_URL: webUrl.optional(),
   TRUST_PROXY: z.string().transform(trustedProxies).default(0),
-  DEFAULT_COUNTRY: z.string().toUpperCase().refine(isSupportedCountry).optional(),
+  DEFAULT_COUNTRY: country.optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   PUSH: flag.default(true),
   EXPO_BASE_URL: webUrl.default('https://exp.host'),
   EXPO_ACCESS_TOKEN: z.string().optional(),
   FEED_ALLOWED_ADDRESSES: z.string().optional(),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+  MAIL_FROM: z.string().regex(/\S@\S/, 'bad_email').optional(),
+  SMS_GATEWAY_URL: webUrl.optional(),
+  SMS_COUNTRIES: listOf(country).optional(),
+  CODES_PER_DAY: integer(1, 100_000_000).default(10_000),
+  IOS_APP_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}\.[\w.-]+$/)
+    .optional(),
+  ANDROID_PACKAGE: z
+    .string()
+    .regex(/^\w+(\.\w+)+$/)
+    .optional(),
+  ANDROID_CERT_SHA256: listOf(
+    z
+      .string()
+      .toUpperCase()
+      .regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/),
+  ).optional(),
   S3_ENDPOINT: webUrl.optional(),
   S3_BUCKET: z.string().optional(),
   S3_REGION: z.string().default('us-east-1'),
@@ -49,6 +71,37 @@ function objectStoreOf(settings) {
     region: settings.S3_REGION,
     accessKeyId,
     secretAccessKey,
+  };
+}
+
+function refuseHalfOf(settings, pair) {
+  const [given, missing] = settings[pair[0]] ? pair : pair.toReversed();
+  if (settings[given] && !settings[missing]) throw new UsageError(`${given} also needs ${missing}.`);
+}
+
+function codesOf(settings) {
+  const { SMTP_URL: smtpUrl, SMS_GATEWAY_URL: smsUrl, SMS_COUNTRIES, DEFAULT_COUNTRY } = settings;
+  refuseHalfOf(settings, ['SMTP_URL', 'MAIL_FROM']);
+  const smsCountries = SMS_COUNTRIES ?? [DEFAULT_COUNTRY].filter(Boolean);
+  // Texts to any country would let a stranger run up the operator's bill on premium numbers.
+  if (smsUrl && !smsCountries.length)
+    throw new UsageError('SMS_GATEWAY_URL also needs DEFAULT_COUNTRY or SMS_COUNTRIES.');
+  return {
+    channels: [smtpUrl && 'email', smsUrl && 'phone'].filter(Boolean),
+    smtpUrl,
+    mailFrom: settings.MAIL_FROM,
+    smsUrl,
+    smsCountries,
+    perDay: settings.CODES_PER_DAY,
+  };
+}
+
+function phoneAppsOf(settings) {
+  refuseHalfOf(settings, ['ANDROID_PACKAGE', 'ANDROID_CERT_SHA256']);
+  return {
+    iosAppId: settings.IOS_APP_ID,
+    androidPackage: settings.ANDROID_PACKAGE,
+    androidFingerprints: settings.ANDROID_CERT_SHA256,
   };
 }
 
@@ -73,5 +126,7 @@ export function readConfig(env = process.env) {
     expoAccessToken: data.EXPO_ACCESS_TOKEN,
     feedAllowedAddresses: data.FEED_ALLOWED_ADDRESSES?.split(/[\s,]+/) ?? [],
     objectStore: objectStoreOf(data),
+    codes: codesOf(data),
+    phoneApps: phoneAppsOf(data),
   };
 }

@@ -38,6 +38,7 @@ export const personName = text(1, 100);
 const deviceKey = optional(id).describe(
   'A random id that the device keeps. Once it has signed in to an account, strangers’ guesses do not count against it',
 );
+export const language = z.string().regex(/^[a-z]{2,3}(-[A-Za-z0-9]{2,8}){0,2}$/);
 const grantedRole = z.enum(GRANTED_ROLES);
 
 export const User = z.object({
@@ -45,6 +46,10 @@ export const User = z.object({
   name: z.string(),
   phone: z.string().nullable(),
   email: z.string().nullable(),
+  phoneConfirmed: z.boolean(),
+  emailConfirmed: z.boolean(),
+  confirmed: z.boolean().describe('Whether either contact is confirmed'),
+  language: z.string(),
   constituencyId: id.nullable(),
   constituencyName: z.string().nullable(),
   constituencyRedrawn: z.boolean(),
@@ -119,13 +124,15 @@ export const calls = {
   getMe: { route: 'GET /me', summary: 'Read your account', output: User },
   updateMe: {
     route: 'PATCH /me',
-    summary: 'Change your name, home constituency, demographics or themes',
+    summary:
+      'Change your name, home constituency, demographics, themes, or the language of your pushes and codes',
     input: z.object({
       name: personName.optional(),
       constituencyId: optional(id),
       birthYear: optional(birthYear),
       gender: optional(z.enum(GENDERS)),
       themes: z.array(z.enum(THEMES)).max(THEMES.length).optional(),
+      language: language.optional(),
     }),
     output: User,
   },
@@ -227,3 +234,10 @@ export const errors = {
 
 /** One box takes either kind of contact. Anything with a letter or an @ is meant as an e-mail address. */
 export const contactOf = (typed = '') => (/[a-z@]/i.test(typed) ? { email: typed } : { phone: typed });
+
+/** The mailbox that a lower-cased address reaches: without its `+tag`, and at Gmail without dots. */
+export function mailboxOf(email) {
+  const [name, domain] = email.replace(/^([^@][^+@]*)\+[^@]*/, '$1').split('@');
+  const isGmail = domain === 'gmail.com' || domain === 'googlemail.com';
+  return isGmail ? `${name.replaceAll('.', '')}@gmail.com` : `${name}@${domain}`;
+}

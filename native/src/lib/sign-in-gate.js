@@ -14,3 +14,8 @@ export function useRequireUser() {
     return Boolean(user);
   };
 }
+
+/** The same for the screen that confirms a contact. */
+export function useConfirmHref() {
+  return { pathname: '/confirm', params: { next: useUnstableGlobalHref() } };
+}

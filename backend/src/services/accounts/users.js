@@ -24,6 +24,7 @@ function userOfRows(rows) {
   if (!rows.length) return undefined;
   const { id, name, phone, email, birthYear, gender, themes, recoveryCodeHash, suspendedAt, createdAt } =
     rows[0];
+  const { language, emailConfirmedAt, phoneConfirmedAt } = rows[0];
   const areaIds = distinct(rows, 'areaId').sort();
   const residences = areaIds.map((areaId) => rows.find((row) => row.areaId === areaId));
   const home = residences.find((row) => row.isHome);
@@ -35,6 +36,10 @@ function userOfRows(rows) {
     birthYear,
     gender,
     createdAt,
+    language,
+    emailConfirmed: emailConfirmedAt !== null,
+    phoneConfirmed: phoneConfirmedAt !== null,
+    confirmed: emailConfirmedAt !== null || phoneConfirmedAt !== null,
     themes: JSON.parse(themes),
     suspended: suspendedAt !== null,
     roles: ['citizen', ...distinct(rows, 'role').sort()],
@@ -48,6 +53,10 @@ function userOfRows(rows) {
     hasRecoveryCode: recoveryCodeHash !== null,
   };
 }
+
+/** `user.confirmed`, for a query that joins `users`. */
+export const hasConfirmedContact = (eb) =>
+  eb.or([eb('users.emailConfirmedAt', 'is not', null), eb('users.phoneConfirmedAt', 'is not', null)]);
 
 /** Call after changing anything that `loadUser` reads, or ending a session. */
 export function userChanged(tx, userId) {
@@ -67,6 +76,10 @@ export function viewOfUser(user) {
     themes,
     hasRecoveryCode,
     suspended,
+    language: user.language,
+    emailConfirmed: user.emailConfirmed,
+    phoneConfirmed: user.phoneConfirmed,
+    confirmed: user.confirmed,
     constituencyId: user.areaId,
     constituencyName: user.areaName,
     constituencyRedrawn: user.homeRedrawn,
