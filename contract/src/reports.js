@@ -30,6 +30,8 @@ const Report = z.object({
   teamId: id.nullable(),
   gigId: id.nullable(),
   taskId: id.nullable(),
+  stationId: id.nullable(),
+  stationName: name,
   senderId: id.nullable(),
   senderMemberId: id.nullable(),
   senderName: name,
@@ -75,6 +77,7 @@ const filters = {
   located: flag.default(false),
   memberId: optional(id),
   taskId: optional(id),
+  stationId: optional(id),
   q: searchText,
 };
 
@@ -83,6 +86,7 @@ const newReport = replayable
     teamId: optional(id),
     gigId: optional(id),
     taskId: optional(id),
+    stationId: optional(id),
     type,
     text: text(1, REPORT_LENGTH),
     photoUrls,

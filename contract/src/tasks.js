@@ -40,6 +40,8 @@ export const Task = z.object({
   title: z.string(),
   instructions: z.string(),
   area: z.string(),
+  stationId: id.nullable(),
+  stationName: z.string().nullable(),
   due: day.nullable(),
   dueAt: time.nullable(),
   status,
@@ -64,6 +66,7 @@ const boardFilters = {
   status: optional(status),
   area: optional(areaName),
   assigneeId: optional(id),
+  stationId: optional(id),
   overdue: flag.default(false),
 };
 
@@ -101,6 +104,7 @@ export const calls = {
         title,
         instructions: instructions.default(''),
         area: areaName.default(''),
+        stationId: optional(id),
         ...dueDay,
         audience: z.enum(Object.keys(AUDIENCES)).default('members'),
         assigneeIds: z.array(id).max(500).optional(),
@@ -118,6 +122,7 @@ export const calls = {
       title: title.optional(),
       instructions: instructions.optional(),
       area: areaName.optional(),
+      stationId: optional(id),
       ...dueDay,
       assigneeId: id.optional(),
     }),

@@ -17,6 +17,7 @@ import {
 import { LIMITS } from './limits.js';
 
 export const TEAM_LIMITS = { members: 50_000, levels: 20, invitationDays: 30, sheetRows: 10_000 };
+export const TEAM_OWNER_ROLES = ['candidate', 'organisation', 'observer', 'news'];
 /** What the owner alone can grant a member. */
 export const PERMISSIONS = ['isManager', 'readsInbox', 'usesVoterLists'];
 
@@ -84,7 +85,7 @@ export const calls = {
   createTeam: {
     route: 'POST /teams',
     summary: 'Start a team',
-    access: ['candidate'],
+    access: TEAM_OWNER_ROLES,
     input: teamName.extend({ id: replayId }),
     output: Team,
   },

@@ -45,12 +45,13 @@ const unreadBy = (user, teamId, timeColumn) => (eb) => {
 };
 
 const pageOfReports = preparedPage(
-  (q, { source, type, memberId, taskId, located, only, search }) => {
+  (q, { source, type, memberId, taskId, stationId, located, only, search }) => {
     const [timeColumn, idColumn] = orderOf(source);
     const conditions = [
       type && ['type', '=', type],
       memberId && ['senderMemberId', '=', memberId],
       taskId && ['taskId', '=', taskId],
+      stationId && ['stationId', '=', stationId],
       located && ['lat', 'is not', null],
       only === 'escalated' && ['escalatedAt', 'is not', null],
       only === 'unread' && [unreadBy(source.reader, source.teamId, timeColumn)],
@@ -63,12 +64,12 @@ const pageOfReports = preparedPage(
 
 export async function listTeamReports({ db }, user, input) {
   const q = db.read;
-  const { teamId, type, only, located, taskId } = input;
+  const { teamId, type, only, located, taskId, stationId } = input;
   const { isOwner, manages, member } = await requireMembership(q, teamId, user);
   if (only === 'sent' && isOwner) return { items: [], nextCursor: null };
   const memberId = only === 'sent' ? member.id : input.memberId;
   // Each of these has a shorter index of its own.
-  const isNarrow = memberId || taskId || type === 'emergency' || only === 'escalated';
+  const isNarrow = memberId || taskId || stationId || type === 'emergency' || only === 'escalated';
   const source = {
     reader: { id: user.id },
     teamId,
@@ -80,7 +81,7 @@ export async function listTeamReports({ db }, user, input) {
   const mayBeLong = source.seatId && (type || located);
   return pageOfReports(
     mayBeLong ? db.aside : q,
-    { source, type, memberId, taskId, located, only, search },
+    { source, type, memberId, taskId, stationId, located, only, search },
     input,
     { by: orderOf(source) },
     (rows) => viewsOfReports(q, user, rows),
@@ -113,6 +114,7 @@ const COLUMNS = {
   takenAt: 'Taken',
   takenByName: 'Taken by',
   id: 'Id',
+  stationName: 'Station',
 };
 
 export async function exportReports(ctx, user, input) {

@@ -13,7 +13,7 @@ import { raiseEmergency } from './emergencies.js';
 import { announceChange, lockReport, readersOf, searchScope } from './readers.js';
 import { viewsOfReports } from './views.js';
 
-// A task can be deleted or reassigned while its report waits in a queue. The report then goes without the link.
+// A task or a station can go while its report waits in a queue. The report then goes without the link.
 async function taskInReach(tx, { manages, branch }, taskId) {
   if (!taskId) return null;
   const task = await tx
@@ -27,7 +27,7 @@ async function taskInReach(tx, { manages, branch }, taskId) {
   return task?.id ?? null;
 }
 
-async function fileInTeam(tx, user, row, { teamId, taskId }) {
+async function fileInTeam(tx, user, row, { teamId, taskId, stationId }) {
   // The lock holds the tree still, so the report reaches exactly those who are above its sender as it arrives.
   const membership = await holdMembership(tx, teamId, user);
   const seat = membership.member ?? refuse('nobody_above');
@@ -36,6 +36,7 @@ async function fileInTeam(tx, user, row, { teamId, taskId }) {
     senderMemberId: seat.id,
     areaName: seat.areaName,
     taskId: await taskInReach(tx, membership, taskId),
+    stationId: stationId ? ((await findRow(tx, 'stations', stationId))?.id ?? null) : null,
   };
   const report = await insertRow(tx, 'reports', { ...row, ...link });
 

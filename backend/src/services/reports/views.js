@@ -12,12 +12,17 @@ const marksOf = prepared((q, userId) =>
 export async function viewsOfReports(q, user, reports) {
   if (!reports.length) return [];
   const ids = reports.map((report) => report.id);
-  const [photosOf, nameOf, reads, marks] = await Promise.all([
+  const [photosOf, nameOf, stationNameOf, reads, marks] = await Promise.all([
     mediaUrlsOf(q, ids),
     namesIn(
       q,
       'users',
       reports.flatMap(({ senderId, takenById }) => [senderId, takenById]),
+    ),
+    namesIn(
+      q,
+      'stations',
+      reports.map(({ stationId }) => stationId),
     ),
     readsOf(q, ids),
     marksOf(q, user.id),
@@ -33,6 +38,8 @@ export async function viewsOfReports(q, user, reports) {
       teamId: report.teamId,
       gigId: report.gigId,
       taskId: report.taskId,
+      stationId: report.stationId,
+      stationName: stationNameOf(report.stationId),
       senderId: report.senderId,
       senderMemberId: report.senderMemberId,
       areaName: report.areaName,

@@ -14,6 +14,8 @@ const AS_STORED = [
   'title',
   'instructions',
   'area',
+  'stationId',
+  'stationName',
   'due',
   'status',
   'blockedReason',

@@ -20,6 +20,7 @@ const COLUMNS = {
   assignerName: 'Assigned by',
   createdAt: 'Created',
   updatedAt: 'Last changed',
+  stationName: 'Station',
 };
 
 export const getTask = ({ db }, user, { taskId }) => readTask(db.read, taskId, user);
@@ -51,7 +52,7 @@ export function listTasks({ db }, user, page) {
 export async function listTeamTasks(
   { db, clock },
   user,
-  { teamId, status, area, assigneeId, overdue, ...page },
+  { teamId, status, area, assigneeId, stationId, overdue, ...page },
 ) {
   const membership = await requireMembership(db.read, teamId, user);
   // No index holds these two filters, and a rare value means going through the whole branch.
@@ -59,6 +60,7 @@ export async function listTeamTasks(
   if (status) tasks = tasks.where('isDone', '=', Number(status === 'done')).where('status', '=', status);
   if (area) tasks = tasks.where('tasks.areaKey', '=', fold(area));
   if (assigneeId) tasks = tasks.where('assigneeId', '=', assigneeId).where('byFormerMember', '=', 0);
+  if (stationId) tasks = tasks.where('stationId', '=', stationId);
   if (overdue) tasks = tasks.where('isDone', '=', 0).where('dueAt', '<', clock.now());
   return pageOf(tasks, page, ORDER, (rows) => rows.map((task) => viewOfTask(task, membership, user)));
 }

@@ -45,6 +45,11 @@ export function withPeople(tasks) {
         .select('complaints.status')
         .whereRef('complaints.id', '=', 'tasks.complaintId')
         .as('complaintStatus'),
+      eb
+        .selectFrom('stations')
+        .select('stations.name')
+        .whereRef('stations.id', '=', 'tasks.stationId')
+        .as('stationName'),
       eb.fn.coalesce('seat.name', 'owner.name').as('assigneeName'),
       eb.fn.coalesce('seat.path', eb.val('')).as('path'),
       eb

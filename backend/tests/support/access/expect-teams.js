@@ -5,6 +5,7 @@ import {
   each,
   EVERYONE,
   MANAGERS,
+  POSTERS,
   RIVALS,
   SIGNED_IN,
   TEAM,
@@ -24,7 +25,7 @@ export const expected = {
   listQuietMembers: [TEAM, SINCE],
   clearUnreadReports: [TEAM, { upTo: SINCE.since }],
   renewInvitations: [TEAM],
-  createTeam: [RIVALS, { name: 'Second campaign' }],
+  createTeam: [[...RIVALS, ...POSTERS], { name: 'Second campaign' }],
   renameTeam: [['candidate'], { name: 'Riverside campaign' }],
   deleteTeam: [['candidate'], spareTeam],
 

@@ -1,3 +1,4 @@
+import { TEAM_OWNER_ROLES } from '@election-platform/contract/teams';
 import { useMyTeams } from '@/features/teams/use-my-teams';
 import { useSession } from '@/lib/session';
 
@@ -8,9 +9,9 @@ const GROUPS = {
   work: [
     { key: 'inbox', icon: 'inbox', href: '/inbox', needs: ['candidate', 'aide'] },
     { key: 'dashboard', icon: 'trending-up', href: '/inbox/dashboard', needs: ['candidate', 'aide'] },
-    { key: 'team', icon: 'users', href: '/teams', needs: ['candidate', 'member'] },
-    { key: 'tasks', icon: 'check-square', href: '/tasks', needs: ['candidate', 'member'] },
-    { key: 'reports', icon: 'radio', href: '/reports', needs: ['candidate', 'member'] },
+    { key: 'team', icon: 'users', href: '/teams', needs: [...TEAM_OWNER_ROLES, 'member', 'lead'] },
+    { key: 'tasks', icon: 'check-square', href: '/tasks', needs: ['candidate', 'member', 'lead'] },
+    { key: 'reports', icon: 'radio', href: '/reports', needs: ['candidate', 'member', 'lead'] },
     { key: 'voters', icon: 'list', href: '/voters', needs: ['candidate', 'canvasser'] },
     { key: 'mySurveys', icon: 'pie-chart', href: '/surveys/mine', needs: POLLSTERS },
     { key: 'myProfile', icon: 'award', href: '/profiles/me', needs: POLLSTERS },
@@ -53,8 +54,8 @@ function useRoles() {
   const parts = teams.flatMap(({ role, readsInbox, usesVoterLists }) => [
     role !== 'owner' && 'member',
     role !== 'member' && 'lead',
-    readsInbox && 'aide',
-    usesVoterLists && 'canvasser',
+    role !== 'owner' && readsInbox && 'aide',
+    role !== 'owner' && usesVoterLists && 'canvasser',
   ]);
   return [...(user?.roles ?? []), ...parts];
 }

@@ -9,7 +9,7 @@ import { ReportForm } from './report-form';
 
 export function NewReportScreen() {
   const { t } = useTranslation('reports');
-  const { type, teamId, taskId, gigId } = useLocalSearchParams();
+  const { type, teamId, taskId, stationId, gigId } = useLocalSearchParams();
   const isEmergency = type === 'emergency' && !gigId;
   const myTeams = useMyTeams();
   const teams = myTeams.data?.items.filter((team) => team.lead) ?? [];
@@ -24,6 +24,7 @@ export function NewReportScreen() {
     const start = {
       ...{ type: 'status', text: '', photos: [], taskId: taskId ?? null },
       ...draft,
+      ...(stationId && { stationId }),
       ...(isEmergency && { type }),
       // A draft's position may be hours old.
       ...{ lat: null, lng: null },

@@ -73,6 +73,7 @@ export function ReportBody({ report }) {
             onPress={() => dial(report.senderPhone)}
           />
         )}
+        {report.stationName && <Row icon="archive" label={report.stationName} hint={t('teams:station')} />}
         {report.taskId && (
           <Row
             icon="check-square"

@@ -12,6 +12,7 @@ import {
   SubmitButton,
   TextField,
 } from '@/components';
+import { StationField } from '@/features/station-picker/station-field';
 import { useMyTasks } from '@/features/tasks/use-tasks';
 import { useOnline } from '@/lib/connection';
 import { useCallForm } from '@/lib/form';
@@ -129,6 +130,7 @@ export function ReportForm({ teams, start, drafts, emergencyOnly }) {
         label={t('compose.photos')}
         hint={t('compose.photosHint')}
       />
+      {team && <StationField control={control} teamId={teamId} />}
       {team && !urgent && <TaskField control={control} teamId={teamId} startedFrom={start.taskId} />}
     </Screen>
   );

@@ -74,7 +74,7 @@ function Audience({ control, teamId, memberId }) {
 
 export function AssignScreen() {
   const { t } = useTranslation('tasks');
-  const { teamId, memberId } = useLocalSearchParams();
+  const { teamId, memberId, stationId = null, stationName } = useLocalSearchParams();
   const team = useCall('getTeam', { teamId }).data;
   const assign = useAction('assignTasks');
   const audience = {
@@ -84,7 +84,7 @@ export function AssignScreen() {
     areaName: '',
   };
   const form = useCallForm('assignTasks', {
-    defaultValues: { title: '', instructions: '', due: '', area: '', ...audience },
+    defaultValues: { title: '', instructions: '', due: '', area: '', stationId, ...audience },
     toInput: (values) => ({ ...values, teamId, timeZone: deviceTimeZone() }),
   });
   const allowLeaving = useConfirmExit(form.formState.isDirty);
@@ -106,7 +106,12 @@ export function AssignScreen() {
   return (
     <Screen access="user" title={t('assign.title')} subtitle={team?.name} footer={footer}>
       <Audience control={form.control} teamId={teamId} memberId={memberId} />
-      <TaskFields control={form.control} areaHint={t('fields.areaHint')} />
+      <TaskFields
+        control={form.control}
+        teamId={teamId}
+        station={{ id: stationId, name: stationName }}
+        areaHint={t('fields.areaHint')}
+      />
     </Screen>
   );
 }

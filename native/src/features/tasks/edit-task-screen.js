@@ -6,11 +6,11 @@ import { useAction } from '@/lib/query';
 import { deviceTimeZone, TaskFields } from './task-fields';
 import { useTask } from './use-tasks';
 
-function EditForm({ task: { id, title, instructions, area, due } }) {
+function EditForm({ task: { id, teamId, title, instructions, area, stationId, stationName, due } }) {
   const { t } = useTranslation('tasks');
   const update = useAction('updateTask');
   const form = useCallForm('updateTask', {
-    defaultValues: { title, instructions, area, due: due ?? '' },
+    defaultValues: { title, instructions, area, stationId, due: due ?? '' },
     toInput: (values) => ({ ...values, taskId: id, timeZone: deviceTimeZone() }),
   });
   const allowLeaving = useConfirmExit(form.formState.isDirty);
@@ -22,7 +22,7 @@ function EditForm({ task: { id, title, instructions, area, due } }) {
   const footer = <SubmitButton form={form} label={t('edit.action')} onPress={submit} />;
   return (
     <Screen title={t('edit.title')} footer={footer}>
-      <TaskFields control={form.control} />
+      <TaskFields control={form.control} teamId={teamId} station={{ id: stationId, name: stationName }} />
     </Screen>
   );
 }

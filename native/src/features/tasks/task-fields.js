@@ -2,11 +2,12 @@ import { getCalendars } from 'expo-localization';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, DateField, TextField } from '@/components';
+import { StationField } from '@/features/station-picker/station-field';
 
 export const deviceTimeZone = () => getCalendars()[0].timeZone ?? undefined;
 
 /** The fields that assigning and editing share. */
-export function TaskFields({ control, areaHint }) {
+export function TaskFields({ control, teamId, station, areaHint }) {
   const { t } = useTranslation('tasks');
   const { field: due } = useController({ control, name: 'due' });
   return (
@@ -36,6 +37,7 @@ export function TaskFields({ control, areaHint }) {
         />
       ) : null}
       <TextField control={control} name="area" label={t('fields.area')} hint={areaHint} maxLength={100} />
+      <StationField control={control} teamId={teamId} known={station} />
     </>
   );
 }

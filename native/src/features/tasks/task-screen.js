@@ -38,6 +38,7 @@ function Facts({ task }) {
     <MenuGroup>
       {task.due && <Row icon="calendar" label={t('detail.due')} value={formatDay(task.due)} />}
       {task.area ? <Row icon="map-pin" label={t('detail.area')} value={task.area} /> : null}
+      {task.stationName && <Row icon="archive" label={t('teams:station')} value={task.stationName} />}
       <Row icon="user" label={t('detail.assignee')} value={assignee} {...page} />
       <Row icon="user-check" label={t('detail.assigner')} value={task.assignerName ?? t('formerUser')} />
       {complaintId && (

@@ -1,3 +1,4 @@
+import { TEAM_OWNER_ROLES } from '@election-platform/contract/teams';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Button, Callout, Screen, SubmitButton, TextField } from '@/components';
@@ -13,7 +14,7 @@ export function NewTeamScreen() {
   const submit = form.submit((input) => create.mutateAsync(input));
   const footer = <SubmitButton form={form} label={t('new.action')} onPress={submit} />;
   return (
-    <Screen title={t('new.title')} access={['candidate']} footer={footer}>
+    <Screen title={t('new.title')} access={TEAM_OWNER_ROLES} footer={footer}>
       <TextField
         control={form.control}
         name="name"

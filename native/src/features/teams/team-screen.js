@@ -63,6 +63,14 @@ function LeadHeader({ team }) {
         </StatRow>
       )}
       <Shortcuts teamId={id} />
+      <MenuGroup>
+        <Row
+          icon="map-pin"
+          label={t('team.electionDay')}
+          hint={t('team.electionDayHint')}
+          href={`/polling/${id}`}
+        />
+      </MenuGroup>
       <PushOffer />
       <Section
         title={t(team.role === 'lead' ? 'team.branch' : 'team.everyone')}
@@ -83,6 +91,7 @@ function FieldWorkerView({ team }) {
           hint={t('openTasks', { count: team.openTasks })}
           href="/tasks"
         />
+        <Row icon="map-pin" label={t('team.myStation')} href={`/polling/${team.id}/duty`} />
         <Row icon="radio" label={t('team.myReports')} href={`/reports?teamId=${team.id}`} />
         <Row icon="user-plus" label={t('team.addUnderMe')} href={`/teams/${team.id}/add`} />
       </MenuGroup>

@@ -1,3 +1,4 @@
+import { TEAM_OWNER_ROLES } from '@election-platform/contract/teams';
 import { useTranslation } from 'react-i18next';
 import { Empty, Hero, MenuGroup, QueryState, Row, Screen } from '@/components';
 import { useSession } from '@/lib/session';
@@ -20,7 +21,7 @@ function TeamCard({ team }) {
 export function TeamsScreen() {
   const { t } = useTranslation('teams');
   const query = useMyTeams();
-  const isCandidate = useSession().user?.roles.includes('candidate');
+  const mayOwn = useSession().user?.roles.some((role) => TEAM_OWNER_ROLES.includes(role));
   const start = { label: t('new.title'), href: '/teams/new' };
   const join = { label: t('join.withCode'), href: '/join' };
   return (
@@ -35,13 +36,13 @@ export function TeamsScreen() {
               <Empty
                 icon="users"
                 title={t('list.empty')}
-                text={t(isCandidate ? 'list.startHint' : 'list.joinHint')}
-                action={isCandidate ? start : join}
+                text={t(mayOwn ? 'list.startHint' : 'list.joinHint')}
+                action={mayOwn ? start : join}
               />
             )}
             <MenuGroup>
-              {isCandidate && items.length > 0 && <Row icon="plus" {...start} />}
-              {(isCandidate || items.length > 0) && <Row icon="user-plus" {...join} />}
+              {mayOwn && items.length > 0 && <Row icon="plus" {...start} />}
+              {(mayOwn || items.length > 0) && <Row icon="user-plus" {...join} />}
             </MenuGroup>
           </>
         )}
