@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { showing } from './cache-tags.js';
 import { Election } from './election-records.js';
 import { flag, id, optional, text, webUrl } from './fields.js';
 
@@ -40,7 +41,7 @@ export const calls = {
     route: 'GET /operator',
     summary: 'Say who runs this service, and whether that is the election authority',
     access: 'public',
-    cache: 'official',
+    cache: showing('operator'),
     output: Operator,
   },
   saveOperator: {

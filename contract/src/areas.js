@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { showing } from './cache-tags.js';
 import { id, optional, pageInput, pageOf, searchText } from './fields.js';
 
 /** An area's id serves as `constituencyId` wherever a home, complaint, survey or alert names one. */
@@ -9,7 +10,7 @@ export const calls = {
     route: 'GET /areas',
     summary: 'Search the current constituencies, each listed once however many elections use it',
     access: 'public',
-    cache: 'official',
+    cache: showing('elections'),
     input: z.object({ q: searchText, setId: optional(id), ...pageInput }),
     output: pageOf(Area),
   },

@@ -1,8 +1,8 @@
 import * as z from 'zod';
+import { areaSetTag, electionTag, showing, showingElection } from './cache-tags.js';
 import { Candidate, Constituency, Election, LEVELS, Race, Station, Summary } from './election-records.js';
 import { id, latitude, longitude, optional, pageInput, pageOf, searchText } from './fields.js';
 
-const open = { access: 'public', cache: 'official' };
 // A reply to someone's position is never cached, so that the position is kept nowhere.
 const fromPosition = { access: 'public', input: z.object({ lat: latitude, lng: longitude }) };
 const NearStation = Station.extend({ constituencyName: z.string(), metres: z.int() });
@@ -15,7 +15,8 @@ export const calls = {
   listElections: {
     route: 'GET /elections',
     summary: 'List elections, latest first, or the upcoming ones soonest first',
-    ...open,
+    access: 'public',
+    cache: showing('elections'),
     input: z.object({
       status: optional(Election.shape.status),
       level: optional(z.enum(LEVELS)),
@@ -26,13 +27,15 @@ export const calls = {
   getElection: {
     route: 'GET /elections/:electionId',
     summary: 'Read an election with its seats, votes and turnout',
-    ...open,
+    access: 'public',
+    cache: showingElection('parties'),
     output: Election.extend({ summary: Summary }),
   },
   listConstituencies: {
     route: 'GET /elections/:electionId/constituencies',
     summary: "Search an election's constituencies by name or code",
-    ...open,
+    access: 'public',
+    cache: showingElection('parties', 'people'),
     input: z.object({ q: searchText, ...pageInput }),
     output: pageOf(Constituency.extend({ winners: z.array(Candidate) })),
   },
@@ -45,20 +48,23 @@ export const calls = {
   getResults: {
     route: 'GET /constituencies/:constituencyId/results',
     summary: "Read a constituency's candidates, votes, turnout, change and corrections",
-    ...open,
+    access: 'public',
+    cache: (_, { election }) => showing(areaSetTag(election.setId), 'parties', 'people'),
     output: Race,
   },
   listStations: {
     route: 'GET /constituencies/:constituencyId/stations',
     summary: "Search a constituency's polling stations by name or address",
-    ...open,
+    access: 'public',
+    cache: showing('stations'),
     input: z.object({ q: searchText, ...pageInput }),
     output: pageOf(Station),
   },
   getStation: {
     route: 'GET /stations/:stationId',
     summary: 'Read one polling station',
-    ...open,
+    access: 'public',
+    cache: showing('stations'),
     output: Station,
   },
   listNearestStations: {
@@ -78,7 +84,8 @@ export const calls = {
   getStationPins: {
     route: 'GET /elections/:electionId/station-pins',
     summary: 'Read where the polling stations are, within a box. A crowd of them comes merged',
-    ...open,
+    access: 'public',
+    cache: showing('stations'),
     input: z.object({
       west: longitude.default(-180),
       south: latitude.default(-90),
@@ -93,7 +100,8 @@ export const calls = {
   getBoundary: {
     route: 'GET /constituencies/:constituencyId/boundary',
     summary: "Read a constituency's exact boundary as a GeoJSON feature",
-    ...open,
+    access: 'public',
+    cache: (_, { properties }) => showing(electionTag(properties.electionId)),
     output: z.object({
       type: z.literal('Feature'),
       properties: Constituency,
@@ -103,7 +111,8 @@ export const calls = {
   getOverview: {
     route: 'GET /elections/:electionId/overview',
     summary: 'Read every boundary, simplified, as TopoJSON, and who won within each',
-    ...open,
+    access: 'public',
+    cache: showingElection(),
     output: z.object({
       topology: z
         .looseObject({})
@@ -124,7 +133,8 @@ export const calls = {
   getMapStart: {
     route: 'GET /map',
     summary: "Choose the election and place that a map opens on, from a voter's constituency",
-    ...open,
+    access: 'public',
+    cache: showing('elections'),
     input: z.object({ electionId: optional(id), constituencyId: optional(id) }),
     output: z.object({
       election: Election.nullable(),

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { showing, showingElection } from './cache-tags.js';
 import { Candidate, Constituency, Election } from './election-records.js';
 import { day, done, flag, id, optional, replayId, text, time, webUrl } from './fields.js';
 import { LONGEST_PART, termsOf, TOPICS } from './guide-rules.js';
@@ -6,7 +7,6 @@ import { LONGEST_PART, termsOf, TOPICS } from './guide-rules.js';
 export const MOST_KEY_DATES = 30;
 export const MOST_AREAS = 20;
 
-const open = { access: 'public', cache: 'official' };
 const admin = { access: ['admin'] };
 const words = z.string().nullable();
 const topic = z.enum(TOPICS);
@@ -74,13 +74,15 @@ export const calls = {
   getGuide: {
     route: 'GET /elections/:electionId/guide',
     summary: 'Read the published parts of an election\'s "How to vote"',
-    ...open,
+    access: 'public',
+    cache: showingElection('guides'),
     output: z.object({ election: Election, parts: z.array(Part) }),
   },
   getKeyDates: {
     route: 'GET /elections/:electionId/dates',
     summary: "Read an election's key dates in order, election day among them",
-    ...open,
+    access: 'public',
+    cache: showingElection('guides'),
     output: z.object({ election: Election, items: z.array(KeyDate) }),
   },
   downloadCalendar: {
@@ -93,7 +95,8 @@ export const calls = {
   getElectionDay: {
     route: 'GET /election-day',
     summary: "Read a voter's next election, or a chosen one, with their ballot and what to bring",
-    ...open,
+    access: 'public',
+    cache: showing('elections', 'guides', 'parties', 'people'),
     input: z.object({ constituencyIds: idList.default([]), electionId: optional(id) }),
     output: z.object({
       election: Election.nullable(),

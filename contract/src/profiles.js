@@ -1,9 +1,11 @@
 import * as z from 'zod';
+import { showing } from './cache-tags.js';
 import { personName } from './accounts.js';
 import { PublicRecord } from './inbox.js';
 import {
   day,
   done,
+  formVersion,
   id,
   integer,
   mediaUrl,
@@ -51,6 +53,7 @@ const Party = z.object({
   colour: z.string().nullable(),
   symbolUrl: z.string().nullable(),
   bio: z.string(),
+  version: z.string(),
 });
 
 const ProfileSummary = z.object({
@@ -69,6 +72,7 @@ const Profile = ProfileSummary.extend({
   bio: z.string(),
   selfPublished: z.boolean(),
   hidden: z.boolean(),
+  version: z.string(),
   experience: z.array(z.object({ role: z.string(), from: z.int(), to: z.int().nullable() })),
   candidacies: z.array(
     z.object({ id, constituencyId: id, constituencyName: z.string(), holdsOffice: z.boolean() }),
@@ -84,13 +88,14 @@ const Profile = ProfileSummary.extend({
       votes: z.int().nullable(),
       share: z.number().nullable(),
       isWinner: z.boolean(),
+      provisional: z.boolean(),
     }),
   ),
   /** Null for someone who has no account here, and so receives no petitions. */
   record: PublicRecord.nullable(),
 });
 
-const forEveryone = { access: 'public', cache: 'official' };
+const forEveryone = { access: 'public', cache: showing('elections', 'parties', 'people') };
 const access = ['admin'];
 const withReason = z.object({ reason: text(1, 500) });
 
@@ -146,6 +151,7 @@ export const calls = {
           date: day,
           candidates: z.int(),
           seats: z.int(),
+          provisional: z.boolean(),
           votes: z.int().nullable(),
         }),
       ),
@@ -162,7 +168,7 @@ export const calls = {
     route: 'PATCH /admin/profiles/:profileId',
     summary: 'Change a profile',
     access,
-    input: ProfileInput.partial(),
+    input: ProfileInput.partial().extend({ version: formVersion }),
     output: Profile,
   },
   deleteProfile: {
@@ -196,7 +202,7 @@ export const calls = {
     route: 'PATCH /admin/parties/:partyId',
     summary: 'Change a party',
     access,
-    input: PartyInput.partial(),
+    input: PartyInput.partial().extend({ version: formVersion }),
     output: Party,
   },
   deleteParty: {

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { electionTag, showing } from './cache-tags.js';
 import { Constituency } from './election-records.js';
 import { id, optional, time } from './fields.js';
 
@@ -29,7 +30,7 @@ export const calls = {
     route: 'GET /stations/:stationId/results',
     summary: "Read a polling station's own figures. `constituencyId` picks one of its area's several races",
     access: 'public',
-    cache: 'official',
+    cache: (_, { constituency }) => showing(electionTag(constituency.electionId), 'parties'),
     input: z.object({ constituencyId: optional(id) }),
     output: StationResults,
   },

@@ -20,7 +20,7 @@ export function saveOperator({ db }, user, { name, isAuthority, contact = null, 
       .onConflict((conflict) => conflict.column('id').doUpdateSet(details))
       .execute();
     await audit(tx, user, 'operator.saved', null);
-    invalidate(tx, 'official');
+    invalidate(tx, 'operator');
     return operatorOf(tx);
   });
 }

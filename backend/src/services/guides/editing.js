@@ -91,7 +91,7 @@ function addVersion(db, admin, action, { id, electionId, topic, ...content }) {
       await insertRows(tx, 'guideVersions', [{ ...version, ...contentOf(content), publishedAt: tx.now }]);
       if (content.body) await deleteDraft(tx, electionId, topic);
       await audit(tx, admin, action, electionId);
-      invalidate(tx, 'official');
+      invalidate(tx, 'guides');
     }),
   );
 }

@@ -45,7 +45,7 @@ export async function getKeyDates({ db, clock }, _visitor, { electionId }) {
 
 async function announce(tx, admin, action, electionId) {
   await audit(tx, admin, action, electionId);
-  invalidate(tx, 'official');
+  invalidate(tx, 'guides');
 }
 
 export async function addKeyDate({ db }, admin, { id, electionId, ...keyDate }) {

@@ -1,3 +1,4 @@
+import { showing } from '@election-platform/contract/cache-tags';
 import { trendingComplaints } from '../complaints/trending.js';
 import { upcomingElections } from '../elections/elections.js';
 import { newsForHome } from '../news/articles.js';
@@ -31,7 +32,7 @@ async function waitingRoleRequests(q, user) {
 }
 
 function electionsFor(ctx, areaIds) {
-  return ctx.cache.get(`home elections ${areaIds}`, { tag: 'official' }, () =>
+  return ctx.cache.get(`home elections ${areaIds}`, { tag: showing('elections') }, () =>
     upcomingElections(ctx, { areaIds, limit: SHOWN.elections }),
   );
 }

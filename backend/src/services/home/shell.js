@@ -1,3 +1,4 @@
+import { showing } from '@election-platform/contract/cache-tags';
 import { LIMITS } from '@election-platform/contract/limits';
 import { getMe } from '../accounts/users.js';
 import { getOperator } from '../admin/operator.js';
@@ -20,7 +21,7 @@ export async function getShell(ctx, user) {
   return {
     user: await getMe(ctx, user),
     unreadCount: (await countUnread(ctx, user)).count,
-    operator: await ctx.cache.get('shell operator', { tag: 'official' }, () => getOperator(ctx)),
+    operator: await ctx.cache.get('shell operator', { tag: showing('operator') }, () => getOperator(ctx)),
     teams,
     ...(teams.items.length > 0 ? await teamWork(ctx, user) : WITHOUT_A_TEAM),
   };

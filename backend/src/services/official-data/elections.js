@@ -1,3 +1,4 @@
+import { areaSetTag, electionTag } from '@election-platform/contract/cache-tags';
 import { lockRow, newId } from '../../db/rows.js';
 import { audit } from '../../platform/audit.js';
 import { invalidate } from '../../platform/cache.js';
@@ -21,9 +22,15 @@ export async function electionToEdit(tx, electionId) {
 
 /** Every change to an election's official data ends with this. */
 export async function recordChange(tx, user, electionId, action, reason) {
-  await tx.updateTable('elections').set({ updatedAt: tx.now }).where('id', '=', electionId).execute();
+  const { setId } = await tx
+    .updateTable('elections')
+    .set({ updatedAt: tx.now })
+    .where('id', '=', electionId)
+    .returning('setId')
+    .executeTakeFirst();
   await audit(tx, user, action, electionId, reason);
-  invalidate(tx, 'official');
+  for (const tag of ['official', 'elections', electionTag(electionId), areaSetTag(setId)])
+    invalidate(tx, tag);
 }
 
 async function newAreaSet(tx, name) {

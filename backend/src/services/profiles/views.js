@@ -1,4 +1,5 @@
 import { groupBy } from '../../db/rows.js';
+import { versionOfFields } from '../../platform/versions.js';
 import { publicRecordOf } from './public-record.js';
 
 function placeOf(eb) {
@@ -24,6 +25,9 @@ export const profileRows = (q) =>
     .leftJoin('parties', 'parties.id', 'profiles.partyId')
     .selectAll('profiles')
     .select((eb) => ['parties.name as partyName', placeOf(eb)]);
+
+export const versionOfProfile = (row) =>
+  versionOfFields(row, ['name', 'partyId', 'photoUrl', 'bio', 'experience']);
 
 export function summaryOf({ id, name, partyId, partyName, photoUrl, verified, place, hiddenAt }) {
   return {
@@ -53,6 +57,8 @@ async function contestsOf(q, profileIds) {
       'parties.name as partyName',
       'votes',
       'isWinner',
+      'stage',
+      'otherVotes',
     ])
     .select((eb) =>
       eb
@@ -101,15 +107,17 @@ export async function viewsOfProfiles(q, rows, user) {
       userId: row.userId,
       selfPublished: Boolean(row.selfPublished),
       hidden: Boolean(row.hiddenAt),
+      version: versionOfProfile(row),
       bio: showsWords ? row.bio : '',
       experience: showsWords ? JSON.parse(row.experience) : [],
       candidacies: (candidacies.get(row.id) ?? []).map(({ profileId, ...link }) => ({
         ...link,
         holdsOffice: Boolean(link.holdsOffice),
       })),
-      contests: (contests.get(row.id) ?? []).map(({ profileId, total, ...contest }) => ({
+      contests: (contests.get(row.id) ?? []).map(({ profileId, total, otherVotes, stage, ...contest }) => ({
         ...contest,
-        share: total && contest.votes !== null ? contest.votes / total : null,
+        share: total && contest.votes !== null ? contest.votes / (total + otherVotes) : null,
+        provisional: stage === 'provisional',
         isWinner: Boolean(contest.isWinner),
       })),
       record: row.userId && candidacies.has(row.id) ? recordOf(row.id) : null,

@@ -9,10 +9,10 @@ import { pictureValue, sendingPictureAs } from './picture';
 
 function PartyForm({ party, ...screen }) {
   const { t } = useTranslation('profiles');
-  const { id: partyId, name = '', shortName, colour, bio = '', symbolUrl, contests } = party;
+  const { id: partyId, name = '', shortName, colour, bio = '', symbolUrl, contests, version } = party;
   const call = partyId ? 'updateParty' : 'createParty';
   const form = useCallForm(call, {
-    defaultValues: { name, shortName, colour, bio, picture: pictureValue(symbolUrl) },
+    defaultValues: { name, shortName, colour, bio, version, picture: pictureValue(symbolUrl) },
   });
   const { control } = form;
   return (

@@ -13,7 +13,11 @@ function ProfileForm({ profile, ...screen }) {
   const withWords = !profile.selfPublished;
   const call = profile.id ? 'updateProfile' : 'createProfile';
   const form = useCallForm(call, {
-    defaultValues: { name: profile.name ?? '', ...profileValues(profile, { withWords }) },
+    defaultValues: {
+      name: profile.name ?? '',
+      version: profile.version,
+      ...profileValues(profile, { withWords }),
+    },
   });
   // A new profile stays open, since its candidacies come next.
   const onSaved = profile.id ? undefined : ({ id }) => router.replace(`/admin/profiles/${id}`);
