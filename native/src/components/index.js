@@ -30,6 +30,7 @@ export { goBack } from './title-bar';
 export { SearchField } from './search-field';
 export { SearchSheet } from './search-sheet';
 export { Sheet } from './sheet';
+export { SplitView } from './split-view';
 export { Done, Empty, Loading } from './states';
 export { Table } from './table';
 export { Tappable } from './tappable';

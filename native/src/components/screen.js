@@ -6,6 +6,7 @@ import { useSession } from '@/lib/session';
 import { useIsWide } from '@/lib/theme';
 import { AccessGate, mayEnter } from './access-gate';
 import { EnterScope } from './fields/enter-key';
+import { DetailPane } from './panes';
 import { TitleBar } from './title-bar';
 import { useRefresh } from './use-refresh';
 
@@ -51,7 +52,8 @@ export function Screen({
   const { top, bottom, left, right } = useSafeAreaInsets();
   const banners = use(Banners);
   const aboveTabBar = use(AboveTabBar);
-  useWindowTitle(header.title);
+  const isDetail = Boolean(use(DetailPane));
+  useWindowTitle(!isDetail && header.title);
 
   // In a wide window the main button follows a short form, instead of waiting far below it.
   const hugs = useIsWide() && scroll && Boolean(footer);
@@ -66,11 +68,15 @@ export function Screen({
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       <EnterScope>
-        <View role="main" className="flex-1 bg-page" style={insets}>
+        <View
+          {...(isDetail ? { role: 'complementary', 'aria-label': header.title } : { role: 'main' })}
+          className="flex-1 bg-page"
+          style={insets}
+        >
           <View className="border-b border-line">
             <View className={column}>
               <TitleBar {...header} back={back} actions={allowed && header.actions} />
-              {banners}
+              {!isDetail && banners}
               {allowed && pinned ? <View className="gap-2 px-4 pb-3 pt-2">{pinned}</View> : null}
             </View>
           </View>

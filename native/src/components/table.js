@@ -1,6 +1,7 @@
 import { isValidElement } from 'react';
 import { View } from 'react-native';
 import { formatNumber } from '@/lib/format';
+import { Surface } from './card';
 import { Text } from './text';
 
 function Cell({ column, header, value }) {
@@ -26,28 +27,36 @@ function Cell({ column, header, value }) {
   );
 }
 
-export function Table({ label, columns, rows, rowKey }) {
+export function HeaderRow({ columns }) {
+  return (
+    <View role="row" className="flex-row items-end gap-2 px-4 pb-2 pt-3">
+      {columns.map((column) => (
+        <Cell key={column.key} header column={column} value={column.title} />
+      ))}
+    </View>
+  );
+}
+
+export function TableRow({ columns, row, ...target }) {
+  return (
+    <Surface
+      role="row"
+      className="min-h-11 flex-row items-center gap-2 border-t border-line px-4 py-3"
+      {...target}
+    >
+      {columns.map((column) => (
+        <Cell key={column.key} column={column} value={column.render ? column.render(row) : row[column.key]} />
+      ))}
+    </Surface>
+  );
+}
+
+export function Table({ label, columns, rows, rowKey, targetOf }) {
   return (
     <View role="table" aria-label={label} className="rounded-2xl bg-card">
-      <View role="row" className="flex-row items-end gap-2 px-4 pb-2 pt-3">
-        {columns.map((column) => (
-          <Cell key={column.key} header column={column} value={column.title} />
-        ))}
-      </View>
+      <HeaderRow columns={columns} />
       {rows.map((row, index) => (
-        <View
-          key={rowKey?.(row) ?? index}
-          role="row"
-          className="flex-row items-center gap-2 border-t border-line px-4 py-3"
-        >
-          {columns.map((column) => (
-            <Cell
-              key={column.key}
-              column={column}
-              value={column.render ? column.render(row) : row[column.key]}
-            />
-          ))}
-        </View>
+        <TableRow key={rowKey?.(row) ?? index} columns={columns} row={row} {...targetOf?.(row)} />
       ))}
     </View>
   );

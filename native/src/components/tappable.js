@@ -1,5 +1,7 @@
 import { Link, router } from 'expo-router';
+import { use } from 'react';
 import { Platform, Pressable } from 'react-native';
+import { ListPane } from './panes';
 
 const WEB = Platform.OS === 'web';
 const TOGGLES = ['checkbox', 'radio', 'switch', 'tab'];
@@ -16,14 +18,18 @@ function focusNeighbour(event, role) {
 }
 
 export function Tappable({ href, onPress, role = href ? 'link' : 'button', className = '', ...props }) {
+  const pane = use(ListPane);
+  const besideId = href && pane?.idOf(href);
+
   function press(event) {
-    if (href && WEB) {
+    if (href && WEB && role !== 'row') {
       // The browser opens a new tab itself.
       if (event.metaKey || event.ctrlKey || event.shiftKey) return;
       event.preventDefault();
     }
     onPress?.(event);
-    if (href) router.navigate(href);
+    if (besideId) pane.open(besideId);
+    else if (href) router.navigate(href);
   }
 
   function answerKey(event) {
@@ -39,8 +45,9 @@ export function Tappable({ href, onPress, role = href ? 'link' : 'button', class
       role={role}
       onPress={press}
       className={`active:opacity-70 ${className}`}
-      {...(WEB && href && !props.disabled && { href: Link.resolveHref(href) })}
+      {...(WEB && href && role !== 'row' && !props.disabled && { href: Link.resolveHref(href) })}
       {...(WEB && TOGGLES.includes(role) && { onKeyDown: answerKey })}
+      {...(besideId && besideId === pane.openId && { 'aria-current': true, style: pane.mark })}
       {...props}
     />
   );

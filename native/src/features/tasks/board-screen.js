@@ -3,14 +3,16 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Button, Chip, ChipGroup, IconButton, PagedList, Screen } from '@/components';
+import { Button, Chip, ChipGroup, IconButton, PagedList, Screen, SplitView } from '@/components';
 import { showFailure } from '@/components/show-failure';
 import { AreaSheet } from '@/features/teams/area-sheet';
 import { MemberSheet } from '@/features/teams/member-picker';
 import { useMyTeam } from '@/features/teams/use-my-teams';
 import { downloadCall } from '@/lib/files';
+import { formatDay } from '@/lib/format';
 import { useCall, usePagedCall } from '@/lib/query';
-import { TaskRow } from './task-row';
+import { TaskBadges, TaskRow } from './task-row';
+import { TaskScreen } from './task-screen';
 
 const NO_FILTERS = { status: undefined, area: undefined, assigneeId: undefined, overdue: undefined };
 
@@ -83,7 +85,7 @@ function Filters({ teamId, status, area, assigneeId, overdue }) {
   );
 }
 
-export function BoardScreen() {
+function Board() {
   const { t } = useTranslation('tasks');
   const { teamId, status, area, assigneeId, overdue } = useLocalSearchParams();
   const filters = { teamId, status, area, assigneeId, overdue };
@@ -101,6 +103,23 @@ export function BoardScreen() {
           },
         }
       : { icon: 'check-square', title: t('board.empty'), text: t('board.emptyHint') };
+  const assigneeOf = (task) => task.assigneeName ?? t('formerMember');
+  const columns = [
+    { key: 'title', title: t('fields.title'), flex: 3 },
+    { key: 'assignee', title: t('board.assignee'), flex: 2, render: assigneeOf },
+    { key: 'area', title: t('board.area'), flex: 2, minor: true },
+    { key: 'due', title: t('board.due'), flex: 1.5, minor: true, render: ({ due }) => due && formatDay(due) },
+    {
+      key: 'status',
+      title: t('board.status'),
+      flex: 2,
+      render: (task) => (
+        <View className="flex-row flex-wrap gap-1">
+          <TaskBadges task={task} />
+        </View>
+      ),
+    },
+  ];
   return (
     <Screen
       access="user"
@@ -120,8 +139,17 @@ export function BoardScreen() {
       <PagedList
         query={query}
         empty={empty}
-        renderItem={({ item }) => <TaskRow task={item} about={item.assigneeName ?? t('formerMember')} />}
+        renderItem={({ item }) => <TaskRow task={item} about={assigneeOf(item)} />}
+        label={t('board.title')}
+        columns={columns}
+        targetOf={({ id }) => ({ href: `/tasks/${id}` })}
       />
     </Screen>
   );
 }
+
+export const BoardScreen = () => (
+  <SplitView route="/tasks/:taskId" detail={<TaskScreen />}>
+    <Board />
+  </SplitView>
+);
