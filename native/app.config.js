@@ -20,11 +20,7 @@ if (!/^[1-9]\d*$/.test(BUILD_NUMBER))
 const FIREBASE_FILES = { android: './google-services.json', ios: './GoogleService-Info.plist' };
 const isPresent = (file) => existsSync(path.join(__dirname, file));
 const firebase = Object.values(FIREBASE_FILES).every(isPresent);
-const firebasePlugins = [
-  '@react-native-firebase/app',
-  '@react-native-firebase/crashlytics',
-  ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
-];
+const firebasePlugins = ['@react-native-firebase/app', '@react-native-firebase/crashlytics'];
 
 // Android's default of 6 MB could fill with saved maps and leave no room for an unsent report.
 const withRoomForStorage = (config) =>
@@ -85,11 +81,17 @@ module.exports = {
         locationWhenInUsePermission: 'Find polling stations near you, or add a place to what you send.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // The library links Core Motion, and the App Store refuses such an app without these words (ITMS-90683).
+        motionUsagePermission: 'This app never reads your motion or fitness activity.',
       },
     ],
     // Android would otherwise mirror the layout, though not its arrows, on a phone set to Arabic or Hebrew.
     ['expo-localization', { supportsRTL: false }],
+    // An app built with the iOS 27 SDK does not start without scenes.
+    [
+      'expo-build-properties',
+      { ios: { enableSceneSupport: true, ...(firebase && { useFrameworks: 'dynamic' }) } },
+    ],
     withRoomForStorage,
     '@react-native-community/datetimepicker',
     ...(GOOGLE_MAPS_KEY ? [['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_KEY }]] : []),

@@ -41,8 +41,8 @@ const ANDROID_PERMISSIONS = [
   // On Android 9 and older the picker opens no camera without it. Later versions never ask.
   'WRITE_EXTERNAL_STORAGE',
 ];
-// The development client asks for the local network, and removes that from release builds.
-const IOS_PERMISSIONS = ['Camera', 'LocalNetwork', 'LocationWhenInUse', 'PhotoLibrary'];
+// The development client asks for the local network, and removes that from release builds. Motion is declared, never asked.
+const IOS_PERMISSIONS = ['Camera', 'LocalNetwork', 'LocationWhenInUse', 'Motion', 'PhotoLibrary'];
 
 const FIREBASE_FILES = {
   'google-services.json': '{}',
@@ -98,6 +98,7 @@ function checkIos(app, { firebase }) {
   const asked = [...read(sources, 'Info.plist').matchAll(/<key>NS(\w+)UsageDescription<\/key>/g)];
 
   assert.deepEqual(distinct(asked.map(([, name]) => name)), IOS_PERMISSIONS);
+  assert.match(read(sources, 'Info.plist'), /UIApplicationSceneManifest/);
   assert.equal(read(sources, 'AppDelegate.swift').includes('FirebaseApp.configure()'), firebase);
 }
 

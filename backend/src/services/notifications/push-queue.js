@@ -14,7 +14,7 @@ export const LANES = {
 /** Where a push that Expo has accepted waits for its receipt. */
 export const AWAITING_RECEIPT = 'receipt';
 
-const EMERGENCY = { priority: 'high', channelId: 'emergency', interruptionLevel: 'time-sensitive' };
+const EMERGENCY = { channelId: 'emergency', interruptionLevel: 'time-sensitive' };
 
 export function wakeLane(tx, lane, runAt = tx.now) {
   return scheduleJob(tx, LANES[lane].job, {}, { runAt, uniqueKey: LANES[lane].job });
@@ -24,6 +24,8 @@ function messageFor(notice, lane) {
   const { kind, subjectId, detail, urgent } = notice;
   const message = {
     body: translator()(describeNotice(notice).textKeys),
+    // A sleeping Android phone holds back any other priority. It is meant for pushes that show, as all of ours do.
+    priority: 'high',
     sound: 'default',
     channelId: 'default',
     ttl: LANES[lane].lifetime / 1000,

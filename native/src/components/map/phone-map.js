@@ -7,6 +7,7 @@ import { useColors, useScheme } from '@/lib/theme';
 import { boundsOfView, fitView, viewAt, zoomed, zoomOf } from './camera';
 import { Controls } from './controls';
 import { MARK_SIZE, MeMark, PinMark, SelectedMark } from './marks';
+import { areaAt } from './shapes';
 
 const FIRST_PAINT = 500;
 // Both platforms' maps reject a region that is wider than the world.
@@ -56,17 +57,15 @@ function Mark({ at, children, ...props }) {
   );
 }
 
-const Areas = memo(function Areas({ areas, opacity, onPressArea, ...stroke }) {
+const Areas = memo(function Areas({ areas, opacity, ...stroke }) {
   const colors = useColors();
   const features = areas.map((area) =>
     feature(area.geometry, {
-      area,
       fill: area.fill ?? colors.positive,
       'fill-opacity': area.fill ? 0.7 : opacity,
     }),
   );
-  const press = (pressed) => onPressArea?.(pressed.feature.properties.area);
-  return <Geojson tappable geojson={featureCollection(features)} onPress={press} {...stroke} />;
+  return <Geojson tappable={false} geojson={featureCollection(features)} {...stroke} />;
 });
 
 export function PhoneMap({
@@ -105,6 +104,16 @@ export function PhoneMap({
     return pins ? onPressPin?.(pins[0], pins) : goTo(viewAt(marker, zoom));
   }
 
+  // Apple's own test of a tap ignores holes, so it would take a town for the constituency around it.
+  function pressArea({ nativeEvent: { coordinate, action } }) {
+    if (action === 'marker-press') return;
+    const area = areaAt(
+      { selectedArea, areas },
+      viewAt({ lat: coordinate.latitude, lng: coordinate.longitude }, 0),
+    );
+    if (area) onPressArea?.(area);
+  }
+
   return (
     <>
       <MapView
@@ -112,17 +121,12 @@ export function PhoneMap({
         style={StyleSheet.absoluteFill}
         initialRegion={regionOf(fitted, size)}
         userInterfaceStyle={useScheme()}
+        onPress={pressArea}
         onMapReady={onReady}
         onRegionChangeComplete={settle}
         {...PLAIN}
       >
-        <Areas
-          areas={areas}
-          opacity={0.04}
-          strokeColor={colors.faint}
-          strokeWidth={1}
-          onPressArea={onPressArea}
-        />
+        <Areas areas={areas} opacity={0.04} strokeColor={colors.faint} strokeWidth={1} />
         <Areas areas={selected} opacity={0.15} strokeColor={colors.positive} strokeWidth={3} zIndex={1} />
         {clusters.within(boundsOfView(view, size), zoomOf(view)).map((marker) => (
           <Mark key={marker.key} at={marker} stopPropagation onPress={() => press(marker)}>

@@ -45,6 +45,10 @@ export function holds(geometry, { x: anywhere, y }) {
   );
 }
 
+/** The topmost area at a point of the world. */
+export const areaAt = ({ selectedArea, areas }, point) =>
+  [selectedArea, ...areas].find((area) => area && holds(area.geometry, point));
+
 export function frameOf(view, size) {
   const { x: left, y: top } = toWorld(view, size, { x: 0, y: 0 });
   return {

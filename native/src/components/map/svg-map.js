@@ -5,7 +5,7 @@ import { boundsOfView, panned, toScreen, toWorld, viewAt, zoomed, zoomOf } from 
 import { Controls } from './controls';
 import { Drawing } from './drawing';
 import { MARK_SIZE } from './marks';
-import { holds } from './shapes';
+import { areaAt } from './shapes';
 import { useCamera } from './use-camera';
 import { useWheel } from './use-wheel';
 
@@ -51,10 +51,7 @@ export function SvgMap({
       const { zoom, pins } = clusters.open(marker);
       return pins ? onPressPin?.(pins[0], pins) : move(() => viewAt(marker, zoom), { jump: true });
     }
-    const ground = toWorld(view, size, point);
-    const area = [content.selectedArea, ...content.areas].find(
-      (candidate) => candidate && holds(candidate.geometry, ground),
-    );
+    const area = areaAt(content, toWorld(view, size, point));
     return area && onPressArea?.(area);
   }
 

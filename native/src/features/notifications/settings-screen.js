@@ -1,7 +1,9 @@
 import { TOPICS } from '@election-platform/contract/notice-topics';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { Button, Callout, MenuGroup, QueryState, Row, Screen, Section, Text, Toggle } from '@/components';
 import { showFailure } from '@/components/show-failure';
+import { openEmergencySettings } from '@/lib/push';
 import { callKey, queryClient, useAction, useCall } from '@/lib/query';
 import { PushOffer } from './push-offer';
 import { TOPIC_ICONS } from './topic-icons';
@@ -50,6 +52,16 @@ export function NotificationSettingsScreen() {
     <Screen title={t('settings.title')} access="user" onRefresh={settings.refetch}>
       <PushOffer />
       {status === 'unavailable' && <Callout text={t('settings.unavailable')} />}
+      {status === 'on' && Platform.OS === 'android' && (
+        <MenuGroup>
+          <Row
+            icon="moon"
+            label={t('settings.doNotDisturb')}
+            hint={t('settings.doNotDisturbHint')}
+            onPress={openEmergencySettings}
+          />
+        </MenuGroup>
+      )}
       <QueryState query={settings}>
         {({ push, mutedSenders }) => (
           <>

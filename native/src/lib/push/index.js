@@ -4,7 +4,7 @@ import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import i18next from 'i18next';
 import { useEffect } from 'react';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { api } from '../api';
 import { onWake } from '../connection';
 import { onUserChange, useSession } from '../session';
@@ -29,6 +29,8 @@ async function createChannels() {
   await Notifications.setNotificationChannelAsync('emergency', {
     name: i18next.t('notifications:channel.emergency'),
     importance: Notifications.AndroidImportance.MAX,
+    // Android grants this only with access to Do Not Disturb, so Settings also leads to the channel's own switch.
+    bypassDnd: true,
     vibrationPattern: [0, 600, 200, 600, 200, 600],
   });
 }
@@ -40,6 +42,13 @@ export async function pushStatus() {
   if (granted) return 'on';
   return canAskAgain ? 'off' : 'blocked';
 }
+
+/** Android's own page for the emergency channel, where a person lets it through Do Not Disturb. */
+export const openEmergencySettings = () =>
+  Linking.sendIntent('android.settings.CHANNEL_NOTIFICATION_SETTINGS', [
+    { key: 'android.provider.extra.APP_PACKAGE', value: Constants.expoConfig.android.package },
+    { key: 'android.provider.extra.CHANNEL_ID', value: 'emergency' },
+  ]).catch(() => openSettings());
 
 async function registerDevice() {
   const { token: session } = useSession.getState();

@@ -3,3 +3,4 @@ export const startPush = () => () => {};
 export const pushStatus = async () => 'unavailable';
 export const enablePush = () => pushStatus();
 export const usePushTaps = () => {};
+export const openEmergencySettings = () => {};
