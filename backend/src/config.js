@@ -30,6 +30,12 @@ const Settings = z.object({
   TRUST_PROXY: z.string().transform(trustedProxies).default(0),
   DEFAULT_COUNTRY: country.optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  METRICS_TOKEN: z.string().min(16).regex(/^\S+$/).optional(),
+  MIN_APP_VERSION: z
+    .string()
+    .regex(/^\d+\.\d+\.\d+$/)
+    .optional(),
+  APP_UPDATE_URL: webUrl.optional(),
   PUSH: flag.default(true),
   EXPO_BASE_URL: webUrl.default('https://exp.host'),
   EXPO_ACCESS_TOKEN: z.string().optional(),
@@ -122,6 +128,9 @@ export function readConfig(env = process.env) {
     trustProxy: data.TRUST_PROXY,
     defaultCountry: data.DEFAULT_COUNTRY,
     logLevel: data.LOG_LEVEL,
+    metricsToken: data.METRICS_TOKEN,
+    minAppVersion: data.MIN_APP_VERSION,
+    appUpdateUrl: data.APP_UPDATE_URL,
     pushUrl: data.PUSH ? data.EXPO_BASE_URL : undefined,
     expoAccessToken: data.EXPO_ACCESS_TOKEN,
     feedAllowedAddresses: data.FEED_ALLOWED_ADDRESSES?.split(/[\s,]+/) ?? [],

@@ -13,9 +13,10 @@ import { features } from './features.js';
  * - `cache`: the tag or tags under which a reply that is the same for everyone is kept, or a function
  *   `(input, reply)` that gives them. Invalidating any one of them drops the reply.
  * - `refreshes`: the features and calls whose replies a write can change, where `changes.js` does not fit it.
- * - `priority`: what an overloaded server answers first: `emergency`, `field` (field work), `normal` (the default)
- *   or `low`. A function gives it from the body, which has not been validated yet.
- * - `rate`: the name of the rate that a write counts against, or a function of the input that gives it.
+ * - `priority`: what an overloaded server answers first: `emergency`, `field` (field work), `normal` or `low`,
+ *   or a function of the input that gives it. A spreadsheet's download is `low` unless it says otherwise.
+ * - `rate`: the name of the rate that a write counts against, or a function `(input, user)` that gives it.
+ *   Without it, that is `write`, or for a public call an `address` allowance of the call's own.
  * - `whileSuspended`: a write that a suspended account may still make.
  */
 export const calls = {};
@@ -25,7 +26,18 @@ for (const [feature, definitions] of Object.entries(features)) {
     if (calls[name]) throw new Error(`Two calls are named ${name}`);
     const [method, path] = call.route.split(' ');
     const params = (path.match(/:\w+/g) ?? []).map((param) => param.slice(1));
-    calls[name] = { access: 'user', input: z.object({}), ...call, name, feature, method, path, params };
+    const priority = call.produces === 'text/csv' ? 'low' : 'normal';
+    calls[name] = {
+      access: 'user',
+      priority,
+      input: z.object({}),
+      ...call,
+      name,
+      feature,
+      method,
+      path,
+      params,
+    };
   }
 }
 

@@ -100,6 +100,7 @@ export const calls = {
   createComplaint: {
     route: 'POST /complaints',
     summary: 'File a public complaint',
+    rate: 'complaint',
     input: z
       .object({
         id: replayId,

@@ -78,6 +78,7 @@ export const calls = {
     route: 'POST /elections/:electionId/surroundings',
     summary:
       "Find a point's constituency and nearest stations. It writes nothing, and keeps the point out of the URL, which proxies log",
+    rate: 'stationSearch',
     ...fromPosition,
     output: z.object({ constituency: Constituency.nullable(), stations: z.array(NearStation) }),
   },
@@ -158,6 +159,7 @@ export const calls = {
   downloadBoundaries: {
     route: 'GET /elections/:electionId/boundaries.geojson',
     summary: "Download an election's exact boundaries with their winners",
+    priority: 'low',
     access: 'public',
     produces: 'application/geo+json',
   },

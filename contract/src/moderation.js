@@ -33,6 +33,7 @@ export const calls = {
     route: 'POST /moderation/reports',
     summary:
       'Report a complaint, response, photo, profile, gig or survey. No number of reports hides anything',
+    rate: (_input, user) => (user ? 'contentReport' : 'visitorReport'),
     access: 'public',
     input: z.object({ ...subject, reason: z.enum(REPORT_REASONS), note: optional(text(1, LONGEST_REASON)) }),
     output: done,

@@ -104,7 +104,7 @@ const newReport = replayable
   });
 
 // An emergency, and the answer to one, pass whatever else their sender has done.
-const urgent = { rate: 'emergency', whileSuspended: true };
+const urgent = { rate: 'emergency', priority: 'emergency', whileSuspended: true };
 
 export const calls = {
   createReport: {
@@ -112,12 +112,14 @@ export const calls = {
     summary: 'Send a report to your lead, an emergency to your whole chain, or work to a gig’s poster',
     ...urgent,
     rate: (input) => (input.type === 'emergency' ? 'emergency' : 'write'),
+    priority: (input) => (input.type === 'emergency' ? 'emergency' : 'field'),
     input: newReport,
     output: Report,
   },
   addReportPhotos: {
     route: 'POST /reports/:reportId/photos',
     summary: 'Add photos to your report',
+    priority: 'field',
     input: replayable.extend({ photoUrls }),
     output: done,
   },
@@ -143,10 +145,16 @@ export const calls = {
   listEmergencies: {
     route: 'GET /reports/emergencies',
     summary: 'List the newest 20 emergencies under you that nobody has taken, in one team or all',
+    priority: 'emergency',
     input: z.object({ teamId: optional(id) }),
     output: Emergencies,
   },
-  getReport: { route: 'GET /reports/:reportId', summary: 'Read a report', output: ReportDetail },
+  getReport: {
+    route: 'GET /reports/:reportId',
+    summary: 'Read a report',
+    priority: 'emergency',
+    output: ReportDetail,
+  },
   markReportRead: {
     route: 'POST /reports/:reportId/read',
     summary: 'Leave your read receipt',
@@ -162,12 +170,14 @@ export const calls = {
   commentOnReport: {
     route: 'POST /reports/:reportId/comments',
     summary: 'Comment on a report',
+    priority: 'field',
     input: replayable.extend({ text: text(1, REPORT_COMMENT_LENGTH) }),
     output: ReportDetail,
   },
   escalateReport: {
     route: 'POST /reports/:reportId/escalate',
     summary: 'Bring a report to the notice of the next lead up',
+    priority: 'field',
     input: replayable,
     output: ReportDetail,
   },

@@ -10,6 +10,7 @@ export const calls = {
   getShell: {
     route: 'GET /shell',
     summary: 'Read, in one request, what the app needs around every screen',
+    priority: 'field',
     output: z.object({
       user: User,
       unreadCount: z.int(),

@@ -132,6 +132,7 @@ export const calls = {
   moveTask: {
     route: 'POST /tasks/:taskId/move',
     summary: 'Move your task to its next state; blocked needs a reason',
+    priority: 'field',
     input: z
       .object({ id: replayId, status, reason: optional(note) })
       .refine((move) => move.status !== 'blocked' || move.reason, { path: ['reason'], error: 'required' }),

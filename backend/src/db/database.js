@@ -56,5 +56,11 @@ export async function openDatabase(parts) {
     return result;
   }
 
-  return { ...engine, write };
+  let writesUnderWay = 0;
+  function countedWrite(work) {
+    writesUnderWay++;
+    return write(work).finally(() => writesUnderWay--);
+  }
+
+  return { ...engine, write: countedWrite, writesUnderWay: () => writesUnderWay };
 }

@@ -3,6 +3,8 @@ import { accessBlocker, calls, settingOf } from '@election-platform/contract/cal
 import { id } from '@election-platform/contract/fields';
 import { parseInput, refuse, refuseIf } from '../platform/refusal.js';
 import { bearerToken, userOfToken } from '../services/accounts/sessions.js';
+import { withinAllowance } from './allowances.js';
+import { refuseOldApp } from './app-version.js';
 import { inputReader } from './bodies.js';
 import { handlers } from './handlers.js';
 import { freezeReply, sendFile, sendFrozen, sendJson } from './replies.js';
@@ -16,11 +18,6 @@ function readParams(call, req) {
     return [name, value.includes('\0') ? refuse('not_found') : value];
   });
   return Object.fromEntries(entries);
-}
-
-function spendRate({ rates }, call, user, input, req) {
-  if (call.access === 'public') return rates.spend('address', req.ip);
-  return rates.spend(settingOf(call.rate, input) ?? 'write', user.id);
 }
 
 async function callerOf(ctx, call, req) {
@@ -38,9 +35,10 @@ function answer(ctx, call) {
   async function run(user, req, res) {
     const { values, file, discard } = await readInput(req, res);
     try {
+      refuseOldApp(ctx.config, req, settingOf(call.priority, values));
       const input = { ...parseInput(call.input, values), ...readParams(call, req), ...(file && { file }) };
-      if (call.method !== 'GET') await spendRate(ctx, call, user, input, req);
-      const reply = (await handlers[call.name](ctx, user, input, req)) ?? { ok: true };
+      const handle = () => handlers[call.name](ctx, user, input, req);
+      const reply = (await withinAllowance(ctx, { call, user, input, req }, handle)) ?? { ok: true };
       ctx.checkReply?.(call, reply);
       return { input, reply };
     } finally {
@@ -51,6 +49,7 @@ function answer(ctx, call) {
   if (call.cache) {
     const options = { tag: (frozen) => frozen.tags, size: (frozen) => 500 + frozen.body.length * 2 };
     return async (req, res) => {
+      refuseOldApp(ctx.config, req, call.priority);
       async function load() {
         const { input, reply } = await run(null, req, res);
         return { ...freezeReply(reply), tags: settingOf(call.cache, input, reply) };

@@ -14,11 +14,11 @@ export function answerFailure({ log }) {
   return (err, req, res, _next) => {
     const { status, code, message, fields, problems, values, extra } = asRefusal(err);
     // The route's pattern is logged rather than the URL, which can hold what someone searched for.
-    if (status >= 500 && !req.socket.destroyed)
+    if (status >= 500 && code !== 'overloaded' && !req.socket.destroyed)
       log.error({ err, method: req.method, route: req.route?.path }, 'A request failed');
     if (res.headersSent) return res.destroy();
     res.removeHeader('Content-Disposition');
-    if (status === 429 && values?.seconds) res.set('Retry-After', String(values.seconds));
+    if (values?.seconds) res.set('Retry-After', String(values.seconds));
     return sendJson(res, status, { ...extra, error: { code, message, fields, problems, values } });
   };
 }

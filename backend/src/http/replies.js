@@ -1,39 +1,39 @@
-import { createHash } from 'node:crypto';
 import { pipeline } from 'node:stream/promises';
 import { promisify } from 'node:util';
-import { gzip, gzipSync } from 'node:zlib';
+import zlib from 'node:zlib';
+import etagOf from 'etag';
+import fresh from 'fresh';
 
 const JSON_TYPE = 'application/json; charset=utf-8';
-const SMALLEST_TO_COMPRESS = 1024;
-// A stream would cost more than a small reply's compression, and wait for several turns of a busy event loop.
-const LARGEST_AT_ONCE = 32 * 1024;
-const compress = promisify(gzip);
+const gzip = promisify(zlib.gzip);
 
-const isWorthCompressing = (req, bytes) =>
-  bytes >= SMALLEST_TO_COMPRESS && req.headers['accept-encoding'] && req.acceptsEncodings('gzip');
+// Not `req.fresh`, which says no to the `Cache-Control: no-cache` that `fetch` adds to every conditional request.
+const clientHolds = (req, etag) => fresh({ 'if-none-match': req.headers['if-none-match'] }, { etag });
 
 export function sendJson(res, status, value) {
-  let body = JSON.stringify(value);
-  const headers = {
-    'Content-Type': JSON_TYPE,
-    'Content-Length': Buffer.byteLength(body),
-    'Cache-Control': 'no-store',
-  };
-  if (body.length < LARGEST_AT_ONCE && isWorthCompressing(res.req, body.length)) {
-    body = gzipSync(body);
-    Object.assign(headers, {
-      'Content-Encoding': 'gzip',
-      'Content-Length': body.length,
-      Vary: 'Accept-Encoding',
-    });
-  }
-  res.writeHead(status, headers).end(body);
+  const body = JSON.stringify(value);
+  res
+    .writeHead(status, {
+      'Content-Type': JSON_TYPE,
+      'Content-Length': Buffer.byteLength(body),
+      'Cache-Control': 'no-store',
+    })
+    .end(body);
 }
 
-/** Sends what a call that `produces` a file gives: `{ body, name?, type?, cacheControl? }`. */
-export async function sendFile(res, call, { body, name, type = call.produces, cacheControl = 'no-store' }) {
+/** Sends what a call that `produces` a file gives: `{ body, name?, type?, cacheControl?, etag? }`. */
+export async function sendFile(
+  res,
+  call,
+  { body, name, type = call.produces, cacheControl = 'no-store', etag },
+) {
+  res.set('Cache-Control', cacheControl);
+  if (etag && clientHolds(res.req, res.set('ETag', etagOf(etag)).get('ETag'))) {
+    body.destroy?.();
+    return void res.status(304).end();
+  }
   if (name) res.attachment(name);
-  res.type(type).set('Cache-Control', cacheControl);
+  res.type(type);
   if (body.pipe) await pipeline(body, res);
   else res.send(body);
 }
@@ -41,7 +41,7 @@ export async function sendFile(res, call, { body, name, type = call.produces, ca
 /** A JSON reply in the form in which it is cached. */
 export function freezeReply(value) {
   const body = Buffer.from(JSON.stringify(value));
-  return { body, etag: `W/"${createHash('sha1').update(body).digest('base64url')}"` };
+  return { body, etag: etagOf(body, { weak: true }) };
 }
 
 export async function sendFrozen(req, res, reply) {
@@ -52,11 +52,12 @@ export async function sendFrozen(req, res, reply) {
     ETag: reply.etag,
     Vary: 'Accept-Encoding',
   };
-  if (req.headers['if-none-match'] === reply.etag) return res.writeHead(304, headers).end();
+  if (clientHolds(req, reply.etag)) return res.writeHead(304, headers).end();
 
   let { body } = reply;
-  if (isWorthCompressing(req, body.length)) {
-    body = await (reply.gzipped ??= compress(body));
+  // The `compression` middleware would compress the same bytes again for every reader.
+  if (req.headers['accept-encoding'] && req.acceptsEncodings('gzip')) {
+    body = await (reply.gzipped ??= gzip(body));
     headers['Content-Encoding'] = 'gzip';
   }
   headers['Content-Length'] = body.length;

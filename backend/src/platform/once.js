@@ -33,6 +33,10 @@ export async function once(tx, user, clientId, kind, work) {
   return result;
 }
 
+/** Whether this user's write with this client-made id has been done already. */
+export const isReplay = async (q, user, id) =>
+  Boolean(user && id) && (await storedReceipts(q, [{ userId: user.id, id }])).length > 0;
+
 const storedReceipts = prepared((tx, keys) =>
   tx
     .selectFrom('receipts')

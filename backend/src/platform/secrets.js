@@ -1,12 +1,20 @@
 import { createHash, createHmac, randomBytes, randomInt } from 'node:crypto';
 import argon2 from 'argon2';
 import pLimit from 'p-limit';
+import { refuse } from './refusal.js';
 
 const ARGON = { type: argon2.argon2id, memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
 // No 0, O, 1, I or L: codes are read aloud and typed.
 const CODE_LETTERS = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 // Leaves threads free for files and photos during a burst of sign-ins.
-const inTurn = pLimit(2);
+const hashing = pLimit(2);
+// A longer line would outlast the time for which an app waits.
+const MOST_WAITING = 1000;
+
+function inTurn(hash) {
+  if (hashing.pendingCount >= MOST_WAITING) refuse('overloaded', { values: { seconds: 10 } });
+  return hashing(hash);
+}
 
 export const newToken = () => randomBytes(32).toString('base64url');
 export const hashToken = (token) => createHash('sha256').update(token).digest('base64url');
