@@ -1,8 +1,9 @@
 import { calls } from '@election-platform/contract/calls';
 import Constants from 'expo-constants';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, render, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 import MapView from 'react-native-maps';
+import { GeoMap } from '@/components/map';
 import { fitView, toScreen, toWorld } from '@/components/map/camera';
 import { frameOf, holds, labelsOf, PATH_STEP, pathOf } from '@/components/map/shapes';
 import { SvgMap } from '@/components/map/svg-map';
@@ -55,6 +56,29 @@ test('Acceptance check 10: without a Google key, Android draws it as SVG and iOS
   if (Platform.OS === 'ios') return expectPhoneMapOnHome();
   expect(screen.UNSAFE_queryByType(MapView)).toBeNull();
   return expect(screen.UNSAFE_getByType(SvgMap).props.bounds).toEqual(HOME);
+});
+
+test('on the phone’s map, a tap on a town chooses it and not the constituency around it', () => {
+  Constants.expoConfig.extra = { ...Constants.expoConfig.extra, androidMaps: true };
+  const ring = (from, to) => [
+    [from, from],
+    [to, from],
+    [to, to],
+    [from, to],
+    [from, from],
+  ];
+  const areas = [
+    { id: 'outer', geometry: { type: 'Polygon', coordinates: [ring(0, 3), ring(1, 2)] } },
+    { id: 'town', geometry: { type: 'Polygon', coordinates: [ring(1, 2)] } },
+  ];
+  const onPressArea = jest.fn();
+  render(<GeoMap label="Map" areas={areas} onPressArea={onPressArea} />);
+  fireEvent(screen.getByLabelText('Map'), 'layout', { nativeEvent: { layout: { width: 390, height: 400 } } });
+  for (const at of [1.5, 0.5, 9])
+    fireEvent.press(screen.UNSAFE_getByType(MapView), {
+      nativeEvent: { coordinate: { latitude: at, longitude: at } },
+    });
+  expect(onPressArea.mock.calls.map(([area]) => area.id)).toEqual(['town', 'outer']);
 });
 
 test('a country across the 180th meridian is drawn in one piece, and can be tapped on both sides', () => {

@@ -13,17 +13,12 @@ import { toast, useConfirm } from '@/components';
 import { queryClient } from '@/lib/query';
 import { endSession } from '@/lib/session';
 import { palettes } from '@/lib/theme/palette';
-import { launch, settle, signIn } from './support/app';
+import { launch, run, settle, signIn } from './support/app';
 import { tray } from './support/fake-notifications';
 import { wipePhone } from './support/phone';
 
 const modals = () => screen.UNSAFE_queryAllByType(Modal);
 const ask = useConfirm;
-
-async function run(action) {
-  await act(async () => void action());
-  await settle();
-}
 
 async function openSheet() {
   await launch('/complaints');

@@ -1,4 +1,4 @@
-import { act, renderRouter } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import path from 'node:path';
 import { startSession } from '@/lib/session';
 import { sessionOf } from './phone';
@@ -10,6 +10,14 @@ export const ROUTES = path.join(__dirname, '../../src/app');
 export async function settle() {
   for (let round = 0; round < 4; round++) await act(() => jest.advanceTimersByTimeAsync(100));
 }
+
+export async function run(action) {
+  await act(async () => void action());
+  await settle();
+}
+
+/** Presses the topmost thing with this text. */
+export const press = (text) => run(() => fireEvent.press(screen.getAllByText(text).at(-1)));
 
 export async function signIn(roles) {
   const session = sessionOf('Ada', roles);
