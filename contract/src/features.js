@@ -16,10 +16,12 @@ import * as news from './news.js';
 import * as notifications from './notifications.js';
 import * as officialData from './official-data.js';
 import * as profiles from './profiles.js';
+import * as publicRecords from './public-records.js';
 import * as reports from './reports.js';
 import * as results from './results.js';
 import * as roleRequests from './role-requests.js';
 import * as shell from './shell.js';
+import * as supports from './supports.js';
 import * as surveys from './surveys.js';
 import * as tasks from './tasks.js';
 import * as teams from './teams.js';
@@ -45,10 +47,12 @@ export const features = {
   notifications,
   officialData,
   profiles,
+  publicRecords,
   reports,
   results,
   roleRequests,
   shell,
+  supports,
   surveys,
   tasks,
   teams,

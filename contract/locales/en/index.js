@@ -19,11 +19,13 @@ import notifications from './notifications.json' with { type: 'json' };
 import officialData from './official-data.json' with { type: 'json' };
 import outbox from './outbox.json' with { type: 'json' };
 import profiles from './profiles.json' with { type: 'json' };
+import publicRecords from './public-records.json' with { type: 'json' };
 import reports from './reports.json' with { type: 'json' };
 import results from './results.json' with { type: 'json' };
 import roleRequests from './role-requests.json' with { type: 'json' };
 import settings from './settings.json' with { type: 'json' };
 import stations from './stations.json' with { type: 'json' };
+import supports from './supports.json' with { type: 'json' };
 import surveys from './surveys.json' with { type: 'json' };
 import tasks from './tasks.json' with { type: 'json' };
 import teams from './teams.json' with { type: 'json' };
@@ -51,11 +53,13 @@ export const en = {
   officialData,
   outbox,
   profiles,
+  publicRecords,
   reports,
   results,
   roleRequests,
   settings,
   stations,
+  supports,
   surveys,
   tasks,
   teams,
