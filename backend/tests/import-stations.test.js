@@ -24,7 +24,7 @@ test('a station is listed under the constituency that its row names, or else the
   const election = await mapped();
   const file =
     'name,constituency,Latitude,Longitude,opens\nOver the line,A,50.5,11.5,7am\nHall,,50.5,11.5,\nMobile team,A,,,';
-  assert.match((await election.load('stations', file)).warnings[0], /1 of the stations have no position/);
+  assert.match((await election.load('stations', file)).warnings[0], /1 of the stations has no position/);
   assert.deepEqual(
     [await namesIn(election, 'Alder'), await namesIn(election, 'Birch')],
     [['Mobile team', 'Over the line'], ['Hall']],

@@ -70,6 +70,67 @@ test('the calendar holds each key date and election day, and a title cannot add 
   );
 });
 
+test('a timed event has no end, and a calendar is told of each change by a higher sequence', async () => {
+  const details = { title: 'Branch', level: 'union', date: dayIn(300), timeZone: 'UTC' };
+  const { id } = await admin.createElection(details);
+  const keyDate = { title: 'Nominations', date: dayIn(200), time: '12:00' };
+  const { id: keyDateId } = await admin.addKeyDate({ electionId: id, ...keyDate });
+  const lines = async (pattern) => String(await visitor.downloadCalendar({ electionId: id })).match(pattern);
+  const sequences = () => lines(/(?<=^SEQUENCE:)\d+/gm);
+  assert.deepEqual([await sequences(), await lines(/^DTEND[^:]*/gm)], [['0', '0'], ['DTEND;VALUE=DATE']]);
+  await admin.updateKeyDate({ keyDateId, ...keyDate, time: '13:00' });
+  assert.deepEqual(await sequences(), ['1', '0']);
+  await admin.updateElection({ electionId: id, ...details, schedule: 'cancelled' });
+  assert.deepEqual(await sequences(), ['2', '1']);
+});
+
+test('a guide or key date that changed after its form was opened is not overwritten', async () => {
+  const opened = (await admin.getGuideEditor({ electionId })).parts.find(({ topic }) => topic === 'proxy');
+  const part = (body) => ({ electionId, version: opened.version, ...partOf('proxy', body) });
+  await admin.publishGuidePart(part('First'));
+  for (const call of ['publishGuidePart', 'saveGuideDraft', 'withdrawGuidePart'])
+    await refused(admin[call](part('Second')), 'stale_form');
+  assert.equal(await bodyOf('proxy'), 'First');
+
+  const [{ id: keyDateId, title, date, time, version }] = (await visitor.getKeyDates({ electionId })).items;
+  const save = (note) => admin.updateKeyDate({ keyDateId, title, date, time, version, note });
+  await save('First');
+  await refused(save('Second'), 'stale_form');
+});
+
+test('a voter’s day holds their ballot in every election of that date, and no other', async () => {
+  const ward = async (date) => {
+    const council = await newElection(server, admin, { title: `Council ${date}`, level: 'local', date });
+    await council.load('constituencies', 'code,name\nM,Mill Ward\nQ,Quay Ward');
+    await council.load('results', 'constituency,name\nM,Ida Roe\nQ,Ben Oak');
+    return (await council.constituency('Mill Ward')).id;
+  };
+  const constituencyIds = [await ward(coming.date), await ward(dayIn(31)), west.areaId].join();
+  const { ballots } = await visitor.getElectionDay({ electionId, constituencyIds });
+  assert.deepEqual(
+    ballots.map(({ constituency, candidates }) => [constituency.name, ...candidates.map(({ name }) => name)]),
+    [
+      ['Westfield', 'Amara Joss', 'Zofia Pell'],
+      ['Mill Ward', 'Ida Roe'],
+    ],
+  );
+});
+
+test('a postponed election stays upcoming after its old day, behind those that have a day', async () => {
+  const { id, status } = await newElection(server, admin, { date: dayIn(-20), schedule: 'postponed' });
+  const lists = async (wanted) =>
+    (await visitor.listElections({ status: wanted })).items.some((election) => election.id === id);
+  assert.deepEqual([status, await lists('upcoming'), await lists('past')], ['upcoming', true, false]);
+  assert.equal((await visitor.getElectionDay()).election.id, electionId);
+});
+
+test('a by-election opens the map only for those who vote in it', async () => {
+  const byElection = await newElection(server, admin, { date: dayIn(3), sameAreasAs: electionId });
+  await byElection.load('results', 'constituency,name\nW,Ida Roe');
+  assert.equal((await visitor.getMapStart()).election.id, electionId);
+  assert.equal((await visitor.getMapStart({ constituencyId: west.areaId })).election.id, byElection.id);
+});
+
 test('the text-only pages have no script, keep markup as text, and stay under 20 KB', async () => {
   const markup = '<script>alert(1)</script>';
   await admin.publishGuidePart({

@@ -27,6 +27,7 @@ export const CHANGES = {
   reports: ['teams', 'gigs', 'notifications', 'shell'],
   roleRequests: ANYTHING,
   shell: [],
+  stations: ANYTHING,
   surveys: ['home'],
   tasks: ['teams', 'getTeamOverview', 'inbox', 'getComplaint', 'shell'],
   teams: ['tasks', 'reports', 'alerts', 'inbox', 'voters', 'gigs', 'getMe', 'notifications', 'home', 'shell'],

@@ -25,7 +25,9 @@ export function dayIn(timeZone, now) {
 export const daysUntil = ({ date, timeZone }, now) =>
   (Date.parse(date) - Date.parse(dayIn(timeZone, now))) / DAY;
 
-export const electionStatus = (election, now) => (daysUntil(election, now) < 0 ? 'past' : 'upcoming');
+/** A postponed election is still to come, whatever day it was once set for. */
+export const electionStatus = (election, now) =>
+  election.schedule !== 'postponed' && daysUntil(election, now) < 0 ? 'past' : 'upcoming';
 
 /** The constituency that holds a race's boundary, districts and stations. */
 export const placeIdOf = (race) => race.firstRaceId ?? race.id;

@@ -65,7 +65,7 @@ export const calls = {
     summary: 'Read one polling station',
     access: 'public',
     cache: showing('stations'),
-    output: Station,
+    output: Station.extend({ version: z.string() }),
   },
   listNearestStations: {
     route: 'GET /elections/:electionId/nearest-stations',

@@ -22,6 +22,7 @@ import * as results from './results.js';
 import * as roleRequests from './role-requests.js';
 import * as shell from './shell.js';
 import * as supports from './supports.js';
+import * as stations from './stations.js';
 import * as surveys from './surveys.js';
 import * as tasks from './tasks.js';
 import * as teams from './teams.js';
@@ -53,6 +54,7 @@ export const features = {
   roleRequests,
   shell,
   supports,
+  stations,
   surveys,
   tasks,
   teams,

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { showing, showingElection } from './cache-tags.js';
 import { Candidate, Constituency, Election } from './election-records.js';
-import { day, done, flag, id, optional, replayId, text, time, webUrl } from './fields.js';
+import { day, done, flag, formVersion, id, optional, replayId, text, time, webUrl } from './fields.js';
 import { LONGEST_PART, termsOf, TOPICS } from './guide-rules.js';
 
 export const MOST_KEY_DATES = 30;
@@ -41,6 +41,7 @@ const draftInput = z.object({
   sourceName: optional(text(1, 120)),
   sourceUrl: optional(webUrl.pipe(z.string().max(300))),
   checkedOn: optional(day),
+  version: formVersion,
 });
 const publishInput = draftInput
   .extend({ id: replayId, sourceName: text(1, 120), checkedOn: day })
@@ -57,6 +58,7 @@ const KeyDate = z.object({
   time: words,
   endsAt: time,
   remindAt: time,
+  version: z.string(),
 });
 const keyDateInput = z.object({
   title: text(2, 80),
@@ -69,6 +71,8 @@ const keyDateInput = z.object({
   ),
   note: optional(text(1, 120)),
 });
+
+const BallotPaper = z.array(Candidate.extend({ photoUrl: words, symbolUrl: words }));
 
 export const calls = {
   getGuide: {
@@ -89,12 +93,12 @@ export const calls = {
     route: 'GET /elections/:electionId/dates.ics',
     summary: 'Download the key dates as a calendar, with or without reminders',
     access: 'public',
-    input: z.object({ reminders: flag.default(false) }),
+    input: z.object({ reminders: flag.default(false), lang: optional(text(2, 20)) }),
     produces: 'text/calendar',
   },
   getElectionDay: {
     route: 'GET /election-day',
-    summary: "Read a voter's next election, or a chosen one, with their ballot and what to bring",
+    summary: "Read a voter's next election, or a chosen one, with their ballots and what to bring",
     access: 'public',
     cache: showing('elections', 'guides', 'parties', 'people'),
     input: z.object({ constituencyIds: idList.default([]), electionId: optional(id) }),
@@ -102,7 +106,11 @@ export const calls = {
       election: Election.nullable(),
       upcoming: z.array(Election),
       constituency: Constituency.nullable(),
-      candidates: z.array(Candidate),
+      candidates: BallotPaper,
+      ballots: z
+        .array(z.object({ election: Election, constituency: Constituency, candidates: BallotPaper }))
+        .describe('Every race that the voter has that day, in any election'),
+      hasDistricts: z.boolean().describe('Whether polling districts say who votes at which station'),
       checklist: Part.nullable(),
     }),
   },
@@ -112,7 +120,9 @@ export const calls = {
     ...admin,
     output: z.object({
       election: Election,
-      parts: z.array(z.object({ topic, draft: Draft.nullable(), versions: z.array(Version) })),
+      parts: z.array(
+        z.object({ topic, version: z.string(), draft: Draft.nullable(), versions: z.array(Version) }),
+      ),
     }),
   },
   saveGuideDraft: {
@@ -126,7 +136,7 @@ export const calls = {
     route: 'POST /admin/guides/:electionId/drafts/discard',
     summary: "Discard one part's draft",
     ...admin,
-    input: z.object({ topic }),
+    input: z.object({ topic, version: formVersion }),
     output: done,
   },
   copyGuide: {
@@ -147,7 +157,7 @@ export const calls = {
     route: 'POST /admin/guides/:electionId/withdraw',
     summary: 'Take a published part down, keeping its history',
     ...admin,
-    input: z.object({ id: replayId, topic }),
+    input: z.object({ id: replayId, topic, version: formVersion }),
     output: done,
   },
   addKeyDate: {
@@ -161,7 +171,7 @@ export const calls = {
     route: 'PATCH /admin/dates/:keyDateId',
     summary: 'Change a key date',
     ...admin,
-    input: keyDateInput,
+    input: keyDateInput.extend({ version: formVersion }),
     output: done,
   },
   deleteKeyDate: {

@@ -1,19 +1,7 @@
 import * as z from 'zod';
 import { ElectionCounts } from './admin.js';
-import { Constituency, Election, LEVELS, SCHEDULES, Station } from './election-records.js';
-import {
-  day,
-  done,
-  flag,
-  id,
-  integer,
-  optional,
-  position,
-  replayId,
-  text,
-  webUrl,
-  wholePosition,
-} from './fields.js';
+import { Constituency, Election, LEVELS, SCHEDULES } from './election-records.js';
+import { day, done, flag, id, integer, optional, replayId, text, webUrl } from './fields.js';
 import { IMPORT_FIELDS, PastImport } from './imports.js';
 
 function isTimeZone(timeZone) {
@@ -29,12 +17,6 @@ export const EDITOR_ROLES = ['admin', 'officer'];
 
 const access = ['admin'];
 const figure = ({ min, max }) => optional(integer(min, max));
-const clockTime = optional(
-  z
-    .string()
-    .trim()
-    .regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'not_a_clock_time'),
-);
 const schedule = z.enum(SCHEDULES).default('scheduled');
 const reason = optional(text(1, 500));
 
@@ -62,16 +44,6 @@ const ballotLine = z.object({
   party: optional(text(1, 200)),
   votes: figure(IMPORT_FIELDS.results.votes),
   isWinner: flag.default(false),
-});
-const stationInput = z.object({
-  code: optional(text(1, 200)),
-  name: text(1, 200),
-  address: optional(text(1, 500)),
-  ...position,
-  booths: figure(IMPORT_FIELDS.stations.booths),
-  opens: clockTime,
-  closes: clockTime,
-  accessibility: optional(text(1, 500)),
 });
 
 const Named = z.object({ id, name: z.string() });
@@ -171,26 +143,6 @@ export const calls = {
     summary: 'Delete a constituency that was added by mistake',
     access,
     input: z.object({ reason: text(1, 500) }),
-    output: done,
-  },
-  addStation: {
-    route: 'POST /admin/constituencies/:constituencyId/stations',
-    summary: 'Add one polling station by hand',
-    access,
-    input: stationInput.extend({ id: replayId }).check(wholePosition),
-    output: Station,
-  },
-  updateStation: {
-    route: 'PUT /admin/stations/:stationId',
-    summary: 'Change a polling station',
-    access,
-    input: stationInput.check(wholePosition),
-    output: Station,
-  },
-  deleteStation: {
-    route: 'DELETE /admin/stations/:stationId',
-    summary: 'Delete a polling station',
-    access,
     output: done,
   },
 };

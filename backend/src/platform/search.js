@@ -48,7 +48,7 @@ export async function reindexWords(tx, scope, entries) {
 }
 
 /** For each word of a query, the range of terms that it starts. */
-const rangesOf = (text) =>
+export const rangesOf = (text) =>
   wordsOf(text)
     .slice(0, MOST_QUERY_WORDS)
     .map((word) => ({ from: word, until: word + AFTER_EVERY_LETTER }));

@@ -18,6 +18,13 @@ export async function currentArea(q, id, field = 'constituencyId') {
   return area && !area.retired ? area : refuse('unknown_constituency', { field });
 }
 
+/** The areas that these ids of areas or constituencies stand for, in their order. */
+export async function areaIdsOf(q, ids) {
+  if (!ids.length) return [];
+  const rows = await q.selectFrom('constituencies').select(['id', 'areaId']).where('id', 'in', ids).execute();
+  return ids.map((id) => rows.find((row) => row.id === id)?.areaId ?? id);
+}
+
 export function listAreas({ db }, _visitor, input) {
   const areas = db.read
     .selectFrom('areas')

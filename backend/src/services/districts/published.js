@@ -7,3 +7,8 @@ export const publishedDistricts = (q) =>
   q
     .selectFrom('districtRows')
     .where(sql`"addedIn" + 0 <= ${EDITION} and coalesce("replacedIn" > ${EDITION}, true)`);
+
+export async function hasDistricts(q, electionId) {
+  const first = publishedDistricts(q).select('id').where('electionId', '=', electionId).limit(1);
+  return Boolean(await first.executeTakeFirst());
+}

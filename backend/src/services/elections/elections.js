@@ -51,6 +51,7 @@ export async function upcomingElections(ctx, { areaIds = [], limit = 5 } = {}) {
     .orderBy((eb) => eb('schedule', '=', 'cancelled'))
     .$if(areaIds.length > 0, (query) => query.orderBy(heldIn, 'desc'))
     .orderBy((eb) => eb('level', 'in', ['national', 'provincial', 'local']), 'desc')
+    .orderBy((eb) => eb('schedule', '=', 'postponed'))
     .orderBy('date')
     .orderBy('id')
     .limit(limit)

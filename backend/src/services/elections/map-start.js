@@ -1,43 +1,41 @@
 import { electionStatus } from '@election-platform/contract/election-rules';
 import { boundsAround } from '@election-platform/contract/geo';
+import { areaIdsOf } from '../areas/areas.js';
 import { boxesOf, geometryOf } from './boundaries.js';
 import { boundariesOf, constituenciesOf } from './queries.js';
 import { electionRow, viewOfConstituency, viewOfElection } from './views.js';
 
-/** The areas that these ids of areas or constituencies stand for, in their order. */
-export async function areaIdsOf(q, ids) {
-  if (!ids.length) return [];
-  const rows = await q.selectFrom('constituencies').select(['id', 'areaId']).where('id', 'in', ids).execute();
-  return ids.map((id) => rows.find((row) => row.id === id)?.areaId ?? id);
-}
+const firstRacesOf = (q, electionId) => constituenciesOf(q, electionId).where('firstRaceId', 'is', null);
 
-/** An election's constituency in the first of these areas that has one, or null. */
-export async function constituencyIn(q, electionId, areaIds) {
-  if (!areaIds.length) return null;
-  const rows = await constituenciesOf(q, electionId).selectAll().where('areaId', 'in', areaIds).execute();
-  const [first] = rows.sort((a, b) => areaIds.indexOf(a.areaId) - areaIds.indexOf(b.areaId));
-  return first ? viewOfConstituency(first) : null;
-}
+/** Whether an election covers little of the country that the others show, as a by-election does. */
+const isPartial = (election, all) =>
+  all.some(({ setId, level, size }) => {
+    const isComparable = setId === election.setId || level === election.level;
+    return size >= election.size * (isComparable ? 2 : 20);
+  });
 
-/** Among the elections with something to draw, in this area if one is given: the next, or else the last. */
+/**
+ * Among the elections with something to draw, in this area if one is given: the next, or else the last. One that
+ * covers few places is chosen only for those who are about to vote in it.
+ */
 async function mappedElection({ db, clock }, areaId) {
   const here = (query) => (areaId ? query.where('areaId', '=', areaId) : query).select('constituencies.id');
+  const placesOf = (eb) => firstRacesOf(eb, eb.ref('elections.id'));
   const stationsOf = (eb) =>
-    constituenciesOf(eb, eb.ref('elections.id')).innerJoin(
-      'stations',
-      'stations.constituencyId',
-      'constituencies.id',
-    );
+    placesOf(eb).innerJoin('stations', 'stations.constituencyId', 'constituencies.id');
   const rows = await db.read
     .selectFrom('elections')
     .selectAll()
+    .select((eb) => placesOf(eb).select(eb.fn.countAll().as('size')).as('size'))
     .where('schedule', '!=', 'cancelled')
     .where((eb) =>
       eb.or([eb.exists(here(boundariesOf(eb, eb.ref('elections.id')))), eb.exists(here(stationsOf(eb)))]),
     )
     .orderBy('date')
     .execute();
-  return rows.find((row) => electionStatus(row, clock.now()) === 'upcoming') ?? rows.at(-1);
+  const whole = rows.filter((row) => !isPartial(row, rows));
+  const isNext = (row) => row.schedule === 'scheduled' && electionStatus(row, clock.now()) === 'upcoming';
+  return (areaId ? rows : whole).find(isNext) ?? whole.at(-1);
 }
 
 // The stored box of a boundary cut at the 180th meridian spans the globe, so there its own points are needed.
@@ -83,12 +81,14 @@ async function boundsOf(ctx, electionId, constituencyId) {
 
 export async function getMapStart(ctx, _visitor, { electionId, constituencyId }) {
   const q = ctx.db.read;
-  const areaIds = await areaIdsOf(q, constituencyId ? [constituencyId] : []);
+  const [areaId] = await areaIdsOf(q, constituencyId ? [constituencyId] : []);
   const row = electionId
     ? await electionRow(q, electionId)
-    : ((await mappedElection(ctx, areaIds[0])) ?? (await mappedElection(ctx)));
+    : ((await mappedElection(ctx, areaId)) ?? (await mappedElection(ctx)));
   if (!row) return { election: null, constituency: null, bounds: null };
-  const constituency = await constituencyIn(q, row.id, areaIds);
+  const place =
+    areaId && (await firstRacesOf(q, row.id).selectAll().where('areaId', '=', areaId).executeTakeFirst());
+  const constituency = place ? viewOfConstituency(place) : null;
   return {
     election: viewOfElection(row, ctx.clock.now()),
     constituency,

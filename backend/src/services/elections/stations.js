@@ -6,6 +6,7 @@ import { prepared } from '../../db/prepared.js';
 import { chunksOf } from '../../db/rows.js';
 import { invalidate } from '../../platform/cache.js';
 import { pageOf } from '../../platform/paging.js';
+import { versionOf } from '../../platform/versions.js';
 import { constituenciesOf, containingWords } from './queries.js';
 import { constituencyRow, electionRow, stationRow, viewOfStation } from './views.js';
 
@@ -61,8 +62,13 @@ export async function listStations({ db }, _visitor, { constituencyId, q, ...pag
   return pageOf(containingWords(stations, q, 'address'), paging, order, (rows) => rows.map(viewOfStation));
 }
 
+export function versionedStation(row) {
+  const view = viewOfStation(row);
+  return { ...view, version: versionOf(view) };
+}
+
 export async function getStation({ db }, _visitor, { stationId }) {
-  return viewOfStation(await stationRow(db.read, stationId));
+  return versionedStation(await stationRow(db.read, stationId));
 }
 
 const stationsNamed = prepared((q, ids) =>

@@ -53,7 +53,7 @@ export async function importFile(ctx, user, input) {
     const publish = async (tx) => {
       if (!changed.size) return;
       await publishStaged(tx);
-      if (changed.has('stations')) stationsChanged(tx);
+      if (changed.has('stations') || changed.has('districts')) stationsChanged(tx);
       if (changed.has('boundaries')) await scheduleJob(tx, 'drawOverview', { electionId });
       await recordChange(tx, user, electionId, `import.${kind}`, options.reason);
     };

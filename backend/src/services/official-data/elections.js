@@ -66,7 +66,7 @@ export function updateElection(
     const { setId, title } = await electionToEdit(tx, electionId);
     await tx
       .updateTable('elections')
-      .set({ ...details, sourceName, sourceUrl })
+      .set((eb) => ({ ...details, sourceName, sourceUrl, revision: eb('revision', '+', 1) }))
       .where('id', '=', electionId)
       .execute();
     // The picker shows a set under the title of the election that started it.

@@ -1,9 +1,10 @@
+import { extentOf } from '@election-platform/contract/geo';
 import { fold } from '@election-platform/contract/text';
 import { refuse } from '../../../platform/refusal.js';
 import { contestOf, readContests, putContest } from '../../official-data/ballots.js';
 import { figureProblems } from '../../official-data/figures.js';
 import { constituencyFinder, draftConstituency, latestBoundaries } from '../../official-data/workspace.js';
-import { boundaryOf, extentOf, readPolygons } from './geometry.js';
+import { boundaryOf, readPolygons } from './geometry.js';
 import { ambiguous, withoutBlanks } from './lookup.js';
 import { inWords } from './report.js';
 import { warnOfSameAreas } from './same-areas.js';
@@ -20,11 +21,11 @@ function disagreements(values, first, matchBy) {
 }
 
 /** One entry a constituency. Repeated rows merge when they agree, and each may bring a piece of the boundary. */
-async function mergeRows({ table, report }, matchBy, extent) {
+async function mergeRows({ table, report, t }, matchBy, extent) {
   const entries = new Map();
   for await (const { row, geometry, problems, ...record } of table.records) {
     const values = withoutBlanks(record.values);
-    const { polygons = [], problem } = geometry ? readPolygons(geometry, extent) : {};
+    const { polygons = [], problem } = geometry ? readPolygons(geometry, extent, t) : {};
     const key = fold(values[matchBy] ?? '');
     const entry = entries.get(key) ?? { row, values: {}, pieces: new Map() };
     if (problem) problems.push(problem);

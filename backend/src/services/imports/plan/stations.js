@@ -1,78 +1,121 @@
+import { deserialize, serialize } from 'node:v8';
 import { fold } from '@election-platform/contract/text';
 import { newId } from '../../../db/rows.js';
+import { BLANK_STATION, doubtsAbout, identityOf, STATION_FIELDS } from '../../official-data/station-rules.js';
 import { putConstituency } from '../../official-data/workspace.js';
-import { BLANK_STATION } from '../../official-data/stations.js';
+import { CHUNK_ROWS } from './chunks.js';
 import { withoutBlanks } from './lookup.js';
-import { stationPlacer } from './placing.js';
+import { boundaryMap, stationPlacer } from './placing.js';
+import { fingerprint, outlineOf, stationMatcher } from './station-matching.js';
+import { strayFinder } from './strays.js';
 
-const CHUNK_ROWS = 400;
-const COMPARED = [...Object.keys(BLANK_STATION), 'constituencyId'];
+const COMPARED = [...STATION_FIELDS, 'constituencyId'];
 
-// Many countries number stations from 1 in each constituency. A station without a code is its name and place.
-function identityOf({ constituencyId, code, name, address, lat, lng }) {
-  if (code) return `${constituencyId} ${code}`;
-  return `${constituencyId}\n${fold(name)}\n${lat == null ? fold(address ?? '') : [lat.toFixed(5), lng.toFixed(5)]}`;
+/** The file's good rows, each station once, in chunks. `places` gathers their constituencies. */
+async function* placedRows(job, map, places) {
+  const { table, report, t } = job;
+  const place = stationPlacer(job, map);
+  const firstRows = new Map();
+  const detailsByRow = [];
+  let rows = [];
+  let read = 0;
+
+  function take(record) {
+    const { constituency, lat, lng, byBoundary, problems } = place(record);
+    if (problems.length) return report.reject(record.row, problems);
+    const values = withoutBlanks({
+      ...record.values,
+      constituency: null,
+      lat,
+      lng,
+      constituencyId: constituency.id,
+    });
+    const identity = fingerprint(identityOf(values));
+    const details = fingerprint(Object.values(values).join('\n'));
+    const first = firstRows.get(identity);
+    if (first && detailsByRow[first] === details)
+      return report.warn(t('stations:import.repeated'), record.row);
+    if (first) return report.reject(record.row, [t('stations:import.stationRepeated', { row: first })]);
+    firstRows.set(identity, record.row);
+    detailsByRow[record.row] = details;
+    places.set(constituency.id, constituency);
+    return rows.push({ identity, values, byBoundary });
+  }
+
+  for await (const record of table.records) {
+    take(record);
+    if (++read % CHUNK_ROWS) continue;
+    yield rows;
+    rows = [];
+  }
+  yield rows;
 }
 
-async function storedStations(q, election) {
-  const rows = await q.selectFrom('stations').selectAll().where('electionId', '=', election.id).execute();
-  const byCode = new Map();
-  for (const row of rows) if (row.code) byCode.set(row.code, byCode.has(row.code) ? null : row);
-  return { byIdentity: new Map(rows.map((row) => [identityOf(row), row])), byCode };
+/** Gives `chunkOf(rows)`, which lays each `{ id, values }` over its stored station and keeps those that change. */
+function stationWriter(q, { workspace, table, report, t }, { map, places, strays }) {
+  let done = 0;
+  return async (matched) => {
+    const ids = matched.flatMap(({ id }) => id ?? []);
+    const found = ids.length
+      ? await q.selectFrom('stations').selectAll().where('id', 'in', ids).execute()
+      : [];
+    const storedById = new Map(found.map((station) => [station.id, station]));
+    const chunk = {
+      table: 'stations',
+      rows: [],
+      replaced: [],
+      progress: (done += matched.length) / table.total,
+    };
+    for (const { id, values } of matched) {
+      const stored = storedById.get(id);
+      const start = stored ?? { id: newId(), electionId: workspace.election.id, ...BLANK_STATION };
+      const station = { ...start, ...values, sortName: fold(values.name) };
+      const box = map.boxOf(places.get(station.constituencyId));
+      for (const doubt of doubtsAbout(station, box))
+        report.warn(t(`stations:doubts.${doubt}.inFile`), station.name);
+      if (station.lat === null) strays.unlocated++;
+      else if (!box) strays.add(station);
+      report.count(station.name, stored, station, COMPARED);
+      if (stored && COMPARED.every((field) => stored[field] === station[field])) continue;
+      if (stored) chunk.replaced.push(id);
+      chunk.rows.push(station);
+    }
+    return chunk;
+  };
 }
 
 /** Yields its rows as it reads, since a country's stations are too many to hold. */
 export async function* planStations(q, job) {
-  const { workspace, table, report } = job;
-  const place = await stationPlacer(q, job);
-  const { byIdentity, byCode } = await storedStations(q, workspace.election);
-  const seen = new Map();
-  const matched = new Set();
-  let unlocated = 0;
-  let read = 0;
-  let chunk = { rows: [], replaced: [] };
+  const { workspace, report, t } = job;
+  const map = await boundaryMap(q, workspace);
+  const matcher = await stationMatcher(q, workspace);
+  const places = new Map();
+  const strays = { ...strayFinder(), unlocated: 0 };
+  const chunkOf = stationWriter(q, job, { map, places, strays });
 
-  // A corrected position can carry a station over a boundary.
-  function storedFor(identity, { code, name }, byBoundary) {
-    const moved = byBoundary && byCode.get(code);
-    const stored = byIdentity.get(identity) ?? (moved?.name === name ? moved : undefined);
-    if (!stored || matched.has(stored)) return undefined;
-    matched.add(stored);
-    return stored;
+  // A row that only resembles a stored station waits, packed, since a later row may be that station exactly.
+  const waiting = [];
+  for await (const rows of placedRows(job, map, places)) {
+    const [sure, unsure] = [[], []];
+    for (const row of rows) {
+      row.id = matcher.claim(row.identity);
+      (row.id || !matcher.knowsName(row.values.name) ? sure : unsure).push(row);
+    }
+    const outlines = unsure.map(({ values, byBoundary }) => Object.assign(outlineOf(values), { byBoundary }));
+    if (unsure.length) waiting.push({ outlines, packed: serialize(unsure.map(({ values }) => values)) });
+    yield await chunkOf(sure);
   }
 
-  function plan(record) {
-    const { constituency, lat = null, lng = null, byBoundary, problems } = place(record);
-    if (problems.length) return report.reject(record.row, problems);
-    const { constituency: named, ...given } = record.values;
-    const values = withoutBlanks({ ...given, lat, lng, constituencyId: constituency.id });
-    const identity = identityOf(values);
-    const details = Object.values(values).join('\n');
-    const first = seen.get(identity);
-    if (first?.details === details)
-      return report.warn('These rows repeat a station, and count once', record.row);
-    if (first)
-      return report.reject(record.row, [`Row ${first.row} has the same station with other details.`]);
-    seen.set(identity, { row: record.row, details });
-
-    const stored = storedFor(identity, values, byBoundary);
-    const fresh = { id: newId(), electionId: workspace.election.id, ...BLANK_STATION };
-    const station = { ...(stored ?? fresh), ...values, sortName: fold(values.name) };
-    if (station.lat === null) unlocated++;
-    if (!workspace.constituencies.has(constituency.id)) putConstituency(workspace, constituency);
-    report.count(station.name, stored, station, COMPARED);
-    if (stored && COMPARED.every((field) => stored[field] === station[field])) return undefined;
-    if (stored) chunk.replaced.push(stored.id);
-    return chunk.rows.push(station);
+  await matcher.matchLoosely(waiting.flatMap(({ outlines }) => outlines));
+  for (const { outlines, packed } of waiting) {
+    const rows = deserialize(packed).map((values, at) => ({ ...outlines[at], values }));
+    for (const { hasNamesake, values } of rows)
+      if (hasNamesake) report.warn(t('stations:import.namesakes'), values.name);
+    yield await chunkOf(rows);
   }
 
-  for await (const record of table.records) {
-    plan(record);
-    if (++read % CHUNK_ROWS) continue;
-    yield { table: 'stations', ...chunk, progress: read / table.total };
-    chunk = { rows: [], replaced: [] };
-  }
-  yield { table: 'stations', ...chunk, progress: 1 };
-  if (unlocated)
-    report.warn(`${unlocated} of the stations have no position. They are listed, but not on the map.`);
+  for (const [id, constituency] of places)
+    if (!workspace.constituencies.has(id)) putConstituency(workspace, constituency);
+  for (const name of strays.names()) report.warn(t('stations:doubts.far.inFile'), name);
+  if (strays.unlocated) report.warn(t('stations:import.unlocated', { count: strays.unlocated }));
 }

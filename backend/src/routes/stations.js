@@ -1,0 +1,1 @@
+export { getMyStation, listDistricts, locateMyStation } from '../services/districts/finding.js';

@@ -1,0 +1,82 @@
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+import { LIMITS } from '@election-platform/contract/limits';
+import { pageOf } from '../../platform/paging.js';
+import { rangesOf } from '../../platform/search.js';
+import { areaIdsOf } from '../areas/areas.js';
+import { electionRow, viewOfStation } from '../elections/views.js';
+import { cellsAt, codeKey } from './keys.js';
+import { publishedDistricts } from './published.js';
+
+// The reply is kept on the voter's phone.
+const LONGEST_BOUNDARY = 100_000;
+
+/** An election's districts that have a key for each of these conditions. */
+function districtsWith(q, electionId, conditions) {
+  const keys = q.selectFrom('districtKeys').select('districtId').where('electionId', '=', electionId);
+  const all = publishedDistricts(q)
+    .innerJoin('constituencies', 'constituencies.id', 'districtRows.constituencyId')
+    .select(['id', 'code', 'name', 'sortName', 'registeredVoters'].map((field) => `districtRows.${field}`))
+    .select(['constituencyId', 'constituencies.name as constituencyName', 'areaId']);
+  return conditions.reduce(
+    (query, condition) => query.where('districtRows.id', 'in', keys.where(condition)),
+    all,
+  );
+}
+
+const withCode = (q, electionId, code) =>
+  districtsWith(q, electionId, [(eb) => eb('key', '=', codeKey(code))]);
+
+const viewOfDistrict = ({ id, sortName, stationIds, geometry, ...district }) => district;
+
+async function assignmentOf(q, rows) {
+  if (rows.length !== 1)
+    return { district: null, stations: [], boundary: null, choices: rows.map(viewOfDistrict) };
+  const [{ stationIds, geometry }] = rows;
+  const ids = JSON.parse(stationIds);
+  const serving = q.selectFrom('stations').selectAll().where('id', 'in', ids).orderBy('sortName');
+  return {
+    district: viewOfDistrict(rows[0]),
+    stations: ids.length ? (await serving.execute()).map(viewOfStation) : [],
+    boundary: geometry?.length <= LONGEST_BOUNDARY ? JSON.parse(geometry) : null,
+    choices: [],
+  };
+}
+
+export async function getMyStation({ db: { read: q } }, _visitor, { electionId, district, constituencyId }) {
+  await electionRow(q, electionId);
+  const [areaId] = await areaIdsOf(q, constituencyId ? [constituencyId] : []);
+  const rows = await withCode(q, electionId, district)
+    .select(['stationIds', 'geometry'])
+    .$if(Boolean(areaId), (query) => query.where('areaId', '=', areaId))
+    .orderBy('constituencies.sortName')
+    .limit(LIMITS.pageItems)
+    .execute();
+  return assignmentOf(q, rows);
+}
+
+export async function locateMyStation({ db: { read: q } }, _visitor, { electionId, lat, lng }) {
+  await electionRow(q, electionId);
+  const near = await districtsWith(q, electionId, [(eb) => eb('key', 'in', cellsAt(lng, lat))])
+    .select(['stationIds', 'geometry'])
+    .execute();
+  return assignmentOf(
+    q,
+    near.filter(({ geometry }) => booleanPointInPolygon([lng, lat], JSON.parse(geometry))),
+  );
+}
+
+/** A whole code finds its own districts alone, and not all whose codes start the same. */
+export async function listDistricts({ db }, _visitor, { electionId, q, ...paging }) {
+  await electionRow(db.read, electionId);
+  const coded = withCode(db.read, electionId, q);
+  const words = rangesOf(q).map(
+    ({ from, until }) =>
+      (eb) =>
+        eb('key', '>=', from).and('key', '<', until),
+  );
+  const isCode = !words.length || (await coded.limit(1).executeTakeFirst());
+  const order = { by: ['districtRows.sortName', 'districtRows.id'], direction: 'asc' };
+  return pageOf(isCode ? coded : districtsWith(db.read, electionId, words), paging, order, (rows) =>
+    rows.map(viewOfDistrict),
+  );
+}
