@@ -7,7 +7,7 @@ export default {
         'backend/tests/*.test.js',
         'backend/src/{routes,pages,commands,db/migrations,demo/parts}/*.js',
         'backend/src/services/*/{jobs,personal-data,media-access,notice-titles}.js',
-        'backend/src/platform/tables/{worker-thread,records}.js',
+        'backend/src/platform/tables/{worker-process,records}.js',
         'backend/src/services/imports/plan/{plan,suggestions}.js',
       ],
     },

@@ -3,6 +3,7 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, test } from 'node:test';
+import fc from 'fast-check';
 import iconv from 'iconv-lite';
 import writeWorkbook from 'write-excel-file/node';
 import { readCell } from '../src/platform/tables/cells.js';
@@ -22,14 +23,13 @@ const workbook = (rows) => writeWorkbook(rows).toBuffer();
 async function read(content, options) {
   await writeFile(path.join(folder, 'table'), content);
   const records = [];
-  for await (const chunk of readTable(path.join(folder, 'table'), { fields, ...options }))
+  for await (const chunk of readTable(path.join(folder, 'table'), { fields, tablesOnly: false, ...options }))
     records.push(...chunk);
   return records;
 }
 
 const SPELLINGS = {
   'a byte-order mark and semicolons': '\ufeffname;serialNo;votes\r\nZoë, the elder;007;1.200\r\n',
-  'Windows-1252': iconv.encode('name,serialNo,votes\n"Zoë, the elder",007,"1,200"', 'windows-1252'),
   'UTF-16 and tabs': iconv.encode('name\tserialNo\tvotes\nZoë, the elder\t007\t1 200', 'utf16'),
   'titles, blank rows and other headers':
     'Voters, 2030\n\nVOTES|Serial No.| Full name \n||\n١٢٠٠|007|Zoë, the elder\n\n',
@@ -50,11 +50,65 @@ for (const [spelling, content] of Object.entries(SPELLINGS)) {
   });
 }
 
-test('a file in a code page says how it was read, since another page would spell its names wrongly', async () => {
-  const file = 'name,serialNo\nAnn Lee,1\nPaweł Nowak,2';
-  const [first] = await read(iconv.encode(file, 'windows-1250'));
-  assert.match(first.warnings[0], /not UTF-8.*“Pawe. Nowak”.*save the file as “CSV UTF-8”/);
-  assert.equal((await read(file))[0].warnings, undefined);
+const namesIn = async (...file) => (await read(...file)).map(({ values }) => values.name);
+
+test('a file in a code page is refused with a name under each likely page, then read in the one chosen', async () => {
+  const lists = {
+    'windows-1252': ['Zoë O’Neil'],
+    'windows-1250': ['Zoë', ...Array(20_000).fill('Ann Lee'), 'Łukasz Wróbel'],
+    'windows-1251': ['Иван Петров'],
+    'windows-1256': ['محمد علي'],
+    gb18030: ['王小明'],
+  };
+  for (const [encoding, names] of Object.entries(lists)) {
+    const file = iconv.encode(`name,serialNo\n${names.map((name) => `${name},1\n`).join('')}`, encoding);
+    const { code, extra } = await read(file).catch((refusal) => refusal);
+    assert.equal(code, 'not_unicode');
+    const chosen = extra.encodings.slice(0, 4).find(({ sample }) => sample.includes(names.at(-1)));
+    assert.deepEqual(await namesIn(file, { encoding: chosen.encoding }), names);
+  }
+});
+
+test('a stated code page never garbles a Unicode file, and an unknown one is refused', async () => {
+  assert.deepEqual(await namesIn('name,serialNo\nZoë,1', { encoding: 'windows-1250' }), ['Zoë']);
+  await assert.rejects(read('name,serialNo\nZoë,1', { encoding: 'runes' }), { code: 'unknown_encoding' });
+});
+
+test('a stray quote costs its own row and no other', async () => {
+  const records = await read('name,serialNo,votes\nA,1,5\n"B,2,5\nC,3,5\nD,4,5\n"E, F",5,5\nG,6,5');
+  assert.deepEqual(
+    records.map(({ row, values, problems }) => `${row} ${values.name} ${problems.length}`),
+    ['2 A 0', '3 B 1', '4 C 0', '5 D 0', '6 E, F 0', '7 G 0'],
+  );
+});
+
+test('wherever quotes are strewn, each row is read or named', async () => {
+  const strewn = fc.array(fc.array(fc.nat(20), { maxLength: 4 }), { minLength: 1, maxLength: 12 });
+  const withQuote = (line, at) => `${line.slice(0, at)}"${line.slice(at)}`;
+  const keepsEveryRow = async (quotes) => {
+    const lines = quotes.map((places, row) => places.reduce(withQuote, `Ann Lee,${100 + row}, 25`));
+    assert.deepEqual(
+      (await read(['name,serialNo,votes', ...lines].join('\r\n'))).map(({ row }) => row),
+      lines.map((_, row) => row + 2),
+    );
+  };
+  await fc.assert(fc.asyncProperty(strewn, keepsEveryRow), { seed: 17, numRuns: 200 });
+});
+
+test('cells of several lines stay whole throughout a long file', async () => {
+  const records = await read(`name,serialNo\r\n${'"Ann\r\n""Annie""\r\nLee",1\r\n'.repeat(9000)}`);
+  assert.deepEqual([...new Set(records.map(({ values }) => values.name))], ['Ann "Annie" Lee']);
+  assert.deepEqual([records.length, records.at(-1).row], [9000, 9001]);
+});
+
+test('columns and sheets that are not read are named before the first row', async () => {
+  const opened = [];
+  const onOpen = (table) => opened.push(table);
+  await read('Shoe size,name,Year,serialNo,Notes\n9,Ann,2030,1,x', { only: { Year: 2030 }, onOpen });
+  assert.deepEqual(opened[0].unreadColumns, ['Shoe size', 'Notes']);
+  const data = [['name', 'serialNo'], ['Ann', '1']];
+  await read(await workbook([{ sheet: 'North', data }, { sheet: 'South', data }]), { onOpen });
+  assert.deepEqual(opened[1].warnings, ['This sheet of the workbook is not read: South.']);
 });
 
 test('an accent on the last row of a long file is kept', async () => {
@@ -64,7 +118,7 @@ test('an accent on the last row of a long file is kept', async () => {
 
 test('a bad row lists all its problems under the number that a spreadsheet shows', async () => {
   const records = await read(
-    'Title\nname,serialNo,votes\n"Two\nlines",1,5\n\n,2,many\nLee, Ann,3,4\n"Open,4,1\nLost,5,1',
+    'Title\nname,serialNo,votes\n"Two\nlines",1,5\n\n,2,many\nLee, Ann,3,4\n"Open,4,1\nKept,5,1',
   );
   assert.deepEqual(
     records.map(({ row, problems }) => [row, problems.length]),
@@ -73,6 +127,7 @@ test('a bad row lists all its problems under the number that a spreadsheet shows
       [5, 2],
       [6, 1],
       [7, 1],
+      [8, 0],
     ],
   );
   assert.deepEqual(records[1].problems, ['name: Fill this in.', 'votes “many”: Enter a whole number.']);
@@ -139,8 +194,11 @@ test('a file that cannot be used is refused with its cause', async () => {
     ['name,Name,serialNo\nAnn,Lee,1', 'repeated_column'],
     ['{"type":"FeatureCollection","features":[', 'not_geojson'],
     [packed.subarray(0, 300), 'unreadable_file'],
+    [Buffer.from('d0cf11e0a1b11ae1', 'hex'), 'other_spreadsheet'],
+    [','.repeat(3_000_000), 'row_too_long'],
+    [`name,serialNo${',x'.repeat(20_000)}\nAnn,1`, 'too_many_columns'],
     [swollen, 'workbook_too_large'],
-    [`{"features":[${'{},'.repeat(3_100_000)}`, 'too_many_rows'],
+    [`{"features":[${'{},'.repeat(1_100_000)}`, 'too_many_rows'],
     [`name,serialNo\n${'a,1\n'.repeat(1_000_001)}`, 'too_many_rows'],
   ];
   for (const [content, code] of cases) await assert.rejects(read(content), { code });

@@ -14,9 +14,9 @@ import {
   text,
   time,
 } from './fields.js';
-import { LIMITS } from './limits.js';
+import { sheetInput, sheetOutput } from './tables.js';
 
-export const TEAM_LIMITS = { members: 50_000, levels: 20, invitationDays: 30, sheetRows: 10_000 };
+export const TEAM_LIMITS = { members: 50_000, levels: 20, invitationDays: 30, sheetRows: 10_000, sheetBytes: 10 * 1024 * 1024 };
 export const TEAM_OWNER_ROLES = ['candidate', 'organisation', 'observer', 'news'];
 /** What the owner alone can grant a member. */
 export const PERMISSIONS = ['isManager', 'readsInbox', 'usesVoterLists'];
@@ -137,13 +137,13 @@ export const calls = {
   importMembers: {
     route: 'POST /teams/:teamId/members/import',
     summary: 'Add the good rows of a CSV or XLSX with the columns name, contact, lead and area, in any order',
-    upload: LIMITS.importBytes,
+    upload: TEAM_LIMITS.sheetBytes,
     rate: 'upload',
-    input: z.object({ id: replayId, dryRun: flag.default(false) }),
+    input: z.object({ id: replayId, dryRun: flag.default(false), ...sheetInput }),
     output: z.object({
       imported: z.int(),
       alreadyInTeam: z.int(),
-      warnings: z.array(z.string()),
+      ...sheetOutput,
       rejectedRows: z.array(
         z.object({ row: z.int(), name: z.string().nullable(), problems: z.array(z.string()) }),
       ),

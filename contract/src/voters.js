@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { done, id, optional, pageInput, pageOf, replayId, searchText, text } from './fields.js';
 import { LIMITS } from './limits.js';
+import { encoding } from './tables.js';
 
 export const CONTACT_STATUSES = ['not_contacted', 'contacted', 'unreachable', 'do_not_contact'];
 
@@ -66,7 +67,7 @@ export const calls = {
       'Import name, serialNo and constituencyCode from CSV or XLSX; good rows are kept even when bad ones make it 422',
     upload: LIMITS.importBytes,
     rate: 'upload',
-    input: z.object({ ownerId }),
+    input: z.object({ ownerId, encoding }),
     output: z.object({
       imported: z.int(),
       rejected: z.int(),

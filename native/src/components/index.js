@@ -4,6 +4,7 @@ export { Callout } from './callout';
 export { Card, Section } from './card';
 export { Chip, ChipGroup, ChipRow, Segmented } from './chips';
 export { ConfirmHost, useConfirm } from './confirm';
+export { EncodingChoice } from './encoding-choice';
 export { Fact } from './fact';
 export { ChoiceField, ChoiceRow } from './fields/choice-field';
 export { DateField } from './fields/date-field';

@@ -1,69 +1,60 @@
-import { Readable } from 'node:stream';
-import { parse } from 'csv-parse';
-import { parse as parseAtOnce } from 'csv-parse/sync';
-import Papa from 'papaparse';
-import { findHeaderRow, HEAD_ROWS } from './headers.js';
+import { csvRows } from './csv-rows.js';
+import { findHeaderRow, HEAD_ROWS, MOST_COLUMNS } from './headers.js';
 
 const SEPARATORS = [',', ';', '\t', '|'];
-const HEAD_CHARACTERS = 64 * 1024;
-const PIECE_BYTES = 64 * 1024;
-const LENIENT = {
-  relax_quotes: true,
-  relax_column_count: true,
-  ltrim: true,
-  record_delimiter: ['\r\n', '\n', '\r'],
-  skip_records_with_error: true,
-};
+const HEAD_PIECE = 8192;
 
-// Title rows can outvote a short table, so a separator that brings out the expected headers beats the guess.
-function findHeader(text, expected) {
-  const sample = text.slice(0, HEAD_CHARACTERS);
-  const guess = Papa.parse(sample, {
-    preview: HEAD_ROWS,
-    skipEmptyLines: 'greedy',
-    delimitersToGuess: SEPARATORS,
-  });
-  return [...new Set([guess.meta.delimiter, ...SEPARATORS])]
-    .map((delimiter) => {
-      const head = parseAtOnce(sample, { ...optionsFor(delimiter), to: HEAD_ROWS });
-      return { delimiter, head, ...findHeaderRow(head, expected) };
-    })
-    .reduce((best, other) => (other.matches > best.matches ? other : best));
+// Small pieces, so that little is parsed beyond the head.
+async function* smaller(pieces) {
+  for await (const piece of pieces) {
+    for (let at = 0; at < piece.length; at += HEAD_PIECE) yield piece.slice(at, at + HEAD_PIECE);
+  }
 }
 
-// Trimming would swallow the tabs of empty cells.
-const optionsFor = (delimiter) => ({ ...LENIENT, delimiter, ltrim: delimiter !== '\t' });
+async function headWith(delimiter, readText, expected) {
+  const rows = [];
+  for await (const batch of csvRows(smaller(readText()), delimiter)) {
+    for (const { row, cells } of batch) rows.push({ row, cells: cells.slice(0, MOST_COLUMNS + 1) });
+    if (rows.length >= HEAD_ROWS) break;
+  }
+  const head = rows.slice(0, HEAD_ROWS).map(({ cells }) => cells);
+  const { index, matches } = findHeaderRow(head, expected);
+  const { row: headerRow = 0, cells: headers = [] } = rows[index] ?? {};
+  const evenRows = headers.length > 1 ? head.filter((cells) => cells.length === headers.length).length : 0;
+  return { delimiter, headers, headerRow, rowsAbove: index + 1, matches, evenRows };
+}
 
-function countLines(text) {
+/** The separator that brings out most of the expected headers wins, and then the one that gives the evenest table. */
+async function findHeader(readText, expected) {
+  const tries = [];
+  for (const delimiter of SEPARATORS) tries.push(await headWith(delimiter, readText, expected));
+  return tries.sort(
+    (a, b) => b.matches - a.matches || b.evenRows - a.evenRows || b.headers.length - a.headers.length,
+  )[0];
+}
+
+async function countFilledLines(pieces) {
   const filledLine = /[^\s,;|][^\r\n]*/g;
   let lines = 0;
-  while (filledLine.test(text)) lines++;
+  let isMidLine = false;
+  for await (const piece of pieces) {
+    const start = isMidLine ? piece.search(/[\r\n]/) : 0;
+    if (start < 0) continue;
+    isMidLine = false;
+    for (filledLine.lastIndex = start; filledLine.test(piece); lines++)
+      isMidLine = filledLine.lastIndex === piece.length;
+  }
   return lines;
 }
 
-function* piecesOf(bytes) {
-  for (let start = 0; start < bytes.length; start += PIECE_BYTES)
-    yield bytes.subarray(start, start + PIECE_BYTES);
-}
-
-async function* rowsOf(bytes, delimiter, headerRow) {
-  const parser = parse(optionsFor(delimiter));
-  let row = 0;
-  let broken = false;
-  parser.on('skip', () => (broken = true));
-  for await (const cells of Readable.from(piecesOf(bytes)).pipe(parser)) {
-    if (++row > headerRow) yield { row, cells };
+/** `readText()` gives the file's text, in pieces, from its start. */
+export async function csvSource(readText, expected) {
+  const { delimiter, headers, headerRow, rowsAbove } = await findHeader(readText, expected);
+  const widthAt = (row) => (row > headerRow ? headers.length : Infinity);
+  async function* rows() {
+    for await (const batch of csvRows(readText(), delimiter, widthAt)) {
+      for (const found of batch) if (found.row > headerRow) yield found;
+    }
   }
-  if (broken) yield { row: row + 1, cells: [], problem: 'unclosed_quote' };
-}
-
-export function csvSource(text, expected) {
-  const { delimiter, head, index } = findHeader(text, expected);
-  const linesAbove = head.slice(0, index + 1).filter((cells) => cells.some(Boolean)).length;
-  return {
-    format: 'csv',
-    headers: head[index] ?? [],
-    total: countLines(text) - linesAbove,
-    rows: rowsOf(Buffer.from(text), delimiter, index + 1),
-  };
+  return { format: 'csv', headers, total: (await countFilledLines(readText())) - rowsAbove, rows: rows() };
 }

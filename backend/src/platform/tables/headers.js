@@ -3,6 +3,8 @@ import { cellText } from './cells.js';
 
 /** How far down a file its header row may be. */
 export const HEAD_ROWS = 40;
+/** As many as a spreadsheet has. */
+export const MOST_COLUMNS = 16_384;
 
 /** "Serial No.", "serial_no" and "serialNo" are one header. */
 export const headerKey = (header) => fold(cellText(header)).replace(/[^\p{L}\p{N}\p{M}%#]/gu, '');

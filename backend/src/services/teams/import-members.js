@@ -1,5 +1,6 @@
 import { chunksOf, groupBy } from '../../db/rows.js';
 import { once } from '../../platform/once.js';
+import { languageOf } from '../../platform/words.js';
 import { announceTo } from './announce.js';
 import { firstCodes, joinLinksOf } from './join-codes.js';
 import { insertSeats, refuseIfFull } from './seats.js';
@@ -18,7 +19,7 @@ async function seatsWith(q, membership, column, values) {
   return seats.filter((seat) => seat.teamId === membership.team.id && reaches(membership, seat));
 }
 
-async function planFor(q, membership, user, people) {
+async function planFor(q, membership, user, people, req) {
   const named = [...new Set(people.flatMap((person) => [...contactsOf(person), person.leadContact]))].filter(
     Boolean,
   );
@@ -38,7 +39,7 @@ async function planFor(q, membership, user, people) {
   ];
   const top = membership.manages ? null : membership.member;
   const ownContacts = membership.isOwner || top ? contactsOf(user) : [];
-  return planSeats(people, { seats, top, ownContacts });
+  return planSeats(people, { seats, top, ownContacts, language: languageOf(req) });
 }
 
 function summaryOf({ added, seated, rejected }) {
@@ -68,7 +69,7 @@ async function addPeople(tx, user, { id, teamId }, people, req) {
   let rejected = [];
   const rowOf = await once(tx, user, id, 'team.import', async () => {
     // Planned again, since the team may have changed after the whole sheet was.
-    const plan = await planFor(tx, membership, user, people);
+    const plan = await planFor(tx, membership, user, people, req);
     rejected = plan.rejected;
     await insertSeats(tx, membership.team, plan.added);
     return Object.fromEntries(plan.added.map((person) => [person.id, person.row]));
@@ -83,10 +84,10 @@ export async function importMembers(ctx, user, input, req) {
   const { db, config } = ctx;
   const { id, teamId } = input;
   const membership = await requireMembership(db.read, teamId, user);
-  const { people, warnings } = await readPeople(config, input.file);
-  const plan = await planFor(db.aside, membership, user, people);
+  const { people, ...reading } = await readPeople(config, user, input, languageOf(req));
+  const plan = await planFor(db.aside, membership, user, people, req);
   await refuseIfFull(db.read, membership.team, plan.added.length);
-  if (input.dryRun) return { ...summaryOf(plan), warnings, members: [], linksFile: '' };
+  if (input.dryRun) return { ...summaryOf(plan), ...reading, members: [], linksFile: '' };
 
   // A sheet sent again takes the same steps, though its people are now found in the team.
   const rows = await db.write((tx) =>
@@ -109,7 +110,7 @@ export async function importMembers(ctx, user, input, req) {
   seats.sort((a, b) => a.row - b.row);
   return {
     ...summaryOf({ ...plan, seated }),
-    warnings,
+    ...reading,
     imported: seats.length,
     ...(await joinLinksOf(ctx, req, seats)),
   };

@@ -1,7 +1,8 @@
 import { TEAM_LIMITS } from '@election-platform/contract/teams';
 import { groupBy, newId } from '../../db/rows.js';
-import { levelOf } from './paths.js';
 import { errorText } from '../../platform/words.js';
+import { levelOf } from './paths.js';
+import { contactProblem } from './sheet-rows.js';
 
 export const contactsOf = ({ phone, email }) => [phone, email].filter(Boolean);
 
@@ -24,13 +25,13 @@ const unplaced = ({ row, name, phone, email, areaName, leadContact, problems }) 
 });
 
 /** Who holds each contact: a seat, else the first row to give it. Marks later rows as repeats or as `seated`. */
-function holdersOf(people, seats) {
+function holdersOf(people, seats, language) {
   const holders = new Map(seats.flatMap((seat) => contactsOf(seat).map((contact) => [contact, seat])));
   for (const person of people) {
     const holder = contactsOf(person)
       .map((contact) => holders.get(contact))
       .find(Boolean);
-    if (holder?.row) person.problems.push(errorText('contact_repeated', { row: holder.row }));
+    if (holder?.row) person.problems.push(errorText('contact_repeated', { row: holder.row }, language));
     else person.seated = Boolean(holder);
     for (const contact of contactsOf(person))
       if (!holders.has(contact)) holders.set(contact, holder ?? person);
@@ -49,15 +50,15 @@ function leadsBackToItself(person) {
  * lead is blank, or one of `ownContacts`, goes under `top`. Gives the new seats with each lead before their members,
  * and the rows that are already in the team or cannot be added.
  */
-export function planSeats(rows, { seats, top, ownContacts }) {
+export function planSeats(rows, { seats, top, ownContacts, language }) {
   const people = rows.map(unplaced);
-  const holders = holdersOf(people, seats);
+  const holders = holdersOf(people, seats, language);
   const newcomers = people.filter((person) => !person.seated);
   for (const person of newcomers) {
     const { leadContact } = person;
     person.lead = !leadContact || ownContacts.includes(leadContact) ? top : holders.get(leadContact);
     if (person.lead === undefined)
-      person.problems.push(`Lead “${leadContact}”: ${errorText('unknown_lead')}`);
+      person.problems.push(contactProblem('lead', leadContact, 'unknown_lead', language));
     person.leadRow = person.lead?.row;
   }
 
@@ -66,7 +67,7 @@ export function planSeats(rows, { seats, top, ownContacts }) {
   const waiting = [...(byLeadRow.get(undefined) ?? [])];
   for (const person of waiting) {
     person.level = levelUnder(person.lead);
-    if (person.level > TEAM_LIMITS.levels) person.problems.push(errorText('team_too_deep'));
+    if (person.level > TEAM_LIMITS.levels) person.problems.push(errorText('team_too_deep', {}, language));
     if (person.problems.length) continue;
     added.push(person);
     waiting.push(...(byLeadRow.get(person.row) ?? []));
@@ -75,7 +76,7 @@ export function planSeats(rows, { seats, top, ownContacts }) {
   // What the walk never reached hangs under a bad row or in a circle.
   for (const person of newcomers.filter(({ level }) => !level)) {
     person.problems.push(
-      errorText(leadsBackToItself(person) ? 'lead_cycle' : 'lead_rejected', { row: person.leadRow }),
+      errorText(leadsBackToItself(person) ? 'lead_cycle' : 'lead_rejected', { row: person.leadRow }, language),
     );
   }
   return {

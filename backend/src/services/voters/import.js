@@ -78,9 +78,8 @@ export async function importVoters({ db }, user, input) {
   const checkRow = rowChecker(await areaFinder(db.read, ownerId));
   const outcome = { imported: 0, rejected: 0, rejectedRows: [], warnings: [] };
 
-  for await (const records of readTable(input.file.path, { fields: FIELDS, tablesOnly: true })) {
+  for await (const records of readTable(input.file.path, { fields: FIELDS, encoding: input.encoding, account: user.id })) {
     const rows = [];
-    outcome.warnings.push(...(records[0].warnings ?? []));
     for (const record of records) {
       const voter = checkRow(record);
       if (voter) rows.push({ id: newId(), ownerId, ...voter, sortName: sortNameOf(voter) });

@@ -1,16 +1,17 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, FormError, Screen } from '@/components';
 import { FileColumns } from '@/components/file-columns';
+import { SheetQuestions } from '@/features/sheets/sheet-questions';
+import { useSheetCheck } from '@/features/sheets/use-sheet-check';
 import { errorMessage } from '@/lib/api';
-import { pickDocuments } from '@/lib/files';
 import { useAction } from '@/lib/query';
 import { JoinLinks } from './join-links';
 import { SheetPreview } from './sheet-preview';
 import { useMyTeam } from './use-my-teams';
 
 const COLUMNS = { name: 'user', contact: 'phone', lead: 'corner-left-up', area: 'map-pin' };
+const FIELDS = ['name', 'contact', 'email', 'lead', 'area'];
 const EXAMPLE = [
   'Name,Contact,Lead contact,Area',
   'Ada Example,ada@example.org,,North district',
@@ -31,18 +32,12 @@ export function ImportScreen() {
   const { t } = useTranslation('teams');
   const { teamId } = useLocalSearchParams();
   const teamName = useMyTeam(teamId)?.name;
-  const [file, setFile] = useState(null);
-  const check = useAction('importMembers', { refresh: false });
   const add = useAction('importMembers');
-  const [preview, failure] = [check.data, add.error ?? check.error];
-
-  async function choose() {
-    const [picked] = await pickDocuments();
-    if (!picked) return;
-    setFile(picked);
-    add.reset();
-    check.mutate({ teamId, file: picked, dryRun: true });
-  }
+  const check = useSheetCheck('importMembers', { teamId }, add.reset);
+  const { file, preview } = check;
+  const failure = add.error ?? check.failure;
+  const fields = FIELDS.map((name) => ({ name, label: t(`import.column.${name}`), required: name === 'name' }));
+  const questions = <SheetQuestions check={check} fields={fields} />;
 
   if (add.data)
     return (
@@ -62,7 +57,7 @@ export function ImportScreen() {
           disabled={!preview.imported}
           reason={t('import.nobody')}
           busy={add.isPending}
-          onPress={() => add.mutate({ teamId, file })}
+          onPress={() => add.mutate(check.input)}
         />
       )}
       <Button
@@ -71,7 +66,7 @@ export function ImportScreen() {
         icon="upload"
         label={t(file ? 'import.chooseAnother' : 'import.choose')}
         busy={check.isPending}
-        onPress={choose}
+        onPress={check.pickFile}
       />
     </>
   );
@@ -83,7 +78,8 @@ export function ImportScreen() {
       scroll={!preview}
       footer={footer}
     >
-      {preview ? <SheetPreview preview={preview} /> : <Instructions />}
+      {preview ? <SheetPreview preview={preview} questions={questions} /> : questions}
+{!preview && !check.asks && <Instructions />}
     </Screen>
   );
 }

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Card, MenuGroup, PagedList, Row, Section, Stat, StatRow, Text } from '@/components';
-import { Warnings } from '@/features/imports/warnings';
+import { MenuGroup, PagedList, Row, Section, Stat, StatRow, Text } from '@/components';
+import { RejectedRow } from '@/features/sheets/rejected-row';
 import { formatNumber } from '@/lib/format';
 
-function Summary({ preview: { imported, alreadyInTeam, rejectedRows, warnings } }) {
+function Summary({ preview: { imported, alreadyInTeam, rejectedRows }, questions }) {
   const { t } = useTranslation('teams');
   return (
     <>
@@ -16,7 +16,7 @@ function Summary({ preview: { imported, alreadyInTeam, rejectedRows, warnings } 
         />
         {alreadyInTeam > 0 && <Stat value={alreadyInTeam} label={t('import.already')} />}
       </StatRow>
-      <Warnings warnings={warnings} />
+      {questions}
       {rejectedRows.length > 0 && (
         <Section title={t('import.problems')}>
           <Text tone="muted" className="px-1">
@@ -50,22 +50,12 @@ function Shape({ preview: { levels, sample } }) {
   );
 }
 
-function RejectedRow({ row, name, problems }) {
-  const { t } = useTranslation('teams');
-  return (
-    <Card className="gap-1">
-      <Text variant="label">{[t('import.row', { row }), name].filter(Boolean).join(' · ')}</Text>
-      <Text tone="danger">{problems.join('\n')}</Text>
-    </Card>
-  );
-}
-
-export function SheetPreview({ preview }) {
+export function SheetPreview({ preview, questions }) {
   return (
     <PagedList
       query={{ data: { items: preview.rejectedRows } }}
       gap={6}
-      header={<Summary preview={preview} />}
+      header={<Summary preview={preview} questions={questions} />}
       footer={<Shape preview={preview} />}
       renderItem={({ item }) => <RejectedRow {...item} />}
     />
