@@ -106,8 +106,17 @@ test('columns and sheets that are not read are named before the first row', asyn
   const onOpen = (table) => opened.push(table);
   await read('Shoe size,name,Year,serialNo,Notes\n9,Ann,2030,1,x', { only: { Year: 2030 }, onOpen });
   assert.deepEqual(opened[0].unreadColumns, ['Shoe size', 'Notes']);
-  const data = [['name', 'serialNo'], ['Ann', '1']];
-  await read(await workbook([{ sheet: 'North', data }, { sheet: 'South', data }]), { onOpen });
+  const data = [
+    ['name', 'serialNo'],
+    ['Ann', '1'],
+  ];
+  await read(
+    await workbook([
+      { sheet: 'North', data },
+      { sheet: 'South', data },
+    ]),
+    { onOpen },
+  );
   assert.deepEqual(opened[1].warnings, ['This sheet of the workbook is not read: South.']);
 });
 

@@ -24,6 +24,7 @@ import * as shell from './shell.js';
 import * as supports from './supports.js';
 import * as stations from './stations.js';
 import * as surveys from './surveys.js';
+import * as tables from './tables.js';
 import * as tasks from './tasks.js';
 import * as teams from './teams.js';
 import * as voters from './voters.js';
@@ -56,6 +57,7 @@ export const features = {
   supports,
   stations,
   surveys,
+  tables,
   tasks,
   teams,
   voters,

@@ -16,7 +16,13 @@ import {
 } from './fields.js';
 import { sheetInput, sheetOutput } from './tables.js';
 
-export const TEAM_LIMITS = { members: 50_000, levels: 20, invitationDays: 30, sheetRows: 10_000, sheetBytes: 10 * 1024 * 1024 };
+export const TEAM_LIMITS = {
+  members: 50_000,
+  levels: 20,
+  invitationDays: 30,
+  sheetRows: 10_000,
+  sheetBytes: 10 * 1024 * 1024,
+};
 export const TEAM_OWNER_ROLES = ['candidate', 'organisation', 'observer', 'news'];
 /** What the owner alone can grant a member. */
 export const PERMISSIONS = ['isManager', 'readsInbox', 'usesVoterLists'];

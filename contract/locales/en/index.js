@@ -27,6 +27,7 @@ import settings from './settings.json' with { type: 'json' };
 import stations from './stations.json' with { type: 'json' };
 import supports from './supports.json' with { type: 'json' };
 import surveys from './surveys.json' with { type: 'json' };
+import tables from './tables.json' with { type: 'json' };
 import tasks from './tasks.json' with { type: 'json' };
 import teams from './teams.json' with { type: 'json' };
 import voters from './voters.json' with { type: 'json' };
@@ -61,6 +62,7 @@ export const en = {
   stations,
   supports,
   surveys,
+  tables,
   tasks,
   teams,
   voters,

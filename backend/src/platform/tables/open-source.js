@@ -13,7 +13,11 @@ import { encodingOf, firstPiece, textPieces, wholeText } from './text.js';
 const PIECE_BYTES = 64 * 1024;
 const ZIP = '504b0304';
 // An .xls or a workbook with a password, a .shp by itself, and a PDF.
-const REFUSED = { d0cf11e0: 'other_spreadsheet', '0000270a': 'shapefile_not_zipped', 25504446: 'unreadable_file' };
+const REFUSED = {
+  d0cf11e0: 'other_spreadsheet',
+  '0000270a': 'shapefile_not_zipped',
+  25504446: 'unreadable_file',
+};
 
 /** Libraries throw what they like at a broken file. A failing disk is no fault of the file's. */
 const refuseAs = (code) => (error) => {

@@ -34,7 +34,8 @@ function readersFor(headers, fields, options) {
     const at = columnsOfField(headers, [name, field], options);
     const label = at.map((column) => headers[column]).join(' + ') || name;
     const joined = (cells) => at.map((column) => cellText(cells[column])).join(' ');
-    if (at.length) return { name, field, label, at, cellOf: at.length > 1 ? joined : (cells) => cells[at[0]] };
+    if (at.length)
+      return { name, field, label, at, cellOf: at.length > 1 ? joined : (cells) => cells[at[0]] };
     if (name in (options.set ?? {})) return { name, field, label, at, cellOf: () => options.set[name] };
     return [];
   });

@@ -76,7 +76,11 @@ export function planSeats(rows, { seats, top, ownContacts, language }) {
   // What the walk never reached hangs under a bad row or in a circle.
   for (const person of newcomers.filter(({ level }) => !level)) {
     person.problems.push(
-      errorText(leadsBackToItself(person) ? 'lead_cycle' : 'lead_rejected', { row: person.leadRow }, language),
+      errorText(
+        leadsBackToItself(person) ? 'lead_cycle' : 'lead_rejected',
+        { row: person.leadRow },
+        language,
+      ),
     );
   }
   return {

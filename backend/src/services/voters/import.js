@@ -78,7 +78,11 @@ export async function importVoters({ db }, user, input) {
   const checkRow = rowChecker(await areaFinder(db.read, ownerId));
   const outcome = { imported: 0, rejected: 0, rejectedRows: [], warnings: [] };
 
-  for await (const records of readTable(input.file.path, { fields: FIELDS, encoding: input.encoding, account: user.id })) {
+  for await (const records of readTable(input.file.path, {
+    fields: FIELDS,
+    encoding: input.encoding,
+    account: user.id,
+  })) {
     const rows = [];
     for (const record of records) {
       const voter = checkRow(record);

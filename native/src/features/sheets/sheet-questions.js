@@ -53,7 +53,12 @@ export function SheetQuestions({ check: { preview, error, answer }, fields }) {
         <Callout key={warning} tone="attention" text={warning} />
       ))}
       {table?.headers && (
-        <Button variant="secondary" icon="columns" label={t('columns.title')} onPress={() => setMatching(true)} />
+        <Button
+          variant="secondary"
+          icon="columns"
+          label={t('columns.title')}
+          onPress={() => setMatching(true)}
+        />
       )}
       {isMatching && (
         <ColumnsSheet fields={fields} table={table} onChoose={choose} onClose={() => setMatching(false)} />

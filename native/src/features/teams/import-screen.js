@@ -36,7 +36,11 @@ export function ImportScreen() {
   const check = useSheetCheck('importMembers', { teamId }, add.reset);
   const { file, preview } = check;
   const failure = add.error ?? check.failure;
-  const fields = FIELDS.map((name) => ({ name, label: t(`import.column.${name}`), required: name === 'name' }));
+  const fields = FIELDS.map((name) => ({
+    name,
+    label: t(`import.column.${name}`),
+    required: name === 'name',
+  }));
   const questions = <SheetQuestions check={check} fields={fields} />;
 
   if (add.data)
@@ -79,7 +83,7 @@ export function ImportScreen() {
       footer={footer}
     >
       {preview ? <SheetPreview preview={preview} questions={questions} /> : questions}
-{!preview && !check.asks && <Instructions />}
+      {!preview && !check.asks && <Instructions />}
     </Screen>
   );
 }
