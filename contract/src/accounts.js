@@ -7,11 +7,13 @@ import {
   optional,
   pageInput,
   pageOf,
+  replayId,
   searchText,
   someContact,
   text,
   time,
 } from './fields.js';
+import { latinDigits } from './text.js';
 
 export const GRANTED_ROLES = ['candidate', 'organisation', 'observer', 'news', 'admin'];
 export const ROLES = ['citizen', ...GRANTED_ROLES];
@@ -33,12 +35,17 @@ export const MOST_OTHER_AREAS = 10;
 export const DAYS_BETWEEN_MOVES = 30;
 
 const password = z.string().min(8).max(200);
-const currentPassword = z.string().min(1).max(200);
+export const currentPassword = z.string().min(1).max(200);
 export const personName = text(1, 100);
 const deviceKey = optional(id).describe(
   'A random id that the device keeps. Once it has signed in to an account, strangers’ guesses do not count against it',
 );
 export const language = z.string().regex(/^[a-z]{2,3}(-[A-Za-z0-9]{2,8}){0,2}$/);
+/** The six digits that a mail or text brought, in any script and with any spaces. */
+export const sentCode = z.preprocess(
+  (typed) => (typeof typed === 'string' ? latinDigits(typed).replace(/[\s\p{Cf}-]/gu, '') : typed),
+  z.string().regex(/^\d{6}$/, 'six_digits'),
+);
 const grantedRole = z.enum(GRANTED_ROLES);
 
 export const User = z.object({
@@ -71,6 +78,8 @@ const Account = User.pick({
   name: true,
   phone: true,
   email: true,
+  phoneConfirmed: true,
+  emailConfirmed: true,
   roles: true,
   suspended: true,
   createdAt: true,
@@ -91,7 +100,7 @@ export const calls = {
     route: 'POST /auth/register',
     summary: 'Create a citizen account and sign in',
     access: 'public',
-    input: z.object(newAccount).check(someContact),
+    input: z.object({ ...newAccount, code: optional(sentCode).describe('Takes the contact from an account that never confirmed it') }).check(someContact),
     output: Session,
   },
   login: {
@@ -109,7 +118,7 @@ export const calls = {
   },
   resetPassword: {
     route: 'POST /auth/reset',
-    summary: "Set a new password with your recovery code or an administrator's reset code",
+    summary: "Set a new password with your recovery code, an administrator's reset code or a code sent to a confirmed contact. The same `deviceKey` may repeat it",
     access: 'public',
     input: z.object({ ...contact, code: text(1, 100), password, deviceKey }).check(someContact),
     output: Session,
@@ -143,6 +152,17 @@ export const calls = {
     input: z.object({ password: currentPassword }),
     output: done,
   },
+  previewDeletion: {
+    route: 'GET /me/deletion',
+    summary: 'Count the work that would go with your account',
+    output: z.object({
+      surveys: z.int(),
+      gigs: z.int(),
+      teams: z.int(),
+      hasVoters: z.boolean(),
+      hasProfile: z.boolean(),
+    }),
+  },
   exportMe: {
     route: 'GET /me/data',
     summary: 'Download what is stored about you',
@@ -158,7 +178,7 @@ export const calls = {
     route: 'POST /me/password',
     summary: 'Change your password, and sign out your other devices',
     whileSuspended: true,
-    input: z.object({ password: currentPassword, newPassword: password }),
+    input: z.object({ id: replayId, password: currentPassword, newPassword: password }),
     output: done,
   },
   makeRecoveryCode: {
@@ -190,7 +210,7 @@ export const calls = {
     route: 'GET /admin/users/:userId',
     summary: 'Read an account',
     access: ['admin'],
-    output: Account,
+    output: Account.extend({ suspension: z.object({ id, reason: z.string() }).nullable() }),
   },
   issueResetCode: {
     route: 'POST /admin/users/:userId/reset-code',
@@ -230,7 +250,15 @@ export const errors = {
   future_year: 422,
   contact_taken: 409,
   terms_needed: 422,
+  six_digits: 422,
 };
+
+export const noticeKinds = {
+  'role.changed': { topic: 'account', path: '/menu' },
+};
+
+/** What deleting an account does, as the app and the web page list it. */
+export const DELETION_EFFECTS = ['details', 'complaints', 'supports', 'surveys', 'ownSurveys', 'gigs', 'team', 'record'];
 
 /** One box takes either kind of contact. Anything with a letter or an @ is meant as an e-mail address. */
 export const contactOf = (typed = '') => (/[a-z@]/i.test(typed) ? { email: typed } : { phone: typed });

@@ -66,3 +66,10 @@ export async function onceEach(tx, requests, kind, decide) {
   await insertRows(tx, 'receipts', [...receipts.values()].slice(stored.length));
   return outcomes;
 }
+
+/** Whether `once` has run for this id, for a write whose checks before its transaction would refuse a repeat. */
+export async function wasDone(q, user, clientId, kind) {
+  if (!clientId) return false;
+  const receipt = q.selectFrom('receipts').select('id');
+  return Boolean(await receipt.where((eb) => eb.and({ userId: user.id, id: clientId, kind })).executeTakeFirst());
+}

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { mailboxOf } from '@election-platform/contract/accounts';
 import { chunksOf } from '../rows.js';
-import { counter, key, nullable, partOf, text, time, withDefault } from '../schema.js';
+import { counter, key, looseReference, nullable, partOf, text, time, withDefault } from '../schema.js';
 
 async function fillMailboxes(db) {
   await sql`update users set mailbox = email`.execute(db);
@@ -46,11 +46,12 @@ export async function up({ db, table, index, addColumns }) {
   await index('sessions', ['usedAt']);
   await index('knownDevices', ['usedAt']);
 
+  // A row outlasts its code and its account by a day, since the limits on sending count rows.
   await table(
     'contactCodes',
     {
       id: key,
-      userId: nullable(partOf('users')),
+      userId: looseReference('users'),
       purpose: text,
       channel: text,
       contactHash: text,

@@ -1,9 +1,11 @@
+import { lockRow } from '../../db/rows.js';
 import { readContact } from '../../platform/contacts.js';
-import { refuse } from '../../platform/refusal.js';
+import { found, refuse } from '../../platform/refusal.js';
 import { reindexWords } from '../../platform/search.js';
+import { CHANNELS, replaceContact, takenContact } from './contacts.js';
 import { confirmPassword } from './passwords.js';
 import { moveHome } from './residences.js';
-import { changedUser, takenContact, updateUser } from './users.js';
+import { changedUser, updateUser } from './users.js';
 
 export function updateMe({ db }, user, { name, birthYear, gender, themes, language, constituencyId }) {
   const changes = {
@@ -25,10 +27,11 @@ export async function changeContacts(ctx, user, input) {
   const contacts = readContact(ctx.config, input);
   await confirmPassword(ctx, user, input.password);
   return ctx.db.write(async (tx) => {
-    // This only names the field. The unique indexes decide a race.
-    const field = await takenContact(tx, user.id, contacts);
-    if (field) refuse('contact_in_use', { field });
-    await updateUser(tx, user.id, contacts);
+    const account = found(await lockRow(tx, 'users', user.id));
+    for (const channel of CHANNELS.filter((name) => contacts[name] !== account[name])) {
+      if (await takenContact(tx, user.id, { [channel]: contacts[channel] })) refuse('contact_in_use', { field: channel });
+      await replaceContact(tx, account, channel, contacts[channel]);
+    }
     return changedUser(tx, user.id);
   });
 }

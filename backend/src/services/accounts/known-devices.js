@@ -1,13 +1,16 @@
-import { skipExisting } from '../../db/rows.js';
 import { hashToken } from '../../platform/secrets.js';
 
 // Hashed with the account, so that the table cannot tell which accounts share a phone.
 const idOf = (userId, deviceKey) => hashToken(`${userId} ${deviceKey}`);
 
-export function rememberDevice(tx, userId, deviceKey) {
-  return skipExisting(
-    tx.insertInto('knownDevices').values({ id: idOf(userId, deviceKey), userId }),
-  ).execute();
+export async function rememberDevice(tx, userId, deviceKey) {
+  const id = idOf(userId, deviceKey);
+  await tx
+    .insertInto('knownDevices')
+    .values({ id, userId, usedAt: tx.now })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet({ usedAt: tx.now }))
+    .execute();
+  return id;
 }
 
 export async function isKnownDevice(q, userId, deviceKey) {

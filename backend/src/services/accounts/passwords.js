@@ -1,10 +1,9 @@
+import { once, wasDone } from '../../platform/once.js';
 import { refuse } from '../../platform/refusal.js';
 import { hashCode, hashPassword, newCode, passwordMatches } from '../../platform/secrets.js';
-import { endSessions, startSession } from './sessions.js';
-import { guessAt } from './sign-in.js';
+import { endCodes } from './contacts.js';
+import { endSessions } from './sessions.js';
 import { updateUser, userChanged } from './users.js';
-
-const NO_RESET_CODE = { resetCodeHash: null, resetExpiresAt: null };
 
 /** Phones are shared, so being signed in is not enough for what could take over or end an account. */
 export function confirmPassword({ db, rates }, user, password) {
@@ -19,14 +18,22 @@ export function confirmPassword({ db, rates }, user, password) {
   });
 }
 
-export async function changePassword(ctx, user, { password, newPassword }) {
+/** Also ends every code, since whoever knew the old password could have got one, and every session but `except`. */
+export async function setPassword(tx, userId, passwordHash, { except, spentCodeHash = null } = {}) {
+  const noCodes = { recoveryCodeHash: null, resetCodeHash: null, resetExpiresAt: null };
+  await updateUser(tx, userId, { passwordHash, spentCodeHash, ...noCodes });
+  await endCodes(tx, { userId });
+  await endSessions(tx, userId, { except });
+}
+
+export async function changePassword(ctx, user, { id, password, newPassword }) {
+  // After a lost reply, the repeat's current password is no longer current.
+  if (await wasDone(ctx.db.read, user, id, 'password.change')) return;
   await confirmPassword(ctx, user, password);
   const passwordHash = await hashPassword(newPassword);
-  await ctx.db.write(async (tx) => {
-    // Whoever knew the old password could have made a recovery code with it.
-    await updateUser(tx, user.id, { passwordHash, recoveryCodeHash: null, ...NO_RESET_CODE });
-    await endSessions(tx, user.id, { except: user.sessionId });
-  });
+  await ctx.db.write((tx) =>
+    once(tx, user, id, 'password.change', () => setPassword(tx, user.id, passwordHash, { except: user.sessionId })),
+  );
 }
 
 export async function makeRecoveryCode(ctx, user, { password }) {
@@ -37,27 +44,4 @@ export async function makeRecoveryCode(ctx, user, { password }) {
     userChanged(tx, user.id);
   });
   return { code };
-}
-
-export function resetPassword(ctx, _visitor, input, { ip }) {
-  return guessAt(ctx, input, ip, async (account) => {
-    const passwordHash = await hashPassword(input.password);
-    const hash = hashCode(input.code);
-    return ctx.db.write(async (tx) => {
-      const reset = await tx
-        .updateTable('users')
-        .set({ passwordHash, recoveryCodeHash: null, ...NO_RESET_CODE })
-        .where('id', '=', account?.id ?? '')
-        .where((eb) =>
-          eb('recoveryCodeHash', '=', hash).or(
-            eb('resetCodeHash', '=', hash).and('resetExpiresAt', '>', tx.now),
-          ),
-        )
-        .returning('id')
-        .executeTakeFirst();
-      if (!reset) refuse('wrong_code', { field: 'code' });
-      await endSessions(tx, reset.id);
-      return startSession(tx, reset.id, input.deviceKey);
-    });
-  });
 }

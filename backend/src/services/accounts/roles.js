@@ -13,7 +13,7 @@ export async function grantRoles(tx, userId, roles) {
 }
 
 /** Locks every administrator's row, so that two cannot remove each other at once. */
-export async function refuseLastAdmin(tx, userId) {
+async function refuseLastAdmin(tx, userId) {
   const admins = await tx
     .updateTable('userRoles')
     .set({ role: 'admin' })

@@ -4,21 +4,32 @@ import { invalidate } from '../../platform/cache.js';
 
 const distinct = (rows, field) => [...new Set(rows.map((row) => row[field]).filter(Boolean))];
 
-const accountRows = prepared((q, { userId, sessionId }) =>
+const accounts = (q) =>
   q
     .selectFrom('users')
     .leftJoin('userRoles', 'userRoles.userId', 'users.id')
     .leftJoin('residences', 'residences.userId', 'users.id')
     .leftJoin('areas', 'areas.id', 'residences.areaId')
     .selectAll('users')
-    .select(['role', 'areaId', 'isHome', 'areas.name as areaName', 'retired'])
-    .where('users.id', '=', userId ?? q.selectFrom('sessions').select('userId').where('id', '=', sessionId)),
+    .select(['role', 'areaId', 'isHome', 'areas.name as areaName', 'retired']);
+
+const rowsOfUser = prepared((q, { userId }) => accounts(q).where('users.id', '=', userId));
+
+const rowsOfSession = prepared((q, { sessionId }) =>
+  accounts(q)
+    .innerJoin('sessions', 'sessions.userId', 'users.id')
+    .select('sessions.usedAt')
+    .where('sessions.id', '=', sessionId)
+    .where('closedAt', 'is', null),
 );
 
 /** The `user` that every service receives: the account with its `roles`, home `areaId` and all `areaIds`. */
-export const loadUser = async (q, userId) => userOfRows(await accountRows(q, { userId }));
+export const loadUser = async (q, userId) => userOfRows(await rowsOfUser(q, { userId }));
 
-export const loadUserOfSession = async (q, sessionId) => userOfRows(await accountRows(q, { sessionId }));
+export async function loadSession(q, sessionId) {
+  const rows = await rowsOfSession(q, { sessionId });
+  return { user: userOfRows(rows), usedAt: rows[0]?.usedAt };
+}
 
 function userOfRows(rows) {
   if (!rows.length) return undefined;
@@ -95,24 +106,6 @@ export async function changedUser(tx, userId) {
 
 export const updateUser = (tx, userId, changes) =>
   tx.updateTable('users').set(changes).where('id', '=', userId).execute();
-
-export const byContact =
-  ({ email, phone }) =>
-  (eb) =>
-    email ? eb('email', '=', email) : eb('phone', '=', phone);
-
-/** Which of these contacts another account holds, `email` or `phone`, if either. */
-export async function takenContact(q, userId, contacts) {
-  for (const field of ['email', 'phone'].filter((name) => contacts[name])) {
-    const holder = await q
-      .selectFrom('users')
-      .select('id')
-      .where(field, '=', contacts[field])
-      .executeTakeFirst();
-    if (holder && holder.id !== userId) return field;
-  }
-  return undefined;
-}
 
 // Read afresh, because a redraw changes many people at once and tells none of their cached sessions.
 export const getMe = async ({ db }, user) => viewOfUser(await loadUser(db.read, user.id));

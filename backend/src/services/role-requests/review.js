@@ -6,6 +6,7 @@ import { loadUser } from '../accounts/users.js';
 import { currentArea } from '../areas/areas.js';
 import { notify } from '../notifications/notify.js';
 import { linkCandidacy, verifiedProfileOf } from '../profiles/candidacies.js';
+import { adoptTypedParty, followRoles } from '../profiles/credentials.js';
 import { claimProfile } from './claims.js';
 import { viewOfRequest } from './views.js';
 
@@ -26,6 +27,7 @@ async function decide(tx, admin, requestId, outcome) {
 async function admitCandidate(tx, request, { constituencyId = request.areaId, holdsOffice }) {
   if (request.profileId) await claimProfile(tx, request.userId, request.profileId);
   const profileId = await verifiedProfileOf(tx, await loadUser(tx, request.userId));
+  if (request.orgName) await adoptTypedParty(tx, profileId, request.orgName);
   if (!constituencyId) return;
   const { id: areaId } = await currentArea(tx, constituencyId);
   await linkCandidacy(tx, { profileId, areaId, holdsOffice });
@@ -37,6 +39,7 @@ export function approveRoleRequest({ db }, admin, { requestId, ...candidacy }) {
     const request = await decide(tx, admin, requestId, { status: 'approved' });
     await grantRoles(tx, request.userId, [request.role]);
     if (request.role === 'candidate') await admitCandidate(tx, request, candidacy);
+    await followRoles(tx, request.userId);
     return viewOfRequest(tx, requestId);
   });
 }
