@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createHttpServer } from './http/app.js';
 import { attachSockets } from './http/sockets.js';
 import { startJobs } from './platform/jobs.js';
-import { featureModules } from './platform/modules.js';
+import { checkFeatureModules, featureModules } from './platform/modules.js';
 
 const DRAIN_MS = 10_000;
 
@@ -13,6 +13,7 @@ async function jobDefinitions() {
 /** Serves the API, the socket and the web app, and runs jobs. Closing it closes the context's database. */
 export async function startServer(ctx) {
   const { config } = ctx;
+  await checkFeatureModules();
   // Before any request: on a full disk, a write that finds no room also fails those that share its commit.
   const jobs = await startJobs(ctx, await jobDefinitions());
   const server = createHttpServer(ctx);

@@ -130,3 +130,39 @@ test("a person belongs to ten other constituencies at most: one a set, and none 
   await refused(visiting.updateMe({ constituencyId: home.id }), 'moved_too_soon');
   assert.deepEqual((await visiting.updateMe({ constituencyId: next.id })).otherConstituencies, []);
 });
+
+test('the aliases of one mailbox are one account, even when they register at once', async () => {
+  const aliases = ['ab@gmail.com', 'a.b@gmail.com', 'ab+2@gmail.com', 'ab@googlemail.com'];
+  const attempts = await Promise.all(aliases.map((email) => visitor.attempt('register', { ...newcomer, email })));
+  assert.deepEqual(attempts.map(({ status }) => status).sort(), [200, 409, 409, 409]);
+  const { user } = attempts.find(({ status }) => status === 200).body;
+  for (const email of aliases) assert.equal((await visitor.login({ email, password })).user.id, user.id);
+  await refused((await server.person()).changeContacts({ email: 'A.B+3@gmail.com', password }), 'contact_in_use');
+
+  for (const email of ['a@yahoo.com', 'a-b@yahoo.com', 'a.b@yahoo.com', 'ab@yahoo.com'])
+    await visitor.register({ ...newcomer, email });
+  await refused(visitor.register({ ...newcomer, email: 'a+b+c@yahoo.com' }), 'contact_taken');
+});
+
+test('ten wrong passwords do not shut out a recovery code', async () => {
+  const person = await server.person();
+  const { email } = person.user;
+  const { code } = await person.makeRecoveryCode({ password });
+  for (let tries = 0; tries < 10; tries++)
+    await refused(visitor.login({ email: email.replace('@', `+${tries}@`), password: 'a guess' }), 'wrong_sign_in');
+  await refused(visitor.login({ email, password }), 'too_many_requests');
+  assert.equal((await visitor.resetPassword({ email, code, password })).user.id, person.id);
+});
+
+test('a reset or a change of password whose reply was lost succeeds when it is sent again', async () => {
+  const person = await server.person();
+  const { code } = await person.makeRecoveryCode({ password });
+  const reset = { email: person.user.email, code, password: 'a new password', deviceKey: randomUUID() };
+  await visitor.resetPassword(reset);
+  const again = server.as((await visitor.resetPassword(reset)).token);
+  await refused(visitor.resetPassword({ ...reset, password: 'a third password' }), 'wrong_code');
+  await refused(visitor.resetPassword({ ...reset, deviceKey: randomUUID() }), 'wrong_code');
+
+  const change = { id: randomUUID(), password: reset.password, newPassword: password };
+  assert.deepEqual(await again.changePassword(change), await again.changePassword(change));
+});

@@ -16,7 +16,7 @@ import {
 import { latinDigits } from './text.js';
 
 export const GRANTED_ROLES = ['candidate', 'organisation', 'observer', 'news', 'admin'];
-export const ROLES = ['citizen', ...GRANTED_ROLES];
+export const ROLES = ['citizen', ...GRANTED_ROLES, 'officer'];
 export const GENDERS = ['female', 'male', 'other'];
 
 export const THEMES = [
@@ -93,7 +93,7 @@ const newAccount = {
   constituencyId: optional(id),
   acceptTerms: z.literal(true, 'terms_needed'),
 };
-const birthYear = integer(1900, 9999).refine((year) => year <= new Date().getFullYear(), 'future_year');
+export const pastYear = integer(1900, 9999).refine((year) => year <= new Date().getFullYear(), 'future_year');
 
 export const calls = {
   register: {
@@ -138,7 +138,7 @@ export const calls = {
     input: z.object({
       name: personName.optional(),
       constituencyId: optional(id),
-      birthYear: optional(birthYear),
+      birthYear: optional(pastYear),
       gender: optional(z.enum(GENDERS)),
       themes: z.array(z.enum(THEMES)).max(THEMES.length).optional(),
       language: language.optional(),

@@ -111,6 +111,7 @@ export const noticeKinds = {
   'gig.applied': { topic: 'gigs', path: '/gigs/:id' },
   'gig.accepted': { topic: 'gigs', path: '/gigs/:id' },
   'gig.declined': { topic: 'gigs', path: '/gigs/:id' },
+  'gig.removed': { topic: 'gigs', path: '/gigs' },
 };
 
 /** Why a gig can take nobody more, if it cannot. */

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { showing } from './cache-tags.js';
-import { personName } from './accounts.js';
+import { pastYear, personName } from './accounts.js';
 import { PublicRecord } from './inbox.js';
 import {
   day,
@@ -19,9 +19,10 @@ import {
 
 export const PROFILE_ROLES = ['candidate', 'organisation', 'observer', 'news', 'admin'];
 
-const year = integer(1900, 2200);
+// A term of office may end in a year to come.
+const endYear = integer(1900, 9999).refine((year) => year <= new Date().getFullYear() + 10, 'distant_year');
 const ExperienceInput = z
-  .object({ role: text(1, 120), from: year, to: optional(year) })
+  .object({ role: text(1, 120), from: pastYear, to: optional(endYear) })
   .refine(({ from, to }) => (to ?? from) >= from, { path: ['to'], error: 'years_reversed' });
 
 const ownFields = {
@@ -59,6 +60,7 @@ const Party = z.object({
 const ProfileSummary = z.object({
   id,
   name: z.string(),
+  orgName: z.string().nullable().describe('The organisation that an administrator approved'),
   partyId: id.nullable(),
   partyName: z.string().nullable(),
   photoUrl: z.string().nullable(),
@@ -219,6 +221,7 @@ export const errors = {
   on_a_ballot: 409,
   profile_has_account: 409,
   years_reversed: 422,
+  distant_year: 422,
   bad_colour: 422,
   unknown_party: 422,
 };

@@ -24,7 +24,7 @@ export async function followRoles(tx, userId) {
     .executeTakeFirst();
   if (!profile) return;
   await indexProfile(tx, profile);
-  invalidate(tx, 'official');
+  invalidate(tx, 'people');
 }
 
 /** Gives a profile without a party the one that its owner typed. Typed words never make an official party. */

@@ -4,10 +4,10 @@ import { audit } from '../../platform/audit.js';
 import { invalidate } from '../../platform/cache.js';
 import { once } from '../../platform/once.js';
 import { found, refuse } from '../../platform/refusal.js';
-import { reindexWords } from '../../platform/search.js';
 import { refuseStale } from '../../platform/versions.js';
 import { currentArea } from '../areas/areas.js';
 import { linkCandidacy } from './candidacies.js';
+import { followRoles, indexProfile } from './credentials.js';
 import { replacePicture } from './picture.js';
 import { versionOfProfile, viewOfProfile } from './views.js';
 
@@ -26,6 +26,7 @@ async function applyChanges(
   if (partyId && !(await tx.selectFrom('parties').select('id').where('id', '=', partyId).executeTakeFirst()))
     refuse('unknown_party', { field: 'partyId' });
   const columns = { name, sortName: fold(name), bio, partyId, ...more };
+  if (partyId) columns.typedParty = null;
   if (experience)
     columns.experience = JSON.stringify(experience.map(({ role, from, to = null }) => ({ role, from, to })));
   if (photoUrl !== undefined)
@@ -35,7 +36,7 @@ async function applyChanges(
       field: 'photoUrl',
     });
   await tx.updateTable('profiles').set(columns).where('id', '=', profile.id).execute();
-  await reindexWords(tx, 'profile', [[profile.id, name]]);
+  await indexProfile(tx, { ...profile, name });
   invalidate(tx, 'official');
 }
 
@@ -49,6 +50,7 @@ export function saveMyProfile({ db }, user, changes) {
       .where('userId', '=', user.id)
       .executeTakeFirst();
     await applyChanges(tx, user, profile, changes, { selfPublished: 1 });
+    await followRoles(tx, user.id);
     return viewOfProfile(tx, 'id', profile.id, user);
   });
 }

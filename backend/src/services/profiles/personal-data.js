@@ -1,3 +1,4 @@
+import { stripToBallot } from './ballot-profiles.js';
 import { dropProfile } from './removal.js';
 import { viewOfProfile } from './views.js';
 
@@ -5,7 +6,6 @@ export const exportData = async ({ db }, user) => ({
   profile: (await viewOfProfile(db.read, 'userId', user.id, user)) ?? null,
 });
 
-/** Results keep their own copy of the name on the ballot. */
 export async function erase(tx, user) {
   // Pictures that an administrator put on parties and others' profiles are the platform's, so they stay.
   await tx
@@ -19,5 +19,5 @@ export async function erase(tx, user) {
     .select('id')
     .where('userId', '=', user.id)
     .executeTakeFirst();
-  if (profile) await dropProfile(tx, profile.id);
+  if (profile && !(await stripToBallot(tx, profile.id))) await dropProfile(tx, profile.id);
 }

@@ -29,12 +29,13 @@ export const profileRows = (q) =>
 export const versionOfProfile = (row) =>
   versionOfFields(row, ['name', 'partyId', 'photoUrl', 'bio', 'experience']);
 
-export function summaryOf({ id, name, partyId, partyName, photoUrl, verified, place, hiddenAt }) {
+export function summaryOf({ id, name, orgName, partyId, partyName, typedParty, photoUrl, verified, place, hiddenAt }) {
   return {
     id,
     name,
+    orgName,
     partyId,
-    partyName,
+    partyName: partyName ?? typedParty,
     place,
     photoUrl: hiddenAt ? null : photoUrl,
     verified: Boolean(verified),
