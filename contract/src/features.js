@@ -3,6 +3,7 @@ import * as admin from './admin.js';
 import * as alerts from './alerts.js';
 import * as areas from './areas.js';
 import * as complaints from './complaints.js';
+import * as confirmations from './confirmations.js';
 import * as elections from './elections.js';
 import * as general from './general.js';
 import * as gigs from './gigs.js';
@@ -36,6 +37,7 @@ export const features = {
   alerts,
   areas,
   complaints,
+  confirmations,
   elections,
   general,
   gigs,
