@@ -133,11 +133,16 @@ test("a person belongs to ten other constituencies at most: one a set, and none 
 
 test('the aliases of one mailbox are one account, even when they register at once', async () => {
   const aliases = ['ab@gmail.com', 'a.b@gmail.com', 'ab+2@gmail.com', 'ab@googlemail.com'];
-  const attempts = await Promise.all(aliases.map((email) => visitor.attempt('register', { ...newcomer, email })));
+  const attempts = await Promise.all(
+    aliases.map((email) => visitor.attempt('register', { ...newcomer, email })),
+  );
   assert.deepEqual(attempts.map(({ status }) => status).sort(), [200, 409, 409, 409]);
   const { user } = attempts.find(({ status }) => status === 200).body;
   for (const email of aliases) assert.equal((await visitor.login({ email, password })).user.id, user.id);
-  await refused((await server.person()).changeContacts({ email: 'A.B+3@gmail.com', password }), 'contact_in_use');
+  await refused(
+    (await server.person()).changeContacts({ email: 'A.B+3@gmail.com', password }),
+    'contact_in_use',
+  );
 
   for (const email of ['a@yahoo.com', 'a-b@yahoo.com', 'a.b@yahoo.com', 'ab@yahoo.com'])
     await visitor.register({ ...newcomer, email });
@@ -149,7 +154,10 @@ test('ten wrong passwords do not shut out a recovery code', async () => {
   const { email } = person.user;
   const { code } = await person.makeRecoveryCode({ password });
   for (let tries = 0; tries < 10; tries++)
-    await refused(visitor.login({ email: email.replace('@', `+${tries}@`), password: 'a guess' }), 'wrong_sign_in');
+    await refused(
+      visitor.login({ email: email.replace('@', `+${tries}@`), password: 'a guess' }),
+      'wrong_sign_in',
+    );
   await refused(visitor.login({ email, password }), 'too_many_requests');
   assert.equal((await visitor.resetPassword({ email, code, password })).user.id, person.id);
 });

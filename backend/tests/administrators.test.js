@@ -96,3 +96,12 @@ test("removing the candidate's role ends their powers at once", async (t) => {
   assert.deepEqual((await candidate.getMe()).roles, ['citizen']);
   assert.deepEqual(await representatives(server.ctx.db.read).execute(), []);
 });
+
+test("an account's page gives the suspension to lift", async (t) => {
+  const server = await ownServer(t);
+  const [admin, { id: userId }] = [await server.admin(), await server.person()];
+  await admin.suspendAccount({ userId, reason });
+  await admin.liftSuspension({ suspensionId: (await admin.getUser({ userId })).suspension.id, reason });
+  const { suspended, suspension } = await admin.getUser({ userId });
+  assert.deepEqual([suspended, suspension], [false, null]);
+});

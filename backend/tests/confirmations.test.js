@@ -29,15 +29,29 @@ test('a mailed code confirms the address, typed in any digits, and a repeat send
   const request = { id: randomUUID() };
   const code = await codeOf(person, request);
   assert.equal(await codeOf(person, request), code);
-  assert.deepEqual((await person.getConfirmation()).pending, { channel, contact: person.user.email, state: 'sent' });
+  assert.deepEqual((await person.getConfirmation()).pending, {
+    channel,
+    contact: person.user.email,
+    state: 'sent',
+  });
   await refused((await server.person()).checkConfirmation({ channel, code }), 'code_ended');
 
-  const check = { id: randomUUID(), channel, code: code.replace(/\d/g, (digit) => `${'۰۱۲۳۴۵۶۷۸۹'[digit]} `) };
+  const check = {
+    id: randomUUID(),
+    channel,
+    code: code.replace(/\d/g, (digit) => `${'۰۱۲۳۴۵۶۷۸۹'[digit]} `),
+  };
   const expected = { ...person.user, emailConfirmed: true, confirmed: true };
-  assert.deepEqual([await person.checkConfirmation(check), await person.checkConfirmation(check)], [expected, expected]);
+  assert.deepEqual(
+    [await person.checkConfirmation(check), await person.checkConfirmation(check)],
+    [expected, expected],
+  );
   assert.equal((await person.getConfirmation()).pending, null);
   await refused(person.sendConfirmation({ channel }), 'already_confirmed');
-  await refused(person.sendConfirmation({ channel: 'phone', phone: '+447400123456', password }), 'cannot_send_sms');
+  await refused(
+    person.sendConfirmation({ channel: 'phone', phone: '+447400123456', password }),
+    'cannot_send_sms',
+  );
 });
 
 test('a code lasts ten minutes and five tries, even made at once, and a new code ends the old', async () => {
@@ -48,7 +62,9 @@ test('a code lasts ten minutes and five tries, even made at once, and a new code
   await refused(check(late), 'code_ended');
 
   const guessed = await codeOf(person);
-  const guesses = await Promise.all(Array.from({ length: 12 }, () => check(unlike(guessed)).catch(({ body }) => body.error.code)));
+  const guesses = await Promise.all(
+    Array.from({ length: 12 }, () => check(unlike(guessed)).catch(({ body }) => body.error.code)),
+  );
   assert.equal(guesses.filter((code) => code === 'code_mismatch').length, 5);
   await refused(check(guessed), 'code_ended');
 
@@ -59,7 +75,8 @@ test('a code lasts ten minutes and five tries, even made at once, and a new code
 
 test('one mailbox gets five codes an hour and ten a day, whoever asks, and one account as many', async () => {
   const ask = (tag) => visitor.attempt('sendAccountCode', { email: `flooded+${tag}@example.org` });
-  const granted = async () => (await Promise.all([1, 2, 3, 4, 5, 6, 7].map(ask))).filter(({ status }) => status === 200).length;
+  const granted = async () =>
+    (await Promise.all([1, 2, 3, 4, 5, 6, 7].map(ask))).filter(({ status }) => status === 200).length;
   for (const expected of [5, 5, 0]) {
     assert.equal(await granted(), expected);
     clock.advance(HOUR);
@@ -68,17 +85,25 @@ test('one mailbox gets five codes an hour and ten a day, whoever asks, and one a
   assert.ok((await ask(8)).headers.get('retry-after') > 20 * 3600);
 
   const person = await server.person();
-  const toAnother = () => person.sendConfirmation({ channel, email: `${randomUUID()}@example.org`, password });
+  const toAnother = () =>
+    person.sendConfirmation({ channel, email: `${randomUUID()}@example.org`, password });
   for (let sent = 0; sent < 5; sent++) await toAnother();
   await refused(toAnother(), 'too_many_codes');
 });
 
 test('a confirmed contact resets the password once, by any alias, and an unconfirmed one gets no code', async () => {
-  const [person, unconfirmed] = [await confirmedPerson({ email: 'for.getful@gmail.com' }), await server.person()];
+  const [person, unconfirmed] = [
+    await confirmedPerson({ email: 'for.getful@gmail.com' }),
+    await server.person(),
+  ];
   const sentBefore = mail.mails.length;
   for (const email of ['forgetful+x@googlemail.com', unconfirmed.user.email, 'nobody@example.org'])
     assert.deepEqual(await visitor.sendAccountCode({ email }), { ok: true });
-  const reset = { email: 'forgetful@gmail.com', code: await server.codeFor(person.user.email), password: 'a new password' };
+  const reset = {
+    email: 'forgetful@gmail.com',
+    code: await server.codeFor(person.user.email),
+    password: 'a new password',
+  };
   assert.equal(mail.mails.length, sentBefore + 1);
 
   const own = { ...reset, email: unconfirmed.user.email, code: await codeOf(unconfirmed) };
@@ -92,7 +117,10 @@ test('a confirmed contact resets the password once, by any alias, and an unconfi
 test('a changed contact is unconfirmed, and a code sent to the old one resets nothing', async () => {
   const person = await confirmedPerson();
   const { email } = person.user;
-  assert.equal((await person.changeContacts({ email, phone: '+447400123001', password })).emailConfirmed, true);
+  assert.equal(
+    (await person.changeContacts({ email, phone: '+447400123001', password })).emailConfirmed,
+    true,
+  );
   await visitor.sendAccountCode({ email });
   const code = await server.codeFor(email);
   assert.equal((await person.changeContacts({ email: 'moved@example.org', password })).confirmed, false);
@@ -111,7 +139,10 @@ test('confirming takes a contact from an account that never did, which is told a
   assert.equal((await owner.checkConfirmation({ channel, code })).email, email);
   assert.equal((await squatter.getMe()).email, null);
   assert.equal((await squatter.listNotifications()).items[0].kind, 'contact.taken');
-  assert.equal((await visitor.resetPassword({ email, ...recovery, password: 'a new password' })).user.id, squatter.id);
+  assert.equal(
+    (await visitor.resetPassword({ email, ...recovery, password: 'a new password' })).user.id,
+    squatter.id,
+  );
   assert.equal((await visitor.login({ email, password })).user.id, owner.id);
 });
 
@@ -125,7 +156,8 @@ test('someone whose only contact was taken registers with a code, but never take
   await refused(visitor.register({ ...newcomer, email, code: unlike(code) }), 'wrong_code');
   assert.equal((await visitor.register({ ...newcomer, email, code })).user.emailConfirmed, true);
 
-  for (const kept of [email, admin.user.email]) await visitor.sendAccountCode({ email: kept, purpose: 'register' });
+  for (const kept of [email, admin.user.email])
+    await visitor.sendAccountCode({ email: kept, purpose: 'register' });
   assert.deepEqual([await server.codeFor(email), await server.codeFor(admin.user.email)], [code, undefined]);
   const back = { channel, code: await codeOf(squatter, { email, password }) };
   await refused(squatter.checkConfirmation(back), 'contact_confirmed_elsewhere');

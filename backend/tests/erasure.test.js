@@ -45,7 +45,7 @@ async function leaveTraces(user, phone) {
 const PEOPLE = [
   ['citizen', world.citizen, '+447400111001', []],
   ['field worker', world.team.worker, '+447400111002', []],
-  ['candidate', world.candidate, '+447400111003', ['responses', 'results']],
+  ['candidate', world.candidate, '+447400111003', ['profiles', 'responses', 'results', 'searchTerms']],
 ];
 
 for (const [role, user, phone, publicRecord] of PEOPLE) {
@@ -97,4 +97,47 @@ test('the deletion page refuses a wrong password, and shows what was typed as te
   body.set('contact', world.neighbours[1].email);
   assert.equal((await fetch(`${server.url}/delete-account`, { method: 'POST', body })).status, 401);
   assert.equal((await admin.getUser({ userId: world.neighbours[1].id })).id, world.neighbours[1].id);
+});
+
+test('a candidate who deletes their account is still compared with their rivals, without their own words', async () => {
+  const rival = await server.signIn(world.rival);
+  const { id, contests } = await rival.saveMyProfile({ bio: 'I live above the bakery.' });
+  const compared = async () =>
+    (await server.visitor.compareCandidates({ constituencyId: contests[0].constituencyId })).items;
+  const before = await compared();
+  await rival.deleteMe({ password });
+  await server.runJobs();
+  const afterwards = await compared();
+  assert.deepEqual(
+    afterwards.map(({ name }) => name),
+    before.map(({ name }) => name),
+  );
+  const { userId, bio, verified, selfPublished } = afterwards.find((profile) => profile.id === id);
+  assert.deepEqual([userId, bio, verified, selfPublished], [null, '', false, false]);
+});
+
+test('a poster learns first that their gigs will go, and accepted workers are told when they have', async () => {
+  const poster = await server.signIn(await world.person({ roles: ['observer'] }));
+  const [worker, applicant] = await server.people(2);
+  const gig = { area: 'North ward', task: 'Count the queue at noon', fee: '25', currency: 'USD', slots: 2 };
+  const { id: gigId } = await poster.createGig(gig);
+  for (const person of [worker, applicant]) await person.applyForGig({ gigId });
+  await poster.acceptGigApplication({ gigId, userId: worker.id });
+  assert.deepEqual(await poster.previewDeletion(), {
+    surveys: 0,
+    gigs: 1,
+    teams: 0,
+    hasVoters: false,
+    hasProfile: false,
+  });
+  assert.match(
+    await (await fetch(`${server.url}/delete-account`)).text(),
+    /Surveys that you run.*Gigs that you posted/,
+  );
+
+  await poster.deleteMe({ password });
+  await server.runJobs();
+  const wasTold = async (person) =>
+    (await person.listNotifications()).items.some(({ kind }) => kind === 'gig.removed');
+  assert.deepEqual([await wasTold(worker), await wasTold(applicant)], [true, false]);
 });

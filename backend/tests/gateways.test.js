@@ -44,12 +44,19 @@ test('a mail server that is down shows on the overview, and loses no code', asyn
 
 test('half of a pair of settings stops the server with the name of the other half', () => {
   assert.throws(() => readConfig({ SMTP_URL: 'smtp://127.0.0.1' }), /needs MAIL_FROM/);
-  assert.throws(() => readConfig({ SMS_GATEWAY_URL: 'http://127.0.0.1/cgi-bin/sendsms' }), /needs DEFAULT_COUNTRY/);
+  assert.throws(
+    () => readConfig({ SMS_GATEWAY_URL: 'http://127.0.0.1/cgi-bin/sendsms' }),
+    /needs DEFAULT_COUNTRY/,
+  );
   assert.throws(() => readConfig({ ANDROID_PACKAGE: 'org.example.app' }), /needs ANDROID_CERT_SHA256/);
 });
 
 const wellKnown = (server) =>
-  Promise.all(['apple-app-site-association', 'assetlinks.json'].map((name) => fetch(`${server.url}/.well-known/${name}`)));
+  Promise.all(
+    ['apple-app-site-association', 'assetlinks.json'].map((name) =>
+      fetch(`${server.url}/.well-known/${name}`),
+    ),
+  );
 
 test('by default a server sends no code and vouches for no phone app', async (t) => {
   const server = await startTestServer();
@@ -61,7 +68,11 @@ test('by default a server sends no code and vouches for no phone app', async (t)
 
 test("the operator's settings tell iOS and Android which app opens shared links", async (t) => {
   const fingerprint = Array(32).fill('AB').join(':');
-  const env = { IOS_APP_ID: 'ABCDE12345.org.example.app', ANDROID_PACKAGE: 'org.example.app', ANDROID_CERT_SHA256: fingerprint.toLowerCase() };
+  const env = {
+    IOS_APP_ID: 'ABCDE12345.org.example.app',
+    ANDROID_PACKAGE: 'org.example.app',
+    ANDROID_CERT_SHA256: fingerprint.toLowerCase(),
+  };
   const server = await startTestServer({ env });
   t.after(server.close);
   const [apple, android] = await wellKnown(server);
@@ -71,7 +82,11 @@ test("the operator's settings tell iOS and Android which app opens shared links"
   assert.deepEqual(await android.json(), [
     {
       relation: ['delegate_permission/common.handle_all_urls'],
-      target: { namespace: 'android_app', package_name: 'org.example.app', sha256_cert_fingerprints: [fingerprint] },
+      target: {
+        namespace: 'android_app',
+        package_name: 'org.example.app',
+        sha256_cert_fingerprints: [fingerprint],
+      },
     },
   ]);
 });

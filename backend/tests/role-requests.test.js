@@ -77,3 +77,52 @@ test('of two claims to an imported profile, one can be approved', async () => {
   );
   await refused((await server.person()).requestRole(claim), 'profile_already_claimed');
 });
+
+async function approved(request, name) {
+  const person = await server.person({ name });
+  await admin.approveRoleRequest({ requestId: (await person.requestRole(request)).id });
+  return person;
+}
+
+test("the party typed in a request is on the candidate's profile, and makes no official party", async () => {
+  const party = await admin.createParty({ name: 'River League', shortName: 'RL', bio: '' });
+  async function partyOf(orgName) {
+    const { profile } = await (await approved({ role: 'candidate', orgName })).getMyProfile();
+    return [profile.partyId, profile.partyName];
+  }
+  for (const typed of ['river league', 'rl']) assert.deepEqual(await partyOf(typed), [party.id, party.name]);
+  assert.deepEqual(await partyOf('Dockers First'), [null, 'Dockers First']);
+  assert.deepEqual((await server.visitor.listParties({ q: 'dockers' })).items, []);
+});
+
+test("an organisation's profile carries its name and is found by it, for as long as the role is held", async () => {
+  const person = await approved({ role: 'news', orgName: 'Harbour Gazette' }, 'Ines Pell');
+  const found = async () =>
+    (await server.visitor.listProfiles({ q: 'gazette' })).items.map(({ orgName }) => orgName);
+  await refused(
+    person.saveMyProfile({ experience: [{ role: 'Editor', from: 2010, to: 2150 }] }),
+    'invalid_input',
+  );
+  await refused(person.saveMyProfile({ experience: [{ role: 'Editor', from: 2150 }] }), 'invalid_input');
+  await person.saveMyProfile({ bio: 'We print the news.' });
+  assert.deepEqual(await found(), ['Harbour Gazette']);
+  await admin.setUserRole({ userId: person.id, role: 'news', held: false, reason: 'Left the paper' });
+  assert.deepEqual(await found(), []);
+});
+
+test('someone whose candidate role is switched off is told once, and is no longer verified', async () => {
+  const candidate = await server.candidate({ area });
+  const isVerified = async () =>
+    (await server.visitor.getProfile({ profileId: candidate.profileId })).verified;
+  const setRole = (held) =>
+    admin.setUserRole({ userId: candidate.id, role: 'candidate', held, reason: 'Withdrew' });
+  await setRole(false);
+  await setRole(false);
+  assert.equal(await isVerified(), false);
+  assert.deepEqual(
+    (await candidate.listNotifications()).items.map(({ kind }) => kind),
+    ['role.changed'],
+  );
+  await setRole(true);
+  assert.equal(await isVerified(), true);
+});

@@ -11,7 +11,8 @@ const server = await startTestServer();
 after(server.close);
 const { clock, ctx } = server;
 
-const rowsOf = (table, { id }) => ctx.db.read.selectFrom(table).selectAll().where('userId', '=', id).execute();
+const rowsOf = (table, { id }) =>
+  ctx.db.read.selectFrom(table).selectAll().where('userId', '=', id).execute();
 
 async function useAfter(days, client) {
   clock.advance(days * DAY);
@@ -20,7 +21,11 @@ async function useAfter(days, client) {
   await eventually('the use to be recorded', async () => (await rowsOf('sessions', client)).some(isRecorded));
 }
 
-for (const [roles, days] of [[[], 90], [['admin'], 7], [['officer'], 7]]) {
+for (const [roles, days] of [
+  [[], 90],
+  [['admin'], 7],
+  [['officer'], 7],
+]) {
   test(`the session of ${roles[0] ? `an ${roles[0]}` : 'a citizen'} ends after ${days} days unused, and use keeps it`, async () => {
     const [active, absent] = await server.people(2, { roles });
     await absent.getMe();
@@ -43,6 +48,15 @@ test('an ended sign-in loses its pushes, and a device is forgotten after a year 
   const [active, absent] = [await onDevice(), await onDevice()];
   for (let visits = 0; visits < 5; visits++) await useAfter(80, active);
   await server.runJobs();
-  const kept = async (client) => [(await rowsOf('devices', client)).length, (await rowsOf('knownDevices', client)).length];
-  assert.deepEqual([await kept(active), await kept(absent)], [[1, 1], [0, 0]]);
+  const kept = async (client) => [
+    (await rowsOf('devices', client)).length,
+    (await rowsOf('knownDevices', client)).length,
+  ];
+  assert.deepEqual(
+    [await kept(active), await kept(absent)],
+    [
+      [1, 1],
+      [0, 0],
+    ],
+  );
 });

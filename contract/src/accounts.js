@@ -100,7 +100,12 @@ export const calls = {
     route: 'POST /auth/register',
     summary: 'Create a citizen account and sign in',
     access: 'public',
-    input: z.object({ ...newAccount, code: optional(sentCode).describe('Takes the contact from an account that never confirmed it') }).check(someContact),
+    input: z
+      .object({
+        ...newAccount,
+        code: optional(sentCode).describe('Takes the contact from an account that never confirmed it'),
+      })
+      .check(someContact),
     output: Session,
   },
   login: {
@@ -118,7 +123,8 @@ export const calls = {
   },
   resetPassword: {
     route: 'POST /auth/reset',
-    summary: "Set a new password with your recovery code, an administrator's reset code or a code sent to a confirmed contact. The same `deviceKey` may repeat it",
+    summary:
+      "Set a new password with your recovery code, an administrator's reset code or a code sent to a confirmed contact. The same `deviceKey` may repeat it",
     access: 'public',
     input: z.object({ ...contact, code: text(1, 100), password, deviceKey }).check(someContact),
     output: Session,
@@ -258,7 +264,16 @@ export const noticeKinds = {
 };
 
 /** What deleting an account does, as the app and the web page list it. */
-export const DELETION_EFFECTS = ['details', 'complaints', 'supports', 'surveys', 'ownSurveys', 'gigs', 'team', 'record'];
+export const DELETION_EFFECTS = [
+  'details',
+  'complaints',
+  'supports',
+  'surveys',
+  'ownSurveys',
+  'gigs',
+  'team',
+  'record',
+];
 
 /** One box takes either kind of contact. Anything with a letter or an @ is meant as an e-mail address. */
 export const contactOf = (typed = '') => (/[a-z@]/i.test(typed) ? { email: typed } : { phone: typed });

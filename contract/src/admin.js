@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { showing } from './cache-tags.js';
+import { Gateways } from './confirmations.js';
 import { Election } from './election-records.js';
 import { flag, id, optional, text, webUrl } from './fields.js';
 
@@ -35,6 +36,7 @@ export const calls = {
       newsSources: z.int(),
       roleRequests: z.int(),
       openCases: z.int(),
+      gateways: Gateways,
     }),
   },
   getOperator: {

@@ -44,7 +44,11 @@ export const calls = {
       'Send a code to `reset` a password through a confirmed contact, or to `register` with a contact that another account holds unconfirmed. The reply is the same when none is due',
     access: 'public',
     input: z
-      .object({ ...contact, purpose: z.enum(['reset', 'register']).default('reset'), language: optional(language) })
+      .object({
+        ...contact,
+        purpose: z.enum(['reset', 'register']).default('reset'),
+        language: optional(language),
+      })
       .check(someContact),
     output: done,
   },
@@ -55,7 +59,8 @@ export const calls = {
   },
   sendConfirmation: {
     route: 'POST /me/confirmations',
-    summary: 'Send a code to your contact. With your password, send it to a new one, which confirming makes yours',
+    summary:
+      'Send a code to your contact. With your password, send it to a new one, which confirming makes yours',
     input: z.object({ id: replayId, channel, ...contact, password: optional(currentPassword) }),
     output: Pending,
   },

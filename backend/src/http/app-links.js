@@ -5,10 +5,15 @@ import { refuse } from '../platform/refusal.js';
 // An id is matched by its length, since a star would also take the printable pages below it from the browser.
 const components = APP_LINKS.map((path) => ({ '/': path.replace(':id', '?'.repeat(36)) }));
 
-const appleFile = ({ iosAppId }) => iosAppId && { applinks: { details: [{ appIDs: [iosAppId], components }] } };
+const appleFile = ({ iosAppId }) =>
+  iosAppId && { applinks: { details: [{ appIDs: [iosAppId], components }] } };
 
 function androidFile({ androidPackage, androidFingerprints }) {
-  const target = { namespace: 'android_app', package_name: androidPackage, sha256_cert_fingerprints: androidFingerprints };
+  const target = {
+    namespace: 'android_app',
+    package_name: androidPackage,
+    sha256_cert_fingerprints: androidFingerprints,
+  };
   return androidPackage && [{ relation: ['delegate_permission/common.handle_all_urls'], target }];
 }
 

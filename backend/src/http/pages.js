@@ -2,6 +2,7 @@ import express from 'express';
 import { modulesIn } from '../platform/modules.js';
 import { Refusal } from '../platform/refusal.js';
 import { html, page } from '../pages/html.js';
+import { appLinksRouter } from './app-links.js';
 
 const pages = Object.assign({}, ...(await modulesIn('pages')).map((module) => module.pages));
 
@@ -15,7 +16,7 @@ function refusalPage({ message }) {
 
 /** Serves the script-free pages. Each module in `pages/` exports `pages`: `{ 'GET /path': (ctx, req) => page }`. */
 export function pagesRouter(ctx) {
-  const router = express.Router();
+  const router = express.Router().use('/.well-known', appLinksRouter(ctx.config));
   const readForm = express.urlencoded({ limit: '8kb' });
   for (const [route, render] of Object.entries(pages)) {
     const [method, path] = route.split(' ');

@@ -9,7 +9,9 @@ import { html, page } from './html.js';
 function formPage(language, { contact = '', problem } = {}) {
   const t = translator(language);
   const effect = (key) =>
-    html`<li><strong>${t(`settings:delete.${key}.title`)}</strong><br />${t(`settings:delete.${key}.text`)}</li>`;
+    html`<li>
+      <strong>${t(`settings:delete.${key}.title`)}</strong><br />${t(`settings:delete.${key}.text`)}
+    </li>`;
   const body = html`<h1>${t('settings:delete.title')}</h1>
     <section>
       <h2>${t('settings:delete.final')}</h2>
@@ -19,8 +21,16 @@ function formPage(language, { contact = '', problem } = {}) {
     </section>
     <form method="post">
       ${problem && html`<p class="notice" role="alert">${problem}</p>`}
-      <label>${t('accounts:contact')}<input name="contact" value="${contact}" autocomplete="username" required /></label>
-      <label>${t('accounts:password')}<input name="password" type="password" autocomplete="current-password" required /></label>
+      <label
+        >${t('accounts:contact')}<input name="contact" value="${contact}" autocomplete="username" required
+      /></label>
+      <label
+        >${t('accounts:password')}<input
+          name="password"
+          type="password"
+          autocomplete="current-password"
+          required
+      /></label>
       <button class="button">${t('settings:delete.pageAction')}</button>
     </form>`;
   return page({ title: t('settings:delete.title'), body, language });

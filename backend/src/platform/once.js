@@ -71,5 +71,7 @@ export async function onceEach(tx, requests, kind, decide) {
 export async function wasDone(q, user, clientId, kind) {
   if (!clientId) return false;
   const receipt = q.selectFrom('receipts').select('id');
-  return Boolean(await receipt.where((eb) => eb.and({ userId: user.id, id: clientId, kind })).executeTakeFirst());
+  return Boolean(
+    await receipt.where((eb) => eb.and({ userId: user.id, id: clientId, kind })).executeTakeFirst(),
+  );
 }

@@ -17,13 +17,20 @@ test('an account whose deletion is cut short by kill -9 stays closed, and the de
   const ctx = await openContext(readConfig({ ...env, PUSH: 'off' }));
   t.after(() => server.stop().then(ctx.db.close).then(database.drop).then(folder.remove));
   const count = async (table) =>
-    (await ctx.db.read.selectFrom(table).select((eb) => eb.fn.countAll().as('rows')).executeTakeFirst()).rows;
+    (
+      await ctx.db.read
+        .selectFrom(table)
+        .select((eb) => eb.fn.countAll().as('rows'))
+        .executeTakeFirst()
+    ).rows;
 
   const make = fixturesFor(ctx, server.url);
   const area = await make.area();
   const candidate = await make.candidate({ area });
   const rows = Array.from({ length: VOTERS }, (_, serial) => `${serial + 1},Voter ${serial},${area.code}`);
-  await candidate.importVoters({ file: new File([['serialNo,name,constituencyCode', ...rows].join('\n')], 'voters.csv') });
+  await candidate.importVoters({
+    file: new File([['serialNo,name,constituencyCode', ...rows].join('\n')], 'voters.csv'),
+  });
 
   const asked = candidate.deleteMe({ password }).catch(() => {});
   await eventually('the deletion to begin', async () => (await count('voters')) < VOTERS);

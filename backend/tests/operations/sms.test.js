@@ -21,8 +21,14 @@ test('codes go by text through Kannel', { skip }, async (t) => {
   await t.test("a text confirms a number in the operator's countries, and none goes elsewhere", async () => {
     const person = await server.person({ phone: '+923001234567' });
     await person.sendConfirmation({ channel });
-    assert.equal((await person.checkConfirmation({ channel, code: await codeTo(person) })).phoneConfirmed, true);
-    await refused((await server.person({ phone: '+2348031234567' })).sendConfirmation({ channel }), 'sms_country');
+    assert.equal(
+      (await person.checkConfirmation({ channel, code: await codeTo(person) })).phoneConfirmed,
+      true,
+    );
+    await refused(
+      (await server.person({ phone: '+2348031234567' })).sendConfirmation({ channel }),
+      'sms_country',
+    );
   });
 
   await t.test('Urdu and the marks of a URL arrive as written', async () => {
@@ -34,15 +40,18 @@ test('codes go by text through Kannel', { skip }, async (t) => {
     assert.ok(kannel.textTo(person.user.phone).includes(name));
   });
 
-  await t.test('a gateway that is down shows on the overview, and the code follows when it is back', async () => {
-    const person = await server.person({ phone: '+447400123456' });
-    const isDown = async () => (await admin.getAdminOverview()).gateways.channels[0].down;
-    await kannel.smsbox.stop('SIGKILL');
-    await person.sendConfirmation({ channel });
-    await server.runJobs();
-    assert.equal(await isDown(), true);
-    await kannel.smsbox.start();
-    await person.checkConfirmation({ channel, code: await codeTo(person) });
-    assert.equal(await isDown(), false);
-  });
+  await t.test(
+    'a gateway that is down shows on the overview, and the code follows when it is back',
+    async () => {
+      const person = await server.person({ phone: '+447400123456' });
+      const isDown = async () => (await admin.getAdminOverview()).gateways.channels[0].down;
+      await kannel.smsbox.stop('SIGKILL');
+      await person.sendConfirmation({ channel });
+      await server.runJobs();
+      assert.equal(await isDown(), true);
+      await kannel.smsbox.start();
+      await person.checkConfirmation({ channel, code: await codeTo(person) });
+      assert.equal(await isDown(), false);
+    },
+  );
 });

@@ -27,7 +27,10 @@ export async function startMailServer() {
     },
   };
   const mailServer = {
-    env: { SMTP_URL: `smtp://codes:mail%20secret@127.0.0.1:${port}`, MAIL_FROM: 'Elections <codes@example.org>' },
+    env: {
+      SMTP_URL: `smtp://codes:mail%20secret@127.0.0.1:${port}`,
+      MAIL_FROM: 'Elections <codes@example.org>',
+    },
     mails,
     mailsTo: (address) => mails.filter(({ to }) => to === address),
     start: () => once((smtp = new SMTPServer(options)).listen(port, '127.0.0.1'), 'listening'),

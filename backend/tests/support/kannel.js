@@ -49,7 +49,12 @@ export async function startKannel() {
   const status = async () => (await fetch(`http://127.0.0.1:${admin}/status.txt?password=admin`)).text();
   const says = (pattern) => async () => pattern.test(await status());
   const bearerbox = restartable('/usr/sbin/bearerbox', [file], {}, says(/FAKE/));
-  const centre = restartable(FAKE_SMSC, ['-H', '127.0.0.1', '-r', centrePort, '-m', 0, '1 2 text -'], {}, says(/FAKE.*online/));
+  const centre = restartable(
+    FAKE_SMSC,
+    ['-H', '127.0.0.1', '-r', centrePort, '-m', 0, '1 2 text -'],
+    {},
+    says(/FAKE.*online/),
+  );
   const smsbox = restartable('/usr/sbin/smsbox', [file], {}, says(/smsbox:/));
   const started = [];
   async function stop() {
@@ -58,9 +63,9 @@ export async function startKannel() {
   }
   try {
     for (const program of [bearerbox, centre, smsbox]) {
- started.unshift(program);
- await program.start();
-}
+      started.unshift(program);
+      await program.start();
+    }
   } catch (error) {
     await stop();
     throw error;
@@ -73,7 +78,10 @@ export async function startKannel() {
     /** All that reached this number, joined. */
     textTo(phone) {
       const parts = [...centre.output.matchAll(/Got message \d+: <\S+ (\S+) (\S+) (.*)>/g)].map(readPart);
-      return parts.filter(({ to }) => to === phone).map(({ text }) => text).join('');
+      return parts
+        .filter(({ to }) => to === phone)
+        .map(({ text }) => text)
+        .join('');
     },
   };
 }

@@ -4,6 +4,7 @@ import alerts from './alerts.json' with { type: 'json' };
 import areas from './areas.json' with { type: 'json' };
 import common from './common.json' with { type: 'json' };
 import complaints from './complaints.json' with { type: 'json' };
+import confirmations from './confirmations.json' with { type: 'json' };
 import elections from './elections.json' with { type: 'json' };
 import general from './general.json' with { type: 'json' };
 import gigs from './gigs.json' with { type: 'json' };
@@ -39,6 +40,7 @@ export const en = {
   areas,
   common,
   complaints,
+  confirmations,
   elections,
   general,
   gigs,

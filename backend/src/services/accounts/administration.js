@@ -15,7 +15,19 @@ import { grantRoles, removeRole } from './roles.js';
 import { updateUser } from './users.js';
 
 const accounts = (q) =>
-  q.selectFrom('users').select(['id', 'name', 'phone', 'email', 'phoneConfirmedAt', 'emailConfirmedAt', 'suspendedAt', 'createdAt']).where('closedAt', 'is', null);
+  q
+    .selectFrom('users')
+    .select([
+      'id',
+      'name',
+      'phone',
+      'email',
+      'phoneConfirmedAt',
+      'emailConfirmedAt',
+      'suspendedAt',
+      'createdAt',
+    ])
+    .where('closedAt', 'is', null);
 
 async function present(q, rows) {
   const ids = rows.map(({ id }) => id);
@@ -39,12 +51,13 @@ async function accountOf(q, userId) {
 }
 
 export function listUsers({ db, config }, _admin, { q, role, ...page }) {
-  const [channel, address] = q?.includes('@') ? ['email', q.toLowerCase()] : ['phone', q && readPhone(config, q)];
+  const [channel, address] = q?.includes('@')
+    ? ['email', q.toLowerCase()]
+    : ['phone', q && readPhone(config, q)];
   let matches = accounts(db.read);
-  matches =
-    address
-      ? matches.where(byContact(channel, address))
-      : matchingWords(matches, 'user', 'users.id', q);
+  matches = address
+    ? matches.where(byContact(channel, address))
+    : matchingWords(matches, 'user', 'users.id', q);
   if (role)
     matches = matches.where(
       'id',

@@ -8,7 +8,8 @@ export const CHANNELS = ['email', 'phone'];
 export const firstContact = ({ email, phone }) => (email ? ['email', email] : ['phone', phone]);
 
 /** The same for every alias of a mailbox. */
-export const hashContact = (channel, address) => hashToken(channel === 'email' ? mailboxOf(address) : address);
+export const hashContact = (channel, address) =>
+  hashToken(channel === 'email' ? mailboxOf(address) : address);
 
 export const isConfirmed = (account, channel) => account[`${channel}ConfirmedAt`] !== null;
 

@@ -29,7 +29,8 @@ export async function changeContacts(ctx, user, input) {
   return ctx.db.write(async (tx) => {
     const account = found(await lockRow(tx, 'users', user.id));
     for (const channel of CHANNELS.filter((name) => contacts[name] !== account[name])) {
-      if (await takenContact(tx, user.id, { [channel]: contacts[channel] })) refuse('contact_in_use', { field: channel });
+      if (await takenContact(tx, user.id, { [channel]: contacts[channel] }))
+        refuse('contact_in_use', { field: channel });
       await replaceContact(tx, account, channel, contacts[channel]);
     }
     return changedUser(tx, user.id);

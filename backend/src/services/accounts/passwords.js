@@ -32,7 +32,9 @@ export async function changePassword(ctx, user, { id, password, newPassword }) {
   await confirmPassword(ctx, user, password);
   const passwordHash = await hashPassword(newPassword);
   await ctx.db.write((tx) =>
-    once(tx, user, id, 'password.change', () => setPassword(tx, user.id, passwordHash, { except: user.sessionId })),
+    once(tx, user, id, 'password.change', () =>
+      setPassword(tx, user.id, passwordHash, { except: user.sessionId }),
+    ),
   );
 }
 

@@ -23,12 +23,15 @@ async function recordUse(tx, sessionId) {
 async function openSession({ db, clock, log }, sessionId) {
   const { user, usedAt } = await loadSession(db.read, sessionId);
   if (!user) return undefined;
-  const limit = IDLE_LIMITS[user.roles.some((role) => OFFICIAL_ROLES.includes(role)) ? 'official' : 'ordinary'];
+  const limit =
+    IDLE_LIMITS[user.roles.some((role) => OFFICIAL_ROLES.includes(role)) ? 'official' : 'ordinary'];
   const idle = clock.now() - usedAt;
   if (idle >= limit) return undefined;
   // Seldom, and without waiting: reading must not cost a write each, nor fail on a full disk.
   if (idle > limit / 100)
-    db.write((tx) => recordUse(tx, sessionId)).catch((err) => log.warn({ err }, "Could not record a session's use"));
+    db.write((tx) => recordUse(tx, sessionId)).catch((err) =>
+      log.warn({ err }, "Could not record a session's use"),
+    );
   return { ...user, sessionId };
 }
 

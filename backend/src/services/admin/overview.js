@@ -1,9 +1,10 @@
 import { electionStatus } from '@election-platform/contract/election-rules';
+import { gatewayStatus } from '../confirmations/gateway-status.js';
 import { countRows } from '../elections/queries.js';
 import { electionCounts } from './election-setup.js';
 import { operatorOf } from './operator.js';
 
-export async function getAdminOverview({ db: { read: q, aside }, clock }) {
+export async function getAdminOverview({ db: { read: q, aside }, clock, config }) {
   const elections = await q.selectFrom('elections').selectAll().orderBy('date').execute();
   const isNext = (election) =>
     election.schedule === 'scheduled' && electionStatus(election, clock.now()) === 'upcoming';
@@ -18,6 +19,7 @@ export async function getAdminOverview({ db: { read: q, aside }, clock }) {
           counts: await electionCounts(aside, shown.id),
         }
       : null,
+    gateways: await gatewayStatus(q, config, clock.now()),
     newsSources: await countRows(q.selectFrom('newsSources')),
     roleRequests: await countRows(q.selectFrom('roleRequests').where('status', '=', 'pending')),
     openCases: await countRows(q.selectFrom('moderationCases').where('status', '=', 'open')),

@@ -17,7 +17,10 @@ export async function requestCode(tx, config, { address, recipient = null, userI
   await endCodes(tx, asker ? { ...asker, channel } : { contactHash, purpose });
 
   const code = { id: newId(), ...request, userId, contactHash, recipient, createdAt: tx.now };
-  await tx.insertInto('contactCodes').values({ ...code, state: recipient ? 'waiting' : 'ended' }).execute();
+  await tx
+    .insertInto('contactCodes')
+    .values({ ...code, state: recipient ? 'waiting' : 'ended' })
+    .execute();
   if (recipient) await scheduleSending(tx, code);
 }
 

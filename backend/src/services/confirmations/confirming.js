@@ -27,14 +27,18 @@ async function pendingOf(q, user, now) {
 export const getConfirmation = ({ db, clock }, user) => pendingOf(db.read, user, clock.now());
 
 export async function sendConfirmation(ctx, user, { id, channel, password, ...contacts }) {
-  const address = readContact(ctx.config, contacts)[channel] ?? user[channel] ?? refuse('required', { field: channel });
+  const address =
+    readContact(ctx.config, contacts)[channel] ?? user[channel] ?? refuse('required', { field: channel });
   // A confirmed contact resets the password, so whoever merely holds the phone must not add their own.
-  if (address !== user[channel]) await confirmPassword(ctx, user, password ?? refuse('required', { field: 'password' }));
+  if (address !== user[channel])
+    await confirmPassword(ctx, user, password ?? refuse('required', { field: 'password' }));
   else if (user[`${channel}Confirmed`]) refuse('already_confirmed');
 
   const request = { purpose: 'confirm', channel, address, recipient: address, language: user.language };
   return ctx.db.write(async (tx) => {
-    await once(tx, user, id, 'confirmation.send', () => requestCode(tx, ctx.config, { ...request, userId: user.id }));
+    await once(tx, user, id, 'confirmation.send', () =>
+      requestCode(tx, ctx.config, { ...request, userId: user.id }),
+    );
     return pendingOf(tx, user, tx.now);
   });
 }

@@ -19,10 +19,10 @@ async function statusOf(q, channel) {
 }
 
 /** How the sending of codes is going, for the administrator's overview. */
-export async function gatewayStatus({ db, config, clock }) {
+export async function gatewayStatus(q, config, now) {
   return {
-    codesToday: (await findRow(db.read, 'codeDays', dayOf(clock.now())))?.codes ?? 0,
+    codesToday: (await findRow(q, 'codeDays', dayOf(now)))?.codes ?? 0,
     codesPerDay: config.codes.perDay,
-    channels: await Promise.all(config.codes.channels.map((channel) => statusOf(db.read, channel))),
+    channels: await Promise.all(config.codes.channels.map((channel) => statusOf(q, channel))),
   };
 }

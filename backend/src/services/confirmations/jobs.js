@@ -7,8 +7,10 @@ const LONGEST_WAIT = 7 * DAY;
 
 async function pruneCodes({ db, clock }) {
   const now = clock.now();
-  const prune = (table, condition) => writeInSteps(db, (tx) => deleteSome(tx, table, (rows) => rows.where(condition)));
-  const isOver = (eb) => eb('state', '=', 'ended').or(eb('state', '!=', 'waiting').and('expiresAt', '<', now));
+  const prune = (table, condition) =>
+    writeInSteps(db, (tx) => deleteSome(tx, table, (rows) => rows.where(condition)));
+  const isOver = (eb) =>
+    eb('state', '=', 'ended').or(eb('state', '!=', 'waiting').and('expiresAt', '<', now));
   await prune('contactCodes', (eb) => eb('createdAt', '<', now - DAY).and(isOver(eb)));
   await prune('contactCodes', (eb) => eb('createdAt', '<', now - LONGEST_WAIT));
   await prune('formerContacts', (eb) => eb('createdAt', '<', now - CONTACT_REST));

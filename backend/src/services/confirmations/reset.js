@@ -28,17 +28,21 @@ const findAccount = (q, holder, hashes) =>
 
 async function checkSavedCode({ db }, holder, typed) {
   const hash = hashCode(typed);
-  const { id } = (await findAccount(db.read, holder, { recoveryCodeHash: hash, resetCodeHash: hash })) ?? refuseCode();
+  const { id } =
+    (await findAccount(db.read, holder, { recoveryCodeHash: hash, resetCodeHash: hash })) ?? refuseCode();
   return async (tx) => {
     const { recoveryCodeHash, resetCodeHash, resetExpiresAt } = (await lockRow(tx, 'users', id)) ?? {};
-    return recoveryCodeHash === hash || (resetCodeHash === hash && resetExpiresAt > tx.now) ? id : refuseCode();
+    return recoveryCodeHash === hash || (resetCodeHash === hash && resetExpiresAt > tx.now)
+      ? id
+      : refuseCode();
   };
 }
 
 async function checkSentCode({ db, config }, input, digits) {
   const contactHash = hashContact(...firstContact(readContact(config, input)));
   const code = (await tryCode(db, { contactHash, purpose: 'reset' }, digits)).code ?? refuseCode();
-  return async (tx) => ((await lockRow(tx, 'users', code.userId)) && (await spendCode(tx, code)) ? code.userId : refuseCode());
+  return async (tx) =>
+    (await lockRow(tx, 'users', code.userId)) && (await spendCode(tx, code)) ? code.userId : refuseCode();
 }
 
 /** The account that this very request has reset already, when its reply was lost. */
@@ -54,7 +58,9 @@ export function resetPassword(ctx, _visitor, input, { ip }) {
     if (done) return ctx.db.write((tx) => startSession(tx, done.id, input.deviceKey));
 
     const digits = sentCode.safeParse(input.code).data;
-    const spend = await (digits ? checkSentCode(ctx, input, digits) : checkSavedCode(ctx, holder, input.code));
+    const spend = await (digits
+      ? checkSentCode(ctx, input, digits)
+      : checkSavedCode(ctx, holder, input.code));
     const passwordHash = await hashPassword(input.password);
     return ctx.db.write(async (tx) => {
       const userId = await spend(tx);

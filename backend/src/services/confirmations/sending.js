@@ -36,7 +36,10 @@ async function messageOf(q, { recipient, purpose, language }, code) {
 }
 
 async function recordFailure(tx, code, { message, final }) {
-  const stillWanted = await whileWaiting(tx, code.id, { problem: message, ...(final && { state: 'refused' }) });
+  const stillWanted = await whileWaiting(tx, code.id, {
+    problem: message,
+    ...(final && { state: 'refused' }),
+  });
   const pause = Math.min(LONGEST_PAUSE, 1000 + tx.now - code.createdAt);
   if (stillWanted && !final) await scheduleSending(tx, code, tx.now + pause);
 }
@@ -54,7 +57,8 @@ export async function sendCode({ db, config, log }, { codeId }) {
     await db.write((tx) => whileWaiting(tx, codeId, { state: 'sent', problem: null }));
   } catch (error) {
     if (!(error instanceof GatewayError)) throw error;
-    if (error.message !== code.problem) log.warn({ channel: code.channel, problem: error.message }, 'A code was not sent');
+    if (error.message !== code.problem)
+      log.warn({ channel: code.channel, problem: error.message }, 'A code was not sent');
     await db.write((tx) => recordFailure(tx, code, error));
   }
 }

@@ -24,7 +24,10 @@ export async function stripToBallot(tx, profileId) {
     .innerJoin('constituencies', 'constituencies.id', 'results.constituencyId')
     .innerJoin('elections', 'elections.id', 'constituencies.electionId')
     .where('candidateProfileId', '=', profileId);
-  const latest = await lines.select(['results.name', 'results.partyId']).orderBy('date', 'desc').executeTakeFirst();
+  const latest = await lines
+    .select(['results.name', 'results.partyId'])
+    .orderBy('date', 'desc')
+    .executeTakeFirst();
   if (!latest) return false;
 
   await changeRow(tx, 'profiles', profileId, { ...NOTHING_PERSONAL, ...fromBallot(latest) });

@@ -29,7 +29,18 @@ export const profileRows = (q) =>
 export const versionOfProfile = (row) =>
   versionOfFields(row, ['name', 'partyId', 'photoUrl', 'bio', 'experience']);
 
-export function summaryOf({ id, name, orgName, partyId, partyName, typedParty, photoUrl, verified, place, hiddenAt }) {
+export function summaryOf({
+  id,
+  name,
+  orgName,
+  partyId,
+  partyName,
+  typedParty,
+  photoUrl,
+  verified,
+  place,
+  hiddenAt,
+}) {
   return {
     id,
     name,
