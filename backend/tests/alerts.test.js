@@ -4,6 +4,7 @@ import { after, before, test } from 'node:test';
 import { DAY } from '@election-platform/contract/limits';
 import { insertRows } from '../src/db/rows.js';
 import { refused } from './support/client.js';
+import { newElection } from './support/imports.js';
 import { startPushService } from './support/push-service.js';
 import { startTestServer } from './support/server.js';
 import { smallTeam } from './support/teams.js';
@@ -35,6 +36,34 @@ async function alertsOf(person) {
   return (await person.listNotifications()).items.filter(({ kind }) => kind === 'alert.sent');
 }
 const textsOf = async (person) => (await alertsOf(person)).map(({ title }) => title);
+
+test('an official alert reaches several constituencies or a whole election, and each person once', async () => {
+  const admin = await server.admin();
+  const election = await newElection(server, admin);
+  await election.load('constituencies', 'code,name\nA,Alder\nB,Birch');
+  const [alder, birch] = await Promise.all(['Alder', 'Birch'].map(election.constituency));
+  const { area: ward, candidate } = await constituency();
+  const [both, second] = [await server.person({ area: alder }), await server.person({ area: birch })];
+  await server.ctx.db.write((tx) =>
+    insertRows(tx, 'residences', [{ userId: both.user.id, areaId: ward.id }]),
+  );
+
+  const several = { targetKind: 'constituencies', targetIds: [alder.id, ward.id], text: 'Storm' };
+  const whole = { id: randomUUID(), targetKind: 'election', targetId: election.id, text: 'Polls open' };
+  await refused(candidate.sendAlert(several), 'alert_out_of_reach');
+  const sent = [await admin.sendAlert(several), await admin.sendAlert(whole), await admin.sendAlert(whole)];
+  assert.deepEqual(
+    sent.slice(0, 2).map(({ targetName, audienceSize, official }) => [targetName, audienceSize, official]),
+    [
+      ['Alder, Riverside', 3, true],
+      ['Assembly election', 2, true],
+    ],
+  );
+  assert.deepEqual(
+    [(await textsOf(both)).sort(), await textsOf(second), await textsOf(candidate)],
+    [['Polls open', 'Storm'], ['Polls open'], ['Storm']],
+  );
+});
 
 test("a candidate's alert reaches residents alone, once, and its push holds none of its words", async () => {
   const { candidate, resident, target } = await constituency();

@@ -3,9 +3,25 @@ import { done, id, pageInput, pageOf, replayId, text, time } from './fields.js';
 
 export const ALERT_LENGTH = 500;
 export const ALERTS_PER_DAY = 3;
+const MOST_TARGETS = 100;
 
-/** `team` reaches all of a team that the sender leads; `subtree` reaches one member and everyone under them. */
-const target = { targetKind: z.enum(['constituency', 'team', 'subtree']), targetId: id };
+/**
+ * `team` reaches all of a team that the sender leads; `subtree` reaches one member and everyone under them.
+ * An administrator may also reach a whole `election`, or the `constituencies` listed in `targetIds`.
+ */
+const targetKind = z.enum(['constituency', 'team', 'subtree', 'constituencies', 'election']);
+const targetIds = z.preprocess(
+  (list) => (typeof list === 'string' ? list.split(',') : list),
+  z.array(id).min(1).max(MOST_TARGETS),
+);
+const target = { targetKind, targetId: id.optional(), targetIds: targetIds.optional() };
+const namesTarget = z.refine(
+  (input) => input[input.targetKind === 'constituencies' ? 'targetIds' : 'targetId'],
+  {
+    path: ['targetId'],
+    error: 'required',
+  },
+);
 
 const Alert = z.object({
   id,
@@ -13,7 +29,9 @@ const Alert = z.object({
   senderId: id.nullable(),
   senderName: z.string().nullable(),
   text: z.string(),
-  ...target,
+  hidden: z.boolean().describe('A moderator hid it, so `text` is blank to all but its sender'),
+  targetKind,
+  targetId: id.describe('Of several constituencies, the first'),
   targetName: z.string(),
   official: z.boolean(),
   sentAt: time,
@@ -30,13 +48,13 @@ export const calls = {
       'List the constituencies and teams that you may alert; an administrator may alert any constituency',
     output: z.object({
       anyConstituency: z.boolean(),
-      targets: z.array(z.object({ ...target, name: z.string() })),
+      targets: z.array(z.object({ targetKind, targetId: id, name: z.string() })),
     }),
   },
   previewAlert: {
     route: 'GET /alerts/audience',
     summary: 'Count the people whom an alert would reach',
-    input: z.object(target),
+    input: z.object(target).check(namesTarget),
     output: z.object({
       targetName: z.string(),
       audienceSize: z.int(),
@@ -47,8 +65,8 @@ export const calls = {
   },
   sendAlert: {
     route: 'POST /alerts',
-    summary: 'Alert a constituency or part of a team, by feed, socket and push',
-    input: z.object({ id: replayId, text: text(1, ALERT_LENGTH), ...target }),
+    summary: 'Alert constituencies, an election or part of a team, by feed, socket and push',
+    input: z.object({ id: replayId, text: text(1, ALERT_LENGTH), ...target }).check(namesTarget),
     output: Alert,
   },
   listSentAlerts: {
@@ -78,6 +96,7 @@ export const calls = {
 
 export const errors = {
   alert_out_of_reach: 403,
+  alert_where_standing: 403,
   alert_not_mutable: 409,
   alerts_used_up: 429,
 };

@@ -5,6 +5,7 @@ import { currentArea } from '../areas/areas.js';
 import { representatives } from '../profiles/candidacies.js';
 import { inBranch } from '../teams/paths.js';
 import { reaches, membershipIn } from '../teams/membership.js';
+import { isWide, wideAudience } from './wide-audience.js';
 
 const isAdmin = (user) => user.roles.includes('admin');
 const linksOf = (q, user) => representatives(q).where('profiles.userId', '=', user.id);
@@ -61,12 +62,9 @@ export async function audienceOf(q, user, target, now) {
 }
 
 export async function previewAlert({ db, clock }, user, target) {
-  const { targetName, audienceSize, official, leftToday } = await audienceOf(
-    db.read,
-    user,
-    target,
-    clock.now(),
-  );
+  const { targetName, audienceSize, official, leftToday } = await (isWide(target)
+    ? wideAudience(db.aside, user, target)
+    : audienceOf(db.read, user, target, clock.now()));
   return { targetName, audienceSize, official, leftToday };
 }
 

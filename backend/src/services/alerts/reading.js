@@ -18,11 +18,13 @@ export function alertsOpenTo(q, user) {
     );
 }
 
-function present({ teamId, ...alert }, user, muted = false) {
+function present({ teamId, hiddenAt, ...alert }, user, muted = false) {
   const mine = alert.senderId === user.id;
   return {
     ...alert,
     ...(alert.official && { senderId: null, senderName: null }),
+    text: hiddenAt && !mine ? '' : alert.text,
+    hidden: Boolean(hiddenAt),
     official: Boolean(alert.official),
     sentAt: isoTime(alert.sentAt),
     audienceSize: mine ? alert.audienceSize : null,

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { MenuGroup, NumberField, Row, Sheet, SubmitButton, TextField, toast } from '@/components';
+import { MenuGroup, NumberField, Row, Sheet, SubmitButton, TextField, toast, useConfirm } from '@/components';
 import { useCallForm } from '@/lib/form';
 import { useAction } from '@/lib/query';
 
@@ -30,6 +30,7 @@ function Pair({ children: [first, second] }) {
 /** Edits `station`, or adds one to the constituency. `onClose` is told what was typed but not saved, if anything. */
 export function StationSheet({ constituencyId, station, onClose, onDelete }) {
   const { t } = useTranslation('admin');
+  const confirm = useConfirm();
   const call = station.id ? 'updateStation' : 'addStation';
   const { id: stationId, ...details } = station;
   const form = useCallForm(call, { defaultValues: { ...BLANK, ...details } });
@@ -38,9 +39,20 @@ export function StationSheet({ constituencyId, station, onClose, onDelete }) {
   const field = (name) => ({ control: form.control, name, label: t(`imports:fields.${name}`) });
 
   async function send(input) {
-    await save.mutateAsync({ ...input, ...(stationId ? { stationId } : { constituencyId }) });
-    toast(t('saved'));
+    const { doubts } = await save.mutateAsync({
+      ...input,
+      ...(stationId ? { stationId } : { constituencyId }),
+    });
     onClose();
+    if (doubts.length === 0) return toast(t('saved'));
+    const text = doubts.map((doubt) => t(`stations:doubts.${doubt}.typed`)).join('\n');
+    return void confirm({
+      notice: true,
+      icon: 'alert-triangle',
+      title: t('stations:doubts.title'),
+      text,
+      action: t('common:done'),
+    });
   }
 
   const footer = (

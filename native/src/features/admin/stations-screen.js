@@ -13,6 +13,7 @@ import {
 } from '@/components';
 import { showFailure } from '@/components/show-failure';
 import { useMayDiscard } from '@/components/use-confirm-exit';
+import { api } from '@/lib/api';
 import { useAction, usePagedCall } from '@/lib/query';
 import { importPath } from './checklist';
 import { ADMIN, useFreshCall } from './frames';
@@ -52,7 +53,7 @@ export function StationsScreen() {
       title={item.name}
       detail={item.address}
       meta={item.opens && item.closes && `${item.opens}–${item.closes}`}
-      onPress={() => setEditing(item)}
+      onPress={() => api.getStation({ stationId: item.id }).then(setEditing, showFailure)}
     >
       {item.lat === null && <StatusBadge tone="attention" label={t('station.noPosition')} />}
     </FeedRow>

@@ -15,6 +15,7 @@ import {
   useConfirm,
   useConfirmExit,
 } from '@/components';
+import { ElectionPicker } from '@/features/admin/election-picker';
 import { AreaField } from '@/features/areas/area-field';
 import { MemberPicker } from '@/features/teams/member-picker';
 import { useCallForm } from '@/lib/form';
@@ -23,10 +24,14 @@ import { useAction, useCall } from '@/lib/query';
 import { AudiencePreview } from './audience-preview';
 
 const ANY_AREA = 'any';
+const ELECTION = 'election';
 const ICONS = { constituency: 'map-pin', team: 'users' };
 
-function targetOf(targets, { choice, areaId, branches }) {
-  if (choice === ANY_AREA) return areaId ? { targetKind: 'constituency', targetId: areaId } : undefined;
+function targetOf(targets, { choice, areaIds, electionId, branches }) {
+  if (choice === ELECTION) return electionId ? { targetKind: 'election', targetId: electionId } : undefined;
+  if (choice === ANY_AREA && areaIds.length > 1)
+    return { targetKind: 'constituencies', targetIds: areaIds.join() };
+  if (choice === ANY_AREA) return areaIds[0] && { targetKind: 'constituency', targetId: areaIds[0] };
   if (branches?.[choice]) return { targetKind: 'subtree', targetId: branches[choice] };
   const chosen = targets.find(({ targetId }) => targetId === choice);
   return chosen && { targetKind: chosen.targetKind, targetId: choice };
@@ -49,7 +54,10 @@ function ComposerForm({ targets, anyConstituency }) {
       icon: ICONS[targetKind],
     })),
     ...(anyConstituency
-      ? [{ value: ANY_AREA, label: t('compose.anyArea'), hint: t('official'), icon: 'shield' }]
+      ? [
+          { value: ANY_AREA, label: t('compose.anyArea'), hint: t('official'), icon: 'shield' },
+          { value: ELECTION, label: t('compose.wholeElection'), hint: t('official'), icon: 'globe' },
+        ]
       : []),
   ];
   const { teamId } = useLocalSearchParams();
@@ -57,12 +65,13 @@ function ComposerForm({ targets, anyConstituency }) {
   const form = useCallForm('sendAlert', {
     defaultValues: {
       choice: preset?.value ?? null,
-      areaId: null,
+      areaIds: [],
+      electionId: null,
       branches: {},
       text: '',
     },
     toInput: (values) => ({ text: values.text, ...targetOf(targets, values) }),
-    fieldFor: { targetKind: 'choice', targetId: 'choice' },
+    fieldFor: { targetKind: 'choice', targetId: 'choice', targetIds: 'areaIds' },
   });
   const { control } = form;
   const values = useWatch({ control });
@@ -107,7 +116,16 @@ function ComposerForm({ targets, anyConstituency }) {
         layout="list"
         options={options}
       />
-      {values.choice === ANY_AREA && <AreaField control={control} name="areaId" label={t('compose.area')} />}
+      {values.choice === ANY_AREA && (
+        <AreaField multiple control={control} name="areaIds" label={t('compose.area')} />
+      )}
+      {values.choice === ELECTION && (
+        <ElectionPicker
+          label={t('compose.election')}
+          value={values.electionId}
+          onChange={(id) => form.setValue('electionId', id)}
+        />
+      )}
       {isTeam && (
         <MemberPicker
           key={values.choice}

@@ -55,7 +55,8 @@ export function AlertScreen() {
               <Text variant="heading" level={2}>
                 {alert.senderName ?? t('officialSender')}
               </Text>
-              <Text selectable>{alert.text}</Text>
+              {alert.hidden && <Text tone="attention">{t('hidden')}</Text>}
+              {alert.text !== '' && <Text selectable>{alert.text}</Text>}
               <Text variant="caption" tone="muted">
                 {t('sentTo', { name: alert.targetName, time: formatDateTime(alert.sentAt) })}
               </Text>

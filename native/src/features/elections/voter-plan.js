@@ -3,8 +3,8 @@ import { setPreferences, usePreferences } from '@/lib/preferences';
 import { currentUserId, onUserChange, useSession } from '@/lib/session';
 import { forgetKept } from './use-kept-call';
 
-// What a voter chose on this device: constituencies, and each election's station and ticks. The server keeps none of it.
-const BLANK = { ownerId: null, areas: [], stations: {}, ticked: {} };
+// What a voter chose on this device: constituencies, and each election's district, station and ticks. The server keeps none of it.
+const BLANK = { ownerId: null, areas: [], districts: {}, stations: {}, ticked: {} };
 
 /** Phones are shared, and a station says where someone lives. Gives the function that stops it. */
 export const forgetPlanOnSignOut = () =>
@@ -12,9 +12,10 @@ export const forgetPlanOnSignOut = () =>
     if (!formerId) return;
     setPreferences({ voterPlan: BLANK });
     forgetKept('getElectionDay');
+    forgetKept('getMyStation');
   });
 
-const visibleTo = (plan, userId) => ([null, userId].includes(plan?.ownerId) ? plan : BLANK);
+const visibleTo = (plan, userId) => ([null, userId].includes(plan?.ownerId) ? { ...BLANK, ...plan } : BLANK);
 
 function change(update) {
   const plan = visibleTo(usePreferences.getState().voterPlan, currentUserId());
@@ -23,6 +24,11 @@ function change(update) {
 
 export const chooseArea = ({ id, setId }) =>
   change(({ areas }) => ({ areas: [{ id, setId }, ...areas.filter((area) => area.setId !== setId)] }));
+
+export function chooseDistrict(election, { code, constituencyId, areaId }) {
+  chooseArea({ id: areaId, setId: election.setId });
+  change(({ districts }) => ({ districts: { ...districts, [election.id]: { code, constituencyId } } }));
+}
 
 export const chooseStation = (electionId, station) =>
   change(({ stations }) => ({ stations: { ...stations, [electionId]: station } }));
@@ -34,11 +40,11 @@ export const setTicked = (electionId, items) =>
 export function useVoterPlan() {
   const { user } = useSession();
   const stored = usePreferences((preferences) => preferences.voterPlan);
-  const { areas, stations, ticked } = visibleTo(stored, user?.id ?? null);
+  const { areas, districts, stations, ticked } = visibleTo(stored, user?.id ?? null);
   const accountAreaIds = [
     user?.constituencyId,
     ...(user?.otherConstituencies ?? []).map(({ id }) => id),
   ].filter(Boolean);
   const areaIds = [...new Set([...accountAreaIds, ...areas.map(({ id }) => id)])].slice(0, MOST_AREAS);
-  return { areaIds, accountAreaIds, stations, ticked };
+  return { areaIds, accountAreaIds, districts, stations, ticked };
 }

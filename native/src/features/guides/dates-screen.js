@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { MenuGroup, QueryState, Section, StatusBadge, Text, Timeline } from '@/components';
-import { DownloadRow } from '@/components/download';
 import { countdownText, useNow } from '@/features/elections/countdown';
 import { ElectionHero } from '@/features/elections/election-hero';
 import { PlainPageRow, SourceRow } from '@/features/elections/source-row';
 import { useCall } from '@/lib/query';
+import { CalendarRow } from './calendar-row';
 import { ReminderToggle } from './reminder-toggle';
 import { reminders } from './reminders';
-import { useVoterInput, VoterScreen } from './voter-screen';
+import { useVoterElection, VoterScreen } from './voter-screen';
 import { whenOf } from './when';
 
 function Dates({ dates }) {
@@ -35,13 +35,12 @@ function Dates({ dates }) {
   }
 
   const calendar = (key, icon, withReminders) => (
-    <DownloadRow
+    <CalendarRow
       icon={icon}
       label={t(`dates.${key}`)}
       hint={t(`dates.${key}Hint`)}
-      call="downloadCalendar"
-      input={{ electionId: election.id, reminders: withReminders }}
-      fileName={`key-dates-${election.date}.ics`}
+      election={election}
+      reminders={withReminders}
     />
   );
   return (
@@ -69,7 +68,7 @@ function Dates({ dates }) {
 
 export function DatesScreen() {
   const { t } = useTranslation('guides');
-  const query = useCall('getElectionDay', useVoterInput());
+  const { query } = useVoterElection();
   const electionId = query.data?.election?.id;
   const dates = useCall('getKeyDates', { electionId }, { enabled: Boolean(electionId) });
   return (

@@ -1,21 +1,16 @@
 import { blocksOf } from '@election-platform/contract/guide-rules';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout, ChoiceRow, Empty, MenuGroup, Row, Section, Text } from '@/components';
 import { AreaPicker } from '@/features/areas/area-picker';
-import { Ballot } from '@/features/elections/ballot';
 import { ElectionHero } from '@/features/elections/election-hero';
-import { useKeptCall } from '@/features/elections/use-kept-call';
-import { chooseArea, chooseStation, setTicked, useVoterPlan } from '@/features/elections/voter-plan';
-import { StationFacts } from '@/features/stations/station-card';
-import { useCall } from '@/lib/query';
+import { chooseArea, setTicked, useVoterPlan } from '@/features/elections/voter-plan';
+import { MyBallots } from './my-ballots';
+import { MyStation } from './my-station';
 import { PartSource } from './part-text';
-import { useVoterInput, VoterScreen } from './voter-screen';
+import { useVoterElection, VoterScreen } from './voter-screen';
 
-const isSameDay = (kept, { constituencyIds, electionId }) =>
-  kept.input.constituencyIds === constituencyIds && (!electionId || electionId === kept.data.election?.id);
-
-function MyConstituency({ election, constituency }) {
+function MyConstituency({ election, constituency, awaitsBallots }) {
   const { t } = useTranslation('guides');
   const { areaIds, accountAreaIds } = useVoterPlan();
   const [picking, setPicking] = useState(false);
@@ -23,7 +18,7 @@ function MyConstituency({ election, constituency }) {
   const change = accountAreaIds.includes(constituency?.areaId) ? { href: '/settings/constituencies' } : pick;
   return (
     <Section title={t('day.constituency')}>
-      {!constituency && areaIds.length > 0 && <Callout text={t('day.notInElection')} />}
+      {!constituency && !awaitsBallots && areaIds.length > 0 && <Callout text={t('day.notInElection')} />}
       <MenuGroup>
         {constituency ? (
           <Row icon="flag" label={constituency.name} value={t('day.change')} {...change} />
@@ -46,44 +41,6 @@ function MyConstituency({ election, constituency }) {
         setId={election.setId}
         onPick={chooseArea}
       />
-    </Section>
-  );
-}
-
-function MyStation({ election, constituency }) {
-  const { t } = useTranslation('guides');
-  const saved = useVoterPlan().stations[election.id];
-  const applies = saved?.constituencyId === constituency.id;
-  const fresh = useCall('getStation', { stationId: saved?.id }, { enabled: applies, persist: false });
-  // What the authority changes, such as the hours, must be there offline too.
-  useEffect(() => {
-    if (fresh.data) chooseStation(election.id, fresh.data);
-  }, [election.id, fresh.data]);
-  const list = `/constituencies/${constituency.id}/stations?pick=1`;
-  const map = (
-    <Row
-      icon="map"
-      label={t('day.map')}
-      href={`/map?electionId=${election.id}&constituencyId=${constituency.id}`}
-    />
-  );
-  return (
-    <Section title={t('day.station')}>
-      {applies && fresh.error?.status === 404 && <Callout tone="attention" text={t('day.stationGone')} />}
-      {applies ? (
-        <StationFacts named station={saved}>
-          {map}
-          <Row icon="repeat" label={t('day.pickAnother')} href={list} />
-        </StationFacts>
-      ) : (
-        <MenuGroup>
-          <Row icon="map-pin" label={t('day.pick')} hint={t('day.pickHint')} href={list} />
-          {map}
-        </MenuGroup>
-      )}
-      <Text variant="caption" tone="muted" className="px-1">
-        {t('stations:checkAssigned')}
-      </Text>
     </Section>
   );
 }
@@ -126,7 +83,7 @@ function Checklist({ election, checklist }) {
 
 export function DayScreen() {
   const { t } = useTranslation('guides');
-  const query = useKeptCall('getElectionDay', useVoterInput(), { fits: isSameDay, persist: true });
+  const { query } = useVoterElection();
   return (
     <VoterScreen title={t('day.title')} query={query}>
       {(day) => (
@@ -137,9 +94,9 @@ export function DayScreen() {
             stripAction={t('dates.title')}
           />
           <MyConstituency {...day} />
-          {day.constituency && <MyStation {...day} />}
+          <MyStation day={day} />
           <Checklist {...day} />
-          {day.constituency && <Ballot {...day} />}
+          <MyBallots day={day} />
           <Callout tone="positive" text={t('day.saved')} />
         </>
       )}

@@ -5,7 +5,7 @@ import { reminders } from './reminders';
 
 /** The key dates that can still be reminded of. */
 export const dueDates = ({ election, items }, now) =>
-  election.schedule === 'cancelled' ? [] : items.filter(({ remindAt }) => Date.parse(remindAt) > now);
+  election.schedule !== 'scheduled' ? [] : items.filter(({ remindAt }) => Date.parse(remindAt) > now);
 
 async function follow(electionId) {
   try {

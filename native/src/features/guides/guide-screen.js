@@ -5,7 +5,7 @@ import { Empty, FeedRow, MenuGroup, QueryState, Row, SearchField } from '@/compo
 import { PlainPageRow } from '@/features/elections/source-row';
 import { useCall } from '@/lib/query';
 import { TOPIC_GROUPS, TOPIC_ICONS } from './topics';
-import { useVoterInput, VoterScreen } from './voter-screen';
+import { useVoterElection, VoterScreen } from './voter-screen';
 
 const linkTo = (topic, election) => `/vote/${topic}?electionId=${election.id}`;
 
@@ -65,7 +65,7 @@ function Guide({ electionId }) {
 
 export function GuideScreen() {
   const { t } = useTranslation('guides');
-  const query = useCall('getElectionDay', useVoterInput());
+  const { query } = useVoterElection();
   return (
     <VoterScreen title={t('guide.title')} query={query}>
       {({ election }) => <Guide electionId={election.id} />}

@@ -1,10 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Empty, MenuGroup, QueryState, Row } from '@/components';
+import { useElectionDay } from '@/features/elections/use-election-day';
 import { useCall } from '@/lib/query';
 import { PartText } from './part-text';
 import { TOPIC_GROUPS, TOPIC_ICONS } from './topics';
-import { useVoterInput, VoterScreen } from './voter-screen';
+import { VoterScreen } from './voter-screen';
 
 function Topic({ guide: { election, parts }, topic }) {
   const { t } = useTranslation('guides');
@@ -36,13 +37,12 @@ function Topic({ guide: { election, parts }, topic }) {
 
 export function TopicScreen() {
   const { t } = useTranslation('guides');
-  const { topic } = useLocalSearchParams();
-  const input = useVoterInput();
-  const next = useCall('getElectionDay', input, { enabled: !input.electionId });
-  const electionId = input.electionId ?? next.data?.election?.id;
+  const { topic, electionId: chosenId } = useLocalSearchParams();
+  const next = useElectionDay(undefined, { enabled: !chosenId });
+  const electionId = chosenId ?? next.data?.election?.id;
   const guide = useCall('getGuide', { electionId }, { enabled: Boolean(electionId) });
   // With the election known, the saved guide alone must open this screen offline.
-  const query = input.electionId
+  const query = chosenId
     ? { ...guide, data: guide.data && { election: guide.data.election, upcoming: [] } }
     : next;
   return (

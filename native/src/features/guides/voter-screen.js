@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Button, ChoiceRow, Empty, MenuGroup, QueryState, Screen, Sheet } from '@/components';
 import { OfficialNotice } from '@/features/elections/official-notice';
 import { ScheduleNotice } from '@/features/elections/schedule-notice';
-import { useVoterPlan } from '@/features/elections/voter-plan';
+import { useElectionDay } from '@/features/elections/use-election-day';
 import { formatDay } from '@/lib/format';
 
-/** The input of `getElectionDay`: the election in the address, if any, and this voter's constituencies. */
-export function useVoterInput() {
+/** The `electionId` in the address, if any, and the `query` for it or else for this voter's next election. */
+export function useVoterElection() {
   const { electionId } = useLocalSearchParams();
-  return { constituencyIds: useVoterPlan().areaIds.join(), electionId };
+  return { electionId, query: useElectionDay(electionId) };
 }
 
 function ElectionSwitch({ election, upcoming }) {

@@ -15,7 +15,7 @@ import { UpcomingElections } from './upcoming-elections';
 const QUESTIONS = [
   { key: 'if', icon: 'user-check', href: '/vote/eligibility' },
   { key: 'when', icon: 'calendar', href: '/vote/dates' },
-  { key: 'where', icon: 'map-pin', href: '/map' },
+  { key: 'where', icon: 'map-pin', href: '/vote/station' },
   { key: 'how', icon: 'book-open', href: '/vote' },
 ];
 // These have a section or a question of their own above.

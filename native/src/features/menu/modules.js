@@ -2,6 +2,7 @@ import { TEAM_OWNER_ROLES } from '@election-platform/contract/teams';
 import { useMyTeams } from '@/features/teams/use-my-teams';
 import { useSession } from '@/lib/session';
 
+const ALERT = { key: 'alert', icon: 'volume-2', href: '/alerts/new', needs: ['candidate', 'lead', 'admin'] };
 const POLLSTERS = ['candidate', 'organisation', 'observer', 'news'];
 
 // `needs` lists roles and parts in a team, any of which opens the module.
@@ -12,6 +13,7 @@ const GROUPS = {
     { key: 'team', icon: 'users', href: '/teams', needs: [...TEAM_OWNER_ROLES, 'member', 'lead'] },
     { key: 'tasks', icon: 'check-square', href: '/tasks', needs: ['candidate', 'member', 'lead'] },
     { key: 'reports', icon: 'radio', href: '/reports', needs: ['candidate', 'member', 'lead'] },
+    ALERT,
     { key: 'voters', icon: 'list', href: '/voters', needs: ['candidate', 'canvasser'] },
     { key: 'mySurveys', icon: 'pie-chart', href: '/surveys/mine', needs: POLLSTERS },
     { key: 'myProfile', icon: 'award', href: '/profiles/me', needs: POLLSTERS },
@@ -42,7 +44,7 @@ const ACTIONS = [
   },
   { key: 'complaint', icon: 'flag', href: '/complaints/new' },
   { key: 'report', icon: 'radio', href: '/reports/new', needs: ['member'] },
-  { key: 'alert', icon: 'volume-2', href: '/alerts/new', needs: ['candidate', 'lead', 'admin'] },
+  ALERT,
   { key: 'newSurvey', icon: 'pie-chart', href: '/surveys/new', needs: POLLSTERS },
   { key: 'answer', icon: 'clipboard', href: '/surveys' },
 ];

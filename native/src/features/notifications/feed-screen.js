@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Button, IconButton, PagedList, Screen } from '@/components';
+import { Button, IconButton, MenuGroup, PagedList, Row, Screen } from '@/components';
 import { showFailure } from '@/components/show-failure';
+import { useActions } from '@/features/menu/modules';
 import { useAction, usePagedCall } from '@/lib/query';
 import { NotificationRow } from './notification-row';
 import { PushOffer } from './push-offer';
@@ -15,6 +16,7 @@ export function FeedScreen() {
   const markAll = useAction('markNotificationsRead', {
     onError: showFailure,
   });
+  const maySend = useActions().some(({ key }) => key === 'alert');
   const [newest] = feed.items;
 
   // Only up to what is on screen: one that arrives meanwhile stays unread.
@@ -42,6 +44,11 @@ export function FeedScreen() {
         renderItem={renderItem}
         header={
           <>
+            {maySend && (
+              <MenuGroup>
+                <Row icon="volume-2" label={t('alerts:compose.title')} href="/alerts/new" />
+              </MenuGroup>
+            )}
             <PushOffer />
             {markAllButton}
           </>

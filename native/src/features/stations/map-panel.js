@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Callout, MenuGroup, PagedList, Row, Section, Text } from '@/components';
 import { OfficialNotice } from '@/features/elections/official-notice';
 import { ScheduleNotice } from '@/features/elections/schedule-notice';
+import { useElectionDay } from '@/features/elections/use-election-day';
 import { chooseArea } from '@/features/elections/voter-plan';
 import { errorMessage } from '@/lib/api';
 import { StationRow } from './station-card';
@@ -42,6 +43,7 @@ function Whereabouts({ near: { position, constituency, error }, election, select
 export function MapPanel({ election, selected, listed, own, atPin, near, onFind, onSearch, onOpen }) {
   const { t } = useTranslation('stations');
   const mine = useOwnConstituency(election.id);
+  const hasDistricts = useElectionDay(election.id).data?.hasDistricts && election.status === 'upcoming';
   const found = atPin ?? near?.stations;
   const items = found ?? own;
   const home = mine ?? near?.constituency;
@@ -51,6 +53,16 @@ export function MapPanel({ election, selected, listed, own, atPin, near, onFind,
     <>
       <OfficialNotice electionId={election.id} />
       <ScheduleNotice election={election} constituency={selected?.schedule ? selected : null} />
+      {hasDistricts && (
+        <MenuGroup>
+          <Row
+            icon="home"
+            label={t('finder.title')}
+            hint={t('guides:day.findHow')}
+            href={`/vote/station?electionId=${election.id}`}
+          />
+        </MenuGroup>
+      )}
       {near && !atPin && <Whereabouts {...{ near, election, selected, mine }} />}
       {!found && (
         <MenuGroup>

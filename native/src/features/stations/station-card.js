@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { FeedRow, MenuGroup, Row, StatusBadge, Text } from '@/components';
+import { FeedRow, Icon, MenuGroup, Row, StatusBadge, Text } from '@/components';
 import { formatNumber, formatTime } from '@/lib/format';
 import { i18n } from '@/lib/i18n';
+import { canOpenInMaps, openInMaps } from '@/lib/share';
 
 const clockTime = (time) => formatTime(`2000-01-01T${time}:00Z`, { timeZone: 'UTC' });
 
-function hoursOf({ opens, closes }) {
+export function hoursOf({ opens, closes }) {
   const known = [opens && 'opens', closes && 'closes'].filter(Boolean).join('_');
   return known
     ? i18n.t(`stations:hours.${known}`, {
@@ -57,6 +58,15 @@ export function StationFacts({ station, named, children }) {
       {fact('clock', 'hours', hoursOf(station))}
       {fact('columns', 'booths', station.booths === null ? null : t('booths', { count: station.booths }))}
       {fact('heart', 'access', station.accessibility)}
+      {canOpenInMaps(station) && (
+        <Row
+          role="link"
+          icon="navigation"
+          label={t('openInMaps')}
+          right={<Icon name="external-link" tone="faint" />}
+          onPress={() => openInMaps(station)}
+        />
+      )}
       {children}
     </MenuGroup>
   );

@@ -109,7 +109,7 @@ export function StationMap({ election, constituency: start, bounds, onSearch }) 
             label={t('map.nearMe')}
             busy={nearMe.busy}
             onPress={goNearMe}
-            className="absolute bottom-3 right-3"
+            className="absolute bottom-3 end-3"
           />
         </GeoMap>
       </View>

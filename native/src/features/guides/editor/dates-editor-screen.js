@@ -28,11 +28,11 @@ function KeyDateForm({ election, keyDate, onDone }) {
   const { t } = useTranslation('guides');
   const confirm = useConfirm();
   const mayDiscard = useMayDiscard();
-  const { id: keyDateId, title = '', date = null, time, note } = keyDate;
+  const { id: keyDateId, title = '', date = null, time, note, version } = keyDate;
   const call = keyDateId ? 'updateKeyDate' : 'addKeyDate';
   const form = useCallForm(call, {
     defaultValues: { title, date, time: time ?? '', note: note ?? '' },
-    toInput: (values) => ({ ...values, keyDateId, electionId: election.id }),
+    toInput: (values) => ({ ...values, keyDateId, version, electionId: election.id }),
   });
   const { isDirty } = form.formState;
   const save = useAction(call, { onSuccess: onDone });

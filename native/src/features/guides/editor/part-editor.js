@@ -80,7 +80,9 @@ export function PartEditor({ election, part }) {
   const confirm = useConfirm();
   const [tab, setTab] = useState('write');
   const { topic } = part;
-  const subject = { electionId: election.id, topic };
+  // The reply refreshes under an open form, whose text is still that of the version it opened with.
+  const [version] = useState(part.version);
+  const subject = { electionId: election.id, topic, version };
   const blank = { sourceName: election.sourceName, sourceUrl: election.sourceUrl };
   // A draft may lack its source, so the form checks a draft's rules and the server adds those of publishing.
   const form = useCallForm('saveGuideDraft', {

@@ -1,0 +1,1 @@
+export { WhereScreen as default } from '@/features/guides/where-screen';
