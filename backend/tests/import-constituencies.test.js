@@ -22,7 +22,7 @@ test('boundaries and a later table of figures fill the same constituencies, and 
   );
   assert.deepEqual(
     [changes.updated, changes.unchanged, examples],
-    [1, 1, ['Alder: registered voters (blank) → 900']],
+    [1, 1, ['Alder: Registered voters (blank) → 900']],
   );
 
   const { constituency } = await office.server.visitor.locateConstituency({
@@ -42,7 +42,7 @@ test('one bad row stops the whole import unless the good rows are asked for', as
   const problems = problemsByRow(refusal);
   assert.deepEqual([refusal.status, refusal.body.imported, Object.keys(problems)], [422, 0, ['3', '4', '5']]);
   assert.match(problems[3], /101 ballots cast is more than the 100 registered voters/);
-  assert.match(problems[4], /Row 2 gives this constituency's registered voters as “100”/);
+  assert.match(problems[4], /Row 2 gives this constituency’s “Registered voters” as “100”/);
   assert.match(problems[5], /whole number.*no code/);
   assert.equal((await election.summary()).constituencyCount, 0);
 

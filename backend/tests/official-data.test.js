@@ -80,7 +80,13 @@ test('stations can be added, changed and deleted by hand', async () => {
     code: 'A',
     name: 'Alder',
   });
-  const station = await admin.addStation({ constituencyId, code: '1', name: 'Hall', lat: 50, lng: 10 });
+  const { version, doubts, ...station } = await admin.addStation({
+    constituencyId,
+    code: '1',
+    name: 'Hall',
+    lat: 50,
+    lng: 10,
+  });
   await refused(admin.addStation({ constituencyId, code: '1', name: 'Chapel' }), 'station_code_taken');
   await admin.updateStation({ ...station, stationId: station.id, opens: '07:00' });
   assert.deepEqual(await election.stations('Alder'), [{ ...station, opens: '07:00' }]);

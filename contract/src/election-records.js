@@ -63,6 +63,7 @@ export const Candidate = z.object({
   partyShort: words,
   colour: z.string(),
   votes: figure,
+  stationVotes: figure.describe("The sum of the stations' own figures"),
   isWinner: z.boolean(),
 });
 
@@ -78,35 +79,59 @@ const PartyTotal = z.object({
 
 export const Summary = z.object({
   totalVotes: z.int(),
+  otherVotes: z.int().describe('Those of `totalVotes` that went to candidates who are not listed'),
   turnout: figure,
   turnoutCount: z.int().describe('How many constituencies the turnout covers'),
-  constituencyCount: z.int(),
+  constituencyCount: z.int().describe('Its races. Features of a boundary file that are no seat are left out'),
+  cancelledCount: z.int(),
   declaredCount: z.int(),
+  provisionalCount: z.int().describe('Races whose votes, counted in these totals, are provisional'),
   candidateCount: z.int(),
   stationCount: z.int(),
+  stationsCounted: z.int(),
   hasBoundaries: z.boolean(),
   parties: z.array(PartyTotal),
 });
 
-const correctedValue = z.union([z.number(), z.boolean(), z.null()]);
+const correctedValue = z.union([z.number(), z.boolean(), z.string(), z.null()]);
 const Correction = z.object({
   id,
   reason: z.string(),
   createdAt: time,
   changes: z.array(
-    z.object({ name: words, field: z.string(), before: correctedValue, after: correctedValue }),
+    z.object({
+      name: words,
+      station: z.string().optional(),
+      field: z.string(),
+      before: correctedValue,
+      after: correctedValue,
+    }),
   ),
 });
 
 export const Race = z.object({
   election: Election,
   constituency: Constituency,
+  stage: Constituency.shape.stage,
+  stationsCounted: z.int(),
+  figuresAt: time.nullable(),
+  otherVotes: figure.describe('Those of `totalVotes` that went to candidates who are not listed'),
   outcome: z.enum(['awaited', 'counted', 'tied', 'declared', 'unopposed']),
   seats: z.int(),
   totalVotes: z.int(),
   turnout: figure,
   majority: figure,
   results: z.array(Candidate.extend({ share: figure, rank: figure, change: figure })),
+  atStations: z
+    .object({
+      stations: z.int(),
+      votes: z.int(),
+      spoiltBallots: figure,
+      votesElsewhere: z
+        .int()
+        .describe('The totals less these votes: postal votes, and any stations without figures'),
+    })
+    .nullable(),
   previous: z
     .object({
       constituencyId: id,
@@ -114,9 +139,15 @@ export const Race = z.object({
       date: day,
       turnout: figure,
       winners: z.array(Candidate),
+      held: z
+        .boolean()
+        .nullable()
+        .describe('Whether the same party, or the same independent, won a single seat again'),
     })
     .nullable(),
   corrections: z.array(Correction),
   stationCount: z.int(),
   hasBoundary: z.boolean(),
+  hasSteps: z.boolean(),
+  otherRaces: z.array(Constituency),
 });

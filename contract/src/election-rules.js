@@ -1,3 +1,4 @@
+import { kindOfLine } from './ballot-rules.js';
 import { DAY } from './limits.js';
 
 const calendars = new Map();
@@ -36,7 +37,7 @@ const seatsOf = (constituency, winnerCount) => constituency.seats ?? Math.max(1,
 
 /** The ballots that count towards turnout. Where voters mark several names, votes say nothing of ballots. */
 export function ballotsOf(constituency, { totalVotes, winnerCount }) {
-  if (!constituency.registeredVoters) return null;
+  if (!constituency.registeredVoters || constituency.stage === 'provisional') return null;
   if (constituency.ballotsCast !== null) return constituency.ballotsCast;
   return totalVotes > 0 && seatsOf(constituency, winnerCount) === 1 ? totalVotes : null;
 }
@@ -62,21 +63,25 @@ function majorityOf(ranked) {
 
 /** The figures of one race. `candidates` come in alphabetical order, which they keep while votes are equal or absent. */
 export function countRace(constituency, candidates, isPast) {
-  const totalVotes = candidates.reduce((sum, { votes }) => sum + (votes ?? 0), 0);
+  const totalVotes = candidates.reduce((sum, { votes }) => sum + (votes ?? 0), constituency.otherVotes ?? 0);
   const winnerCount = candidates.filter(({ isWinner }) => isWinner).length;
   const seats = seatsOf(constituency, winnerCount);
   const ranked = [...candidates].sort((a, b) => (b.votes ?? -1) - (a.votes ?? -1));
+  const people = ranked.filter(({ name, isWinner }) => isWinner || kindOfLine(name) !== 'none');
   const ballots = ballotsOf(constituency, { totalVotes, winnerCount });
   const placeOf = (votes) =>
     totalVotes && votes !== null
       ? { share: votes / totalVotes, rank: ranked.findIndex((other) => other.votes === votes) + 1 }
       : { share: null, rank: null };
   return {
-    outcome: outcomeOf({ ranked, seats, totalVotes, winnerCount, isPast }),
+    outcome:
+      constituency.stage === 'provisional'
+        ? 'counted'
+        : outcomeOf({ ranked: people, seats, totalVotes, winnerCount, isPast }),
     seats,
     totalVotes,
     turnout: ballots === null ? null : ballots / constituency.registeredVoters,
-    majority: majorityOf(ranked),
+    majority: majorityOf(people),
     results: ranked.map((candidate) => ({ ...candidate, ...placeOf(candidate.votes) })),
   };
 }

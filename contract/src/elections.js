@@ -22,7 +22,7 @@ export const calls = {
       level: optional(z.enum(LEVELS)),
       ...pageInput,
     }),
-    output: pageOf(Election.extend({ hasResults: z.boolean() })),
+    output: pageOf(Election.extend({ hasResults: z.boolean(), isCounting: z.boolean() })),
   },
   getElection: {
     route: 'GET /elections/:electionId',

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { ElectionCounts } from './admin.js';
-import { Constituency, Election, LEVELS, SCHEDULES } from './election-records.js';
-import { day, done, flag, id, integer, optional, replayId, text, webUrl } from './fields.js';
+import { Constituency, Election, LEVELS, SCHEDULES, STAGES } from './election-records.js';
+import { day, done, flag, formVersion, id, integer, optional, replayId, text, webUrl } from './fields.js';
 import { IMPORT_FIELDS, PastImport } from './imports.js';
 
 function isTimeZone(timeZone) {
@@ -32,6 +32,7 @@ const electionInput = z.object({
 const constituencyInput = z.object({
   code: text(1, 200),
   name: text(1, 200),
+  office: optional(text(1, 100)),
   registeredVoters: figure(IMPORT_FIELDS.constituencies.registeredVoters),
   ballotsCast: figure(IMPORT_FIELDS.constituencies.ballotsCast),
   spoiltBallots: figure(IMPORT_FIELDS.constituencies.spoiltBallots),
@@ -47,9 +48,16 @@ const ballotLine = z.object({
 });
 
 const Named = z.object({ id, name: z.string() });
+const editing = {
+  version: z.string(),
+  editsElection: z.boolean().describe('False for an officer of some of its constituencies'),
+};
 const Contest = Constituency.extend({
   statedSeats: z.int().nullable(),
-  published: z.boolean(),
+  otherVotes: z.int().nullable(),
+  published: z.boolean().describe('Whether its figures are final, so that changing them needs a reason'),
+  ...editing,
+  otherRaces: z.array(Named),
   results: z.array(
     Named.extend({ party: z.string().nullable(), votes: z.int().nullable(), isWinner: z.boolean() }),
   ),
@@ -67,8 +75,9 @@ export const calls = {
   getElectionSetup: {
     route: 'GET /admin/elections/:electionId',
     summary: 'Say what an election has and what it still lacks',
-    access,
+    access: EDITOR_ROLES,
     output: Election.extend({
+      ...editing,
       counts: ElectionCounts,
       unusedAreas: z.int().describe('Current areas of its set on which it has no constituency'),
       sharedWith: z.array(Election),
@@ -79,8 +88,8 @@ export const calls = {
   updateElection: {
     route: 'PUT /admin/elections/:electionId',
     summary: "Change an election's details, or postpone or cancel it",
-    access,
-    input: electionInput,
+    access: EDITOR_ROLES,
+    input: electionInput.extend({ reason, version: formVersion }),
     output: Election,
   },
   deleteElection: {
@@ -93,7 +102,7 @@ export const calls = {
   copyConstituencies: {
     route: 'POST /admin/elections/:electionId/copy-constituencies',
     summary: 'Give an election a constituency, with its boundary, on every current area that it shares',
-    access,
+    access: EDITOR_ROLES,
     output: z.object({ added: z.int() }),
   },
   linkElections: {
@@ -113,29 +122,40 @@ export const calls = {
   },
   addConstituency: {
     route: 'POST /admin/elections/:electionId/constituencies',
-    summary: 'Add one constituency by hand',
-    access,
+    summary: 'Add one constituency by hand, or with its code and an `office`, another race to its area',
+    access: EDITOR_ROLES,
     input: constituencyInput.extend({ id: replayId }),
     output: Contest,
   },
   getContest: {
     route: 'GET /admin/constituencies/:constituencyId',
     summary: 'Read a constituency and its ballot for editing',
-    access,
+    access: EDITOR_ROLES,
     output: Contest,
   },
   updateConstituency: {
     route: 'PUT /admin/constituencies/:constituencyId',
     summary: "Change a constituency's name, figures or schedule",
-    access,
-    input: constituencyInput.omit({ code: true }).extend({ reason }),
+    access: EDITOR_ROLES,
+    input: constituencyInput.omit({ code: true }).extend({ reason, version: formVersion }),
     output: Contest,
   },
   saveBallot: {
     route: 'PUT /admin/constituencies/:constituencyId/results',
     summary: "Replace a constituency's candidates, votes and winners",
-    access,
-    input: z.object({ id: replayId, results: z.array(ballotLine).max(500), reason }),
+    access: EDITOR_ROLES,
+    input: z.object({
+      id: replayId,
+      results: z.array(ballotLine).max(500),
+      stage: optional(z.enum(STAGES)),
+      stationsCounted: figure(IMPORT_FIELDS.results.stationsCounted),
+      otherVotes: figure(IMPORT_FIELDS.results.otherVotes),
+      confirmWinner: flag
+        .default(false)
+        .describe('The winner stands although these votes cost them the lead'),
+      reason,
+      version: formVersion,
+    }),
     output: Contest,
   },
   deleteConstituency: {
@@ -154,6 +174,8 @@ export const errors = {
   impossible_figures: 422,
   constituency_code_taken: 409,
   station_code_taken: 409,
+  office_taken: 409,
+  first_race_in_use: 409,
   area_in_use: 409,
   ballot_changed: 409,
   no_new_areas: 409,

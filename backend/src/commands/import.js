@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { Option } from 'commander';
 import { calls } from '@election-platform/contract/calls';
+import { STAGES } from '@election-platform/contract/election-records';
 import { IMPORT_KINDS } from '@election-platform/contract/imports';
 import { parseInput, UsageError } from '../platform/refusal.js';
 import { importFile } from '../services/imports/import-file.js';
@@ -21,7 +22,8 @@ function parseOptions(json) {
   }
 }
 
-function printProblems({ rejectedRows, rejectedCount, warnings }) {
+function printProblems({ rejectedRows = [], rejectedCount, warnings = [], encodings = [] }) {
+  for (const { encoding, sample } of encodings) console.error(`--encoding ${encoding} reads “${sample}”`);
   for (const { row, problems } of rejectedRows) console.error(`Row ${row}: ${problems.join(' ')}`);
   if (rejectedCount > rejectedRows.length)
     console.error(`…and ${rejectedCount - rejectedRows.length} more rows.`);
@@ -54,13 +56,16 @@ async function run(file, { election, kind, options, column, ...flags }) {
 export function addCommand(program) {
   program
     .command('import')
-    .description('import constituencies, results or stations from a CSV, XLSX or GeoJSON file')
+    .description('import official data from a CSV, XLSX or boundary file')
     .argument('<file>')
     .requiredOption('--election <id>', 'from "election list"')
     .addOption(new Option('--kind <kind>').choices(IMPORT_KINDS).makeOptionMandatory())
     .option('--column <field=header>', 'the column that holds a field; give a field twice to join two', pairs)
     .addOption(new Option('--match-by <way>', 'how a row finds its constituency').choices(['code', 'name']))
     .addOption(new Option('--winners <way>').choices(['column', 'most-votes']))
+    .addOption(new Option('--stage <stage>', 'of results').choices(STAGES))
+    .option('--candidates-only', 'take the names from a file of results, without its votes')
+    .option('--encoding <page>', 'the code page of a file that is not Unicode, such as windows-1250')
     .option('--only <header=value>', 'take just these rows', pairs)
     .option('--except <header=value>', 'leave these rows out', pairs)
     .option('--set <field=value>', 'a value for every row', pairs)

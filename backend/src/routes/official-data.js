@@ -1,9 +1,9 @@
 export { getElectionSetup } from '../services/admin/election-setup.js';
+export { saveBallot } from '../services/official-data/ballot-editing.js';
+export { getContest } from '../services/official-data/contest-view.js';
 export {
   addConstituency,
   copyConstituencies,
-  getContest,
-  saveBallot,
   updateConstituency,
 } from '../services/official-data/contests.js';
 export { createElection, updateElection } from '../services/official-data/elections.js';

@@ -10,6 +10,7 @@ const RACE = {
   // The stations that the totals cover, and those whose own figures are stored.
   stationsCounted: counter,
   stationsReported: counter,
+  stationSpoilt: nullable(integer),
   // Valid votes for candidates whom the source does not list.
   otherVotes: nullable(integer),
   figuresAt: nullable(time),
@@ -27,6 +28,7 @@ const ADDED = {
 // `votes` is JSON: the votes by result's id.
 const COUNT_STEP = { id: key, constituencyId: text, stationsCounted: integer, votes: text, createdAt: time };
 const STATION_RESULT = {
+  id: key,
   constituencyId: text,
   stationId: text,
   votes: text,

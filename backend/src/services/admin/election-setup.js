@@ -2,6 +2,8 @@ import { isoTime } from '../../db/rows.js';
 import { countRows } from '../elections/queries.js';
 import { electionRow, viewOfElection } from '../elections/views.js';
 import { publishedParts } from '../guides/guide.js';
+import { versionOfElection } from '../official-data/elections.js';
+import { scopeIn } from '../official-data/scope.js';
 
 const MOST_LISTED = 20;
 
@@ -28,6 +30,7 @@ function undecidedIn(q, electionId) {
     .select(['constituencies.id', 'constituencies.name'])
     .where('electionId', '=', electionId)
     .where('votes', 'is not', null)
+    .where((eb) => eb.and({ stage: 'final', schedule: 'scheduled' }))
     .groupBy(['constituencies.id', 'constituencies.name', 'seats'])
     .having((eb) =>
       eb(eb.fn.sum('isWinner'), '<', eb.ref('seats')).and(eb.fn.sum('isWinner'), '<', eb.fn.countAll()),
@@ -55,8 +58,9 @@ async function importsOf(q, electionId) {
   }));
 }
 
-export async function getElectionSetup({ db: { read: q, aside }, clock }, _user, { electionId }) {
+export async function getElectionSetup({ db: { read: q, aside }, clock }, user, { electionId }) {
   const election = await electionRow(q, electionId);
+  const scope = await scopeIn(q, user, electionId);
   const inSet = (table) => q.selectFrom(table).where('setId', '=', election.setId);
   const used = q.selectFrom('constituencies').select('areaId').where('electionId', '=', electionId);
   const others = await inSet('elections')
@@ -66,10 +70,12 @@ export async function getElectionSetup({ db: { read: q, aside }, clock }, _user,
     .execute();
   return {
     ...viewOfElection(election, clock.now()),
+    version: versionOfElection(election),
+    editsElection: !scope,
     counts: await electionCounts(aside, electionId),
     unusedAreas: await countRows(inSet('areas').where('retired', '=', 0).where('id', 'not in', used)),
     sharedWith: others.map((other) => viewOfElection(other, clock.now())),
-    undecided: await undecidedIn(q, electionId),
+    undecided: election.schedule === 'cancelled' ? [] : await undecidedIn(q, electionId),
     imports: await importsOf(q, electionId),
   };
 }

@@ -13,6 +13,7 @@ export function boxesOf(ctx, electionId) {
     `boxes:${electionId}`,
     ({ length }) => 100 + length * 200,
     () => boxes.execute(),
+    ['boundaries'],
   );
 }
 
@@ -30,7 +31,9 @@ export async function locateConstituency(ctx, _visitor, { electionId, lat, lng }
   const size = (geometry) => 100 + (geometry?.coordinates.flat(2).length ?? 0) * BYTES_PER_POINT;
   for (const { id, west, south, east, north } of await boxesOf(ctx, electionId)) {
     if (lng < west || lng > east || lat < south || lat > north) continue;
-    const geometry = await keep(ctx, `geometry:${id}`, size, () => geometryOf(ctx.db.read, id));
+    const geometry = await keep(ctx, `geometry:${id}`, size, () => geometryOf(ctx.db.read, id), [
+      'boundaries',
+    ]);
     if (geometry && booleanPointInPolygon([lng, lat], geometry)) {
       return { constituency: viewOfConstituency(await constituencyRow(ctx.db.read, id)) };
     }

@@ -15,6 +15,7 @@ export async function candidatesIn(ctx, constituencies, { winnersOnly = false } 
       'results.name',
       'partyId',
       'votes',
+      'stationVotes',
       'isWinner',
     ])
     .select(['parties.name as party', 'shortName as partyShort'])

@@ -28,15 +28,24 @@ async function hasStatus({ db, clock }, status) {
 
 export async function listElections(ctx, _visitor, { status, level, ...paging }) {
   const decided = (eb) => resultsOf(eb, eb.ref('elections.id')).select('results.id').where(isDecided);
+  const counting = (eb) =>
+    constituenciesOf(eb, eb.ref('elections.id'))
+      .select('stage')
+      .where('stage', '=', 'provisional')
+      .where('constituencies.schedule', '!=', 'cancelled');
   let elections = ctx.db.read
     .selectFrom('elections')
     .selectAll()
-    .select((eb) => eb.exists(decided(eb)).as('hasResults'));
+    .select((eb) => [eb.exists(decided(eb)).as('hasResults'), eb.exists(counting(eb)).as('isCounting')]);
   if (status) elections = elections.where(await hasStatus(ctx, status));
   if (level) elections = elections.where('level', '=', level);
   const order = { by: ['date', 'id'], direction: status === 'upcoming' ? 'asc' : 'desc' };
   return pageOf(elections, paging, order, (rows) =>
-    rows.map((row) => ({ ...viewOfElection(row, ctx.clock.now()), hasResults: Boolean(row.hasResults) })),
+    rows.map((row) => ({
+      ...viewOfElection(row, ctx.clock.now()),
+      hasResults: Boolean(row.hasResults),
+      isCounting: Boolean(row.isCounting),
+    })),
   );
 }
 

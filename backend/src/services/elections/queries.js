@@ -1,12 +1,13 @@
 import { sql } from 'kysely';
+import { showing } from '@election-platform/contract/cache-tags';
 import { DAY } from '@election-platform/contract/limits';
 import { fold } from '@election-platform/contract/text';
 
 const MOST_WORDS = 8;
 
-/** Keeps what is costly to work out, and does not depend on the date, until official data next changes. */
-export const keep = ({ cache }, key, size, load) =>
-  cache.get(key, { tag: 'official', lifetime: 30 * DAY, size }, load);
+/** Keeps what is costly to work out, and does not depend on the date, until what its `tags` name changes. */
+export const keep = ({ cache }, key, size, load, tags = ['elections', 'parties']) =>
+  cache.get(key, { tag: showing(...tags), lifetime: 30 * DAY, size }, load);
 
 /** Narrows a query, already limited to one election or constituency, to rows whose name or `other` column holds every word. */
 export function containingWords(query, q, other) {

@@ -1,66 +1,59 @@
-import { countRace } from '@election-platform/contract/election-rules';
+import { countRace, placeIdOf } from '@election-platform/contract/election-rules';
+import { isoTime } from '../../db/rows.js';
+import { pageOf } from '../../platform/paging.js';
 import { candidatesIn } from './candidates.js';
 import { correctionsOf } from './corrections.js';
-import { anyRow, countRows, isDecided } from './queries.js';
+import { changeOf, previousRace } from './previous-race.js';
+import { anyRow, countRows } from './queries.js';
+import { racesBeside } from './station-results.js';
 import { constituencyRow, electionRow, viewOfConstituency, viewOfElection } from './views.js';
 
-async function previousRace(ctx, { areaId }, { date }) {
-  const row = await ctx.db.read
-    .selectFrom('constituencies')
-    .innerJoin('elections', 'elections.id', 'constituencies.electionId')
-    .selectAll('constituencies')
-    .select(['title', 'date'])
-    .where('areaId', '=', areaId)
-    .where('date', '<', date)
-    .where(({ exists, selectFrom }) =>
-      exists(
-        selectFrom('results')
-          .select('results.id')
-          .whereRef('constituencyId', '=', 'constituencies.id')
-          .where(isDecided),
-      ),
-    )
-    .orderBy('date', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  if (!row) return null;
-  const candidates = await candidatesIn(ctx, [row]);
-  const { turnout, results } = countRace(row, candidates, true);
-  const winners = candidates.filter(({ isWinner }) => isWinner);
-  return { results, view: { constituencyId: row.id, title: row.title, date: row.date, turnout, winners } };
-}
-
-/** A share is compared with the party's last time, if it ran one candidate in both races, or else with the person's own. */
-function changeOf(candidate, current, earlier) {
-  const sharing = (results, field) =>
-    results.filter((other) => other[field] && other[field] === candidate[field]);
-  const field = ['partyId', 'candidateProfileId'].find(
-    (link) => sharing(current, link).length === 1 && sharing(earlier, link).length === 1,
-  );
-  const before = field ? sharing(earlier, field)[0].share : null;
-  return before === null || candidate.share === null ? null : candidate.share - before;
+function atStations({ stationsReported, stationSpoilt }, results) {
+  if (!stationsReported) return null;
+  const sum = (field) => results.reduce((total, result) => total + result[field], 0);
+  const votes = sum('stationVotes');
+  return {
+    stations: stationsReported,
+    votes,
+    spoiltBallots: stationSpoilt,
+    votesElsewhere: sum('votes') - votes,
+  };
 }
 
 export async function getResults(ctx, _visitor, { constituencyId }) {
   const q = ctx.db.read;
-  const constituency = viewOfConstituency(await constituencyRow(q, constituencyId));
-  const election = viewOfElection(await electionRow(q, constituency.electionId), ctx.clock.now());
+  const row = await constituencyRow(q, constituencyId);
+  const { stage, stationsCounted, otherVotes } = row;
+  const election = viewOfElection(await electionRow(q, row.electionId), ctx.clock.now());
   const wasHeld =
-    election.status === 'past' && [election, constituency].every(({ schedule }) => schedule === 'scheduled');
-  const race = countRace(constituency, await candidatesIn(ctx, [constituency]), wasHeld);
-  const previous = await previousRace(ctx, constituency, election);
-  const own = (table) => q.selectFrom(table).where('constituencyId', '=', constituencyId);
+    election.status === 'past' && [election, row].every(({ schedule }) => schedule === 'scheduled');
+  const race = countRace(row, await candidatesIn(ctx, [row]), wasHeld);
+  const previous = await previousRace(ctx, row, election, race.results);
+  const earlier = (stage === 'final' && previous?.results) || [];
+  const inPlace = (table) => q.selectFrom(table).where('constituencyId', '=', placeIdOf(row));
   return {
     election,
-    constituency,
+    constituency: viewOfConstituency(row),
+    ...{ stage, stationsCounted, otherVotes, figuresAt: isoTime(row.figuresAt) },
     ...race,
-    results: race.results.map((result) => ({
-      ...result,
-      change: changeOf(result, race.results, previous?.results ?? []),
-    })),
+    results: race.results.map((result) => ({ ...result, change: changeOf(result, race.results, earlier) })),
+    atStations: atStations(row, race.results),
     previous: previous?.view ?? null,
     corrections: await correctionsOf(q, constituencyId),
-    stationCount: await countRows(own('stations')),
-    hasBoundary: await anyRow(own('boundaries')),
+    otherRaces: (await racesBeside(q, row)).filter(({ id }) => id !== row.id).map(viewOfConstituency),
+    stationCount: await countRows(inPlace('stations')),
+    hasBoundary: await anyRow(inPlace('boundaries')),
+    hasSteps: await anyRow(q.selectFrom('countSteps').where('constituencyId', '=', constituencyId)),
   };
+}
+
+export async function listCountSteps({ db }, _visitor, { constituencyId, ...paging }) {
+  await constituencyRow(db.read, constituencyId);
+  const steps = db.read
+    .selectFrom('countSteps')
+    .select(['id', 'stationsCounted', 'votes', 'createdAt'])
+    .where('constituencyId', '=', constituencyId);
+  return pageOf(steps, paging, { by: ['createdAt', 'id'] }, (rows) =>
+    rows.map((step) => ({ ...step, votes: JSON.parse(step.votes), createdAt: isoTime(step.createdAt) })),
+  );
 }

@@ -1,16 +1,18 @@
+import { electionTag } from '@election-platform/contract/cache-tags';
 import { ballotsOf } from '@election-platform/contract/election-rules';
-import { anyRow, boundariesOf, constituenciesOf, countRows, keep, resultsOf } from './queries.js';
-
-// For parties without a colour of their own, largest first. The first seven stay apart with colour blindness.
-const SPARE_COLOURS = '#0072b2 #e69f00 #009e73 #cc79a7 #56b4e9 #d55e00 #b8a800 #7a5cc7 #8c564b #17a2a8'.split(
-  ' ',
-);
-const GREY = '#8a938e';
+import { lendColours, NO_PARTY_COLOUR } from './party-colours.js';
+import { constituenciesOf, countRows, keep, resultsOf } from './queries.js';
 
 const sumOf = (rows, field) => rows.reduce((sum, row) => sum + row[field], 0);
 const total = (column, name) => (eb) => eb.fn.coalesce(eb.fn.sum(column), eb.lit(0)).as(name);
+const has = (table, name) => (eb) =>
+  eb
+    .exists(
+      eb.selectFrom(table).select('constituencyId').whereRef('constituencyId', '=', 'constituencies.id'),
+    )
+    .as(name);
 
-async function partyTotals(q, electionId) {
+async function partyTotals(q, electionId, { totalVotes, arrivedWhole }) {
   const rows = await resultsOf(q, electionId)
     .leftJoin('parties', 'parties.id', 'results.partyId')
     .select([
@@ -21,62 +23,91 @@ async function partyTotals(q, electionId) {
       total('isWinner', 'seats'),
       total('votes', 'votes'),
     ])
+    .select((eb) => eb.fn.countAll().as('candidates'))
     .groupBy('parties.id')
     .orderBy((eb) => eb.fn.coalesce('parties.sortName', eb.val('')))
     .execute();
-  const totalVotes = sumOf(rows, 'votes');
-  const spare = SPARE_COLOURS.filter((colour) => !rows.some((party) => party.colour === colour));
-  return rows
-    .sort((a, b) => b.seats - a.seats || b.votes - a.votes)
-    .map((party) => ({
-      ...party,
-      name: party.name ?? 'No party',
-      colour: party.colour ?? ((party.id && spare.shift()) || GREY),
-      share: totalVotes ? party.votes / totalVotes : null,
-    }));
+  const ranked = rows.toSorted((a, b) => b.seats - a.seats || b.votes - a.votes);
+  // Colours that followed the lead would swap in front of whoever watches a count.
+  const colours = lendColours(arrivedWhole ? ranked : rows.toSorted((a, b) => b.candidates - a.candidates));
+  return ranked.map(({ candidates, ...party }) => ({
+    ...party,
+    name: party.name ?? 'No party',
+    colour: colours.get(party.id),
+    share: totalVotes ? party.votes / totalVotes : null,
+  }));
 }
 
-function raceTotals(q, electionId) {
-  return constituenciesOf(q, electionId)
+/** The races that will declare. A boundary file also lists things that are no seat, such as "No usual address". */
+async function racesHeld(q, electionId) {
+  const races = await constituenciesOf(q, electionId)
     .leftJoin('results', 'results.constituencyId', 'constituencies.id')
     .select([
+      'areaId',
       'registeredVoters',
       'ballotsCast',
       'seats',
-      total('votes', 'totalVotes'),
-      total('isWinner', 'winnerCount'),
+      'schedule',
+      'stage',
+      'stationsCounted',
+      'otherVotes',
     ])
+    .select([total('votes', 'votes'), total('isWinner', 'winnerCount')])
+    .select([has('boundaries', 'isDrawn'), has('stations', 'hasStations'), has('countSteps', 'hasSteps')])
     .select((eb) => eb.fn.count('results.id').as('candidateCount'))
     .groupBy('constituencies.id')
     .execute();
+  const canTell = races.some((race) => race.isDrawn && race.candidateCount);
+  const isSeat = (race) => race.isDrawn || race.candidateCount || race.registeredVoters || race.hasStations;
+  return races
+    .filter((race) => !canTell || isSeat(race))
+    .map((race) => ({ ...race, totalVotes: race.votes + race.otherVotes }));
+}
+
+/** A station that has counted any of its area's races counts once. */
+function stationsCountedIn(races) {
+  const byArea = new Map();
+  for (const { areaId, stationsCounted } of races)
+    byArea.set(areaId, Math.max(stationsCounted, byArea.get(areaId) ?? 0));
+  return [...byArea.values()].reduce((sum, count) => sum + count, 0);
 }
 
 async function summarise(q, electionId) {
-  const races = await raceTotals(q, electionId);
+  const races = await racesHeld(q, electionId);
   const reported = races
     .map((race) => ({ ...race, ballots: ballotsOf(race, race) }))
     .filter(({ ballots }) => ballots !== null);
+  const count = (test) => races.filter(test).length;
+  const totalVotes = sumOf(races, 'totalVotes');
+  const arrivedWhole = races.every((race) => race.stage === 'final' && !race.hasSteps);
   return {
-    totalVotes: sumOf(races, 'totalVotes'),
+    totalVotes,
+    otherVotes: sumOf(races, 'otherVotes'),
     turnout: reported.length ? sumOf(reported, 'ballots') / sumOf(reported, 'registeredVoters') : null,
     turnoutCount: reported.length,
     constituencyCount: races.length,
-    declaredCount: races.filter((race) => race.winnerCount > 0).length,
+    cancelledCount: count(({ schedule }) => schedule === 'cancelled'),
+    declaredCount: count(({ winnerCount }) => winnerCount > 0),
+    provisionalCount: count(({ stage, schedule }) => stage === 'provisional' && schedule !== 'cancelled'),
     candidateCount: sumOf(races, 'candidateCount'),
     stationCount: await countRows(q.selectFrom('stations').where('electionId', '=', electionId)),
-    hasBoundaries: await anyRow(boundariesOf(q, electionId)),
-    parties: await partyTotals(q, electionId),
+    stationsCounted: stationsCountedIn(races),
+    hasBoundaries: races.some(({ isDrawn }) => isDrawn),
+    parties: await partyTotals(q, electionId, { totalVotes, arrivedWhole }),
   };
 }
 
 export function summaryOf(ctx, electionId) {
   const size = ({ parties }) => 500 + parties.length * 300;
-  return keep(ctx, `summary:${electionId}`, size, () => summarise(ctx.db.aside, electionId));
+  return keep(ctx, `summary:${electionId}`, size, () => summarise(ctx.db.aside, electionId), [
+    electionTag(electionId),
+    'parties',
+  ]);
 }
 
 /** A function from a party's id to its colour, which is the same on every screen of one election. */
 export async function partyColours(ctx, electionId) {
   const { parties } = await summaryOf(ctx, electionId);
   const colours = new Map(parties.map(({ id, colour }) => [id, colour]));
-  return (partyId) => colours.get(partyId) ?? GREY;
+  return (partyId) => colours.get(partyId) ?? NO_PARTY_COLOUR;
 }

@@ -1,7 +1,7 @@
 import { Constituency, Election, Station } from '@election-platform/contract/election-records';
 import { electionStatus } from '@election-platform/contract/election-rules';
 import { isoTime } from '../../db/rows.js';
-import { found } from '../../platform/refusal.js';
+import { found, refuse } from '../../platform/refusal.js';
 
 const rowOf = async (q, table, id) =>
   found(await q.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst());
@@ -9,6 +9,12 @@ const rowOf = async (q, table, id) =>
 export const electionRow = (q, id) => rowOf(q, 'elections', id);
 export const constituencyRow = (q, id) => rowOf(q, 'constituencies', id);
 export const stationRow = (q, id) => rowOf(q, 'stations', id);
+
+/** The election that an input's field names. */
+export async function namedElection(q, id, field) {
+  const election = await q.selectFrom('elections').selectAll().where('id', '=', id).executeTakeFirst();
+  return election ?? refuse('unknown_election', { field });
+}
 
 /** Gives a function that takes from a row the fields that `record`, a schema of the contract, lists. */
 function viewer(record) {

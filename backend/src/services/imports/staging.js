@@ -6,7 +6,7 @@ import { COLUMNS, replacing, SEARCHED } from '../official-data/changes.js';
 const ROWS_PER_WRITE = 1000;
 
 /** Too many to move in one write: each row belongs to a range of editions, and readers see the current one. */
-const EDITIONED = { stations: 'stationRows', districts: 'districtRows' };
+const EDITIONED = { stations: 'stationRows', districts: 'districtRows', stationResults: 'stationResultRows' };
 
 const twinOf = (table) => `staged${table[0].toUpperCase()}${table.slice(1)}`;
 

@@ -1,33 +1,20 @@
+import { kindOfLine } from '@election-platform/contract/ballot-rules';
 import { fold } from '@election-platform/contract/text';
 import { groupBy, newId } from '../../db/rows.js';
 import { differ } from './changes.js';
-import { correctionOf, seatsOf } from './figures.js';
-import { putConstituency } from './workspace.js';
+import { isCorrection, snapshotOf } from './corrections.js';
+import { hasFigures, isSamePerson, seatsOf, winnersOf } from './figures.js';
 import { candidacyChanges } from './offices.js';
 import { resolveParties } from './parties.js';
+import { resultsOfSet } from './set-results.js';
+import { putConstituency } from './workspace.js';
 
-export function resultsOfSet(q, setId) {
-  return q
-    .selectFrom('results')
-    .innerJoin('constituencies', 'constituencies.id', 'results.constituencyId')
-    .innerJoin('elections', 'elections.id', 'constituencies.electionId')
-    .leftJoin('profiles', 'profiles.id', 'results.candidateProfileId')
-    .selectAll('results')
-    .select([
-      'areaId',
-      'date',
-      'profiles.name as profileName',
-      'profiles.partyId as profilePartyId',
-      'userId',
-    ])
-    .where('setId', '=', setId)
-    .orderBy('date')
-    .orderBy('results.id');
-}
-
-/** Who stood where in the elections that share these areas, or in one area alone. `lines` name parties. */
-export async function readContests(q, workspace, { lines = [], areaId } = {}) {
-  const { setId } = workspace.election;
+/** Who stood where in the elections that share the workspace's areas. `lines` name parties. */
+export async function readContests(q, workspace, lines = []) {
+  const {
+    election: { setId },
+    areaId,
+  } = workspace;
   const inArea = (query) => (areaId ? query.where('areaId', '=', areaId) : query);
   const results = await inArea(resultsOfSet(q, setId)).execute();
   const areaIds = q.selectFrom('areas').select('id').where('setId', '=', setId);
@@ -35,7 +22,9 @@ export async function readContests(q, workspace, { lines = [], areaId } = {}) {
     q.selectFrom('candidacies').selectAll().where('areaId', 'in', areaIds),
   ).execute();
   const parties = await q.selectFrom('parties').selectAll().orderBy('id').execute();
-  const partyOf = resolveParties(parties, new Set(results.map(({ partyId }) => partyId)), lines);
+  const used = resultsOfSet(q, setId).clearSelect().clearOrderBy().select('results.partyId').distinct();
+  const usedIds = (areaId && lines.length ? await used.execute() : results).map(({ partyId }) => partyId);
+  const partyOf = resolveParties(parties, new Set(usedIds), lines);
   const named = [...parties, ...lines.map(partyOf).filter(Boolean)];
   const withProfile = results.filter((result) => result.candidateProfileId);
   return {
@@ -53,13 +42,13 @@ export function contestOf(ballots, constituency) {
   return { constituency, results: results.filter((result) => result.constituencyId === constituency.id) };
 }
 
-export const isSamePerson = (a, b) =>
-  a.candidateCode && b.candidateCode
-    ? a.candidateCode === b.candidateCode
-    : fold(a.name) === fold(b.name) && a.partyId === b.partyId;
+// "None of the above" and a party's list are on the ballot, but are nobody.
+const isPerson = ({ name }, party) =>
+  kindOfLine(name) === 'candidate' && ![party?.name, party?.shortName].includes(name);
 
 function profileFor({ changes, now }, ballots, result, elsewhere, taken) {
   const { candidateCode, name, partyId } = result;
+  if (!isPerson(result, ballots.parties.get(partyId))) return null;
   const stoodBefore = (other) => isSamePerson(result, other) && !taken.has(other.candidateProfileId);
   const known =
     (candidateCode && ballots.profileByCode.get(candidateCode)) ||
@@ -80,10 +69,41 @@ function refreshProfile({ changes, election, now }, ballots, { candidateProfileI
     changes.put('profiles', { id, name, sortName: fold(name), partyId, createdAt: now });
 }
 
-/** Plans what turns one constituency and its ballot from `before` into `after`. Gives whether that is a correction. */
+const talliesOf = ({ constituency: { stage, stationsCounted, otherVotes }, results }) =>
+  [stage, stationsCounted, otherVotes]
+    .concat(
+      results
+        .filter((result) => hasFigures([result]))
+        .map(({ id, votes, stationVotes, isWinner }) => [id, votes, stationVotes, isWinner].join())
+        .sort(),
+    )
+    .join();
+
+/** A race with what follows from its ballot: seats, stage, and when it moved or was declared. */
+function settled({ now }, before, { constituency, results }) {
+  const race = {
+    ...constituency,
+    seats: seatsOf(constituency, results),
+    stage: hasFigures(results) ? (constituency.stage ?? 'final') : null,
+    declaredAt: winnersOf(results).length ? (constituency.declaredAt ?? now) : null,
+  };
+  const hasMoved = talliesOf(before) !== talliesOf({ constituency: race, results });
+  return { constituency: hasMoved ? { ...race, figuresAt: now } : race, hasMoved };
+}
+
+function recordMove({ changes, moved, now }, before, { constituency, results }) {
+  const { id: constituencyId, stage, stationsCounted, declaredAt } = constituency;
+  moved.changed.push(constituencyId);
+  if (declaredAt && !before.constituency.declaredAt) moved.declared.push(constituencyId);
+  if (stage !== 'provisional') return;
+  const votes = JSON.stringify(Object.fromEntries(results.map((result) => [result.id, result.votes])));
+  changes.put('countSteps', { id: newId(), constituencyId, stationsCounted, votes, createdAt: now });
+}
+
+/** Plans what turns one race and its ballot from `before` into `after`. Gives whether that is a correction. */
 export function putContest(workspace, ballots, { before, after, reason }) {
   const { changes, now } = workspace;
-  const constituency = { ...after.constituency, seats: seatsOf(after.constituency, after.results) };
+  const { constituency, hasMoved } = settled(workspace, before, after);
   const stored = new Map(before.results.map((result) => [result.id, result]));
   const taken = new Set(before.results.map((result) => result.candidateProfileId));
   const inArea = ballots.byArea.get(constituency.areaId) ?? [];
@@ -100,11 +120,29 @@ export function putContest(workspace, ballots, { before, after, reason }) {
     refreshProfile(workspace, ballots, result);
     changes.put('results', result);
   }
-  const candidacies = ballots.candidacies.get(constituency.areaId) ?? [];
-  const contest = { before, after: { constituency, results }, elsewhere, candidacies };
-  for (const candidacy of candidacyChanges(workspace, contest)) changes.put('candidacies', candidacy);
+  const planned = { ...after, constituency, results };
+  const { areaId, office } = constituency;
+  const candidacies = ballots.candidacies.get(areaId) ?? [];
+  const altered = candidacyChanges(workspace, { before, after: planned, elsewhere, candidacies });
+  for (const candidacy of altered) changes.put('candidacies', candidacy);
+  // The area's other races in the same file must see this one as planned.
+  const { date } = workspace.election;
+  ballots.byArea.set(areaId, [
+    ...elsewhere,
+    ...results.map((result) => ({ ...result, areaId, office, date })),
+  ]);
+  ballots.candidacies.set(areaId, [...candidacies, ...altered]);
 
-  const correction = correctionOf(before, after);
-  if (correction) changes.put('corrections', { id: newId(), ...correction, reason, createdAt: now });
-  return Boolean(correction);
+  if (hasMoved) recordMove(workspace, before, planned);
+  if (!isCorrection(before, planned)) return false;
+  const [previous, corrected] = [before, planned].map((contest) => snapshotOf(contest, ballots.parties));
+  changes.put('corrections', {
+    id: newId(),
+    constituencyId: constituency.id,
+    previous,
+    corrected,
+    reason,
+    createdAt: now,
+  });
+  return true;
 }

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { insertRows } from '../../db/rows.js';
+import { invalidate } from '../../platform/cache.js';
 import { reindexWords } from '../../platform/search.js';
 
 const RESULT = [
@@ -10,20 +11,24 @@ const RESULT = [
   'partyId',
   'name',
   'votes',
+  'stationVotes',
   'isWinner',
 ];
-const FIGURES = ['registeredVoters', 'ballotsCast', 'spoiltBallots', 'statedSeats', 'seats'];
+const FIGURES = ['registeredVoters', 'ballotsCast', 'spoiltBallots', 'statedSeats', 'seats', 'otherVotes'];
+const RACE = ['id', 'electionId', 'areaId', 'firstRaceId', 'code', 'name', 'sortName', 'office', 'schedule'];
+const COUNT = ['stage', 'stationsCounted', 'stationsReported', 'stationSpoilt', 'figuresAt', 'declaredAt'];
 
 /** The columns that imports and edits write, with each table after those that it refers to. */
 export const COLUMNS = {
   areas: ['id', 'setId', 'code', 'name', 'sortName'],
-  constituencies: ['id', 'electionId', 'areaId', 'code', 'name', 'sortName', 'schedule', ...FIGURES],
+  constituencies: [...RACE, ...FIGURES, ...COUNT],
   boundaries: ['constituencyId', 'geometry', 'west', 'south', 'east', 'north'],
   parties: ['id', 'name', 'sortName', 'shortName', 'importedName', 'importedShortName'],
   profiles: ['id', 'partyId', 'name', 'sortName', 'createdAt'],
   candidacies: ['id', 'profileId', 'areaId', 'holdsOffice', 'createdAt'],
   results: RESULT,
   corrections: ['id', 'constituencyId', 'reason', 'previous', 'corrected', 'createdAt'],
+  countSteps: ['id', 'constituencyId', 'stationsCounted', 'votes', 'createdAt'],
 };
 const KEYS = { boundaries: ['constituencyId'], candidacies: ['profileId', 'areaId'] };
 export const SEARCHED = {
@@ -58,6 +63,7 @@ export const differ = (table, before, after) =>
 export async function writeChanges(tx, changes) {
   for (const [table, rows] of changes.byTable()) {
     await insertRows(tx, table, rows, replacing(table));
+    if (table === 'boundaries' && rows.length) invalidate(tx, 'boundaries');
     const { scope, entryOf } = SEARCHED[table] ?? {};
     if (scope) await reindexWords(tx, scope, rows.map(entryOf));
   }

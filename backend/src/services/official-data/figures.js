@@ -1,95 +1,102 @@
-const COUNTS = ['registeredVoters', 'ballotsCast', 'spoiltBallots'];
+import {
+  hasTrailingWinner,
+  isIndependent,
+  isOnBallot,
+  kindOfLine,
+} from '@election-platform/contract/ballot-rules';
+import { fold } from '@election-platform/contract/text';
 
-const number = (value) => value.toLocaleString('en');
 const exceeds = (value, limit) => value != null && limit != null && value > limit;
-const byVotes = (results) => results.toSorted((a, b) => (b.votes ?? -1) - (a.votes ?? -1));
 
+export const byVotes = (results) => results.toSorted((a, b) => (b.votes ?? -1) - (a.votes ?? -1));
+export const sumOf = (results, field = 'votes') =>
+  results.reduce((sum, result) => sum + (result[field] ?? 0), 0);
 export const winnersOf = (results) => results.filter((result) => result.isWinner);
 export const seatsOf = (constituency, results) =>
   constituency.statedSeats ?? (winnersOf(results).length || 1);
-export const isPublished = (results) => results.some((result) => result.votes !== null || result.isWinner);
+export const hasFigures = (results) => results.some((result) => result.votes != null || result.isWinner);
+export const isCancelled = (election, constituency) =>
+  [election, constituency].some(({ schedule }) => schedule === 'cancelled');
 
-/** Why a constituency's figures cannot all be true, as sentences. */
-export function figureProblems(constituency, results) {
-  const { registeredVoters, ballotsCast, spoiltBallots } = constituency;
+export const isSamePerson = (a, b) =>
+  a.candidateCode && b.candidateCode
+    ? a.candidateCode === b.candidateCode
+    : fold(a.name) === fold(b.name) && a.partyId === b.partyId;
+
+/** Why a race's figures cannot all be true, as sentences. `field` picks its totals or its stations' sums. */
+export function figureProblems(t, { constituency, results }, field = 'votes') {
+  const { registeredVoters, ballotsCast, spoiltBallots, otherVotes } = constituency;
   const seats = seatsOf(constituency, results);
-  const voters = ballotsCast ?? registeredVoters;
-  const allowance =
-    voters != null && `${number(voters)} ${ballotsCast == null ? 'registered voters' : 'ballots cast'}`;
-  const total = results.reduce((sum, { votes }) => sum + (votes ?? 0), 0);
-  const [leader] = byVotes(results);
-  const problems = [];
+  const limit = ballotsCast ?? registeredVoters;
+  const total = sumOf(results, field) + (otherVotes ?? 0);
+  const leader = results.find((result) => exceeds(result[field], limit));
+  const winners = winnersOf(results).length;
+  const over = (key, values) =>
+    t(`results:over.${ballotsCast == null ? 'voters' : 'ballots'}.${key}`, { limit, ...values });
+  return [
+    exceeds(ballotsCast, registeredVoters) &&
+      t('results:problems.ballots', { ballotsCast, registeredVoters }),
+    exceeds(spoiltBallots, limit) && over('spoilt', { spoiltBallots }),
+    leader && over('candidate', { name: leader.name, votes: leader[field] }),
+    !leader && exceeds(total / seats, limit) && over('total', { total, seats }),
+    winners > seats && t('results:problems.winners', { winners, seats }),
+  ].filter(Boolean);
+}
 
-  if (exceeds(ballotsCast, registeredVoters))
-    problems.push(`${allowance} is more than the ${number(registeredVoters)} registered voters.`);
-  if (exceeds(spoiltBallots, voters))
-    problems.push(`${number(spoiltBallots)} spoilt ballots is more than the ${allowance}.`);
-  if (exceeds(leader?.votes, voters))
-    problems.push(`${leader.name} has ${number(leader.votes)} votes, more than the ${allowance}.`);
-  else if (exceeds(total / seats, voters))
-    problems.push(
-      `The votes add up to ${number(total)}, more than ${allowance} allow with seats set to ${seats}.`,
+// Only new and changed lines are looked at, so that an old fault does not block every other edit.
+function nameProblems(t, parties, before, after) {
+  const stored = new Map(before.results.map((result) => [result.id, result]));
+  const isTouched = ({ id, name, partyId }) =>
+    stored.get(id)?.name !== name || stored.get(id).partyId !== partyId;
+  const problems = after.results.filter(isTouched).map((result) => {
+    if (!isOnBallot(kindOfLine(result.name)))
+      return t('results:problems.notCandidate', { name: result.name });
+    const isRepeated = after.results.some((other) => other !== result && isSamePerson(other, result));
+    return (
+      isRepeated &&
+      !isIndependent(parties.get(result.partyId)?.name) &&
+      t('results:problems.twice', { name: result.name })
     );
-  if (winnersOf(results).length > seats)
-    problems.push(`${winnersOf(results).length} winners are marked, but seats is set to ${seats}.`);
-  return problems;
-}
-
-/** Whether someone who lost has more votes than someone who won, as preference systems allow. */
-export function hasTrailingWinner(results) {
-  const lowest = byVotes(winnersOf(results)).at(-1);
-  return results.some((result) => !result.isWinner && exceeds(result.votes, lowest?.votes));
-}
-
-/** Marks those with the most votes. In a tie for the last seat only an earlier decision makes a winner. */
-export function withMostVotesWinning(results, seats) {
-  const mark = (wins) => results.map((result) => ({ ...result, isWinner: Number(Boolean(wins(result))) }));
-  if (results.length <= seats) return { results: mark(() => true) };
-  if (results.some(({ votes }) => votes === null))
-    return { results, undecided: isPublished(results) && 'uncounted' };
-
-  const firstLoser = byVotes(results)[seats].votes;
-  const free = seats - results.filter(({ votes }) => votes > firstLoser).length;
-  const isDecided = winnersOf(results).filter(({ votes }) => votes === firstLoser).length === free;
-  return {
-    results: mark(
-      ({ votes, isWinner }) => votes > firstLoser || (isDecided && isWinner && votes === firstLoser),
-    ),
-    undecided: free > 0 && !isDecided && 'tie',
-  };
-}
-
-function snapshotOf({ constituency, results }) {
-  return JSON.stringify({
-    ...Object.fromEntries(COUNTS.map((name) => [name, constituency[name]])),
-    results: byVotes(results).map(({ id, name, votes, isWinner }) => ({
-      id,
-      name,
-      votes,
-      isWinner: Boolean(isWinner),
-    })),
   });
+  return [...new Set(problems.filter(Boolean))];
 }
 
-function changesPublishedFigures(before, after) {
-  if (!isPublished(before.results)) return false;
-  const now = new Map(after.results.map((result) => [result.id, result]));
-  const known = new Set(before.results.map(({ id }) => id));
-  const differs = (old, value) => old !== null && old !== value;
-  return (
-    COUNTS.some((name) => differs(before.constituency[name], after.constituency[name])) ||
-    before.results.some(({ id, votes }) => differs(votes, now.get(id)?.votes)) ||
-    winnersOf(before.results).some(({ id }) => !now.get(id)?.isWinner) ||
-    after.results.some(({ id, votes }) => votes !== null && !known.has(id))
-  );
+/**
+ * Why a race cannot go from `before` to `after`. Files, forms and the API all pass through here.
+ * `winnersStated` says that whoever sent the votes also said who won with them.
+ */
+export function contestProblems({ t, election }, { parties }, { before, after, winnersStated }) {
+  const hasWinner = winnersOf(after.results).length > 0;
+  const lostTheLead = hasTrailingWinner(after.results) && !hasTrailingWinner(before.results);
+  return [
+    ...nameProblems(t, parties, before, after),
+    ...figureProblems(t, after),
+    hasWinner && after.constituency.stage === 'provisional' && t('results:problems.provisionalWinner'),
+    hasWinner && isCancelled(election, before.constituency) && t('results:problems.cancelledWinner'),
+    lostTheLead && !winnersStated && t('results:problems.lostTheLead'),
+  ].filter(Boolean);
 }
 
-/** The record to keep when a change alters what was published, or null. Filling in a blank is no correction. */
-export function correctionOf(before, after) {
-  if (!changesPublishedFigures(before, after)) return null;
+/** Marks those with the most votes. A tie for the last seat, or a lead for "None of the above", needs a decision. */
+export function withMostVotesWinning(results, seats) {
+  const people = results.filter(({ name }) => kindOfLine(name) !== 'none');
+  const mark = (wins) =>
+    results.map((result) => ({
+      ...result,
+      isWinner: Number(people.includes(result) && Boolean(wins(result))),
+    }));
+  if (results.length <= seats && people.length === results.length) return { results: mark(() => true) };
+  if (results.some(({ votes }) => votes === null))
+    return { results, undecided: hasFigures(results) && 'uncounted' };
+
+  const firstLoser = byVotes(people)[seats]?.votes ?? -1;
+  const none = byVotes(results).find((result) => !people.includes(result))?.votes ?? -1;
+  const isClear = ({ votes }) => votes > Math.max(firstLoser, none);
+  const wasChosen = (result) => !isClear(result) && result.isWinner && result.votes >= firstLoser;
+  const free = Math.min(seats, people.length) - people.filter(isClear).length;
+  const isDecided = people.filter(wasChosen).length === free;
   return {
-    constituencyId: after.constituency.id,
-    previous: snapshotOf(before),
-    corrected: snapshotOf(after),
+    results: mark((result) => isClear(result) || (isDecided && wasChosen(result))),
+    undecided: free > 0 && !isDecided && (none > firstLoser ? 'none' : 'tie'),
   };
 }

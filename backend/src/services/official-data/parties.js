@@ -9,13 +9,14 @@ function commonest(texts) {
 
 const labelOf = ({ party, partyShort }) => `${partyShort ?? ''}\n${party ?? ''}`;
 
-// Lines group by short name. One without it joins the group that has its full name.
+// Lines group by short name. One without it joins the group that has its name, in full or short.
 function groupLines(lines) {
   const shortOf = new Map(
     lines.filter((line) => line.partyShort).map((line) => [line.party, line.partyShort]),
   );
+  const shorts = new Set([...shortOf.values()].map(fold));
   const keyed = lines.map((line) => {
-    const short = line.partyShort ?? shortOf.get(line.party);
+    const short = line.partyShort ?? shortOf.get(line.party) ?? (shorts.has(fold(line.party)) && line.party);
     return { ...line, key: short ? `short ${fold(short)}` : `name ${fold(line.party)}` };
   });
   return [...groupBy(keyed, 'key').values()];
@@ -27,7 +28,14 @@ function knownParty(parties, usedIds, lines, shortName) {
   const shortsOf = (party) => [party.shortName, party.importedShortName].filter(Boolean);
   const isUsed = (party) => usedIds.has(party.id);
   const named = parties.filter((party) => names.has(party.sortName) || names.has(party.importedName));
-  if (!shortName) return named.find(isUsed) ?? named[0];
+  if (!shortName) {
+    const abbreviated = parties.filter((party) => shortsOf(party).some((short) => names.has(fold(short))));
+    return (
+      [...named, ...abbreviated].find(isUsed) ??
+      named[0] ??
+      (abbreviated.length === 1 ? abbreviated[0] : undefined)
+    );
+  }
   return (
     parties.find((party) => isUsed(party) && shortsOf(party).map(fold).includes(fold(shortName))) ??
     named.find((party) => shortsOf(party).includes(shortName)) ??
@@ -41,7 +49,8 @@ export function resolveParties(parties, usedIds, lines) {
   let pool = parties;
   for (const group of groupLines(lines.filter((line) => line.party || line.partyShort))) {
     const shortName = commonest(group.map((line) => line.partyShort));
-    const name = commonest(group.map((line) => line.party)) ?? shortName;
+    const spelt = group.filter(({ party }) => party && fold(party) !== fold(shortName ?? ''));
+    const name = commonest(spelt.map((line) => line.party)) ?? shortName;
     let party = knownParty(pool, usedIds, group, shortName);
     party ??= { id: newId(), name, sortName: fold(name), importedName: fold(name), unsaved: true };
     if (shortName && !party.shortName && !party.importedShortName) {

@@ -1,9 +1,9 @@
-import { daysUntil } from '@election-platform/contract/election-rules';
 import { chunksOf, groupBy } from '../../db/rows.js';
 import { forgetWords } from '../../platform/search.js';
 import { joinProfiles } from '../profiles/joining.js';
-import { isSamePerson, resultsOfSet } from './ballots.js';
-import { winnersOf } from './figures.js';
+import { isSamePerson } from './figures.js';
+import { unseatEarlierWinners } from './offices.js';
+import { resultsOfSet } from './set-results.js';
 
 /** Deletes those of these profiles that only an import made: no account, no words of their own and no ballot. */
 export async function dropUnusedProfiles(tx, profileIds) {
@@ -51,36 +51,14 @@ function duplicatesIn(results) {
   return [...replacement];
 }
 
-async function settleOffices(tx, results, { timeZone }) {
-  const decided = winnersOf(results).filter(({ date }) => daysUntil({ date, timeZone }, tx.now) <= 0);
-  for (const [areaId, winners] of groupBy(decided, 'areaId')) {
-    const { date: latest } = winners.at(-1);
-    if (winners[0].date === latest) continue;
-    const idsOf = (rows) => rows.map((row) => row.candidateProfileId);
-    await tx
-      .updateTable('candidacies')
-      .set((eb) => ({
-        holdsOffice: eb
-          .case()
-          .when('profileId', 'in', idsOf(winners.filter(({ date }) => date === latest)))
-          .then(eb.lit(1))
-          .else(eb.lit(0))
-          .end(),
-      }))
-      .where('areaId', '=', areaId)
-      .where('profileId', 'in', idsOf(winners))
-      .execute();
-  }
-}
-
 /** Once two elections share areas, those who stood in both get one profile, and only the latest winners hold office. */
 export async function joinPeople(tx, election) {
-  const load = () => resultsOfSet(tx, election.setId).where('candidateProfileId', 'is not', null).execute();
-  const duplicates = duplicatesIn(await load());
+  const stood = await resultsOfSet(tx, election.setId).where('candidateProfileId', 'is not', null).execute();
+  const duplicates = duplicatesIn(stood);
   for (const [going, staying] of duplicates) await joinProfiles(tx, going, staying);
   await dropUnusedProfiles(
     tx,
     duplicates.map(([going]) => going),
   );
-  await settleOffices(tx, await load(), election);
+  await unseatEarlierWinners(tx, election);
 }

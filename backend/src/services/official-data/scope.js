@@ -10,6 +10,7 @@ export async function scopeIn(q, user, electionId) {
     .selectFrom('officerGrants')
     .select('constituencyId')
     .where((eb) => eb.and({ userId: user.id, electionId }))
+    .orderBy('id')
     .execute();
   if (!grants.length) refuse('not_allowed');
   const ids = grants.map(({ constituencyId }) => constituencyId);

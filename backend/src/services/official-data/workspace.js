@@ -1,62 +1,71 @@
-import { daysUntil, electionStatus } from '@election-platform/contract/election-rules';
+import { placeNameOf } from '@election-platform/contract/ballot-rules';
+import { electionStatus } from '@election-platform/contract/election-rules';
 import { fold } from '@election-platform/contract/text';
 import { groupBy, newId } from '../../db/rows.js';
 import { createChanges, differ } from './changes.js';
+
+const BLANK_RACE = {
+  office: '',
+  firstRaceId: null,
+  schedule: 'scheduled',
+  registeredVoters: null,
+  ballotsCast: null,
+  spoiltBallots: null,
+  otherVotes: null,
+  statedSeats: null,
+  seats: 1,
+  stage: null,
+  stationsCounted: 0,
+  stationsReported: 0,
+  stationSpoilt: null,
+};
 
 /** A constituency that is not stored yet. On a new area, the two share an id. */
 export function draftConstituency(election, area) {
   const id = newId();
   const { code, name, sortName } = area;
-  const figures = {
-    registeredVoters: null,
-    ballotsCast: null,
-    spoiltBallots: null,
-    statedSeats: null,
-    seats: 1,
-  };
-  return {
-    id,
-    electionId: election.id,
-    areaId: area.id ?? id,
-    code,
-    name,
-    sortName,
-    schedule: 'scheduled',
-    ...figures,
-  };
+  return { id, electionId: election.id, areaId: area.id ?? id, code, name, sortName, ...BLANK_RACE };
 }
 
-/** An election with its constituencies and its set's areas, and the changes being planned for them. */
-export async function loadWorkspace(q, row, now) {
+/**
+ * An election with its constituencies and its set's areas, and the changes being planned for them. `t` words its
+ * problems, `areaId` narrows it to one area, and `scope` is an officer's. `moved` gathers the races to announce.
+ */
+export async function loadWorkspace(q, row, { now, t, areaId, scope }) {
   const election = { ...row, status: electionStatus(row, now) };
-  const constituencies = await q
-    .selectFrom('constituencies')
-    .selectAll()
-    .where('electionId', '=', row.id)
-    .execute();
-  const areas = await q.selectFrom('areas').selectAll().where('setId', '=', row.setId).execute();
-  const onArea = new Map(constituencies.map((constituency) => [constituency.areaId, constituency]));
+  const load = (table, values) =>
+    q
+      .selectFrom(table)
+      .selectAll()
+      .where((eb) => eb.and(values))
+      .execute();
+  const constituencies = await load('constituencies', { electionId: row.id, areaId });
+  const areas = await load('areas', { setId: row.setId, id: areaId });
+  const onArea = new Map(
+    constituencies.filter(({ firstRaceId }) => !firstRaceId).map((first) => [first.areaId, first]),
+  );
   const areasById = new Map(areas.map((area) => [area.id, area]));
   return {
     election,
-    now,
-    hasBegun: daysUntil(row, now) <= 0,
+    ...{ now, t, areaId, scope },
+    moved: { changed: [], declared: [] },
     constituencies: new Map(constituencies.map((constituency) => [constituency.id, constituency])),
     areas: areasById,
     changes: createChanges(),
-    /** This election's constituency on an area of its set, drafted if it has none yet. */
-    constituencyOn(areaId) {
-      if (!onArea.has(areaId)) onArea.set(areaId, draftConstituency(election, areasById.get(areaId)));
-      return onArea.get(areaId);
+    /** This election's first race on an area of its set, drafted if it has none yet. */
+    constituencyOn(id) {
+      if (!onArea.has(id)) onArea.set(id, draftConstituency(election, areasById.get(id)));
+      return onArea.get(id);
     },
   };
 }
 
-/** Gives `find(text)`: the constituencies with that code or name, drafting one for an area that lacks it. */
+/** Gives `find(text)`: the first race of each area with that code or name, drafted if the area lacks one. */
 export function constituencyFinder({ constituencies, areas, constituencyOn }, matchBy) {
+  const textOf = (row) => (matchBy === 'name' ? placeNameOf(row) : row.code);
   const keyed = (rows) =>
     groupBy(
-      rows.map((row) => ({ row, key: fold(row[matchBy]) })),
+      rows.filter((row) => !row.firstRaceId).map((row) => ({ row, key: fold(textOf(row)) })),
       'key',
     );
   const [own, shared] = [constituencies, areas].map((rows) => keyed([...rows.values()]));
@@ -64,7 +73,7 @@ export function constituencyFinder({ constituencies, areas, constituencyOn }, ma
     const key = fold(text);
     const found =
       own.get(key)?.map(({ row }) => row) ?? shared.get(key)?.map(({ row }) => constituencyOn(row.id)) ?? [];
-    const exact = found.filter((row) => row[matchBy] === text);
+    const exact = found.filter((row) => textOf(row) === text);
     return exact.length ? exact : found;
   };
 }
@@ -75,10 +84,12 @@ export function putConstituency({ election, constituencies, areas, changes }, co
   if (!differ('constituencies', stored, constituency)) return false;
   changes.put('constituencies', constituency);
 
-  const { areaId, code, name, sortName } = constituency;
+  const { areaId, code } = constituency;
+  const name = placeNameOf(constituency);
+  const sortName = fold(name);
   const area = areas.get(areaId);
   if (!area) changes.put('areas', { id: areaId, setId: election.setId, code, name, sortName });
-  else if (stored?.name === area.name && name !== area.name)
+  else if (stored && placeNameOf(stored) === area.name && name !== area.name)
     changes.put('areas', { ...area, name, sortName });
   return true;
 }
@@ -106,7 +117,8 @@ export async function inheritBoundaries(q, workspace) {
   const planned = Object.fromEntries(workspace.changes.byTable());
   const drawn = new Set(planned.boundaries.map(({ constituencyId }) => constituencyId));
   const bare = planned.constituencies.filter(
-    ({ id, areaId }) => !workspace.constituencies.has(id) && !drawn.has(id) && workspace.areas.has(areaId),
+    ({ id, areaId, firstRaceId }) =>
+      !firstRaceId && !workspace.constituencies.has(id) && !drawn.has(id) && workspace.areas.has(areaId),
   );
   const boundaries = await latestBoundaries(
     q,

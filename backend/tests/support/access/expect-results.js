@@ -1,3 +1,17 @@
-import { EVERYONE } from './readers.js';
+import { onNew } from './makers.js';
+import { ADMIN, each, EVERYONE } from './readers.js';
 
-export const expected = { getStationResults: [EVERYONE] };
+export const expected = {
+  ...each(EVERYONE, 'getStationResults listCountSteps'),
+  ...each(ADMIN, 'listStationFigures listOfficers listMyAppointments'),
+  saveStationResults: [ADMIN, onNew('station', { votes: {}, spoiltBallots: 1 })],
+  appointOfficer: [ADMIN, async ({ make, cast }) => ({ ...(await make.election()), userId: cast.admin.id })],
+  endAppointment: [
+    ADMIN,
+    async ({ make, cast: { admin } }) => {
+      const election = await make.election();
+      await admin.appointOfficer({ ...election, userId: admin.id });
+      return { appointmentId: (await admin.listOfficers(election)).items[0].id };
+    },
+  ],
+};

@@ -1,22 +1,30 @@
+import { placeNameOf } from '@election-platform/contract/ballot-rules';
+import { placeIdOf } from '@election-platform/contract/election-rules';
 import { extentOf } from '@election-platform/contract/geo';
 import { fold } from '@election-platform/contract/text';
 import { refuse } from '../../../platform/refusal.js';
 import { contestOf, readContests, putContest } from '../../official-data/ballots.js';
 import { figureProblems } from '../../official-data/figures.js';
+import { racesIn, withName } from '../../official-data/races.js';
 import { constituencyFinder, draftConstituency, latestBoundaries } from '../../official-data/workspace.js';
 import { boundaryOf, readPolygons } from './geometry.js';
-import { ambiguous, withoutBlanks } from './lookup.js';
-import { inWords } from './report.js';
+import { withoutBlanks } from './lookup.js';
 import { warnOfSameAreas } from './same-areas.js';
 
 const COMPARED = ['name', 'registeredVoters', 'ballotsCast', 'spoiltBallots', 'statedSeats', 'boundary'];
 
-function disagreements(values, first, matchBy) {
+function disagreements(t, values, first, matchBy) {
+  const differs = (field) =>
+    ![matchBy, 'office'].includes(field) && field in first.values && first.values[field] !== values[field];
   return Object.keys(values)
-    .filter((field) => field !== matchBy && field in first.values && first.values[field] !== values[field])
-    .map(
-      (field) =>
-        `Row ${first.row} gives this constituency's ${inWords(field)} as “${first.values[field]}”, not “${values[field]}”.`,
+    .filter(differs)
+    .map((field) =>
+      t('imports:problems.disagrees', {
+        row: first.row,
+        field: t(`imports:fields.${field}`),
+        first: first.values[field],
+        value: values[field],
+      }),
     );
 }
 
@@ -26,11 +34,11 @@ async function mergeRows({ table, report, t }, matchBy, extent) {
   for await (const { row, geometry, problems, ...record } of table.records) {
     const values = withoutBlanks(record.values);
     const { polygons = [], problem } = geometry ? readPolygons(geometry, extent, t) : {};
-    const key = fold(values[matchBy] ?? '');
+    const key = [values[matchBy], values.office].map((text) => fold(text ?? '')).join('\n');
     const entry = entries.get(key) ?? { row, values: {}, pieces: new Map() };
     if (problem) problems.push(problem);
-    if (!key && matchBy in record.values) problems.push(`This row has no ${matchBy}.`);
-    problems.push(...disagreements(values, entry, matchBy));
+    if (!values[matchBy] && matchBy in record.values) problems.push(t(`imports:problems.without.${matchBy}`));
+    problems.push(...disagreements(t, values, entry, matchBy));
     if (problems.length) {
       report.reject(row, problems);
       continue;
@@ -43,24 +51,39 @@ async function mergeRows({ table, report, t }, matchBy, extent) {
   return entries.values();
 }
 
-function startingPoint(workspace, found, { code, name }, codes) {
-  if (found.length)
-    return found.length === 1 ? { constituency: found[0] } : { problem: ambiguous(name ?? code) };
-  if (!name) return { problem: `No constituency has the code “${code}”, and a new one needs a name.` };
-  const area = { code: code ?? name, name, sortName: fold(name) };
-  if (codes.has(fold(area.code))) return { problem: `Another constituency has the code “${area.code}”.` };
-  codes.add(fold(area.code));
-  return { constituency: draftConstituency(workspace.election, area) };
+/** Gives `raceOf(values)`: the `{ race }` that a row is about, which is drafted if it is new, or its `problem`. */
+function raceFinder({ workspace, t }, ballots, matchBy) {
+  const find = constituencyFinder(workspace, matchBy);
+  const races = racesIn(workspace, ballots);
+  const codes = new Set(
+    [...workspace.areas.values(), ...workspace.constituencies.values()].map(({ code }) => fold(code)),
+  );
+  const drafted = new Map();
+  const problem = (key, text) => ({ problem: t(`imports:problems.${key}`, { text }) });
+
+  return ({ office, ...values }) => {
+    const { name, code = name } = values;
+    const key = fold(values[matchBy]);
+    const found = find(values[matchBy]);
+    if (found.length > 1) return problem('ambiguous', name ?? code);
+    if (!found.length && !drafted.has(key)) {
+      if (!name) return problem('newNeedsName', code);
+      if (codes.has(fold(code))) return problem('codeTaken', code);
+      codes.add(fold(code));
+      drafted.set(key, draftConstituency(workspace.election, { code, name, sortName: fold(name) }));
+    }
+    const first = found[0] ?? drafted.get(key);
+    return { race: races.findOrAdd(first, office) ?? first };
+  };
 }
 
-function withValues(constituency, { code, seats, ...values }, matchBy) {
-  const name = (matchBy === 'code' && values.name) || constituency.name;
-  const stated = seats ? { statedSeats: seats, seats } : {};
-  return { ...constituency, ...values, ...stated, name, sortName: fold(name) };
+function withValues(race, { code, seats, office, name, ...figures }, matchBy) {
+  const place = (matchBy === 'code' && name !== race.name && name) || placeNameOf(race);
+  return { ...withName(race, place, race.office), ...figures, ...(seats && { statedSeats: seats, seats }) };
 }
 
 export async function planConstituencies(q, job) {
-  const { workspace, table, options, report } = job;
+  const { workspace, table, options, report, t } = job;
   const matchBy = table.present.includes('code') ? options.matchBy : 'name';
   if (!table.present.includes(matchBy))
     refuse('missing_column', {
@@ -73,35 +96,33 @@ export async function planConstituencies(q, job) {
     workspace,
     table.format === 'geojson' ? [...workspace.areas.keys()] : [],
   );
-  const find = constituencyFinder(workspace, matchBy);
-  const codes = new Set(
-    [...workspace.areas.values(), ...workspace.constituencies.values()].map(({ code }) => fold(code)),
-  );
+  const raceOf = raceFinder(job, ballots, matchBy);
   const rowOf = new Map();
 
   for (const { row, values, pieces } of await mergeRows(job, matchBy, extentOf([...drawn.values()]))) {
-    const { constituency: start, problem } = startingPoint(workspace, find(values[matchBy]), values, codes);
+    const { race: start, problem } = raceOf(values);
     if (problem || rowOf.has(start.id)) {
-      report.reject(row, [problem ?? `Row ${rowOf.get(start.id)} is about the same constituency.`]);
+      report.reject(row, [problem ?? t('imports:problems.sameConstituency', { row: rowOf.get(start.id) })]);
       continue;
     }
     const before = contestOf(ballots, start);
     const constituency = withValues(start, values, matchBy);
-    const problems = figureProblems(constituency, before.results);
+    const after = { constituency, results: before.results };
+    const problems = figureProblems(t, after);
     if (problems.length) {
       report.reject(row, problems);
       continue;
     }
     rowOf.set(start.id, row);
-    const after = { constituency, results: before.results };
     if (putContest(workspace, ballots, { before, after, reason: options.reason })) report.countCorrection();
 
     const boundary = pieces.size && boundaryOf([...pieces.values()]);
     const old = drawn.get(start.areaId);
-    const isRedrawn = boundary && (old?.constituencyId !== start.id || old.geometry !== boundary.geometry);
-    if (isRedrawn) workspace.changes.put('boundaries', { constituencyId: start.id, ...boundary });
-    if (!boundary && table.format === 'geojson') report.warn('These features have no boundary', start.name);
-    const shown = { ...constituency, boundary: isRedrawn ? 'redrawn' : undefined };
+    const isRedrawn =
+      boundary && (old?.constituencyId !== placeIdOf(start) || old.geometry !== boundary.geometry);
+    if (isRedrawn) workspace.changes.put('boundaries', { constituencyId: placeIdOf(start), ...boundary });
+    if (!boundary && table.format === 'geojson') report.warn(t('imports:warnings.noBoundary'), start.name);
+    const shown = { ...constituency, boundary: isRedrawn ? t('imports:report.redrawn') : undefined };
     report.count(start.name, workspace.constituencies.get(start.id), shown, COMPARED);
   }
   await warnOfSameAreas(q, workspace, report);

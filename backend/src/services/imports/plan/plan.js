@@ -1,18 +1,18 @@
-import { IMPORT_FIELDS } from '@election-platform/contract/imports';
 import { openReader } from '../../../db/database.js';
-import { openRecords } from '../../../platform/tables/records.js';
 import { translator } from '../../../platform/words.js';
-import { namedElection } from '../../official-data/elections.js';
+import { namedElection } from '../../elections/views.js';
 import { inheritBoundaries, loadWorkspace } from '../../official-data/workspace.js';
 import { chunksBySize } from './chunks.js';
 import { planConstituencies } from './constituencies.js';
 import { planDistricts } from './districts.js';
+import { openTable } from './open-table.js';
 import { createReport } from './report.js';
 import { planResults } from './results.js';
+import { planStationResults } from './station-results.js';
 import { planStations } from './stations.js';
 
 // These yield their rows as they go, since a country's are too many to hold.
-const STREAMED = { stations: planStations, districts: planDistricts };
+const STREAMED = { stations: planStations, districts: planDistricts, stationResults: planStationResults };
 
 async function* chunksFor(q, kind, job) {
   if (STREAMED[kind]) yield* STREAMED[kind](q, job);
@@ -29,31 +29,28 @@ async function* chunksFor(q, kind, job) {
 }
 
 /**
- * Runs in a worker thread: reads a file, compares it with what is stored, and yields the rows to write as
- * `{ table, rows, progress }`, then the `{ report }`. It yields no rows that are sure to be thrown away.
+ * Runs in a worker: reads a file, compares it with what is stored, and yields the rows to write as
+ * `{ table, rows, progress }`, then the `{ report, moved }`. It yields no rows that are sure to be thrown away.
  */
-export async function* planImport({ config, path, electionId, kind, options, now, language }) {
-  const table = await openRecords(path, { fields: IMPORT_FIELDS[kind], ...options });
+export async function* planImport({ config, path, electionId, kind, options, now, language, scope }) {
+  const table = await openTable(path, kind, { ...options, language });
   const db = await openReader(config);
   try {
-    const workspace = await loadWorkspace(
-      db.read,
-      await namedElection(db.read, electionId, 'electionId'),
+    const t = translator(language);
+    const workspace = await loadWorkspace(db.read, await namedElection(db.read, electionId, 'electionId'), {
       now,
-    );
-    const report = createReport();
+      t,
+      scope,
+    });
+    const report = createReport(t);
     for (const warning of table.warnings) report.warn(warning);
-    const job = {
-      workspace,
-      table,
-      report,
-      t: translator(language),
-      options: { ...options, reason: options.reason ?? '' },
-    };
+    const job = { workspace, table, report, t, options: { ...options, reason: options.reason ?? '' } };
     for await (const chunk of chunksFor(db.read, kind, job)) {
-      if (!options.dryRun && (options.skipRejected || !report.hasRejected())) yield chunk;
+      const isKept = !options.dryRun && (options.skipRejected || !report.hasRejected());
+      yield isKept ? chunk : { progress: chunk.progress };
     }
-    yield { report: report.finish() };
+    const { headers, unreadColumns } = table;
+    yield { report: { ...report.finish(), unreadColumns }, moved: workspace.moved, headers };
   } finally {
     await db.close();
   }

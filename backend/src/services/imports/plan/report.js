@@ -2,30 +2,42 @@ const MOST_LISTED_ROWS = 1000;
 const MOST_EXAMPLES = 10;
 const MOST_NAMES = 15;
 
-export const inWords = (field) => field.replace(/[A-Z]/g, ' $&').toLowerCase();
-
 /** What an import tells its administrator. Rows are counted in full and listed up to a limit. */
-export function createReport() {
+export function createReport(t) {
   const changes = { added: 0, updated: 0, unchanged: 0, corrected: 0 };
-  const rejectedRows = [];
+  const listed = new Map();
+  const rejected = new Set();
   const examples = [];
   const warnings = new Map();
-  let rejectedCount = 0;
 
-  function wording([text, names]) {
-    const more = names.length > MOST_NAMES ? ` and ${names.length - MOST_NAMES} more` : '';
-    return names.length ? `${text}: ${names.slice(0, MOST_NAMES).join(', ')}${more}.` : text;
+  function wording([text, { names, count }]) {
+    if (!count) return text;
+    const more = count - names.length;
+    return t(more ? 'imports:report.namedAndMore' : 'imports:report.named', {
+      text,
+      names: names.join(', '),
+      more,
+    });
+  }
+
+  function stepOf(field, ...sides) {
+    const [before, after] = sides.map((side) => side[field] ?? t('imports:report.blank'));
+    return t('imports:report.step', { field: t(`imports:fields.${field}`), before, after });
   }
 
   return {
+    /** A wide row holds several candidates, so it may be rejected more than once. */
     reject(row, problems) {
-      if (++rejectedCount <= MOST_LISTED_ROWS) rejectedRows.push({ row, problems });
+      rejected.add(row);
+      if (listed.has(row) || listed.size < MOST_LISTED_ROWS)
+        listed.set(row, new Set([...(listed.get(row) ?? []), ...problems]));
     },
-    hasRejected: () => rejectedCount > 0,
+    hasRejected: () => rejected.size > 0,
     /** Warnings with the same text become one, followed by their names. */
     warn(text, name) {
-      if (!warnings.has(text)) warnings.set(text, []);
-      if (name) warnings.get(text).push(name);
+      if (!warnings.has(text)) warnings.set(text, { names: [], count: 0 });
+      const warning = warnings.get(text);
+      if (name && !warning.names.includes(name) && ++warning.count <= MOST_NAMES) warning.names.push(name);
     },
     /** Counts one record, and keeps the first few updates as examples. */
     count(label, before, after, fields) {
@@ -33,19 +45,25 @@ export function createReport() {
       if (!before) changes.added++;
       else changes[changed.length ? 'updated' : 'unchanged']++;
       if (!changed.length || examples.length === MOST_EXAMPLES) return;
-      const steps = changed.map(
-        (field) => `${inWords(field)} ${before[field] ?? '(blank)'} → ${after[field] ?? '(blank)'}`,
-      );
-      examples.push(`${label}: ${steps.join(', ')}`);
+      const text = changed.map((field) => stepOf(field, before, after)).join(', ');
+      examples.push(t('imports:report.about', { name: label, text }));
     },
     countCorrection: () => changes.corrected++,
     finish: () => ({
       imported: changes.added + changes.updated + changes.unchanged,
-      rejectedRows: rejectedRows.sort((a, b) => a.row - b.row),
-      rejectedCount,
+      rejectedRows: [...listed]
+        .map(([row, problems]) => ({ row, problems: [...problems] }))
+        .sort((a, b) => a.row - b.row),
+      rejectedCount: rejected.size,
       warnings: [...warnings].map(wording),
       changes,
       examples,
     }),
   };
+}
+
+/** Rejects every row of a race whose figures cannot all be true. */
+export function rejectRace({ report, t }, { name }, rows, problems) {
+  const worded = problems.map((text) => t('imports:report.about', { name, text }));
+  for (const row of rows) report.reject(row, worded);
 }

@@ -1,141 +1,172 @@
-import { fold } from '@election-platform/contract/text';
-import { groupBy, newId } from '../../../db/rows.js';
-import { contestOf, isSamePerson, readContests, putContest } from '../../official-data/ballots.js';
+import { hasTrailingWinner, isOnBallot, kindOfLine } from '@election-platform/contract/ballot-rules';
+import { groupBy } from '../../../db/rows.js';
+import { contestOf, putContest, readContests } from '../../official-data/ballots.js';
 import {
-  figureProblems,
-  hasTrailingWinner,
-  isPublished,
+  contestProblems,
+  hasFigures,
+  isCancelled,
+  sumOf,
   winnersOf,
   withMostVotesWinning,
 } from '../../official-data/figures.js';
-import { constituencyLookup, withoutBlanks } from './lookup.js';
+import { racesIn } from '../../official-data/races.js';
+import { constituencyLookup } from './lookup.js';
+import { rejectRace } from './report.js';
+import { overlay, raceFigures, resultsMeant } from './result-lines.js';
 
-const COMPARED = ['name', 'party', 'votes', 'winner', 'candidateCode'];
-const UNDECIDED = {
-  tie: 'A tie for the last seat is left for you to decide in',
-  uncounted: 'No winner was worked out, as some candidates have no votes yet, in',
-};
-const NOT_A_PERSON =
-  /^(informal|(grand |sub)?total|spoilt|spoiled|invalid|rejected|turnout|electorate)( \1| votes| ballots| papers)?$/i;
-const LEAD_CHANGED =
-  'With these votes the marked winner no longer leads. Add a winner column, or let the most votes win.';
+const COMPARED = ['name', 'party', 'votes', 'isWinner', 'candidateCode'];
+const RACE_COMPARED = ['stage', 'office', 'spoiltBallots', 'otherVotes', 'stationsCounted'];
+const NO_FIGURES = { votes: null, isWinner: null, validVotes: null, otherVotes: null, stationsCounted: null };
 
-async function readLines({ workspace, table, options, report }) {
-  const lookUp = constituencyLookup(workspace, options.matchBy);
+const isCounted = ({ votes }) => votes != null;
+
+async function readLines({ workspace, table, options, report, t }) {
+  const lookUp = constituencyLookup(workspace, options.matchBy, t);
   const lines = [];
   const incomplete = new Set();
   for await (const { row, values, problems } of table.records) {
     const { constituency, problem } = values.constituency ? lookUp(values.constituency) : {};
-    if (problem) problems.push(problem);
-    if (problems.length) {
-      report.reject(row, problems);
-      incomplete.add(constituency);
-    } else lines.push({ ...values, row, constituency });
+    const label = values.name ?? values.party ?? '';
+    const kind = kindOfLine(label);
+    if (kind === 'remark' || (problem && kindOfLine(values.constituency) === 'total')) {
+      report.warn(t('imports:warnings.leftOut'), kind === 'remark' ? label : values.constituency);
+    } else if (problem || problems.length) {
+      report.reject(row, problems.concat(problem ?? []));
+      incomplete.add(constituency?.areaId);
+    } else lines.push({ ...values, ...(options.candidatesOnly && NO_FIGURES), row, kind, constituency });
   }
-  for (const name of new Set(lines.map((line) => line.name).filter((name) => NOT_A_PERSON.test(name))))
-    report.warn('These would be listed as candidates. If they are totals, leave their rows out', name);
   return { lines, incomplete };
 }
 
-// A file with no party column still finds a candidate whose name is alone on this ballot.
-function storedResult(results, line, namesParties) {
-  const coded = line.candidateCode && results.find((result) => result.candidateCode === line.candidateCode);
-  if (coded) return [coded];
-  const namesakes = results.filter((result) => fold(result.name) === fold(line.name));
-  return namesakes.filter((result) =>
-    isSamePerson(result, namesParties ? line : { ...line, partyId: result.partyId }),
-  );
-}
-
-/** Lays a constituency's lines over its stored ballot. Gives each line's result by row. */
-function overlay({ table, options, report }, ballots, before, lines) {
-  const namesParties = table.present.some((field) => field.startsWith('party'));
-  const marksWinners = table.present.includes('isWinner') && options.winners === 'column';
-  const blank = {
-    constituencyId: before.constituency.id,
-    candidateCode: null,
-    partyId: null,
-    votes: null,
-    isWinner: 0,
+/** Marks a race's winners. `isComplete` is false when one of its rows was rejected, which may be the winner's. */
+function decide({ workspace, table, options, report, t }, race, pairs, kept, isComplete) {
+  const marked = pairs.some(({ line }) => line.isWinner);
+  const bar = isCancelled(workspace.election, race)
+    ? 'cancelled'
+    : options.stage === 'provisional' && 'provisional';
+  if (bar && marked) report.warn(t(`imports:warnings.noWinner.${bar}`), race.name);
+  const bringsVotes = pairs.some(({ line }) => isCounted(line));
+  // A list of candidates says nothing of a count that is under way.
+  const way =
+    bar || options.candidatesOnly || (race.stage === 'provisional' && !bringsVotes && !marked)
+      ? null
+      : options.winners;
+  const winnersStated = way === 'column' && table.present.includes('isWinner');
+  const results = pairs
+    .map(({ line, result }) =>
+      winnersStated ? { ...result, isWinner: Number(Boolean(line.isWinner)) } : result,
+    )
+    .concat(kept);
+  return {
+    ...(way === 'most-votes' && isComplete ? withMostVotesWinning(results, race.seats ?? 1) : { results }),
+    stage: bringsVotes || (way && marked) ? options.stage : race.stage,
+    winnersStated,
+    bringsVotes,
   };
-  const byRow = new Map();
-  for (const { row, name, candidateCode, votes, ...rest } of lines) {
-    const line = { name, candidateCode, votes, partyId: ballots.partyOf(rest)?.id ?? null };
-    const stored = storedResult(before.results, line, namesParties);
-    const result = { ...(stored[0] ?? { id: newId(), ...blank }), ...withoutBlanks(line) };
-    if (namesParties) result.partyId = line.partyId;
-    if (marksWinners) result.isWinner = Number(Boolean(rest.isWinner));
-
-    const [earlierRow] =
-      [...byRow].find(([, other]) => other.id === result.id || isSamePerson(other, result)) ?? [];
-    const advice = 'Give namesakes different candidate codes.';
-    if (earlierRow)
-      report.reject(row, [`Row ${earlierRow} has the same candidate in this constituency. ${advice}`]);
-    else if (stored.length > 1)
-      report.reject(row, [`Several candidates here are called “${name}”. ${advice}`]);
-    else byRow.set(row, result);
-  }
-  return { byRow, marksWinners };
 }
 
-const isCounted = ({ votes }) => votes !== null;
+/** Provisional votes never turn final by being left out of the final file. */
+function unfinishedProblem(t, before, { constituency }, pairs) {
+  if (before.constituency.stage !== 'provisional' || constituency.stage !== 'final') return [];
+  const given = new Set(pairs.filter(({ line }) => isCounted(line)).map(({ result }) => result.id));
+  const names = before.results
+    .filter((result) => isCounted(result) && !given.has(result.id))
+    .map(({ name }) => name);
+  return names.length ? [t('imports:problems.unfinished', { names: names.join(', ') })] : [];
+}
 
-function warnAbout(report, { constituency, results }, kept, undecided) {
-  const { name } = constituency;
-  if (undecided) report.warn(UNDECIDED[undecided], name);
-  else if (isPublished(results) && !winnersOf(results).length) report.warn('No winner is marked in', name);
-  if (!undecided && results.some(isCounted) && !results.every(isCounted))
-    report.warn('Some candidates have no votes in', name);
-  if (hasTrailingWinner(results))
-    report.warn('Check that the winner is right, as it lacks the most votes in', name);
-  for (const result of kept)
-    report.warn('These candidates are not in the file, and stay as they are', `${result.name} (${name})`);
+function warnAbout({ report, t }, { constituency, results }, kept, undecided) {
+  const warn = (key, name = constituency.name) => report.warn(t(`imports:warnings.${key}`), name);
+  const isFinal = constituency.stage === 'final';
+  if (undecided) warn(`undecided.${undecided}`);
+  else if (isFinal && hasFigures(results) && !winnersOf(results).length) warn('unmarked');
+  if (!undecided && results.some(isCounted) && !results.every(isCounted)) warn('someUncounted');
+  if (hasTrailingWinner(results)) warn('trailing');
+  if (isFinal && results.some(({ votes, stationVotes }) => votes < stationVotes)) warn('belowStations');
+  for (const result of kept) warn('kept', `${result.name} (${constituency.name})`);
+}
+
+function countChanges({ workspace, report, t }, ballots, before, after, pairs) {
+  const shown = (race, result) =>
+    result && {
+      ...race,
+      ...result,
+      stage: race.stage && t(`results:stage.${race.stage}`),
+      party: ballots.parties.get(result.partyId)?.name,
+      isWinner: t(`elections:corrections.value.${Boolean(result.isWinner)}`),
+    };
+  const was = workspace.constituencies.get(before.constituency.id);
+  for (const {
+    result: { id, name },
+  } of pairs) {
+    const [stored, planned] = [before, after].map(({ results }) =>
+      results.find((result) => result.id === id),
+    );
+    report.count(
+      `${name} (${after.constituency.name})`,
+      shown(was, stored),
+      shown(after.constituency, planned),
+      [...COMPARED, ...RACE_COMPARED],
+    );
+  }
 }
 
 function planContest(job, ballots, before, lines, isComplete) {
-  const { workspace, options, report } = job;
-  const { constituency } = before;
-  const { byRow, marksWinners } = overlay(job, ballots, before, lines);
-  const listed = new Set([...byRow.values()].map(({ id }) => id));
-  const kept = before.results.filter(({ id }) => !listed.has(id));
-  const merged = [...byRow.values(), ...kept];
-  // A rejected row may be the winner's.
-  const computes = options.winners === 'most-votes' && isComplete && byRow.size === lines.length;
-  const { results, undecided } = computes
-    ? withMostVotesWinning(merged, constituency.seats ?? 1)
-    : { results: merged };
+  const { workspace, options, report, t } = job;
+  const race = before.constituency;
+  if (race.stage === 'final' && options.stage === 'provisional')
+    return report.warn(t('imports:warnings.alreadyFinal'), race.name);
 
-  const problems = figureProblems(constituency, results);
-  if (!marksWinners && hasTrailingWinner(results) && !hasTrailingWinner(before.results))
-    problems.push(LEAD_CHANGED);
-  if (problems.length) {
-    for (const row of byRow.keys())
-      report.reject(
-        row,
-        problems.map((problem) => `${constituency.name}: ${problem}`),
-      );
-    return;
-  }
+  // A party's column holds 0 where it did not stand.
+  const stood = (line) =>
+    line.name ||
+    line.votes !== 0 ||
+    resultsMeant(before.results, { partyId: ballots.partyOf(line)?.id }).length;
+  const candidates = lines.filter((line) => isOnBallot(line.kind) && stood(line));
+  const pairs = overlay(job, ballots, before, candidates);
+  const kept = before.results.filter(({ id }) => !pairs.some(({ result }) => result.id === id));
+  const isWhole = isComplete && pairs.length === candidates.length;
+  const { results, stage, undecided, winnersStated, bringsVotes } = decide(job, race, pairs, kept, isWhole);
+  const { figures, problems = [] } = bringsVotes && isWhole ? raceFigures(t, lines, sumOf(results)) : {};
+  const stationsCounted = Math.max(figures?.stationsCounted ?? race.stationsCounted, race.stationsReported);
+  const after = { constituency: { ...race, ...figures, stage, stationsCounted }, results };
 
-  const after = { constituency, results };
+  problems.push(...unfinishedProblem(t, before, after, pairs));
+  problems.push(...contestProblems(workspace, ballots, { before, after, winnersStated }));
+  if (problems.length)
+    return rejectRace(
+      job,
+      race,
+      lines.map(({ row }) => row),
+      problems,
+    );
+
   if (putContest(workspace, ballots, { before, after, reason: options.reason })) report.countCorrection();
-  warnAbout(report, after, kept, undecided);
-  const shown = (result) =>
-    result && {
-      ...result,
-      party: ballots.parties.get(result.partyId)?.name,
-      winner: result.isWinner ? 'yes' : 'no',
-    };
-  for (const result of results.filter(({ id }) => listed.has(id))) {
-    const stored = before.results.find(({ id }) => id === result.id);
-    report.count(`${result.name} (${constituency.name})`, shown(stored), shown(result), COMPARED);
-  }
+  warnAbout(job, after, kept, undecided);
+  return countChanges(job, ballots, before, after, pairs);
 }
 
 export async function planResults(q, job) {
+  const { workspace, report, t } = job;
   const { lines, incomplete } = await readLines(job);
-  const ballots = await readContests(q, job.workspace, { lines });
-  for (const [constituency, ownLines] of groupBy(lines, 'constituency')) {
-    planContest(job, ballots, contestOf(ballots, constituency), ownLines, !incomplete.has(constituency));
+  const ballots = await readContests(
+    q,
+    workspace,
+    lines.filter(({ kind }) => kind === 'candidate'),
+  );
+  const races = racesIn(workspace, ballots);
+  for (const [first, inArea] of groupBy(lines, 'constituency')) {
+    for (const [office, own] of groupBy(inArea, 'office')) {
+      const race = races.findOrAdd(
+        first,
+        office,
+        own.map(({ name }) => name),
+      );
+      for (const line of own) line.race = race;
+    }
+    for (const [race, own] of groupBy(inArea, 'race')) {
+      if (race) planContest(job, ballots, contestOf(ballots, race), own, !incomplete.has(first.areaId));
+      else for (const { row } of own) report.reject(row, [t('imports:problems.whichOffice')]);
+    }
   }
 }

@@ -1,7 +1,7 @@
 import { groupBy } from '../../../db/rows.js';
 
 /** Warns when most of the new areas have the name of a current area in another set. */
-export async function warnOfSameAreas(q, { election, changes, areas }, report) {
+export async function warnOfSameAreas(q, { election, changes, areas, t }, report) {
   const added = Object.fromEntries(changes.byTable()).areas.filter(({ id }) => !areas.has(id));
   if (!added.length) return;
   const others = await q
@@ -18,9 +18,6 @@ export async function warnOfSameAreas(q, { election, changes, areas }, report) {
     const elections = q.selectFrom('elections').select('title').where('setId', '=', setId);
     const other = await elections.orderBy('date', 'desc').executeTakeFirst();
     if (!other) continue;
-    report.warn(
-      `${sameNamed} of these constituencies have the same name as one in “${other.title}”. If they are the same areas, ` +
-        'link the two elections, or people will find each one twice.',
-    );
+    report.warn(t('imports:warnings.sameAreas', { count: sameNamed, title: other.title }));
   }
 }

@@ -1,59 +1,12 @@
-import { IMPORT_FIELDS } from '@election-platform/contract/imports';
+import { IMPORT_FIELDS, RESULT_KINDS } from '@election-platform/contract/imports';
 import { fold } from '@election-platform/contract/text';
 import { cellText } from '../../../platform/tables/cells.js';
-import { headerKey } from '../../../platform/tables/headers.js';
 import { openSource } from '../../../platform/tables/open-source.js';
+import { likelyColumns, namesStations } from './likely-columns.js';
+import { likelyGroups } from './likely-groups.js';
 
 const PREVIEW_ROWS = 5;
 const SAMPLE_ROWS = 1000;
-const PLACE = '(constituency|division|district|ward|area|riding|seat)';
-const STATION = '(station|pollingplace|pollingunit|centre|center|venue)';
-
-// Tried in order against headers with their case and spacing removed. A pair is joined with a space.
-const LIKELY = {
-  constituencies: {
-    code: [`${PLACE}(code|id|number|no|uri)$`, '(code|cd)\\d*$', '^[a-z]{0,3}id$'],
-    name: [`${PLACE}(name|nm|label)?$`, '(name|nm)\\d*$'],
-    registeredVoters: ['electorate|electors|registered|enrol|voterreg'],
-    ballotsCast: ['(ballots|votes)cast|^ballots$', '^validvotes$'],
-    spoiltBallots: ['^(spoil|invalid|informal|rejected)'],
-    seats: ['^(numberof)?(seats|vacancies)$'],
-  },
-  results: {
-    constituency: [`${PLACE}(code|id|name|nm|label)?$`],
-    candidateCode: ['(candidate|person)(id|code|number|no)$'],
-    name: ['^(candidate)?fullname$', ['(first|given|fore)(names?|nm)$', '(sur|last|family)name$']],
-    party: ['party(name|nm|label)?$'],
-    partyShort: ['party(ab|short|acronym|code)'],
-    votes: ['^(total)?votes(won|received|polled)?$'],
-    isWinner: ['^(is)?(elected|winner|won)$'],
-  },
-  stations: {
-    code: [`${STATION}(code|id|number|no)$`, '^id$'],
-    name: [`${STATION}(name|nm)?$`],
-    booths: ['booths'],
-    opens: ['^open'],
-    closes: ['^clos'],
-    accessibility: ['access'],
-  },
-  districts: {
-    code: ['(district|precinct|block|^pd)(code|id|number|no|ref)$', '^pollingdistrict$'],
-    name: ['(district|precinct|block|area)(name|nm)$', '^(village|ward)(name)?$'],
-    station: [`${STATION}(code|id|number|no)$`, `${STATION}(name|nm)?$`],
-    registeredVoters: ['electorate|electors|registered|voters$'],
-  },
-};
-
-const ADDRESS_PART = /address|premises(name|nm)|suburb|town$|postcode/;
-const MOST_JOINED = 8;
-
-function likelyColumn(headers, [name, field], patterns = []) {
-  const matching = (pattern) => headers.find((header) => new RegExp(pattern).test(headerKey(header)));
-  const exact = [name, ...(field.headers ?? [])].map((header) => `^${headerKey(header)}$`);
-  return [...exact, ...patterns]
-    .map((pattern) => [pattern].flat().map(matching))
-    .find((found) => found.every(Boolean));
-}
 
 /** The column whose cells most often hold a known constituency's code or name, with the one that each row means. */
 function bestColumn(headers, rows, known, matchBy) {
@@ -75,23 +28,23 @@ function constituencyColumn(headers, rows, known) {
   return agreeing > byName.hits / 2 ? byCode : byName;
 }
 
-/** Runs in a worker thread, and yields what the import screen shows before anything is chosen. */
-export async function* inspectFile({ path, kind, known }) {
-  const fields = Object.entries(IMPORT_FIELDS[kind]);
-  const expected = fields.flatMap(([name, field]) => [name, ...(field.headers ?? [])]);
-  const { format, total, headers, ...source } = await openSource(path, expected);
+/** Runs in a worker, and yields what the import screen shows before anything is chosen. */
+export async function* inspectFile({ path, kind, encoding, known }) {
+  const expected = Object.entries(IMPORT_FIELDS[kind]).flatMap(([name, field]) => [
+    name,
+    ...(field.headers ?? []),
+  ]);
+  const { format, total, headers, ...source } = await openSource(path, expected, { encoding });
   const rows = [];
   for await (const { cells } of source.rows) {
     if (cells.some(cellText)) rows.push(headers.map((_, column) => cellText(cells[column]).slice(0, 200)));
     if (rows.length === SAMPLE_ROWS) break;
   }
 
-  const columns = Object.fromEntries(
-    fields.map((entry) => [entry[0], likelyColumn(headers, entry, LIKELY[kind][entry[0]]) ?? null]),
-  );
-  const addressParts = headers.filter((header) => ADDRESS_PART.test(headerKey(header)));
-  if (columns.address === null && addressParts.length) columns.address = addressParts.slice(0, MOST_JOINED);
-  const { matchBy = 'code', header } = constituencyColumn(headers, rows, known) ?? {};
+  const columns = likelyColumns(kind, headers);
+  const { matchBy = 'code', header } = constituencyColumn(headers, rows, known.areas) ?? {};
   if (header) columns[kind === 'constituencies' ? matchBy : 'constituency'] = [header];
-  yield { format, total, headers, rows: rows.slice(0, PREVIEW_ROWS), columns, matchBy };
+  const wide = RESULT_KINDS.includes(kind) && !columns.name ? likelyGroups(headers, known) : [];
+  const byStation = kind === 'results' && namesStations(headers);
+  yield { format, total, headers, rows: rows.slice(0, PREVIEW_ROWS), columns, wide, matchBy, byStation };
 }
