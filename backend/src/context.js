@@ -2,6 +2,7 @@ import { EventEmitter } from 'node:events';
 import { mkdir } from 'node:fs/promises';
 import pino from 'pino';
 import { openDatabase } from './db/database.js';
+import { createAdmission } from './platform/admission.js';
 import { createCache } from './platform/cache.js';
 import { diskStore } from './platform/disk-store.js';
 import { watchHealth } from './platform/health.js';
@@ -28,6 +29,7 @@ export async function openContext(config, parts = {}) {
     events,
     db,
     cache: createCache({ events, clock }),
+    admission: createAdmission({ db, events }),
     rates: createRates(db),
     checkHealth: watchHealth({ db, files, events }),
     files,

@@ -1,6 +1,8 @@
 import * as z from 'zod';
 import { features } from './features.js';
 
+export const PRIORITIES = ['emergency', 'field', 'normal', 'low'];
+
 /**
  * The table of calls, by name. A feature declares each with:
  *

@@ -29,3 +29,6 @@ export function describeNotice({ kind, subjectId, detail = {}, urgent }) {
     ],
   };
 }
+
+/** Whether a kind opens its subject's own screen, which tells the whole story, so that the latest notice is enough. */
+export const opensItsSubject = (kind) => NOTICE_KINDS[kind]?.path.match(/:\w+/g)?.join() === ':id';

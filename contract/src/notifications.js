@@ -14,6 +14,8 @@ const Notification = z.object({
   /** The subject's own title and sender, while the reader may still see them. */
   title: z.string().nullable(),
   from: z.string().nullable(),
+  /** How many unread notices of the same kind and subject this one replaced. */
+  earlierCount: z.int(),
   read: z.boolean(),
   createdAt: time,
 });

@@ -4,16 +4,18 @@ import * as z from 'zod';
 import { id } from '@election-platform/contract/fields';
 import { gatherEvents } from '../platform/live.js';
 import { bearerToken, userOfToken } from '../services/accounts/sessions.js';
+import { OVERLOADED } from './shedding.js';
 
 const HEARTBEAT_MS = 30_000;
 const MOST_WATCHED = 20;
 const SENDS_PER_TURN = 200;
-// Watchers are asked to spread their refetches, so that a crowd of any size makes 250 a second.
+const MOST_MESSAGES_PER_HEARTBEAT = 1000;
+// Apps are asked to spread their refetches and reconnections, so that a crowd of any size makes 250 a second.
 const SPREAD_MS_EACH = 4;
 const SIGNED_OUT = 4401;
 const TRY_LATER = 1013;
 const GOING_AWAY = 1001;
-const BAD_MESSAGE = 1008;
+const NOT_ALLOWED = 1008;
 
 const Message = z.discriminatedUnion('type', [
   z.object({ type: z.literal('auth'), token: z.string() }),
@@ -23,9 +25,21 @@ const Message = z.discriminatedUnion('type', [
 
 /** Serves `/ws`. A socket listens on keys: its user's id, and `watch:<id>` for each public subject it has open. */
 export function attachSockets(ctx, server) {
-  const sockets = new WebSocketServer({ server, path: '/ws', maxPayload: 1024 });
+  const verifyClient = (_request, decide) =>
+    ctx.admission.wait({
+      priority: 'normal',
+      needs: 'read',
+      serve: () => decide(true),
+      turnAway: () => decide(false, OVERLOADED.status, OVERLOADED.body, OVERLOADED.headers),
+    });
+  const sockets = new WebSocketServer({ server, path: '/ws', maxPayload: 1024, verifyClient });
   const listeners = new Map();
-  const send = (socket, message) => socket.send(JSON.stringify(message));
+
+  // A server that is killed cannot say how to come back, so each answer says it beforehand.
+  function answer(socket, type) {
+    const seconds = Math.floor((sockets.clients.size * SPREAD_MS_EACH) / 1000);
+    socket.send(JSON.stringify({ type, reconnectWithinMs: seconds * 1000 || undefined }));
+  }
 
   function join(socket, key) {
     if (socket.readyState !== socket.OPEN) return;
@@ -53,29 +67,33 @@ export function attachSockets(ctx, server) {
     const user = await userOf(socket);
     if (!user) return;
     join(socket, user.id);
-    send(socket, { type: 'ready' });
+    answer(socket, 'ready');
   }
 
   function receive(socket, data) {
     const message = Message.parse(JSON.parse(data));
     if (message.type === 'auth') signIn(socket, message.token);
-    if (message.type === 'ping') send(socket, { type: 'pong' });
+    if (message.type === 'ping') answer(socket, 'pong');
     if (message.type === 'unwatch') leave(socket, `watch:${message.subjectId}`);
     if (message.type === 'watch' && socket.keys.size <= MOST_WATCHED)
       join(socket, `watch:${message.subjectId}`);
   }
 
+  const tellCount = () => ctx.events.emit('socketCount', sockets.clients.size);
   sockets.on('error', () => {});
   sockets.on('connection', (socket, req) => {
-    Object.assign(socket, { keys: new Set(), answered: true });
+    Object.assign(socket, { keys: new Set(), answered: true, messages: 0 });
+    tellCount();
+    socket.on('close', tellCount);
     socket.on('error', () => socket.terminate());
     socket.on('pong', () => (socket.answered = true));
     socket.on('close', () => socket.keys.forEach((key) => leave(socket, key)));
     socket.on('message', (data) => {
+      if (++socket.messages > MOST_MESSAGES_PER_HEARTBEAT) return socket.terminate();
       try {
         receive(socket, data);
       } catch {
-        socket.close(BAD_MESSAGE);
+        socket.close(NOT_ALLOWED);
       }
     });
     if (bearerToken(req)) signIn(socket, bearerToken(req));
@@ -102,7 +120,7 @@ export function attachSockets(ctx, server) {
     for (const socket of sockets.clients) {
       if (socket.answered) socket.ping();
       else socket.terminate();
-      socket.answered = false;
+      Object.assign(socket, { answered: false, messages: 0 });
     }
   }, HEARTBEAT_MS).unref();
 

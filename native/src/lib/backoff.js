@@ -1,5 +1,8 @@
-/** A wait that doubles with each failure. It is random, so that phones which lost signal together return apart. */
-export function backoff(failures, ceiling) {
-  const longest = Math.min(ceiling, 1000 * 2 ** failures);
-  return longest / 2 + (Math.random() * longest) / 2;
+/**
+ * A wait that doubles with each failure, and is never under what the server `asked` for. It is random, so that phones
+ * which lost signal together, or were turned away together, return apart.
+ */
+export function backoff(failures, ceiling, asked = 0) {
+  const shortest = Math.max(asked, Math.min(ceiling, 1000 * 2 ** failures) / 2);
+  return shortest + Math.random() * Math.min(shortest, ceiling / 2);
 }

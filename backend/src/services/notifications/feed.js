@@ -25,7 +25,7 @@ export function listNotifications({ db }, user, input) {
   const mine = db.read.selectFrom('notifications').selectAll().where('userId', '=', user.id);
   return pageOf(mine, input, { by: ['createdAt', 'id'] }, async (rows) => {
     const titles = await titlesOf(db.read, user, rows);
-    return rows.map(({ id, kind, subjectId, detail, urgent, readAt, createdAt }) => ({
+    return rows.map(({ id, kind, subjectId, detail, urgent, earlierCount, readAt, createdAt }) => ({
       id,
       kind,
       subjectId,
@@ -33,6 +33,7 @@ export function listNotifications({ db }, user, input) {
       urgent: Boolean(urgent),
       title: titles.get(subjectId)?.title ?? null,
       from: titles.get(subjectId)?.from ?? null,
+      earlierCount,
       read: readAt !== null,
       createdAt: isoTime(createdAt),
     }));

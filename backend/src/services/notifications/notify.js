@@ -1,3 +1,5 @@
+import { opensItsSubject } from '@election-platform/contract/notice-kinds';
+import { prepared } from '../../db/prepared.js';
 import { chunksOf, insertRows, newId } from '../../db/rows.js';
 import { tellUsers } from '../../platform/live.js';
 import { queuePushes } from './push-queue.js';
@@ -19,8 +21,29 @@ async function whoMuted(tx, senderId, userIds) {
   return new Set(rows.map(({ userId }) => userId));
 }
 
+const deleteUnread = prepared((tx, { userIds, alike }) =>
+  tx
+    .deleteFrom('notifications')
+    .where('userId', 'in', userIds)
+    .where('readAt', 'is', null)
+    .where('urgent', '=', 0)
+    .where((eb) => eb.and(alike))
+    .returning(['userId', 'earlierCount']),
+);
+
+/** Removes the unread notices that a new one stands for, and gives how many each user had. */
+async function takeEarlier(tx, userIds, { kind, subjectId, detail, urgent }) {
+  const counts = new Map();
+  if (urgent || !userIds.length) return counts;
+  const alike = { subjectId, kind, ...(!opensItsSubject(kind) && { detail }) };
+  for (const { userId, earlierCount } of await deleteUnread(tx, { userIds, alike }))
+    counts.set(userId, (counts.get(userId) ?? 0) + earlierCount + 1);
+  return counts;
+}
+
 /**
  * Gives each user a feed entry, a socket event and a push. For more than a few hundred people, use `notifyMany`.
+ * The entry replaces their unread ones of the same kind and subject.
  *
  * - `kind`: a row of the contract's NOTICE_KINDS.
  * - `detail`: ids and codes, never names or contacts.
@@ -39,10 +62,11 @@ export async function notify(tx, userIds, notice) {
   for (const chunk of chunksOf([...new Set(userIds)].filter(Boolean))) {
     const muted = senderId ? await whoMuted(tx, senderId, chunk) : new Set();
     const recipients = chunk.filter((userId) => !muted.has(userId));
+    const earlier = await takeEarlier(tx, recipients, entry);
     await insertRows(
       tx,
       'notifications',
-      recipients.map((userId) => ({ id: newId(), userId, ...entry })),
+      recipients.map((userId) => ({ id: newId(), userId, ...entry, earlierCount: earlier.get(userId) ?? 0 })),
     );
     tellUsers(tx, recipients, { type: kind, subjectId });
     await queuePushes(tx, recipients, notice);

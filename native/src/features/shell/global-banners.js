@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Icon, Text } from '@/components';
 import { EmergencyBanner } from '@/features/reports/emergency-banner';
 import { useOnline } from '@/lib/connection';
+import { UpdateBanner } from './update-banner';
 
 export function GlobalBanners() {
   const { t } = useTranslation();
@@ -10,6 +11,7 @@ export function GlobalBanners() {
   return (
     <>
       <EmergencyBanner />
+      <UpdateBanner />
       {!online && (
         <View role="status" className="flex-row items-center gap-2 bg-attention-fill px-4 py-2">
           <Icon name="wifi-off" size={14} tone="attention" />

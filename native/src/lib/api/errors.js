@@ -2,6 +2,8 @@ import { errors } from '@election-platform/contract/errors';
 import i18next from 'i18next';
 
 const NO_REPLY = 0;
+// It passes once the app is updated, so the queue keeps whatever meets it.
+const TOO_OLD = 426;
 
 /** A refusal by the server or, with `offline` set, a request that got no reply. */
 export class ApiError extends Error {
@@ -17,7 +19,7 @@ export class ApiError extends Error {
     this.offline = status === NO_REPLY;
     this.retryAfterMs = Number(retryAfter) * 1000 || 0;
     // A reply without our error body came from a proxy or a Wi-Fi portal, and says nothing about the request.
-    this.temporary = !body?.error || status === 429 || status >= 500;
+    this.temporary = !body?.error || [TOO_OLD, 429].includes(status) || status >= 500;
     if (code === 'refused_as_large') this.temporary = false;
   }
 }

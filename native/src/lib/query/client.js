@@ -1,9 +1,15 @@
 import { calls } from '@election-platform/contract/calls';
 import { changedByWrite } from '@election-platform/contract/changes';
-import { DAY } from '@election-platform/contract/limits';
+import { DAY, MINUTE } from '@election-platform/contract/limits';
 import { QueryClient } from '@tanstack/react-query';
+import { backoff } from '../backoff';
 import { isOnline } from '../connection';
 import { currentUserId } from '../session';
+
+function retriesFor({ code, temporary, retryAfterMs }) {
+  if (code === 'overloaded') return 2;
+  return temporary && !retryAfterMs ? 1 : 0;
+}
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -13,7 +19,8 @@ export const queryClient = new QueryClient({
       refetchOnReconnect: true,
       staleTime: 15_000,
       gcTime: DAY,
-      retry: (failures, error) => failures < 1 && error.temporary && error.status !== 429 && isOnline(),
+      retry: (failures, error) => failures < retriesFor(error) && isOnline(),
+      retryDelay: (failures, error) => backoff(failures, MINUTE, error.retryAfterMs),
     },
     mutations: { networkMode: 'always' },
   },

@@ -11,6 +11,7 @@ export function keepSocketOpen({ token, isReturn, onReady, onEvent }) {
   let socket, heartbeat, retry;
   let failures = 0;
   let heard = false;
+  let reconnectWithinMs = 0;
 
   const send = (message) => socket?.readyState === WebSocket.OPEN && socket.send(JSON.stringify(message));
 
@@ -27,7 +28,7 @@ export function keepSocketOpen({ token, isReturn, onReady, onEvent }) {
     close();
     isReturn = true;
     if (code === SIGNED_OUT && token) expireSession(token);
-    else retry = setTimeout(connect, backoff(failures++, MINUTE));
+    else retry = setTimeout(connect, backoff(failures++, MINUTE) + Math.random() * Math.min(reconnectWithinMs, MINUTE));
   }
 
   function ready() {
@@ -38,8 +39,10 @@ export function keepSocketOpen({ token, isReturn, onReady, onEvent }) {
   function received({ data }) {
     heard = true;
     const message = JSON.parse(data);
+    if (!['ready', 'pong'].includes(message.type)) return onEvent(message);
+    // The more sockets a server holds, the longer they take to come back after its restart.
+    reconnectWithinMs = message.reconnectWithinMs ?? 0;
     if (message.type === 'ready') ready();
-    else if (message.type !== 'pong') onEvent(message);
   }
 
   // A socket that lost its signal stays "open" for minutes, so silence counts as a drop.
@@ -55,8 +58,9 @@ export function keepSocketOpen({ token, isReturn, onReady, onEvent }) {
     socket = new WebSocket(absoluteUrl('/ws').replace(/^http/, 'ws'));
     socket.onopen = () => {
       heard = true;
-      if (token) send({ type: 'auth', token });
-      else ready();
+      if (token) return send({ type: 'auth', token });
+      ready();
+      send({ type: 'ping' });
     };
     socket.onmessage = received;
     socket.onclose = dropped;

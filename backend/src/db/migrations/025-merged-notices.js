@@ -1,0 +1,5 @@
+import { counter } from '../schema.js';
+
+export function up({ addColumns }) {
+  return addColumns('notifications', { earlierCount: counter });
+}
