@@ -14,7 +14,9 @@ async function createMetrics(ctx) {
   collectDefaultMetrics({ register: registry });
   const sockets = add(Gauge, 'sockets', 'Open sockets');
   ctx.events.on('socketCount', (count) => sockets.set(count));
-  const shed = add(Counter, 'requests_shed_total', 'Requests answered 503 for overload', { labelNames: ['priority'] });
+  const shed = add(Counter, 'requests_shed_total', 'Requests answered 503 for overload', {
+    labelNames: ['priority'],
+  });
   for (const priority of PRIORITIES) shed.inc({ priority }, 0);
   ctx.events.on('shed', (priority) => shed.inc({ priority }));
   add(Gauge, 'requests_waiting', 'Requests that wait for their turn', {
@@ -23,9 +25,16 @@ async function createMetrics(ctx) {
       for (const priority of PRIORITIES) this.set({ priority }, ctx.admission.waiting(priority));
     },
   });
-  add(Gauge, 'healthy', '1 while the health check passes', { async collect() {
-    this.set(await ctx.checkHealth(ctx.draining).then(() => 1, () => 0));
-  } });
+  add(Gauge, 'healthy', '1 while the health check passes', {
+    async collect() {
+      this.set(
+        await ctx.checkHealth(ctx.draining).then(
+          () => 1,
+          () => 0,
+        ),
+      );
+    },
+  });
   const durations = add(Histogram, 'request_duration_seconds', 'Time to answer, once started', {
     labelNames: ['call', 'status'],
     buckets: [0.005, 0.025, 0.1, 0.25, 1, 5, 30],
@@ -44,7 +53,9 @@ export function metricsRouter(ctx) {
     .get('/metrics', async (req, res) => {
       if (hashToken(bearerToken(req) ?? '') !== hashToken(metricsToken)) refuse('sign_in_needed');
       const { registry } = await metrics;
-      res.set({ 'Content-Type': registry.contentType, 'Cache-Control': 'no-store' }).end(await registry.metrics());
+      res
+        .set({ 'Content-Type': registry.contentType, 'Cache-Control': 'no-store' })
+        .end(await registry.metrics());
     })
     .use((req, res, next) => {
       const start = performance.now();

@@ -3,9 +3,9 @@ import { WaitingLine } from './waiting-line.js';
 
 // What one turn of the event loop may spend on each. Short turns let an emergency be read soon after it arrives.
 const WORK_MS = 10;
-const ACCEPT_MS = 10;
 const REFUSE_MS = 1;
 const LATEST_REFUSAL_MS = 250;
+const LONGEST_ACCEPTING_MS = 300;
 const MOST_FOR_ONE_CALLER = 32;
 const MOST_WRITES = 48;
 const MOST_AWAITING_A_CONNECTION = 32;
@@ -26,15 +26,18 @@ export function createAdmission({ db, events }) {
   const lines = PRIORITIES.flatMap((priority, rank) =>
     Object.keys(isFree).map((needs) => Object.assign(new WaitingLine(), { priority, rank, needs })),
   );
-  const lineFor = (priority, needs) => lines.find((line) => line.priority === priority && line.needs === needs);
+  const lineFor = (priority, needs) =>
+    lines.find((line) => line.priority === priority && line.needs === needs);
   const refusals = [];
   let turnStartedAt = null;
   let isServing = false;
   let hasAccepted = false;
-  let workedAt = 0;
+  let acceptingSince = null;
 
   function nextLine() {
-    const ready = lines.filter((line) => line.length && (line.priority === 'emergency' || isFree[line.needs]()));
+    const ready = lines.filter(
+      (line) => line.length && (line.priority === 'emergency' || (!acceptingSince && isFree[line.needs]())),
+    );
     return ready.sort((a, b) => a.rank - b.rank || a.firstArrival - b.firstArrival)[0];
   }
 
@@ -55,17 +58,20 @@ export function createAdmission({ db, events }) {
       line.takeNext(start).serve();
       await afterMicrotasks();
     }
-    workedAt = performance.now();
+  }
+
+  // Node accepts one connection a turn, so only a run of idle turns reaches an emergency behind other newcomers.
+  function keepAccepting(now) {
+    acceptingSince ??= now;
+    if (!hasAccepted || now - acceptingSince > LONGEST_ACCEPTING_MS) acceptingSince = null;
+    hasAccepted = false;
   }
 
   async function serveLines() {
-    // Node accepts one connection a turn, so idle turns are the only way to reach an emergency behind other newcomers.
-    if (!hasAccepted || performance.now() - workedAt > ACCEPT_MS) {
-      sendRefusals(performance.now());
-      await work(performance.now());
-    }
-    hasAccepted = false;
-    if (refusals.length || nextLine()) setImmediate(serveLines);
+    keepAccepting(performance.now());
+    sendRefusals(performance.now());
+    await work(performance.now());
+    if (acceptingSince || refusals.length || nextLine()) setImmediate(serveLines);
     else if (lines.some((line) => line.length)) setTimeout(serveLines, 1);
     else isServing = false;
   }

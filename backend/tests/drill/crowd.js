@@ -23,7 +23,9 @@ export async function startCrowd({ urls, area, teamId, workers, citizens }) {
         status: 'no reply',
       }));
       if (status === 200) return sleep(PAUSE_MS, body);
-      if (status < 500 && status !== 429) throw new Error(`${call} was refused: ${JSON.stringify(body)}`);
+      const code = body?.error?.code;
+      if (status < 500 && code !== 'too_many_requests')
+        throw Object.assign(new Error(`${call} was refused: ${JSON.stringify(body)}`), { code });
       retries[status] = (retries[status] ?? 0) + 1;
     }
     throw new Error(`${call} was never acknowledged`);
@@ -62,7 +64,9 @@ export async function startCrowd({ urls, area, teamId, workers, citizens }) {
   }
 
   async function keepBusy(person, takeTurn) {
-    for (let turn = 0; running; turn++) await takeTurn(person, turn);
+    const restIfSpent = (error) =>
+      error.code === 'too_many_today' ? sleep(PAUSE_MS * 10) : Promise.reject(error);
+    for (let turn = 0; running; turn++) await takeTurn(person, turn).catch(restIfSpent);
   }
 
   const everyone = Promise.all([

@@ -78,6 +78,11 @@ export async function runDrill({ engine, kills }) {
       ...(shared ? ['crashPostgres', 'stopStore'] : ['fillDisk']),
     ];
     for (const [round, fault] of plan.entries()) {
+      // On SQLite each restart gives the crowd a new day's allowance of complaints.
+      if (shared)
+        await deployment.inside(({ db }) =>
+          db.write((tx) => tx.deleteFrom('rateCounts').where('key', 'like', 'complaint:%').execute()),
+        );
       await faults[fault]({ servers, deployment, cluster, store, expo }, round);
       const before = crowd.total();
       await eventually(`writes after ${fault}`, () => crowd.total() >= before + WRITES_BETWEEN_FAULTS);

@@ -23,7 +23,12 @@ export function NotificationRow({ notice }) {
       unread={!notice.read}
     >
       {isAlert && <AlertLabel official={notice.detail.event === 'official'} />}
-      {!notice.read && <StatusBadge tone="attention" label={notice.earlierCount ? t('merged', { count: notice.earlierCount + 1 }) : t('new')} />}
+      {!notice.read && (
+        <StatusBadge
+          tone="attention"
+          label={notice.earlierCount ? t('merged', { count: notice.earlierCount + 1 }) : t('new')}
+        />
+      )}
     </FeedRow>
   );
 }

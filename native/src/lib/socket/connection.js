@@ -28,7 +28,11 @@ export function keepSocketOpen({ token, isReturn, onReady, onEvent }) {
     close();
     isReturn = true;
     if (code === SIGNED_OUT && token) expireSession(token);
-    else retry = setTimeout(connect, backoff(failures++, MINUTE) + Math.random() * Math.min(reconnectWithinMs, MINUTE));
+    else
+      retry = setTimeout(
+        connect,
+        backoff(failures++, MINUTE) + Math.random() * Math.min(reconnectWithinMs, MINUTE),
+      );
   }
 
   function ready() {
