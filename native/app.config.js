@@ -1,4 +1,4 @@
-const { existsSync } = require('node:fs');
+const { existsSync, readdirSync } = require('node:fs');
 const path = require('node:path');
 const { withGradleProperties } = require('expo/config-plugins');
 const { version } = require('./package.json');
@@ -30,6 +30,17 @@ const withRoomForStorage = (config) =>
     return { ...gradle, modResults: [...others, { type: 'property', key, value: '100' }] };
   });
 
+const LOCALES = path.join(__dirname, '../contract/locales');
+const languages = readdirSync(LOCALES);
+const promptsIn = (language) => require(path.join(LOCALES, language, 'common.json')).permissions;
+const prompts = promptsIn('en');
+const forInfoPlist = ({ photos, camera, location, motion }) => ({
+  NSPhotoLibraryUsageDescription: photos,
+  NSCameraUsageDescription: camera,
+  NSLocationWhenInUseUsageDescription: location,
+  NSMotionUsageDescription: motion,
+});
+
 module.exports = {
   name: 'Election Platform',
   slug: 'election-platform',
@@ -37,6 +48,7 @@ module.exports = {
   version,
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
+  locales: Object.fromEntries(languages.map((each) => [each, { ios: forInfoPlist(promptsIn(each)) }])),
   ios: {
     bundleIdentifier: APP_ID,
     buildNumber: BUILD_NUMBER,
@@ -70,23 +82,23 @@ module.exports = {
     [
       'expo-image-picker',
       {
-        photosPermission: 'Choose photos to attach to a complaint, report or profile.',
-        cameraPermission: 'Take photos to attach to a complaint, report or profile.',
+        photosPermission: prompts.photos,
+        cameraPermission: prompts.camera,
         microphonePermission: false,
       },
     ],
     [
       'expo-location',
       {
-        locationWhenInUsePermission: 'Find polling stations near you, or add a place to what you send.',
+        locationWhenInUsePermission: prompts.location,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         // The library links Core Motion, and the App Store refuses such an app without these words (ITMS-90683).
-        motionUsagePermission: 'This app never reads your motion or fitness activity.',
+        motionUsagePermission: prompts.motion,
       },
     ],
-    // Android would otherwise mirror the layout, though not its arrows, on a phone set to Arabic or Hebrew.
-    ['expo-localization', { supportsRTL: false }],
+    // With `supportsRTL` set either way, iOS would overwrite the app's own choice of direction at each start.
+    ['expo-localization', { supportedLocales: languages }],
     // An app built with the iOS 27 SDK does not start without scenes.
     [
       'expo-build-properties',

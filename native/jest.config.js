@@ -9,7 +9,10 @@ const project = (platform) => ({
   transform: {
     '\\.[jt]sx?$': [
       '<rootDir>/tests/support/transformer.js',
-      { caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform, supportsReactCompiler: true } },
+      {
+        plugins: [require.resolve('@babel/plugin-transform-dynamic-import')],
+        caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform, supportsReactCompiler: true },
+      },
     ],
   },
   testMatch: ['<rootDir>/tests/**/*.test.js'],

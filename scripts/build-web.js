@@ -76,8 +76,9 @@ function fillServiceWorker(version) {
   const files = built(/^\/(_expo|assets)\//);
   const core = files.filter((file) => page.includes(file) || /\/(Feather|inter-latin|logo)\./.test(file));
   const rest = files.filter((file) => !core.includes(file));
-  const screens = rest.filter((file) => file.endsWith('.js'));
-  const extras = rest.filter((file) => file.endsWith('.woff2'));
+  // Fonts and languages are kept only once they have been used.
+  const extras = rest.filter((file) => /\.(woff2|ttf)$|\/strings-\w+\.js$/.test(file));
+  const screens = rest.filter((file) => file.endsWith('.js') && !extras.includes(file));
   rewrite('sw.js', (code) => code.replace('self.BUILD', JSON.stringify({ version, core, screens, extras })));
 }
 

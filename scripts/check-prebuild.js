@@ -82,7 +82,8 @@ function checkAndroid(app, run, { firebase, maps }) {
   assert.deepEqual(distinct(asked.filter((name) => !removed.includes(name))), ANDROID_PERMISSIONS);
   assert.match(manifest, /android:allowBackup="false"/);
   assert.match(read(app, 'android/gradle.properties'), /^AsyncStorage_db_size_in_MB=100$/m);
-  assert.match(read(app, 'android/app/src/main/res/values/strings.xml'), /supportsRTL[^>]*>false</);
+  assert.match(manifest, /android:supportsRtl="true"/);
+  assert.doesNotMatch(read(app, 'android/app/src/main/res/values/strings.xml'), /supportsRTL/);
   assert.match(read(app, 'android/app/build.gradle'), /versionCode 7\b/);
   assert.equal(manifest.includes(MAPS_KEY), maps);
   assert.equal(
@@ -98,12 +99,15 @@ function checkIos(app, { firebase }) {
   const asked = [...read(sources, 'Info.plist').matchAll(/<key>NS(\w+)UsageDescription<\/key>/g)];
 
   assert.deepEqual(distinct(asked.map(([, name]) => name)), IOS_PERMISSIONS);
+  for (const language of readdirSync(path.join(root, 'contract/locales')))
+    assert.match(read(sources, `Supporting/${language}.lproj/InfoPlist.strings`), /NSCameraUsageDescription/);
   assert.match(read(sources, 'Info.plist'), /UIApplicationSceneManifest/);
   assert.equal(read(sources, 'AppDelegate.swift').includes('FirebaseApp.configure()'), firebase);
 }
 
 function check(options) {
-  const app = mkdtempSync(path.join(tmpdir(), 'election-prebuild-'));
+  const folder = mkdtempSync(path.join(tmpdir(), 'election-prebuild-'));
+  const app = path.join(folder, 'native');
   const settings = { APP_ID, BUILD_NUMBER: '7', GOOGLE_MAPS_KEY: options.maps ? MAPS_KEY : '' };
   const env = { ...process.env, ...settings, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
   const run = (script, ...args) =>
@@ -117,6 +121,7 @@ function check(options) {
     for (const input of INPUTS)
       cpSync(path.join(root, 'native', input), path.join(app, input), { recursive: true });
     symlinkSync(path.join(root, 'node_modules'), path.join(app, 'node_modules'), 'junction');
+    symlinkSync(path.join(root, 'contract'), path.join(folder, 'contract'), 'junction');
     if (options.firebase)
       Object.entries(FIREBASE_FILES).forEach(([name, text]) => writeFileSync(path.join(app, name), text));
     run('expo/bin/cli', 'prebuild', '--no-install');
@@ -124,7 +129,7 @@ function check(options) {
     checkIos(app, options);
     console.log('Prebuild passed:', options);
   } finally {
-    rmSync(app, { recursive: true, force: true });
+    rmSync(folder, { recursive: true, force: true });
   }
 }
 

@@ -3,6 +3,7 @@ import { isSupportedCountry } from 'libphonenumber-js';
 import * as z from 'zod';
 import { validate } from '@election-platform/contract/errors';
 import { flag, integer, webUrl } from '@election-platform/contract/fields';
+import { LANGUAGES } from '@election-platform/contract/languages';
 import { UsageError } from './platform/refusal.js';
 import { errorText } from './platform/words.js';
 
@@ -29,6 +30,7 @@ const Settings = z.object({
   PUBLIC_URL: webUrl.optional(),
   TRUST_PROXY: z.string().transform(trustedProxies).default(0),
   DEFAULT_COUNTRY: country.optional(),
+  LANGUAGES: listOf(z.enum(Object.keys(LANGUAGES))).default(Object.keys(LANGUAGES)),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   METRICS_TOKEN: z.string().min(16).regex(/^\S+$/).optional(),
   MIN_APP_VERSION: z
@@ -127,6 +129,7 @@ export function readConfig(env = process.env) {
     publicUrl: data.PUBLIC_URL?.replace(/\/+$/, ''),
     trustProxy: data.TRUST_PROXY,
     defaultCountry: data.DEFAULT_COUNTRY,
+    languages: data.LANGUAGES,
     logLevel: data.LOG_LEVEL,
     metricsToken: data.METRICS_TOKEN,
     minAppVersion: data.MIN_APP_VERSION,

@@ -8,6 +8,13 @@ export const calls = {
     access: 'public',
     output: z.object({ ok: z.literal(true), files: z.boolean() }),
   },
+  listLanguages: {
+    route: 'GET /languages',
+    summary: 'List the languages that this server offers, its default first',
+    access: 'public',
+    cache: 'settings',
+    output: z.object({ languages: z.array(z.string()) }),
+  },
   openApi: {
     route: 'GET /openapi.json',
     summary: 'Describe every call',

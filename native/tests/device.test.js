@@ -72,7 +72,10 @@ test('a download is fetched as the user, offered through the share sheet, and no
   await downloadCall('openApi', {}, 'Ward 1/2.csv');
 
   const [uri, options] = shareAsync.mock.calls[0];
-  expect(fetch.mock.calls[0][1].headers).toEqual({ Authorization: 'Bearer token-of-Ada' });
+  expect(fetch.mock.calls[0][1].headers).toEqual({
+    'Accept-Language': 'en',
+    Authorization: 'Bearer token-of-Ada',
+  });
   expect([await new File(uri).text(), options]).toEqual(['a,b', { mimeType: 'text/csv' }]);
 
   await forgetCachedFiles();

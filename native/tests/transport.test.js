@@ -48,7 +48,7 @@ test('an upload streams the file from disk, leaves out empty fields and reports 
     { fieldName: 'purpose', string: 'proof' },
     { fieldName: 'file', uri: file.uri, headers: { 'content-type': 'application/octet-stream' } },
   ]);
-  expect(request.headers).toEqual({});
+  expect(request.headers).toEqual({ 'Accept-Language': 'en' });
   expect(onProgress).toHaveBeenCalledWith(0.25);
 });
 

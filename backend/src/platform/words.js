@@ -1,21 +1,34 @@
 import { createInstance } from 'i18next';
+import { isolated } from '@election-platform/contract/bidi';
 import { errors } from '@election-platform/contract/errors';
-import { en } from '@election-platform/contract/locales/en';
+import { directionOf, LANGUAGES } from '@election-platform/contract/languages';
 
-const resources = { en };
-const LANGUAGES = Object.keys(resources);
+const resources = {};
+for (const [language, { load }] of Object.entries(LANGUAGES)) resources[language] = (await load()).strings;
 
-const catalogue = createInstance();
-// Whatever shows the words escapes them.
-catalogue.init({ resources, fallbackLng: 'en', initAsync: false, interpolation: { escapeValue: false } });
+function catalogueWith(interpolation) {
+  const catalogue = createInstance();
+  catalogue.init({ resources, fallbackLng: 'en', initAsync: false, interpolation });
+  return catalogue;
+}
+
+// Whatever shows the words escapes them. Only right-to-left sentences mark off their values.
+const CATALOGUES = {
+  ltr: catalogueWith({ escapeValue: false }),
+  rtl: catalogueWith({ escape: (value) => isolated(value, 'rtl') }),
+};
 
 /** i18next's `t` for one language, over the strings that the app reads too: `t('gigs:title', values)`. */
-export const translator = (language = 'en') => catalogue.getFixedT(language);
+export const translator = (language = 'en') => CATALOGUES[directionOf(language)].getFixedT(language);
 
-/** The language that a request asks for: `?lang=`, then `Accept-Language`. */
-export const languageOf = (req) =>
-  LANGUAGES.find((language) => language === req.query?.lang) ??
-  (req.acceptsLanguages?.(...LANGUAGES) || 'en');
+/** The offered language that a request asks for: `?lang=`, then `Accept-Language`, then the operator's default. */
+export function languageOf(req) {
+  const offered = req.app?.locals.languages ?? ['en'];
+  return (
+    offered.find((language) => language === req.query?.lang) ??
+    (req.acceptsLanguages?.(offered) || offered[0])
+  );
+}
 
 export const errorText = (code, values, language) =>
   translator(language)(errors[code].key, { replace: values });

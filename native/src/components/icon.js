@@ -1,5 +1,6 @@
 import Feather from '@expo/vector-icons/Feather';
 import { View } from 'react-native';
+import { isMirrored } from '@/lib/i18n/layout';
 import { useColors } from '@/lib/theme';
 
 export const FILLS = {
@@ -10,9 +11,13 @@ export const FILLS = {
   accent: 'border border-brand-edge bg-brand',
 };
 
+const POINTS_ALONG_THE_LINE = /-(left|right)\b|^(send|log-in|log-out|list|external-link)$/;
+const FLIPPED = { transform: [{ scaleX: -1 }] };
+
 export function Icon({ name, size = 18, tone = 'ink' }) {
   const colors = useColors();
-  return <Feather aria-hidden name={name} size={size} color={colors[tone] ?? colors.muted} />;
+  const style = isMirrored() && POINTS_ALONG_THE_LINE.test(name) ? FLIPPED : undefined;
+  return <Feather aria-hidden style={style} name={name} size={size} color={colors[tone] ?? colors.muted} />;
 }
 
 export function IconDisc({ name, size = 40, tone = 'positive' }) {

@@ -62,8 +62,7 @@ export function Screen({
   const insets = {
     paddingTop: top,
     paddingBottom: aboveTabBar ? 0 : bottom,
-    paddingLeft: left,
-    paddingRight: right,
+    paddingHorizontal: Math.max(left, right),
   };
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>

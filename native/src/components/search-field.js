@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
+import { textStyle } from '@/lib/i18n/layout';
 import { IconButton } from './button';
 import { Icon } from './icon';
 
@@ -31,6 +32,7 @@ export function SearchField({ label, onSearch, initial = '', beside, ...props })
           autoCapitalize="none"
           enterKeyHint="search"
           className={`min-h-12 rounded-2xl border border-field-edge bg-card py-2 pl-11 font-normal text-[16px] text-ink placeholder:text-muted web:text-ellipsis web:placeholder-shown:text-ink ${text ? 'pr-11' : 'pr-3'}`}
+          style={textStyle(text || label, '', { isInput: true })}
           {...props}
         />
         <View pointerEvents="none" className="absolute left-4">

@@ -1,6 +1,7 @@
 import { Link, router } from 'expo-router';
 import { use } from 'react';
 import { Platform, Pressable } from 'react-native';
+import { isMirrored } from '@/lib/i18n/layout';
 import { ListPane } from './panes';
 
 const WEB = Platform.OS === 'web';
@@ -14,7 +15,8 @@ function focusNeighbour(event, role) {
   if (!group) return;
   const choices = [...group.querySelectorAll(`[role=${role}]:not([aria-disabled=true])`)];
   event.preventDefault();
-  choices.at((choices.indexOf(own) + ARROWS[event.key]) % choices.length).focus();
+  const step = ARROWS[event.key] * (isMirrored() && /Left|Right/.test(event.key) ? -1 : 1);
+  choices.at((choices.indexOf(own) + step) % choices.length).focus();
 }
 
 export function Tappable({ href, onPress, role = href ? 'link' : 'button', className = '', ...props }) {

@@ -1,6 +1,6 @@
 import { Children } from 'react';
 import { StyleSheet, Text as NativeText } from 'react-native';
-import { directionStyle } from '@/lib/direction';
+import { textStyle } from '@/lib/i18n/layout';
 
 const VARIANTS = {
   display: 'font-bold text-[30px] leading-[36px]',
@@ -28,13 +28,19 @@ const TONES = {
 };
 
 export function Text({ variant = 'body', tone = 'ink', level, className = '', style, children, ...props }) {
-  const words = Children.toArray(children).find((child) => typeof child === 'string');
+  const words =
+    typeof children === 'string'
+      ? children
+      : Children.toArray(children)
+          .filter((child) => typeof child !== 'object')
+          .join('');
+  const classes = `${VARIANTS[variant]} ${TONES[tone]} ${className}`;
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
-      className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`}
+      className={classes}
       // On the web NativeWind pushes classes into a style array, which the React Compiler would then reuse.
-      style={StyleSheet.flatten([directionStyle(words, className), style])}
+      style={StyleSheet.flatten([textStyle(words, classes), style])}
       {...props}
     >
       {children}

@@ -1,24 +1,23 @@
 import { dateFormatter } from '@election-platform/contract/election-rules';
 import { DAY, HOUR, MINUTE } from '@election-platform/contract/limits';
-import { i18n, locale } from './i18n';
+import { currentLocale, i18n } from './i18n';
 
 const DATE = { day: 'numeric', month: 'short', year: 'numeric' };
 const LONG_DATE = { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' };
 const TIME = { hour: 'numeric', minute: '2-digit' };
 
 const numberFormatter = (tag, style) => new Intl.NumberFormat(tag, style);
-const numbers = numberFormatter(locale);
 const formatters = new Map();
 
 // On phones each new formatter is a call into the system, too slow for every row of a list.
 function formatter(make, style) {
   // A formatter keeps the zone that the phone was in when it was made.
-  const key = JSON.stringify([style, new Date().getTimezoneOffset()]);
-  if (!formatters.has(key)) formatters.set(key, make(locale, style));
+  const key = JSON.stringify([currentLocale(), style, new Date().getTimezoneOffset()]);
+  if (!formatters.has(key)) formatters.set(key, make(currentLocale(), style));
   return formatters.get(key);
 }
 
-export const formatNumber = (value) => numbers.format(value);
+export const formatNumber = (value) => formatter(numberFormatter).format(value);
 
 export const formatPercent = (share, digits = 1) =>
   formatter(numberFormatter, {

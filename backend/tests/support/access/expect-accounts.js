@@ -19,7 +19,7 @@ const anotherArea = async ({ server }) => ({
 });
 
 export const expected = {
-  ...each(EVERYONE, 'health openApi getHome'),
+  ...each(EVERYONE, 'health listLanguages openApi getHome'),
   register: [EVERYONE, newAccount],
   login: [EVERYONE, async ({ make }) => ({ email: (await make.person()).user.email, password })],
   resetPassword: [

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { NEVER_MIRRORED } from '@/lib/i18n/layout';
 import { Button } from '../button';
 import { Card } from '../card';
 import { Table } from '../table';
@@ -28,7 +29,8 @@ export function Frame({ label, height, draw, legend = [], table = true, columns,
         <View accessible role="img" aria-label={label}>
           <View
             aria-hidden
-            style={{ minHeight: height, pointerEvents: 'none' }}
+            dir="ltr"
+            style={{ minHeight: height, pointerEvents: 'none', ...NEVER_MIRRORED }}
             onLayout={({ nativeEvent }) => setWidth(Math.floor(nativeEvent.layout.width))}
           >
             {width > 0 && rows.length > 0 && draw(width)}

@@ -1,6 +1,6 @@
 import { TextInput, View } from 'react-native';
-import { directionStyle } from '@/lib/direction';
 import { formatNumber } from '@/lib/format';
+import { textStyle } from '@/lib/i18n/layout';
 import { useEnterProps } from './enter-key';
 import { boxClasses, Field } from './field';
 
@@ -26,7 +26,7 @@ export function Input({ label, hint, error, kind, right, value, multiline, maxLe
           // iOS keeps a field above the keyboard only if the field does not scroll by itself.
           scrollEnabled={multiline ? false : undefined}
           className={`font-normal text-[16px] text-ink placeholder:text-muted web:placeholder-shown:text-ink ${boxClasses(error)} ${right ? 'pr-12' : ''}`}
-          style={{ ...directionStyle(value), ...(multiline && { minHeight: 120 }) }}
+          style={{ ...textStyle(value ?? '', '', { isInput: true }), ...(multiline && { minHeight: 120 }) }}
           {...{ value, multiline, maxLength }}
           {...(!multiline && enter)}
           {...KINDS[kind]}

@@ -1,6 +1,7 @@
 import { boundsAround } from '@election-platform/contract/geo';
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { NEVER_MIRRORED } from '@/lib/i18n/layout';
 import { Engine } from './engine';
 import { useClusters } from './use-clusters';
 
@@ -41,15 +42,17 @@ export function GeoMap({ label, height, areas = NONE, pins = NONE, bounds, fitKe
       style={{ height }}
     >
       {size && (
-        <Engine
-          {...props}
-          size={size}
-          embedded={Boolean(height)}
-          areas={areas}
-          clusters={clusters}
-          bounds={bounds ?? everything}
-          cameraKey={`${bounds}/${fitKey}`}
-        />
+        <View dir="ltr" style={[StyleSheet.absoluteFill, NEVER_MIRRORED]}>
+          <Engine
+            {...props}
+            size={size}
+            embedded={Boolean(height)}
+            areas={areas}
+            clusters={clusters}
+            bounds={bounds ?? everything}
+            cameraKey={`${bounds}/${fitKey}`}
+          />
+        </View>
       )}
       {children}
     </View>

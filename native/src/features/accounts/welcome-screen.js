@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, Icon, Logo, Tappable, Text, useWindowTitle } from '@/components';
+import { LanguagePicker } from '@/features/languages/language-picker';
 import { setPreferences } from '@/lib/preferences';
 
 const BENEFITS = { vote: 'calendar', petition: 'flag', results: 'bar-chart-2' };
@@ -14,6 +15,7 @@ export function WelcomeScreen() {
     <View role="main" className="flex-1 bg-brand" style={{ paddingTop: top, paddingBottom: bottom }}>
       <ScrollView contentContainerClassName="grow items-center">
         <View className="max-h-[760px] w-full max-w-[440px] grow gap-6 px-6 pb-3 pt-6">
+          <LanguagePicker />
           <View className="grow items-center justify-center gap-3">
             <Logo size={96} />
             <Text variant="display" tone="onBrand" level={1} className="text-center">

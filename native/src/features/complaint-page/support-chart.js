@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Section } from '@/components';
 import { LineChart } from '@/components/charts';
 import { formatDay } from '@/lib/format';
-import { locale } from '@/lib/i18n';
+import { currentLocale } from '@/lib/i18n';
 
 const MOST_POINTS = 12;
 
 const shortDay = (time) =>
-  new Date(time).toLocaleDateString(locale, { day: 'numeric', month: 'short', timeZone: 'UTC' });
+  new Date(time).toLocaleDateString(currentLocale(), { day: 'numeric', month: 'short', timeZone: 'UTC' });
 
 /** Running totals at even steps that end on the last day, so that a quiet month looks like one. */
 function totalsOver(days) {

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Button, MenuGroup, Row, Screen, Section, Segmented } from '@/components';
+import { Button, MenuGroup, Row, Screen, Section, Segmented, Text } from '@/components';
 import { DownloadRow } from '@/components/download';
 import { useSignOut } from '@/features/accounts/sign-out';
+import { LanguagePicker } from '@/features/languages/language-picker';
 import { setPreferences, usePreferences } from '@/lib/preferences';
 import { useSession } from '@/lib/session';
 
@@ -52,6 +53,12 @@ export function SettingsScreen() {
   return (
     <Screen title={t('title')}>
       {user && <AccountGroups user={user} />}
+      <Section title={t('common:language.title')}>
+        <LanguagePicker />
+        <Text variant="caption" tone="muted" className="px-1">
+          {t('common:language.translatedBy')}
+        </Text>
+      </Section>
       <Section title={t('appearance.title')}>
         <Segmented
           label={t('appearance.title')}

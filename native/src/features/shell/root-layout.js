@@ -1,36 +1,47 @@
-import { Stack, ThemeProvider } from 'expo-router';
+import { LocaleProvider, Stack, ThemeProvider } from 'expo-router';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Banners, ConfirmHost, ToastHost } from '@/components';
 import { useShowsWelcome } from '@/features/accounts/use-shows-welcome';
 import { forgetPlanOnSignOut } from '@/features/elections/voter-plan';
 import { followKeyDates } from '@/features/guides/follow-key-dates';
+import { useLanguageSync } from '@/features/languages/use-language-sync';
 import { NoticeRouting } from '@/features/notifications/notice-routing';
 import { DataProvider } from '@/lib/data-provider';
-import { loadPreferences, usePreferences } from '@/lib/preferences';
+import { currentDirection } from '@/lib/i18n';
+import { startLanguage, wantedLanguage } from '@/lib/i18n/choice';
+import { loadPreferences } from '@/lib/preferences';
 import { useSession } from '@/lib/session';
 import { useIsWide, useScheme, useThemeVariables } from '@/lib/theme';
 import { Chooser } from './chooser';
+import { loadFonts } from './fonts';
 import { GlobalBanners } from './global-banners';
 import { SideRail } from './side-rail';
 import { useAppearance } from './use-appearance';
-import { useFontsReady } from './use-fonts-ready';
 import { useSignInOnExpiry } from './use-sign-in-on-expiry';
 
 preventAutoHideAsync();
 
 const BANNERS = <GlobalBanners />;
 
+async function prepareLook() {
+  await loadPreferences();
+  await Promise.all([startLanguage(), loadFonts(wantedLanguage())]);
+}
+
 function useReady() {
-  const fontsReady = useFontsReady();
+  const [look, setLook] = useState(null);
   const sessionKnown = useSession((session) => session.ready);
-  const themeKnown = usePreferences((preferences) => preferences.ready);
-  const ready = sessionKnown && themeKnown && fontsReady;
+  const ready = sessionKnown && Boolean(look);
+  if (look?.error) throw look.error;
 
   useEffect(() => {
-    loadPreferences();
+    prepareLook().then(
+      () => setLook({}),
+      (error) => setLook({ error }),
+    );
   }, []);
   useEffect(() => {
     if (ready) hideAsync();
@@ -43,15 +54,18 @@ function Frame() {
   const welcome = useShowsWelcome();
   const dark = useScheme() === 'dark';
   useSignInOnExpiry();
+  useLanguageSync();
   useEffect(() => forgetPlanOnSignOut(), []);
   useEffect(() => followKeyDates(), []);
   return (
-    <View className="flex-1 flex-row bg-page" style={useThemeVariables()}>
+    <View dir={currentDirection()} className="flex-1 flex-row bg-page" style={useThemeVariables()}>
       <StatusBar style={dark || welcome ? 'light' : 'dark'} />
       {wide && !welcome && <SideRail />}
       <View className="flex-1">
         <Banners value={BANNERS}>
-          <Stack screenOptions={{ headerShown: false }} />
+          <LocaleProvider direction={currentDirection()}>
+            <Stack screenOptions={{ headerShown: false }} />
+          </LocaleProvider>
         </Banners>
         <ToastHost />
       </View>

@@ -25,7 +25,7 @@ function RailLink({ icon, label, href, count, current }) {
 
 export function SideRail() {
   const { t } = useTranslation('home');
-  const { top, left, bottom } = useSafeAreaInsets();
+  const { top, left, right, bottom } = useSafeAreaInsets();
   const pathname = usePathname();
   const tabs = useTabs();
   const groups = useModules().filter(({ key }) => key !== 'learn');
@@ -40,7 +40,7 @@ export function SideRail() {
     <View
       role="navigation"
       className="w-64 border-r border-line bg-card"
-      style={{ paddingTop: top, paddingLeft: left, paddingBottom: bottom }}
+      style={{ paddingTop: top, paddingStart: Math.max(left, right), paddingBottom: bottom }}
     >
       <ScrollView contentContainerClassName="px-3 pb-4">
         <View className="min-h-[52px] flex-row items-center gap-2.5 px-1">

@@ -1,5 +1,6 @@
 import { fillPath } from '@election-platform/contract/calls';
 import { uploadPart } from '../files/upload-part';
+import { currentLanguage } from '../i18n';
 import { absoluteUrl } from './address';
 
 const DEADLINES = { read: 12_000, write: 30_000, upload: 180_000 };
@@ -16,7 +17,10 @@ export function callUrl(call, input) {
   return absoluteUrl(`/api${path}${query && `?${query}`}`);
 }
 
-export const bearer = (token) => (token ? { Authorization: `Bearer ${token}` } : {});
+export const headersFor = (token) => ({
+  'Accept-Language': currentLanguage(),
+  ...(token && { Authorization: `Bearer ${token}` }),
+});
 
 async function multipart({ file, ...values }) {
   const form = new FormData();
@@ -40,7 +44,7 @@ function parsed(text) {
 export async function exchange(call, input, { token, signal, onProgress }) {
   const { rest } = fillPath(call, input);
   const request = new XMLHttpRequest();
-  const headers = bearer(token);
+  const headers = headersFor(token);
   let body;
   request.open(call.method, callUrl(call, input));
   if (call.upload) {

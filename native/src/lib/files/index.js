@@ -1,7 +1,7 @@
 import { calls } from '@election-platform/contract/calls';
 import { getDocumentAsync } from 'expo-document-picker';
 import { ApiError } from '../api';
-import { bearer, callUrl } from '../api/transport';
+import { callUrl, headersFor } from '../api/transport';
 import { expireSession, useSession } from '../session';
 import { describePicked, saveFile } from './device-files';
 
@@ -19,7 +19,7 @@ async function fetchFile(url, token) {
   const deadline = new AbortController();
   const timer = setTimeout(() => deadline.abort(), DOWNLOAD_DEADLINE);
   try {
-    const response = await fetch(url, { headers: bearer(token), signal: deadline.signal });
+    const response = await fetch(url, { headers: headersFor(token), signal: deadline.signal });
     if (!response.ok) return { status: response.status, body: await response.json().catch(() => undefined) };
     const type = response.headers.get('Content-Type')?.split(';')[0];
     return { type, content: new Uint8Array(await response.arrayBuffer()) };

@@ -1,32 +1,22 @@
-import { en } from '@election-platform/contract/locales/en';
-import { getLocales } from 'expo-localization';
+import { isolated } from '@election-platform/contract/bidi';
+import { directionOf } from '@election-platform/contract/languages';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { Platform } from 'react-native';
-
-const resources = { en };
-
-// Android's own `languageCode` can be a retired one, such as `iw` for Hebrew.
-const languageOf = (tag) => tag.split('-')[0];
-const preferred =
-  getLocales()
-    .map(({ languageTag }) => languageTag)
-    .find((tag) => languageOf(tag) in resources) ?? 'en';
-
-/** The tag by which numbers and dates are written: the interface's language, in the person's region. */
-export const locale = preferred.match(/^[a-z]{2,3}(-[A-Za-z]{4})?(-[A-Z]{2})?/)[0];
-
-// A screen reader chooses its voice by this.
-if (Platform.OS === 'web') document.documentElement.lang = languageOf(locale);
+import { bundled } from './bundled';
 
 i18next.use(initReactI18next).init({
-  resources,
-  lng: languageOf(locale),
+  resources: bundled,
+  lng: 'en',
   fallbackLng: 'en',
   defaultNS: 'common',
   initAsync: false,
   // React escapes text itself.
-  interpolation: { escapeValue: false },
+  interpolation: { escape: (value) => isolated(value, currentDirection()) },
 });
 
 export const i18n = i18next;
+
+/** The tag by which numbers and dates are written: the interface's language, in the person's region. */
+export const currentLocale = () => i18next.language;
+export const currentLanguage = () => i18next.language.split('-')[0];
+export const currentDirection = () => directionOf(currentLanguage());

@@ -1,5 +1,7 @@
+import { LANGUAGES } from '@election-platform/contract/languages';
 import Feather from '@expo/vector-icons/Feather';
-import { useFonts } from 'expo-font';
+import { loadAsync } from 'expo-font';
+import { SCRIPTS } from '@/lib/i18n/scripts';
 import cyrillic from '../../../assets/fonts/inter-cyrillic.woff2';
 import greek from '../../../assets/fonts/inter-greek.woff2';
 import latinExtended from '../../../assets/fonts/inter-latin-ext.woff2';
@@ -16,13 +18,13 @@ const SUBSETS = [
   [latin, 'U+0-FF, U+300-327, U+2000-206F, U+20AC, U+2122, U+2191, U+2193, U+2212'],
 ];
 
-for (const [family, weight] of Object.entries(WEIGHTS)) {
-  for (const [file, unicodeRange] of SUBSETS)
-    document.fonts.add(new FontFace(family, `url("${file}")`, { weight, unicodeRange, display: 'swap' }));
-}
-
-/** A browser on a weak signal shows text at once and swaps the font in. */
-export function useFontsReady() {
-  useFonts(Feather.font);
-  return true;
+/** A browser on a weak signal shows text at once and swaps the font in. Other languages' scripts use the device's own. */
+export function loadFonts(language) {
+  const script = SCRIPTS[LANGUAGES[language].script];
+  for (const [family, weight] of Object.entries(WEIGHTS)) {
+    const own = script ? [[weight === '400' ? script.regular : script.bold, script.unicodeRange]] : [];
+    for (const [file, unicodeRange] of [...SUBSETS, ...own])
+      document.fonts.add(new FontFace(family, `url("${file}")`, { weight, unicodeRange, display: 'swap' }));
+  }
+  loadAsync(Feather.font).catch(() => {});
 }

@@ -33,7 +33,7 @@ import tasks from './tasks.json' with { type: 'json' };
 import teams from './teams.json' with { type: 'json' };
 import voters from './voters.json' with { type: 'json' };
 
-export const en = {
+export const strings = {
   accounts,
   admin,
   alerts,

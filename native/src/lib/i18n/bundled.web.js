@@ -1,0 +1,2 @@
+// A browser downloads only its reader's language.
+export const bundled = {};
