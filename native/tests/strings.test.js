@@ -14,7 +14,7 @@ const others = ['contract', 'backend'].flatMap((part) =>
 const words = new Set([...app, ...others].flatMap(({ code }) => code.match(WORD) ?? []));
 const declared = [
   // app.config.js gives these to iOS.
-  `common:permissions.${GAP}`,
+  ...['photos', 'camera', 'location', 'motion'].map((name) => `common:permissions.${name}`),
   ...Object.values(errors).map(({ key }) => key),
   ...Object.entries(NOTICE_KINDS).flatMap(([kind, { feature }]) =>
     ['default', GAP].map((event) => `${feature}:noticeKinds.${kind}.${event}`),

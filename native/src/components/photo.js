@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { absoluteUrl } from '@/lib/api';
-import { bearer } from '@/lib/api/transport';
+import { headersFor } from '@/lib/api/transport';
 import { useSession } from '@/lib/session';
 import { useColors } from '@/lib/theme';
 import { IconButton } from './button';
@@ -17,7 +17,7 @@ export const TILE = 76;
 function sourceOf(url, small, token) {
   const uri = absoluteUrl(url);
   if (!uri?.startsWith(absoluteUrl('/api/media/'))) return { uri };
-  return { uri: small ? `${uri}?small=true` : uri, ...(token && { headers: bearer(token) }) };
+  return { uri: small ? `${uri}?small=true` : uri, ...(token && { headers: headersFor(token) }) };
 }
 
 export function Photo({ url, label = '', small, size, fit = 'cover', style }) {
