@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { areaSetTag, electionTag, showing, showingElection } from './cache-tags.js';
 import { Candidate, Constituency, Election, LEVELS, Race, Station, Summary } from './election-records.js';
-import { id, latitude, longitude, optional, pageInput, pageOf, searchText } from './fields.js';
+import { flag, id, latitude, longitude, optional, pageInput, pageOf, searchText } from './fields.js';
 
 // A reply to someone's position is never cached, so that the position is kept nowhere.
 const fromPosition = { access: 'public', input: z.object({ lat: latitude, lng: longitude }) };
@@ -113,7 +113,10 @@ export const calls = {
     route: 'GET /elections/:electionId/overview',
     summary: 'Read every boundary, simplified, as TopoJSON, and who won within each',
     access: 'public',
-    cache: showingElection(),
+    cache: ({ electionId, outlines }) => (outlines ? showing() : showing(electionTag(electionId))),
+    input: z.object({
+      outlines: flag.optional().describe('Only the shapes are wanted, so `wonBy` may be a minute old'),
+    }),
     output: z.object({
       topology: z
         .looseObject({})

@@ -11,6 +11,7 @@ import * as guides from './guides.js';
 import * as home from './home.js';
 import * as imports from './imports.js';
 import * as inbox from './inbox.js';
+import * as liveResults from './live-results.js';
 import * as media from './media.js';
 import * as moderation from './moderation.js';
 import * as news from './news.js';
@@ -45,6 +46,7 @@ export const features = {
   home,
   imports,
   inbox,
+  liveResults,
   media,
   moderation,
   news,

@@ -58,3 +58,9 @@ export function positionFault(lng, lat, extent) {
     extent && !holds(extent, lng, lat, MARGIN_DEGREES) && holds(extent, lat, lng, MARGIN_DEGREES);
   return isSwapped ? 'position_swapped' : null;
 }
+
+/** A page that shows a place by its position, or else its address. It is null for a place with neither. */
+export function webMapUrl({ lat, lng, address }) {
+  if (lat != null) return `https://www.openstreetmap.org/?mlat=${lat}&mlon=${lng}#map=17/${lat}/${lng}`;
+  return address ? `https://www.openstreetmap.org/search?query=${encodeURIComponent(address)}` : null;
+}

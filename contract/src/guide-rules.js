@@ -1,23 +1,22 @@
 import { fold } from './text.js';
 
-/** The outline that every guide follows, with English titles. Other languages translate by the same keys. */
-export const TOPIC_TITLES = {
-  eligibility: 'Who may vote',
-  registering: 'Registering',
-  identification: 'Showing ID',
-  checklist: 'What to bring',
-  ballot: 'Marking your ballot',
-  count: 'How votes are counted',
-  postal: 'Voting by post',
-  proxy: 'Voting by proxy',
-  early: 'Voting early',
-  access: 'Help for disabled voters',
-  standing: 'How to stand',
-  complaints: 'How to complain',
-  contacts: 'Whom to contact',
-  glossary: 'Glossary',
-};
-export const TOPICS = Object.keys(TOPIC_TITLES);
+/** The outline that every guide follows. */
+export const TOPICS = [
+  'eligibility',
+  'registering',
+  'identification',
+  'checklist',
+  'ballot',
+  'count',
+  'postal',
+  'proxy',
+  'early',
+  'access',
+  'standing',
+  'complaints',
+  'contacts',
+  'glossary',
+];
 
 /** Short enough that a part's script-free page stays under 20 KB in any script. */
 export const LONGEST_PART = 5000;

@@ -11,6 +11,7 @@ export const calls = {
     access: 'public',
     output: z.object({
       elections: z.array(Election),
+      counting: z.array(Election).describe('Elections whose count is under way or has just ended'),
       complaints: z.array(Complaint),
       surveys: z.array(SurveySummary),
       news: z.array(Article),

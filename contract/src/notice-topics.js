@@ -6,6 +6,7 @@ export const TOPICS = [
   'team',
   'alerts',
   'dates',
+  'results',
   'surveys',
   'gigs',
   'account',

@@ -7,6 +7,7 @@ import { withinAllowance } from './allowances.js';
 import { refuseOldApp } from './app-version.js';
 import { inputReader } from './bodies.js';
 import { handlers } from './handlers.js';
+import { answerPreflight, isPublicRead, openToOtherSites } from './other-sites.js';
 import { freezeReply, sendFile, sendFrozen, sendJson } from './replies.js';
 
 const firstSegment = (path) => /^\/([^/?]*)/.exec(path)[1];
@@ -71,7 +72,9 @@ export function apiRouter(ctx) {
     if (call.cache && call.access !== 'public') throw new Error(`${call.name} is cached but not public`);
     const resource = firstSegment(call.path);
     if (!routers.has(resource)) routers.set(resource, express.Router());
-    routers.get(resource)[call.method.toLowerCase()](call.path, answer(ctx, call));
+    const route = routers.get(resource).route(call.path);
+    if (isPublicRead(call)) route.get(openToOtherSites(call, answer(ctx, call))).options(answerPreflight);
+    else route[call.method.toLowerCase()](answer(ctx, call));
   }
   return (req, res, next) => {
     const router = routers.get(firstSegment(req.url));

@@ -1,10 +1,13 @@
-import { blocksOf, piecesOf, termsOf, TOPIC_TITLES, TOPICS } from '@election-platform/contract/guide-rules';
+import { blocksOf, piecesOf, termsOf, TOPICS } from '@election-platform/contract/guide-rules';
 import { refuse } from '../platform/refusal.js';
 import { listElections } from '../services/elections/elections.js';
+import { getElectionDay } from '../services/guides/election-day.js';
 import { getGuide } from '../services/guides/guide.js';
 import { getKeyDates } from '../services/guides/key-dates.js';
+import { getLiveResults } from '../services/live-results/count.js';
 import { html } from './html.js';
-import { inputOf, longDay, nextLink, plainPage, scheduleOf, searchForm, sourceOf } from './plain-layout.js';
+import { nextLink, plain, plainPage, scheduleOf, searchForm, sourceOf } from './plain-layout.js';
+import { partyTable } from './result-tables.js';
 
 const ELECTIONS_PER_PAGE = 25;
 
@@ -18,76 +21,91 @@ function blockOf({ kind, text, number }) {
   return html`<p>${{ bullet: '• ', step: `${number}. ` }[kind]}${linked(text)}</p>`;
 }
 
-function partOf(part) {
-  if (!part) return html`<section>Not published yet</section>`;
+function partOf(visit, part) {
+  const { t, longDay } = visit;
+  if (!part) return html`<section>${t('guides:notPublished')}</section>`;
   const termOf = ({ term, meaning }) => html`<p><b>${term}</b>: ${linked(meaning)}</p>`;
   const text = part.topic === 'glossary' ? termsOf(part.body).map(termOf) : blocksOf(part.body).map(blockOf);
   return html`<section dir="auto">${text}</section>
-    <p>${sourceOf(part)} Last checked on ${longDay(part.checkedOn)}.</p>`;
+    <p>${sourceOf(visit, part)}<br />${t('guides:checkedOn', { day: longDay(part.checkedOn) })}</p>`;
 }
 
-async function electionsPage(ctx, req) {
-  const list = await listElections(ctx, null, inputOf(req, 'listElections', ELECTIONS_PER_PAGE));
-  const entryOf = (election) =>
+async function electionsPage(visit) {
+  const { t, read, link, longDay } = visit;
+  const list = await read(listElections, { limit: ELECTIONS_PER_PAGE });
+  const entryOf = ({ id, title, date, schedule }) =>
     html`<p>
-      <a href="/plain/elections/${election.id}" dir="auto">${election.title}</a
-      ><br />${longDay(election.date)}
+      <a href="${link(`/plain/elections/${id}`)}" dir="auto">${title}</a><br />
+      ${schedule === 'scheduled' ? longDay(date) : t(`elections:schedule.${schedule}`)}
     </p>`;
   const body = html`<section>
-      ${list.items.length ? list.items.map(entryOf) : 'No elections are listed yet.'}
+      ${list.items.length ? list.items.map(entryOf) : t('elections:list.none')}
     </section>
-    ${nextLink(list)}`;
-  return plainPage(ctx, { title: 'Elections', appPath: '/elections', body });
+    ${nextLink(visit, list)}`;
+  return plainPage(visit, { title: t('elections:list.title'), appPath: '/elections', body });
 }
 
-async function electionPage(ctx, req) {
-  const { election, parts } = await getGuide(ctx, null, inputOf(req, 'getGuide'));
+async function electionPage(visit) {
+  const { t, read, link, longDay } = visit;
+  const { election, parts } = await read(getGuide);
+  const { hasDistricts } = await read(getElectionDay);
+  const live = await read(getLiveResults);
   const here = `/plain/elections/${election.id}`;
   const entryOf = (topic) =>
     parts.some((part) => part.topic === topic)
-      ? html`<p><a href="${here}/guide/${topic}">${TOPIC_TITLES[topic]}</a></p>`
-      : html`<p>${TOPIC_TITLES[topic]}: <small>Not published yet</small></p>`;
-  const body = html`<p>${longDay(election.date)} · <a href="${here}/dates">Key dates</a></p>
-    ${scheduleOf(election)}
+      ? html`<p><a href="${link(`${here}/guide/${topic}`)}">${t(`guides:topic.${topic}`)}</a></p>`
+      : html`<p>${t(`guides:topic.${topic}`)} · <small>${t('guides:notPublished')}</small></p>`;
+  const search = (title, path, label) =>
+    html`<section>
+      <h2>${title}</h2>
+      ${searchForm(visit, here + path, label)}
+    </section>`;
+  const body = html`<p>
+      ${longDay(election.date)} · <a href="${link(`${here}/dates`)}">${t('guides:dates.title')}</a>
+    </p>
+    ${scheduleOf(visit, election)}${live.figuresAt && partyTable(visit, live)}
+    ${hasDistricts && search(t('stations:finder.title'), '/my-station', t('stations:finder.search'))}
+    ${search(t('guides:plain.find'), '/constituencies', t('guides:plain.constituency'))}
     <section>
-      <h2>Candidates, results and polling stations</h2>
-      ${searchForm(`${here}/constituencies`, 'Constituency name or code')}
-    </section>
-    <section>
-      <h2>How to vote</h2>
+      <h2>${t('guides:guide.title')}</h2>
       ${TOPICS.map(entryOf)}
     </section>`;
-  return plainPage(ctx, { title: election.title, election, appPath: `/elections/${election.id}`, body });
+  return plainPage(visit, { title: election.title, election, appPath: `/elections/${election.id}`, body });
 }
 
-async function topicPage(ctx, req) {
-  const { topic } = req.params;
+async function topicPage(visit) {
+  const { topic } = visit.req.params;
   if (!TOPICS.includes(topic)) refuse('not_found');
-  const { election, parts } = await getGuide(ctx, null, inputOf(req, 'getGuide'));
-  const body = [scheduleOf(election), partOf(parts.find((part) => part.topic === topic))];
-  return plainPage(ctx, {
-    title: TOPIC_TITLES[topic],
+  const { election, parts } = await visit.read(getGuide);
+  return plainPage(visit, {
+    title: visit.t(`guides:topic.${topic}`),
     election,
     appPath: `/vote/${topic}?electionId=${election.id}`,
-    body,
+    body: [
+      scheduleOf(visit, election),
+      partOf(
+        visit,
+        parts.find((part) => part.topic === topic),
+      ),
+    ],
   });
 }
 
-async function datesPage(ctx, req) {
-  const { election, items } = await getKeyDates(ctx, null, inputOf(req, 'getKeyDates'));
+async function datesPage(visit) {
+  const { t, read, link, longDay } = visit;
+  const { election, items } = await read(getKeyDates);
   const entryOf = ({ title, date, time, note }) =>
     html`<p dir="auto">
-      <b>${title ?? 'Election day'}</b
-      ><br />${longDay(date)}${time && ` at ${time}`}${note && html`<br />${note}`}
+      <b>${title ?? t('guides:dates.electionDay')}</b><br />
+      ${longDay(date)}${time && ` · ${time}`}${note && html`<br />${note}`}
     </p>`;
-  const body = html`${scheduleOf(election)}
+  const calendar = link(`/api/elections/${election.id}/dates.ics`, { reminders: true });
+  const body = html`${scheduleOf(visit, election)}
     <section>${items.map(entryOf)}</section>
-    <p>Times are in ${election.timeZone}.</p>
-    <a class="button" href="/api/elections/${election.id}/dates.ics?reminders=true"
-      >Add to my calendar, with reminders</a
-    >`;
-  return plainPage(ctx, {
-    title: 'Key dates',
+    <p>${t('guides:dates.zone', { zone: election.timeZone })}</p>
+    <a class="button" href="${calendar}">${t('guides:plain.calendar')}</a>`;
+  return plainPage(visit, {
+    title: t('guides:dates.title'),
     election,
     appPath: `/vote/dates?electionId=${election.id}`,
     body,
@@ -95,8 +113,8 @@ async function datesPage(ctx, req) {
 }
 
 export const pages = {
-  'GET /plain': electionsPage,
-  'GET /plain/elections/:electionId': electionPage,
-  'GET /plain/elections/:electionId/guide/:topic': topicPage,
-  'GET /plain/elections/:electionId/dates': datesPage,
+  'GET /plain': plain(electionsPage),
+  'GET /plain/elections/:electionId': plain(electionPage),
+  'GET /plain/elections/:electionId/guide/:topic': plain(topicPage),
+  'GET /plain/elections/:electionId/dates': plain(datesPage),
 };

@@ -1,65 +1,133 @@
-import { calls } from '@election-platform/contract/calls';
+import { showing } from '@election-platform/contract/cache-tags';
+import { calls, settingOf } from '@election-platform/contract/calls';
 import { id } from '@election-platform/contract/fields';
 import { parseInput, refuse } from '../platform/refusal.js';
+import { languageOf, translator } from '../platform/words.js';
 import { operatorOf } from '../services/admin/operator.js';
 import { html, page } from './html.js';
 
-const LONG_DAY = new Intl.DateTimeFormat('en-GB', { dateStyle: 'full', timeZone: 'UTC' });
+const formats = new Map();
 
-export const longDay = (date) => LONG_DAY.format(new Date(date));
+function formatsOf(language) {
+  if (!formats.has(language)) {
+    const locale = language === 'en' ? 'en-GB' : language;
+    const days = new Intl.DateTimeFormat(locale, { dateStyle: 'full', timeZone: 'UTC' });
+    const moments = new Map();
+    const style = {
+      day: 'numeric',
+      month: 'long',
+      hour: 'numeric',
+      minute: '2-digit',
+      timeZoneName: 'short',
+    };
+    formats.set(language, {
+      longDay: (date) => days.format(new Date(date)),
+      number: new Intl.NumberFormat(locale).format,
+      percent: new Intl.NumberFormat(locale, { style: 'percent', minimumFractionDigits: 1 }).format,
+      moment(time, timeZone) {
+        if (!moments.has(timeZone))
+          moments.set(timeZone, new Intl.DateTimeFormat(locale, { ...style, timeZone }));
+        return moments.get(timeZone).format(new Date(time));
+      },
+    });
+  }
+  return formats.get(language);
+}
 
-/** A page's path and query, checked as the call behind it would check them. */
-export function inputOf(req, callName, limit) {
+/** Answers a cached call from a page's path and query, checked and kept as the API would. */
+function readCall(ctx, req, service, values) {
+  const call = calls[service.name];
   const ids = Object.entries(req.params).filter(([name]) => name.endsWith('Id'));
-  return {
-    ...parseInput(calls[callName].input, { ...req.query, limit }),
+  const input = {
+    ...parseInput(call.input, { ...req.query, limit: undefined, ...values }),
     ...Object.fromEntries(
       ids.map(([name, value]) => [name, id.safeParse(value).data ?? refuse('not_found')]),
     ),
   };
+  const options = {
+    tag: (reply) => settingOf(call.cache, input, reply),
+    size: (reply) => 3 * JSON.stringify(reply).length,
+  };
+  return ctx.cache.get(`${call.name} ${JSON.stringify(input)}`, options, () => service(ctx, null, input));
 }
 
-export function sourceOf({ sourceName, sourceUrl }) {
-  if (sourceUrl) return html`Source: <a href="${sourceUrl}" rel="noreferrer">${sourceName ?? sourceUrl}</a>.`;
-  return sourceName ? html`Source: ${sourceName}.` : 'No source is named.';
+/** Makes a page of `render(visit)`. A visit has the reader's words and formats, `read(service)`, and `link(path, query)`. */
+export const plain = (render) => (ctx, req) => {
+  const language = languageOf(req);
+  // A language that was asked for by name goes with every link.
+  const chosen = req.query.lang === language ? { lang: language } : {};
+  function link(path, query = {}) {
+    const search = String(
+      new URLSearchParams(Object.entries({ ...query, ...chosen }).filter(([, value]) => value)),
+    );
+    return search ? `${path}?${search}` : path;
+  }
+  const read = (service, values) => readCall(ctx, req, service, values);
+  const q = typeof req.query.q === 'string' ? req.query.q.trim() : '';
+  return render({
+    ctx,
+    req,
+    q,
+    language,
+    chosen,
+    t: translator(language),
+    ...formatsOf(language),
+    link,
+    read,
+  });
+};
+
+export function sourceOf({ t }, { sourceName, sourceUrl }) {
+  const name = sourceName ?? sourceUrl;
+  const words = name ? t('elections:source.named', { name }) : t('elections:source.none');
+  return sourceUrl ? html`<a href="${sourceUrl}" rel="noreferrer">${words}</a>` : words;
 }
 
-export function scheduleOf(...records) {
+export function scheduleOf({ t }, ...records) {
   const changed = records.find(({ schedule }) => schedule !== 'scheduled');
-  return changed && html`<p><strong>Voting is ${changed.schedule}.</strong></p>`;
+  if (!changed) return null;
+  const name = changed.title ?? changed.name;
+  return html`<p><strong>${t(`elections:scheduleNotice.${changed.schedule}.title`, { name })}</strong></p>`;
 }
 
-export const searchForm = (action, label, q) =>
+export const searchForm = ({ t, q, chosen }, action, label) =>
   html`<form action="${action}">
     <label>${label}<input name="q" value="${q}" maxlength="200" dir="auto" /></label>
-    <button class="button">Search</button>
+    ${chosen.lang && html`<input type="hidden" name="lang" value="${chosen.lang}" />`}
+    <button class="button">${t('guides:plain.search')}</button>
   </form>`;
 
-export const nextLink = ({ nextCursor }, q) =>
-  nextCursor &&
-  html`<p>
-    <a href="?${new URLSearchParams({ ...(q && { q }), cursor: nextCursor })}" rel="next">Next page</a>
-  </p>`;
+export const nextLink = ({ t, q, link }, { nextCursor: cursor }) =>
+  cursor && html`<p><a href="${link('', { q, cursor })}" rel="next">${t('guides:plain.next')}</a></p>`;
+
+/** Who runs the service, and that nobody registers or votes on it. */
+export async function operatorNotice({ ctx, t }) {
+  const { name, isAuthority } = await ctx.cache.get('plain operator', { tag: showing('operator') }, () =>
+    operatorOf(ctx.db.read),
+  );
+  const kind = isAuthority ? 'authority' : 'independent';
+  return t(`elections:notice.${name ? kind : 'unnamed'}`, { name });
+}
 
 /** The frame of every text-only page of official data. `appPath` is the same thing in the app. */
-export async function plainPage({ db }, { title, election, appPath, body }) {
-  const { name, isAuthority } = await operatorOf(db.read);
-  const standing = isAuthority ? 'the election authority' : 'not the election authority';
+export async function plainPage(visit, { title, election, appPath, body }) {
+  const { t, language, link } = visit;
+  const about =
+    election &&
+    html`<p><small>${sourceOf(visit, election)}</small></p>
+      <p><a href="${link(`/plain/elections/${election.id}`)}" dir="auto">${election.title}</a></p>`;
   return page({
     title,
-    body: html`<p class="notice">
-        ${name ? `Run by ${name}, ${standing}.` : 'Not the election authority.'} You cannot register or vote
-        here.
-      </p>
+    language,
+    body: html`<p class="notice">${await operatorNotice(visit)}</p>
       <h1 dir="auto">${title}</h1>
       ${body}
       <footer>
-        ${
-          election &&
-          html`<p><small>${sourceOf(election)}</small></p>
-            <p><a href="/plain/elections/${election.id}" dir="auto">${election.title}</a></p>`
-        }
-        <p><a href="/plain">All elections</a> · <a href="${appPath}">Open in the app</a></p>
+        ${about}
+        <p>
+          <a href="${link('/plain')}">${t('guides:plain.all')}</a> ·
+          <a href="${appPath}">${t('guides:plain.app')}</a>
+        </p>
       </footer>`,
   });
 }

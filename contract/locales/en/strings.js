@@ -12,6 +12,7 @@ import guides from './guides.json' with { type: 'json' };
 import home from './home.json' with { type: 'json' };
 import imports from './imports.json' with { type: 'json' };
 import inbox from './inbox.json' with { type: 'json' };
+import liveResults from './live-results.json' with { type: 'json' };
 import maps from './maps.json' with { type: 'json' };
 import media from './media.json' with { type: 'json' };
 import moderation from './moderation.json' with { type: 'json' };
@@ -48,6 +49,7 @@ export const strings = {
   home,
   imports,
   inbox,
+  liveResults,
   maps,
   media,
   moderation,

@@ -1,3 +1,4 @@
+import { webMapUrl } from '@election-platform/contract/geo';
 import { setStringAsync } from 'expo-clipboard';
 import { Linking, Platform, Share } from 'react-native';
 import { absoluteUrl } from './api';
@@ -40,14 +41,13 @@ export function composeMessage({ phone, email, subject = '', body }) {
 const MAP_URLS = {
   ios: (spot, words) => `https://maps.apple.com/?q=${words}${spot ? `&ll=${spot}` : ''}`,
   android: (spot, words) => (spot ? `geo:${spot}?q=${spot}` : `geo:0,0?q=${words}`),
-  web: (spot, words, { lat, lng }) =>
-    `https://www.openstreetmap.org/${spot ? `?mlat=${lat}&mlon=${lng}#map=17/${lat}/${lng}` : `search?query=${words}`}`,
 };
 
 export const canOpenInMaps = ({ lat, address }) => lat != null || Boolean(address);
 
 /** Shows a place in the phone's own maps, by its position or else its address. */
 export function openInMaps(place) {
+  if (Platform.OS === 'web') return open(webMapUrl(place));
   const spot = place.lat == null ? null : `${place.lat},${place.lng}`;
-  return open(MAP_URLS[Platform.OS](spot, encodeURIComponent(spot ? place.name : place.address), place));
+  return open(MAP_URLS[Platform.OS](spot, encodeURIComponent(spot ? place.name : place.address)));
 }

@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { placeNameOf } from '@election-platform/contract/ballot-rules';
 import { countRace } from '@election-platform/contract/election-rules';
 import { groupBy } from '../../db/rows.js';
 import { csvFile, everyItem } from '../../platform/csv-export.js';
@@ -8,14 +9,14 @@ import { candidatesIn } from './candidates.js';
 import { constituenciesOf } from './queries.js';
 import { electionRow } from './views.js';
 
-const BY_NAME = { by: ['sortName', 'id'], direction: 'asc' };
+export const BY_NAME = { by: ['sortName', 'id'], direction: 'asc' };
 // The headers are the importer's field names, so that a download loads into another installation as it is.
 const RESULT_COLUMNS =
-  'constituency constituencyName name party partyShort votes share rank isWinner registeredVoters ballotsCast spoiltBallots seats turnout';
+  'constituency constituencyName name party partyShort votes share rank isWinner registeredVoters ballotsCast spoiltBallots seats turnout office otherVotes stage stationsCounted';
 const STATION_COLUMNS =
   'constituency constituencyName code name address lat lng booths opens closes accessibility';
 
-function racesOf(ctx, electionId, constituencyId) {
+export function racesOf(ctx, electionId, constituencyId) {
   const constituencies = constituenciesOf(ctx.db.read, electionId)
     .selectAll()
     .$if(Boolean(constituencyId), (query) => query.where('id', '=', constituencyId));
@@ -33,7 +34,7 @@ async function* resultRows(races) {
       ...race,
       ...result,
       constituency: race.code,
-      constituencyName: race.name,
+      constituencyName: placeNameOf(race),
     }));
   }
 }
@@ -51,15 +52,18 @@ async function* stationRows(q, electionId) {
 async function* featureCollection(q, races) {
   let separator = '';
   yield '{"type":"FeatureCollection","features":[';
-  for await (const { id, code, name, registeredVoters, seats, turnout, results } of races) {
+  for await (const race of races) {
+    const { id, code, registeredVoters, seats, turnout, stage, results } = race;
+    if (race.firstRaceId) continue;
     const winners = results.filter(({ isWinner }) => isWinner);
     const named = (field) => winners.map((winner) => winner[field] ?? '').join('; ') || null;
     const properties = {
       code,
-      name,
+      name: placeNameOf(race),
       registeredVoters,
       seats,
       turnout,
+      stage,
       winner: named('name'),
       winnerParty: named('party'),
     };

@@ -67,7 +67,7 @@ export async function topologyOf(ctx, electionId) {
   return { topology, named: rows.map(({ id, name }) => ({ id, name })) };
 }
 
-function leadingParty(winners) {
+export function leadingParty(winners) {
   if (!winners) return null;
   const [first, second] = [...groupBy(winners, 'partyId')].sort(([, a], [, b]) => b.length - a.length);
   return first[1].length === second?.[1].length ? 'shared' : (first[0] ?? 'no-party');

@@ -1,6 +1,7 @@
 import { showing } from '@election-platform/contract/cache-tags';
 import { trendingComplaints } from '../complaints/trending.js';
 import { upcomingElections } from '../elections/elections.js';
+import { countingElections } from '../live-results/count.js';
 import { newsForHome } from '../news/articles.js';
 import { surveysForHome } from '../surveys/answering.js';
 
@@ -41,6 +42,7 @@ export async function getHome(ctx, user) {
   const q = ctx.db.read;
   return {
     elections: await electionsFor(ctx, user?.areaIds ?? []),
+    counting: await ctx.cache.get('home counts', { tag: showing('elections') }, () => countingElections(ctx)),
     complaints: await trendingComplaints(q, user, SHOWN.complaints),
     surveys: user ? await surveysForHome(ctx, user, SHOWN.surveys) : [],
     news: await newsForHome(ctx, SHOWN.news),

@@ -1,6 +1,8 @@
 import { tellWatchers } from '../../platform/live.js';
+import { tellFollowers } from '../live-results/following.js';
 
-/** Runs in every write that moves figures. `changed` and `declared` are races' ids; a race is declared once. */
-export function announceFigures(tx, electionId, { changed }) {
+/** Runs in every write to an election. `changed` and `declared` are the ids of races whose figures moved; a race is declared once. */
+export async function announceFigures(tx, electionId, { changed = [], declared = [] } = {}) {
   for (const subjectId of [electionId, ...changed]) tellWatchers(tx, { type: 'results.updated', subjectId });
+  await tellFollowers(tx, declared);
 }

@@ -36,7 +36,7 @@ export async function recordChange(
     .executeTakeFirst();
   await audit(tx, user, action, subjectId, reason);
   for (const tag of ['elections', electionTag(electionId), areaSetTag(setId)]) invalidate(tx, tag);
-  if (moved?.changed.length) await announceFigures(tx, electionId, moved);
+  await announceFigures(tx, electionId, moved);
 }
 
 async function newAreaSet(tx, name) {

@@ -1,7 +1,13 @@
-import { EVERYONE } from './readers.js';
+import { onNew } from './makers.js';
+import { ACTIVE, EVERYONE, SIGNED_IN } from './readers.js';
 
 export const expected = {
   getMyStation: [EVERYONE, { district: 'AA' }],
   locateMyStation: [EVERYONE, { lat: 0.5, lng: 0.5 }],
+  getLiveResults: [EVERYONE],
+  downloadStationResults: [EVERYONE],
+  listFollowedRaces: [SIGNED_IN],
+  followRace: [ACTIVE, onNew('constituency')],
+  unfollowRace: [SIGNED_IN],
   listDistricts: [EVERYONE, { q: 'Mill' }],
 };

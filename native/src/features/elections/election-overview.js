@@ -1,10 +1,14 @@
+import { daysUntil } from '@election-platform/contract/election-rules';
+import { COUNT_DAYS } from '@election-platform/contract/live-rules';
 import { useTranslation } from 'react-i18next';
-import { Empty, MenuGroup, QueryState, Row } from '@/components';
+import { Empty, FeedRow, MenuGroup, QueryState, Row } from '@/components';
 import { DownloadRow } from '@/components/download';
 import { formatDay } from '@/lib/format';
 import { useCall } from '@/lib/query';
+import { useNow } from './countdown';
 import { ElectionHero } from './election-hero';
 import { NationalResults } from './national-results';
+import { ByStationRow } from './newsroom-rows';
 import { OfficialNotice } from './official-notice';
 import { RaceResults } from './race-results';
 import { ScheduleNotice } from './schedule-notice';
@@ -59,6 +63,7 @@ function Downloads({ election }) {
       <SourceRow of={election} hint={t('source.updated', { day: formatDay(election.updatedAt) })} />
       {candidateCount > 0 && file('downloadResults', 'results', 'csv', 'file-text')}
       {stationCount > 0 && file('downloadStations', 'stations', 'csv', 'map-pin')}
+      {election.summary.stationsCounted > 0 && <ByStationRow election={election} />}
       {hasBoundaries && file('downloadBoundaries', 'boundaries', 'geojson', 'map')}
       <PlainPageRow path={`/elections/${election.id}`} />
     </MenuGroup>
@@ -75,12 +80,25 @@ function Results({ election, hasResults, onList }) {
 
 export function ElectionOverview({ election, onList }) {
   const hasResults = election.summary.totalVotes > 0 || election.summary.declaredCount > 0;
+  const { t } = useTranslation('liveResults');
+  const daysSince = -daysUntil(election, useNow());
+  const isRecent = daysSince >= 0 && daysSince <= COUNT_DAYS;
+  const isLive = election.schedule === 'scheduled' && (isRecent || election.summary.provisionalCount > 0);
   const toCome = election.status === 'upcoming' && !hasResults;
   return (
     <>
       <OfficialNotice electionId={election.id} />
       <ElectionHero plain election={election} hasResults={hasResults} />
       <ScheduleNotice election={election} />
+      {isLive && (
+        <FeedRow
+          icon="radio"
+          tone="accent"
+          title={t('title')}
+          detail={t('hint')}
+          href={`/live/${election.id}`}
+        />
+      )}
       {toCome && <VoterLinks election={election} />}
       <Results election={election} hasResults={hasResults} onList={onList} />
       {!toCome && <VoterLinks election={election} />}

@@ -1,61 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, ProgressBar, Section, Stat, StatRow, Table, Text } from '@/components';
-import { formatNumber } from '@/lib/format';
-import { Figures, TurnoutStat } from './figures';
-import { NameCell } from './name-cell';
+import { Stat, StatRow, Text } from '@/components';
+import { TurnoutStat } from './figures';
+import { PartyTable } from './party-table';
 import { WinnersMap } from './winners-map';
-
-const PARTIES_AT_FIRST = 6;
-
-function PartyTable({ parties }) {
-  const { t } = useTranslation('elections');
-  const [all, setAll] = useState(false);
-  const columns = [
-    {
-      key: 'name',
-      title: t('table.party'),
-      flex: 4,
-      render: (party) => (
-        <NameCell name={party.id ? party.name : t('noParty')} href={party.id && `/parties/${party.id}`}>
-          <ProgressBar value={party.share} color={party.colour} />
-        </NameCell>
-      ),
-    },
-    {
-      key: 'seats',
-      title: t('table.seats'),
-      flex: 1.2,
-      numeric: true,
-      render: ({ seats }) => <Text variant="strong">{formatNumber(seats)}</Text>,
-    },
-    {
-      key: 'votes',
-      title: t('table.votes'),
-      flex: 2.4,
-      numeric: true,
-      render: (party) => <Figures {...party} />,
-    },
-  ];
-  return (
-    <Section title={t('national.parties')}>
-      <Table
-        label={t('national.parties')}
-        columns={columns}
-        rows={all ? parties : parties.slice(0, PARTIES_AT_FIRST)}
-      />
-      {parties.length > PARTIES_AT_FIRST && (
-        <Button
-          small
-          variant="quiet"
-          label={t(all ? 'national.fewer' : 'national.all', { count: parties.length })}
-          onPress={() => setAll(!all)}
-        />
-      )}
-    </Section>
-  );
-}
 
 export function NationalResults({ election: { id, summary }, onList }) {
   const { t } = useTranslation('elections');

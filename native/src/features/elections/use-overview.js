@@ -15,9 +15,14 @@ function areasOf(overview) {
     .filter(({ geometry }) => geometry);
 }
 
-/** An election's simplified boundaries, as `areas` that the map can draw. */
-export function useOverview(electionId) {
-  const query = useKeptCall('getOverview', { electionId }, { staleTime: MINUTE });
+/** An election's simplified boundaries, as `areas` that the map can draw. With `outlines`, new results do not refetch them. */
+export function useOverview(electionId, { outlines } = {}) {
+  const standIn = ([kept]) => (kept?.input.electionId === electionId ? kept.data : undefined);
+  const query = useKeptCall(
+    'getOverview',
+    { electionId, outlines },
+    { standIn, staleTime: outlines ? 'static' : MINUTE },
+  );
   const areas = useMemo(() => areasOf(query.data), [query.data]);
   return { query, areas };
 }

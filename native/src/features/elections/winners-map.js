@@ -22,29 +22,47 @@ function useLegend(parties, areas) {
   }, [parties, areas, t, colors]);
 }
 
-export function WinnersMap({ electionId, parties, onList }) {
+const LEAD_STRENGTH = 0.4;
+
+/** A colour mixed into the ground, both as #rrggbb. */
+function paled(colour, ground) {
+  const channel = (hex, at) => parseInt(hex.slice(at, at + 2), 16);
+  const mixed = (at) =>
+    Math.round(channel(colour, at) * LEAD_STRENGTH + channel(ground, at) * (1 - LEAD_STRENGTH));
+  return `#${[1, 3, 5].map((at) => mixed(at).toString(16).padStart(2, '0')).join('')}`;
+}
+
+/** During a count, `places` says who has won or leads where, and only the shapes come from the overview. */
+export function WinnersMap({ electionId, parties, places, onList }) {
   const { t } = useTranslation('elections');
   const colors = useColors();
-  const overview = useOverview(electionId);
-  const legend = useLegend(parties, overview.areas);
+  const overview = useOverview(electionId, places && { outlines: true });
+  const current = useMemo(() => {
+    if (!places) return overview.areas;
+    const byId = new Map(places.map((place) => [place.id, place]));
+    return overview.areas.map((area) => ({ ...area, wonBy: null, ...byId.get(area.id) }));
+  }, [overview.areas, places]);
+  const legend = useLegend(parties, current);
   const [selectedId, setSelectedId] = useState(null);
   const areas = useMemo(
     () =>
-      overview.areas.map((area) => {
-        const winner = legend.get(area.wonBy);
+      current.map((area) => {
+        const { name, shortName, colour } = legend.get(area.wonBy) ?? {};
+        const isLead = area.declared === false;
         return {
           ...area,
-          winner,
-          fill: winner?.colour,
-          label: [area.name, winner?.shortName].filter(Boolean).join(' · '),
+          standing: isLead && area.wonBy !== 'shared' ? t('liveResults:leads', { party: name }) : name,
+          fill: isLead && colour ? paled(colour, colors.card) : colour,
+          label: [area.name, shortName].filter(Boolean).join(' · '),
         };
       }),
-    [overview.areas, legend],
+    [current, legend, colors, t],
   );
+  const hasLeads = Boolean(places?.some(({ declared }) => !declared));
   const selected = areas.find(({ id }) => id === selectedId);
 
   return (
-    <Section title={t('map.title')}>
+    <Section title={t(hasLeads ? 'liveResults:map' : 'map.title')}>
       <QueryState query={overview.query}>
         {() => (
           <Card padded={false}>
@@ -60,12 +78,12 @@ export function WinnersMap({ electionId, parties, onList }) {
                 <Row
                   icon="map-pin"
                   label={selected.name}
-                  hint={selected.winner?.name}
+                  hint={selected.standing}
                   href={`/constituencies/${selected.id}`}
                 />
               ) : (
                 <Text tone="muted" className="p-4">
-                  {t('map.hint')}
+                  {t(hasLeads ? 'liveResults:mapLead' : 'map.hint')}
                 </Text>
               )}
             </View>

@@ -66,6 +66,16 @@ function Home() {
       <StuckNotice />
       {user && <AccountPrompt user={user} />}
       <Work tiles={tiles.filter(({ isWork }) => isWork)} home={query.data} />
+      {query.data?.counting?.map(({ id, title }) => (
+        <FeedRow
+          key={id}
+          icon="radio"
+          tone="accent"
+          title={t('liveResults:title')}
+          detail={title}
+          href={`/live/${id}`}
+        />
+      ))}
       <QueryState query={query}>{({ elections }) => <UpcomingElections elections={elections} />}</QueryState>
       <View className="mt-1">
         <Tiles tiles={QUESTIONS.map((tile) => ({ ...tile, label: t(`questions.${tile.key}`) }))} />

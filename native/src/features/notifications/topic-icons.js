@@ -5,6 +5,7 @@ export const TOPIC_ICONS = {
   team: 'users',
   alerts: 'volume-2',
   dates: 'calendar',
+  results: 'award',
   surveys: 'bar-chart-2',
   gigs: 'briefcase',
   account: 'user',

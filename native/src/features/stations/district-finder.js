@@ -94,18 +94,23 @@ export function DistrictFinder({ electionId, onChoose }) {
           {t('finder.intro')}
         </Text>
         <SearchField label={t('finder.search')} onSearch={search} />
-        <Button
-          icon="crosshair"
-          label={t('finder.locate')}
-          busy={located.isPending}
-          onPress={() => located.mutate()}
-        />
-        <Text variant="caption" tone="muted" className="text-center">
-          {t('map.orTap')}
-        </Text>
+        {q === '' && (
+          <>
+            {' '}
+            <Button
+              icon="crosshair"
+              label={t('finder.locate')}
+              busy={located.isPending}
+              onPress={() => located.mutate()}
+            />
+            <Text variant="caption" tone="muted" className="text-center">
+              {t('map.orTap')}
+            </Text>
+          </>
+        )}
       </Card>
       <Here located={located} onChoose={onChoose} />
-      {q !== '' && located.isIdle && <Matches electionId={electionId} q={q} onChoose={onChoose} />}
+      {q !== '' && <Matches electionId={electionId} q={q} onChoose={onChoose} />}
     </>
   );
 }
