@@ -25,7 +25,7 @@ export function FilterButton({ groups, values, count, onChange, onClear, childre
         label={t(count ? 'filters.titleCounted' : 'filters.title', { count })}
         onPress={() => setOpen(true)}
       />
-      <View pointerEvents="none" className="absolute right-0 top-0">
+      <View pointerEvents="none" className="absolute end-0 top-0">
         <CountBadge count={count} />
       </View>
       <Sheet open={open} onClose={close} title={t('filters.title')} footer={footer}>

@@ -36,7 +36,7 @@ export function Row({ icon, label, hint, value, right, tone, ...props }) {
         ) : null}
       </View>
       {value != null && (
-        <Text tone="muted" className="max-w-[50%] text-right">
+        <Text tone="muted" className="max-w-[50%] text-end">
           {value}
         </Text>
       )}
@@ -53,7 +53,7 @@ const UNREAD = {
 export function FeedRow({ icon, tone, left, title, detail, meta, unread, children, ...props }) {
   const cramped = useIsCramped();
   const aside = meta ? (
-    <Text variant="caption" tone="muted" className={cramped ? '' : 'max-w-[40%] pt-[3px] text-right'}>
+    <Text variant="caption" tone="muted" className={cramped ? '' : 'max-w-[40%] pt-[3px] text-end'}>
       {meta}
     </Text>
   ) : null;

@@ -31,11 +31,11 @@ export function SearchField({ label, onSearch, initial = '', beside, ...props })
           autoCorrect={false}
           autoCapitalize="none"
           enterKeyHint="search"
-          className={`min-h-12 rounded-2xl border border-field-edge bg-card py-2 pl-11 font-normal text-[16px] text-ink placeholder:text-muted web:text-ellipsis web:placeholder-shown:text-ink ${text ? 'pr-11' : 'pr-3'}`}
+          className={`min-h-12 rounded-2xl border border-field-edge bg-card py-2 ps-11 font-normal text-[16px] text-ink placeholder:text-muted web:text-ellipsis web:placeholder-shown:text-ink ${text ? 'pe-11' : 'pe-3'}`}
           style={textStyle(text || label, '', { isInput: true })}
           {...props}
         />
-        <View pointerEvents="none" className="absolute left-4">
+        <View pointerEvents="none" className="absolute start-4">
           <Icon name="search" tone="muted" />
         </View>
         {text ? (
@@ -44,7 +44,7 @@ export function SearchField({ label, onSearch, initial = '', beside, ...props })
             tone="muted"
             label={t('clearSearch')}
             onPress={() => change('')}
-            className="absolute right-0.5"
+            className="absolute end-0.5"
           />
         ) : null}
       </View>

@@ -14,7 +14,7 @@ function Entry({ icon = 'circle', tone, title, text, meta, content, action, last
           <Text variant="label" className="flex-1">
             {title}
           </Text>
-          {action ? <View className="-my-3 -mr-2">{action}</View> : null}
+          {action ? <View className="-my-3 -me-2">{action}</View> : null}
         </View>
         {meta ? (
           <Text variant="caption" tone="muted">

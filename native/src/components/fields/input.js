@@ -25,14 +25,14 @@ export function Input({ label, hint, error, kind, right, value, multiline, maxLe
           textAlignVertical={multiline ? 'top' : 'center'}
           // iOS keeps a field above the keyboard only if the field does not scroll by itself.
           scrollEnabled={multiline ? false : undefined}
-          className={`font-normal text-[16px] text-ink placeholder:text-muted web:placeholder-shown:text-ink ${boxClasses(error)} ${right ? 'pr-12' : ''}`}
+          className={`font-normal text-[16px] text-ink placeholder:text-muted web:placeholder-shown:text-ink ${boxClasses(error)} ${right ? 'pe-12' : ''}`}
           style={{ ...textStyle(value ?? '', '', { isInput: true }), ...(multiline && { minHeight: 120 }) }}
           {...{ value, multiline, maxLength }}
           {...(!multiline && enter)}
           {...KINDS[kind]}
           {...props}
         />
-        {right ? <View className="absolute right-1">{right}</View> : null}
+        {right ? <View className="absolute end-1">{right}</View> : null}
       </View>
     </Field>
   );

@@ -34,7 +34,7 @@ function Block({ kind, text, number }) {
   }
   return (
     <View className="flex-row gap-3">
-      {kind === 'bullet' && <View className="ml-1 mt-[9px] h-1.5 w-1.5 rounded-full bg-positive" />}
+      {kind === 'bullet' && <View className="ms-1 mt-[9px] h-1.5 w-1.5 rounded-full bg-positive" />}
       {kind === 'step' && (
         <View className="min-h-6 min-w-6 items-center justify-center self-start rounded-full border border-brand-edge bg-brand px-1">
           <Text variant="tag" tone="accent">

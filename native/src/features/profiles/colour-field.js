@@ -22,7 +22,7 @@ export function ColourField({ control, name }) {
   const { t } = useTranslation('profiles', { keyPrefix: 'form' });
   const { value, onChange } = useField({ control, name });
   const typed = /^#[0-9a-f]{6}$/i.test(value) && (
-    <View className="mr-3">
+    <View className="me-3">
       <Swatch colour={value} />
     </View>
   );

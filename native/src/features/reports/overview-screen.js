@@ -42,7 +42,7 @@ function QuietMember({ teamId, member: { id, name, areaName, phone, lastReportAt
         <IconButton
           icon="phone"
           tone="positive"
-          className="mr-2"
+          className="me-2"
           label={t('call', { name })}
           onPress={() => dial(phone)}
         />

@@ -39,7 +39,7 @@ export function SideRail() {
   return (
     <View
       role="navigation"
-      className="w-64 border-r border-line bg-card"
+      className="w-64 border-e border-line bg-card"
       style={{ paddingTop: top, paddingStart: Math.max(left, right), paddingBottom: bottom }}
     >
       <ScrollView contentContainerClassName="px-3 pb-4">

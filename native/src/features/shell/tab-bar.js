@@ -34,7 +34,7 @@ function Tab({ tab }) {
     >
       <View>
         <Icon name={tab.icon} size={23} tone={tone} />
-        <View className="absolute -top-1.5 left-3">
+        <View className="absolute -top-1.5 start-3">
           <CountBadge count={tab.count} />
         </View>
       </View>

@@ -14,10 +14,10 @@ function Link({ teamId, person, isNearest }) {
     !joined && t('notJoined'),
   ].filter(Boolean);
   return (
-    <View className="flex-row items-center pr-2">
+    <View className="flex-row items-center pe-2">
       <Surface
         {...(canOpen && { href: memberHref(teamId, memberId) })}
-        className="min-h-14 flex-1 flex-row items-center gap-3 py-2 pl-4"
+        className="min-h-14 flex-1 flex-row items-center gap-3 py-2 ps-4"
       >
         <Avatar name={name} size={36} />
         <View className="flex-1">

@@ -14,7 +14,7 @@ function Indented({ depth, children }) {
   return (
     <View className="flex-row">
       {Array.from({ length: Math.min(depth, MOST_INDENTS) }, (_, level) => (
-        <View key={level} className="ml-1.5 w-2.5 border-l-2 border-disabled" />
+        <View key={level} className="ms-1.5 w-2.5 border-s-2 border-disabled" />
       ))}
       <View className="flex-1 pb-1.5">{children}</View>
     </View>
@@ -61,7 +61,7 @@ export function MemberRow({ member, depth = 0, open, onToggle }) {
       <View className="flex-row rounded-2xl bg-card">
         <Tappable
           href={memberHref(teamId, id)}
-          className="min-h-[60px] flex-1 justify-center gap-0.5 py-2.5 pl-4 pr-2"
+          className="min-h-[60px] flex-1 justify-center gap-0.5 py-2.5 ps-4 pe-2"
         >
           <Text variant="strong" numberOfLines={2}>
             {name}
@@ -78,7 +78,7 @@ export function MemberRow({ member, depth = 0, open, onToggle }) {
             aria-label={t('tree.branch', { name, count: directCount })}
             aria-expanded={open}
             onPress={() => onToggle(id, !open)}
-            className="my-2 min-w-14 items-center justify-center border-l border-line px-2"
+            className="my-2 min-w-14 items-center justify-center border-s border-line px-2"
           >
             <Text variant="label" tone="positive">
               {formatNumber(directCount)}
