@@ -1,0 +1,64 @@
+import { sumOf } from '@election-platform/contract/count-rules';
+import { chunksOf, findRow, groupBy } from '../../db/rows.js';
+import { stationFigures } from '../elections/station-results.js';
+import { pageOfList } from '../polling/list-page.js';
+import { openScope } from '../polling/scope.js';
+import { linesOf, SPOILT } from './settle.js';
+import { everyTally } from './tallies.js';
+
+/** The figures that both sides give, and that differ. */
+function linesApart(figures, official) {
+  const published = new Map(linesOf(official));
+  return linesOf(figures)
+    .map(([id, team]) => ({ id, team, official: published.get(id) }))
+    .filter((line) => line.team != null && line.official != null && line.team !== line.official);
+}
+
+/** The official votes between the last seat and the first candidate without one. */
+function winningMargin(candidates, seats) {
+  const votes = candidates.flatMap((candidate) => candidate.votes ?? []).sort((a, b) => b - a);
+  return votes.length > seats ? votes[seats - 1] - votes[seats] : null;
+}
+
+async function compareRace({ db }, directory, constituencyId, tallies) {
+  const apart = [];
+  let compared = 0;
+  for (const some of chunksOf(tallies)) {
+    const official = await stationFigures(db.aside, constituencyId, some.map(({ stationId }) => stationId));
+    compared += official.size;
+    const pairs = some.map(({ stationId, figures }) => ({ stationId, lines: linesApart(figures, official.get(stationId)) }));
+    apart.push(...pairs.filter(({ lines }) => lines.length));
+  }
+  if (!apart.length) return { compared, items: [] };
+
+  const { name, seats } = await findRow(db.read, 'constituencies', constituencyId);
+  const candidates = await db.read.selectFrom('results').select(['id', 'name', 'votes']).where('constituencyId', '=', constituencyId).execute();
+  const items = apart.map(({ stationId, lines }) => ({
+    stationId,
+    stationName: directory.byId.get(stationId).name,
+    stationCode: directory.byId.get(stationId).code,
+    constituencyId,
+    constituencyName: name,
+    size: sumOf(lines.map(({ id, team, official }) => (id === SPOILT ? 0 : Math.abs(team - official)))),
+    lines: lines.map(({ id, ...line }) => ({ name: candidates.find((each) => each.id === id)?.name ?? null, ...line })),
+  }));
+  const size = sumOf(items.map((item) => item.size));
+  return { compared, items, race: { id: constituencyId, name, size, winningMargin: winningMargin(candidates, seats ?? 1) } };
+}
+
+const largestFirst = (a, b) => b.size - a.size;
+
+export async function listCountDifferences(ctx, user, input) {
+  const scope = await openScope(ctx, user, input);
+  const counted = [];
+  for await (const tally of everyTally(ctx, scope))
+    if (tally.outcome === 'counted' && scope.directory.byId.has(tally.stationId)) counted.push(tally);
+  const races = [];
+  for (const [constituencyId, tallies] of groupBy(counted, 'constituencyId'))
+    races.push(await compareRace(ctx, scope.directory, constituencyId, tallies));
+  return {
+    ...pageOfList(races.flatMap(({ items }) => items).sort(largestFirst), input),
+    stationsCompared: sumOf(races.map(({ compared }) => compared)),
+    races: races.flatMap(({ race }) => race ?? []).sort(largestFirst),
+  };
+}

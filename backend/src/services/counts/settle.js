@@ -1,0 +1,55 @@
+import { sql } from 'kysely';
+import { changeRow, insertRow, insertRows } from '../../db/rows.js';
+import { announceWork } from '../polling/announce.js';
+import { reviseWork } from '../polling/visits.js';
+import { reconcile } from './reconcile.js';
+import { countsAt } from './records.js';
+
+export const SPOILT = 'spoilt';
+
+/** A sheet's figures as `[a result's id or SPOILT, n]`. */
+export const linesOf = (sheet) => (sheet ? [...Object.entries(sheet.votes), [SPOILT, sheet.spoiltBallots]] : []);
+
+export function addLines(totals, sheet, sign = 1) {
+  for (const [figure, value] of linesOf(sheet)) totals.set(figure, (totals.get(figure) ?? 0) + sign * value);
+  return totals;
+}
+
+function moveTotals(tx, race, before, after) {
+  const changes = [...addLines(addLines(new Map(), before, -1), after)].filter(([, change]) => change);
+  // One order for every writer, so that two stations cannot wait for each other's rows.
+  const rows = changes.sort().map(([figure, total]) => ({ ...race, figure, total }));
+  return insertRows(tx, 'runningTotals', rows, (insert) =>
+    insert.onConflict((conflict) =>
+      conflict.columns(['roundId', 'constituencyId', 'figure']).doUpdateSet({ total: sql`"runningTotals".total + excluded.total` }),
+    ),
+  );
+}
+
+export const countsOfRace = async (tx, work, constituencyId) =>
+  (await countsAt(tx, [work.id])).filter((count) => count.constituencyId === constituencyId);
+
+/** Brings a locked station's state and the running totals in line with its counts of a race. Gives what `reconcile` did. */
+export async function settleRace(tx, place, constituencyId, ballots) {
+  const { work, station } = place;
+  const counts = await countsOfRace(tx, work, constituencyId);
+  const settled = reconcile(counts, station.booths);
+  const { outcome, figures, disputed } = settled;
+  for (const count of counts) {
+    const isDisputed = Number(disputed.includes(count));
+    if (isDisputed !== count.isDisputed) await changeRow(tx, 'counts', count.id, { isDisputed });
+  }
+
+  const race = { roundId: work.roundId, constituencyId };
+  const tally = { workId: work.id, constituencyId };
+  const before = await tx.deleteFrom('stationTallies').where((eb) => eb.and(tally)).returning('figures').executeTakeFirst();
+  if (outcome)
+    await insertRow(tx, 'stationTallies', { ...tally, ...race, stationId: station.id, outcome, figures: figures && JSON.stringify(figures) });
+  await moveTotals(tx, race, JSON.parse(before?.figures ?? null), figures);
+
+  const tallies = await tx.selectFrom('stationTallies').select('outcome').where('workId', '=', work.id).execute();
+  const unfinished = ['disputed', 'questioned', 'partial'].find((each) => tallies.some((row) => row.outcome === each));
+  await reviseWork(tx, work, { countOutcome: unfinished ?? (tallies.length >= ballots.length ? 'counted' : null) });
+  await announceWork(tx, place);
+  return settled;
+}

@@ -1,0 +1,3 @@
+import { noticeTitles as ofTeams } from '../teams/notice-titles.js';
+
+export const noticeTitles = { posting: ofTeams.team };

@@ -1,0 +1,104 @@
+import { sql } from 'kysely';
+import { placeIdOf } from '@election-platform/contract/election-rules';
+import { fold } from '@election-platform/contract/text';
+import { refuse } from '../../platform/refusal.js';
+import { anyRow } from '../elections/queries.js';
+import { constituencyRow, electionRow } from '../elections/views.js';
+import { requireMembership, seatInReach } from '../teams/membership.js';
+import { inBranch } from '../teams/paths.js';
+import { coveredPlaceIds, deploymentsOf } from './deployments.js';
+import { directoryOf } from './directory.js';
+import { isWithin, withVisitor } from './visits.js';
+
+export const isLeading = async (q, { manages, member }) =>
+  manages || anyRow(q.selectFrom('teamMembers').where('parentMemberId', '=', member.id));
+
+/** A witness who could read a colleague's figures would no longer confirm them. */
+export async function refuseUnlessLeading(q, membership) {
+  if (!(await isLeading(q, membership))) refuse('leads_only');
+}
+
+async function deploymentFor({ db, clock }, teamId, electionId) {
+  const deployments = await deploymentsOf(db.read, teamId, clock.now());
+  if (!electionId) return deployments[0] ?? refuse('no_election_chosen');
+  const deployment = deployments.find((each) => each.electionId === electionId);
+  // Where a team has not been, every figure is nought.
+  return deployment ?? { id: '', teamId, electionId: (await electionRow(db.read, electionId)).id, sample: null };
+}
+
+/** A `where` condition for the seats of a branch, or of one area within it. */
+export const seatsOf = (branch, area) => (eb) =>
+  eb.and([inBranch(branch)(eb), ...(area ? [eb('teamMembers.areaKey', '=', fold(area))] : [])]);
+
+/**
+ * What a lead's read is about, from the contract's `scopeInput`. `seats` is null for the whole team. `placeId` is the
+ * constituency asked for, and `placeIds` are those whose empty stations count.
+ */
+export async function openScope(ctx, user, { teamId, electionId, constituencyId, rehearsal, branchOf, area }) {
+  const q = ctx.db.read;
+  const membership = await requireMembership(q, teamId, user);
+  await refuseUnlessLeading(q, membership);
+  const race = constituencyId ? await constituencyRow(q, constituencyId) : null;
+  const deployment = await deploymentFor(ctx, teamId, race?.electionId ?? electionId);
+  const directory = await directoryOf(ctx, deployment.electionId);
+  const branch = branchOf ? await seatInReach(q, membership, branchOf, 'branchOf') : membership.branch;
+  const placeId = race && placeIdOf(race);
+  return {
+    membership,
+    deployment,
+    directory,
+    race,
+    branch,
+    placeId,
+    placeIds: race ? [placeId] : await coveredPlaceIds(q, deployment, directory),
+    roundId: rehearsal ? (deployment.rehearsalId ?? refuse('rehearsal_over')) : deployment.id,
+    seats: branch.path || area ? seatsOf(branch, area) : null,
+  };
+}
+
+// Hides a column from the planner, which would start from all of a team's rows instead of from a branch's seats.
+const unindexed = (column) => sql`${sql.ref(column)} || ''`;
+
+/** A query for the `stationId` of every station that the scope's seats are posted to or have reported from. */
+export function stationsOfSeats(q, { deployment, roundId, seats }) {
+  const members = q.selectFrom('teamMembers').where(seats);
+  const visited = (link) =>
+    members
+      .innerJoin('visits', link, 'teamMembers.id')
+      .innerJoin('stationWork', 'stationWork.id', 'workId')
+      .select('stationId')
+      .where(unindexed('roundId'), '=', roundId);
+  return members
+    .innerJoin('postings', 'postings.memberId', 'teamMembers.id')
+    .select('stationId')
+    .where(unindexed('deploymentId'), '=', deployment.id)
+    .union(visited('visits.memberId'))
+    .union(visited('visits.leadId').where('visits.memberId', 'is', null));
+}
+
+/** The scope's rows of a table that has a `roundId` and a `stationId`. */
+export const rowsInScope = (q, table, scope) =>
+  q
+    .selectFrom(table)
+    .where(`${table}.roundId`, '=', scope.roundId)
+    .$if(Boolean(scope.seats), (rows) => rows.where(`${table}.stationId`, 'in', stationsOfSeats(q, scope)));
+
+/** Selects many stations' ids as one text, which either driver reads far faster than as rows. */
+export const JOINED_IDS = sql`string_agg("stationId", ',')`.as('ids');
+export const splitIds = (row) => row.ids?.split(',') ?? [];
+
+/** Whether a station's row of work belongs to this lead's branch. */
+export async function oversees(q, membership, deploymentId, { id, stationId }) {
+  if (membership.manages) return true;
+  const present = await withVisitor(q.selectFrom('visits')).where('workId', '=', id).execute();
+  const posted = await q
+    .selectFrom('postings')
+    .innerJoin('teamMembers', 'teamMembers.id', 'memberId')
+    .select('path')
+    .where((eb) => eb.and({ deploymentId, stationId }))
+    .execute();
+  return [...present, ...posted].some((person) => isWithin(membership, person));
+}
+
+export const findWork = (q, roundId, stationId) =>
+  q.selectFrom('stationWork').selectAll().where((eb) => eb.and({ roundId, stationId })).executeTakeFirst();
