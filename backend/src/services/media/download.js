@@ -22,7 +22,7 @@ export async function getMedia(ctx, user, { mediaId, small }) {
   );
   if (!(await mayOpen(ctx, user, media))) refuse('not_found');
   const isPhoto = media.contentType === 'image/jpeg';
-  const isPrivate = ['proof', 'report'].includes(media.purpose);
+  const isPrivate = ['proof', 'report', 'count'].includes(media.purpose);
   return {
     body: found(await ctx.files.get(small && isPhoto ? smallKeyOf(media.fileKey) : media.fileKey)),
     type: media.contentType,

@@ -1,17 +1,15 @@
-import { answerSchema, LONGEST_ANSWER, SCALE } from '@election-platform/contract/survey-rules';
+import { answerSchema } from '@election-platform/contract/survey-rules';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import {
   Button,
-  ChoiceField,
   Done,
   Empty,
   QueryState,
   Screen,
   Text,
-  TextField,
   useConfirmExit,
   Wizard,
 } from '@/components';
@@ -20,25 +18,10 @@ import { useCallForm } from '@/lib/form';
 import { sendOrQueue, useOutbox } from '@/lib/outbox';
 import { useCall } from '@/lib/query';
 import { useUserId } from '@/lib/session';
+import { AnswerField } from './answer-field';
 
 // An API client may choose question ids that a form would read as paths.
 const fieldOf = (index) => `question${index}`;
-
-function AnswerField({ question: { kind, options }, ...field }) {
-  const { t } = useTranslation('surveys');
-  const label = t(`answer.how.${kind}`);
-  if (kind === 'text')
-    return (
-      <TextField {...field} label={label} hint={t('answer.wordsHint')} multiline maxLength={LONGEST_ANSWER} />
-    );
-  const choices =
-    kind === 'scale'
-      ? SCALE.map((value) => ({ value, label: t(`answer.scale.${value}`) }))
-      : options.map((value) => ({ value, label: value }));
-  return (
-    <ChoiceField {...field} label={label} layout="list" multiple={kind === 'multiple'} options={choices} />
-  );
-}
 
 function Questions({ survey: { id: surveyId, title, ownerId, ownerName, questions } }) {
   const { t } = useTranslation('surveys');

@@ -5,10 +5,9 @@ import { View } from 'react-native';
 import { Button, ChoiceField, IconButton, Text, TextField, useConfirm } from '@/components';
 import { BLANK_QUESTION } from './form-values';
 
-function QuestionFields({ control, name }) {
+function QuestionFields({ control, name, kinds, More }) {
   const { t } = useTranslation('surveys');
   const kind = useWatch({ control, name: `${name}.kind` });
-  const kinds = QUESTION_KINDS.map((value) => ({ value, label: t(`kinds.${value}`) }));
   return (
     <>
       <TextField control={control} name={`${name}.text`} label={t('build.question')} maxLength={300} />
@@ -22,14 +21,17 @@ function QuestionFields({ control, name }) {
           multiline
         />
       )}
+      {More && <More control={control} name={name} kind={kind} />}
     </>
   );
 }
 
-export function QuestionEditor({ control, getValues }) {
+/** `addedKinds` are `{ value, label }` beyond a survey's own, and `More` draws further fields of a question. */
+export function QuestionEditor({ control, getValues, addedKinds = [], blank = BLANK_QUESTION, More }) {
   const { t } = useTranslation('surveys');
   const confirm = useConfirm();
   const { fields, append, remove, move } = useFieldArray({ control, name: 'questions', keyName: 'key' });
+  const kinds = [...addedKinds, ...QUESTION_KINDS.map((value) => ({ value, label: t(`kinds.${value}`) }))];
 
   async function askToRemove(index) {
     const { text, options } = getValues(`questions.${index}`);
@@ -63,7 +65,7 @@ export function QuestionEditor({ control, getValues }) {
               onPress={() => askToRemove(index)}
             />
           </View>
-          <QuestionFields control={control} name={`questions.${index}`} />
+          <QuestionFields control={control} name={`questions.${index}`} kinds={kinds} More={More} />
         </View>
       ))}
       <Button
@@ -72,7 +74,7 @@ export function QuestionEditor({ control, getValues }) {
         label={t('build.add')}
         disabled={fields.length >= MOST_QUESTIONS}
         reason={t('build.full', { most: MOST_QUESTIONS })}
-        onPress={() => append(BLANK_QUESTION)}
+        onPress={() => append(blank)}
       />
     </>
   );
