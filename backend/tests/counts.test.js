@@ -13,7 +13,8 @@ after(() => server.close());
 
 const REASON = { reason: 'It matches the photo' };
 const decide = (lead, { id }, action, rest = REASON) => lead.decideCount({ countId: id, action, ...rest });
-const photoBy = async (sender) => (await sender.uploadMedia({ purpose: 'report', file: await samplePhoto() })).url;
+const photoBy = async (sender) =>
+  (await sender.uploadMedia({ purpose: 'report', file: await samplePhoto() })).url;
 
 test('a count sent five times at once is counted once, and a correction is a new version', async () => {
   const { worker, lead, mill, at, count, totals } = await pollingDay(server);
@@ -29,12 +30,19 @@ test('a count sent five times at once is counted once, and a correction is a new
   assert.deepEqual(await totals(), [102, 80]);
   assert.deepEqual(await totals(lead), [102, 80]);
   const { counts } = await lead.getStationWork(at(mill));
-  assert.deepEqual(counts.map(({ version, standing }) => `${version} ${standing}`), ['1 replaced', '2 received']);
+  assert.deepEqual(
+    counts.map(({ version, standing }) => `${version} ${standing}`),
+    ['1 replaced', '2 received'],
+  );
 });
 
 test('a sheet that does not add up is kept, and enters the totals when a lead accepts it', async () => {
   const { worker, lead, mill, count, totals, stateOf } = await pollingDay(server);
-  for (const [figures, rest] of [[[120], {}], [[400, 101], {}], [[120, 80], { spoiltBallots: 3, ballotsCast: 210 }]]) {
+  for (const [figures, rest] of [
+    [[120], {}],
+    [[400, 101], {}],
+    [[120, 80], { spoiltBallots: 3, ballotsCast: 210 }],
+  ]) {
     const sent = await count(worker, mill, figures, rest);
     assert.equal(sent.standing, 'questioned');
     assert.deepEqual([await totals(), await stateOf(mill)], [[0, 0], 'problem']);
@@ -49,7 +57,15 @@ test('a very high turnout or share is flagged and still counted, and several sea
   const { checks } = await count(worker, mill, [490, 2]);
   assert.deepEqual([checks.turnout, checks.landslide, await totals()], ['flagged', 'flagged', [490, 2]]);
   const sum = (votes) => checkSheet({ votes, spoiltBallots: 0, ballotsCast: 100 }, { seats: 2 }).sum;
-  assert.deepEqual([[90, 60, 40], [90, 60, 51], [101, 5, 5], [30, 30, 30]].map(sum), ['passed', 'failed', 'failed', 'failed']);
+  assert.deepEqual(
+    [
+      [90, 60, 40],
+      [90, 60, 51],
+      [101, 5, 5],
+      [30, 30, 30],
+    ].map(sum),
+    ['passed', 'failed', 'failed', 'failed'],
+  );
 });
 
 test('two who agree confirm each other; two who differ wait for someone above both to choose', async () => {
@@ -65,7 +81,8 @@ test('two who agree confirm each other; two who differ wait for someone above bo
   assert.equal((await owner.getCountTotals(race)).stationsDisputed, 1);
   assert.equal((await owner.listNotifications()).items[0].kind, 'posting.attention');
   assert.doesNotMatch(JSON.stringify(await lead.getStationWork(at(mill))), /Other Branch/);
-  for (const action of ['accept', 'setAside']) await refused(decide(lead, first, action), 'not_above_senders');
+  for (const action of ['accept', 'setAside'])
+    await refused(decide(lead, first, action), 'not_above_senders');
   await refused(decide(owner, first, 'accept', {}), 'decision_needs_reason');
   await refused(decide(owner, first, 'accept', { ...REASON, version }), 'stale_form');
   await decide(owner, first, 'accept');
@@ -115,10 +132,17 @@ test('a member sees why their count is questioned, and answers with a new one', 
 });
 
 test("totals keep to a lead's branch and to the team, and add up by party across constituencies", async () => {
-  const { teamId, owner, worker, lead, join, election, mill, ferry, at, race, count, totals } = await pollingDay(server);
+  const { teamId, owner, worker, lead, join, election, mill, ferry, at, race, count, totals } =
+    await pollingDay(server);
   const other = await join();
   await Promise.all([count(worker, mill, [120, 80]), count(other, ferry, [10, 30])]);
-  assert.deepEqual([await totals(), await totals(lead)], [[130, 110], [120, 80]]);
+  assert.deepEqual(
+    [await totals(), await totals(lead)],
+    [
+      [130, 110],
+      [120, 80],
+    ],
+  );
   assert.deepEqual(await totals(owner, { branchOf: other.memberId }), [10, 30]);
   await refused(lead.getStationWork(at(ferry)), 'outside_branch');
   const rival = await emptyTeam(server);
@@ -129,7 +153,10 @@ test("totals keep to a lead's branch and to the team, and add up by party across
   await refused(count(other, chapel, [1, 1]), 'not_on_station_ballot');
   await other.sendCount({ ...at(chapel), votes: { [results[0].id]: 7 } });
   const whole = await owner.getCountTotals({ teamId });
-  assert.deepEqual(whole.results.map(({ name, votes }) => `${name} ${votes}`), ['Joss Party 137', 'Pell Party 110']);
+  assert.deepEqual(
+    whole.results.map(({ name, votes }) => `${name} ${votes}`),
+    ['Joss Party 137', 'Pell Party 110'],
+  );
 });
 
 test('a station that the authority withdraws leaves the totals', async () => {
@@ -141,6 +168,7 @@ test('a station that the authority withdraws leaves the totals', async () => {
 
 test('a count and its photo stay with the branch when the sender deletes their account', async () => {
   const { teamId, owner, worker, lead, join, mill, at, count, totals } = await pollingDay(server);
+  const colleague = await join({ under: lead });
   const url = await photoBy(worker);
   const { id: countId } = await count(worker, mill, [120, 80]);
   for (let tries = 0; tries < 2; tries++) await worker.addCountPhotos({ countId, photoUrls: [url] });
@@ -153,15 +181,21 @@ test('a count and its photo stay with the branch when the sender deletes their a
   const { body, headers } = await lead.attempt('getMedia', photo);
   assert.equal(createHash('sha256').update(body).digest('hex'), photos[0].sha256);
   assert.equal(headers.get('cache-control'), 'no-store');
-  const colleague = await join({ under: lead });
   await colleague.reportArrival(at(mill));
+  await refused(colleague.getStationWork(at(mill)), 'leads_only');
   for (const outsider of [colleague, server.visitor]) await refused(outsider.getMedia(photo), 'not_found');
 
   await owner.deleteTeam({ teamId });
   server.clock.advance(11 * 60_000);
   await server.runJobs();
-  for (const [table, id] of [['counts', countId], ['media', photo.mediaId]])
-    assert.deepEqual(await server.ctx.db.read.selectFrom(table).select('id').where('id', '=', id).execute(), []);
+  for (const [table, id] of [
+    ['counts', countId],
+    ['media', photo.mediaId],
+  ])
+    assert.deepEqual(
+      await server.ctx.db.read.selectFrom(table).select('id').where('id', '=', id).execute(),
+      [],
+    );
 });
 
 test('differences from the official figures come largest first, each with a page of evidence', async () => {
@@ -169,14 +203,27 @@ test('differences from the official figures come largest first, each with a page
   await count(worker, mill, [12, 80]);
   const { photos } = await count(worker, mill, [120, 80], { photoUrls: [await photoBy(worker)] });
   await Promise.all([count(worker, hall, [300, 200]), count(worker, ferry, [10, 30])]);
-  for (const [station, figures] of [[mill, [70, 130]], [hall, [300, 203]], [ferry, [10, 30]]])
+  for (const [station, figures] of [
+    [mill, [70, 130]],
+    [hall, [300, 203]],
+    [ferry, [10, 30]],
+  ])
     await admin.saveStationResults({ stationId: station.id, votes: votesOf(figures), spoiltBallots: 1 });
 
   const { items, races, stationsCompared } = await owner.listCountDifferences(race);
-  assert.deepEqual(items.map(({ stationName, size }) => `${stationName} ${size}`), ['Mill School 100', 'Town Hall 3']);
-  assert.deepEqual([stationsCompared, races[0].size, races[0].winningMargin], [3, 103, 33]);
+  assert.deepEqual(
+    items.map(({ stationName, size }) => `${stationName} ${size}`),
+    ['Mill School 100', 'Town Hall 3'],
+  );
+  assert.deepEqual([stationsCompared, races[0].size, races[0].winningMargin], [3, 103, 17]);
   const page = String(await owner.getCountEvidence(at(mill)));
-  for (const part of ['Version 1 from Wale', 'Version 2 from Wale', '+50', photos[0].sha256, 'data:image/jpeg;base64,/9j/'])
+  for (const part of [
+    'Version 1 from Wale',
+    'Version 2 from Wale',
+    '+50',
+    photos[0].sha256,
+    'data:image/jpeg;base64,/9j/',
+  ])
     assert.ok(page.includes(part), part);
 
   const table = async (name) => String(await owner.exportPolling({ ...race, table: name }));

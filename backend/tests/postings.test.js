@@ -19,7 +19,8 @@ test('an observer body, a survey organisation and a news channel can each own a 
 });
 
 test('empty stations are listed largest first, until somebody is posted to them', async () => {
-  const { teamId, owner, lead, worker, invite, deployment, mill, hall, at, stateOf } = await pollingDay(server);
+  const { teamId, owner, lead, worker, invite, deployment, mill, hall, at, stateOf } =
+    await pollingDay(server);
   const empty = (reader, rest) => reader.getBoard({ teamId, state: 'empty', ...rest });
   assert.deepEqual(namesOf(await empty(lead)), ['Town Hall', 'Ferry Shed']);
   await owner.saveDeployment(deployment);
@@ -42,7 +43,10 @@ test("a member's phone gets the ballot, the forms and the neighbouring stations"
   assert.deepEqual(duty.postedIds, [mill.id]);
   assert.deepEqual(namesOf({ items: duty.stations }), ['Mill School', 'Town Hall', 'Ferry Shed']);
   assert.deepEqual(namesOf({ items: duty.ballots[0].candidates }), ['Amara Joss', 'Zofia Pell']);
-  assert.deepEqual(duty.checklists.map(({ stage }) => stage), ['opening', 'voting', 'closing']);
+  assert.deepEqual(
+    duty.checklists.map(({ stage }) => stage),
+    ['opening', 'voting', 'closing'],
+  );
   await server.runJobs();
   assert.equal((await worker.listNotifications()).items[0].kind, 'posting.updated');
 });
@@ -58,13 +62,26 @@ test('an arrival keeps both times and a distance, and the board shows who ended 
   assert.ok(arrivalReceivedAt > writtenAt);
   assert.deepEqual([posted.state, posted.people[0].elsewhereName], ['awaited', 'Town Hall']);
 
-  for (const [by, name] of [['constituency', 'Westfield'], ['area', 'North ward'], ['branch', 'Lena Lead']]) {
+  for (const [by, name] of [
+    ['constituency', 'Westfield'],
+    ['area', 'North ward'],
+    ['branch', 'Lena Lead'],
+  ]) {
     const [group] = (await owner.listBoardGroups({ teamId, by })).items;
     assert.deepEqual([group.name, group.tally.arrived, group.tally.awaited], [name, 1, 1]);
   }
-  assert.deepEqual((await owner.getBoardPins({ teamId })).pins.map(({ state }) => state), ['arrived', 'awaited', 'empty']);
-  assert.match(String(await lead.exportPolling({ teamId, table: 'people' })), /Town Hall,Wale Worker,.*,111,/);
-  assert.match(String(await owner.exportPolling({ teamId, table: 'stations' })), /Ferry Shed,.*,Nobody posted/);
+  assert.deepEqual(
+    (await owner.getBoardPins({ teamId })).pins.map(({ state }) => state),
+    ['arrived', 'awaited', 'empty'],
+  );
+  assert.match(
+    String(await lead.exportPolling({ teamId, table: 'people' })),
+    /Town Hall,Wale Worker,.*,111,/,
+  );
+  assert.match(
+    String(await owner.exportPolling({ teamId, table: 'stations' })),
+    /Ferry Shed,.*,Nobody posted/,
+  );
 });
 
 test('a reminder reaches the people at a station once in ten minutes', async () => {
@@ -105,36 +122,63 @@ test('a problem in a checklist reaches the lead, even from an edition that has s
   const { replyCount, questions } = await lead.getChecklistFigures({ teamId, checklistId });
   assert.equal(replyCount, 1);
   assert.deepEqual(questions[0].counts, [{ option: '07:30–07:34', count: 1 }]);
-  assert.deepEqual(questions[1].counts.map(({ count }) => count), [1, 0]);
+  assert.deepEqual(
+    questions[1].counts.map(({ count }) => count),
+    [1, 0],
+  );
   assert.match(String(await lead.exportPolling({ teamId, table: 'answers' })), /then sealed\?",no,yes/);
 });
 
 test("a morning's turnout that arrives late does not replace the afternoon's", async () => {
   const { teamId, owner, lead, worker, mill, at } = await pollingDay(server);
   await lead.reportTurnout({ ...at(mill), voters: 250 });
-  await worker.reportTurnout({ ...at(mill), voters: 40, writtenAt: new Date(Date.now() - 3_600_000).toISOString() });
-  assert.deepEqual((await owner.getChecklistFigures({ teamId })).turnout, { stations: 1, voters: 250, share: 0.5 });
+  await worker.reportTurnout({
+    ...at(mill),
+    voters: 40,
+    writtenAt: new Date(Date.now() - 3_600_000).toISOString(),
+  });
+  assert.deepEqual((await owner.getChecklistFigures({ teamId })).turnout, {
+    stations: 1,
+    voters: 250,
+    share: 0.5,
+  });
   assert.match(String(await owner.exportPolling({ teamId, table: 'turnout' })), /,250,500[^]*,40,500/);
 });
 
 test('a rehearsal shows who completed it, never touches the real day, and clears with one action', async () => {
-  const { owner, lead, worker, deployment, mill, hall, at, count, totals, stateOf } = await pollingDay(server);
+  const { owner, lead, worker, deployment, mill, hall, at, count, totals, stateOf } =
+    await pollingDay(server);
   await owner.postMember({ ...at(hall), memberId: lead.memberId });
   const { rehearsalId } = await owner.startRehearsal(deployment);
   await lead.reportArrival({ ...at(hall), rehearsalId });
   const { id } = await count(worker, mill, [5, 6], { rehearsalId });
   await count(lead, hall, [300, 200]);
-  assert.deepEqual([await totals(owner, { rehearsal: true }), await totals(), await stateOf(mill)], [[5, 6], [300, 200], 'awaited']);
+  assert.deepEqual(
+    [await totals(owner, { rehearsal: true }), await totals(), await stateOf(mill)],
+    [[5, 6], [300, 200], 'awaited'],
+  );
   const { items, completedCount, postedCount } = await owner.listRehearsers(deployment);
-  assert.deepEqual([items.map(({ stage }) => stage), completedCount, postedCount], [['started', 'completed'], 1, 2]);
+  assert.deepEqual(
+    [items.map(({ stage }) => stage), completedCount, postedCount],
+    [['started', 'completed'], 1, 2],
+  );
   assert.deepEqual(namesOf(await owner.listRehearsers({ ...deployment, completed: false })), ['Lena Lead']);
 
   await owner.clearRehearsal(deployment);
   await server.runJobs();
-  assert.deepEqual(await server.ctx.db.read.selectFrom('counts').select('id').where('id', '=', id).execute(), []);
+  assert.deepEqual(
+    await server.ctx.db.read.selectFrom('counts').select('id').where('id', '=', id).execute(),
+    [],
+  );
   await owner.startRehearsal(deployment);
   await refused(count(worker, mill, [7, 8], { rehearsalId }), 'rehearsal_over');
-  assert.deepEqual([await totals(owner, { rehearsal: true }), await totals()], [[0, 0], [300, 200]]);
+  assert.deepEqual(
+    [await totals(owner, { rehearsal: true }), await totals()],
+    [
+      [0, 0],
+      [300, 200],
+    ],
+  );
 });
 
 test('a sample can be drawn again from its seed, and cannot be replaced once counts arrive', async () => {
@@ -147,7 +191,13 @@ test('a sample can be drawn again from its seed, and cannot be replaced once cou
 
   await count(worker, items[0], [30, 70]);
   const { sample, results } = await owner.getCountTotals(race);
-  assert.deepEqual([sample, results[0].estimate], [{ size: 2, counted: 1 }, { share: 0.7, margin: null }]);
+  assert.deepEqual(
+    [sample, results[0].estimate],
+    [
+      { size: 2, counted: 1 },
+      { share: 0.7, margin: null },
+    ],
+  );
   await refused(owner.drawSample({ ...deployment, size: 2 }), 'sample_in_use');
   await refused(owner.deleteDeployment(deployment), 'deployment_in_use');
 });

@@ -12,7 +12,12 @@ export const YES_NO = ['yes', 'no'];
 /** A number pad has no colon, so 730, 7.30 and 07:30 are all half past seven. */
 const clockTime = z
   .string()
-  .transform((typed) => latinDigits(typed).trim().replace(/^(\d?\d)\D?(\d\d)$/, '$1:$2').padStart(5, '0'))
+  .transform((typed) =>
+    latinDigits(typed)
+      .trim()
+      .replace(/^(\d?\d)\D?(\d\d)$/, '$1:$2')
+      .padStart(5, '0'),
+  )
   .pipe(z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'bad_answer_time'));
 
 const ADDED_KINDS = { yesNo: z.enum(YES_NO), number: ballotFigure, time: clockTime };

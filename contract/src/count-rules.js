@@ -61,6 +61,7 @@ export function estimateShare(stations, allStations) {
   const share = sumOf(stations.map(([own]) => own)) / valid;
   if (counted < SMALLEST_SAMPLE) return { share, margin: null };
   const spread = sumOf(stations.map(([own, all]) => (own - share * all) ** 2));
-  const variance = ((1 - counted / allStations) * spread) / (counted * (counted - 1) * (valid / counted) ** 2);
+  const variance =
+    ((1 - counted / allStations) * spread) / (counted * (counted - 1) * (valid / counted) ** 2);
   return { share, margin: 1.96 * Math.sqrt(variance) };
 }

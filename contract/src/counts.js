@@ -1,5 +1,16 @@
 import * as z from 'zod';
-import { done, formVersion, id, integer, optional, pageInput, pageOf, photoUrls, replayId, text } from './fields.js';
+import {
+  done,
+  formVersion,
+  id,
+  integer,
+  optional,
+  pageInput,
+  pageOf,
+  photoUrls,
+  replayId,
+  text,
+} from './fields.js';
 import { ballotFigure, Count, figure, scopeInput, stationInput, words } from './polling-records.js';
 
 const gives = (votes) => Object.values(votes).some((value) => value != null);
@@ -79,7 +90,9 @@ export const calls = {
         constituencyId: id,
         constituencyName: z.string(),
         size: z.int().describe("The candidates' differences added up, whatever their sign"),
-        lines: z.array(z.object({ name: words.describe('Null for spoilt ballots'), team: z.int(), official: z.int() })),
+        lines: z.array(
+          z.object({ name: words.describe('Null for spoilt ballots'), team: z.int(), official: z.int() }),
+        ),
       }),
       {
         stationsCompared: z.int(),
@@ -107,5 +120,8 @@ export const errors = {
 };
 
 export const noticeKinds = {
-  'posting.questioned': { topic: 'team', path: '/polling/:id/duty?stationId=:stationId&rehearsal=:rehearsal' },
+  'posting.questioned': {
+    topic: 'team',
+    path: '/polling/:id/duty?stationId=:stationId&rehearsal=:rehearsal',
+  },
 };

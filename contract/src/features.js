@@ -2,8 +2,10 @@ import * as accounts from './accounts.js';
 import * as admin from './admin.js';
 import * as alerts from './alerts.js';
 import * as areas from './areas.js';
+import * as checklists from './checklists.js';
 import * as complaints from './complaints.js';
 import * as confirmations from './confirmations.js';
+import * as counts from './counts.js';
 import * as elections from './elections.js';
 import * as general from './general.js';
 import * as gigs from './gigs.js';
@@ -17,6 +19,7 @@ import * as moderation from './moderation.js';
 import * as news from './news.js';
 import * as notifications from './notifications.js';
 import * as officialData from './official-data.js';
+import * as polling from './polling.js';
 import * as profiles from './profiles.js';
 import * as publicRecords from './public-records.js';
 import * as reports from './reports.js';
@@ -37,8 +40,10 @@ export const features = {
   admin,
   alerts,
   areas,
+  checklists,
   complaints,
   confirmations,
+  counts,
   elections,
   general,
   gigs,
@@ -52,6 +57,7 @@ export const features = {
   news,
   notifications,
   officialData,
+  polling,
   profiles,
   publicRecords,
   reports,

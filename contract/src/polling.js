@@ -1,7 +1,37 @@
 import * as z from 'zod';
 import { Checklist } from './checklists.js';
-import { day, done, flag, formVersion, id, integer, latitude, longitude, optional, pageInput, pageOf, position, replayId, searchText, time, wholePosition } from './fields.js';
-import { Ballot, ballotFigure, ChecklistReply, Count, figure, scopeInput, Sheet, STATION_STATES, stationInput, TurnoutReading, words, WorkStation } from './polling-records.js';
+import {
+  day,
+  done,
+  flag,
+  formVersion,
+  id,
+  integer,
+  latitude,
+  longitude,
+  optional,
+  pageInput,
+  pageOf,
+  position,
+  replayId,
+  searchText,
+  time,
+  wholePosition,
+} from './fields.js';
+import {
+  Ballot,
+  ballotFigure,
+  ChecklistReply,
+  Count,
+  figure,
+  scopeInput,
+  Sheet,
+  STATION_STATES,
+  stationInput,
+  TurnoutReading,
+  words,
+  WorkStation,
+} from './polling-records.js';
 
 export const LARGEST_SAMPLE = 5000;
 export const BOARD_GROUPS = ['constituency', 'area', 'branch'];
@@ -199,7 +229,9 @@ export const calls = {
     output: z.object({
       merged: z.boolean(),
       constituencyId: id.nullable().describe('Set when all the stations serve one constituency'),
-      pins: z.array(z.object({ id, name: z.string(), lat: z.number(), lng: z.number(), state, count: z.int() })),
+      pins: z.array(
+        z.object({ id, name: z.string(), lat: z.number(), lng: z.number(), state, count: z.int() }),
+      ),
     }),
   },
   getStationWork: {

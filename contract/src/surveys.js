@@ -8,21 +8,31 @@ export const SURVEY_ROLES = ['candidate', 'organisation', 'observer', 'news'];
 const allDistinct = (values) => new Set(values).size === values.length;
 const rule = (holds, field, error) => z.refine(holds, { path: [field], error });
 
-const questionOf = (kinds, more) => z
-  .object({
-    id: optional(z.string().regex(/^[a-z0-9][\w-]{0,63}$/i)),
-    kind: z.enum(kinds),
-    text: text(1, 300),
-    options: z.array(text(1, 120)).max(20).default([]),
-...more,
-  })
-  .check(
-    rule((question) => !hasOptions(question) || question.options.length > 1, 'options', 'two_options_needed'),
-    rule((question) => allDistinct(question.options), 'options', 'option_repeated'),
-  );
+const questionOf = (kinds, more) =>
+  z
+    .object({
+      id: optional(z.string().regex(/^[a-z0-9][\w-]{0,63}$/i)),
+      kind: z.enum(kinds),
+      text: text(1, 300),
+      options: z.array(text(1, 120)).max(20).default([]),
+      ...more,
+    })
+    .check(
+      rule(
+        (question) => !hasOptions(question) || question.options.length > 1,
+        'options',
+        'two_options_needed',
+      ),
+      rule((question) => allDistinct(question.options), 'options', 'option_repeated'),
+    );
 
 /** A list of questions of these kinds, each with any `more` fields. */
-export const questionsOf = (kinds, more) => z.array(questionOf(kinds, more)).min(1).max(MOST_QUESTIONS).refine((questions) => allDistinct(questions.flatMap((each) => each.id ?? [])), 'question_id_repeated');
+export const questionsOf = (kinds, more) =>
+  z
+    .array(questionOf(kinds, more))
+    .min(1)
+    .max(MOST_QUESTIONS)
+    .refine((questions) => allDistinct(questions.flatMap((each) => each.id ?? [])), 'question_id_repeated');
 
 const TargetInput = z
   .object({

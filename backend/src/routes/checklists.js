@@ -1,3 +1,9 @@
-export { addStarterChecklists, createChecklist, deleteChecklist, listChecklists, updateChecklist } from '../services/checklists/editing.js';
+export {
+  addStarterChecklists,
+  createChecklist,
+  deleteChecklist,
+  listChecklists,
+  updateChecklist,
+} from '../services/checklists/editing.js';
 export { getChecklistFigures } from '../services/checklists/figures.js';
 export { answerChecklist } from '../services/checklists/replies.js';

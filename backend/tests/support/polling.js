@@ -28,18 +28,21 @@ export async function pollingDay(server, { names = ['Amara Joss', 'Zofia Pell'] 
   const at = (station) => ({ teamId, stationId: station.id });
   await owner.postMember({ ...at(mill), memberId: worker.memberId });
 
-  const votesOf = (figures) => Object.fromEntries(figures.map((figure, index) => [results[index].id, figure]));
+  const votesOf = (figures) =>
+    Object.fromEntries(figures.map((figure, index) => [results[index].id, figure]));
   const race = { teamId, constituencyId: constituency.id };
   return {
     ...team,
     ...{ admin, election, ferry, mill, hall, at, race, votesOf },
     deployment: { teamId, electionId: election.id },
-    count: (sender, station, figures, rest) => sender.sendCount({ ...at(station), votes: votesOf(figures), ...rest }),
+    count: (sender, station, figures, rest) =>
+      sender.sendCount({ ...at(station), votes: votesOf(figures), ...rest }),
     /** Each candidate's total, in the order of the ballot. */
     async totals(reader = owner, rest) {
       const totals = await reader.getCountTotals({ ...race, ...rest });
       return results.map(({ id }) => totals.results.find((line) => line.id === id).votes);
     },
-    stateOf: async (station) => (await owner.getBoard({ teamId })).items.find(({ id }) => id === station.id).state,
+    stateOf: async (station) =>
+      (await owner.getBoard({ teamId })).items.find(({ id }) => id === station.id).state,
   };
 }

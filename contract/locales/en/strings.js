@@ -2,9 +2,11 @@ import accounts from './accounts.json' with { type: 'json' };
 import admin from './admin.json' with { type: 'json' };
 import alerts from './alerts.json' with { type: 'json' };
 import areas from './areas.json' with { type: 'json' };
+import checklists from './checklists.json' with { type: 'json' };
 import common from './common.json' with { type: 'json' };
 import complaints from './complaints.json' with { type: 'json' };
 import confirmations from './confirmations.json' with { type: 'json' };
+import counts from './counts.json' with { type: 'json' };
 import elections from './elections.json' with { type: 'json' };
 import general from './general.json' with { type: 'json' };
 import gigs from './gigs.json' with { type: 'json' };
@@ -20,6 +22,7 @@ import news from './news.json' with { type: 'json' };
 import notifications from './notifications.json' with { type: 'json' };
 import officialData from './official-data.json' with { type: 'json' };
 import outbox from './outbox.json' with { type: 'json' };
+import polling from './polling.json' with { type: 'json' };
 import profiles from './profiles.json' with { type: 'json' };
 import publicRecords from './public-records.json' with { type: 'json' };
 import reports from './reports.json' with { type: 'json' };
@@ -39,9 +42,11 @@ export const strings = {
   admin,
   alerts,
   areas,
+  checklists,
   common,
   complaints,
   confirmations,
+  counts,
   elections,
   general,
   gigs,
@@ -57,6 +62,7 @@ export const strings = {
   notifications,
   officialData,
   outbox,
+  polling,
   profiles,
   publicRecords,
   reports,

@@ -7,7 +7,14 @@ async function addPreparation({ table }) {
   // A team at one election. `sample` is JSON: its seed, size and time, and the stations that each constituency then had.
   await table(
     'deployments',
-    { id: key, teamId: partOf('teams'), electionId: partOf('elections'), coversAll: flag, sample: nullable(text), createdAt: time },
+    {
+      id: key,
+      teamId: partOf('teams'),
+      electionId: partOf('elections'),
+      coversAll: flag,
+      sample: nullable(text),
+      createdAt: time,
+    },
     { unique: [['teamId', 'electionId']], indexes: [['electionId']] },
   );
   const deploymentId = partOf('deployments');
@@ -16,7 +23,11 @@ async function addPreparation({ table }) {
     { deploymentId, constituencyId: partOf('constituencies') },
     { primaryKey: ['deploymentId', 'constituencyId'], indexes: [['constituencyId']] },
   );
-  await table('sampledStations', { deploymentId, stationId: text }, { primaryKey: ['deploymentId', 'stationId'] });
+  await table(
+    'sampledStations',
+    { deploymentId, stationId: text },
+    { primaryKey: ['deploymentId', 'stationId'] },
+  );
   await table(
     'postings',
     { deploymentId, stationId: text, memberId: partOf('teamMembers'), remindedAt: counter, createdAt: time },
@@ -108,15 +119,32 @@ async function addCounts({ table }) {
   );
   await table(
     'countDecisions',
-    { id: key, countId: partOf('counts'), actorId: looseReference('users'), action: text, reason: nullable(text), createdAt: time },
+    {
+      id: key,
+      countId: partOf('counts'),
+      actorId: looseReference('users'),
+      action: text,
+      reason: nullable(text),
+      createdAt: time,
+    },
     { indexes: [['countId'], ['actorId']] },
   );
   // What a station's counts of one race come to, and the running sum of those by result's id.
   await table(
     'stationTallies',
-    { workId: partOf('stationWork'), constituencyId: text, roundId: text, stationId: text, outcome: text, figures: nullable(text) },
     {
-      unique: [['workId', 'constituencyId'], ['roundId', 'stationId', 'constituencyId']],
+      workId: partOf('stationWork'),
+      constituencyId: text,
+      roundId: text,
+      stationId: text,
+      outcome: text,
+      figures: nullable(text),
+    },
+    {
+      unique: [
+        ['workId', 'constituencyId'],
+        ['roundId', 'stationId', 'constituencyId'],
+      ],
       indexes: [['roundId', 'constituencyId', 'outcome', 'stationId']],
     },
   );

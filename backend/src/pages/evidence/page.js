@@ -2,23 +2,51 @@ import { translator } from '../../platform/words.js';
 import { html, page } from '../html.js';
 
 const PRINT_STYLE = html`<style>
-  figure { margin: 12px 0; }
-  code { font-size: 12px; }
+  figure {
+    margin: 12px 0;
+  }
+  code {
+    font-size: 12px;
+  }
   @media print {
-    body { --page: #fff; --card: #fff; --ink: #000; --soft: #333; --line: #999; font-size: 11pt; }
-    section { padding: 0; }
-    figure, table { break-inside: avoid; }
-    h2, h3 { break-after: avoid; }
-    img { max-height: 20cm; border-radius: 0; }
+    body {
+      --page: #fff;
+      --card: #fff;
+      --ink: #000;
+      --soft: #333;
+      --line: #999;
+      font-size: 11pt;
+    }
+    section {
+      padding: 0;
+    }
+    figure,
+    table {
+      break-inside: avoid;
+    }
+    h2,
+    h3 {
+      break-after: avoid;
+    }
+    img {
+      max-height: 20cm;
+      border-radius: 0;
+    }
   }
 </style>`;
 
 /** A row for each candidate and for spoilt ballots, and a column for each `[title, sheet]`. */
 function figuresTable({ t }, { candidates }, columns) {
   const row = (name, figureOf) =>
-    html`<tr><th scope="row" dir="auto">${name}</th>${columns.map(([, sheet]) => html`<td>${(sheet && figureOf(sheet)) ?? '–'}</td>`)}</tr>`;
+    html`<tr>
+      <th scope="row" dir="auto">${name}</th>
+      ${columns.map(([, sheet]) => html`<td>${(sheet && figureOf(sheet)) ?? '–'}</td>`)}
+    </tr>`;
   return html`<table>
-    <tr><td></td>${columns.map(([title]) => html`<th scope="col">${title}</th>`)}</tr>
+    <tr>
+      <td></td>
+      ${columns.map(([title]) => html`<th scope="col">${title}</th>`)}
+    </tr>
     ${candidates.map(({ id, name }) => row(name, (sheet) => sheet.votes[id]))}
     ${row(t('counts:spoiltBallots'), (sheet) => sheet.spoiltBallots)}
     ${row(t('counts:ballotsCast'), (sheet) => sheet.ballotsCast)}
@@ -27,7 +55,8 @@ function figuresTable({ t }, { candidates }, columns) {
 
 function differenceOf({ candidates, figures, official }) {
   if (!figures || !official) return null;
-  const gap = (ours, theirs) => (ours == null || theirs == null ? null : `${theirs > ours ? '+' : ''}${theirs - ours}`);
+  const gap = (ours, theirs) =>
+    ours == null || theirs == null ? null : `${theirs > ours ? '+' : ''}${theirs - ours}`;
   return {
     votes: Object.fromEntries(candidates.map(({ id }) => [id, gap(figures.votes[id], official.votes[id])])),
     spoiltBallots: gap(figures.spoiltBallots, official.spoiltBallots),
@@ -38,7 +67,9 @@ function photoOf({ t, when, pictures }, { url, sha256, createdAt }) {
   const bytes = pictures.get(url);
   return html`<figure>
     ${bytes && html`<img alt="${t('counts:photo')}" src="data:image/jpeg;base64,${bytes.toString('base64')}" />`}
-    <figcaption><small>${t('counts:evidence.photo', { time: when(createdAt) })}</small> <code>${sha256}</code></figcaption>
+    <figcaption>
+      <small>${t('counts:evidence.photo', { time: when(createdAt) })}</small> <code>${sha256}</code>
+    </figcaption>
   </figure>`;
 }
 
@@ -54,12 +85,15 @@ function versionOf(words, race, count) {
     ...faults.map(([check, result]) => t(`counts:checks.${check}.${result}`)),
     ...count.decisions.map(
       ({ action, actorName, reason, createdAt }) =>
-        html`${t(`counts:decided.${action}`, { name: nameOr(actorName), time: when(createdAt) })} ${reason && html`<q dir="auto">${reason}</q>`}`,
+        html`${t(`counts:decided.${action}`, { name: nameOr(actorName), time: when(createdAt) })}
+        ${reason && html`<q dir="auto">${reason}</q>`}`,
     ),
   ];
   return html`<section>
     <h3>${t('counts:versionBy', { number: count.version, name: nameOr(count.senderName) })}</h3>
-    <ul>${facts.filter(Boolean).map((fact) => html`<li>${fact}</li>`)}</ul>
+    <ul>
+      ${facts.filter(Boolean).map((fact) => html`<li>${fact}</li>`)}
+    </ul>
     ${figuresTable(words, race, [[t('counts:votes'), count]])}
     ${count.photos.map((photo) => photoOf(words, photo))}
   </section>`;
@@ -83,7 +117,11 @@ function raceOf(words, race, counts) {
 /** One file that holds everything, photos included, to print or to hand to a court. */
 export function evidencePage({ station, team, election, pictures, madeAt }, language) {
   const t = translator(language);
-  const clock = new Intl.DateTimeFormat(language, { dateStyle: 'medium', timeStyle: 'long', timeZone: election.timeZone });
+  const clock = new Intl.DateTimeFormat(language, {
+    dateStyle: 'medium',
+    timeStyle: 'long',
+    timeZone: election.timeZone,
+  });
   const words = { t, pictures, when: (time) => clock.format(new Date(time)) };
   const title = t('counts:evidence.title', { name: station.name });
   const place = [election.title, station.constituencyName, station.code, station.address].filter(Boolean);

@@ -6,8 +6,16 @@ import { peopleAt } from './people.js';
 import { boardOf, narrowBoard, tallyOf } from './states.js';
 
 export async function boardRows(q, scope, { stateOf, sample }, stations) {
-  const peopleOf = await peopleAt(q, scope, stations.map(({ id }) => id));
-  const nameOf = await namesIn(q, 'constituencies', stations.map(({ constituencyId }) => constituencyId));
+  const peopleOf = await peopleAt(
+    q,
+    scope,
+    stations.map(({ id }) => id),
+  );
+  const nameOf = await namesIn(
+    q,
+    'constituencies',
+    stations.map(({ constituencyId }) => constituencyId),
+  );
   return stations.map((station) => ({
     ...viewOfWorkStation(station),
     constituencyName: nameOf(station.constituencyId),

@@ -16,7 +16,8 @@ const DAYS_KEPT = 14;
 function neighboursOf(station, directory) {
   const nearest = [];
   for (const other of directory.byPlace.get(station.constituencyId)) {
-    const metres = station.lat === null || other.lat === null ? Number.MAX_VALUE : metresBetween(station, other);
+    const metres =
+      station.lat === null || other.lat === null ? Number.MAX_VALUE : metresBetween(station, other);
     if (nearest.length > NEIGHBOURS && metres >= nearest.at(-1).metres) continue;
     nearest.push({ other, metres });
     nearest.sort((a, b) => a.metres - b.metres).splice(NEIGHBOURS + 1);
@@ -32,7 +33,9 @@ async function progressOf(q, deployment, memberId) {
     .where('memberId', '=', memberId)
     .orderBy('visits.id')
     .execute();
-  const visits = everyVisit.filter(({ roundId }) => [deployment.id, deployment.rehearsalId].includes(roundId));
+  const visits = everyVisit.filter(({ roundId }) =>
+    [deployment.id, deployment.rehearsalId].includes(roundId),
+  );
   if (!visits.length) return [];
   const workIds = visits.map(({ workId }) => workId);
   const counts = (await countsAt(q, workIds)).filter(({ standing }) => standing !== 'replaced');
@@ -54,7 +57,12 @@ async function progressOf(q, deployment, memberId) {
 async function dutyOf(ctx, deployment, memberId, extraStationId) {
   const q = ctx.db.read;
   const directory = await directoryOf(ctx, deployment.electionId);
-  const postings = await q.selectFrom('postings').select('stationId').where((eb) => eb.and({ memberId, deploymentId: deployment.id })).orderBy('createdAt').execute();
+  const postings = await q
+    .selectFrom('postings')
+    .select('stationId')
+    .where((eb) => eb.and({ memberId, deploymentId: deployment.id }))
+    .orderBy('createdAt')
+    .execute();
   const progress = await progressOf(q, deployment, memberId);
   const stationsOf = (rows) => rows.flatMap(({ stationId }) => directory.byId.get(stationId) ?? []);
   const own = stationsOf([...postings, ...progress, { stationId: extraStationId }]);
@@ -64,7 +72,9 @@ async function dutyOf(ctx, deployment, memberId, extraStationId) {
     election: electionOf(deployment),
     rehearsalId: deployment.rehearsalId,
     postedIds: stationsOf(postings).map(({ id }) => id),
-    stations: [...new Set([...own, ...(own.length ? neighboursOf(own[0], directory) : [])])].map(viewOfWorkStation),
+    stations: [...new Set([...own, ...(own.length ? neighboursOf(own[0], directory) : [])])].map(
+      viewOfWorkStation,
+    ),
     ballots: (await Promise.all(placeIds.map((placeId) => ballotsAt(ctx, placeId)))).flat(),
     checklists: await checklistsOf(q, deployment.teamId),
     progress,
@@ -75,9 +85,14 @@ export async function listDuties(ctx, user, { stationId }) {
   const q = ctx.db.read;
   const now = ctx.clock.now();
   const items = [];
-  for (const seat of await q.selectFrom('teamMembers').select(['id', 'teamId']).where('userId', '=', user.id).execute()) {
+  for (const seat of await q
+    .selectFrom('teamMembers')
+    .select(['id', 'teamId'])
+    .where('userId', '=', user.id)
+    .execute()) {
     for (const deployment of await deploymentsOf(q, seat.teamId, now))
-      if (daysUntil(deployment, now) >= -DAYS_KEPT) items.push(await dutyOf(ctx, deployment, seat.id, stationId));
+      if (daysUntil(deployment, now) >= -DAYS_KEPT)
+        items.push(await dutyOf(ctx, deployment, seat.id, stationId));
   }
   return { items, nextCursor: null };
 }

@@ -26,7 +26,12 @@ async function* recordsOf(source, read) {
   const { ctx, scope } = source;
   for await (const stations of stationsOf(source)) {
     const byId = groupBy(stations, 'id');
-    const work = await ctx.db.read.selectFrom('stationWork').select(['id', 'stationId']).where('roundId', '=', scope.roundId).where('stationId', 'in', [...byId.keys()]).execute();
+    const work = await ctx.db.read
+      .selectFrom('stationWork')
+      .select(['id', 'stationId'])
+      .where('roundId', '=', scope.roundId)
+      .where('stationId', 'in', [...byId.keys()])
+      .execute();
     const stationOf = new Map(work.map(({ id, stationId }) => [id, byId.get(stationId)[0]]));
     for (const { workId, view } of await read(ctx.db.read, scope.membership, [...stationOf.keys()]))
       yield { ...stationOf.get(workId), ...view };
@@ -42,14 +47,35 @@ const TABLES = {
     },
   },
   people: {
-    columns: [...STATION, 'name', 'phone', 'isPosted', 'arrivedAt', 'arrivalReceivedAt', 'metres', 'elsewhereName'],
+    columns: [
+      ...STATION,
+      'name',
+      'phone',
+      'isPosted',
+      'arrivedAt',
+      'arrivalReceivedAt',
+      'metres',
+      'elsewhereName',
+    ],
     async *rows(source) {
       for await (const stations of stationsOf(source))
         yield* stations.flatMap((row) => row.people.map((person) => ({ ...row, ...person })));
     },
   },
   counts: {
-    columns: [...SENT, 'enteredByName', 'booth', 'version', 'state', 'note', 'name', 'votes', 'spoiltBallots', 'ballotsCast', 'hashes'],
+    columns: [
+      ...SENT,
+      'enteredByName',
+      'booth',
+      'version',
+      'state',
+      'note',
+      'name',
+      'votes',
+      'spoiltBallots',
+      'ballotsCast',
+      'hashes',
+    ],
     async *rows(source, t) {
       const candidates = await resultsOf(source.ctx.db.aside, source.scope.deployment.electionId)
         .select(['results.id', 'results.name', 'constituencies.name as constituencyName'])
@@ -58,16 +84,39 @@ const TABLES = {
       for await (const count of recordsOf(source, countsFor)) {
         const state = t(`counts:standings.${count.isDisputed ? 'disputed' : count.standing}`);
         const hashes = count.photos.map(({ sha256 }) => sha256).join(' ');
-        yield* Object.entries(count.votes).map(([id, votes]) => ({ ...count, ...byId.get(id)?.[0], state, hashes, votes }));
+        yield* Object.entries(count.votes).map(([id, votes]) => ({
+          ...count,
+          ...byId.get(id)?.[0],
+          state,
+          hashes,
+          votes,
+        }));
       }
     },
   },
   totals: {
-    columns: ['name', 'party', 'unofficialVotes', 'share', 'stationsCounted', 'stationCount', 'sampleShare', 'margin', 'sampleCounted', 'sampleSize'],
+    columns: [
+      'name',
+      'party',
+      'unofficialVotes',
+      'share',
+      'stationsCounted',
+      'stationCount',
+      'sampleShare',
+      'margin',
+      'sampleCounted',
+      'sampleSize',
+    ],
     async *rows({ ctx, user, input }) {
       const { results, sample, ...totals } = await getCountTotals(ctx, user, input);
       const shared = { ...totals, sampleCounted: sample?.counted, sampleSize: sample?.size };
-      yield* results.map(({ votes, estimate, ...line }) => ({ ...shared, ...line, unofficialVotes: votes, sampleShare: estimate?.share, margin: estimate?.margin }));
+      yield* results.map(({ votes, estimate, ...line }) => ({
+        ...shared,
+        ...line,
+        unofficialVotes: votes,
+        sampleShare: estimate?.share,
+        margin: estimate?.margin,
+      }));
     },
   },
   differences: {
@@ -75,19 +124,35 @@ const TABLES = {
     async *rows({ ctx, user, input }, t) {
       const { items } = await listCountDifferences(ctx, user, { ...input, limit: Infinity });
       for (const { lines, ...station } of items)
-        yield* lines.map((line) => ({ ...station, ...line, name: line.name ?? t('counts:spoiltBallots'), difference: line.official - line.team }));
+        yield* lines.map((line) => ({
+          ...station,
+          ...line,
+          name: line.name ?? t('counts:spoiltBallots'),
+          difference: line.official - line.team,
+        }));
     },
   },
   answers: {
     columns: [...SENT, 'isLatest', 'title', 'question', 'answer', 'isProblem'],
     async *rows(source) {
       for await (const { checklist, answers, problems, ...reply } of recordsOf(source, repliesFor)) {
-        for (const { id, text } of checklist.questions.filter((question) => Object.hasOwn(answers, question.id)))
-          yield { ...reply, title: checklist.title, question: text, answer: [answers[id]].flat().join('; '), isProblem: problems.includes(id) };
+        for (const { id, text } of checklist.questions.filter((question) =>
+          Object.hasOwn(answers, question.id),
+        ))
+          yield {
+            ...reply,
+            title: checklist.title,
+            question: text,
+            answer: [answers[id]].flat().join('; '),
+            isProblem: problems.includes(id),
+          };
       }
     },
   },
-  turnout: { columns: [...SENT, 'voters', 'registeredVoters'], rows: (source) => recordsOf(source, turnoutFor) },
+  turnout: {
+    columns: [...SENT, 'voters', 'registeredVoters'],
+    rows: (source) => recordsOf(source, turnoutFor),
+  },
 };
 
 export async function exportPolling(ctx, user, { table, ...input }, req) {
@@ -95,5 +160,9 @@ export async function exportPolling(ctx, user, { table, ...input }, req) {
   const t = translator(languageOf(req));
   const { columns, rows } = TABLES[table];
   const headers = Object.fromEntries(columns.map((column) => [column, t(`polling:columns.${column}`)]));
-  return csvFile(`${input.rehearsal ? 'rehearsal-' : ''}${table}.csv`, headers, rows({ ctx, user, scope, input }, t));
+  return csvFile(
+    `${input.rehearsal ? 'rehearsal-' : ''}${table}.csv`,
+    headers,
+    rows({ ctx, user, scope, input }, t),
+  );
 }

@@ -9,9 +9,22 @@ import { boardOf, tallyOf } from './states.js';
 async function byConstituency(ctx, _user, scope, input) {
   const board = await boardOf(ctx, scope, input);
   const byPlace = groupBy(board.stations, 'constituencyId');
-  const places = await constituenciesOf(ctx.db.read, scope.deployment.electionId).select(['id', 'name']).orderBy('sortName').orderBy('id').execute();
-  const page = pageOfList(places.filter(({ id }) => byPlace.has(id)), input);
-  return { ...page, items: page.items.map((place) => ({ ...place, tally: tallyOf({ ...board, stations: byPlace.get(place.id) }) })) };
+  const places = await constituenciesOf(ctx.db.read, scope.deployment.electionId)
+    .select(['id', 'name'])
+    .orderBy('sortName')
+    .orderBy('id')
+    .execute();
+  const page = pageOfList(
+    places.filter(({ id }) => byPlace.has(id)),
+    input,
+  );
+  return {
+    ...page,
+    items: page.items.map((place) => ({
+      ...place,
+      tally: tallyOf({ ...board, stations: byPlace.get(place.id) }),
+    })),
+  };
 }
 
 async function tallied(ctx, scope, input, page, groupOf) {
@@ -34,7 +47,10 @@ async function byBranch(ctx, user, scope, input) {
   const { membership } = scope;
   const under = branchOf ?? (membership.manages ? 'top' : membership.member.id);
   const page = await listMembers(ctx, user, { teamId, cursor, limit, under });
-  return tallied(ctx, scope, input, page, async ({ id }) => ({ id, seats: seatsOf(await seatInReach(ctx.db.read, membership, id), area) }));
+  return tallied(ctx, scope, input, page, async ({ id }) => ({
+    id,
+    seats: seatsOf(await seatInReach(ctx.db.read, membership, id), area),
+  }));
 }
 
 const GROUPINGS = { constituency: byConstituency, area: byArea, branch: byBranch };

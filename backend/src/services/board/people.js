@@ -1,7 +1,8 @@
 import { groupBy, isoTime } from '../../db/rows.js';
 import { isWithin, withVisitor } from '../polling/visits.js';
 
-const visitsIn = (q) => q.selectFrom('visits').innerJoin('stationWork', 'stationWork.id', 'workId').select('stationId');
+const visitsIn = (q) =>
+  q.selectFrom('visits').innerJoin('stationWork', 'stationWork.id', 'workId').select('stationId');
 
 /** Gives a function from a member's id to a station that they reported from without being posted there. */
 async function strayStations(q, { roundId, deployment, directory }, memberIds) {
@@ -18,7 +19,8 @@ async function strayStations(q, { roundId, deployment, directory }, memberIds) {
     .where('memberId', 'in', memberIds)
     .where((eb) => eb.not(eb.exists(posting(eb))))
     .execute();
-  return (memberId) => directory.byId.get(rows.find((row) => row.memberId === memberId && row.roundId === roundId)?.stationId);
+  return (memberId) =>
+    directory.byId.get(rows.find((row) => row.memberId === memberId && row.roundId === roundId)?.stationId);
 }
 
 const UNKNOWN = { memberId: null, name: null, phone: null, metres: null, elsewhereName: null };
@@ -42,7 +44,11 @@ export async function peopleAt(q, scope, stationIds) {
   const keyOf = ({ stationId, memberId }) => stationId + memberId;
   const [postedKeys, presentKeys] = [posted, present].map((rows) => new Set(rows.map(keyOf)));
   const absent = posted.filter((row) => !presentKeys.has(keyOf(row)));
-  const strayStationOf = await strayStations(q, scope, absent.map(({ memberId }) => memberId));
+  const strayStationOf = await strayStations(
+    q,
+    scope,
+    absent.map(({ memberId }) => memberId),
+  );
 
   function viewOf(row) {
     const isOutside = !isWithin(membership, row);

@@ -14,7 +14,8 @@ function mergeOnGrid(pins) {
   for (const pin of pins) {
     const key = Math.round((pin.lng - west) / cell) * 1000 + Math.round((pin.lat - south) / cell);
     const other = cells.get(key);
-    const shown = other && MOST_PRESSING.indexOf(other.state) <= MOST_PRESSING.indexOf(pin.state) ? other : pin;
+    const shown =
+      other && MOST_PRESSING.indexOf(other.state) <= MOST_PRESSING.indexOf(pin.state) ? other : pin;
     shown.count = (other?.count ?? 0) + 1;
     cells.set(key, shown);
   }
@@ -26,7 +27,14 @@ export async function getBoardPins(ctx, user, { west, south, east, north, ...inp
   const { stations, stateOf } = await narrowBoard(ctx, scope, await boardOf(ctx, scope, input), input);
   const pins = stations
     .filter(({ lat, lng }) => lat !== null && lat >= south && lat <= north && lng >= west && lng <= east)
-    .map((station) => ({ id: station.id, name: station.name, lat: station.lat, lng: station.lng, state: stateOf(station), count: 1 }));
+    .map((station) => ({
+      id: station.id,
+      name: station.name,
+      lat: station.lat,
+      lng: station.lng,
+      state: stateOf(station),
+      count: 1,
+    }));
   const merged = pins.length > MOST_PINS;
   const placeId = stations[0]?.constituencyId ?? null;
   return {

@@ -16,7 +16,10 @@ async function namesKnownTo(q, membership, userIds) {
     .select(['users.id', 'users.name', 'path'])
     .where('users.id', 'in', ids)
     .execute();
-  const isKnown = (person) => isWithin(membership, person) || person.id === team.ownerId || (person.path && member.path.startsWith(person.path));
+  const isKnown = (person) =>
+    isWithin(membership, person) ||
+    person.id === team.ownerId ||
+    (person.path && member.path.startsWith(person.path));
   const names = new Map(people.filter(isKnown).map(({ id, name }) => [id, name]));
   return (userId) => names.get(userId) ?? null;
 }
@@ -35,7 +38,10 @@ export async function countsFor(q, membership, workIds) {
     .orderBy('countDecisions.createdAt')
     .execute();
   const enteredBy = (count) => (count.isEntered ? count.authorId : null);
-  const nameOf = await namesKnownTo(q, membership, [...counts.map(enteredBy), ...decisions.map(({ actorId }) => actorId)]);
+  const nameOf = await namesKnownTo(q, membership, [
+    ...counts.map(enteredBy),
+    ...decisions.map(({ actorId }) => actorId),
+  ]);
   const [byCount, byStation] = [groupBy(decisions, 'countId'), groupBy(counts, 'workId')];
   return counts.map((count) => ({
     workId: count.workId,
@@ -44,7 +50,12 @@ export async function countsFor(q, membership, workIds) {
       ...senderOf(membership, count),
       enteredByName: nameOf(enteredBy(count)),
       canDecide: count.standing !== 'replaced' && mayDecide(membership, count, byStation.get(count.workId)),
-      decisions: (byCount.get(count.id) ?? []).map(({ action, reason, actorId, createdAt }) => ({ action, reason, actorName: nameOf(actorId), createdAt: isoTime(createdAt) })),
+      decisions: (byCount.get(count.id) ?? []).map(({ action, reason, actorId, createdAt }) => ({
+        action,
+        reason,
+        actorName: nameOf(actorId),
+        createdAt: isoTime(createdAt),
+      })),
     },
   }));
 }
@@ -52,12 +63,20 @@ export async function countsFor(q, membership, workIds) {
 export async function repliesFor(q, membership, workIds) {
   return (await repliesAt(q, workIds)).map((reply) => ({
     workId: reply.workId,
-    view: { id: reply.id, isLatest: reply.isLatest === 1, checklist: reply.checklist, ...viewOfReply(reply), ...senderOf(membership, reply) },
+    view: {
+      id: reply.id,
+      isLatest: reply.isLatest === 1,
+      checklist: reply.checklist,
+      ...viewOfReply(reply),
+      ...senderOf(membership, reply),
+    },
   }));
 }
 
 export async function turnoutFor(q, membership, workIds) {
-  const readings = workIds.length ? await withVisitor(readingsOf(q)).select('workId').where('workId', 'in', workIds).execute() : [];
+  const readings = workIds.length
+    ? await withVisitor(readingsOf(q)).select('workId').where('workId', 'in', workIds).execute()
+    : [];
   return readings.map((reading) => ({
     workId: reading.workId,
     view: { id: reading.id, ...viewOfReading(reading), ...senderOf(membership, reading) },

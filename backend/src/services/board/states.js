@@ -4,13 +4,25 @@ import { sampledIds } from '../polling/samples.js';
 import { JOINED_IDS, rowsInScope, splitIds, stationsOfSeats } from '../polling/scope.js';
 
 const postedIds = async (q, { deployment }) =>
-  splitIds(await q.selectFrom('postings').select(JOINED_IDS).where('deploymentId', '=', deployment.id).executeTakeFirst());
+  splitIds(
+    await q
+      .selectFrom('postings')
+      .select(JOINED_IDS)
+      .where('deploymentId', '=', deployment.id)
+      .executeTakeFirst(),
+  );
 
 /** The stations named by emergencies that nobody has taken. A rehearsal has none. */
 export async function alarmedIds(q, { deployment, roundId, seats }) {
   if (roundId !== deployment.id) return [];
-  const untaken = q.selectFrom('reports').select(JOINED_IDS).where('reports.teamId', '=', deployment.teamId).where('untakenSince', 'is not', null);
-  const own = seats ? untaken.innerJoin('teamMembers', 'teamMembers.id', 'senderMemberId').where(seats) : untaken;
+  const untaken = q
+    .selectFrom('reports')
+    .select(JOINED_IDS)
+    .where('reports.teamId', '=', deployment.teamId)
+    .where('untakenSince', 'is not', null);
+  const own = seats
+    ? untaken.innerJoin('teamMembers', 'teamMembers.id', 'senderMemberId').where(seats)
+    : untaken;
   return splitIds(await own.executeTakeFirst());
 }
 
@@ -21,7 +33,9 @@ export async function statesOf({ db }, scope) {
   const { directory, seats } = scope;
   const q = db.aside;
   const [posted, work, alarmed] = await Promise.all([
-    seats ? q.selectFrom(stationsOfSeats(q, scope).as('own')).select(JOINED_IDS).executeTakeFirst().then(splitIds) : postedIds(q, scope),
+    seats
+      ? q.selectFrom(stationsOfSeats(q, scope).as('own')).select(JOINED_IDS).executeTakeFirst().then(splitIds)
+      : postedIds(q, scope),
     rowsInScope(q, 'stationWork', scope).select(['state', JOINED_IDS]).groupBy('state').execute(),
     alarmedIds(db.read, scope),
   ]);
@@ -32,7 +46,8 @@ export async function statesOf({ db }, scope) {
       if (station) states[station.rank] = stateAfter(states[station.rank]);
     }
   }
-  for (const placeId of seats ? [] : scope.placeIds) for (const { rank } of directory.byPlace.get(placeId) ?? []) states[rank] = 'empty';
+  for (const placeId of seats ? [] : scope.placeIds)
+    for (const { rank } of directory.byPlace.get(placeId) ?? []) states[rank] = 'empty';
   mark(posted, () => 'awaited');
   for (const group of work) mark(splitIds(group), () => group.state);
   mark(alarmed, withAlarm);
@@ -52,8 +67,14 @@ export async function boardOf(ctx, scope, { sampled, q }) {
 
 /** The board's stations in one state, or all. A lead who asks for the empty ones gets the team's, to fill them. */
 export async function narrowBoard(ctx, scope, board, input) {
-  const source = input.state === 'empty' && scope.seats ? await boardOf(ctx, { ...scope, seats: null }, input) : board;
-  return { ...source, stations: input.state ? source.stations.filter((station) => source.stateOf(station) === input.state) : source.stations };
+  const source =
+    input.state === 'empty' && scope.seats ? await boardOf(ctx, { ...scope, seats: null }, input) : board;
+  return {
+    ...source,
+    stations: input.state
+      ? source.stations.filter((station) => source.stateOf(station) === input.state)
+      : source.stations,
+  };
 }
 
 export function tallyOf({ stations, stateOf }) {

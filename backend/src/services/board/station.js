@@ -13,9 +13,16 @@ import { alarmedIds, withAlarm } from './states.js';
 async function racesAt(ctx, scope, station) {
   const tallies = await talliesAt(ctx, scope, [station.id]);
   async function withFigures(ballot) {
-    const { outcome = null, figures = null } = tallies.find((tally) => tally.constituencyId === ballot.id) ?? {};
+    const { outcome = null, figures = null } =
+      tallies.find((tally) => tally.constituencyId === ballot.id) ?? {};
     const published = (await stationFigures(ctx.db.read, ballot.id, [station.id])).get(station.id);
-    const official = published ? { votes: published.votes, spoiltBallots: published.spoiltBallots, updatedAt: isoTime(published.updatedAt) } : null;
+    const official = published
+      ? {
+          votes: published.votes,
+          spoiltBallots: published.spoiltBallots,
+          updatedAt: isoTime(published.updatedAt),
+        }
+      : null;
     return { ...ballot, outcome, figures, official };
   }
   return Promise.all((await ballotsAt(ctx, station.constituencyId)).map(withFigures));
@@ -32,7 +39,8 @@ export async function getStationWork(ctx, user, { stationId, ...input }) {
   if (row.people.length && row.people.every(({ isOutside }) => isOutside)) refuse('outside_branch');
 
   const state = row.state ?? (row.people.length ? 'awaited' : 'empty');
-  const viewsOf = async (read) => (await read(q, scope.membership, work ? [work.id] : [])).map(({ view }) => view);
+  const viewsOf = async (read) =>
+    (await read(q, scope.membership, work ? [work.id] : [])).map(({ view }) => view);
   return {
     ...row,
     state: (await alarmedIds(q, scope)).includes(stationId) ? withAlarm(state) : state,

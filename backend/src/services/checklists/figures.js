@@ -7,7 +7,9 @@ import { requireChecklist } from './editing.js';
 
 const MOST_BANDS = 8;
 const MOST_TEXTS = 10;
-const NUMBER_STEPS = Array.from({ length: 8 }, (_, power) => [1, 2, 5].map((step) => step * 10 ** power)).flat();
+const NUMBER_STEPS = Array.from({ length: 8 }, (_, power) =>
+  [1, 2, 5].map((step) => step * 10 ** power),
+).flat();
 const MINUTE_STEPS = [5, 15, 30, 60, 180];
 
 function countsOf(values, options = []) {
@@ -40,12 +42,17 @@ const CHARTS = {
   scale: (values) => countsOf(values, SCALE),
   number: (values) => bandsOf(values, NUMBER_STEPS, String),
   time: (values) => bandsOf(values.map(minutesOf), MINUTE_STEPS, clockOf),
-  text: (values) => countsOf(values).sort((a, b) => b.count - a.count).slice(0, MOST_TEXTS),
+  text: (values) =>
+    countsOf(values)
+      .sort((a, b) => b.count - a.count)
+      .slice(0, MOST_TEXTS),
 };
 
 function figureOf(question, replies) {
   const { id, kind, text } = question;
-  const values = replies.filter(({ answers }) => Object.hasOwn(answers, id)).map(({ answers }) => answers[id]);
+  const values = replies
+    .filter(({ answers }) => Object.hasOwn(answers, id))
+    .map(({ answers }) => answers[id]);
   return {
     id,
     kind,
@@ -60,14 +67,23 @@ function figureOf(question, replies) {
 async function latestReplies(q, checklistId, work) {
   const replies = [];
   for (const some of chunksOf(work, 1000)) {
-    const visits = q.selectFrom('visits').select('id').where('workId', 'in', some.map(({ id }) => id));
+    const visits = q
+      .selectFrom('visits')
+      .select('id')
+      .where(
+        'workId',
+        'in',
+        some.map(({ id }) => id),
+      );
     const rows = await q
       .selectFrom('checklistReplies')
       .select(['answers', 'problems'])
       .where('visitId', 'in', visits)
       .where((eb) => eb.and({ checklistId, isLatest: 1 }))
       .execute();
-    replies.push(...rows.map((row) => ({ answers: JSON.parse(row.answers), problems: JSON.parse(row.problems) })));
+    replies.push(
+      ...rows.map((row) => ({ answers: JSON.parse(row.answers), problems: JSON.parse(row.problems) })),
+    );
   }
   return replies;
 }
@@ -78,7 +94,11 @@ function turnoutOf(work, directory) {
   const registered = ({ stationId }) => directory.byId.get(stationId)?.registeredVoters;
   const known = reporting.filter(registered);
   const voters = (rows) => sumOf(rows.map((row) => row.voters));
-  return { stations: reporting.length, voters: voters(reporting), share: known.length ? voters(known) / sumOf(known.map(registered)) : null };
+  return {
+    stations: reporting.length,
+    voters: voters(reporting),
+    share: known.length ? voters(known) / sumOf(known.map(registered)) : null,
+  };
 }
 
 export async function getChecklistFigures(ctx, user, { checklistId, ...input }) {

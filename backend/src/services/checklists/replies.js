@@ -9,7 +9,9 @@ import { requireChecklist } from './editing.js';
 function checkedAnswers(questions, sent) {
   const answered = questions.filter(({ id }) => Object.hasOwn(sent, id) && String(sent[id]).trim());
   if (!answered.length) refuse('nothing_answered');
-  const answers = z.object(Object.fromEntries(answered.map((question) => [question.id, checklistAnswer(question)])));
+  const answers = z.object(
+    Object.fromEntries(answered.map((question) => [question.id, checklistAnswer(question)])),
+  );
   return parseInput(z.object({ answers }), { answers: sent }).answers;
 }
 
@@ -19,7 +21,9 @@ export const answerChecklist = stationWrite('checklist.answer', async (tx, place
   const answers = checkedAnswers(questions, input.answers);
   const problems = questions
     .filter((question) => Object.hasOwn(answers, question.id))
-    .filter((question) => input.problems.includes(question.id) || answers[question.id] === question.problemAnswer)
+    .filter(
+      (question) => input.problems.includes(question.id) || answers[question.id] === question.problemAnswer,
+    )
     .map((question) => question.id);
   const earlier = await tx
     .updateTable('checklistReplies')
@@ -28,7 +32,14 @@ export const answerChecklist = stationWrite('checklist.answer', async (tx, place
     .where('isLatest', '!=', 0)
     .returning('problems')
     .executeTakeFirst();
-  const row = { id, checklistId, edition, isLatest: 1, answers: JSON.stringify(answers), problems: JSON.stringify(problems) };
+  const row = {
+    id,
+    checklistId,
+    edition,
+    isLatest: 1,
+    answers: JSON.stringify(answers),
+    problems: JSON.stringify(problems),
+  };
   await keepRecord(tx, 'checklistReplies', place, input, row);
 
   const known = JSON.parse(earlier?.problems ?? '[]');
@@ -40,7 +51,9 @@ export const answerChecklist = stationWrite('checklist.answer', async (tx, place
 /** Every reply from these stations, oldest first, each with the edition of the checklist that it answers. */
 export async function repliesAt(q, workIds) {
   if (!workIds.length) return [];
-  const rows = await withVisitor(q.selectFrom('checklistReplies as reply').innerJoin('visits', 'visits.id', 'visitId'))
+  const rows = await withVisitor(
+    q.selectFrom('checklistReplies as reply').innerJoin('visits', 'visits.id', 'visitId'),
+  )
     .innerJoin('checklistEditions as asked', (join) =>
       join.onRef('asked.checklistId', '=', 'reply.checklistId').onRef('asked.edition', '=', 'reply.edition'),
     )
@@ -57,4 +70,9 @@ export async function repliesAt(q, workIds) {
   }));
 }
 
-export const viewOfReply = ({ checklistId, answers, problems, ...reply }) => ({ checklistId, answers, problems, ...timesOf(reply) });
+export const viewOfReply = ({ checklistId, answers, problems, ...reply }) => ({
+  checklistId,
+  answers,
+  problems,
+  ...timesOf(reply),
+});

@@ -19,9 +19,13 @@ export function mayDecide(membership, count, ofStation) {
   const ofRace = ofStation.filter((other) => other.constituencyId === count.constituencyId);
   const isContested = (other) => other.isDisputed || other.standing === 'notChosen';
   const isOpposed = (other) =>
-    other.booth === count.booth ? !sheetsAgree(other, count) : !(other.booth && count.booth) && [other, count].some(isContested);
+    other.booth === count.booth
+      ? !sheetsAgree(other, count)
+      : !(other.booth && count.booth) && [other, count].some(isContested);
   const opposed = ofRace.filter((other) => (isLive(other) || isContested(other)) && isOpposed(other));
-  return [count, ...opposed].every((each) => isWithin(membership, each) && each.memberId !== membership.member.id);
+  return [count, ...opposed].every(
+    (each) => isWithin(membership, each) && each.memberId !== membership.member.id,
+  );
 }
 
 /** The new standing of each count that a decision touches, by id. */
@@ -31,9 +35,14 @@ function effectsOf(action, count, ofRace, boothCount) {
   const agreeing = ofSheet.filter((other) => sheetsAgree(other, count));
   if (action === 'question') return new Map(agreeing.map(({ id }) => [id, 'questioned']));
 
-  const effects = new Map(ofSheet.map((other) => [other.id, agreeing.includes(other) ? 'accepted' : 'notChosen']));
+  const effects = new Map(
+    ofSheet.map((other) => [other.id, agreeing.includes(other) ? 'accepted' : 'notChosen']),
+  );
   // What still disputes it is the other way of counting: the booths against the whole station, or the reverse.
-  const { disputed } = reconcile(ofRace.map((other) => ({ ...other, standing: effects.get(other.id) ?? other.standing })), boothCount);
+  const { disputed } = reconcile(
+    ofRace.map((other) => ({ ...other, standing: effects.get(other.id) ?? other.standing })),
+    boothCount,
+  );
   if (count.isDisputed && agreeing.length === ofSheet.length) {
     for (const other of disputed) if (!other.booth !== !count.booth) effects.set(other.id, 'notChosen');
   }
@@ -57,10 +66,19 @@ export async function decideCount(ctx, user, { id: clientId, countId, action, re
       const turnedDown = ofRace.filter((each) => effects.has(each.id) && effects.get(each.id) !== 'accepted');
       if (turnedDown.length && !reason) refuse('decision_needs_reason', { field: 'reason' });
 
-      await insertRow(tx, 'countDecisions', { id, countId, actorId: user.id, action, reason, createdAt: tx.now });
+      await insertRow(tx, 'countDecisions', {
+        id,
+        countId,
+        actorId: user.id,
+        action,
+        reason,
+        createdAt: tx.now,
+      });
       for (const [each, standing] of effects) await changeRow(tx, 'counts', each, { standing, note: reason });
       await settleRace(tx, place, count.constituencyId, ballots);
-      const senders = turnedDown.map(({ memberUserId }) => memberUserId).filter((userId) => userId !== user.id);
+      const senders = turnedDown
+        .map(({ memberUserId }) => memberUserId)
+        .filter((userId) => userId !== user.id);
       await notify(tx, senders, noticeAbout(place, 'posting.questioned'));
     }),
   );

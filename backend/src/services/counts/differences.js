@@ -24,15 +24,26 @@ async function compareRace({ db }, directory, constituencyId, tallies) {
   const apart = [];
   let compared = 0;
   for (const some of chunksOf(tallies)) {
-    const official = await stationFigures(db.aside, constituencyId, some.map(({ stationId }) => stationId));
+    const official = await stationFigures(
+      db.aside,
+      constituencyId,
+      some.map(({ stationId }) => stationId),
+    );
     compared += official.size;
-    const pairs = some.map(({ stationId, figures }) => ({ stationId, lines: linesApart(figures, official.get(stationId)) }));
+    const pairs = some.map(({ stationId, figures }) => ({
+      stationId,
+      lines: linesApart(figures, official.get(stationId)),
+    }));
     apart.push(...pairs.filter(({ lines }) => lines.length));
   }
   if (!apart.length) return { compared, items: [] };
 
   const { name, seats } = await findRow(db.read, 'constituencies', constituencyId);
-  const candidates = await db.read.selectFrom('results').select(['id', 'name', 'votes']).where('constituencyId', '=', constituencyId).execute();
+  const candidates = await db.read
+    .selectFrom('results')
+    .select(['id', 'name', 'votes'])
+    .where('constituencyId', '=', constituencyId)
+    .execute();
   const items = apart.map(({ stationId, lines }) => ({
     stationId,
     stationName: directory.byId.get(stationId).name,
@@ -40,10 +51,17 @@ async function compareRace({ db }, directory, constituencyId, tallies) {
     constituencyId,
     constituencyName: name,
     size: sumOf(lines.map(({ id, team, official }) => (id === SPOILT ? 0 : Math.abs(team - official)))),
-    lines: lines.map(({ id, ...line }) => ({ name: candidates.find((each) => each.id === id)?.name ?? null, ...line })),
+    lines: lines.map(({ id, ...line }) => ({
+      name: candidates.find((each) => each.id === id)?.name ?? null,
+      ...line,
+    })),
   }));
   const size = sumOf(items.map((item) => item.size));
-  return { compared, items, race: { id: constituencyId, name, size, winningMargin: winningMargin(candidates, seats ?? 1) } };
+  return {
+    compared,
+    items,
+    race: { id: constituencyId, name, size, winningMargin: winningMargin(candidates, seats ?? 1) },
+  };
 }
 
 const largestFirst = (a, b) => b.size - a.size;

@@ -6,17 +6,23 @@ export const isLive = ({ standing }) => ['received', 'accepted', 'questioned'].i
 /** What the live counts of one sheet say. */
 function readSheet(counts) {
   const has = (standing) => counts.some((count) => count.standing === standing);
-  if (counts.some((one) => counts.some((other) => !sheetsAgree(one, other)))) return { outcome: 'disputed', counts };
+  if (counts.some((one) => counts.some((other) => !sheetsAgree(one, other))))
+    return { outcome: 'disputed', counts };
   if (has('questioned') && !has('accepted')) return { outcome: 'questioned', counts };
   const given = (name) => counts.find((count) => count[name] !== null)?.[name] ?? null;
-  const figures = { votes: counts[0].votes, spoiltBallots: given('spoiltBallots'), ballotsCast: given('ballotsCast') };
+  const figures = {
+    votes: counts[0].votes,
+    spoiltBallots: given('spoiltBallots'),
+    ballotsCast: given('ballotsCast'),
+  };
   return { outcome: 'counted', counts, figures };
 }
 
 function addUp(sheets) {
   const total = (figures) => (figures.every((figure) => figure == null) ? null : sumOf(figures));
   // A sum of the booths that happen to give it would pass for the station's.
-  const ofAll = (name) => (sheets.some((sheet) => sheet[name] === null) ? null : sumOf(sheets.map((sheet) => sheet[name])));
+  const ofAll = (name) =>
+    sheets.some((sheet) => sheet[name] === null) ? null : sumOf(sheets.map((sheet) => sheet[name]));
   const candidates = Object.keys(Object.assign({}, ...sheets.map(({ votes }) => votes)));
   return {
     votes: Object.fromEntries(candidates.map((id) => [id, total(sheets.map(({ votes }) => votes[id]))])),
@@ -35,12 +41,20 @@ export function reconcile(counts, boothCount) {
   const having = (outcome) => [...sheets.values()].filter((sheet) => sheet.outcome === outcome);
   const held = (outcome, disputed = []) => ({ outcome, figures: null, disputed });
   if (!live.length) return held(null);
-  if (having('disputed').length) return held('disputed', having('disputed').flatMap((sheet) => sheet.counts));
+  if (having('disputed').length)
+    return held(
+      'disputed',
+      having('disputed').flatMap((sheet) => sheet.counts),
+    );
   if (having('questioned').length) return held('questioned');
 
   const whole = sheets.get(0)?.figures;
   const booths = [...sheets].filter(([booth]) => booth).map(([, sheet]) => sheet.figures);
   const hasEveryBooth = booths.length >= Math.max(boothCount ?? 0, 1, ...sheets.keys());
   if (whole && hasEveryBooth && !sheetsAgree(whole, addUp(booths))) return held('disputed', live);
-  return { outcome: whole || hasEveryBooth ? 'counted' : 'partial', figures: whole ?? addUp(booths), disputed: [] };
+  return {
+    outcome: whole || hasEveryBooth ? 'counted' : 'partial',
+    figures: whole ?? addUp(booths),
+    disputed: [],
+  };
 }

@@ -3,7 +3,9 @@ import { timesOf } from '../polling/attendance.js';
 import { withVisitor } from '../polling/visits.js';
 
 const selectCounts = (q) =>
-  withVisitor(q.selectFrom('counts').innerJoin('visits', 'visits.id', 'visitId')).selectAll('counts').select('workId');
+  withVisitor(q.selectFrom('counts').innerJoin('visits', 'visits.id', 'visitId'))
+    .selectAll('counts')
+    .select('workId');
 
 const parsed = (row) => ({ ...row, votes: JSON.parse(row.votes) });
 

@@ -15,7 +15,9 @@ import { countsOfRace, settleRace } from './settle.js';
 /** The sheet that an input describes: its race, and a figure or a blank for every candidate in it. */
 function sheetOf(input, station, ballots) {
   const named = Object.keys(input.votes).filter((id) => input.votes[id] != null);
-  const ballot = ballots.find(({ candidates }) => named.every((id) => candidates.some((each) => each.id === id)));
+  const ballot = ballots.find(({ candidates }) =>
+    named.every((id) => candidates.some((each) => each.id === id)),
+  );
   if (!ballot) refuse('not_on_station_ballot', { field: 'votes' });
   const figures = {
     votes: Object.fromEntries(ballot.candidates.map(({ id }) => [id, input.votes[id] ?? null])),
@@ -29,14 +31,17 @@ function sheetOf(input, station, ballots) {
 /** Sending the same figures again, say with a better photo, undoes no decision. It does answer a lead's question. */
 function standingOf(sheet, earlier) {
   const isRepeat = earlier && sheetsAgree(sheet, earlier) && JSON.stringify(sheet.checks) === earlier.checks;
-  if (isRepeat && earlier.standing !== 'questioned') return { standing: earlier.standing, note: earlier.note };
+  if (isRepeat && earlier.standing !== 'questioned')
+    return { standing: earlier.standing, note: earlier.note };
   return { standing: hasFault(sheet.checks) ? 'questioned' : 'received', note: null };
 }
 
 async function fileCount(tx, user, place, sheet, input) {
   const { work, visit } = place;
   const isEntered = Number(visit.userId !== user.id);
-  const ofSheet = (await countsOfRace(tx, work, sheet.constituencyId)).filter(({ booth }) => booth === sheet.booth);
+  const ofSheet = (await countsOfRace(tx, work, sheet.constituencyId)).filter(
+    ({ booth }) => booth === sheet.booth,
+  );
   // What a lead took down and what the phone sends later are two accounts, so neither replaces the other.
   const earlier = ofSheet.findLast((count) => count.visitId === visit.id && count.isEntered === isEntered);
   if (earlier) await changeRow(tx, 'counts', earlier.id, { standing: 'replaced' });
@@ -77,7 +82,13 @@ export async function sendCount(ctx, user, input) {
       const count = await fileCount(tx, user, place, sheet, { ...input, id });
       await attachPhotos(tx, user, count, photos);
       const { disputed } = await settleRace(tx, place, sheet.constituencyId, ballots);
-      if (disputed.some((each) => each.id === id)) await callForLead(tx, place, disputed.map(({ path }) => path), 'disputed');
+      if (disputed.some((each) => each.id === id))
+        await callForLead(
+          tx,
+          place,
+          disputed.map(({ path }) => path),
+          'disputed',
+        );
       else if (count.standing === 'questioned' && !count.isEntered)
         await callForLead(tx, place, [place.membership.member?.path], 'faulty');
       return id;

@@ -8,7 +8,8 @@ import { countsAt } from './records.js';
 export const SPOILT = 'spoilt';
 
 /** A sheet's figures as `[a result's id or SPOILT, n]`. */
-export const linesOf = (sheet) => (sheet ? [...Object.entries(sheet.votes), [SPOILT, sheet.spoiltBallots]] : []);
+export const linesOf = (sheet) =>
+  sheet ? [...Object.entries(sheet.votes), [SPOILT, sheet.spoiltBallots]] : [];
 
 export function addLines(totals, sheet, sign = 1) {
   for (const [figure, value] of linesOf(sheet)) totals.set(figure, (totals.get(figure) ?? 0) + sign * value);
@@ -21,7 +22,9 @@ function moveTotals(tx, race, before, after) {
   const rows = changes.sort().map(([figure, total]) => ({ ...race, figure, total }));
   return insertRows(tx, 'runningTotals', rows, (insert) =>
     insert.onConflict((conflict) =>
-      conflict.columns(['roundId', 'constituencyId', 'figure']).doUpdateSet({ total: sql`"runningTotals".total + excluded.total` }),
+      conflict
+        .columns(['roundId', 'constituencyId', 'figure'])
+        .doUpdateSet({ total: sql`"runningTotals".total + excluded.total` }),
     ),
   );
 }
@@ -42,14 +45,32 @@ export async function settleRace(tx, place, constituencyId, ballots) {
 
   const race = { roundId: work.roundId, constituencyId };
   const tally = { workId: work.id, constituencyId };
-  const before = await tx.deleteFrom('stationTallies').where((eb) => eb.and(tally)).returning('figures').executeTakeFirst();
+  const before = await tx
+    .deleteFrom('stationTallies')
+    .where((eb) => eb.and(tally))
+    .returning('figures')
+    .executeTakeFirst();
   if (outcome)
-    await insertRow(tx, 'stationTallies', { ...tally, ...race, stationId: station.id, outcome, figures: figures && JSON.stringify(figures) });
+    await insertRow(tx, 'stationTallies', {
+      ...tally,
+      ...race,
+      stationId: station.id,
+      outcome,
+      figures: figures && JSON.stringify(figures),
+    });
   await moveTotals(tx, race, JSON.parse(before?.figures ?? null), figures);
 
-  const tallies = await tx.selectFrom('stationTallies').select('outcome').where('workId', '=', work.id).execute();
-  const unfinished = ['disputed', 'questioned', 'partial'].find((each) => tallies.some((row) => row.outcome === each));
-  await reviseWork(tx, work, { countOutcome: unfinished ?? (tallies.length >= ballots.length ? 'counted' : null) });
+  const tallies = await tx
+    .selectFrom('stationTallies')
+    .select('outcome')
+    .where('workId', '=', work.id)
+    .execute();
+  const unfinished = ['disputed', 'questioned', 'partial'].find((each) =>
+    tallies.some((row) => row.outcome === each),
+  );
+  await reviseWork(tx, work, {
+    countOutcome: unfinished ?? (tallies.length >= ballots.length ? 'counted' : null),
+  });
   await announceWork(tx, place);
   return settled;
 }

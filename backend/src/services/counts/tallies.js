@@ -30,6 +30,7 @@ export async function stationIdsOfSeats({ db }, scope) {
 /** The same for every station of the scope, a few hundred at a time. */
 export async function* everyTally(ctx, scope) {
   if (scope.seats) yield* await talliesAt(ctx, scope, await stationIdsOfSeats(ctx, scope));
-  else if (scope.race) yield* await talliesAt(ctx, scope, scope.directory.byPlace.get(scope.placeId)?.map(({ id }) => id) ?? []);
+  else if (scope.race)
+    yield* await talliesAt(ctx, scope, scope.directory.byPlace.get(scope.placeId)?.map(({ id }) => id) ?? []);
   else yield* everyItem((page) => pageOf(talliesOf(ctx.db.read, scope), page, ORDER, parsed));
 }

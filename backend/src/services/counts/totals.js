@@ -9,18 +9,23 @@ import { stationIdsOfSeats, talliesAt } from './tallies.js';
 const noOutcomes = () => ({ counted: 0, partial: 0, questioned: 0, disputed: 0 });
 
 /** Votes for different offices cannot be added, so a whole election means each area's first race. */
-const isWanted = ({ race, directory }, { constituencyId }) => (race ? race.id === constituencyId : directory.byPlace.has(constituencyId));
+const isWanted = ({ race, directory }, { constituencyId }) =>
+  race ? race.id === constituencyId : directory.byPlace.has(constituencyId);
 
 /** The whole team's sums are kept as counts arrive, so they cost the same however many there are. */
 async function sumOfTeam(ctx, scope) {
   const { roundId, race, directory } = scope;
   const read = async (q, table, shape) => {
     const rows = q.selectFrom(table).select('constituencyId').where('roundId', '=', roundId);
-    return (await shape(race ? rows.where('constituencyId', '=', race.id) : rows).execute()).filter((row) => isWanted(scope, row));
+    return (await shape(race ? rows.where('constituencyId', '=', race.id) : rows).execute()).filter((row) =>
+      isWanted(scope, row),
+    );
   };
   const [running, groups] = await Promise.all([
     read(ctx.db.read, 'runningTotals', (rows) => rows.select(['figure', 'total'])),
-    read(ctx.db.aside, 'stationTallies', (rows) => rows.select(['outcome', JOINED_IDS]).groupBy(['constituencyId', 'outcome'])),
+    read(ctx.db.aside, 'stationTallies', (rows) =>
+      rows.select(['outcome', JOINED_IDS]).groupBy(['constituencyId', 'outcome']),
+    ),
   ]);
   const totals = new Map();
   for (const { figure, total } of running) totals.set(figure, (totals.get(figure) ?? 0) + total);
@@ -32,13 +37,22 @@ async function sumOfTeam(ctx, scope) {
       else withdrawn.push(id);
     }
   }
-  for (const tally of await talliesAt(ctx, scope, withdrawn)) if (isWanted(scope, tally)) addLines(totals, tally.figures, -1);
+  for (const tally of await talliesAt(ctx, scope, withdrawn))
+    if (isWanted(scope, tally)) addLines(totals, tally.figures, -1);
   const raceIds = groups.map(({ constituencyId }) => constituencyId);
   const placeIds = new Set([...scope.placeIds, ...raceIds]);
-  return { totals, outcomes, raceIds, stationCount: sumOf([...placeIds].map((id) => directory.byPlace.get(id)?.length)) };
+  return {
+    totals,
+    outcomes,
+    raceIds,
+    stationCount: sumOf([...placeIds].map((id) => directory.byPlace.get(id)?.length)),
+  };
 }
 
-const isInPlace = ({ directory, placeId }) => (id) => directory.byId.has(id) && (!placeId || directory.byId.get(id).constituencyId === placeId);
+const isInPlace =
+  ({ directory, placeId }) =>
+  (id) =>
+    directory.byId.has(id) && (!placeId || directory.byId.get(id).constituencyId === placeId);
 
 async function sumOfBranch(ctx, scope) {
   const stationIds = (await stationIdsOfSeats(ctx, scope)).filter(isInPlace(scope));
@@ -48,7 +62,12 @@ async function sumOfBranch(ctx, scope) {
     outcomes[outcome] += 1;
     addLines(totals, figures);
   }
-  return { totals, outcomes, raceIds: tallies.map(({ constituencyId }) => constituencyId), stationCount: stationIds.length };
+  return {
+    totals,
+    outcomes,
+    raceIds: tallies.map(({ constituencyId }) => constituencyId),
+    stationCount: stationIds.length,
+  };
 }
 
 /** The counted stations of the sample. A branch was not drawn at random, so it has none. */
@@ -58,8 +77,14 @@ async function sampleIn(ctx, scope) {
   const ids = [...(await sampledIds(ctx.db.read, deployment))].filter(isInPlace(scope));
   if (!ids.length) return null;
   const { frame } = JSON.parse(deployment.sample);
-  const tallies = (await talliesAt(ctx, scope, ids)).filter((tally) => tally.outcome === 'counted' && isWanted(scope, tally));
-  return { size: ids.length, sheets: tallies.map(({ figures }) => figures), drawnFrom: placeId ? frame[placeId] : sumOf(Object.values(frame)) };
+  const tallies = (await talliesAt(ctx, scope, ids)).filter(
+    (tally) => tally.outcome === 'counted' && isWanted(scope, tally),
+  );
+  return {
+    size: ids.length,
+    sheets: tallies.map(({ figures }) => figures),
+    drawnFrom: placeId ? frame[placeId] : sumOf(Object.values(frame)),
+  };
 }
 
 /** Gives a function from a line's id to its share of the sample, with the margin of error. */
@@ -67,10 +92,15 @@ function estimator({ sheets, drawnFrom }, candidates) {
   const lineOf = new Map(candidates.map(({ id, lineId }) => [id, lineId]));
   const stations = sheets.map((sheet) => {
     const byLine = new Map();
-    for (const [id, votes] of Object.entries(sheet.votes)) byLine.set(lineOf.get(id), (byLine.get(lineOf.get(id)) ?? 0) + votes);
+    for (const [id, votes] of Object.entries(sheet.votes))
+      byLine.set(lineOf.get(id), (byLine.get(lineOf.get(id)) ?? 0) + votes);
     return { byLine, valid: validVotes(sheet) };
   });
-  return (lineId) => estimateShare(stations.map(({ byLine, valid }) => [byLine.get(lineId) ?? 0, valid]), drawnFrom);
+  return (lineId) =>
+    estimateShare(
+      stations.map(({ byLine, valid }) => [byLine.get(lineId) ?? 0, valid]),
+      drawnFrom,
+    );
 }
 
 export async function getCountTotals(ctx, user, input) {
@@ -80,9 +110,14 @@ export async function getCountTotals(ctx, user, input) {
     (scope.seats ? sumOfBranch : sumOfTeam)(ctx, scope),
     sampleIn(ctx, scope),
   ]);
-  const races = race ? [race] : [...new Set(raceIds)].map((id) => ({ id, electionId: deployment.electionId }));
+  const races = race
+    ? [race]
+    : [...new Set(raceIds)].map((id) => ({ id, electionId: deployment.electionId }));
   const byParty = races.length > 1;
-  const candidates = (await candidatesIn(ctx, races)).map((each) => ({ ...each, lineId: (byParty && each.partyId) || each.id }));
+  const candidates = (await candidatesIn(ctx, races)).map((each) => ({
+    ...each,
+    lineId: (byParty && each.partyId) || each.id,
+  }));
   const votesOf = (some) => sumOf(some.map(({ id }) => totals.get(id)));
   const totalVotes = votesOf(candidates);
   const estimateOf = sample && estimator(sample, candidates);
@@ -90,7 +125,14 @@ export async function getCountTotals(ctx, user, input) {
     const [{ name, party, partyId, colour }] = members;
     const votes = votesOf(members);
     const names = id === partyId ? { name: party, party: null } : { name, party };
-    return { id, ...names, colour, votes, share: totalVotes ? votes / totalVotes : null, estimate: sample && estimateOf(id) };
+    return {
+      id,
+      ...names,
+      colour,
+      votes,
+      share: totalVotes ? votes / totalVotes : null,
+      estimate: sample && estimateOf(id),
+    };
   });
   return {
     unofficial: true,

@@ -13,13 +13,20 @@ export async function refreshBoards(tx, team, seats) {
 
 const seatsAt = prepared((q, { workId, deploymentId, stationId }) => {
   const present = q.selectFrom('visits').select('memberId').where('workId', '=', workId);
-  const posted = q.selectFrom('postings').select('memberId').where((eb) => eb.and({ deploymentId, stationId }));
+  const posted = q
+    .selectFrom('postings')
+    .select('memberId')
+    .where((eb) => eb.and({ deploymentId, stationId }));
   return q.selectFrom('teamMembers').selectAll().where('id', 'in', present.unionAll(posted));
 });
 
 /** The same for everyone who is posted to a station or has reported from it. */
 export async function announceWork(tx, { membership, deployment, work }) {
-  const seats = await seatsAt(tx, { workId: work.id, deploymentId: deployment.id, stationId: work.stationId });
+  const seats = await seatsAt(tx, {
+    workId: work.id,
+    deploymentId: deployment.id,
+    stationId: work.stationId,
+  });
   await refreshBoards(tx, membership.team, seats);
 }
 
@@ -35,6 +42,8 @@ export async function callForLead(tx, place, paths, event) {
   const { team } = place.membership;
   const chains = [];
   for (const path of paths) chains.push(await chainAbove(tx, team, { teamId: team.id, path: path ?? '' }));
-  const lead = chains[0].find(({ userId }) => chains.every((chain) => chain.some((link) => link.userId === userId)));
+  const lead = chains[0].find(({ userId }) =>
+    chains.every((chain) => chain.some((link) => link.userId === userId)),
+  );
   await notify(tx, [lead.userId], noticeAbout(place, 'posting.attention', event));
 }

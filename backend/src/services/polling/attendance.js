@@ -28,9 +28,17 @@ export const reportArrival = stationWrite('station.arrive', (tx, { station, visi
 });
 
 export const readingsOf = (q) =>
-  q.selectFrom('turnoutReadings').innerJoin('visits', 'visits.id', 'visitId').selectAll('turnoutReadings').orderBy('writtenAt', 'desc').orderBy('turnoutReadings.createdAt', 'desc');
+  q
+    .selectFrom('turnoutReadings')
+    .innerJoin('visits', 'visits.id', 'visitId')
+    .selectAll('turnoutReadings')
+    .orderBy('writtenAt', 'desc')
+    .orderBy('turnoutReadings.createdAt', 'desc');
 
-export const timesOf = ({ writtenAt, createdAt }) => ({ writtenAt: isoTime(writtenAt), createdAt: isoTime(createdAt) });
+export const timesOf = ({ writtenAt, createdAt }) => ({
+  writtenAt: isoTime(writtenAt),
+  createdAt: isoTime(createdAt),
+});
 
 export const viewOfReading = (reading) => ({ voters: reading.voters, ...timesOf(reading) });
 

@@ -5,7 +5,16 @@ import { refuseStale, versionOf } from '../../platform/versions.js';
 import { anyRow, constituenciesOf } from '../elections/queries.js';
 import { electionRow } from '../elections/views.js';
 import { requireMembership } from '../teams/membership.js';
-import { coveredPlaceIds, coverPlaces, deploymentsOf, electionOf, ensureDeployment, lockAsManager, lockDeployment, stationsIn } from './deployments.js';
+import {
+  coveredPlaceIds,
+  coverPlaces,
+  deploymentsOf,
+  electionOf,
+  ensureDeployment,
+  lockAsManager,
+  lockDeployment,
+  stationsIn,
+} from './deployments.js';
 import { directoryOf, holdingWords, viewOfWorkStation } from './directory.js';
 import { pageOfList } from './list-page.js';
 
@@ -48,7 +57,8 @@ export function saveDeployment({ db }, user, { teamId, electionId, constituencyI
     const races = constituencyIds.length
       ? await constituenciesOf(tx, electionId).selectAll().where('id', 'in', constituencyIds).execute()
       : [];
-    if (races.length < new Set(constituencyIds).size) refuse('outside_election', { field: 'constituencyIds' });
+    if (races.length < new Set(constituencyIds).size)
+      refuse('outside_election', { field: 'constituencyIds' });
     const deployment = await ensureDeployment(tx, teamId, { electionId });
     refuseStale(version, versionOf(await chosenPlaces(tx, deployment)));
     await changeRow(tx, 'deployments', deployment.id, { coversAll: Number(!races.length) });

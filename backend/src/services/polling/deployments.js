@@ -24,7 +24,12 @@ export async function deploymentsOf(q, teamId, now) {
 export const findDeployment = async (q, teamId, electionId) =>
   (await rowsOf(q, teamId)).find((row) => row.electionId === electionId);
 
-export const electionOf = ({ electionId, title, date, timeZone }) => ({ id: electionId, title, date, timeZone });
+export const electionOf = ({ electionId, title, date, timeZone }) => ({
+  id: electionId,
+  title,
+  date,
+  timeZone,
+});
 
 export function coverPlaces(tx, deploymentId, ids) {
   const rows = [...new Set(ids)].map((constituencyId) => ({ deploymentId, constituencyId }));
@@ -47,11 +52,16 @@ export async function ensureDeployment(tx, teamId, { electionId, constituencyId 
 /** The ids of the constituencies whose stations a deployment means to fill. */
 export async function coveredPlaceIds(q, deployment, directory) {
   if (deployment.coversAll) return [...directory.byPlace.keys()];
-  const rows = await q.selectFrom('coveredPlaces').select('constituencyId').where('deploymentId', '=', deployment.id).execute();
+  const rows = await q
+    .selectFrom('coveredPlaces')
+    .select('constituencyId')
+    .where('deploymentId', '=', deployment.id)
+    .execute();
   return rows.map(({ constituencyId }) => constituencyId);
 }
 
-export const stationsIn = (directory, placeIds) => [].concat(...placeIds.map((id) => directory.byPlace.get(id) ?? []));
+export const stationsIn = (directory, placeIds) =>
+  [].concat(...placeIds.map((id) => directory.byPlace.get(id) ?? []));
 
 export async function lockAsManager(tx, teamId, user) {
   const membership = await lockMembership(tx, teamId, user);

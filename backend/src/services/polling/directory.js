@@ -28,12 +28,17 @@ function addVoters(stations, districts) {
 }
 
 const largestFirst = (a, b) =>
-  b.size - a.size || b.booths - a.booths || ((a.sortName === b.sortName ? a.id < b.id : a.sortName < b.sortName) ? -1 : 1);
+  b.size - a.size ||
+  b.booths - a.booths ||
+  ((a.sortName === b.sortName ? a.id < b.id : a.sortName < b.sortName) ? -1 : 1);
 
 async function buildDirectory(q, electionId) {
   const places = await constituenciesOf(q, electionId).select('id').execute();
   const parts = [];
-  for (const ids of chunksOf(places.map(({ id }) => id), CONSTITUENCIES_PER_READ)) {
+  for (const ids of chunksOf(
+    places.map(({ id }) => id),
+    CONSTITUENCIES_PER_READ,
+  )) {
     const within = (query) => query.where('constituencyId', 'in', ids).execute();
     const districts = await within(publishedDistricts(q).select(['registeredVoters', 'stationIds']));
     parts.push(addVoters(await within(q.selectFrom('stations').select(COLUMNS)), districts));
@@ -63,7 +68,13 @@ export const viewOfWorkStation = (station) => Object.fromEntries(SHOWN.map((name
 
 /** Gives a test of whether a station's name, code or address holds every word of `text`. */
 export function holdingWords(text) {
-  const words = (text ?? '').split(/\s+/, 8).filter(Boolean).map((word) => [fold(word), word.toLowerCase()]);
+  const words = (text ?? '')
+    .split(/\s+/, 8)
+    .filter(Boolean)
+    .map((word) => [fold(word), word.toLowerCase()]);
   return ({ sortName, code, address }) =>
-    words.every(([folded, lower]) => sortName.includes(folded) || `${code ?? ''} ${address ?? ''}`.toLowerCase().includes(lower));
+    words.every(
+      ([folded, lower]) =>
+        sortName.includes(folded) || `${code ?? ''} ${address ?? ''}`.toLowerCase().includes(lower),
+    );
 }

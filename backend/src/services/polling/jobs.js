@@ -5,13 +5,22 @@ import { deleteMedia } from '../media/attachments.js';
 const STATIONS_PER_STEP = 40;
 
 async function clearSome(tx, roundId) {
-  const rows = await tx.selectFrom('stationWork').select('id').where('roundId', '=', roundId).limit(STATIONS_PER_STEP).execute();
+  const rows = await tx
+    .selectFrom('stationWork')
+    .select('id')
+    .where('roundId', '=', roundId)
+    .limit(STATIONS_PER_STEP)
+    .execute();
   const ids = rows.map(({ id }) => id);
   if (!ids.length) {
     await tx.deleteFrom('rounds').where('id', '=', roundId).execute();
     return false;
   }
-  const counts = tx.selectFrom('counts').innerJoin('visits', 'visits.id', 'visitId').select('counts.id').where('workId', 'in', ids);
+  const counts = tx
+    .selectFrom('counts')
+    .innerJoin('visits', 'visits.id', 'visitId')
+    .select('counts.id')
+    .where('workId', 'in', ids);
   await deleteMedia(tx, (media) => media.where('subjectId', 'in', counts));
   await tx.deleteFrom('stationWork').where('id', 'in', ids).execute();
   return true;

@@ -6,5 +6,8 @@ export function pageOfList(list, { cursor, limit }, rankOf = (_item, index) => i
   const start = list.findIndex((item, index) => rankOf(item, index) >= Number(cursor ?? 0));
   if (start < 0) return { items: [], nextCursor: null };
   const end = start + limit;
-  return { items: list.slice(start, end), nextCursor: end < list.length ? String(rankOf(list[end], end)) : null };
+  return {
+    items: list.slice(start, end),
+    nextCursor: end < list.length ? String(rankOf(list[end], end)) : null,
+  };
 }

@@ -2,11 +2,19 @@ import { isoTime, withIsoTimes } from '../../db/rows.js';
 import { timesOf } from './attendance.js';
 
 export async function exportData({ db }, user) {
-  const visits = db.read.selectFrom('visits').innerJoin('stationWork', 'stationWork.id', 'workId').select('stationId').where('userId', '=', user.id);
+  const visits = db.read
+    .selectFrom('visits')
+    .innerJoin('stationWork', 'stationWork.id', 'workId')
+    .select('stationId')
+    .where('userId', '=', user.id);
   async function sent(table, columns, jsonColumn) {
     const own = [...columns, 'writtenAt', 'createdAt'].map((column) => `${table}.${column}`);
     const rows = await visits.innerJoin(table, 'visitId', 'visits.id').select(own).execute();
-    return rows.map((row) => ({ ...row, ...timesOf(row), ...(jsonColumn && { [jsonColumn]: JSON.parse(row[jsonColumn]) }) }));
+    return rows.map((row) => ({
+      ...row,
+      ...timesOf(row),
+      ...(jsonColumn && { [jsonColumn]: JSON.parse(row[jsonColumn]) }),
+    }));
   }
   const postings = await db.read
     .selectFrom('teamMembers')
@@ -27,5 +35,10 @@ export async function exportData({ db }, user) {
 /** The work stays with the team, photos of result sheets included, without a name or a distance. */
 export async function erase(tx, user) {
   await tx.updateTable('visits').set({ metres: null }).where('userId', '=', user.id).execute();
-  await tx.updateTable('media').set({ ownerId: null }).where('ownerId', '=', user.id).where('purpose', '=', 'count').execute();
+  await tx
+    .updateTable('media')
+    .set({ ownerId: null })
+    .where('ownerId', '=', user.id)
+    .where('purpose', '=', 'count')
+    .execute();
 }

@@ -12,7 +12,12 @@ const postedSeats = (q, deployment, branch) =>
     .selectFrom('teamMembers')
     .where(inBranch(branch))
     .where(({ exists, selectFrom }) =>
-      exists(selectFrom('postings').select('memberId').whereRef('memberId', '=', 'teamMembers.id').where('deploymentId', '=', deployment.id)),
+      exists(
+        selectFrom('postings')
+          .select('memberId')
+          .whereRef('memberId', '=', 'teamMembers.id')
+          .where('deploymentId', '=', deployment.id),
+      ),
     );
 
 export function startRehearsal({ db }, user, input) {
@@ -24,7 +29,11 @@ export function startRehearsal({ db }, user, input) {
     await insertRow(tx, 'rounds', round);
     const seats = await postedSeats(tx, deployment, { teamId, path: '' }).select('userId').execute();
     const userIds = seats.flatMap(({ userId }) => userId ?? []);
-    await notifyMany(tx, { userIds }, { kind: 'posting.updated', subjectId: teamId, detail: { event: 'rehearsal' } });
+    await notifyMany(
+      tx,
+      { userIds },
+      { kind: 'posting.updated', subjectId: teamId, detail: { event: 'rehearsal' } },
+    );
     return { rehearsalId: round.id };
   });
 }
@@ -49,12 +58,15 @@ export async function listRehearsers(ctx, user, { completed, ...input }) {
       .select('visits.id')
       .whereRef('visits.memberId', '=', 'teamMembers.id')
       .where('roundId', '=', roundId);
-  const hasCounted = (eb) => eb.exists(visits(eb).innerJoin('counts', 'visitId', 'visits.id').where('isEntered', '=', 0));
+  const hasCounted = (eb) =>
+    eb.exists(visits(eb).innerJoin('counts', 'visitId', 'visits.id').where('isEntered', '=', 0));
   const posted = postedSeats(q, deployment, branch);
   const listed = posted
     .select(['id', 'name', 'sortName', 'phone'])
     .select((eb) => [eb.exists(visits(eb)).as('started'), hasCounted(eb).as('completed')])
-    .$if(completed !== undefined, (seats) => seats.where((eb) => (completed ? hasCounted(eb) : eb.not(hasCounted(eb)))));
+    .$if(completed !== undefined, (seats) =>
+      seats.where((eb) => (completed ? hasCounted(eb) : eb.not(hasCounted(eb)))),
+    );
   const page = await pageOf(listed, input, { by: ['sortName', 'id'], direction: 'asc' }, (rows) =>
     rows.map((row) => ({
       id: row.id,
@@ -63,5 +75,9 @@ export async function listRehearsers(ctx, user, { completed, ...input }) {
       stage: ['completed', 'started'].find((stage) => row[stage]) ?? 'waiting',
     })),
   );
-  return { ...page, postedCount: await countRows(posted), completedCount: await countRows(posted.where(hasCounted)) };
+  return {
+    ...page,
+    postedCount: await countRows(posted),
+    completedCount: await countRows(posted.where(hasCounted)),
+  };
 }

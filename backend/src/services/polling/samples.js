@@ -37,11 +37,17 @@ export async function drawSample(ctx, user, { id, size, ...input }) {
       if (size > ids.length) refuse('sample_too_large', { field: 'size', values: { maximum: ids.length } });
 
       const seed = randomBytes(8).toString('hex');
-      const frame = Object.fromEntries(placeIds.map((place) => [place, directory.byPlace.get(place)?.length ?? 0]));
+      const frame = Object.fromEntries(
+        placeIds.map((place) => [place, directory.byPlace.get(place)?.length ?? 0]),
+      );
       const sample = JSON.stringify({ seed, size, drawnAt: isoTime(tx.now), frame });
       await changeRow(tx, 'deployments', deploymentId, { sample });
       await tx.deleteFrom('sampledStations').where('deploymentId', '=', deploymentId).execute();
-      await insertRows(tx, 'sampledStations', sampleOf(ids, size, seed).map((stationId) => ({ deploymentId, stationId })));
+      await insertRows(
+        tx,
+        'sampledStations',
+        sampleOf(ids, size, seed).map((stationId) => ({ deploymentId, stationId })),
+      );
     });
   });
 }

@@ -23,7 +23,9 @@ async function deploymentFor({ db, clock }, teamId, electionId) {
   if (!electionId) return deployments[0] ?? refuse('no_election_chosen');
   const deployment = deployments.find((each) => each.electionId === electionId);
   // Where a team has not been, every figure is nought.
-  return deployment ?? { id: '', teamId, electionId: (await electionRow(db.read, electionId)).id, sample: null };
+  return (
+    deployment ?? { id: '', teamId, electionId: (await electionRow(db.read, electionId)).id, sample: null }
+  );
 }
 
 /** A `where` condition for the seats of a branch, or of one area within it. */
@@ -34,7 +36,11 @@ export const seatsOf = (branch, area) => (eb) =>
  * What a lead's read is about, from the contract's `scopeInput`. `seats` is null for the whole team. `placeId` is the
  * constituency asked for, and `placeIds` are those whose empty stations count.
  */
-export async function openScope(ctx, user, { teamId, electionId, constituencyId, rehearsal, branchOf, area }) {
+export async function openScope(
+  ctx,
+  user,
+  { teamId, electionId, constituencyId, rehearsal, branchOf, area },
+) {
   const q = ctx.db.read;
   const membership = await requireMembership(q, teamId, user);
   await refuseUnlessLeading(q, membership);
@@ -101,4 +107,8 @@ export async function oversees(q, membership, deploymentId, { id, stationId }) {
 }
 
 export const findWork = (q, roundId, stationId) =>
-  q.selectFrom('stationWork').selectAll().where((eb) => eb.and({ roundId, stationId })).executeTakeFirst();
+  q
+    .selectFrom('stationWork')
+    .selectAll()
+    .where((eb) => eb.and({ roundId, stationId }))
+    .executeTakeFirst();

@@ -11,7 +11,9 @@ const lockedWork = preparedRow((tx, row) =>
   tx
     .insertInto('stationWork')
     .values(row)
-    .onConflict((conflict) => conflict.columns(['roundId', 'stationId']).doUpdateSet({ constituencyId: row.constituencyId }))
+    .onConflict((conflict) =>
+      conflict.columns(['roundId', 'stationId']).doUpdateSet({ constituencyId: row.constituencyId }),
+    )
     .returningAll(),
 );
 
@@ -38,7 +40,11 @@ export function senderOf(membership, record) {
 const visitsTo = prepared((q, workId) => q.selectFrom('visits').selectAll().where('workId', '=', workId));
 
 async function visitOf(tx, work, seat, user) {
-  const who = { memberId: seat?.id ?? null, userId: seat ? seat.userId : user.id, leadId: seat?.parentMemberId ?? null };
+  const who = {
+    memberId: seat?.id ?? null,
+    userId: seat ? seat.userId : user.id,
+    leadId: seat?.parentMemberId ?? null,
+  };
   // Somebody who left and joined again is still one witness, and so is a seat that has since been filled.
   const visits = await visitsTo(tx, work.id);
   const sharing = (link) => who[link] && visits.find((visit) => visit[link] === who[link]);
@@ -74,7 +80,12 @@ export const phoneTime = (tx, { writtenAt }) => (writtenAt ? Date.parse(writtenA
 export async function keepRecord(tx, table, { visit }, input, row) {
   if ((await countRows(tx.selectFrom(table).where('visitId', '=', visit.id))) >= MOST_OF_A_KIND)
     refuse('too_many_versions', { values: { maximum: MOST_OF_A_KIND } });
-  return insertRow(tx, table, { ...row, visitId: visit.id, writtenAt: phoneTime(tx, input), createdAt: tx.now });
+  return insertRow(tx, table, {
+    ...row,
+    visitId: visit.id,
+    writtenAt: phoneTime(tx, input),
+    createdAt: tx.now,
+  });
 }
 
 function stateOf({ countOutcome, hasProblem }) {

@@ -3,16 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
-import {
-  Button,
-  Done,
-  Empty,
-  QueryState,
-  Screen,
-  Text,
-  useConfirmExit,
-  Wizard,
-} from '@/components';
+import { Button, Done, Empty, QueryState, Screen, Text, useConfirmExit, Wizard } from '@/components';
 import { ContentMenu } from '@/features/moderation/content-menu';
 import { useCallForm } from '@/lib/form';
 import { sendOrQueue, useOutbox } from '@/lib/outbox';

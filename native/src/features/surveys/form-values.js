@@ -13,7 +13,8 @@ function comingWeek() {
   return { opensAt: new Date(now).toISOString(), closesAt: new Date(now + 7 * DAY).toISOString() };
 }
 
-export const questionValues = (questions) => questions.map((each) => ({ ...each, options: each.options.join('\n') }));
+export const questionValues = (questions) =>
+  questions.map((each) => ({ ...each, options: each.options.join('\n') }));
 
 /** The builder's values. A draft keeps its dates, and a copy of a published survey gets new ones. */
 export function valuesOf({ title, questions, target, status, opensAt, closesAt } = BLANK) {
