@@ -1,33 +1,19 @@
 import { sql } from 'kysely';
-import { fold } from '@election-platform/contract/text';
+import { termsOf, wordsOf } from '@election-platform/contract/text';
 import { prepared, preparedRow } from '../db/prepared.js';
 import { chunksOf, insertRows } from '../db/rows.js';
 
-const LONGEST_TERM = 24;
 const MOST_QUERY_WORDS = 8;
 const COMMON = 3000;
 const MOST_COMPLETIONS = 64;
 const AFTER_EVERY_LETTER = '\u{10FFFF}';
-const UNSPACED_RUN =
-  /([\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]+)/u;
 
-// Scripts without spaces have no word starts, so every pair of neighbouring characters is a term.
-const pairsOf = (letters) => letters.map((letter, index) => letter + (letters[index + 1] ?? ''));
-
-/** The distinct folded words of a text. */
-export function wordsOf(text) {
-  const words = (fold(text).match(/[\p{L}\p{N}\p{M}]+|[\p{Sc}\p{So}]/gu) ?? []).flatMap((word) =>
-    word
-      .split(UNSPACED_RUN)
-      .flatMap((part, index) => (index % 2 ? pairsOf([...part]) : [...part].slice(0, LONGEST_TERM).join(''))),
-  );
-  return [...new Set(words)].filter(Boolean);
-}
+export { wordsOf };
 
 /** Makes new subjects findable. `entries` are `[subjectId, text]`, then its time if `newestHolders` is to find it. */
 export function indexWords(tx, scope, entries) {
   const rows = entries.flatMap(([subjectId, text, subjectTime = 0]) =>
-    wordsOf(text).map((term) => ({ scope, term, subjectTime, subjectId })),
+    termsOf(text).map((term) => ({ scope, term, subjectTime, subjectId })),
   );
   return insertRows(tx, 'searchTerms', rows);
 }

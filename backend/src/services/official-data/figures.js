@@ -4,7 +4,7 @@ import {
   isOnBallot,
   kindOfLine,
 } from '@election-platform/contract/ballot-rules';
-import { fold } from '@election-platform/contract/text';
+import { plainSpelling } from '@election-platform/contract/text';
 
 const exceeds = (value, limit) => value != null && limit != null && value > limit;
 
@@ -21,7 +21,7 @@ export const isCancelled = (election, constituency) =>
 export const isSamePerson = (a, b) =>
   a.candidateCode && b.candidateCode
     ? a.candidateCode === b.candidateCode
-    : fold(a.name) === fold(b.name) && a.partyId === b.partyId;
+    : plainSpelling(a.name) === plainSpelling(b.name) && a.partyId === b.partyId;
 
 /** Why a race's figures cannot all be true, as sentences. `field` picks its totals or its stations' sums. */
 export function figureProblems(t, { constituency, results }, field = 'votes') {

@@ -1,4 +1,4 @@
-import { fold } from '@election-platform/contract/text';
+import { plainSpelling } from '@election-platform/contract/text';
 import { groupBy } from '../../db/rows.js';
 import { invalidate } from '../../platform/cache.js';
 import { scheduleJob } from '../../platform/jobs.js';
@@ -17,7 +17,7 @@ const areasOf = (q, setId) => q.selectFrom('areas').selectAll().where('setId', '
 function pairUp(ours, theirs, matchBy) {
   const keyed = (areas) =>
     groupBy(
-      areas.map((area) => ({ area, key: fold(area[matchBy]) })),
+      areas.map((area) => ({ area, key: plainSpelling(area[matchBy]) })),
       'key',
     );
   const others = keyed(theirs);

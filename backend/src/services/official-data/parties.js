@@ -1,4 +1,4 @@
-import { fold } from '@election-platform/contract/text';
+import { fold, plainSpelling } from '@election-platform/contract/text';
 import { groupBy, newId } from '../../db/rows.js';
 
 function commonest(texts) {
@@ -14,22 +14,27 @@ function groupLines(lines) {
   const shortOf = new Map(
     lines.filter((line) => line.partyShort).map((line) => [line.party, line.partyShort]),
   );
-  const shorts = new Set([...shortOf.values()].map(fold));
+  const shorts = new Set([...shortOf.values()].map(plainSpelling));
   const keyed = lines.map((line) => {
-    const short = line.partyShort ?? shortOf.get(line.party) ?? (shorts.has(fold(line.party)) && line.party);
-    return { ...line, key: short ? `short ${fold(short)}` : `name ${fold(line.party)}` };
+    const short =
+      line.partyShort ?? shortOf.get(line.party) ?? (shorts.has(plainSpelling(line.party)) && line.party);
+    return { ...line, key: short ? `short ${plainSpelling(short)}` : `name ${plainSpelling(line.party)}` };
   });
   return [...groupBy(keyed, 'key').values()];
 }
 
 // Unrelated elections may give one short name to different parties, so outside the set the full name must agree.
 function knownParty(parties, usedIds, lines, shortName) {
-  const names = new Set(lines.map((line) => fold(line.party ?? line.partyShort)));
+  const names = new Set(lines.map((line) => plainSpelling(line.party ?? line.partyShort)));
   const shortsOf = (party) => [party.shortName, party.importedShortName].filter(Boolean);
   const isUsed = (party) => usedIds.has(party.id);
-  const named = parties.filter((party) => names.has(party.sortName) || names.has(party.importedName));
+  const named = parties.filter(
+    (party) => names.has(plainSpelling(party.name)) || names.has(party.importedName),
+  );
   if (!shortName) {
-    const abbreviated = parties.filter((party) => shortsOf(party).some((short) => names.has(fold(short))));
+    const abbreviated = parties.filter((party) =>
+      shortsOf(party).some((short) => names.has(plainSpelling(short))),
+    );
     return (
       [...named, ...abbreviated].find(isUsed) ??
       named[0] ??
@@ -37,7 +42,9 @@ function knownParty(parties, usedIds, lines, shortName) {
     );
   }
   return (
-    parties.find((party) => isUsed(party) && shortsOf(party).map(fold).includes(fold(shortName))) ??
+    parties.find(
+      (party) => isUsed(party) && shortsOf(party).map(plainSpelling).includes(plainSpelling(shortName)),
+    ) ??
     named.find((party) => shortsOf(party).includes(shortName)) ??
     named.find((party) => !shortsOf(party).length)
   );
@@ -49,10 +56,12 @@ export function resolveParties(parties, usedIds, lines) {
   let pool = parties;
   for (const group of groupLines(lines.filter((line) => line.party || line.partyShort))) {
     const shortName = commonest(group.map((line) => line.partyShort));
-    const spelt = group.filter(({ party }) => party && fold(party) !== fold(shortName ?? ''));
+    const spelt = group.filter(
+      ({ party }) => party && plainSpelling(party) !== plainSpelling(shortName ?? ''),
+    );
     const name = commonest(spelt.map((line) => line.party)) ?? shortName;
     let party = knownParty(pool, usedIds, group, shortName);
-    party ??= { id: newId(), name, sortName: fold(name), importedName: fold(name), unsaved: true };
+    party ??= { id: newId(), name, sortName: fold(name), importedName: plainSpelling(name), unsaved: true };
     if (shortName && !party.shortName && !party.importedShortName) {
       pool = pool.filter(({ id }) => id !== party.id);
       party = { ...party, shortName, importedShortName: shortName, unsaved: true };

@@ -1,5 +1,5 @@
 import { metresBetween, positionFault } from '@election-platform/contract/geo';
-import { fold } from '@election-platform/contract/text';
+import { plainSpelling } from '@election-platform/contract/text';
 
 // What holds for a polling station, whether it comes from a file or is typed by hand.
 
@@ -26,7 +26,7 @@ export function identityOf(station) {
   const { constituencyId, code, name, address } = station;
   return code
     ? `${constituencyId} ${code}`
-    : `${constituencyId}\n${fold(name)}\n${spotOf(station) || fold(address ?? '')}`;
+    : `${constituencyId}\n${plainSpelling(name)}\n${spotOf(station) || plainSpelling(address ?? '')}`;
 }
 
 /** The position to store, or its `fault` as an error's code. `extent` is where the election is known to be. */

@@ -1,6 +1,6 @@
 import { placeNameOf } from '@election-platform/contract/ballot-rules';
 import { electionStatus } from '@election-platform/contract/election-rules';
-import { fold } from '@election-platform/contract/text';
+import { fold, plainSpelling } from '@election-platform/contract/text';
 import { groupBy, newId } from '../../db/rows.js';
 import { createChanges, differ } from './changes.js';
 
@@ -65,12 +65,12 @@ export function constituencyFinder({ constituencies, areas, constituencyOn }, ma
   const textOf = (row) => (matchBy === 'name' ? placeNameOf(row) : row.code);
   const keyed = (rows) =>
     groupBy(
-      rows.filter((row) => !row.firstRaceId).map((row) => ({ row, key: fold(textOf(row)) })),
+      rows.filter((row) => !row.firstRaceId).map((row) => ({ row, key: plainSpelling(textOf(row)) })),
       'key',
     );
   const [own, shared] = [constituencies, areas].map((rows) => keyed([...rows.values()]));
   return (text) => {
-    const key = fold(text);
+    const key = plainSpelling(text);
     const found =
       own.get(key)?.map(({ row }) => row) ?? shared.get(key)?.map(({ row }) => constituencyOn(row.id)) ?? [];
     const exact = found.filter((row) => textOf(row) === text);

@@ -1,5 +1,5 @@
 import { groupsToAdvance, SCALE, SMALLEST_GROUP } from '@election-platform/contract/survey-rules';
-import { wordsOf } from '../../platform/search.js';
+import { distinctWords, plainSpelling } from '@election-platform/contract/text';
 
 const RESPONSES_PER_READ = 500;
 const MOST_WORDS = 30;
@@ -13,6 +13,9 @@ const groupFrom = ({ counted, upTo, tallies }) => ({
 });
 const emptyGroup = ({ questions }) => groupFrom({ counted: 0, upTo: 0, tallies: questions.map(() => []) });
 const asJson = (groups) => JSON.stringify(groups, (_, value) => (value instanceof Map ? [...value] : value));
+
+// These are shown, and folding them as a search does would misspell them.
+const wordsOf = (answer) => distinctWords(plainSpelling(answer));
 
 function count(group, { questions }, response) {
   JSON.parse(response.answers).forEach((answer, index) => {

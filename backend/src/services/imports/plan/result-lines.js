@@ -1,5 +1,5 @@
 import { isIndependent, kindOfLine } from '@election-platform/contract/ballot-rules';
-import { fold } from '@election-platform/contract/text';
+import { plainSpelling } from '@election-platform/contract/text';
 import { groupBy, newId } from '../../../db/rows.js';
 import { refuse } from '../../../platform/refusal.js';
 import { isSamePerson, sumOf } from '../../official-data/figures.js';
@@ -12,7 +12,7 @@ export function resultsMeant(results, line, namesParties) {
   if (coded) return [coded];
   if (!line.name) return results.filter(({ partyId }) => partyId && partyId === line.partyId);
   // A file with no party column still finds a candidate whose name is alone on this ballot.
-  const namesakes = results.filter((result) => fold(result.name) === fold(line.name));
+  const namesakes = results.filter((result) => plainSpelling(result.name) === plainSpelling(line.name));
   return namesakes.filter((result) =>
     isSamePerson(result, namesParties ? line : { ...line, partyId: result.partyId }),
   );
@@ -41,7 +41,8 @@ export function raceFigures(t, lines, counted) {
   };
 }
 
-const identityOf = ({ candidateCode, name, partyId }) => candidateCode ?? `${fold(name ?? '')}\n${partyId}`;
+const identityOf = ({ candidateCode, name, partyId }) =>
+  candidateCode ?? `${plainSpelling(name ?? '')}\n${partyId}`;
 const inVoteOrder = (rows) => rows.toSorted((a, b) => a.votes - b.votes);
 
 /** Namesakes are told apart by their order, unless a file has the same figures in another order. */
