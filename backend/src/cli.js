@@ -1,6 +1,6 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
-import { NewerDatabaseError } from './db/migrate.js';
+import { UpgradeError } from './db/migrate.js';
 import { modulesIn } from './platform/modules.js';
 import { Refusal, UsageError } from './platform/refusal.js';
 
@@ -13,7 +13,7 @@ try {
   await program.parseAsync();
 } catch (error) {
   const explained =
-    error.syscall || [Refusal, UsageError, NewerDatabaseError].some((kind) => error instanceof kind);
+    error.syscall || [Refusal, UsageError, UpgradeError].some((kind) => error instanceof kind);
   if (!explained) throw error;
   const fields = Object.entries(error.fields ?? {}).map(([field, problem]) => `${field}: ${problem}`);
   console.error(fields.length ? fields.join('\n') : error.message || error.code);

@@ -14,7 +14,6 @@ async function jobDefinitions() {
 export async function startServer(ctx) {
   const { config } = ctx;
   await checkFeatureModules();
-  // Before any request: on a full disk, a write that finds no room also fails those that share its commit.
   const jobs = await startJobs(ctx, await jobDefinitions());
   const server = createHttpServer(ctx);
   const closeSockets = attachSockets(ctx, server);

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { showing } from './cache-tags.js';
 import { Gateways } from './confirmations.js';
 import { Election } from './election-records.js';
-import { flag, id, optional, text, webUrl } from './fields.js';
+import { done, flag, id, optional, pageOf, text, time, webUrl } from './fields.js';
 
 /** Who runs this service. The name is null until an administrator gives it. */
 export const Operator = z.object({
@@ -37,7 +37,31 @@ export const calls = {
       roleRequests: z.int(),
       openCases: z.int(),
       gateways: Gateways,
+      failedJobs: z.int(),
     }),
+  },
+  listFailedJobs: {
+    route: 'GET /admin/jobs',
+    summary: 'List the background jobs that kept failing, by name',
+    access: ['admin'],
+    output: pageOf(
+      z.object({
+        name: z.string(),
+        count: z.int(),
+        error: z
+          .string()
+          .nullable()
+          .describe('The latest fault, or null if the server stopped during the job'),
+        failedAt: time,
+      }),
+    ),
+  },
+  retryFailedJobs: {
+    route: 'POST /admin/jobs/retry',
+    summary: 'Try the failed jobs of one name again',
+    access: ['admin'],
+    input: z.object({ name: text(1, 100) }),
+    output: done,
   },
   getOperator: {
     route: 'GET /operator',

@@ -1,5 +1,8 @@
+import { readConfig } from '../config.js';
+import { isDatabaseInUse } from '../db/database.js';
+import { UsageError } from '../platform/refusal.js';
 import { backUp } from '../services/backups/backup.js';
-import { migrationsOf, restore } from '../services/backups/restore.js';
+import { restore } from '../services/backups/restore.js';
 import { withContext } from './with-context.js';
 
 export function addCommand(program) {
@@ -18,8 +21,9 @@ export function addCommand(program) {
     .command('restore <file>')
     .description('load a backup into an empty SQLite or PostgreSQL database')
     .action(async (file) => {
-      const migrations = await migrationsOf(file);
-      const { rows, files } = await withContext((ctx) => restore(ctx, file, migrations), { migrations });
+      if (await isDatabaseInUse(readConfig()))
+        throw new UsageError('A server is running on this database. Stop it, then restore.');
+      const { rows, files } = await withContext((ctx) => restore(ctx, file), { migrations: [] });
       console.log(`Restored ${rows} rows and ${files} files.`);
     });
 }

@@ -43,7 +43,8 @@ export async function withReferencesDeferred({ direct, engine }, work) {
     await direct
       .transaction()
       .execute((tx) => sql`set constraints all deferred`.execute(tx).then(() => work(tx)));
-    return sql`analyze`.execute(direct);
+    // The rows are committed, so this must not read as their failure. PostgreSQL would analyse them later anyway.
+    return sql`analyze`.execute(direct).catch(() => {});
   }
   // SQLite's own deferral searches the referring tables for every row that it is given.
   return withKeysOff(direct, () => direct.transaction().execute((tx) => work(tx).then(() => checkKeys(tx))));

@@ -4,7 +4,8 @@ const GROUP_MS = 10;
 
 /**
  * Runs SQLite writes one after another, each under its own savepoint, and commits those that arrived
- * together with one sync to disk. No write is answered before that commit.
+ * together with one sync to disk. No write is answered before that commit. If a group fails, each of its writes
+ * runs again alone.
  */
 export function groupCommits(database, tx, afterCommit) {
   const [begin, commit, rollback, mark, release, undo] = [
@@ -41,13 +42,15 @@ export function groupCommits(database, tx, afterCommit) {
       begin.run();
       for (const write of group) {
         await runOne(write);
-        if (waiting.length && performance.now() < deadline) group.push(waiting.shift());
+        if (!write.alone && waiting.length && performance.now() < deadline) group.push(waiting.shift());
       }
       commit.run();
       for (const write of group) write.settle();
     } catch (error) {
       if (database.inTransaction) rollback.run();
-      for (const write of group) write.reject(error);
+      // A full disk often shows only at the commit, which does not say whose pages found no room.
+      if (group.length > 1) waiting.unshift(...group.map((write) => ({ ...write, alone: true })));
+      else group[0].reject(error);
     }
   }
 

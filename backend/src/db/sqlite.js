@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
 import { Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
@@ -68,9 +69,26 @@ function kyselyOn(database, executeQuery) {
   });
 }
 
+const fileOf = (config) => path.join(config.dataDir, 'platform.sqlite');
+
+/** In WAL mode every open connection holds a shared lock, which the system releases when its process dies. */
+export function isInUse(config) {
+  if (!existsSync(fileOf(config))) return false;
+  const database = new Database(fileOf(config), { timeout: 0 });
+  try {
+    database.exec('pragma locking_mode = exclusive; begin exclusive; commit');
+    return false;
+  } catch (error) {
+    if (error.code !== 'SQLITE_BUSY') throw error;
+    return true;
+  } finally {
+    database.close();
+  }
+}
+
 /** One connection writes and another reads, so a read never waits and never sees an uncommitted row. */
-export function openSqlite({ config, events }) {
-  const file = path.join(config.dataDir, 'platform.sqlite');
+export function open({ config, events }) {
+  const file = fileOf(config);
   const writing = new Database(file);
   writing.pragma('journal_mode = WAL');
   writing.pragma('synchronous = FULL');
@@ -102,6 +120,7 @@ export function openSqlite({ config, events }) {
     aside: kyselyOn(reading, aside.executeQuery),
     direct: writer,
     transact: commits.transact,
+    hearsOthers: () => true,
     broadcast: async () => {},
     async close() {
       clearInterval(watch);

@@ -4,6 +4,13 @@ import { insertRows, newId, skipExisting } from '../db/rows.js';
 
 const POLL_MS = 1000;
 const LEASE_MS = 20_000;
+// The waits between them double, and add up to a little over an hour.
+const MOST_ATTEMPTS = 12;
+const NEVER = Number.MAX_SAFE_INTEGER;
+const UNTRIED = { attempts: 0, lastError: null, setAsideAt: null };
+
+// A gateway's refusal can quote a person's contact, or an address with a password in it.
+const withoutSecrets = (message) => message.slice(0, 300).replace(/\S*[@=]\S*|\+?\d{7,}/g, '…');
 
 /**
  * Stores a job with the write that calls for it. A job can run more than once, so its handler must be safe to
@@ -36,9 +43,27 @@ export function cancelJob(tx, uniqueKey) {
   return tx.deleteFrom('jobs').where('uniqueKey', '=', uniqueKey).execute();
 }
 
+export const setAsideJobs = (q) => q.selectFrom('jobs').where('setAsideAt', 'is not', null);
+
+/**
+ * Gives the set-aside jobs of this name one more attempt, so that any that still fail are shown again at once.
+ * Says whether there were any.
+ */
+export async function retrySetAside(tx, name) {
+  const { numUpdatedRows } = await tx
+    .updateTable('jobs')
+    .set({ runAt: tx.now, attempts: MOST_ATTEMPTS - 1, setAsideAt: null })
+    .where('name', '=', name)
+    .where('setAsideAt', 'is not', null)
+    .executeTakeFirst();
+  tx.signal('job', name);
+  return numUpdatedRows > 0;
+}
+
 /**
  * `definitions` maps a name to `{ run(ctx, payload, job), every? }`. Each name has a lane of its own, so
- * a slow feed never holds up a push. A job that throws is tried again later, for as long as it takes.
+ * a slow feed never holds up a push. A job that throws is tried again later, and in the end is set aside for an
+ * administrator. A recurring one is then shown to them too, but keeps its schedule, so that it recovers by itself.
  */
 export async function startJobs(ctx, definitions) {
   const { db, clock, events, log } = ctx;
@@ -65,17 +90,27 @@ export async function startJobs(ctx, definitions) {
     );
   }
 
+  function recordFailure(job, lastError) {
+    const { every } = definitions[job.name];
+    const now = clock.now();
+    if (job.attempts < MOST_ATTEMPTS)
+      return change(job, { lastError, runAt: now + Math.min(1000 * 2 ** job.attempts, every ?? HOUR) });
+    return change(job, { lastError, setAsideAt: now, runAt: every ? now + every : NEVER });
+  }
+
   async function perform(job) {
     const { run, every } = definitions[job.name];
+    // Its last attempt never ended, so it may be what stops the server.
+    if (job.attempts > MOST_ATTEMPTS && !job.setAsideAt) return recordFailure(job, null);
     const renew = () => change(job, { runAt: clock.now() + LEASE_MS }).catch(() => {});
     const renewal = setInterval(renew, LEASE_MS / 4);
     try {
       await run(ctx, JSON.parse(job.payload), job).finally(() => clearInterval(renewal));
     } catch (err) {
-      log.error({ err, job: job.name, attempts: job.attempts }, 'A job failed and will be tried again');
-      return change(job, { runAt: clock.now() + Math.min(1000 * 2 ** job.attempts, every ?? HOUR) });
+      log.error({ err, job: job.name, attempts: job.attempts }, 'A job failed');
+      return recordFailure(job, withoutSecrets(String(err.message || err.code)));
     }
-    if (every) return change(job, { runAt: clock.now() + every, attempts: 0 });
+    if (every) return change(job, { runAt: clock.now() + every, ...UNTRIED });
     return db.write((tx) => finishJob(tx, job));
   }
 
@@ -92,7 +127,7 @@ export async function startJobs(ctx, definitions) {
   }
 
   function wake(name) {
-    if (stopped) return;
+    if (stopped || !definitions[name]) return;
     woken.add(name);
     if (!lanes.has(name)) lanes.set(name, runLane(name));
   }

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { readFile, writeFile } from 'node:fs/promises';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { after, test } from 'node:test';
 import { gzipSync } from 'node:zlib';
@@ -65,6 +65,15 @@ test('every table and file survives a move from SQLite and disk to PostgreSQL an
 });
 
 for (const [engine, host] of Object.entries({ SQLite: null, PostgreSQL: cluster })) {
+  test(`a restore under a running, empty server on ${engine} is refused until it has gone`, async (t) => {
+    const { env } = await empty(host);
+    const server = await serverProcess(env);
+    t.after(() => server.stop());
+    await assert.rejects(runCommand(['restore', demoBackup], env), /A server is running/);
+    await server.stop('SIGKILL');
+    assert.match((await runCommand(['restore', demoBackup], env)).stdout, /Restored/);
+  });
+
   test(`a backup taken from ${engine} while people write holds one consistent moment`, async (t) => {
     const live = await restored(demoBackup, host);
     const server = await serverProcess(live.env);
@@ -104,6 +113,19 @@ test('a restore never overwrites data, and a cut-off backup restores nothing', a
   const target = await empty();
   await assert.rejects(runCommand(['restore', cut], target.env), /not a whole backup/);
   assert.deepEqual((await contentsOf(target)).users, []);
+  const media = await readdir(path.join(target.env.DATA_DIR, 'media'), {
+    recursive: true,
+    withFileTypes: true,
+  });
+  assert.deepEqual(
+    media.filter((entry) => entry.isFile()),
+    [],
+  );
+
+  const before = await contentsOf(demo);
+  const sharingFiles = await empty(cluster, { DATA_DIR: demo.env.DATA_DIR });
+  await assert.rejects(runCommand(['restore', cut], sharingFiles.env), /not a whole backup/);
+  assert.deepEqual(await contentsOf(demo), before);
 });
 
 test('a database or backup from a newer release is refused by name', async () => {

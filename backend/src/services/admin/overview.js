@@ -1,4 +1,5 @@
 import { electionStatus } from '@election-platform/contract/election-rules';
+import { setAsideJobs } from '../../platform/jobs.js';
 import { gatewayStatus } from '../confirmations/gateway-status.js';
 import { countRows } from '../elections/queries.js';
 import { electionCounts } from './election-setup.js';
@@ -23,5 +24,6 @@ export async function getAdminOverview({ db: { read: q, aside }, clock, config }
     newsSources: await countRows(q.selectFrom('newsSources')),
     roleRequests: await countRows(q.selectFrom('roleRequests').where('status', '=', 'pending')),
     openCases: await countRows(q.selectFrom('moderationCases').where('status', '=', 'open')),
+    failedJobs: await countRows(setAsideJobs(q)),
   };
 }

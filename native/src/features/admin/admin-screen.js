@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { MenuGroup, QueryState, Row, Screen } from '@/components';
+import { Button, Callout, MenuGroup, QueryState, Row, Screen } from '@/components';
+import { formatNumber } from '@/lib/format';
 import { Checklist, electionSteps } from './checklist';
 import { ADMIN, useFreshCall } from './frames';
 
@@ -18,6 +19,7 @@ const GROUPS = {
   service: [
     { key: 'operator', icon: 'home' },
     { key: 'users', icon: 'key' },
+    { key: 'jobs', icon: 'activity', waiting: 'failedJobs' },
     { key: 'audit', icon: 'file-text' },
   ],
 };
@@ -30,6 +32,16 @@ function setUpSteps({ operator, election, newsSources }) {
     ...(election ? electionSteps(election) : []),
     { key: 'news', count: newsSources, href: '/admin/news' },
   ];
+}
+
+function FailedJobsWarning({ count }) {
+  const { t } = useTranslation('admin');
+  if (!count) return null;
+  return (
+    <Callout tone="danger" title={t('jobs.warning', { count, number: formatNumber(count) })}>
+      <Button small variant="secondary" className="self-start" label={t('jobs.see')} href="/admin/jobs" />
+    </Callout>
+  );
 }
 
 export function AdminScreen() {
@@ -51,6 +63,7 @@ export function AdminScreen() {
 
   return (
     <Screen title={t('hub.title')} access={ADMIN} onRefresh={overview.refetch}>
+      <FailedJobsWarning count={overview.data?.failedJobs} />
       <QueryState query={overview}>{checklist}</QueryState>
       {Object.entries(GROUPS).map(([group, links]) => (
         <MenuGroup key={group} title={t(`hub.groups.${group}`)}>
