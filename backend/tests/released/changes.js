@@ -1,0 +1,16 @@
+import { fold } from '@election-platform/contract/text';
+
+const foldedAgain = (column, ...tables) =>
+  tables.map((table) => [table, (row) => ({ ...row, [column]: fold(row[column]) })]);
+
+/**
+ * Every deliberate change that a migration makes to what a release stored, as `[table, (row) => what it becomes]`, in
+ * the migrations' order. Leave a dropped column out of the result, and give null for a dropped row.
+ */
+export const CHANGES = [
+  // Search merges more letters.
+  ...foldedAgain('sortName', 'areas', 'constituencies', 'newsSources', 'parties', 'profiles'),
+  ...foldedAgain('sortName', 'stationRows', 'teamMembers', 'voters'),
+  ...foldedAgain('areaKey', 'tasks', 'teamMembers'),
+  ...foldedAgain('term', 'searchTerms'),
+];
