@@ -8,6 +8,7 @@ export const LIMITS = {
   jsonBytes: 256 * 1024,
   mediaBytes: 20 * MB,
   mediaPixels: 100_000_000,
+  heicPixels: 51_000_000,
   photosPerItem: 4,
   importBytes: 100 * MB,
   importRows: 1_000_000,

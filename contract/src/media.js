@@ -25,6 +25,8 @@ export const errors = {
   unsupported_photo: 422,
   unsupported_proof: 422,
   too_many_pixels: 422,
+  photo_too_heavy: 422,
+  too_many_uploads: 429,
   unknown_media: 422,
   too_many_photos: 422,
 };

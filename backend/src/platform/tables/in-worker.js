@@ -77,11 +77,11 @@ function keepWarm(lane, worker) {
 /**
  * Runs the async generator that `module` exports as `name` in another process, where running out of memory cannot
  * end the server, and yields what it yields. The process keeps one value ahead of the caller, so a large file never
- * piles up in memory. An `account` has one piece of work running at a time.
+ * piles up in memory. An `account` has one turn in a lane at a time.
  */
 export async function* inWorker(module, name, input, { lane: laneName = 'official', account } = {}) {
   const lane = LANES[laneName];
-  const endAccountTurn = account && (await takeAccountTurn(account));
+  const endAccountTurn = account && (await takeAccountTurn(`${laneName} ${account}`));
   const endTurn = await takeTurn(lane.turns);
   try {
     yield* valuesFrom(lane, { module: String(module), name, input });

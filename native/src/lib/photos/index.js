@@ -3,6 +3,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { newId } from '../ids';
+import { convertedUri, isUndecodedHeic } from './heic';
 import { photoAt } from './kept-photo';
 
 const LONGEST_SIDE = 1280;
@@ -10,7 +11,9 @@ const QUALITY = 0.72;
 
 const failure = (code) => Object.assign(new Error(code), { code });
 
-async function shrink({ uri, width, height }) {
+async function shrink(asset) {
+  if (isUndecodedHeic(asset)) return photoAt(newId(), await convertedUri(asset));
+  const { uri, width, height } = asset;
   const context = ImageManipulator.manipulate(uri);
   if (Math.max(width, height) > LONGEST_SIDE) {
     context.resize(width > height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE });
