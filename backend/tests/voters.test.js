@@ -9,7 +9,6 @@ const server = await startTestServer();
 after(server.close);
 
 const area = await server.area();
-// A fixed code, since the encoding is guessed from the file's bytes.
 const code = 'na-12';
 await server.ctx.db.write((tx) => tx.updateTable('areas').set({ code }).execute());
 const clean = `name,serialNo,constituencyCode\n"Adé, Zoë",007,${code}\nBola Eze,008,${code}\n`;
@@ -24,7 +23,6 @@ async function ownerWith(file) {
 
 const SAVED_AS = {
   'a byte-order mark and semicolons': `\uFEFFname;serialNo;constituencyCode\r\nAdé, Zoë;007;${code}\r\nBola Eze;008;${code}\r\n`,
-  'Windows-1252': iconv.encode(clean, 'windows-1252'),
   'UTF-16 with tabs': iconv.encode(
     `name\tserialNo\tconstituencyCode\nAdé, Zoë\t007\t${code}\nBola Eze\t008\t${code}`,
     'utf-16',
@@ -100,4 +98,121 @@ test('a list opens only to its owner and the members whom they enable, until the
     await refused(outsider.listVoters({ ownerId: owner.id }), 'no_voter_list');
     await refused(outsider.updateVoter({ voterId, name: 'Changed' }), 'no_voter_list');
   }
+});
+
+test('a list in a code page stores nothing until the page is chosen', async () => {
+  const owner = await server.candidate({ area });
+  const file = iconv.encode(clean.replace('Bola Eze', 'Łukasz Wróbel'), 'windows-1250');
+  const { body } = await owner.attempt('importVoters', { file });
+  assert.deepEqual([body.error.code, await entriesOf(owner)], ['not_unicode', []]);
+  const { encoding } = body.encodings.find(({ sample }) => sample.includes('Łukasz Wróbel'));
+  await owner.importVoters({ file, encoding });
+  assert.deepEqual(await entriesOf(owner), ['007 Adé, Zoë', '008 Łukasz Wróbel']);
+});
+
+test('a new name on a known number waits for the owner, and marks never pass to another person', async () => {
+  const owner = await ownerWith(clean);
+  await owner.updateVoters({ matching: {}, addTag: 'keen', contactStatus: 'contacted' });
+  const file = clean.replace('Zoë', 'Zoey').replace('Bola Eze', 'Chidi Obi');
+  const { body } = await owner.attempt('importVoters', { file });
+  assert.deepEqual(
+    body.rejectedRows.map(({ row, name, storedName }) => [row, name, storedName]),
+    [[2, 'Adé, Zoey', 'Adé, Zoë'], [3, 'Chidi Obi', 'Bola Eze']],
+  );
+  assert.deepEqual(await entriesOf(owner), ['007 Adé, Zoë', '008 Bola Eze']);
+
+  const answered = { file, nameChanges: { 2: 'respelling' }, otherNameChanges: 'another_person' };
+  const aide = await (await smallTeam(server, owner)).join({ usesVoterLists: true });
+  await refused(aide.importVoters(answered), 'list_owner_only');
+  await owner.importVoters(answered);
+  assert.deepEqual(
+    (await owner.listVoters()).items.map(({ name, contactStatus, tags }) => [name, contactStatus, tags]),
+    [['Adé, Zoey', 'contacted', ['keen']], ['Chidi Obi', 'not_contacted', []]],
+  );
+  assert.equal((await owner.importVoters(answered)).changes.unchanged, 2);
+});
+
+const ROLL = `name,serial,constituency,block,polling station,address,phone
+Ama,1,${code},101,Town Hall,4 Mill Lane,+1 202 555 0100
+Ben,1,${code},102,Town Hall,9 Quay Street,
+=Cy,2,${code},102,Library,,`;
+
+test('blocks may repeat a serial number, and address, phone, block and station can be searched', async () => {
+  const owner = await ownerWith(ROLL);
+  for (const q of ['mill lane', '2025550100', '555 0100', '101']) assert.deepEqual(await entriesOf(owner, { q }), ['1 Ama']);
+  assert.deepEqual(await entriesOf(owner, { block: '102', station: 'Town Hall' }), ['1 Ben']);
+  assert.deepEqual((await owner.listVoterGroups({ by: 'block' })).items, [{ name: '101', count: 1 }, { name: '102', count: 2 }]);
+});
+
+test('a preview counts what is new, changed and the same, names unread columns, and stores nothing', async () => {
+  const owner = await ownerWith(ROLL);
+  const file = `name,serial,constituency,block,Street\nAma,1,${code},101,\nBen,1,${code},102,2 Kiln Road\nDee,3,${code},102,`;
+  const first = await owner.importVoters({ file, dryRun: true });
+  assert.deepEqual([first.changes, first.unreadColumns], [{ added: 1, updated: 0, unchanged: 2 }, ['Street']]);
+  assert.equal((await owner.countVoters()).total, 3);
+  const { changes } = await owner.importVoters({ file, columns: { address: 'Street' } });
+  assert.deepEqual(changes, { added: 1, updated: 1, unchanged: 1 });
+  assert.deepEqual(
+    (await owner.listVoters({ station: 'Town Hall' })).items.map(({ address }) => address),
+    ['4 Mill Lane', '2 Kiln Road'],
+  );
+});
+
+test('a list that gains or loses its block column keeps each person once, with their marks', async () => {
+  const owner = await server.candidate({ area });
+  const withoutBlocks = `name,serial,constituency\nAma,1,${code}`;
+  await owner.importVoters({ file: withoutBlocks });
+  await owner.updateVoters({ matching: {}, addTag: '#Volunteer' });
+  await owner.importVoters({ file: ROLL });
+  await owner.importVoters({ file: withoutBlocks });
+  assert.equal((await owner.countVoters()).total, 3);
+  assert.deepEqual((await owner.listVoters({ block: '101' })).items[0].tags, ['volunteer']);
+});
+
+test('a change to all that match reaches beyond one page, and leaves "do not contact" alone', async () => {
+  const rows = Array.from({ length: 600 }, (_, serial) => `Voter,${serial},${code},7`);
+  const owner = await ownerWith([ROLL, ...rows].join('\n'));
+  const [{ id }] = (await owner.listVoters({ block: '7' })).items;
+  await owner.updateVoters({ voterIds: [id], contactStatus: 'do_not_contact' });
+  assert.deepEqual(await owner.updateVoters({ matching: { block: '7' }, contactStatus: 'contacted' }), { changed: 599, keptDoNotContact: 1, fullOfTags: 0 });
+  assert.deepEqual((await owner.countVoters()).statuses.map(({ count }) => count), [3, 599, 0, 1]);
+  await refused(owner.deleteVoters({}), 'invalid_input');
+  assert.equal((await (await ownerWith(clean)).deleteVoters({ voterIds: [id] })).deleted, 0);
+  assert.equal((await owner.deleteVoters({ matching: { block: '7' } })).deleted, 600);
+  assert.equal((await owner.countVoters()).total, 3);
+});
+
+test('an export holds what the filters show, runs no formula, and imports again unchanged', async () => {
+  const owner = await ownerWith(ROLL);
+  assert.match(String(await owner.exportVoters({ station: 'Library' })), /tags\r\n'=Cy,2,na-12,102,Library,,,not_contacted,\r\n$/);
+  const file = await owner.exportVoters({ station: 'Town Hall' });
+  assert.deepEqual((await owner.importVoters({ file })).changes, { added: 0, updated: 0, unchanged: 2 });
+});
+
+test('a member who is given a block or a station sees and changes nothing else', async () => {
+  const owner = await ownerWith(ROLL);
+  const { worker } = await smallTeam(server, owner);
+  const [ben] = (await owner.listVoters({ q: 'ben' })).items;
+  await owner.setVoterAccess({ memberId: worker.memberId, opens: 'part', blocks: ['101'], stations: ['Library'] });
+  assert.deepEqual(await entriesOf(worker), ['2 =Cy', '1 Ama']);
+  assert.equal((await worker.countVoters({ block: '102' })).total, 1);
+  assert.equal((await worker.updateVoters({ voterIds: [ben.id], addTag: 'seen' })).changed, 0);
+  const [ama] = (await worker.listVoters({ q: 'ama' })).items;
+  await refused(worker.updateVoter({ voterId: ama.id, block: '103' }), 'outside_voter_scope');
+  await refused(worker.deleteVoter({ voterId: ben.id }), 'outside_voter_scope');
+  await refused(worker.importVoters({ file: ROLL, dryRun: true }), 'outside_voter_scope');
+
+  await owner.setVoterAccess({ memberId: worker.memberId, opens: 'whole' });
+  assert.equal((await entriesOf(worker)).length, 3);
+  await refused(worker.exportVoters(), 'list_owner_only');
+  await owner.setVoterAccess({ memberId: worker.memberId, opens: 'nothing' });
+  await refused(worker.listVoters(), 'no_voter_list');
+});
+
+test("a stale form cannot overwrite a teammate's tags", async () => {
+  const owner = await ownerWith(clean);
+  const [{ id: voterId, version }] = (await owner.listVoters()).items;
+  await owner.updateVoter({ voterId, version, tags: ['lift'] });
+  await owner.updateVoter({ voterId, version, tags: ['lift'] });
+  await refused(owner.updateVoter({ voterId, version, tags: ['keen'] }), 'stale_form');
 });

@@ -1,24 +1,26 @@
+import { VOTER_FILE_FIELDS } from '@election-platform/contract/voters';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Callout, FormError, goBack, ProgressBar, Screen, Section, Table, Text } from '@/components';
+import { Button, Callout, FormError, goBack, ProgressBar, Screen, Text, useConfirm } from '@/components';
 import { FileColumns } from '@/components/file-columns';
-import { Warnings } from '@/features/imports/warnings';
+import { SheetQuestions } from '@/features/sheets/sheet-questions';
+import { useSheetCheck } from '@/features/sheets/use-sheet-check';
 import { errorMessage } from '@/lib/api';
-import { pickDocuments } from '@/lib/files';
-import { formatNumber } from '@/lib/format';
 import { useAction } from '@/lib/query';
+import { useSession } from '@/lib/session';
+import { ImportReport } from './import-report';
 
 const COLUMNS = { name: 'user', serialNo: 'hash', constituencyCode: 'map-pin' };
-const EXAMPLE = [Object.keys(COLUMNS).join(), 'Ada Example,001,CODE'];
+const OPTIONAL = Object.keys(VOTER_FILE_FIELDS).filter((name) => !COLUMNS[name]);
+const EXAMPLE = [Object.keys(VOTER_FILE_FIELDS).join(), 'Ada Example,001,CODE,101,Town Hall,1 Mill Lane,202 555 0100'];
 
 function Instructions() {
   const { t } = useTranslation('voters');
-  const columns = Object.entries(COLUMNS).map(([label, icon]) => ({
-    icon,
-    label,
-    hint: t(`import.column.${label}`),
-  }));
+  const columns = [
+    ...Object.entries(COLUMNS).map(([label, icon]) => ({ icon, label, hint: t(`import.column.${label}`) })),
+    { icon: 'home', label: OPTIONAL.join(', '), hint: t('import.column.others') },
+  ];
   return (
     <>
       <FileColumns intro={t('import.intro')} columns={columns} example={EXAMPLE} fileName="voters.csv" />
@@ -27,67 +29,78 @@ function Instructions() {
   );
 }
 
-function Outcome({ imported, rejected, rejectedRows, warnings }) {
+export function VoterImportScreen() {
   const { t } = useTranslation('voters');
-  const columns = [
-    { key: 'row', title: t('import.row') },
-    { key: 'problems', title: t('import.problems'), flex: 5, render: ({ problems }) => problems.join('\n') },
-  ];
-  return (
+  const { user } = useSession();
+  const { ownerId } = useLocalSearchParams();
+  const confirm = useConfirm();
+  const [answers, setAnswers] = useState({});
+  const [sent, setSent] = useState(0);
+  const store = useAction('importVoters', { onProgress: setSent });
+  const check = useSheetCheck('importVoters', { ownerId }, () => {
+    store.reset();
+    setAnswers({});
+  });
+  const { preview } = check;
+  const outcome = store.error?.code === 'voter_rows_rejected' ? store.error.body : store.data;
+  const failure = check.failure ?? (!outcome && store.error);
+  const isOwner = ownerId ? ownerId === user?.id : user?.roles.includes('candidate');
+  const fields = Object.entries(VOTER_FILE_FIELDS).map(([name, { required }]) => ({ name, required, label: t(name) }));
+
+  const { all, ...byRow } = answers;
+  const answered = all ? preview?.namesInDoubt : Object.keys(byRow).length;
+  const count = preview && preview.changes.added + preview.changes.updated + answered;
+
+  async function askAndStore() {
+    const question = { title: t('import.replaceTitle'), text: t('import.replaceText'), action: t('import.replace') };
+    if (Object.values(answers).includes('another_person') && !(await confirm({ danger: true, ...question }))) return;
+    store.mutate({ ...check.input, nameChanges: JSON.stringify(byRow), otherNameChanges: all });
+  }
+
+  const isSending = check.isPending || store.isPending;
+  const footer = (
     <>
-      <Callout
-        tone={imported ? 'positive' : 'attention'}
-        title={t('import.imported', { count: imported, number: formatNumber(imported) })}
-      />
-      <Warnings warnings={warnings} />
-      {rejected > 0 && (
-        <Section title={t('import.rejected', { count: rejected, number: formatNumber(rejected) })}>
-          <Text tone="muted">
-            {t(rejected > rejectedRows.length ? 'import.firstRows' : 'import.mend', {
-              number: formatNumber(rejectedRows.length),
-            })}
-          </Text>
-          <Table
-            label={t('import.problems')}
-            columns={columns}
-            rows={rejectedRows}
-            rowKey={({ row }) => row}
-          />
-        </Section>
+      <FormError message={failure && errorMessage(failure)} />
+      {isSending && <ProgressBar value={store.isPending ? sent : check.sent} label={t('import.sending')} />}
+      {outcome && <Button label={t('import.seeList')} onPress={() => goBack()} />}
+      {preview && !outcome && (
+        <Button
+          label={t('import.action', { count })}
+          disabled={!count}
+          reason={t('import.nothing')}
+          busy={store.isPending}
+          onPress={askAndStore}
+        />
+      )}
+      {!store.isPending && (
+        <Button
+          icon="upload"
+          variant={preview ? 'quiet' : 'primary'}
+          small={Boolean(preview)}
+          label={t(check.file ? 'import.another' : 'import.choose')}
+          busy={check.isPending}
+          onPress={check.pickFile}
+        />
       )}
     </>
   );
-}
-
-export function VoterImportScreen() {
-  const { t } = useTranslation('voters');
-  const { ownerId } = useLocalSearchParams();
-  const [sent, setSent] = useState(0);
-  const { mutate, data, error, isPending } = useAction('importVoters', { onProgress: setSent });
-  const outcome = error?.code === 'voter_rows_rejected' ? error.body : data;
-
-  async function choose() {
-    const [file] = await pickDocuments();
-    if (file) mutate({ ownerId, file });
-  }
-
-  const footer = (
-    <>
-      <FormError message={error && !outcome ? errorMessage(error) : null} />
-      {isPending && <ProgressBar value={sent} label={t('import.sending')} />}
-      <Button
-        icon="file"
-        variant={outcome ? 'secondary' : 'primary'}
-        label={t(outcome ? 'import.another' : 'import.choose')}
-        busy={isPending}
-        onPress={choose}
-      />
-      {outcome && <Button label={t('import.seeList')} onPress={() => goBack()} />}
-    </>
-  );
+  const questions = <SheetQuestions check={check} fields={fields} />;
   return (
-    <Screen title={t('import.title')} access="user" footer={footer}>
-      {outcome ? <Outcome {...outcome} /> : <Instructions />}
+    <Screen title={t('import.title')} subtitle={check.file?.name} access="user" scroll={!preview} footer={footer}>
+      {outcome && (
+        <ImportReport report={outcome} heading={<Callout tone="positive" title={t('import.imported', { count: outcome.imported })} />} />
+      )}
+      {preview && !outcome && (
+        <ImportReport
+          report={preview}
+          heading={<Text className="px-1">{t('import.notYet')}</Text>}
+          answers={isOwner ? answers : null}
+          onAnswer={setAnswers}
+        >
+          {questions}
+        </ImportReport>
+      )}
+      {!preview && (check.asks ? questions : <Instructions />)}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { CONTACT_STATUSES } from '@election-platform/contract/voters';
+import { CONTACT_STATUSES, VOTER_DETAILS } from '@election-platform/contract/voters';
 import { useTranslation } from 'react-i18next';
 import { Button, ChoiceField, Sheet, SubmitButton, TextField, useConfirm } from '@/components';
 import { showFailure } from '@/components/show-failure';
@@ -7,6 +7,7 @@ import { AreaField } from '@/features/areas/area-field';
 import { useCallForm } from '@/lib/form';
 import { useAction } from '@/lib/query';
 import { useSession } from '@/lib/session';
+import { dial } from '@/lib/share';
 
 const toInput = ({ tags, ...values }) => ({
   ...values,
@@ -27,9 +28,10 @@ export function VoterSheet({ voter, onClose }) {
     tags = [],
   } = voter;
   const constituencyId = voter.constituencyId ?? user.constituencyId;
+  const details = Object.fromEntries(VOTER_DETAILS.map((field) => [field, voter[field] ?? '']));
   const form = useCallForm('addVoter', {
     toInput,
-    defaultValues: { ownerId, name, serialNo, constituencyId, contactStatus, tags: tags.join(', ') },
+    defaultValues: { ownerId, name, serialNo, constituencyId, ...details, contactStatus, tags: tags.join(', ') },
   });
   const { control } = form;
   const save = useAction(voterId ? 'updateVoter' : 'addVoter', { onSuccess: onClose });
@@ -60,12 +62,14 @@ export function VoterSheet({ voter, onClose }) {
     <SubmitButton
       form={form}
       label={t('save')}
-
-      onPress={form.submit((input) => save.mutateAsync(voterId ? { ...edited(input), voterId } : input))}
+      onPress={form.submit((input) => save.mutateAsync(voterId ? { ...edited(input), voterId, version: voter.version } : input))}
     />
   );
   return (
     <Sheet open onClose={close} title={t(voterId ? 'edit' : 'add')} footer={footer}>
+      {voter.phone && contactStatus !== 'do_not_contact' ? (
+        <Button small variant="secondary" icon="phone" label={t('call', { phone: voter.phone })} onPress={() => dial(voter.phone)} />
+      ) : null}
       <TextField control={control} name="name" label={t('name')} />
       <ChoiceField
         control={control}
@@ -81,6 +85,9 @@ export function VoterSheet({ voter, onClose }) {
         label={t('constituency')}
         known={voter.constituencyName ? [{ id: constituencyId, name: voter.constituencyName }] : []}
       />
+      {VOTER_DETAILS.map((field) => (
+        <TextField key={field} control={control} name={field} label={t(`optional.${field}`)} kind={field === 'phone' ? 'phone' : undefined} />
+      ))}
       {voterId && <Button variant="quiet" icon="trash-2" label={t('deleteEntry')} onPress={askToDelete} />}
     </Sheet>
   );

@@ -1,124 +1,122 @@
-import { CONTACT_STATUSES } from '@election-platform/contract/voters';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  ChipGroup,
-  FeedRow,
-  IconButton,
-  PagedList,
-  Screen,
-  SearchField,
-  StatusBadge,
-  Text,
-} from '@/components';
-import { usePagedCall } from '@/lib/query';
+import { View } from 'react-native';
+import { Button, ChipGroup, IconButton, Screen, Text } from '@/components';
+import { toggled } from '@/components/chips';
+import { DownloadButton } from '@/components/download';
+import { useCall, usePagedCall } from '@/lib/query';
+import { Filters } from './filters';
+import { EVERY_MATCH, SelectionBar } from './selection-bar';
+import { VoterList } from './voter-list';
 import { VoterSheet } from './voter-sheet';
 
-const TONES = {
-  not_contacted: 'neutral',
-  contacted: 'positive',
-  unreachable: 'attention',
-  do_not_contact: 'danger',
-};
+// "#name" in the search box filters by tag.
+function searchOf(text = '') {
+  if (!text.startsWith('#')) return text && { q: text };
+  const tag = text.replace(/^[#\s]+/, '').slice(0, 30);
+  return tag && { tag };
+}
 
-function VoterRow({ voter, onPress }) {
+function Summary({ total, picked, exported, onPick }) {
   const { t } = useTranslation('voters');
+  const [label, next] = !picked
+    ? [t('bulk.start'), []]
+    : picked === EVERY_MATCH
+      ? [t('bulk.none'), []]
+      : [t('bulk.all'), EVERY_MATCH];
   return (
-    <FeedRow
-      title={voter.name}
-      detail={t('entry', { serial: voter.serialNo, constituency: voter.constituencyName })}
-      onPress={onPress}
-    >
-      <StatusBadge label={t(`status.${voter.contactStatus}`)} tone={TONES[voter.contactStatus]} />
-      {voter.tags.map((tag) => (
-        <Text key={tag} variant="caption" tone="muted">
-          {t('tag', { tag })}
-        </Text>
-      ))}
-    </FeedRow>
+    <View className="flex-row flex-wrap items-center gap-x-1 ps-1">
+      <Text variant="strong" className="grow">
+        {t('count', { count: total })}
+      </Text>
+      {exported && !picked && (
+        <DownloadButton variant="quiet" call="exportVoters" input={exported} fileName="voters.csv" label={t('export')} />
+      )}
+      <Button small variant="quiet" icon="check-square" label={label} onPress={() => onPick(next)} />
+    </View>
   );
 }
 
-// "#name" in the search box filters by tag.
-const searchOf = (text = '') =>
-  text.startsWith('#') ? { tag: text.slice(1, 31) || undefined } : { q: text || undefined };
-
 export function VotersScreen() {
   const { t } = useTranslation('voters');
-  const [search, setSearch] = useState();
-  const [contactStatus, setStatus] = useState(null);
-  const [chosenOwner, setOwner] = useState();
+  const [{ search, chosenOwner, ...chosen }, setChoices] = useState({});
   const [editing, setEditing] = useState(null);
+  const [picked, setPicked] = useState(null);
+  const filters = { ...chosen, ...searchOf(search) };
+  const input = { ownerId: chosenOwner, ...filters };
   // Other people's names stay off a phone that may be shared or lost.
-  const voters = usePagedCall(
-    'listVoters',
-    { ownerId: chosenOwner, contactStatus: contactStatus ?? undefined, ...searchOf(search), limit: 50 },
-    { persist: false },
+  const voters = usePagedCall('listVoters', { ...input, limit: 50 }, { persist: false });
+  const { total = 0, statuses } = useCall('countVoters', input, { persist: false }).data ?? {};
+  const { ownerId = chosenOwner, access, lists = [] } = voters.firstPage ?? {};
+  const [isOwner, isOpen] = [access === 'owner', voters.error?.status !== 403];
+
+  function choose(changes) {
+    setChoices((current) => ({ ...current, ...changes }));
+    // Entries picked by hand stay picked from one search to the next, but "all" would change its meaning.
+    setPicked((current) => (current === EVERY_MATCH || (current && changes.chosenOwner) ? [] : current));
+  }
+  function toggle({ id }) {
+    setPicked(toggled(picked === EVERY_MATCH ? voters.items.map((voter) => voter.id) : picked, id));
+  }
+  function add() {
+    // A new voter most likely belongs with those on the screen.
+    const { constituencyId, constituencyName, ...first } = voters.items[0] ?? {};
+    const { block, station } = access === 'part' ? first : filters;
+    setEditing({ ownerId, constituencyId, constituencyName, block, station });
+  }
+
+  const actions = (
+    <>
+      {isOwner && <IconButton icon="users" label={t('access.title')} href="/voters/access" />}
+      <IconButton icon="user-plus" label={t('add')} onPress={add} />
+    </>
   );
-  const { ownerId = chosenOwner, lists = [] } = voters.firstPage ?? {};
-  // A new voter most likely belongs with those on the screen.
-  const { constituencyId, constituencyName } = voters.items[0] ?? {};
-  const add = () => setEditing({ ownerId, constituencyId, constituencyName });
-  const statuses = [
-    { value: null, label: t('all') },
-    ...CONTACT_STATUSES.map((value) => ({ value, label: t(`status.${value}`) })),
-  ];
-  const isOpen = voters.error?.status !== 403;
+  const footer = picked ? (
+    <SelectionBar {...{ ownerId, filters, total, picked }} mayDelete={isOwner} onEnd={() => setPicked(null)} />
+  ) : (
+    access !== 'part' && (
+      <Button
+        icon="upload"
+        label={t('import.title')}
+        href={{ pathname: '/voters/import', params: ownerId ? { ownerId } : {} }}
+      />
+    )
+  );
+  const header = (
+    <>
+      {lists.length > 1 && (
+        <ChipGroup
+          label={t('whose')}
+          options={lists.map((list) => ({ value: list.ownerId, label: list.name }))}
+          value={ownerId}
+          onChange={(id) => choose({ chosenOwner: id })}
+        />
+      )}
+      {total > 0 && <Summary total={total} picked={picked} exported={isOwner && input} onPick={setPicked} />}
+    </>
+  );
+  const empty = Object.values(filters).some(Boolean)
+    ? { icon: 'search', title: t('noMatch') }
+    : { icon: 'list', title: t('none'), text: t('next'), action: { label: t('addFirst'), variant: 'secondary', onPress: add } };
 
   return (
     <Screen
+      wide
       title={t('title')}
+      subtitle={access === 'part' ? t('yourPart') : undefined}
       access="user"
       scroll={false}
-      actions={isOpen && <IconButton icon="user-plus" label={t('add')} onPress={add} />}
+      actions={isOpen && actions}
       pinned={
-        isOpen && (
-          <>
-            <SearchField label={t('search')} onSearch={setSearch} />
-            <ChipGroup
-              label={t('contactStatus')}
-              options={statuses}
-              value={contactStatus}
-              onChange={setStatus}
-              scroll
-            />
-          </>
-        )
+        isOpen && <Filters {...{ ownerId, filters, statuses }} onSearch={(text) => choose({ search: text })} onChange={choose} />
       }
-      footer={
-        isOpen && (
-          <Button
-            icon="upload"
-            label={t('import.title')}
-            href={{ pathname: '/voters/import', params: ownerId ? { ownerId } : {} }}
-          />
-        )
-      }
+      footer={isOpen && footer}
     >
-      <PagedList
+      <VoterList
+        {...{ header, empty }}
         query={voters}
-        header={
-          lists.length > 1 && (
-            <ChipGroup
-              label={t('whose')}
-              options={lists.map((list) => ({ value: list.ownerId, label: list.name }))}
-              value={ownerId}
-              onChange={setOwner}
-            />
-          )
-        }
-        renderItem={({ item }) => <VoterRow voter={item} onPress={() => setEditing(item)} />}
-        empty={
-          search || contactStatus
-            ? { icon: 'search', title: t('noMatch') }
-            : {
-                icon: 'list',
-                title: t('none'),
-                text: t('next'),
-                action: { label: t('addFirst'), variant: 'secondary', onPress: add },
-              }
-        }
+        isTicked={picked && (({ id }) => picked === EVERY_MATCH || picked.includes(id))}
+        onPress={picked ? toggle : setEditing}
       />
       {editing && <VoterSheet voter={editing} onClose={() => setEditing(null)} />}
     </Screen>

@@ -1,0 +1,1 @@
+export { VoterAccessScreen as default } from '@/features/voters/access-screen';
