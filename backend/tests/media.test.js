@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { after, test } from 'node:test';
+import { crc32 } from 'node:zlib';
 import sharp from 'sharp';
 import { DAY } from '@election-platform/contract/limits';
 import { refused } from './support/client.js';
@@ -64,6 +65,29 @@ test('an account past its quota is told the limit', async () => {
       .execute(),
   );
   assert.match((await refused(person.uploadMedia(upload), 'upload_quota')).message, /200 MB/);
+});
+
+test('the quota holds against uploads that arrive together', async () => {
+  const person = await server.person();
+  const upload = { purpose: 'proof', file: PDF };
+  await person.uploadMedia(upload);
+  const bytes = 200 * 2 ** 20 - 3 * PDF.length;
+  await server.ctx.db.write((tx) => tx.updateTable('media').set({ bytes }).where('ownerId', '=', person.id).execute());
+  const replies = await Promise.all(Array.from({ length: 12 }, () => person.attempt('uploadMedia', upload)));
+  assert.deepEqual(replies.map(({ status }) => status).sort(), [...Array(3).fill(200), ...Array(9).fill(413)]);
+});
+
+test('a large interlaced picture is read, and one that no memory would hold is refused for that reason', async () => {
+  const person = await server.person();
+  const create = { width: 4000, height: 3000, channels: 4, background: '#246' };
+  const file = await sharp({ create }).png({ progressive: true, compressionLevel: 1 }).toBuffer();
+  const served = await person.getMedia({ mediaId: mediaId(await person.uploadMedia({ purpose: 'report', file })) });
+  assert.equal((await sharp(served).metadata()).width, 1600);
+
+  // The header now says 10,000 by 10,000, at 16 bits.
+  file.write('000027100000271010', 16, 'hex');
+  file.writeUInt32BE(crc32(file.subarray(12, 29)), 29);
+  await refused(person.uploadMedia({ purpose: 'report', file }), 'photo_too_heavy');
 });
 
 test('uploads that were never attached leave the disk after 30 days', async () => {

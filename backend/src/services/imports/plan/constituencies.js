@@ -45,7 +45,7 @@ async function mergeRows({ table, report, t }, matchBy, extent) {
     }
     entry.values = { ...values, ...entry.values };
     for (const polygon of polygons)
-      entry.pieces.set(`${polygon[0].length} ${polygon[0].slice(0, 4)}`, polygon);
+      entry.pieces.set(polygon.key, polygon);
     entries.set(key, entry);
   }
   return entries.values();

@@ -1,6 +1,6 @@
 import { bbox } from '@turf/bbox';
 import { errors } from '@election-platform/contract/errors';
-import { isOnEarth, positionFault } from '@election-platform/contract/geo';
+import { extentOf, isOnEarth, positionFault } from '@election-platform/contract/geo';
 
 const NOT_A_BOUNDARY = 'stations:import.notABoundary';
 const UNCUT = 'stations:import.uncut';
@@ -40,17 +40,21 @@ function checkedPolygons(geometry, extent) {
   return { polygons, problem: problem ?? (polygons.flat().some((ring) => ring.some(leaps)) ? UNCUT : null) };
 }
 
-/** A feature's geometry as `{ polygons }` with closed, flat rings, or its `problem`. */
+// A country's polygons fit in memory as text, but not as lists of points. `key` recognises a repeated one.
+function packed(rings) {
+  const [west, south, east, north] = bbox({ type: 'Polygon', coordinates: rings });
+  const key = `${rings[0].length} ${rings[0].slice(0, 4)}`;
+  return { key, text: JSON.stringify(rings), box: { west, south, east, north } };
+}
+
+/** A feature's geometry as `{ polygons }` for `boundaryOf`, with closed, flat rings, or its `problem`. */
 export function readPolygons(geometry, extent, t) {
   const { polygons, problem } = checkedPolygons(geometry, extent);
-  return { polygons, problem: problem && t(problem) };
+  return { polygons: polygons?.map(packed), problem: problem && t(problem) };
 }
 
 export function boundaryOf(polygons) {
-  const shape =
-    polygons.length === 1
-      ? { type: 'Polygon', coordinates: polygons[0] }
-      : { type: 'MultiPolygon', coordinates: polygons };
-  const [west, south, east, north] = bbox(shape);
-  return { geometry: JSON.stringify(shape), west, south, east, north };
+  const texts = polygons.map(({ text }) => text).join();
+  const [type, coordinates] = polygons.length === 1 ? ['Polygon', texts] : ['MultiPolygon', `[${texts}]`];
+  return { geometry: `{"type":"${type}","coordinates":${coordinates}}`, ...extentOf(polygons.map(({ box }) => box)) };
 }
