@@ -2,12 +2,13 @@ export default {
   rules: { cycles: 'error' },
   workspaces: {
     '.': {
-      // The server and its tests find these by name, and workers load the last three by address.
+      // The server and its tests find these by name, and workers load the rest by address.
       entry: [
         'backend/tests/*.test.js',
         'backend/src/{routes,pages,commands,db/migrations,demo/parts}/*.js',
         'backend/src/services/*/{jobs,personal-data,media-access,notice-titles}.js',
         'backend/src/platform/tables/{worker-process,records}.js',
+        'backend/src/{platform/photo-decoding,services/elections/topology-drawing}.js',
         'backend/src/services/imports/plan/{plan,suggestions}.js',
       ],
     },

@@ -18,7 +18,9 @@ async function ownerWithRoll(server) {
     'Bo Wren,2,101,Town Hall,6 Mill Lane,',
     'Cy Eren,1,102,Old Library,9 Quay Street,',
   ].map((row) => `${row},${area.code}`);
-  await owner.importVoters({ file: ['name,serial,block,station,address,phone,constituency', ...rows].join('\n') });
+  await owner.importVoters({
+    file: ['name,serial,block,station,address,phone,constituency', ...rows].join('\n'),
+  });
   return { owner, code: area.code };
 }
 
@@ -67,12 +69,17 @@ test('a candidate adds, tags, finds and deletes a voter', async ({ server, open 
   await expect(shown(page, 'No voter matches that')).toBeVisible();
 });
 
-test('a second file is asked about its code page, its columns and its new names', async ({ server, open }) => {
+test('a second file is asked about its code page, its columns and its new names', async ({
+  server,
+  open,
+}) => {
   const { owner, code } = await ownerWithRoll(server);
   await owner.updateVoters({ matching: {}, addTag: 'keen' });
   const page = await open(owner, '/voters/import');
   const rows = ['Ama Pelle,1,101', 'Łukasz Wróbel,2,101', 'Cy Eren,1,102', 'Dee Oak,2,102'];
-  const file = ['Wyborca,serial,block,constituency,Age', ...rows.map((row) => `${row},${code},40`)].join('\n');
+  const file = ['Wyborca,serial,block,constituency,Age', ...rows.map((row) => `${row},${code},40`)].join(
+    '\n',
+  );
   await chooseFile(page, iconv.encode(file, 'windows-1250'));
   await expect(shown(page, 'Which is spelt right?')).toBeVisible();
   await shot(page, 'voters-encoding');
@@ -85,7 +92,8 @@ test('a second file is asked about its code page, its columns and its new names'
   await expect(shown(page, 'This column is not read: Age.')).toBeVisible();
   await shot(page, 'voters-preview');
 
-  const answer = (name, choice) => page.getByRole('radiogroup', { name }).getByRole('radio', { name: choice }).click();
+  const answer = (name, choice) =>
+    page.getByRole('radiogroup', { name }).getByRole('radio', { name: choice }).click();
   await answer('Ama Pelle', 'A respelling');
   await answer('Łukasz Wróbel', 'Another person');
   await shot(page, 'voters-names');
@@ -98,7 +106,10 @@ test('a second file is asked about its code page, its columns and its new names'
   ]);
 });
 
-test('on a laptop an owner filters the table by block, changes it in bulk and exports it', async ({ server, open }) => {
+test('on a laptop an owner filters the table by block, changes it in bulk and exports it', async ({
+  server,
+  open,
+}) => {
   const { owner } = await ownerWithRoll(server);
   const page = await open(owner, '/voters', { viewport: { width: 1366, height: 800 } });
   await expect(page.getByRole('row', { name: /Cy Eren.*9 Quay Street/ })).toBeVisible();

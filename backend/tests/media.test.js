@@ -72,16 +72,23 @@ test('the quota holds against uploads that arrive together', async () => {
   const upload = { purpose: 'proof', file: PDF };
   await person.uploadMedia(upload);
   const bytes = 200 * 2 ** 20 - 3 * PDF.length;
-  await server.ctx.db.write((tx) => tx.updateTable('media').set({ bytes }).where('ownerId', '=', person.id).execute());
+  await server.ctx.db.write((tx) =>
+    tx.updateTable('media').set({ bytes }).where('ownerId', '=', person.id).execute(),
+  );
   const replies = await Promise.all(Array.from({ length: 12 }, () => person.attempt('uploadMedia', upload)));
-  assert.deepEqual(replies.map(({ status }) => status).sort(), [...Array(3).fill(200), ...Array(9).fill(413)]);
+  assert.deepEqual(replies.map(({ status }) => status).sort(), [
+    ...Array(3).fill(200),
+    ...Array(9).fill(413),
+  ]);
 });
 
 test('a large interlaced picture is read, and one that no memory would hold is refused for that reason', async () => {
   const person = await server.person();
   const create = { width: 4000, height: 3000, channels: 4, background: '#246' };
   const file = await sharp({ create }).png({ progressive: true, compressionLevel: 1 }).toBuffer();
-  const served = await person.getMedia({ mediaId: mediaId(await person.uploadMedia({ purpose: 'report', file })) });
+  const served = await person.getMedia({
+    mediaId: mediaId(await person.uploadMedia({ purpose: 'report', file })),
+  });
   assert.equal((await sharp(served).metadata()).width, 1600);
 
   // The header now says 10,000 by 10,000, at 16 bits.

@@ -117,7 +117,10 @@ test('a new name on a known number waits for the owner, and marks never pass to 
   const { body } = await owner.attempt('importVoters', { file });
   assert.deepEqual(
     body.rejectedRows.map(({ row, name, storedName }) => [row, name, storedName]),
-    [[2, 'Adé, Zoey', 'Adé, Zoë'], [3, 'Chidi Obi', 'Bola Eze']],
+    [
+      [2, 'Adé, Zoey', 'Adé, Zoë'],
+      [3, 'Chidi Obi', 'Bola Eze'],
+    ],
   );
   assert.deepEqual(await entriesOf(owner), ['007 Adé, Zoë', '008 Bola Eze']);
 
@@ -127,7 +130,10 @@ test('a new name on a known number waits for the owner, and marks never pass to 
   await owner.importVoters(answered);
   assert.deepEqual(
     (await owner.listVoters()).items.map(({ name, contactStatus, tags }) => [name, contactStatus, tags]),
-    [['Adé, Zoey', 'contacted', ['keen']], ['Chidi Obi', 'not_contacted', []]],
+    [
+      ['Adé, Zoey', 'contacted', ['keen']],
+      ['Chidi Obi', 'not_contacted', []],
+    ],
   );
   assert.equal((await owner.importVoters(answered)).changes.unchanged, 2);
 });
@@ -139,16 +145,23 @@ Ben,1,${code},102,Town Hall,9 Quay Street,
 
 test('blocks may repeat a serial number, and address, phone, block and station can be searched', async () => {
   const owner = await ownerWith(ROLL);
-  for (const q of ['mill lane', '2025550100', '555 0100', '101']) assert.deepEqual(await entriesOf(owner, { q }), ['1 Ama']);
+  for (const q of ['mill lane', '2025550100', '555 0100', '101'])
+    assert.deepEqual(await entriesOf(owner, { q }), ['1 Ama']);
   assert.deepEqual(await entriesOf(owner, { block: '102', station: 'Town Hall' }), ['1 Ben']);
-  assert.deepEqual((await owner.listVoterGroups({ by: 'block' })).items, [{ name: '101', count: 1 }, { name: '102', count: 2 }]);
+  assert.deepEqual((await owner.listVoterGroups({ by: 'block' })).items, [
+    { name: '101', count: 1 },
+    { name: '102', count: 2 },
+  ]);
 });
 
 test('a preview counts what is new, changed and the same, names unread columns, and stores nothing', async () => {
   const owner = await ownerWith(ROLL);
   const file = `name,serial,constituency,block,Street\nAma,1,${code},101,\nBen,1,${code},102,2 Kiln Road\nDee,3,${code},102,`;
   const first = await owner.importVoters({ file, dryRun: true });
-  assert.deepEqual([first.changes, first.unreadColumns], [{ added: 1, updated: 0, unchanged: 2 }, ['Street']]);
+  assert.deepEqual(
+    [first.changes, first.unreadColumns],
+    [{ added: 1, updated: 0, unchanged: 2 }, ['Street']],
+  );
   assert.equal((await owner.countVoters()).total, 3);
   const { changes } = await owner.importVoters({ file, columns: { address: 'Street' } });
   assert.deepEqual(changes, { added: 1, updated: 1, unchanged: 1 });
@@ -174,8 +187,15 @@ test('a change to all that match reaches beyond one page, and leaves "do not con
   const owner = await ownerWith([ROLL, ...rows].join('\n'));
   const [{ id }] = (await owner.listVoters({ block: '7' })).items;
   await owner.updateVoters({ voterIds: [id], contactStatus: 'do_not_contact' });
-  assert.deepEqual(await owner.updateVoters({ matching: { block: '7' }, contactStatus: 'contacted' }), { changed: 599, keptDoNotContact: 1, fullOfTags: 0 });
-  assert.deepEqual((await owner.countVoters()).statuses.map(({ count }) => count), [3, 599, 0, 1]);
+  assert.deepEqual(await owner.updateVoters({ matching: { block: '7' }, contactStatus: 'contacted' }), {
+    changed: 599,
+    keptDoNotContact: 1,
+    fullOfTags: 0,
+  });
+  assert.deepEqual(
+    (await owner.countVoters()).statuses.map(({ count }) => count),
+    [3, 599, 0, 1],
+  );
   await refused(owner.deleteVoters({}), 'invalid_input');
   assert.equal((await (await ownerWith(clean)).deleteVoters({ voterIds: [id] })).deleted, 0);
   assert.equal((await owner.deleteVoters({ matching: { block: '7' } })).deleted, 600);
@@ -184,7 +204,10 @@ test('a change to all that match reaches beyond one page, and leaves "do not con
 
 test('an export holds what the filters show, runs no formula, and imports again unchanged', async () => {
   const owner = await ownerWith(ROLL);
-  assert.match(String(await owner.exportVoters({ station: 'Library' })), /tags\r\n'=Cy,2,na-12,102,Library,,,not_contacted,\r\n$/);
+  assert.match(
+    String(await owner.exportVoters({ station: 'Library' })),
+    /tags\r\n'=Cy,2,na-12,102,Library,,,not_contacted,\r\n$/,
+  );
   const file = await owner.exportVoters({ station: 'Town Hall' });
   assert.deepEqual((await owner.importVoters({ file })).changes, { added: 0, updated: 0, unchanged: 2 });
 });
@@ -193,7 +216,12 @@ test('a member who is given a block or a station sees and changes nothing else',
   const owner = await ownerWith(ROLL);
   const { worker } = await smallTeam(server, owner);
   const [ben] = (await owner.listVoters({ q: 'ben' })).items;
-  await owner.setVoterAccess({ memberId: worker.memberId, opens: 'part', blocks: ['101'], stations: ['Library'] });
+  await owner.setVoterAccess({
+    memberId: worker.memberId,
+    opens: 'part',
+    blocks: ['101'],
+    stations: ['Library'],
+  });
   assert.deepEqual(await entriesOf(worker), ['2 =Cy', '1 Ama']);
   assert.equal((await worker.countVoters({ block: '102' })).total, 1);
   assert.equal((await worker.updateVoters({ voterIds: [ben.id], addTag: 'seen' })).changed, 0);

@@ -1,5 +1,16 @@
 import * as z from 'zod';
-import { done, flag, formVersion, id, optional, pageInput, pageOf, replayId, searchText, text } from './fields.js';
+import {
+  done,
+  flag,
+  formVersion,
+  id,
+  optional,
+  pageInput,
+  pageOf,
+  replayId,
+  searchText,
+  text,
+} from './fields.js';
 import { LIMITS } from './limits.js';
 import { fromJson, sheetInput, sheetOutput } from './tables.js';
 
@@ -99,7 +110,12 @@ export const calls = {
   listVoterGroups: {
     route: 'GET /voters/groups',
     summary: "List a voter list's blocks, stations or tags, each with its number of entries",
-    input: z.object({ ownerId, by: z.enum(['block', 'station', 'tag']).default('block'), q: searchText, ...pageInput }),
+    input: z.object({
+      ownerId,
+      by: z.enum(['block', 'station', 'tag']).default('block'),
+      q: searchText,
+      ...pageInput,
+    }),
     output: pageOf(z.object({ name: z.string(), count: z.int() })),
   },
   exportVoters: {
@@ -131,7 +147,12 @@ export const calls = {
     route: 'POST /voters/changes',
     summary: 'Set the contact status of many entries, or add or remove a tag',
     input: z
-      .object({ ...selection, contactStatus: optional(contactStatus), addTag: optional(tag), removeTag: optional(tag) })
+      .object({
+        ...selection,
+        contactStatus: optional(contactStatus),
+        addTag: optional(tag),
+        removeTag: optional(tag),
+      })
       .check(someSelected),
     output: z.object({ changed: z.int(), keptDoNotContact: z.int(), fullOfTags: z.int() }),
   },
@@ -182,10 +203,12 @@ export const calls = {
     summary: 'Open your whole list, some of its blocks and stations, or none of it to a member of your team',
     access: ['candidate'],
     refreshes: ['voters', 'teams'],
-    input: z.object(scope).refine(({ opens, blocks, stations }) => opens !== 'part' || blocks.length + stations.length > 0, {
-      path: ['blocks'],
-      error: 'no_part_chosen',
-    }),
+    input: z
+      .object(scope)
+      .refine(({ opens, blocks, stations }) => opens !== 'part' || blocks.length + stations.length > 0, {
+        path: ['blocks'],
+        error: 'no_part_chosen',
+      }),
     output: done,
   },
 };

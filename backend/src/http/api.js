@@ -31,10 +31,10 @@ async function callerOf(ctx, call, req) {
 }
 
 function answer(ctx, call) {
-  const readInput = inputReader(call);
+  const readInput = inputReader(call, ctx.config);
 
   async function run(user, req, res) {
-    const { values, file, discard } = await readInput(req, res);
+    const { values, file, discard } = await readInput(req, res, user);
     try {
       refuseOldApp(ctx.config, req, settingOf(call.priority, values));
       const input = { ...parseInput(call.input, values), ...readParams(call, req), ...(file && { file }) };

@@ -22,8 +22,8 @@ function bytesToDecode({ format, width, height, channels, depth, isProgressive }
 }
 
 const reencodeElsewhere = (photo) =>
-  resultOfWorker(DECODER, 'reencodeInWorker', photo, { lane: 'photos', account: photo.account }).catch((error) =>
-    error.code === 'file_too_heavy' ? refuseHeavy() : Promise.reject(error),
+  resultOfWorker(DECODER, 'reencodeInWorker', photo, { lane: 'photos', account: photo.account }).catch(
+    (error) => (error.code === 'file_too_heavy' ? refuseHeavy() : Promise.reject(error)),
   );
 
 /** A photo as upright JPEGs with no metadata, in two sizes. Null if its content is no JPEG, PNG, WebP or HEIC. */

@@ -32,7 +32,8 @@ async function bothSizes({ file, isHeic }) {
   return { full, small: await fitted(sharp(full), 320) };
 }
 
-export const describePhoto = (file) => sharp(file, { limitInputPixels: false }).metadata().catch(nullIfBroken);
+export const describePhoto = (file) =>
+  sharp(file, { limitInputPixels: false }).metadata().catch(nullIfBroken);
 
 export const reencode = (photo) => bothSizes(photo).catch(nullIfBroken);
 

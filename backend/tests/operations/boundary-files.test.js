@@ -28,9 +28,13 @@ function converted(...first) {
   const cwd = path.join(scratch.path, String(folders++));
   mkdirSync(cwd);
   const at = (name) => path.join(cwd, name);
-  const step = (change) => (...args) => (change(...args), folder);
+  const step =
+    (change) =>
+    (...args) => (change(...args), folder);
   const folder = {
-    add: step((name, ...options) => execFileSync('ogr2ogr', [...options, name, source], { cwd, stdio: 'pipe' })),
+    add: step((name, ...options) =>
+      execFileSync('ogr2ogr', [...options, name, source], { cwd, stdio: 'pipe' }),
+    ),
     without: step((name) => rmSync(at(name))),
     resized: step((name, bytes) => truncateSync(at(name), bytes)),
     read: (name) => readFileSync(at(name)),
@@ -43,7 +47,8 @@ const inCodePage = () => converted('wards.shp', '-lco', 'ENCODING=CP1250');
 
 const FILES = {
   'a shapefile on the British National Grid': () => onNationalGrid().zipped(),
-  'a shapefile in UTM': () => converted('wards.shp', '-t_srs', 'EPSG:32630', '-lco', 'ENCODING=UTF-8').zipped(),
+  'a shapefile in UTM': () =>
+    converted('wards.shp', '-t_srs', 'EPSG:32630', '-lco', 'ENCODING=UTF-8').zipped(),
   'a shapefile that names its code page': () => inCodePage().zipped(),
   'KML with a byte-order mark': () => `\ufeff${converted('wards.kml', '-f', 'KML').read('wards.kml')}`,
   KMZ: () => converted('wards.kmz', '-f', 'LIBKML').read('wards.kmz'),
@@ -58,7 +63,9 @@ for (const [kind, make] of Object.entries(FILES)) {
       const { id, name } = await election.constituency(properties.code);
       const drawn = bbox(await visitor.getBoundary({ constituencyId: id }));
       assert.equal(name, properties.name);
-      bbox(geometry).forEach((edge, side) => assert.ok(Math.abs(edge - drawn[side]) < TEN_METRES, `${drawn}`));
+      bbox(geometry).forEach((edge, side) =>
+        assert.ok(Math.abs(edge - drawn[side]) < TEN_METRES, `${drawn}`),
+      );
     }
     const codeAt = async (lat, lng) =>
       (await visitor.locateConstituency({ electionId: election.id, lat, lng })).constituency.code;
@@ -91,7 +98,12 @@ test('a boundary file that cannot be used is refused with its cause', async () =
     [onNationalGrid().without('wards.shp').zipped(), /holds no shapefile/],
     [onNationalGrid().read('wards.shp'), /Choose a \.zip/],
     [onNationalGrid().resized('wards.shp', 350).zipped(), /not a complete/],
-    [onNationalGrid().resized('wards.shp', 101 * 2 ** 20).zipped(), /limit of 100 MB/],
+    [
+      onNationalGrid()
+        .resized('wards.shp', 101 * 2 ** 20)
+        .zipped(),
+      /limit of 100 MB/,
+    ],
     [converted('wards.kml', '-f', 'KML').resized('wards.kml', 900).read('wards.kml'), /not a complete/],
     [converted('wards.ods').read('wards.ods'), /save it as \.xlsx or CSV/],
   ];

@@ -13,7 +13,10 @@ test('a voter list that was being read when the server died is private, and gone
   const deployment = await emptyDeployment();
   const server = await serverProcess(deployment.env);
   t.after(() => server.stop().then(deployment.remove));
-  const owner = await deployment.inside(async (_ctx, { area, candidate }) => candidate({ area: await area() }), server.url);
+  const owner = await deployment.inside(
+    async (_ctx, { area, candidate }) => candidate({ area: await area() }),
+    server.url,
+  );
   const folder = path.join(deployment.env.DATA_DIR, 'uploads');
   const file = `name,serial,constituency\n${'Ann,1,X\n'.repeat(900_000)}`;
   const cutOff = assert.rejects(owner.attempt('importVoters', { file }));

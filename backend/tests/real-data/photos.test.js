@@ -18,5 +18,8 @@ test("a phone's HEIC photo is served upright and without its position", { skip }
   const { format, width, height, exif, xmp } = await served.metadata();
   assert.deepEqual([format, width, height, exif, xmp], ['jpeg', 1600, 1200, undefined, undefined]);
   assert.ok((await served.stats()).entropy > 6);
-  await refused(person.uploadMedia({ purpose: 'complaint', file: file.subarray(0, 5000) }), 'unsupported_photo');
+  await refused(
+    person.uploadMedia({ purpose: 'complaint', file: file.subarray(0, 5000) }),
+    'unsupported_photo',
+  );
 });

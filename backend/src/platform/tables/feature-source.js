@@ -8,7 +8,8 @@ const LAYER = 'Layer';
  * `{ name, properties, geometries }`: a list with an entry for each feature, and an iterable that keeps step with it,
  * so that only one geometry is in memory at a time. Several layers become one table, with a column that names them.
  */
-export function featureSource(layers) {
+export function featureSource(allLayers) {
+  const layers = allLayers.filter(({ properties }) => properties.length);
   const total = layers.reduce((sum, { properties }) => sum + properties.length, 0);
   if (total > LIMITS.importRows) refuseFile('too_many_rows', { limit: LIMITS.importRows });
   const names = new Set();

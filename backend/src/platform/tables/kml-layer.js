@@ -2,7 +2,7 @@ import { kmlGen } from '@tmcw/togeojson';
 import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
 import { firstPiece, wholeText } from './text.js';
 
-const STYLING = /^(styleUrl|visibility|(stroke|fill|icon|label)(-.+)?|@geometry-type|coordinateProperties)$/;
+const STYLING = /^(styleUrl|visibility|(stroke|fill|icon|label)(-.+)?|coordinateProperties)$/;
 
 const dataOf = (properties) =>
   Object.fromEntries(
@@ -11,6 +11,11 @@ const dataOf = (properties) =>
       // A description in HTML comes wrapped in an object.
       .map(([name, value]) => [name, value?.value ?? value]),
   );
+
+// The library also gives links to other files and pictures laid over the map, which it marks.
+function* placemarksOf(document) {
+  for (const feature of kmlGen(document)) if (!feature.properties['@geometry-type']) yield feature;
+}
 
 /** The placemarks of a KML file. `read()` gives its bytes. */
 export async function kmlLayer(read, encoding, name) {
@@ -21,8 +26,8 @@ export async function kmlLayer(read, encoding, name) {
     'text/xml',
   );
   function* geometries() {
-    for (const { geometry } of kmlGen(document)) yield geometry;
+    for (const { geometry } of placemarksOf(document)) yield geometry;
   }
-  const properties = Array.from(kmlGen(document), (placemark) => dataOf(placemark.properties));
+  const properties = Array.from(placemarksOf(document), (placemark) => dataOf(placemark.properties));
   return { name, properties, geometries: geometries() };
 }

@@ -1,4 +1,4 @@
-import { topologyOf } from './overview.js';
+import { topologyOf } from './topology.js';
 
 // Drawn after an import, so that no visitor waits for it.
 export const jobs = { drawOverview: { run: (ctx, { electionId }) => topologyOf(ctx, electionId) } };

@@ -38,7 +38,8 @@ function packed(text) {
 function onGrid(ring, step, visit) {
   const snap = (degrees) => (step ? Math.round(degrees / step) * step : degrees);
   for (let at = 0, x, y; at < ring.length; at += 2) {
-    if (snap(ring[at]) !== x || snap(ring[at + 1]) !== y) visit((x = snap(ring[at])), (y = snap(ring[at + 1])));
+    if (snap(ring[at]) !== x || snap(ring[at + 1]) !== y)
+      visit((x = snap(ring[at])), (y = snap(ring[at + 1])));
   }
 }
 

@@ -1,6 +1,7 @@
 import { refuse } from '../../platform/refusal.js';
 
-export const namesOfKind = (scopes, wanted) => scopes.filter(({ kind }) => kind === wanted).map(({ name }) => name);
+export const namesOfKind = (scopes, wanted) =>
+  scopes.filter(({ kind }) => kind === wanted).map(({ name }) => name);
 
 /**
  * The list that `ownerId` asks for, or the first of the `ownerIds` that open to this user. `access` is owner, whole
@@ -23,7 +24,12 @@ export async function openList(q, user, ownerId) {
 
   const scopes = grants.filter((grant) => grant.ownerId === list.ownerId);
   if (scopes.some(({ kind }) => !kind)) return { ...list, access: 'whole' };
-  return { ...list, access: 'part', blocks: namesOfKind(scopes, 'block'), stations: namesOfKind(scopes, 'station') };
+  return {
+    ...list,
+    access: 'part',
+    blocks: namesOfKind(scopes, 'block'),
+    stations: namesOfKind(scopes, 'station'),
+  };
 }
 
 export async function openOwnList(q, user, ownerId) {
@@ -32,5 +38,6 @@ export async function openOwnList(q, user, ownerId) {
 }
 
 export function refuseOutsideScope({ access, blocks, stations }, { block, station }) {
-  if (access === 'part' && !blocks.includes(block) && !stations.includes(station)) refuse('outside_voter_scope');
+  if (access === 'part' && !blocks.includes(block) && !stations.includes(station))
+    refuse('outside_voter_scope');
 }

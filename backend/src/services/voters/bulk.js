@@ -40,7 +40,11 @@ async function markSome(tx, ids, input) {
     .returning(['id', 'contactStatus', 'tags'])
     .execute();
   const changed = voters
-    .map(({ id, ...marks }) => ({ id, before: JSON.stringify(marks), after: JSON.stringify(marksAfter(marks, input, outcome)) }))
+    .map(({ id, ...marks }) => ({
+      id,
+      before: JSON.stringify(marks),
+      after: JSON.stringify(marksAfter(marks, input, outcome)),
+    }))
     .filter(({ before, after }) => before !== after);
   for (const [marks, alike] of groupBy(changed, 'after')) {
     const alikeIds = alike.map(({ id }) => id);

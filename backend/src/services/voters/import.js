@@ -17,7 +17,9 @@ const addEntries = prepared((tx, rows) => skipExisting(tx.insertInto('voters').v
 // Tags and contact status stay as they are.
 const changeEntries = prepared((tx, rows) => {
   const fromFile = (eb) =>
-    Object.fromEntries([...FROM_FILE, 'sortName', 'details'].map((name) => [name, eb.ref(`excluded.${name}`)]));
+    Object.fromEntries(
+      [...FROM_FILE, 'sortName', 'details'].map((name) => [name, eb.ref(`excluded.${name}`)]),
+    );
   return tx
     .insertInto('voters')
     .values(rows)
@@ -43,7 +45,8 @@ async function planFor(q, ownerId, records, { nameChanges, otherNameChanges }) {
     if (answer === 'another_person') plan.replacedIds.push(stored.id);
     if (isRenamed && !answer) plan.inDoubt.push({ record, storedName: stored.name });
     else if (!stored || answer === 'another_person') plan.added.push(rows[at]);
-    else if (FROM_FILE.every((field) => !rows[at][field] || rows[at][field] === stored[field])) plan.unchanged.push(stored);
+    else if (FROM_FILE.every((field) => !rows[at][field] || rows[at][field] === stored[field]))
+      plan.unchanged.push(stored);
     else plan.updated.push(rowOf(ownerId, record, stored));
   }
   return plan;
@@ -61,7 +64,8 @@ async function carryOut(tx, plan) {
 async function ownerOfImport(q, user, { ownerId, nameChanges, otherNameChanges }) {
   const list = await openList(q, user, ownerId);
   if (list.access === 'part') refuse('outside_voter_scope');
-  if (list.access !== 'owner' && (otherNameChanges || Object.keys(nameChanges).length)) refuse('list_owner_only');
+  if (list.access !== 'owner' && (otherNameChanges || Object.keys(nameChanges).length))
+    refuse('list_owner_only');
   return list.ownerId;
 }
 
@@ -72,7 +76,9 @@ function addToReport(report, plan, records, t) {
   }
   for (const { record, storedName } of plan.inDoubt) {
     record.storedName = storedName;
-    record.problems.push(t('voters:problems.otherName', { serial: record.values.serialNo, name: storedName }));
+    record.problems.push(
+      t('voters:problems.otherName', { serial: record.values.serialNo, name: storedName }),
+    );
     report.namesInDoubt++;
   }
   for (const { row, values, problems, storedName } of records) {

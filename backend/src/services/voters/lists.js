@@ -18,12 +18,23 @@ export async function listVoters({ db }, user, input) {
     .select(['id as ownerId', 'name'])
     .where('id', 'in', ownerIds)
     .execute();
-  return { ...(await pageOf(query, input, BY_NAME, (rows) => rows.map(viewOfVoter))), ownerId, access, lists };
+  return {
+    ...(await pageOf(query, input, BY_NAME, (rows) => rows.map(viewOfVoter))),
+    ownerId,
+    access,
+    lists,
+  };
 }
 
 export async function exportVoters({ db }, user, input) {
   const list = await openOwnList(db.read, user, input.ownerId);
-  const query = votersOf(db.aside, list, input).selectAll('voters').select(ofArea('code', 'constituencyCode'));
+  const query = votersOf(db.aside, list, input)
+    .selectAll('voters')
+    .select(ofArea('code', 'constituencyCode'));
   const present = (rows) => rows.map((row) => ({ ...row, tags: JSON.parse(row.tags).join(', ') }));
-  return csvFile('voters.csv', EXPORTED, everyItem((paging) => pageOf(query, paging, BY_NAME, present)));
+  return csvFile(
+    'voters.csv',
+    EXPORTED,
+    everyItem((paging) => pageOf(query, paging, BY_NAME, present)),
+  );
 }

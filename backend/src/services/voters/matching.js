@@ -34,8 +34,10 @@ export async function storedEntries(q, ownerId, voters) {
   const namesakes = groupBy(await entriesNamed(q, { ownerId, sortNames }), 'sortName');
   const used = new Set(entries.map((entry) => entry?.id));
   return voters.map(({ areaId, serialNo, block }, at) => {
-    const isSame = (entry) => entry.areaId === areaId && entry.serialNo === serialNo && !(entry.block && block);
-    const entry = entries[at] ?? namesakes.get(sortNames[at])?.find((other) => isSame(other) && !used.has(other.id));
+    const isSame = (entry) =>
+      entry.areaId === areaId && entry.serialNo === serialNo && !(entry.block && block);
+    const entry =
+      entries[at] ?? namesakes.get(sortNames[at])?.find((other) => isSame(other) && !used.has(other.id));
     used.add(entry?.id);
     return entry;
   });

@@ -7,12 +7,24 @@ import { namesOfKind } from './access.js';
 
 async function withScopes(q, members) {
   const ids = members.map(({ id }) => id);
-  const rows = await q.selectFrom('voterScopes').selectAll().where('memberId', 'in', ids).orderBy('name').execute();
+  const rows = await q
+    .selectFrom('voterScopes')
+    .selectAll()
+    .where('memberId', 'in', ids)
+    .orderBy('name')
+    .execute();
   const byMember = groupBy(rows, 'memberId');
   return members.map(({ id, name, teamName }) => {
     const scopes = byMember.get(id) ?? [];
     const opens = scopes.length ? 'part' : 'whole';
-    return { id, name, teamName, opens, blocks: namesOfKind(scopes, 'block'), stations: namesOfKind(scopes, 'station') };
+    return {
+      id,
+      name,
+      teamName,
+      opens,
+      blocks: namesOfKind(scopes, 'block'),
+      stations: namesOfKind(scopes, 'station'),
+    };
   });
 }
 
@@ -39,7 +51,8 @@ export function setVoterAccess({ db }, user, { memberId, opens, blocks, stations
     await tx.updateTable('teamMembers').set({ usesVoterLists }).where('id', '=', memberId).execute();
     await tx.deleteFrom('voterScopes').where('memberId', '=', memberId).execute();
     const rowsOf = (kind, names) => [...new Set(names)].map((name) => ({ memberId, kind, name }));
-    if (opens === 'part') await insertRows(tx, 'voterScopes', [...rowsOf('block', blocks), ...rowsOf('station', stations)]);
+    if (opens === 'part')
+      await insertRows(tx, 'voterScopes', [...rowsOf('block', blocks), ...rowsOf('station', stations)]);
     await announceSeat(tx, team, seat);
   });
 }

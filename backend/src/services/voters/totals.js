@@ -13,13 +13,26 @@ const { compare } = new Intl.Collator('en', { numeric: true });
 export async function countVoters({ db }, user, { contactStatus: wanted, ...input }) {
   const matching = counted(votersOf(db.aside, await openList(db.read, user, input.ownerId), input));
   // Most of a list is never approached, and is counted from an index as the remainder.
-  const approached = await matching.select('contactStatus').where(wasApproached).groupBy('contactStatus').execute();
+  const approached = await matching
+    .select('contactStatus')
+    .where(wasApproached)
+    .groupBy('contactStatus')
+    .execute();
   const { count: all } = await matching.executeTakeFirst();
   const counts = new Map(approached.map(({ contactStatus, count }) => [contactStatus, count]));
-  counts.set('not_contacted', Math.max(0, approached.reduce((rest, { count }) => rest - count, all)));
+  counts.set(
+    'not_contacted',
+    Math.max(
+      0,
+      approached.reduce((rest, { count }) => rest - count, all),
+    ),
+  );
   return {
     total: wanted ? (counts.get(wanted) ?? 0) : all,
-    statuses: CONTACT_STATUSES.map((contactStatus) => ({ contactStatus, count: counts.get(contactStatus) ?? 0 })),
+    statuses: CONTACT_STATUSES.map((contactStatus) => ({
+      contactStatus,
+      count: counts.get(contactStatus) ?? 0,
+    })),
   };
 }
 
@@ -33,12 +46,15 @@ export async function listVoterGroups({ db }, user, { ownerId, by, q, cursor, li
     .execute();
   const counts = new Map();
   for (const { value, count } of rows) {
-    for (const name of by === 'tag' ? JSON.parse(value) : [value]) counts.set(name, (counts.get(name) ?? 0) + count);
+    for (const name of by === 'tag' ? JSON.parse(value) : [value])
+      counts.set(name, (counts.get(name) ?? 0) + count);
   }
 
   const wanted = fold(q ?? '');
   const names = [...counts.keys()].filter((name) => !wanted || fold(name).includes(wanted)).sort(compare);
-  const start = /^\d{0,9}$/.test(cursor ?? '') ? Number(cursor ?? 0) : refuse('bad_cursor', { field: 'cursor' });
+  const start = /^\d{0,9}$/.test(cursor ?? '')
+    ? Number(cursor ?? 0)
+    : refuse('bad_cursor', { field: 'cursor' });
   return {
     items: names.slice(start, start + limit).map((name) => ({ name, count: counts.get(name) })),
     nextCursor: names.length > start + limit ? String(start + limit) : null,

@@ -15,7 +15,13 @@ function GroupsField({ control, name, by }) {
   const close = () => setOpen(false);
   return (
     <Field label={label} error={error}>
-      <PickerBox label={label} text={value.join(', ')} placeholder={t('access.noneChosen')} error={error} onPress={() => setOpen(true)} />
+      <PickerBox
+        label={label}
+        text={value.join(', ')}
+        placeholder={t('access.noneChosen')}
+        error={error}
+        onPress={() => setOpen(true)}
+      />
       {isOpen && (
         <GroupSheet
           by={by}
@@ -29,13 +35,22 @@ function GroupsField({ control, name, by }) {
   );
 }
 
-export function AccessSheet({ member: { id: memberId, name, opens = 'part', blocks = [], stations = [] }, onClose }) {
+export function AccessSheet({
+  member: { id: memberId, name, opens = 'part', blocks = [], stations = [] },
+  onClose,
+}) {
   const { t } = useTranslation('voters');
   const form = useCallForm('setVoterAccess', { defaultValues: { memberId, opens, blocks, stations } });
   const { control } = form;
   const isPart = useWatch({ control, name: 'opens' }) === 'part';
   const save = useAction('setVoterAccess', { onSuccess: onClose });
-  const footer = <SubmitButton form={form} label={t('access.save')} onPress={form.submit((input) => save.mutateAsync(input))} />;
+  const footer = (
+    <SubmitButton
+      form={form}
+      label={t('access.save')}
+      onPress={form.submit((input) => save.mutateAsync(input))}
+    />
+  );
   return (
     <Sheet open onClose={onClose} title={name} footer={footer}>
       <ChoiceField

@@ -35,11 +35,19 @@ export function BulkSheet({ selection, count, mayDelete, onDone, onClose }) {
   });
 
   async function askToChange(input) {
-    const question = { title: t('bulk.changeTitle', { count }), text: t('bulk.changeText'), action: t('bulk.changeAction') };
+    const question = {
+      title: t('bulk.changeTitle', { count }),
+      text: t('bulk.changeText'),
+      action: t('bulk.changeAction'),
+    };
     if (await confirm(question)) await change.mutateAsync(input);
   }
   async function askToDelete() {
-    const question = { title: t('bulk.deleteTitle', { count }), text: t('deleteText'), action: t('bulk.deleteAction') };
+    const question = {
+      title: t('bulk.deleteTitle', { count }),
+      text: t('deleteText'),
+      action: t('bulk.deleteAction'),
+    };
     if (await confirm({ danger: true, ...question })) remove.mutate(selection);
   }
 
@@ -64,7 +72,13 @@ export function BulkSheet({ selection, count, mayDelete, onDone, onClose }) {
       <TextField control={control} name="addTag" label={t('bulk.addTag')} autoCapitalize="none" />
       <TextField control={control} name="removeTag" label={t('bulk.removeTag')} autoCapitalize="none" />
       {mayDelete && (
-        <Button variant="quiet" icon="trash-2" label={t('bulk.delete')} busy={remove.isPending} onPress={askToDelete} />
+        <Button
+          variant="quiet"
+          icon="trash-2"
+          label={t('bulk.delete')}
+          busy={remove.isPending}
+          onPress={askToDelete}
+        />
       )}
     </Sheet>
   );

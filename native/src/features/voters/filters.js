@@ -25,7 +25,10 @@ export function Filters({ ownerId, filters, statuses, onSearch, onChange }) {
         <ChipGroup
           scroll
           label={t('contactStatus')}
-          options={[{ label: t('all') }, ...CONTACT_STATUSES.map((value) => ({ value, label: labelOf(value) }))]}
+          options={[
+            { label: t('all') },
+            ...CONTACT_STATUSES.map((value) => ({ value, label: labelOf(value) })),
+          ]}
           value={filters.contactStatus}
           onChange={(contactStatus) => onChange({ contactStatus })}
         />
@@ -48,7 +51,9 @@ export function Filters({ ownerId, filters, statuses, onSearch, onChange }) {
           chosen={filters[picking]}
           onPick={pick}
           onClose={() => setPicking(null)}
-          footer={<Button variant="secondary" label={t(`groups.${picking}.any`)} onPress={() => pick(undefined)} />}
+          footer={
+            <Button variant="secondary" label={t(`groups.${picking}.any`)} onPress={() => pick(undefined)} />
+          }
         />
       )}
     </>

@@ -4,7 +4,10 @@ import { RejectedRow } from '@/features/sheets/rejected-row';
 
 function NameAnswer(props) {
   const { t } = useTranslation('voters');
-  const options = ['respelling', 'another_person'].map((value) => ({ value, label: t(`import.answer.${value}`) }));
+  const options = ['respelling', 'another_person'].map((value) => ({
+    value,
+    label: t(`import.answer.${value}`),
+  }));
   return <ChipGroup options={options} {...props} />;
 }
 
@@ -29,7 +32,11 @@ export function ImportReport({ report, answers, onAnswer, heading, children }) {
           {namesInDoubt > 1 && (
             <>
               <Text variant="label">{t('import.answerAll')}</Text>
-              <NameAnswer label={t('import.answerAll')} value={answers.all} onChange={(all) => onAnswer({ all })} />
+              <NameAnswer
+                label={t('import.answerAll')}
+                value={answers.all}
+                onChange={(all) => onAnswer({ all })}
+              />
             </>
           )}
         </Callout>
@@ -37,7 +44,9 @@ export function ImportReport({ report, answers, onAnswer, heading, children }) {
       {rejected > 0 && (
         <Section title={t('import.rejected', { count: rejected })}>
           <Text tone="muted" className="px-1">
-            {t(rejected > rejectedRows.length ? 'import.firstRows' : 'import.mend', { number: rejectedRows.length })}
+            {t(rejected > rejectedRows.length ? 'import.firstRows' : 'import.mend', {
+              number: rejectedRows.length,
+            })}
           </Text>
         </Section>
       )}
@@ -46,7 +55,11 @@ export function ImportReport({ report, answers, onAnswer, heading, children }) {
   const questionOf = ({ row, name, storedName }) => (
     <>
       <Text>{t('import.wasNamed', { name: storedName })}</Text>
-      <NameAnswer label={name} value={answers[row] ?? answers.all} onChange={(answer) => onAnswer({ ...answers, [row]: answer })} />
+      <NameAnswer
+        label={name}
+        value={answers[row] ?? answers.all}
+        onChange={(answer) => onAnswer({ ...answers, [row]: answer })}
+      />
     </>
   );
   return (
@@ -55,7 +68,9 @@ export function ImportReport({ report, answers, onAnswer, heading, children }) {
       gap={6}
       header={header}
       extraData={answers}
-      renderItem={({ item }) => <RejectedRow {...item}>{answers && item.storedName ? questionOf(item) : null}</RejectedRow>}
+      renderItem={({ item }) => (
+        <RejectedRow {...item}>{answers && item.storedName ? questionOf(item) : null}</RejectedRow>
+      )}
     />
   );
 }

@@ -13,7 +13,10 @@ import { ImportReport } from './import-report';
 
 const COLUMNS = { name: 'user', serialNo: 'hash', constituencyCode: 'map-pin' };
 const OPTIONAL = Object.keys(VOTER_FILE_FIELDS).filter((name) => !COLUMNS[name]);
-const EXAMPLE = [Object.keys(VOTER_FILE_FIELDS).join(), 'Ada Example,001,CODE,101,Town Hall,1 Mill Lane,202 555 0100'];
+const EXAMPLE = [
+  Object.keys(VOTER_FILE_FIELDS).join(),
+  'Ada Example,001,CODE,101,Town Hall,1 Mill Lane,202 555 0100',
+];
 
 function Instructions() {
   const { t } = useTranslation('voters');
@@ -45,15 +48,24 @@ export function VoterImportScreen() {
   const outcome = store.error?.code === 'voter_rows_rejected' ? store.error.body : store.data;
   const failure = check.failure ?? (!outcome && store.error);
   const isOwner = ownerId ? ownerId === user?.id : user?.roles.includes('candidate');
-  const fields = Object.entries(VOTER_FILE_FIELDS).map(([name, { required }]) => ({ name, required, label: t(name) }));
+  const fields = Object.entries(VOTER_FILE_FIELDS).map(([name, { required }]) => ({
+    name,
+    required,
+    label: t(name),
+  }));
 
   const { all, ...byRow } = answers;
   const answered = all ? preview?.namesInDoubt : Object.keys(byRow).length;
   const count = preview && preview.changes.added + preview.changes.updated + answered;
 
   async function askAndStore() {
-    const question = { title: t('import.replaceTitle'), text: t('import.replaceText'), action: t('import.replace') };
-    if (Object.values(answers).includes('another_person') && !(await confirm({ danger: true, ...question }))) return;
+    const question = {
+      title: t('import.replaceTitle'),
+      text: t('import.replaceText'),
+      action: t('import.replace'),
+    };
+    if (Object.values(answers).includes('another_person') && !(await confirm({ danger: true, ...question })))
+      return;
     store.mutate({ ...check.input, nameChanges: JSON.stringify(byRow), otherNameChanges: all });
   }
 
@@ -86,9 +98,18 @@ export function VoterImportScreen() {
   );
   const questions = <SheetQuestions check={check} fields={fields} />;
   return (
-    <Screen title={t('import.title')} subtitle={check.file?.name} access="user" scroll={!preview} footer={footer}>
+    <Screen
+      title={t('import.title')}
+      subtitle={check.file?.name}
+      access="user"
+      scroll={!preview}
+      footer={footer}
+    >
       {outcome && (
-        <ImportReport report={outcome} heading={<Callout tone="positive" title={t('import.imported', { count: outcome.imported })} />} />
+        <ImportReport
+          report={outcome}
+          heading={<Callout tone="positive" title={t('import.imported', { count: outcome.imported })} />}
+        />
       )}
       {preview && !outcome && (
         <ImportReport

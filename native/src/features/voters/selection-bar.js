@@ -11,11 +11,17 @@ export const EVERY_MATCH = 'every match';
 export function SelectionBar({ ownerId, filters, total, picked, mayDelete, onEnd }) {
   const { t } = useTranslation('voters');
   const [isOpen, setOpen] = useState(false);
-  const [chosen, count] = picked === EVERY_MATCH ? [{ matching: filters }, total] : [{ voterIds: picked }, picked.length];
+  const [chosen, count] =
+    picked === EVERY_MATCH ? [{ matching: filters }, total] : [{ voterIds: picked }, picked.length];
   return (
     <View className="flex-row gap-2">
       <Button variant="secondary" label={t('common:cancel')} onPress={onEnd} />
-      <Button className="flex-1" label={t('bulk.change', { count })} disabled={!count} onPress={() => setOpen(true)} />
+      <Button
+        className="flex-1"
+        label={t('bulk.change', { count })}
+        disabled={!count}
+        onPress={() => setOpen(true)}
+      />
       {isOpen && (
         <BulkSheet
           selection={{ ownerId, ...chosen }}

@@ -31,7 +31,15 @@ export function VoterSheet({ voter, onClose }) {
   const details = Object.fromEntries(VOTER_DETAILS.map((field) => [field, voter[field] ?? '']));
   const form = useCallForm('addVoter', {
     toInput,
-    defaultValues: { ownerId, name, serialNo, constituencyId, ...details, contactStatus, tags: tags.join(', ') },
+    defaultValues: {
+      ownerId,
+      name,
+      serialNo,
+      constituencyId,
+      ...details,
+      contactStatus,
+      tags: tags.join(', '),
+    },
   });
   const { control } = form;
   const save = useAction(voterId ? 'updateVoter' : 'addVoter', { onSuccess: onClose });
@@ -62,13 +70,21 @@ export function VoterSheet({ voter, onClose }) {
     <SubmitButton
       form={form}
       label={t('save')}
-      onPress={form.submit((input) => save.mutateAsync(voterId ? { ...edited(input), voterId, version: voter.version } : input))}
+      onPress={form.submit((input) =>
+        save.mutateAsync(voterId ? { ...edited(input), voterId, version: voter.version } : input),
+      )}
     />
   );
   return (
     <Sheet open onClose={close} title={t(voterId ? 'edit' : 'add')} footer={footer}>
       {voter.phone && contactStatus !== 'do_not_contact' ? (
-        <Button small variant="secondary" icon="phone" label={t('call', { phone: voter.phone })} onPress={() => dial(voter.phone)} />
+        <Button
+          small
+          variant="secondary"
+          icon="phone"
+          label={t('call', { phone: voter.phone })}
+          onPress={() => dial(voter.phone)}
+        />
       ) : null}
       <TextField control={control} name="name" label={t('name')} />
       <ChoiceField
@@ -86,7 +102,13 @@ export function VoterSheet({ voter, onClose }) {
         known={voter.constituencyName ? [{ id: constituencyId, name: voter.constituencyName }] : []}
       />
       {VOTER_DETAILS.map((field) => (
-        <TextField key={field} control={control} name={field} label={t(`optional.${field}`)} kind={field === 'phone' ? 'phone' : undefined} />
+        <TextField
+          key={field}
+          control={control}
+          name={field}
+          label={t(`optional.${field}`)}
+          kind={field === 'phone' ? 'phone' : undefined}
+        />
       ))}
       {voterId && <Button variant="quiet" icon="trash-2" label={t('deleteEntry')} onPress={askToDelete} />}
     </Sheet>

@@ -19,18 +19,21 @@ function searchOf(text = '') {
 
 function Summary({ total, picked, exported, onPick }) {
   const { t } = useTranslation('voters');
-  const [label, next] = !picked
-    ? [t('bulk.start'), []]
-    : picked === EVERY_MATCH
-      ? [t('bulk.none'), []]
-      : [t('bulk.all'), EVERY_MATCH];
+  const next = Array.isArray(picked) ? EVERY_MATCH : [];
+  const label = picked ? t(next === EVERY_MATCH ? 'bulk.all' : 'bulk.none') : t('bulk.start');
   return (
     <View className="flex-row flex-wrap items-center gap-x-1 ps-1">
       <Text variant="strong" className="grow">
         {t('count', { count: total })}
       </Text>
       {exported && !picked && (
-        <DownloadButton variant="quiet" call="exportVoters" input={exported} fileName="voters.csv" label={t('export')} />
+        <DownloadButton
+          variant="quiet"
+          call="exportVoters"
+          input={exported}
+          fileName="voters.csv"
+          label={t('export')}
+        />
       )}
       <Button small variant="quiet" icon="check-square" label={label} onPress={() => onPick(next)} />
     </View>
@@ -72,7 +75,11 @@ export function VotersScreen() {
     </>
   );
   const footer = picked ? (
-    <SelectionBar {...{ ownerId, filters, total, picked }} mayDelete={isOwner} onEnd={() => setPicked(null)} />
+    <SelectionBar
+      {...{ ownerId, filters, total, picked }}
+      mayDelete={isOwner}
+      onEnd={() => setPicked(null)}
+    />
   ) : (
     access !== 'part' && (
       <Button
@@ -97,7 +104,12 @@ export function VotersScreen() {
   );
   const empty = Object.values(filters).some(Boolean)
     ? { icon: 'search', title: t('noMatch') }
-    : { icon: 'list', title: t('none'), text: t('next'), action: { label: t('addFirst'), variant: 'secondary', onPress: add } };
+    : {
+        icon: 'list',
+        title: t('none'),
+        text: t('next'),
+        action: { label: t('addFirst'), variant: 'secondary', onPress: add },
+      };
 
   return (
     <Screen
@@ -108,7 +120,13 @@ export function VotersScreen() {
       scroll={false}
       actions={isOpen && actions}
       pinned={
-        isOpen && <Filters {...{ ownerId, filters, statuses }} onSearch={(text) => choose({ search: text })} onChange={choose} />
+        isOpen && (
+          <Filters
+            {...{ ownerId, filters, statuses }}
+            onSearch={(text) => choose({ search: text })}
+            onChange={choose}
+          />
+        )
       }
       footer={isOpen && footer}
     >

@@ -7,7 +7,7 @@ import { contestOf, readContests, putContest } from '../../official-data/ballots
 import { figureProblems } from '../../official-data/figures.js';
 import { racesIn, withName } from '../../official-data/races.js';
 import { constituencyFinder, draftConstituency, latestBoundaries } from '../../official-data/workspace.js';
-import { boundaryOf, readPolygons } from './geometry.js';
+import { boundaryOfPacked, packPolygon, readPolygons } from './geometry.js';
 import { withoutBlanks } from './lookup.js';
 import { warnOfSameAreas } from './same-areas.js';
 
@@ -44,8 +44,7 @@ async function mergeRows({ table, report, t }, matchBy, extent) {
       continue;
     }
     entry.values = { ...values, ...entry.values };
-    for (const polygon of polygons)
-      entry.pieces.set(polygon.key, polygon);
+    for (const polygon of polygons.map(packPolygon)) entry.pieces.set(polygon.key, polygon);
     entries.set(key, entry);
   }
   return entries.values();
@@ -116,7 +115,7 @@ export async function planConstituencies(q, job) {
     rowOf.set(start.id, row);
     if (putContest(workspace, ballots, { before, after, reason: options.reason })) report.countCorrection();
 
-    const boundary = pieces.size && boundaryOf([...pieces.values()]);
+    const boundary = pieces.size && boundaryOfPacked([...pieces.values()]);
     const old = drawn.get(start.areaId);
     const isRedrawn =
       boundary && (old?.constituencyId !== placeIdOf(start) || old.geometry !== boundary.geometry);

@@ -41,7 +41,7 @@ function checkedPolygons(geometry, extent) {
 }
 
 // A country's polygons fit in memory as text, but not as lists of points. `key` recognises a repeated one.
-function packed(rings) {
+export function packPolygon(rings) {
   const [west, south, east, north] = bbox({ type: 'Polygon', coordinates: rings });
   const key = `${rings[0].length} ${rings[0].slice(0, 4)}`;
   return { key, text: JSON.stringify(rings), box: { west, south, east, north } };
@@ -50,11 +50,16 @@ function packed(rings) {
 /** A feature's geometry as `{ polygons }` for `boundaryOf`, with closed, flat rings, or its `problem`. */
 export function readPolygons(geometry, extent, t) {
   const { polygons, problem } = checkedPolygons(geometry, extent);
-  return { polygons: polygons?.map(packed), problem: problem && t(problem) };
+  return { polygons, problem: problem && t(problem) };
 }
 
-export function boundaryOf(polygons) {
+export const boundaryOf = (polygons) => boundaryOfPacked(polygons.map(packPolygon));
+
+export function boundaryOfPacked(polygons) {
   const texts = polygons.map(({ text }) => text).join();
   const [type, coordinates] = polygons.length === 1 ? ['Polygon', texts] : ['MultiPolygon', `[${texts}]`];
-  return { geometry: `{"type":"${type}","coordinates":${coordinates}}`, ...extentOf(polygons.map(({ box }) => box)) };
+  return {
+    geometry: `{"type":"${type}","coordinates":${coordinates}}`,
+    ...extentOf(polygons.map(({ box }) => box)),
+  };
 }
