@@ -3,6 +3,7 @@ import { createHttpServer } from './http/app.js';
 import { attachSockets } from './http/sockets.js';
 import { startJobs } from './platform/jobs.js';
 import { checkFeatureModules, featureModules } from './platform/modules.js';
+import { sweepUploadFolder } from './platform/uploads.js';
 
 const DRAIN_MS = 10_000;
 
@@ -14,6 +15,7 @@ async function jobDefinitions() {
 export async function startServer(ctx) {
   const { config } = ctx;
   await checkFeatureModules();
+  await sweepUploadFolder(config, { isStarting: true });
   const jobs = await startJobs(ctx, await jobDefinitions());
   const server = createHttpServer(ctx);
   const closeSockets = attachSockets(ctx, server);

@@ -1,5 +1,5 @@
 import { absoluteUrl, api } from '../api';
-import { bearer } from '../api/transport';
+import { headersFor } from '../api/transport';
 import { useSession } from '../session';
 
 /** Phones and Safari decode HEIC. Other browsers give such a photo no size. */
@@ -12,7 +12,7 @@ export async function convertedUri({ file, fileName, mimeType }) {
     purpose: 'report',
     file: { blob: file, name: fileName, type: mimeType },
   });
-  const response = await fetch(absoluteUrl(url), { headers: bearer(useSession.getState().token) });
+  const response = await fetch(absoluteUrl(url), { headers: headersFor(useSession.getState().token) });
   if (!response.ok) throw new Error(`The converted photo answered ${response.status}`);
   return URL.createObjectURL(await response.blob());
 }
