@@ -265,13 +265,13 @@ export const noticeKinds = {
 
 /** What deleting an account does, as the app and the web page list it. */
 export const DELETION_EFFECTS = [
+  'ownSurveys',
+  'gigs',
+  'team',
   'details',
   'complaints',
   'supports',
   'surveys',
-  'ownSurveys',
-  'gigs',
-  'team',
   'record',
 ];
 

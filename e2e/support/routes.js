@@ -4,7 +4,7 @@ const APP = new URL('../../native/src/app/', import.meta.url);
 
 /** Every screen's path, with its parameters still in brackets. */
 export const routes = readdirSync(APP, { recursive: true })
-  .filter((file) => file.endsWith('.js') && !file.endsWith('_layout.js'))
+  .filter((file) => file.endsWith('.js') && !/_layout|\+native-intent/.test(file))
   .map((file) => `/${file.replaceAll('\\', '/').replace(/\(\w+\)\/|\/?index\.js$|\.js$/g, '')}`)
   .sort();
 

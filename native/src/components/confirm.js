@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { create } from 'zustand';
+import { onUserChange } from '@/lib/session';
 import { Button } from './button';
 import { Input } from './fields/input';
 import { IconDisc } from './icon';
@@ -59,6 +60,8 @@ function Question({ title, text, action, cancel, icon, danger, reason, notice, r
 
 export function ConfirmHost() {
   const question = useQuestion((state) => state.question);
+  // A question is its asker's: the next person must neither read nor answer it.
+  useEffect(() => onUserChange(() => useQuestion.setState({ question: null })), []);
   if (!question) return null;
   const sheet = <Question {...question} />;
   // iOS presents no second modal from the root while a sheet is open.

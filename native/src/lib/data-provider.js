@@ -2,12 +2,14 @@ import { MINUTE } from '@election-platform/contract/limits';
 import { useEffect } from 'react';
 import { watchConnection } from './connection';
 import { reportCrash, startCrashReports } from './crash';
+import { forgetDraftsOnSignOut } from './drafts';
 import { forgetCachedFiles } from './files/device-files';
 import { onOtherTabChange } from './other-tabs';
 import { startOutbox } from './outbox/sender';
 import { startPush } from './push';
 import { QueryProvider, useShell } from './query';
 import { onUserChange, restoreSession, setUser } from './session';
+import { startSignOuts } from './session/sign-outs';
 import { startSocket } from './socket';
 
 // Not in an effect, which a crash in the first render would never reach.
@@ -33,6 +35,8 @@ export function DataProvider({ children }) {
       startOutbox(),
       startSocket(),
       startPush(),
+      startSignOuts(),
+      forgetDraftsOnSignOut(),
       onOtherTabChange('session-', restoreSession),
       onUserChange((_userId, formerId) => formerId && forgetCachedFiles().catch(reportCrash)),
     ];

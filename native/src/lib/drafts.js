@@ -3,15 +3,18 @@ import { useEffect, useMemo, useState } from 'react';
 import { reportCrash } from './crash';
 import { keptPhoto } from './photos/kept-photo';
 import { dropPhotos, keepPhoto } from './photos/photo-store';
-import { useUserId } from './session';
+import { currentUserId, onUserChange, useUserId } from './session';
 import { takingTurns } from './waiting';
 
 const FORMAT = 1;
 const prefixOf = (userId) => `draft.${userId}.`;
+const isOwn = (key) => key.startsWith(prefixOf(currentUserId()));
 
 const turn = takingTurns();
 // One at a time, so that a slow save cannot land after the clear that followed it.
 const inTurn = (work) => turn(work).catch(reportCrash);
+// A form can still save while its session is ending.
+const whileOwn = (key, work) => inTurn(async () => isOwn(key) && work());
 const beingSent = new Set();
 
 async function read(key) {
@@ -37,7 +40,7 @@ async function remove(key) {
 
 // If the app dies while the queue holds the text, the draft must not come back to be sent a second time.
 async function handOver(key, sending) {
-  const mark = () => inTurn(async () => store(key, JSON.parse(await AsyncStorage.getItem(key))));
+  const mark = () => whileOwn(key, async () => store(key, JSON.parse(await AsyncStorage.getItem(key))));
   beingSent.add(key);
   mark();
   try {
@@ -64,7 +67,7 @@ export function useDraft(name) {
 
   const actions = useMemo(
     () => ({
-      save: (values) => inTurn(() => write(key, values)),
+      save: (values) => whileOwn(key, () => write(key, values)),
       clear: () => inTurn(() => remove(key)),
       handOver: (sending) => handOver(key, sending),
     }),
@@ -74,7 +77,10 @@ export function useDraft(name) {
   return { ready, draft: (ready && found.draft) || null, ...actions };
 }
 
-export async function forgetDrafts(userId) {
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefixOf(userId)));
-  await inTurn(() => Promise.all(keys.map(remove)));
+async function removeOthers() {
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('draft.') && !isOwn(key));
+  await Promise.all(keys.map(remove));
 }
+
+/** Drafts go with their session. Signing in looks again, in case the app died between the two. */
+export const forgetDraftsOnSignOut = () => onUserChange(() => inTurn(removeOthers));

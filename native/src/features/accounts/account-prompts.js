@@ -1,14 +1,16 @@
+import { DAY } from '@election-platform/contract/limits';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Callout } from '@/components';
-import { setPreferences, usePreferences } from '@/lib/preferences';
 
-function promptFor(user, recoveryPutOffBy) {
+function promptFor(user, putOff) {
   if (user.suspended) return { key: 'suspended', href: '/moderation', tone: 'danger' };
   if (!user.email && !user.phone) return { key: 'contact', href: '/settings/contacts', tone: 'danger' };
   if (user.constituencyRedrawn || user.otherConstituencies.some(({ redrawn }) => redrawn))
     return { key: 'redrawn', href: '/settings/constituencies', tone: 'attention' };
-  if (!user.hasRecoveryCode && recoveryPutOffBy !== user.id)
+  if (!user.hasRecoveryCode && !putOff)
     return { key: 'recovery', href: '/settings/recovery' };
   return null;
 }
@@ -16,10 +18,10 @@ function promptFor(user, recoveryPutOffBy) {
 /** The one thing, if any, that this account most needs from its owner. */
 export function AccountPrompt({ user }) {
   const { t } = useTranslation('accounts');
-  const prompt = promptFor(
-    user,
-    usePreferences((preferences) => preferences.recoveryPutOffBy),
-  );
+  // "Not now" holds until the app next starts, or for a day.
+  const [putOffAt, setPutOffAt] = useState(null);
+  useFocusEffect(useCallback(() => setPutOffAt((at) => (Date.now() - at < DAY ? at : null)), []));
+  const prompt = promptFor(user, putOffAt);
   if (!prompt) return null;
   const { key, href, tone } = prompt;
   return (
@@ -31,7 +33,7 @@ export function AccountPrompt({ user }) {
             small
             variant="quiet"
             label={t('prompts.later')}
-            onPress={() => setPreferences({ recoveryPutOffBy: user.id })}
+            onPress={() => setPutOffAt(Date.now())}
           />
         )}
       </View>

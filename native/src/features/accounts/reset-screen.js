@@ -3,6 +3,7 @@ import { Button, Callout, PasswordField, Screen, SubmitButton, TextField, toast 
 import { api } from '@/lib/api';
 import { useCallForm } from '@/lib/form';
 import { startSession } from '@/lib/session';
+import { SendCodeButton, useCodeChannels } from './codes';
 import { ContactField, ONE_CONTACT } from './contact-field';
 import { withDeviceKey } from './device-key';
 import { useReturn } from './use-return';
@@ -10,6 +11,7 @@ import { useReturn } from './use-return';
 export function ResetScreen() {
   const { t } = useTranslation('accounts');
   const switchTo = useReturn();
+  const sendsCodes = useCodeChannels().channels.length > 0;
   const form = useCallForm('resetPassword', {
     ...ONE_CONTACT,
     defaultValues: { contact: '', code: '', password: '' },
@@ -22,8 +24,9 @@ export function ResetScreen() {
   const footer = <SubmitButton form={form} label={t('reset.action')} onPress={submit} />;
   return (
     <Screen title={t('reset.title')} onBack={() => switchTo('/sign-in')} footer={footer}>
-      <Callout text={t('reset.intro')} />
+      <Callout text={t(sendsCodes ? 'reset.introWithCodes' : 'reset.intro')} />
       <ContactField control={form.control} />
+      {sendsCodes && <SendCodeButton form={form} purpose="reset" />}
       <TextField control={form.control} name="code" kind="code" label={t('reset.code')} />
       <PasswordField
         isNew

@@ -1,16 +1,15 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { toast, useConfirm } from '@/components';
-import { api } from '@/lib/api';
+import { useConfirm } from '@/components';
 import { useOutbox } from '@/lib/outbox';
 import { setPreferences } from '@/lib/preferences';
-import { endSession } from '@/lib/session';
+import { signOut } from '@/lib/session/sign-outs';
 
 /** Forgets the account on this device, and goes Home. */
 export async function leaveAccount() {
   setPreferences({ welcomed: true });
   router.dismissTo('/');
-  await endSession();
+  await signOut();
 }
 
 export function useSignOut() {
@@ -26,9 +25,6 @@ export function useSignOut() {
       danger: unsent > 0,
       icon: 'log-out',
     };
-    if (!(await confirm(question))) return;
-    // The request takes its token at once. Someone who must clear this phone cannot wait for a signal.
-    api.logout().catch(() => toast(t('signOut.offline'), 'attention'));
-    await leaveAccount();
+    if (await confirm(question)) await leaveAccount();
   };
 }

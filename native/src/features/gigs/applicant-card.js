@@ -14,6 +14,11 @@ function Answers({ gig, application: { gigId, userId, name } }) {
   const accept = useAction('acceptGigApplication', { onError: showFailure });
   const decline = useAction('declineGigApplication', { onError: showFailure });
 
+  async function askToAccept() {
+    const question = { title: t('accepting.title', { name }), text: t('accepting.text'), action: t('accept') };
+    if (await confirm(question)) accept.mutate({ gigId, userId });
+  }
+
   async function askToDecline() {
     const question = {
       title: t('declining.title', { name }),
@@ -42,7 +47,7 @@ function Answers({ gig, application: { gigId, userId, name } }) {
         disabled={Boolean(vacancyBlocker(gig))}
         reason={t(`noVacancy.${gig.status}`)}
         busy={accept.isPending}
-        onPress={() => accept.mutate({ gigId, userId })}
+        onPress={askToAccept}
       />
     </View>
   );

@@ -30,7 +30,7 @@ export function ProfileList({ q, partyId, base = '/profiles', header }) {
       href={`${base}/${item.id}`}
       left={<Avatar name={item.name} url={item.photoUrl} size={44} />}
       title={item.name}
-      detail={[item.partyName, item.place].filter(Boolean).join(' · ')}
+      detail={[item.orgName, item.partyName, item.place].filter(Boolean).join(' · ')}
     >
       {item.verified && <StatusBadge icon="check" tone="positive" label={t('verified')} />}
     </FeedRow>

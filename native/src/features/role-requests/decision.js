@@ -20,6 +20,16 @@ export function Decision({ request }) {
   const approve = useAction('approveRoleRequest', { onSuccess });
   const reject = useAction('rejectRoleRequest', { onSuccess });
 
+  // A role can be switched off again, but a claimed profile cannot be given back.
+  const submit = form.submit(async (input) => {
+    const question = {
+      title: t('review.approveTitle'),
+      text: t('review.approveClaimText', { name: userName, profile: request.profileName }),
+      action: t('review.approveAction'),
+    };
+    if (!request.profileId || (await confirm(question))) await approve.mutateAsync(input);
+  });
+
   async function askToReject() {
     const question = {
       title: t('review.rejectTitle'),
@@ -55,7 +65,7 @@ export function Decision({ request }) {
         icon="check"
         label={t('review.approve')}
         busy={form.submitting}
-        onPress={form.submit((input) => approve.mutateAsync(input))}
+        onPress={submit}
       />
       <Button variant="secondary" label={t('review.reject')} busy={reject.isPending} onPress={askToReject} />
     </Section>

@@ -43,7 +43,7 @@ export function ProofsField({ control, name, hint }) {
                 icon="x"
                 tone="muted"
                 label={t('requests.removeProof', { name: file.name })}
-                className="-my-2 -mr-2"
+                className="-my-2 -me-2"
                 onPress={() => onChange(proofs.filter((proof) => proof.id !== id))}
               />
             }

@@ -15,15 +15,23 @@ import {
   useConfirmExit,
 } from '@/components';
 import { AreaField } from '@/features/areas/area-field';
-import { api } from '@/lib/api';
+import { api, errorMessage } from '@/lib/api';
 import { useCallForm } from '@/lib/form';
 import { useAction, useCall } from '@/lib/query';
 import { ProofsField } from './proofs-field';
 import { RequestRow, ROLE_ICONS } from './request-row';
 
-async function upload(proofs) {
+async function upload(proofs, t) {
   const urls = [];
-  for (const { id, file } of proofs) urls.push((await api.uploadMedia({ id, purpose: 'proof', file })).url);
+  for (const { id, file } of proofs) {
+    try {
+      urls.push((await api.uploadMedia({ id, purpose: 'proof', file })).url);
+    } catch (error) {
+      const problem = error.fields?.file ?? errorMessage(error);
+      if (!error.temporary) error.fields = { file: t('requests.proofRefused', { name: file.name, problem }) };
+      throw error;
+    }
+  }
   return urls;
 }
 
@@ -55,7 +63,7 @@ export function RoleRequestScreen() {
   const confirm = useConfirm();
   const submit = form.submit(async (input, { proofs }) => {
     if (!proofs.length && !(await confirm(t('requests.unproven', { returnObjects: true })))) return;
-    await request.mutateAsync({ ...input, docUrls: await upload(proofs) });
+    await request.mutateAsync({ ...input, docUrls: await upload(proofs, t) });
   });
 
   if (request.data) {

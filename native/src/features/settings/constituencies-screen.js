@@ -43,7 +43,15 @@ function Constituencies() {
     };
     if (await confirm(question)) leave.mutate({ constituencyId: id });
   }
-  const pick = (area) => (picking === 'home' ? moveHome : join).mutate({ constituencyId: area?.id ?? null });
+
+  async function pick(area) {
+    const [key, action] = picking === 'home' ? ['move', moveHome] : ['join', join];
+    if (key === 'move' && (area?.id ?? null) === user.constituencyId) return;
+    const words = (part) => t(`areas.${key}.${part}`, { name: area.name, days: DAYS_BETWEEN_MOVES });
+    // Having no home starts no wait.
+    if (!area || (await confirm({ title: words('title'), text: words('text'), action: words('action'), icon: 'map-pin' })))
+      action.mutate({ constituencyId: area?.id ?? null });
+  }
   const redrawnNote = (redrawn) => (redrawn ? t('areas.redrawn') : undefined);
 
   return (
@@ -73,7 +81,7 @@ function Constituencies() {
                   tone="muted"
                   label={t('common:areas.remove', area)}
                   onPress={() => askToLeave(area)}
-                  className="-my-2 -mr-2"
+                  className="-my-2 -me-2"
                 />
               }
             />

@@ -1,3 +1,4 @@
+import { DELETION_EFFECTS } from '@election-platform/contract/accounts';
 import { useTranslation } from 'react-i18next';
 import {
   Callout,
@@ -11,24 +12,35 @@ import {
 } from '@/components';
 import { leaveAccount } from '@/features/accounts/sign-out';
 import { api } from '@/lib/api';
-import { forgetDrafts } from '@/lib/drafts';
 import { useCallForm } from '@/lib/form';
 import { forgetOutbox } from '@/lib/outbox';
-import { useSession } from '@/lib/session';
+import { useCall } from '@/lib/query';
+import { expectingSessionEnd, useSession } from '@/lib/session';
 
-const EFFECTS = [
-  { key: 'details', icon: 'user-x' },
-  { key: 'complaints', icon: 'flag' },
-  { key: 'supports', icon: 'thumbs-up' },
-  { key: 'surveys', icon: 'clipboard' },
-  { key: 'team', icon: 'users', role: 'candidate' },
-  { key: 'record', icon: 'award', role: 'candidate' },
-];
+const ICONS = {
+  details: 'user-x',
+  complaints: 'flag',
+  supports: 'thumbs-up',
+  surveys: 'clipboard',
+  ownSurveys: 'pie-chart',
+  gigs: 'briefcase',
+  team: 'users',
+  record: 'award',
+};
+const DESTROYS_WORK = ['ownSurveys', 'gigs', 'team'];
+
+/** Every effect shows until the server has said which cannot concern this person. */
+function useDeletionEffects() {
+  const owned = useCall('previewDeletion', {}, { persist: false, gcTime: 0 }).data;
+  const concerns = owned && { ownSurveys: owned.surveys, gigs: owned.gigs, team: owned.teams || owned.hasVoters, record: owned.hasProfile };
+  return DELETION_EFFECTS.filter((key) => concerns?.[key] ?? true);
+}
 
 export function DeleteScreen() {
   const { t } = useTranslation('settings');
   const { user } = useSession();
   const confirm = useConfirm();
+  const effects = useDeletionEffects();
   const form = useCallForm('deleteMe', { defaultValues: { password: '' } });
   const submit = form.submit(async (input) => {
     if (
@@ -40,9 +52,8 @@ export function DeleteScreen() {
       }))
     )
       return;
-    await api.deleteMe(input);
-    await leaveAccount();
-    await Promise.all([forgetOutbox(user.id), forgetDrafts(user.id)]);
+    await expectingSessionEnd(() => api.deleteMe(input).then(leaveAccount));
+    await forgetOutbox(user.id);
     toast(t('delete.done'));
   });
 
@@ -51,8 +62,8 @@ export function DeleteScreen() {
     <Screen title={t('delete.title')} access="user" footer={footer}>
       <Callout tone="danger" text={t('delete.final')} />
       <MenuGroup title={t('delete.effects')}>
-        {EFFECTS.filter(({ role }) => !role || user?.roles.includes(role)).map(({ key, icon }) => (
-          <Row key={key} icon={icon} label={t(`delete.${key}.title`)} hint={t(`delete.${key}.text`)} />
+        {effects.map((key) => (
+          <Row key={key} icon={ICONS[key]} tone={DESTROYS_WORK.includes(key) ? 'danger' : undefined} label={t(`delete.${key}.title`)} hint={t(`delete.${key}.text`)} />
         ))}
       </MenuGroup>
       <PasswordField

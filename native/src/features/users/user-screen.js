@@ -1,9 +1,10 @@
 import { GRANTED_ROLES } from '@election-platform/contract/accounts';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { MenuGroup, QueryState, Row, Screen, Text, Toggle, useConfirm } from '@/components';
+import { Callout, MenuGroup, QueryState, Row, Screen, Text, Toggle, useConfirm } from '@/components';
 import { showFailure } from '@/components/show-failure';
 import { SecretCode } from '@/features/accounts/secret-code';
+import { ReasonButton } from '@/features/moderation/reason-button';
 import { SuspendButton } from '@/features/moderation/suspend-button';
 import { formatDay } from '@/lib/format';
 import { useAction, useCall } from '@/lib/query';
@@ -38,22 +39,25 @@ function Account({ account }) {
       <Text variant="caption" tone="muted" className="px-1">
         {t('users.joined', { date: formatDay(account.createdAt) })}
       </Text>
+      {account.suspension && (
+        <Callout tone="danger" title={t('users.suspended')} text={account.suspension.reason}>
+          <ReasonButton name="lift" icon="user-check" call="liftSuspension" input={{ suspensionId: account.suspension.id }} />
+        </Callout>
+      )}
       <MenuGroup title={t('users.access')}>
-        {contacts.length > 0 && (
-          <Row
+        <Row
             icon="life-buoy"
             label={t('users.reset.label')}
             hint={t('users.reset.hint')}
             onPress={() => act(issueCode, 'reset')}
           />
-        )}
         {contacts.map((contact) => (
           <Row
             key={contact}
             icon="unlock"
             tone="danger"
             label={t('users.release.label', { contact: account[contact] })}
-            hint={t('users.release.hint')}
+            hint={t(account[`${contact}Confirmed`] ? 'users.release.confirmedHint' : 'users.release.hint')}
             onPress={() => act(release, 'release', { contact }, { contact: account[contact] })}
           />
         ))}

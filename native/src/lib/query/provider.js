@@ -7,6 +7,8 @@ import { forgetStoredReplies, persistOptions } from './persister';
 function forgetFormerUser(_userId, formerId) {
   if (!formerId) return;
   forgetStoredReplies();
+  // A write remembers its input and reply, passwords and codes included.
+  queryClient.getMutationCache().clear();
   queryClient.removeQueries({ predicate: (query) => ownerOf(query) === formerId });
 }
 

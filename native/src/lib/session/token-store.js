@@ -1,10 +1,8 @@
 import * as SecureStore from 'expo-secure-store';
 
-const KEY = 'session-token';
-
-export const readToken = () => SecureStore.getItemAsync(KEY);
-export const saveToken = (token) =>
-  SecureStore.setItemAsync(KEY, token, {
+export const readSecret = (key) => SecureStore.getItemAsync(key);
+export const saveSecret = (key, secret) =>
+  SecureStore.setItemAsync(key, secret, {
     keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
   });
-export const forgetToken = () => SecureStore.deleteItemAsync(KEY);
+export const forgetSecret = (key) => SecureStore.deleteItemAsync(key);

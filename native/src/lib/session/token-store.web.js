@@ -1,5 +1,3 @@
-const KEY = 'session-token';
-
-export const readToken = async () => localStorage.getItem(KEY);
-export const saveToken = async (token) => localStorage.setItem(KEY, token);
-export const forgetToken = async () => localStorage.removeItem(KEY);
+export const readSecret = async (key) => localStorage.getItem(key);
+export const saveSecret = async (key, secret) => localStorage.setItem(key, secret);
+export const forgetSecret = async (key) => localStorage.removeItem(key);
