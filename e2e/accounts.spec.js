@@ -1,24 +1,7 @@
 import { setupLink } from '../backend/src/services/accounts/setup.js';
 import { PASSWORD, samplePhoto } from '../backend/tests/support/fixtures.js';
+import { box, button, fillAccount, link, signIn, title } from './support/accounts.js';
 import { expect, shot, shown, test } from './support/test.js';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const link = (page, name) => page.getByRole('link', { name });
-const box = (page, name) => page.getByRole('textbox', { name, exact: true });
-const title = (page) => page.getByRole('heading', { level: 1 });
-
-async function fillAccount(page, contact) {
-  await box(page, 'Your name').fill('Ada Obi');
-  await box(page, 'Phone number or e-mail').fill(contact);
-  await box(page, 'Password').fill(PASSWORD);
-  await page.getByRole('checkbox', { name: 'I accept the terms of use' }).click();
-}
-
-async function signIn(page, contact, password = PASSWORD) {
-  await box(page, 'Phone number or e-mail').fill(contact);
-  await box(page, 'Password').fill(password);
-  await button(page, 'Sign in').click();
-}
 
 test('Acceptance check 1: registering on a fresh install lands on Home as a citizen, with empty sections', async ({
   page,
@@ -139,6 +122,7 @@ test('settings save details and constituencies, ask before losing an edit, and g
   await link(page, 'Constituencies').click();
   await button(page, 'Add a constituency').click();
   await page.getByRole('radio', { name: /Dockers union/ }).click();
+  await button(page, 'Join it').click();
   await expect(button(page, 'Remove Dockers union')).toBeVisible();
   await shot(page, 'constituencies');
   expect(await person.getMe()).toMatchObject({ birthYear: 1990, themes: ['health'] });
@@ -220,4 +204,70 @@ test('the first administrator sets the server up, reads a proof, approves a cand
   const code = await page.getByTestId('secret-code').textContent();
   await shot(page, 'user');
   await server.visitor.resetPassword({ email: person.user.email, code, password: 'a newer password' });
+});
+
+test('a mis-tap does not change the home constituency, and the recovery offer returns after "Not now"', async ({
+  open,
+  server,
+}) => {
+  const person = await server.person({ area: await server.area('Riverside') });
+  await server.area('Hilltop');
+  const page = await open(person, '/settings/constituencies');
+  for (const [answer, home] of [
+    ['Cancel', 'Riverside'],
+    ['Make it my home', 'Hilltop'],
+  ]) {
+    await page.getByRole('button', { name: /^Riverside/ }).click();
+    await page.getByRole('radio', { name: /Hilltop/ }).click();
+    await button(page, answer).click();
+    await expect(page.getByRole('button', { name: home })).toBeVisible();
+    expect((await person.getMe()).constituencyName).toBe(home);
+  }
+
+  await page.goto('/');
+  await button(page, 'Not now').click();
+  await expect(link(page, 'Get my code')).toBeHidden();
+  await page.reload();
+  await expect(link(page, 'Get my code')).toBeVisible();
+});
+
+test('a refused proof is named', async ({ open, server }) => {
+  const page = await open(await server.person(), '/role-request');
+  await page.getByRole('radio', { name: /^Candidate/ }).click();
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Add a file').click();
+  await (
+    await chooser
+  ).setFiles([
+    { name: 'good.jpg', mimeType: 'image/jpeg', buffer: await samplePhoto() },
+    { name: 'broken.pdf', mimeType: 'application/pdf', buffer: Buffer.from('not a PDF') },
+  ]);
+  await expect(shown(page, 'good.jpg')).toBeVisible();
+  await button(page, 'Send my request').click();
+  await expect(shown(page, /^broken\.pdf: /)).toBeVisible();
+});
+
+test("an account's page lifts its suspension, and fits a very long name and address", async ({
+  open,
+  server,
+}) => {
+  const admin = await server.admin();
+  const person = await server.person({
+    name: 'W'.repeat(100),
+    email: `${'w'.repeat(64)}@${'m'.repeat(60)}.org`,
+  });
+  await admin.suspendAccount({ userId: person.id, reason: 'Spam' });
+  const page = await open(admin, `/admin/users/${person.id}`, { viewport: { width: 320, height: 640 } });
+  await expect(shown(page, 'Spam')).toBeVisible();
+  await shot(page, 'user-suspended');
+  await button(page, 'End suspension').click();
+  await page.getByRole('dialog').getByRole('textbox').fill('Apologised');
+  await button(page, 'End it').click();
+  await expect.poll(async () => (await person.getMe()).suspended).toBe(false);
+
+  await page.getByRole('button', { name: /^Release / }).click();
+  const { x, width } = await shown(page, /can no longer sign in/).boundingBox();
+  await shot(page, 'release');
+  expect(x + width).toBeLessThanOrEqual(320);
+  await expect(button(page, 'Release the contact')).toBeInViewport();
 });

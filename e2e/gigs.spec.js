@@ -27,6 +27,7 @@ test('Acceptance check 11: a gig with its one slot taken shows filled, and block
   ];
   await expect(button(stale, 'Accept Ben Second')).toBeEnabled();
   await button(page, 'Accept Ada First').click();
+  await button(page.getByRole('dialog'), 'Accept').click();
   await expect(shown(page, 'Filled', { exact: true })).toBeVisible();
   await expect(button(page, 'Accept Ben Second')).toBeDisabled();
   await expect(shown(page, 'Every slot is taken.')).toBeVisible();
@@ -34,6 +35,7 @@ test('Acceptance check 11: a gig with its one slot taken shows filled, and block
 
   // A second device still shows the slot as free, so there it is the server that refuses.
   await button(stale, 'Accept Ben Second').click();
+  await button(stale.getByRole('dialog'), 'Accept').click();
   await expect(shown(stale, 'This gig is filled')).toBeVisible();
   await expect(shown(stale, 'Filled', { exact: true })).toBeVisible();
   expect((await second.getGig({ gigId })).myApplication).toBe('applied');
@@ -66,6 +68,7 @@ test('an observer posts a gig, and a citizen applies and delivers the work as a 
   await button(worker, 'Apply for this gig').click();
   await button(worker, 'Send my application').click();
   await button(poster, 'Accept Ada First').click();
+  await button(poster.getByRole('dialog'), 'Accept').click();
 
   await worker.getByRole('link', { name: 'Send a report' }).click();
   await worker.getByLabel('What is happening?').fill('The queues were 14, 31 and 9 people long.');

@@ -34,7 +34,10 @@ export function AccountForm({ title, action, code, intro, onSession, children })
   const form = useCallForm(call, {
     ...ONE_CONTACT,
     defaultValues: BLANK,
-    toInput: (values) => ({ ...ONE_CONTACT.toInput(values), code: code ?? (values.contact === taken ? values.code : undefined) }),
+    toInput: (values) => ({
+      ...ONE_CONTACT.toInput(values),
+      code: code ?? (values.contact === taken ? values.code : undefined),
+    }),
   });
   const { control } = form;
   const isTaken = useWatch({ control, name: 'contact' }) === taken;

@@ -10,8 +10,7 @@ function promptFor(user, putOff) {
   if (!user.email && !user.phone) return { key: 'contact', href: '/settings/contacts', tone: 'danger' };
   if (user.constituencyRedrawn || user.otherConstituencies.some(({ redrawn }) => redrawn))
     return { key: 'redrawn', href: '/settings/constituencies', tone: 'attention' };
-  if (!user.hasRecoveryCode && !putOff)
-    return { key: 'recovery', href: '/settings/recovery' };
+  if (!user.hasRecoveryCode && !putOff) return { key: 'recovery', href: '/settings/recovery' };
   return null;
 }
 
@@ -29,12 +28,7 @@ export function AccountPrompt({ user }) {
       <View className="mt-1 flex-row flex-wrap gap-2">
         <Button small label={t(`prompts.${key}.action`)} href={href} className="max-w-full" />
         {key === 'recovery' && (
-          <Button
-            small
-            variant="quiet"
-            label={t('prompts.later')}
-            onPress={() => setPutOffAt(Date.now())}
-          />
+          <Button small variant="quiet" label={t('prompts.later')} onPress={() => setPutOffAt(Date.now())} />
         )}
       </View>
     </Callout>

@@ -17,7 +17,9 @@ export function DemoCode() {
 
 export function CodeField(props) {
   const { t } = useTranslation('confirmations');
-  return <TextField name="code" inputMode="numeric" autoComplete="one-time-code" label={t('code')} {...props} />;
+  return (
+    <TextField name="code" inputMode="numeric" autoComplete="one-time-code" label={t('code')} {...props} />
+  );
 }
 
 /** Asks for a code to the contact that a visitor has typed into this form. */
@@ -38,7 +40,9 @@ export function SendCodeButton({ form, purpose, onSent }) {
         icon="send"
         label={t(send.isSuccess ? 'again' : `${purpose}.send`)}
         busy={send.isPending}
-        onPress={() => send.mutate({ ...contactOf(form.getValues('contact')), purpose, language: i18n.language })}
+        onPress={() =>
+          send.mutate({ ...contactOf(form.getValues('contact')), purpose, language: i18n.language })
+        }
       />
       {send.isSuccess && <Callout text={t(`${purpose}.sent`)} />}
       {send.isSuccess && <DemoCode />}

@@ -23,7 +23,14 @@ function Steps({ channels, pending, onDone }) {
 
   if (!channels.length) return <Empty icon="check-circle" title={t('notNeeded')} text={t('notNeededText')} />;
   if (choosing) return <ChooseContact channels={channels} onSent={onSent} />;
-  return <EnterCode pending={pending ?? last} request={request} onChoose={() => setChoosing(true)} onDone={onDone} />;
+  return (
+    <EnterCode
+      pending={pending ?? last}
+      request={request}
+      onChoose={() => setChoosing(true)}
+      onDone={onDone}
+    />
+  );
 }
 
 export function ConfirmScreen() {
@@ -34,7 +41,11 @@ export function ConfirmScreen() {
   const confirmation = useCall(
     'getConfirmation',
     {},
-    { persist: false, gcTime: 0, refetchInterval: ({ state }) => POLL_MS[state.data?.pending?.state] ?? false },
+    {
+      persist: false,
+      gcTime: 0,
+      refetchInterval: ({ state }) => POLL_MS[state.data?.pending?.state] ?? false,
+    },
   );
   const leave = () => (next ? returnTo(next) : goBack());
   return (

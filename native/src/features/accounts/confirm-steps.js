@@ -26,7 +26,10 @@ export function ChooseContact({ channels, onSent }) {
   const form = useCallForm('sendConfirmation', {
     ...ONE_CONTACT,
     toInput: toRequest,
-    defaultValues: { contact: user[unconfirmed.includes(wanted) ? wanted : unconfirmed[0]] ?? '', password: '' },
+    defaultValues: {
+      contact: user[unconfirmed.includes(wanted) ? wanted : unconfirmed[0]] ?? '',
+      password: '',
+    },
   });
   const { control } = form;
   const isNew = ![user.email, user.phone].includes(useWatch({ control, name: 'contact' }));
@@ -37,7 +40,12 @@ export function ChooseContact({ channels, onSent }) {
       <Callout text={t('why')} />
       <ContactField control={control} hint={isNew ? t('newContact') : undefined} {...only} />
       {isNew && (
-        <PasswordField control={control} name="password" label={t('settings:yourPassword')} hint={t('settings:passwordWhy')} />
+        <PasswordField
+          control={control}
+          name="password"
+          label={t('settings:yourPassword')}
+          hint={t('settings:passwordWhy')}
+        />
       )}
       <SubmitButton form={form} label={t('send')} onPress={form.submit((input) => send.mutateAsync(input))} />
     </>

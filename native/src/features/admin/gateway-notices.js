@@ -8,15 +8,28 @@ export function GatewayNotices({ gateways: { channels, codesToday, codesPerDay }
     <>
       {channels.map(({ channel, down, waiting, refused, problem }) =>
         down ? (
-          <Callout key={channel} tone="danger" title={t(`gateways.down.${channel}`)} text={t('gateways.waiting', { count: waiting, problem })} />
+          <Callout
+            key={channel}
+            tone="danger"
+            title={t(`gateways.down.${channel}`)}
+            text={t('gateways.waiting', { count: waiting, problem })}
+          />
         ) : (
           refused > 0 && (
-            <Callout key={channel} title={t(`gateways.refusing.${channel}`)} text={t('gateways.refused', { count: refused, problem })} />
+            <Callout
+              key={channel}
+              title={t(`gateways.refusing.${channel}`)}
+              text={t('gateways.refused', { count: refused, problem })}
+            />
           )
         ),
       )}
       {codesToday >= codesPerDay && (
-        <Callout tone="danger" title={t('gateways.usedUp')} text={t('gateways.usedUpText', { limit: codesPerDay })} />
+        <Callout
+          tone="danger"
+          title={t('gateways.usedUp')}
+          text={t('gateways.usedUpText', { limit: codesPerDay })}
+        />
       )}
     </>
   );

@@ -15,7 +15,11 @@ function Answers({ gig, application: { gigId, userId, name } }) {
   const decline = useAction('declineGigApplication', { onError: showFailure });
 
   async function askToAccept() {
-    const question = { title: t('accepting.title', { name }), text: t('accepting.text'), action: t('accept') };
+    const question = {
+      title: t('accepting.title', { name }),
+      text: t('accepting.text'),
+      action: t('accept'),
+    };
     if (await confirm(question)) accept.mutate({ gigId, userId });
   }
 

@@ -15,7 +15,9 @@ export function ProfileHeading({ profile }) {
         <Text variant="title" level={2}>
           {profile.name}
         </Text>
-        <Text tone="muted">{[profile.orgName, profile.partyName].filter(Boolean).join(' · ') || t('noParty')}</Text>
+        <Text tone="muted">
+          {[profile.orgName, profile.partyName].filter(Boolean).join(' · ') || t('noParty')}
+        </Text>
         {profile.verified && <StatusBadge icon="check" tone="positive" label={t('verified')} />}
       </View>
     </View>

@@ -61,12 +61,7 @@ export function Decision({ request }) {
         </>
       )}
       <FormError message={reject.error ? errorMessage(reject.error) : form.formError} />
-      <Button
-        icon="check"
-        label={t('review.approve')}
-        busy={form.submitting}
-        onPress={submit}
-      />
+      <Button icon="check" label={t('review.approve')} busy={form.submitting} onPress={submit} />
       <Button variant="secondary" label={t('review.reject')} busy={reject.isPending} onPress={askToReject} />
     </Section>
   );

@@ -49,7 +49,15 @@ function Constituencies() {
     if (key === 'move' && (area?.id ?? null) === user.constituencyId) return;
     const words = (part) => t(`areas.${key}.${part}`, { name: area.name, days: DAYS_BETWEEN_MOVES });
     // Having no home starts no wait.
-    if (!area || (await confirm({ title: words('title'), text: words('text'), action: words('action'), icon: 'map-pin' })))
+    if (
+      !area ||
+      (await confirm({
+        title: words('title'),
+        text: words('text'),
+        action: words('action'),
+        icon: 'map-pin',
+      }))
+    )
       action.mutate({ constituencyId: area?.id ?? null });
   }
   const redrawnNote = (redrawn) => (redrawn ? t('areas.redrawn') : undefined);

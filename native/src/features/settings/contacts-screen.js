@@ -18,7 +18,15 @@ function Confirmations() {
           user[`${channel}Confirmed`] ? (
             <Row key={channel} icon="check-circle" label={user[channel]} hint={t('confirmed')} />
           ) : (
-            <Row key={channel} icon="alert-circle" tone="attention" label={user[channel]} hint={t('unconfirmed')} value={t('action')} href={{ pathname: '/confirm', params: { channel } }} />
+            <Row
+              key={channel}
+              icon="alert-circle"
+              tone="attention"
+              label={user[channel]}
+              hint={t('unconfirmed')}
+              value={t('action')}
+              href={{ pathname: '/confirm', params: { channel } }}
+            />
           ),
         )}
       <Row icon="plus" label={t('confirmAnother')} hint={t('confirmAnotherHint')} href="/confirm" />

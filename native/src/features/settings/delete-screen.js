@@ -32,7 +32,12 @@ const DESTROYS_WORK = ['ownSurveys', 'gigs', 'team'];
 /** Every effect shows until the server has said which cannot concern this person. */
 function useDeletionEffects() {
   const owned = useCall('previewDeletion', {}, { persist: false, gcTime: 0 }).data;
-  const concerns = owned && { ownSurveys: owned.surveys, gigs: owned.gigs, team: owned.teams || owned.hasVoters, record: owned.hasProfile };
+  const concerns = owned && {
+    ownSurveys: owned.surveys,
+    gigs: owned.gigs,
+    team: owned.teams || owned.hasVoters,
+    record: owned.hasProfile,
+  };
   return DELETION_EFFECTS.filter((key) => concerns?.[key] ?? true);
 }
 
@@ -63,7 +68,13 @@ export function DeleteScreen() {
       <Callout tone="danger" text={t('delete.final')} />
       <MenuGroup title={t('delete.effects')}>
         {effects.map((key) => (
-          <Row key={key} icon={ICONS[key]} tone={DESTROYS_WORK.includes(key) ? 'danger' : undefined} label={t(`delete.${key}.title`)} hint={t(`delete.${key}.text`)} />
+          <Row
+            key={key}
+            icon={ICONS[key]}
+            tone={DESTROYS_WORK.includes(key) ? 'danger' : undefined}
+            label={t(`delete.${key}.title`)}
+            hint={t(`delete.${key}.text`)}
+          />
         ))}
       </MenuGroup>
       <PasswordField

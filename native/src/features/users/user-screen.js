@@ -41,16 +41,21 @@ function Account({ account }) {
       </Text>
       {account.suspension && (
         <Callout tone="danger" title={t('users.suspended')} text={account.suspension.reason}>
-          <ReasonButton name="lift" icon="user-check" call="liftSuspension" input={{ suspensionId: account.suspension.id }} />
+          <ReasonButton
+            name="lift"
+            icon="user-check"
+            call="liftSuspension"
+            input={{ suspensionId: account.suspension.id }}
+          />
         </Callout>
       )}
       <MenuGroup title={t('users.access')}>
         <Row
-            icon="life-buoy"
-            label={t('users.reset.label')}
-            hint={t('users.reset.hint')}
-            onPress={() => act(issueCode, 'reset')}
-          />
+          icon="life-buoy"
+          label={t('users.reset.label')}
+          hint={t('users.reset.hint')}
+          onPress={() => act(issueCode, 'reset')}
+        />
         {contacts.map((contact) => (
           <Row
             key={contact}
