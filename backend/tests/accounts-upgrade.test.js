@@ -1,0 +1,80 @@
+import assert from 'node:assert/strict';
+import { readdir } from 'node:fs/promises';
+import { after, test } from 'node:test';
+import { readConfig } from '../src/config.js';
+import { openContext } from '../src/context.js';
+import { newId } from '../src/db/rows.js';
+import { hashPassword, hashToken } from '../src/platform/secrets.js';
+import { refused } from './support/client.js';
+import { startServerWithCodes } from './support/codes.js';
+import { emptyDatabase } from './support/database.js';
+import { PASSWORD as password } from './support/fixtures.js';
+import { scratchFolder } from './support/processes.js';
+
+const EMAILS = ['a.b@gmail.com', 'ab@gmail.com', 'ab+2@googlemail.com'];
+const ids = EMAILS.map(() => newId());
+const [profileId, constituencyId] = [newId(), newId()];
+
+async function rowsOfFirstRelease() {
+  const [setId, areaId, electionId, createdAt] = [newId(), newId(), newId(), 1];
+  const passwordHash = await hashPassword(password);
+  const north = { code: 'N', name: 'North', sortName: 'north' };
+  const [userId] = ids;
+  return {
+    users: EMAILS.map((email, index) => ({ id: ids[index], name: 'Ada', email, passwordHash, createdAt })),
+    sessions: ids.map((id) => ({ id: hashToken(id), userId: id, createdAt })),
+    userRoles: { userId, role: 'news' },
+    roleRequests: { id: newId(), userId, role: 'news', orgName: 'Gazette', status: 'approved', createdAt },
+    profiles: { id: profileId, userId, name: 'Ada', sortName: 'ada', verified: 1, createdAt },
+    areaSets: { id: setId, name: 'Assembly', createdAt },
+    areas: { id: areaId, setId, ...north },
+    elections: {
+      id: electionId,
+      setId,
+      title: 'Assembly',
+      level: 'national',
+      date: '2030-01-01',
+      timeZone: 'UTC',
+      createdAt,
+      updatedAt: 1,
+    },
+    constituencies: { id: constituencyId, electionId, areaId, ...north },
+    results: { id: newId(), constituencyId, name: 'Gone Candidate' },
+  };
+}
+
+const [folder, database] = [await scratchFolder(), await emptyDatabase()];
+const env = { DATA_DIR: folder.path, DATABASE_URL: database.url, LOG_LEVEL: 'error' };
+const files = await readdir(new URL('../src/db/migrations', import.meta.url));
+const migrations = files.filter((name) => name < '020').map((name) => name.replace('.js', ''));
+const old = await openContext(readConfig(env), { migrations });
+for (const [table, rows] of Object.entries(await rowsOfFirstRelease()))
+  await old.db.write((tx) => tx.insertInto(table).values(rows).execute());
+await old.db.close();
+
+const server = await startServerWithCodes({ env });
+after(() => server.close().then(database.drop).then(folder.remove));
+await server.runJobs();
+const { visitor } = server;
+
+test('old profiles follow their roles, and a ballot line that lost its profile is compared again', async () => {
+  const [{ id, verified }] = (await visitor.listProfiles({ q: 'gazette' })).items;
+  assert.deepEqual([id, verified], [profileId, false]);
+  assert.equal((await visitor.compareCandidates({ constituencyId })).items[0].name, 'Gone Candidate');
+});
+
+test('old accounts that share a mailbox all stay signed in, one confirms it, and no more can join them', async () => {
+  const [oldest, second, third] = ids.map(server.as);
+  for (const [index, email] of EMAILS.entries())
+    assert.equal((await visitor.login({ email, password })).user.id, ids[index]);
+  await second.changeContacts({ email: EMAILS[1], phone: '+447400123456', password });
+  assert.equal((await server.confirm(second)).confirmed, true);
+  await refused(server.confirm(third), 'contact_confirmed_elsewhere');
+  assert.equal((await third.getMe()).email, EMAILS[2]);
+
+  await oldest.deleteMe({ password });
+  await refused(
+    visitor.register({ name: 'Ada', email: 'ab+3@gmail.com', password, acceptTerms: true }),
+    'contact_taken',
+  );
+});
