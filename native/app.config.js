@@ -1,5 +1,6 @@
 const { existsSync, readdirSync } = require('node:fs');
 const path = require('node:path');
+const APP_LINKS = require('@election-platform/contract/app-links');
 const { withGradleProperties } = require('expo/config-plugins');
 const { version } = require('./package.json');
 const { palettes } = require('./src/lib/theme/palette');
@@ -15,6 +16,19 @@ if (API_URL && !/^https?:\/\/[^/\s]+\/api\/?$/.test(API_URL))
   throw new Error(`API_URL must look like https://vote.example.org/api, not ${API_URL}`);
 if (!/^[1-9]\d*$/.test(BUILD_NUMBER))
   throw new Error(`BUILD_NUMBER must be a whole number, not ${BUILD_NUMBER}`);
+
+// Phones verify a site's links only over HTTPS, on its usual port.
+const linkHost = /^https:\/\/([^/:]+)\//.exec(API_URL)?.[1];
+const linkFilter = {
+  action: 'VIEW',
+  autoVerify: true,
+  category: ['BROWSABLE', 'DEFAULT'],
+  data: APP_LINKS.map((link) => ({
+    scheme: 'https',
+    host: linkHost,
+    pathPattern: link.replace(':id', '.'.repeat(36)),
+  })),
+};
 
 // Firebase's plugins fail the build when a service file is missing.
 const FIREBASE_FILES = { android: './google-services.json', ios: './GoogleService-Info.plist' };
@@ -53,6 +67,7 @@ module.exports = {
     bundleIdentifier: APP_ID,
     buildNumber: BUILD_NUMBER,
     supportsTablet: true,
+    ...(linkHost && { associatedDomains: [`applinks:${linkHost}`] }),
     // Lets an emergency through a Focus mode.
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     ...(firebase && { googleServicesFile: FIREBASE_FILES.ios }),
@@ -60,6 +75,7 @@ module.exports = {
   android: {
     package: APP_ID,
     versionCode: Number(BUILD_NUMBER),
+    ...(linkHost && { intentFilters: [linkFilter] }),
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: brand },
     // Caches and unsent items are private, so they stay out of cloud backups.
     allowBackup: false,

@@ -40,7 +40,7 @@ export const personName = text(1, 100);
 const deviceKey = optional(id).describe(
   'A random id that the device keeps. Once it has signed in to an account, strangers’ guesses do not count against it',
 );
-export const language = z.string().regex(/^[a-z]{2,3}(-[A-Za-z0-9]{2,8}){0,2}$/);
+const language = z.string().regex(/^[a-z]{2,3}(-[A-Za-z0-9]{2,8}){0,2}$/);
 /** The six digits that a mail or text brought, in any script and with any spaces. */
 export const sentCode = z.preprocess(
   (typed) => (typeof typed === 'string' ? latinDigits(typed).replace(/[\s\p{Cf}-]/gu, '') : typed),

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { currentPassword, language, sentCode, User } from './accounts.js';
+import { currentPassword, sentCode, User } from './accounts.js';
 import { contact, done, optional, replayId, someContact } from './fields.js';
 
 export const CODE_MINUTES = 10;
@@ -47,7 +47,6 @@ export const calls = {
       .object({
         ...contact,
         purpose: z.enum(['reset', 'register']).default('reset'),
-        language: optional(language),
       })
       .check(someContact),
     output: done,

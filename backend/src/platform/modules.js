@@ -24,8 +24,8 @@ export async function importChecked(url, allowed) {
 }
 
 /** Every module in a folder of the server, in name order. Given `allowed`, each may export only those names. */
-export function modulesIn(folder, allowed, { except = [] } = {}) {
-  const files = namesIn(folder).filter((name) => name.endsWith('.js') && !except.includes(name));
+export function modulesIn(folder, allowed) {
+  const files = namesIn(folder).filter((name) => name.endsWith('.js'));
   const urls = files.map((name) => new URL(`${folder}/${name}`, SOURCE));
   return Promise.all(urls.map((url) => (allowed ? importChecked(url, allowed) : import(url))));
 }

@@ -24,9 +24,9 @@ const ADDRESSEES = {
   },
 };
 
-export async function sendAccountCode({ db, config }, _visitor, { purpose, language, ...contacts }, req) {
+export async function sendAccountCode({ db, config }, _visitor, { purpose, ...contacts }, req) {
   const [channel, address] = firstContact(readContact(config, contacts));
-  const request = { purpose, channel, address, language: language ?? languageOf(req) };
+  const request = { purpose, channel, address, language: languageOf(req) };
   await db.write(async (tx) => {
     const addressee = await ADDRESSEES[purpose](tx, await holdersOf(tx, channel, address), channel, address);
     await requestCode(tx, config, { ...request, ...addressee });

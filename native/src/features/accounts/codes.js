@@ -24,7 +24,7 @@ export function CodeField(props) {
 
 /** Asks for a code to the contact that a visitor has typed into this form. */
 export function SendCodeButton({ form, purpose, onSent }) {
-  const { t, i18n } = useTranslation('confirmations');
+  const { t } = useTranslation('confirmations');
   const send = useAction('sendAccountCode', {
     refresh: false,
     onMutate: () => form.clearErrors(),
@@ -40,9 +40,7 @@ export function SendCodeButton({ form, purpose, onSent }) {
         icon="send"
         label={t(send.isSuccess ? 'again' : `${purpose}.send`)}
         busy={send.isPending}
-        onPress={() =>
-          send.mutate({ ...contactOf(form.getValues('contact')), purpose, language: i18n.language })
-        }
+        onPress={() => send.mutate({ ...contactOf(form.getValues('contact')), purpose })}
       />
       {send.isSuccess && <Callout text={t(`${purpose}.sent`)} />}
       {send.isSuccess && <DemoCode />}

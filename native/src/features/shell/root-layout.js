@@ -18,9 +18,9 @@ import { useIsWide, useScheme, useThemeVariables } from '@/lib/theme';
 import { Chooser } from './chooser';
 import { loadFonts } from './fonts';
 import { GlobalBanners } from './global-banners';
+import { useLeaveOnSessionEnd, withinSession } from './session-end';
 import { SideRail } from './side-rail';
 import { useAppearance } from './use-appearance';
-import { useSignInOnExpiry } from './use-sign-in-on-expiry';
 
 preventAutoHideAsync();
 
@@ -53,7 +53,7 @@ function Frame() {
   const wide = useIsWide();
   const welcome = useShowsWelcome();
   const dark = useScheme() === 'dark';
-  useSignInOnExpiry();
+  useLeaveOnSessionEnd();
   useLanguageSync();
   useEffect(() => forgetPlanOnSignOut(), []);
   useEffect(() => followKeyDates(), []);
@@ -64,7 +64,7 @@ function Frame() {
       <View className="flex-1">
         <Banners value={BANNERS}>
           <LocaleProvider direction={currentDirection()}>
-            <Stack screenOptions={{ headerShown: false }} />
+            <Stack screenOptions={{ headerShown: false }} screenLayout={withinSession} />
           </LocaleProvider>
         </Banners>
         <ToastHost />
