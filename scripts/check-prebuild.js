@@ -80,6 +80,10 @@ function checkAndroid(app, run, { firebase, maps }) {
   const asked = [manifest, ...theirs.map((file) => read(file))].flatMap((text) => permissionsIn(text));
 
   assert.deepEqual(distinct(asked.filter((name) => !removed.includes(name))), ANDROID_PERMISSIONS);
+  assert.match(
+    manifest,
+    /android:autoVerify="true"[^]*android:host="vote\.example\.org" android:pathPattern="\/join"/,
+  );
   assert.match(manifest, /android:allowBackup="false"/);
   assert.match(read(app, 'android/gradle.properties'), /^AsyncStorage_db_size_in_MB=100$/m);
   assert.match(manifest, /android:supportsRtl="true"/);
@@ -101,6 +105,7 @@ function checkIos(app, { firebase }) {
   assert.deepEqual(distinct(asked.map(([, name]) => name)), IOS_PERMISSIONS);
   for (const language of readdirSync(path.join(root, 'contract/locales')))
     assert.match(read(sources, `Supporting/${language}.lproj/InfoPlist.strings`), /NSCameraUsageDescription/);
+  assert.match(read(sources, `${path.basename(sources)}.entitlements`), /applinks:vote\.example\.org/);
   assert.match(read(sources, 'Info.plist'), /UIApplicationSceneManifest/);
   assert.equal(read(sources, 'AppDelegate.swift').includes('FirebaseApp.configure()'), firebase);
 }
@@ -108,7 +113,12 @@ function checkIos(app, { firebase }) {
 function check(options) {
   const folder = mkdtempSync(path.join(tmpdir(), 'election-prebuild-'));
   const app = path.join(folder, 'native');
-  const settings = { APP_ID, BUILD_NUMBER: '7', GOOGLE_MAPS_KEY: options.maps ? MAPS_KEY : '' };
+  const settings = {
+    API_URL: 'https://vote.example.org/api',
+    APP_ID,
+    BUILD_NUMBER: '7',
+    GOOGLE_MAPS_KEY: options.maps ? MAPS_KEY : '',
+  };
   const env = { ...process.env, ...settings, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
   const run = (script, ...args) =>
     execFileSync(process.execPath, [path.join(root, 'node_modules', script), ...args], {

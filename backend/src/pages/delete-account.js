@@ -50,9 +50,9 @@ async function deleteAccount(ctx, req) {
     return formPage(language, { contact, problem: errorText(code, values, language) });
   }
   const t = translator(language);
-  const body = html`<h1>${t('settings:delete.done')}</h1>
+  const body = html`<h1>${t('settings:delete.pageDone')}</h1>
     <p>${t('settings:delete.signedOut')}</p>`;
-  return page({ title: t('settings:delete.done'), body, language });
+  return page({ title: t('settings:delete.pageDone'), body, language });
 }
 
 export const pages = {

@@ -10,7 +10,7 @@ export function SheetTitle({ title, onClose }) {
   const { t } = useTranslation();
   return (
     <View className="flex-row items-center gap-2 py-2 pl-5 pr-2">
-      <Text variant="heading" level={2} className="min-w-0 flex-1 py-2">
+      <Text variant="heading" level={2} className="flex-1 py-2">
         {title}
       </Text>
       <IconButton icon="x" label={t('close')} onPress={onClose} />

@@ -3,6 +3,7 @@ import { Button, Callout, MenuGroup, QueryState, Row, Screen } from '@/component
 import { formatNumber } from '@/lib/format';
 import { Checklist, electionSteps } from './checklist';
 import { ADMIN, useFreshCall } from './frames';
+import { GatewayNotices } from './gateway-notices';
 
 const GROUPS = {
   review: [
@@ -64,6 +65,7 @@ export function AdminScreen() {
   return (
     <Screen title={t('hub.title')} access={ADMIN} onRefresh={overview.refetch}>
       <FailedJobsWarning count={overview.data?.failedJobs} />
+      {overview.data?.gateways && <GatewayNotices gateways={overview.data.gateways} />}
       <QueryState query={overview}>{checklist}</QueryState>
       {Object.entries(GROUPS).map(([group, links]) => (
         <MenuGroup key={group} title={t(`hub.groups.${group}`)}>

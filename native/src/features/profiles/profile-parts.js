@@ -12,10 +12,10 @@ export function ProfileHeading({ profile }) {
     <View className="flex-row items-center gap-4 py-2">
       <Avatar name={profile.name} url={profile.photoUrl} size={64} />
       <View className="flex-1 items-start gap-1">
-        <Text variant="title" level={2}>
+        <Text variant="title" level={2} className="max-w-full">
           {profile.name}
         </Text>
-        <Text tone="muted">
+        <Text tone="muted" className="max-w-full">
           {[profile.orgName, profile.partyName].filter(Boolean).join(' · ') || t('noParty')}
         </Text>
         {profile.verified && <StatusBadge icon="check" tone="positive" label={t('verified')} />}
