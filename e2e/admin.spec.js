@@ -1,16 +1,9 @@
 import { boundariesFile, newElection, square } from '../backend/tests/support/imports.js';
+import { chooseFile, field, press } from './support/admin.js';
 import { expect, shot, shown, test } from './support/test.js';
 
-const press = (page, name) => page.getByRole('button', { name }).filter({ visible: true }).click();
-const field = (scope, label) => scope.getByLabel(label, { exact: true }).filter({ visible: true });
 const RESULTS =
   'General election: final count\nDivision;First name;Surname;Party;Total votes\nAlder;Ann;Lee;Red;1.200\nAlder;Bo;Ng;Blue;900\nAlder;;Informal;;30\nBirch;Cy;Oz;Red;many';
-
-async function chooseFile(page, name, text) {
-  const chooser = page.waitForEvent('filechooser');
-  await press(page, 'Choose a file');
-  await (await chooser).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(text) });
-}
 
 test('a new administrator follows the checklist to a published set of constituencies', async ({
   server,
@@ -77,7 +70,7 @@ test('a results file is mapped, checked and imported, and a later change is a co
   await press(page, 'Import another file');
 
   await check(RESULTS.replace('many', '5').replace('900', '1.300'));
-  await expect(shown(page, 'Bo Ng (Alder): votes 900 → 1300, winner no → yes')).toBeVisible();
+  await expect(shown(page, 'Bo Ng (Alder): Votes 900 → 1300, Elected no → yes')).toBeVisible();
   await field(page, 'Reason for the correction').fill('A box was counted late.');
   await shot(page, 'import-correction');
   await press(page, 'Import and publish');
@@ -105,10 +98,12 @@ test('a small race and its station are entered by hand', async ({ server, open }
   await field(page, 'Votes').fill('120');
   await page.getByRole('checkbox', { name: 'Elected' }).click();
   await press(page, 'Save changes');
+  await press(page, 'Declare the result');
   await expect(shown(page, 'Ann Lee has 120 votes, more than the 100 registered voters.')).toBeVisible();
   await shot(page, 'admin-ballot');
   await field(page, 'Votes').fill('20');
   await press(page, 'Save changes');
+  await press(page, 'Declare the result');
   await expect(shown(page, 'Ann Lee (elected)')).toBeVisible();
   await shot(page, 'admin-contest');
 

@@ -145,3 +145,23 @@ test('what a release stored is found by the letters that people type, and names 
     const race = await visitor.getResults({ constituencyId });
     assert.deepEqual([race.results, race.turnout], [results, 0.5]);
   }));
+
+test('released results are final, and a race that was cancelled loses its winner', async (t) => {
+  const config = await restoredBackup(t);
+  const { results } = releasedContents().tables;
+  const [cancelled, held] = new Set(results.filter((row) => row.isWinner).map((row) => row.constituencyId));
+  const coming = results.find(({ votes, isWinner }) => votes === null && !isWinner).constituencyId;
+  const cancel = (tx) =>
+    tx.updateTable('constituencies').set({ schedule: 'cancelled' }).where('id', '=', cancelled).execute();
+  await opened(config, ({ db }) => db.write(cancel), AS_IT_IS);
+
+  const { url, close } = await startServer(await openContext(config));
+  const reads = [cancelled, held, coming].map((constituencyId) =>
+    clientFor(url).getResults({ constituencyId }),
+  );
+  const races = await Promise.all(reads).finally(close);
+  assert.deepEqual(
+    races.map(({ stage, outcome }) => `${stage} ${outcome}`),
+    ['final counted', 'final declared', 'null awaited'],
+  );
+});

@@ -83,6 +83,7 @@ export const Summary = z.object({
   turnout: figure,
   turnoutCount: z.int().describe('How many constituencies the turnout covers'),
   constituencyCount: z.int().describe('Its races. Features of a boundary file that are no seat are left out'),
+  areaCount: z.int(),
   cancelledCount: z.int(),
   declaredCount: z.int(),
   provisionalCount: z.int().describe('Races whose votes, counted in these totals, are provisional'),

@@ -77,7 +77,7 @@ export function countRace(constituency, candidates, isPast) {
     outcome:
       constituency.stage === 'provisional'
         ? 'counted'
-        : outcomeOf({ ranked: people, seats, totalVotes, winnerCount, isPast }),
+        : outcomeOf({ ranked: totalVotes ? people : ranked, seats, totalVotes, winnerCount, isPast }),
     seats,
     totalVotes,
     turnout: ballots === null ? null : ballots / constituency.registeredVoters,

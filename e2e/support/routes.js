@@ -32,6 +32,7 @@ export async function demoPaths({ ctx, world }) {
     profile: () => world.candidate.profileId,
     report: () => first('reports', { teamId: world.team.id }),
     request: () => first('roleRequests'),
+    station: () => first('stations', { electionId: world.elections.counting.id }),
     survey: () => first('surveys', { ownerId: world.candidate.id }),
     task: () => first('tasks', { teamId: world.team.id }),
     team: () => world.team.id,

@@ -86,6 +86,7 @@ async function summarise(q, electionId) {
     turnout: reported.length ? sumOf(reported, 'ballots') / sumOf(reported, 'registeredVoters') : null,
     turnoutCount: reported.length,
     constituencyCount: races.length,
+    areaCount: new Set(races.map(({ areaId }) => areaId)).size,
     cancelledCount: count(({ schedule }) => schedule === 'cancelled'),
     declaredCount: count(({ winnerCount }) => winnerCount > 0),
     provisionalCount: count(({ stage, schedule }) => stage === 'provisional' && schedule !== 'cancelled'),

@@ -66,6 +66,9 @@ export function updateConstituency({ db }, user, { constituencyId, reason, versi
     if (constituency.schedule === 'cancelled' && winnersOf(before.results).length && !reason)
       refuse('correction_needs_reason', { field: 'reason' });
 
+    for (const race of workspace.constituencies.values())
+      if (race.id !== constituencyId)
+        putConstituency(workspace, withName(race, placeNameOf(constituency), race.office));
     await saveContest(tx, user, contest, { after: { ...before, constituency }, reason });
     if (constituency.schedule !== before.constituency.schedule)
       await handingOverOffices(tx, workspace.election, () =>

@@ -19,8 +19,8 @@ export function electionSteps({ id, status, counts }) {
     imported('constituencies', 'constituencies'),
     imported('candidates', 'results'),
     imported('stations', 'stations'),
-    { key: 'keyDates', count: counts.keyDates, href: `/admin/dates/${id}` },
-    { key: 'guideParts', count: counts.guideParts, href: `/admin/guides/${id}` },
+    { key: 'keyDates', count: counts.keyDates, href: `/admin/dates/${id}`, forAdmin: true },
+    { key: 'guideParts', count: counts.guideParts, href: `/admin/guides/${id}`, forAdmin: true },
   ];
 }
 

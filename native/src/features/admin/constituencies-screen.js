@@ -1,10 +1,11 @@
+import { shownCode } from '@election-platform/contract/ballot-rules';
+import { EDITOR_ROLES } from '@election-platform/contract/official-data';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, FeedRow, IconButton, PagedList, Screen, SearchField, StatusBadge } from '@/components';
 import { useCall, usePagedCall } from '@/lib/query';
 import { importPath } from './checklist';
-import { ADMIN } from './frames';
 
 export function ConstituenciesScreen() {
   const { t } = useTranslation('admin');
@@ -14,14 +15,15 @@ export function ConstituenciesScreen() {
 
   const election = useCall('getElection', { electionId });
 
-  const row = ({ item: { id, code, name, schedule, winners } }) => (
+  const row = ({ item: { id, code, name, schedule, stage, winners } }) => (
     <FeedRow
       title={name}
-      meta={code.length > 16 ? null : code}
+      meta={shownCode(code)}
       detail={winners.map((winner) => winner.name).join(', ')}
       href={`/admin/constituencies/${id}`}
     >
       {schedule !== 'scheduled' && <StatusBadge tone="attention" label={t(`schedule.${schedule}`)} />}
+      {stage === 'provisional' && <StatusBadge tone="attention" label={t('results:stage.provisional')} />}
     </FeedRow>
   );
 
@@ -29,7 +31,7 @@ export function ConstituenciesScreen() {
     <Screen
       title={t('checklist.constituencies.label')}
       subtitle={election.data?.title}
-      access={ADMIN}
+      access={EDITOR_ROLES}
       scroll={false}
       actions={<IconButton icon="upload" label={t('hub.imports')} href={importPath(electionId)} />}
       pinned={<SearchField label={t('constituency.search')} onSearch={setQ} />}

@@ -1,3 +1,5 @@
+import { placeNameOf } from '@election-platform/contract/ballot-rules';
+import { EDITOR_ROLES } from '@election-platform/contract/official-data';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { NumberField, TextField } from '@/components';
@@ -13,6 +15,12 @@ function ConstituencyFields({ control }) {
   return (
     <>
       <TextField control={control} name="name" label={t('imports:fields.name')} />
+      <TextField
+        control={control}
+        name="office"
+        label={t('optional', { label: t('imports:fields.office') })}
+        hint={t('results:races.officeHint')}
+      />
       {Object.keys(FIGURES).map((name) => (
         <NumberField
           key={name}
@@ -29,14 +37,15 @@ function ConstituencyFields({ control }) {
 
 export function NewConstituencyScreen() {
   const { t } = useTranslation('admin');
-  const { electionId } = useLocalSearchParams();
+  const { electionId, code = '', name = '', registeredVoters = '' } = useLocalSearchParams();
   const form = useCallForm('addConstituency', {
-    defaultValues: { code: '', name: '', schedule: 'scheduled', ...FIGURES },
+    defaultValues: { ...FIGURES, code, name, registeredVoters, office: '', schedule: 'scheduled' },
   });
   return (
     <FormScreen
-      title={t('constituency.new')}
-      action={t('constituency.save')}
+      access={EDITOR_ROLES}
+      title={t(code ? 'results:races.add' : 'constituency.new')}
+      action={t(code ? 'results:races.save' : 'constituency.save')}
       form={form}
       call="addConstituency"
       params={{ electionId }}
@@ -57,10 +66,11 @@ export function NewConstituencyScreen() {
 function EditConstituencyForm({ contest }) {
   const { t } = useTranslation('admin');
   const form = useCallForm('updateConstituency', {
-    defaultValues: { ...contest, seats: contest.statedSeats, reason: '' },
+    defaultValues: { ...contest, name: placeNameOf(contest), seats: contest.statedSeats, reason: '' },
   });
   return (
     <FormScreen
+      access={EDITOR_ROLES}
       title={t('constituency.edit')}
       subtitle={contest.name}
       form={form}
@@ -77,7 +87,11 @@ export function EditConstituencyScreen() {
   const { t } = useTranslation('admin');
   const { constituencyId } = useLocalSearchParams();
   return (
-    <Loaded title={t('constituency.edit')} query={useFreshCall('getContest', { constituencyId })}>
+    <Loaded
+      access={EDITOR_ROLES}
+      title={t('constituency.edit')}
+      query={useFreshCall('getContest', { constituencyId })}
+    >
       {(contest) => <EditConstituencyForm contest={contest} />}
     </Loaded>
   );

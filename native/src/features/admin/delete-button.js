@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { FormError, MenuGroup, Row, toast, useConfirm } from '@/components';
 import { errorMessage } from '@/lib/api';
 import { useAction } from '@/lib/query';
+import { useIsAdmin } from './frames';
 
-/** Deletes a record, after asking why. */
+/** Deletes a record, after asking why. Only an administrator sees it. */
 export function DeleteButton({ call, params, label, text, leaveTo }) {
   const { t } = useTranslation('admin');
+  const isAdmin = useIsAdmin();
   const confirm = useConfirm();
   const removal = useAction(call, {
     onSuccess() {
@@ -26,6 +28,7 @@ export function DeleteButton({ call, params, label, text, leaveTo }) {
     if (reason) removal.mutate({ ...params, reason });
   }
 
+  if (!isAdmin) return null;
   return (
     <>
       <FormError message={removal.error && errorMessage(removal.error)} />

@@ -1,10 +1,13 @@
+import { EDITOR_ROLES } from '@election-platform/contract/official-data';
 import { LEVELS } from '@election-platform/contract/election-records';
 import { router, useLocalSearchParams } from 'expo-router';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField, DateField, Section, TextField, useField } from '@/components';
 import { useCallForm } from '@/lib/form';
 import { ElectionPicker } from './election-picker';
 import { FormScreen, Loaded, useFreshCall } from './frames';
+import { ReasonField } from './reason-field';
 import { ScheduleField } from './schedule-field';
 import { TimeZoneField } from './time-zone-field';
 
@@ -70,16 +73,20 @@ export function NewElectionScreen() {
 
 function EditElectionForm({ election }) {
   const { t } = useTranslation('admin');
-  const form = useCallForm('updateElection', { defaultValues: election });
+  const form = useCallForm('updateElection', { defaultValues: { ...election, reason: '' } });
+  const annuls =
+    useWatch({ control: form.control, name: 'schedule' }) === 'cancelled' && election.counts.declared > 0;
   return (
     <FormScreen
       title={t('election.edit')}
+      access={EDITOR_ROLES}
       form={form}
       call="updateElection"
       params={{ electionId: election.id }}
     >
       <ElectionFields control={form.control}>
         <ScheduleField control={form.control} />
+        {annuls && <ReasonField control={form.control} />}
       </ElectionFields>
     </FormScreen>
   );
@@ -89,7 +96,11 @@ export function EditElectionScreen() {
   const { t } = useTranslation('admin');
   const { electionId } = useLocalSearchParams();
   return (
-    <Loaded title={t('election.edit')} query={useFreshCall('getElectionSetup', { electionId })}>
+    <Loaded
+      access={EDITOR_ROLES}
+      title={t('election.edit')}
+      query={useFreshCall('getElectionSetup', { electionId })}
+    >
       {(election) => <EditElectionForm election={election} />}
     </Loaded>
   );

@@ -1,4 +1,5 @@
-import { useLocalSearchParams } from 'expo-router';
+import { EDITOR_ROLES } from '@election-platform/contract/official-data';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Button, Callout, FormError, MenuGroup, Row, Screen } from '@/components';
 import { errorMessage } from '@/lib/api';
@@ -6,7 +7,7 @@ import { formatAge, formatDay } from '@/lib/format';
 import { useAction } from '@/lib/query';
 import { Checklist, electionSteps, importPath } from './checklist';
 import { DeleteButton } from './delete-button';
-import { ADMIN, Loaded, useFreshCall } from './frames';
+import { Loaded, useFreshCall, useIsAdmin } from './frames';
 
 function SharedAreasOffer({ election: { id, unusedAreas } }) {
   const { t } = useTranslation('admin', { keyPrefix: 'setup' });
@@ -27,6 +28,7 @@ function SharedAreasOffer({ election: { id, unusedAreas } }) {
 function ElectionSetup({ election, onRefresh }) {
   const { t } = useTranslation('admin');
   const { id, title, date, status, schedule, counts, unusedAreas, undecided, sharedWith, imports } = election;
+  const isAdmin = useIsAdmin();
   const base = `/admin/elections/${id}`;
   const subtitle = [formatDay(date), schedule !== 'scheduled' && t(`schedule.${schedule}`)]
     .filter(Boolean)
@@ -40,9 +42,12 @@ function ElectionSetup({ election, onRefresh }) {
   );
 
   return (
-    <Screen title={title} subtitle={subtitle} access={ADMIN} footer={footer} onRefresh={onRefresh}>
+    <Screen title={title} subtitle={subtitle} access={EDITOR_ROLES} footer={footer} onRefresh={onRefresh}>
       {unusedAreas > 0 && !counts.constituencies && <SharedAreasOffer election={election} />}
-      <Checklist title={t(`setup.${status}`)} steps={electionSteps(election)} />
+      <Checklist
+        title={t(`setup.${status}`)}
+        steps={electionSteps(election).filter(({ forAdmin }) => isAdmin || !forAdmin)}
+      />
       <MenuGroup title={t('setup.undecided')}>
         {undecided.map((seat) => (
           <Row
@@ -63,22 +68,44 @@ function ElectionSetup({ election, onRefresh }) {
           href={`${base}/constituencies`}
         />
         <Row
-          icon="link"
-          label={t('areas.title')}
-          hint={t('setup.sharedWith', { count: sharedWith.length })}
-          href={`${base}/areas`}
+          icon="grid"
+          label={t('imports:kinds.districts.label')}
+          hint={t('imports:kinds.districts.hint')}
+          href={importPath(id, 'districts')}
         />
-        {counts.candidates > 0 && (
-          <Row icon="droplet" label={t('hub.parties')} hint={t('setup.coloursHint')} href="/admin/parties" />
-        )}
-        {status === 'past' && (
-          <Row icon="clock" label={t('checklist.keyDates.label')} href={`/admin/dates/${id}`} />
-        )}
-        {status === 'past' && (
-          <Row icon="book-open" label={t('checklist.guideParts.label')} href={`/admin/guides/${id}`} />
-        )}
+        <Row
+          icon="bar-chart-2"
+          label={t('imports:kinds.stationResults.label')}
+          hint={t('imports:kinds.stationResults.hint')}
+          href={importPath(id, 'stationResults')}
+        />
         <Row icon="eye" label={t('seePublic')} href={`/elections/${id}`} />
       </MenuGroup>
+      {isAdmin && (
+        <MenuGroup>
+          <Row icon="user-check" label={t('results:officers.title')} href={`${base}/officers`} />
+          <Row
+            icon="link"
+            label={t('areas.title')}
+            hint={t('setup.sharedWith', { count: sharedWith.length })}
+            href={`${base}/areas`}
+          />
+          {counts.candidates > 0 && (
+            <Row
+              icon="droplet"
+              label={t('hub.parties')}
+              hint={t('setup.coloursHint')}
+              href="/admin/parties"
+            />
+          )}
+          {status === 'past' && (
+            <Row icon="clock" label={t('checklist.keyDates.label')} href={`/admin/dates/${id}`} />
+          )}
+          {status === 'past' && (
+            <Row icon="book-open" label={t('checklist.guideParts.label')} href={`/admin/guides/${id}`} />
+          )}
+        </MenuGroup>
+      )}
       <MenuGroup title={t('setup.imports')}>
         {imports.map((past) => (
           <Row
@@ -105,8 +132,9 @@ export function ElectionSetupScreen() {
   const { t } = useTranslation('admin');
   const { electionId } = useLocalSearchParams();
   const setup = useFreshCall('getElectionSetup', { electionId });
+  if (setup.data?.editsElection === false) return <Redirect href="/admin/appointments" />;
   return (
-    <Loaded title={t('setup.title')} query={setup}>
+    <Loaded access={EDITOR_ROLES} title={t('setup.title')} query={setup}>
       {(election) => <ElectionSetup election={election} onRefresh={setup.refetch} />}
     </Loaded>
   );

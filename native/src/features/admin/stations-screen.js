@@ -1,3 +1,4 @@
+import { EDITOR_ROLES } from '@election-platform/contract/official-data';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +17,7 @@ import { useMayDiscard } from '@/components/use-confirm-exit';
 import { api } from '@/lib/api';
 import { useAction, usePagedCall } from '@/lib/query';
 import { importPath } from './checklist';
-import { ADMIN, useFreshCall } from './frames';
+import { useFreshCall } from './frames';
 import { StationSheet } from './station-sheet';
 
 export function StationsScreen() {
@@ -63,7 +64,7 @@ export function StationsScreen() {
     <Screen
       title={t('checklist.stations.label')}
       subtitle={contest.data?.name}
-      access={ADMIN}
+      access={EDITOR_ROLES}
       scroll={false}
       pinned={<SearchField label={t('stations:search')} onSearch={setQ} />}
       footer={<Button icon="plus" label={t('station.new')} onPress={() => setEditing({})} />}

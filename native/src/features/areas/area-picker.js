@@ -1,3 +1,4 @@
+import { shownCode } from '@election-platform/contract/ballot-rules';
 import { useTranslation } from 'react-i18next';
 import { Button, SearchSheet } from '@/components';
 
@@ -16,7 +17,7 @@ export function AreaPicker({ open, onClose, onPick, title, selected, multiple, a
   const rowOf = (area) => ({
     role: multiple ? 'checkbox' : 'radio',
     label: area.name,
-    hint: `${area.code} · ${area.setName}`,
+    hint: `${shownCode(area.code)} · ${area.setName}`,
     checked: [selected].flat().includes(area.id),
   });
   return (

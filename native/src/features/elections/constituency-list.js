@@ -1,3 +1,4 @@
+import { shownCode } from '@election-platform/contract/ballot-rules';
 import { useTranslation } from 'react-i18next';
 import { FeedRow, PagedList, StatusBadge } from '@/components';
 import { usePagedCall } from '@/lib/query';
@@ -12,10 +13,11 @@ export function ConstituencyList({ electionId, q }) {
     { persist: !q },
   );
   const renderItem = ({ item }) => (
-    <FeedRow title={item.name} meta={item.code} href={`/constituencies/${item.id}`}>
+    <FeedRow title={item.name} meta={shownCode(item.code)} href={`/constituencies/${item.id}`}>
       {item.schedule !== 'scheduled' && (
         <StatusBadge tone="attention" label={t(`schedule.${item.schedule}`)} />
       )}
+      {item.stage === 'provisional' && <StatusBadge tone="attention" label={t('standing.counting')} />}
       {item.winners.map(({ id, name, party, colour }) => (
         <PartyTag key={id} colour={colour} label={party ? `${name} · ${party}` : name} />
       ))}

@@ -1,10 +1,14 @@
+import { placeIdOf } from '@election-platform/contract/election-rules';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { MenuGroup, QueryState, Row, Screen } from '@/components';
 import { DownloadRow } from '@/components/download';
 import { formatDay, formatNumber } from '@/lib/format';
 import { useCall } from '@/lib/query';
+import { useLiveSubject } from '@/lib/socket';
 import { EditShortcut } from './edit-shortcut';
+import { FollowRow } from './follow-race';
+import { ByStationRow, EmbedRow } from './newsroom-rows';
 import { OfficialNotice } from './official-notice';
 import { RaceResults } from './race-results';
 import { ScheduleNotice } from './schedule-notice';
@@ -21,6 +25,12 @@ function Details({ race }) {
       <OfficialNotice electionId={election.id} />
       <ScheduleNotice election={election} constituency={constituency} />
       <RaceResults race={race} />
+      <FollowRow race={race} />
+      <MenuGroup title={t('results:races.others')}>
+        {race.otherRaces?.map(({ id, name, office }) => (
+          <Row key={id} icon="award" label={office || name} href={`/constituencies/${id}`} />
+        ))}
+      </MenuGroup>
       <MenuGroup title={t('constituency.about')}>
         <Row
           icon="calendar"
@@ -33,7 +43,7 @@ function Details({ race }) {
             icon="map-pin"
             label={t('stations:title')}
             value={formatNumber(stationCount)}
-            href={`/constituencies/${constituency.id}/stations`}
+            href={`/constituencies/${placeIdOf(constituency)}/stations`}
           />
         )}
         {(race.hasBoundary || stationCount > 0) && (
@@ -71,6 +81,8 @@ function Details({ race }) {
             fileName={`results-${election.date}.csv`}
           />
         )}
+        {race.atStations && <ByStationRow election={election} constituencyId={constituency.id} />}
+        <EmbedRow path={`/constituencies/${constituency.id}`} title={constituency.name} />
         <PlainPageRow path={`/constituencies/${constituency.id}`} />
       </MenuGroup>
     </>
@@ -81,6 +93,7 @@ export function ConstituencyScreen() {
   const { t } = useTranslation('elections');
   const { constituencyId } = useLocalSearchParams();
   const query = useCall('getResults', { constituencyId });
+  useLiveSubject(constituencyId);
   return (
     <Screen
       title={query.data?.constituency.name ?? t('constituency.title')}

@@ -9,6 +9,7 @@ export function useStatusLine(election, hasResults) {
   const { t } = useTranslation('elections');
   const now = useNow();
   if (election.schedule !== 'scheduled') return t(`schedule.${election.schedule}`);
+  if (election.isCounting || election.summary?.provisionalCount) return t('standing.counting');
   if (hasResults) return t('standing.results');
   return electionStatus(election, now) === 'past' ? t('standing.awaited') : countdownText(election, now);
 }

@@ -1,10 +1,11 @@
 import { daysUntil } from '@election-platform/contract/election-rules';
 import { COUNT_DAYS } from '@election-platform/contract/live-rules';
 import { useTranslation } from 'react-i18next';
-import { Empty, FeedRow, MenuGroup, QueryState, Row } from '@/components';
+import { Empty, FeedRow, MenuGroup, QueryState, Row, Text } from '@/components';
 import { DownloadRow } from '@/components/download';
 import { formatDay } from '@/lib/format';
 import { useCall } from '@/lib/query';
+import { useLiveSubject } from '@/lib/socket';
 import { useNow } from './countdown';
 import { ElectionHero } from './election-hero';
 import { NationalResults } from './national-results';
@@ -14,14 +15,29 @@ import { RaceResults } from './race-results';
 import { ScheduleNotice } from './schedule-notice';
 import { PlainPageRow, SourceRow } from './source-row';
 
-/** A union or bar election is often one race, which needs no list to choose from. */
-function OnlyRace({ electionId }) {
-  const list = useCall('listConstituencies', { electionId });
-  const constituencyId = list.data?.items[0]?.id;
-  const race = useCall('getResults', { constituencyId }, { enabled: Boolean(constituencyId) });
+function RaceOf({ constituency: { id, office } }) {
+  const race = useCall('getResults', { constituencyId: id });
+  useLiveSubject(id);
   return (
-    <QueryState query={constituencyId ? race : list}>
-      {(data) => data.results && <RaceResults race={data} />}
+    <>
+      {Boolean(office) && (
+        <Text variant="title" level={2} className="px-1 pt-4">
+          {office}
+        </Text>
+      )}
+      <QueryState query={race}>{(data) => <RaceResults race={data} />}</QueryState>
+    </>
+  );
+}
+
+/** A union or bar election is often a few races for one membership, which need no list to choose from. */
+function OneArea({ electionId }) {
+  const list = useCall('listConstituencies', { electionId, limit: 100 });
+  // Ids grow with time, so this is the order in which the races were listed.
+  const inOrder = (races) => [...races].sort((a, b) => (a.id < b.id ? -1 : 1));
+  return (
+    <QueryState query={list}>
+      {({ items }) => inOrder(items).map((race) => <RaceOf key={race.id} constituency={race} />)}
     </QueryState>
   );
 }
@@ -72,7 +88,7 @@ function Downloads({ election }) {
 
 function Results({ election, hasResults, onList }) {
   const { t } = useTranslation('elections');
-  if (election.summary.constituencyCount === 1) return <OnlyRace electionId={election.id} />;
+  if (election.summary.areaCount === 1) return <OneArea electionId={election.id} />;
   if (hasResults) return <NationalResults election={election} onList={onList} />;
   if (election.status === 'upcoming' || election.schedule !== 'scheduled') return null;
   return <Empty icon="clock" title={t('standing.awaited')} text={t('detail.awaited')} />;
@@ -84,6 +100,7 @@ export function ElectionOverview({ election, onList }) {
   const daysSince = -daysUntil(election, useNow());
   const isRecent = daysSince >= 0 && daysSince <= COUNT_DAYS;
   const isLive = election.schedule === 'scheduled' && (isRecent || election.summary.provisionalCount > 0);
+  useLiveSubject(election.id);
   const toCome = election.status === 'upcoming' && !hasResults;
   return (
     <>

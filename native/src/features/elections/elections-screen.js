@@ -11,7 +11,7 @@ const HEROES = 2;
 
 function ElectionRow({ election }) {
   const { t } = useTranslation('elections');
-  const settled = election.hasResults && election.schedule === 'scheduled';
+  const settled = election.hasResults && !election.isCounting && election.schedule === 'scheduled';
   return (
     <FeedRow
       icon={election.hasResults ? 'bar-chart-2' : 'calendar'}

@@ -1,20 +1,31 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Stat, StatRow, Text } from '@/components';
+import { Callout, Stat, StatRow, Text } from '@/components';
 import { TurnoutStat } from './figures';
 import { PartyTable } from './party-table';
 import { WinnersMap } from './winners-map';
 
 export function NationalResults({ election: { id, summary }, onList }) {
   const { t } = useTranslation('elections');
-  const { parties, constituencyCount: total, declaredCount, turnoutCount } = summary;
+  const { parties, declaredCount, turnoutCount, provisionalCount, stationsCounted, otherVotes } = summary;
+  const total = summary.constituencyCount - (summary.cancelledCount ?? 0);
   const seats = parties.reduce((sum, party) => sum + party.seats, 0);
   const gaps = [
     declaredCount < total && t('national.declared', { count: declaredCount, total }),
     turnoutCount > 0 && turnoutCount < total && t('national.turnoutCovers', { count: turnoutCount, total }),
+    otherVotes > 0 && t('results:unlisted', { count: otherVotes }),
   ].filter(Boolean);
   return (
     <>
+      {provisionalCount > 0 && (
+        <Callout
+          tone="attention"
+          title={t('results:count.title')}
+          text={t('results:count.races', { count: provisionalCount })}
+        >
+          {stationsCounted > 0 && <Text>{t('results:count.stations', { count: stationsCounted })}</Text>}
+        </Callout>
+      )}
       <StatRow>
         <Stat value={seats} label={t('national.seats', { count: seats })} />
         <TurnoutStat turnout={summary.turnout} />

@@ -1,6 +1,7 @@
+import { correctionLine, isIndependent } from '@election-platform/contract/ballot-rules';
 import { useTranslation } from 'react-i18next';
 import { MenuGroup, Row, Section, Text, Timeline } from '@/components';
-import { formatDay, formatNumber, formatPercent } from '@/lib/format';
+import { formatDay, formatPercent } from '@/lib/format';
 import { formatChange } from './figures';
 
 export function PreviousRace({ race: { previous, turnout, results } }) {
@@ -8,8 +9,8 @@ export function PreviousRace({ race: { previous, turnout, results } }) {
   if (!previous) return null;
   const winners = previous.winners.map(({ name, party }) => (party ? `${name} (${party})` : name)).join(', ');
   const [now, then] = [results.filter(({ isWinner }) => isWinner), previous.winners];
-  const comparable = [now, then].every((list) => list.length === 1 && list[0].partyId);
-  const held = comparable && now[0].partyId === then[0].partyId;
+  const comparable = [now, then].every(({ length }) => length === 1) && previous.held != null;
+  const sideOf = ([{ name, party }]) => (isIndependent(party) ? name : party);
   return (
     <MenuGroup title={t('previous.title')}>
       <Row
@@ -23,7 +24,10 @@ export function PreviousRace({ race: { previous, turnout, results } }) {
       {comparable && (
         <Row
           icon="repeat"
-          label={t(held ? 'previous.hold' : 'previous.gain', { party: now[0].party, from: then[0].party })}
+          label={t(previous.held ? 'previous.hold' : 'previous.gain', {
+            party: sideOf(now),
+            from: sideOf(then),
+          })}
         />
       )}
       {turnout !== null && previous.turnout !== null && (
@@ -40,15 +44,9 @@ export function PreviousRace({ race: { previous, turnout, results } }) {
 export function Corrections({ corrections }) {
   const { t } = useTranslation('elections');
   if (corrections.length === 0) return null;
-  const shown = (value) =>
-    typeof value === 'number' ? formatNumber(value) : t(`corrections.value.${value}`);
-  const lineOf = ({ name, field, before, after }, index) => (
+  const lineOf = (change, index) => (
     <Text key={index} tone="muted">
-      {t('corrections.change', {
-        what: t(`corrections.field.${field}`, { name }),
-        before: shown(before),
-        after: shown(after),
-      })}
+      {correctionLine(t, change)}
     </Text>
   );
   const items = corrections.map(({ id, reason, createdAt, changes }) => ({
@@ -56,7 +54,7 @@ export function Corrections({ corrections }) {
     icon: 'edit-3',
     tone: 'attention',
     title: t('corrections.on', { day: formatDay(createdAt) }),
-    text: reason,
+    text: reason || null,
     content: changes.map(lineOf),
   }));
   return (

@@ -1,3 +1,4 @@
+import { hasTrailingWinner } from '@election-platform/contract/ballot-rules';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Callout, ProgressBar, Section, Stat, StatRow, StatusBadge, Table, Text } from '@/components';
@@ -7,12 +8,17 @@ import { useColors } from '@/lib/theme';
 import { Ballot } from './ballot';
 import { Figures, TurnoutStat } from './figures';
 import { NameCell } from './name-cell';
+import { CountDetails, CountSoFar } from './race-count';
 import { Corrections, PreviousRace } from './race-history';
 
 const SLICES = 6;
 
-function Verdict({ race: { election, constituency, outcome, results, seats, majority } }) {
+function Verdict({ race }) {
   const { t } = useTranslation('elections');
+  const { election, constituency, stage, outcome, results } = race;
+  if ([election, constituency].some(({ schedule }) => schedule === 'cancelled'))
+    return race.totalVotes > 0 && <Callout text={t('results:count.cancelled')} />;
+  if (stage === 'provisional') return <CountSoFar race={race} />;
   if (outcome === 'awaited') {
     const wasHeld =
       election.status === 'past' &&
@@ -25,16 +31,15 @@ function Verdict({ race: { election, constituency, outcome, results, seats, majo
   }
   const winners = outcome === 'unopposed' ? results : results.filter(({ isWinner }) => isWinner);
   const names = winners.map(({ name, party }) => (party ? `${name} (${party})` : name)).join('\n');
-  const trails = majority === null && winners.some(({ rank }) => rank > seats);
   return (
     <Callout tone="positive" title={t(`race.${outcome}`, { count: winners.length })}>
       <Text variant="strong">{names}</Text>
-      {trails && <Text>{t('race.trails')}</Text>}
+      {hasTrailingWinner(results) && <Text>{t('race.trails')}</Text>}
     </Callout>
   );
 }
 
-function CandidateCell({ name, party, colour, share, isWinner, candidateProfileId }) {
+function CandidateCell({ name, party, colour, share, isWinner, candidateProfileId, votes, stationVotes }) {
   const { t } = useTranslation('elections');
   return (
     <NameCell name={name} href={candidateProfileId && `/profiles/${candidateProfileId}`}>
@@ -49,6 +54,11 @@ function CandidateCell({ name, party, colour, share, isWinner, candidateProfileI
         </View>
       )}
       <ProgressBar value={share} color={colour} />
+      {stationVotes != null && stationVotes !== votes && (
+        <Text variant="caption" tone="muted">
+          {t('results:where.candidate', { count: stationVotes })}
+        </Text>
+      )}
     </NameCell>
   );
 }
@@ -80,6 +90,13 @@ function ShareChart({ results, totalVotes }) {
 
 function Count({ race }) {
   const { t } = useTranslation('elections');
+  const colors = useColors();
+  const isProvisional = race.stage === 'provisional';
+  const title = t(isProvisional ? 'results:count.table' : 'race.result');
+  const { otherVotes: votes, totalVotes } = race;
+  const unlisted = votes
+    ? [{ id: 'others', name: t('results:others'), votes, share: votes / totalVotes, colour: colors.faint }]
+    : [];
   const columns = [
     { key: 'rank', title: t('table.rank'), flex: 0.6 },
     {
@@ -99,14 +116,23 @@ function Count({ race }) {
   return (
     <>
       <StatRow>
-        <TurnoutStat turnout={race.turnout} />
+        {isProvisional ? (
+          <Stat value={race.totalVotes} label={t('results:count.soFar')} />
+        ) : (
+          <TurnoutStat turnout={race.turnout} />
+        )}
         {race.majority !== null && (
           <Stat value={race.majority} label={t(race.seats > 1 ? 'figures.lastSeat' : 'figures.majority')} />
         )}
         {race.seats > 1 && <Stat value={race.seats} label={t('table.seats')} />}
       </StatRow>
-      <Section title={t('race.result')}>
-        <Table label={t('race.result')} columns={columns} rows={race.results} rowKey={({ id }) => id} />
+      <Section title={title}>
+        <Table
+          label={title}
+          columns={columns}
+          rows={[...race.results, ...unlisted]}
+          rowKey={({ id }) => id}
+        />
       </Section>
       <ShareChart {...race} />
     </>
@@ -122,6 +148,7 @@ export function RaceResults({ race }) {
       ) : (
         <Ballot constituency={race.constituency} candidates={race.results} />
       )}
+      <CountDetails race={race} />
       <PreviousRace race={race} />
       <Corrections corrections={race.corrections} />
     </>

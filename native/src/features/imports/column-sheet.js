@@ -3,7 +3,7 @@ import { Button, Input, Sheet, Text } from '@/components';
 import { HeaderChoices } from './header-choices';
 
 const JOINABLE = ['name', 'address'];
-const SETTABLE = ['constituency', 'seats', 'booths', 'opens', 'closes'];
+const SETTABLE = ['constituency', 'office', 'seats', 'booths', 'opens', 'closes'];
 
 /** Says where one field comes from: a column, several joined, one value for every row, or nowhere. */
 export function ColumnSheet({ job: { table, choices, choose }, field, onClose }) {

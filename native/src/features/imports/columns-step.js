@@ -1,44 +1,37 @@
-import { IMPORT_FIELDS } from '@election-platform/contract/imports';
+import { IMPORT_FIELDS, RESULT_KINDS } from '@election-platform/contract/imports';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Callout, ChipGroup, Field, MenuGroup, Row } from '@/components';
+import { Button, Callout, MenuGroup, Row } from '@/components';
 import { formatNumber } from '@/lib/format';
+import { fieldsToMap } from './choices';
 import { ColumnSheet } from './column-sheet';
 import { StepFrame } from './frame';
 import { Preview } from './preview';
 import { RowFilters } from './row-filters';
-
-const WAYS = { matchBy: ['code', 'name'], winners: ['column', 'most-votes'] };
-
-function WayField({ job: { choices, choose }, name }) {
-  const { t } = useTranslation('imports', { keyPrefix: name });
-  const options = WAYS[name].map((value) => ({ value, label: t(value) }));
-  return (
-    <Field label={t('label')} hint={t(`${choices[name]}-hint`)}>
-      <ChipGroup
-        label={t('label')}
-        options={options}
-        value={choices[name]}
-        onChange={(value) => choose({ [name]: value })}
-      />
-    </Field>
-  );
-}
+import { UnreadColumns } from './unread-columns';
+import { WayField } from './way-field';
+import { WideColumns } from './wide-columns';
 
 export function ColumnsStep({ job }) {
   const { t } = useTranslation('imports');
-  const { table, choices, target, tryOut } = job;
+  const { table, choices, target, tryOut, inspect } = job;
+  const { layout, wide, stage, winners } = choices;
   const [editing, setEditing] = useState(null);
-  const fields = IMPORT_FIELDS[target.kind];
-  const names = Object.keys(fields);
+  const names = fieldsToMap(target.kind, choices);
+  const isNeeded = (name) =>
+    IMPORT_FIELDS[target.kind][name].required || (name === 'votes' && target.kind === 'stationResults');
 
   function sourceOf(name) {
     const value = choices.set[name]?.trim();
     return choices.columns[name]?.join(' + ') ?? (value ? t('columns.always', { value }) : null);
   }
 
-  const missing = names.find((name) => fields[name].required && !sourceOf(name));
-  const nobodyWins = choices.winners === 'column' && sourceOf('votes') && !sourceOf('isWinner');
+  const isRead = (name) =>
+    layout === 'rows' ? sourceOf(name) : wide.some(({ columns, set }) => columns[name] || set[name]);
+  const lacksVotes = layout !== 'rows' && !(wide.length && wide.every(({ columns }) => columns.votes));
+  const missing = lacksVotes ? 'votes' : names.find((name) => isNeeded(name) && !sourceOf(name));
+  const declares = target.kind === 'results' && stage === 'final';
+  const nobodyWins = declares && winners === 'column' && isRead('votes') && !isRead('isWinner');
   const action = {
     label: t('columns.check'),
     disabled: Boolean(missing),
@@ -49,6 +42,14 @@ export function ColumnsStep({ job }) {
 
   return (
     <StepFrame job={job} instruction={instruction} action={action}>
+      {table.byStation && (
+        <Callout tone="attention" text={t('columns.byStation')}>
+          <Button small label={t('columns.asStations')} onPress={() => inspect({ kind: 'stationResults' })} />
+        </Callout>
+      )}
+      {table.remembered && <Callout tone="positive" text={t('columns.remembered')} />}
+      {target.kind === 'results' && <WayField job={job} name="stage" />}
+      {RESULT_KINDS.includes(target.kind) && <WideColumns job={job} />}
       <MenuGroup>
         {names.map((name) => (
           <Row
@@ -56,12 +57,13 @@ export function ColumnsStep({ job }) {
             icon={sourceOf(name) ? 'check-circle' : 'circle'}
             tone={sourceOf(name) ? 'positive' : 'faint'}
             label={t(`fields.${name}`)}
-            value={sourceOf(name) ?? t(fields[name].required ? 'columns.needed' : 'columns.unused')}
+            value={sourceOf(name) ?? t(isNeeded(name) ? 'columns.needed' : 'columns.unused')}
             onPress={() => setEditing(name)}
           />
         ))}
       </MenuGroup>
-      {target.kind === 'results' && <WayField job={job} name="winners" />}
+      <UnreadColumns job={job} />
+      {declares && <WayField job={job} name="winners" />}
       {nobodyWins && <Callout tone="attention" text={t('winners.nobody')} />}
       <WayField job={job} name="matchBy" />
       <Preview table={table} choices={choices} fields={names.filter(sourceOf)} />

@@ -1,6 +1,6 @@
+import { EDITOR_ROLES } from '@election-platform/contract/official-data';
 import { useTranslation } from 'react-i18next';
 import { Button, ProgressBar, Text, Wizard } from '@/components';
-import { ADMIN } from '@/features/admin/frames';
 import { errorMessage } from '@/lib/api';
 
 const STEPS = ['file', 'columns', 'check'];
@@ -27,12 +27,16 @@ export function StepFrame({ job, instruction, action, children }) {
     <Wizard
       title={t('title')}
       subtitle={step ? file.name : undefined}
-      access={ADMIN}
+      access={EDITOR_ROLES}
       steps={STEPS.map((name) => t(`steps.${name}`))}
       step={step}
       instruction={instruction}
       onBack={step && !busy ? () => goTo(step - 1) : undefined}
-      error={error && (Object.values(error.fields ?? {})[0] ?? errorMessage(error))}
+      error={
+        error?.code === 'not_unicode'
+          ? null
+          : error && (Object.values(error.fields ?? {})[0] ?? errorMessage(error))
+      }
       footer={footer}
     >
       {children}

@@ -1,8 +1,8 @@
+import { EDITOR_ROLES } from '@election-platform/contract/official-data';
 import { IMPORT_KINDS } from '@election-platform/contract/imports';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Button, Done, Screen, useConfirmExit } from '@/components';
-import { ADMIN } from '@/features/admin/frames';
 import { CheckStep } from './check-step';
 import { ColumnsStep } from './columns-step';
 import { FileStep } from './file-step';
@@ -22,7 +22,7 @@ function DoneStep({ job: { report, target, goTo } }) {
     </>
   );
   return (
-    <Screen title={t('title')} access={ADMIN} footer={footer}>
+    <Screen title={t('title')} access={EDITOR_ROLES} footer={footer}>
       <Done title={t('done.title')} text={t('summary', report.changes)} />
       <Warnings warnings={report.warnings} />
       <RejectedRows report={report} />

@@ -17,6 +17,7 @@ const GROUPS = {
     { key: 'voters', icon: 'list', href: '/voters', needs: ['candidate', 'canvasser'] },
     { key: 'mySurveys', icon: 'pie-chart', href: '/surveys/mine', needs: POLLSTERS },
     { key: 'myProfile', icon: 'award', href: '/profiles/me', needs: POLLSTERS },
+    { key: 'officer', icon: 'briefcase', href: '/admin/appointments', needs: ['officer'] },
     { key: 'admin', icon: 'shield', href: '/admin', needs: ['admin'] },
   ],
   takePart: [

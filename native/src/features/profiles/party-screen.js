@@ -28,7 +28,7 @@ function PartyHeader({ party }) {
         </Card>
       ) : null}
       <MenuGroup title={t('contests')}>
-        {party.contests.map(({ electionId, electionTitle, date, candidates, seats, votes }) => (
+        {party.contests.map(({ electionId, electionTitle, date, candidates, seats, votes, provisional }) => (
           <Row
             key={electionId}
             href={`/elections/${electionId}`}
@@ -37,6 +37,7 @@ function PartyHeader({ party }) {
               (votes !== null || seats > 0) && t('parties.seats', { count: seats }),
               t('parties.candidates', { count: candidates }),
               votes !== null && t('parties.votes', { count: votes, number: formatNumber(votes) }),
+              provisional && t('results:stage.provisional'),
             ]
               .filter(Boolean)
               .join(' · ')

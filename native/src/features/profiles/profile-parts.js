@@ -56,7 +56,14 @@ export function Contests({ contests }) {
           key={contest.constituencyId}
           href={`/constituencies/${contest.constituencyId}`}
           label={`${contest.electionTitle} · ${contest.constituencyName}`}
-          hint={[formatDay(contest.date), contest.partyName, figures(contest)].filter(Boolean).join(' · ')}
+          hint={[
+            formatDay(contest.date),
+            contest.partyName,
+            figures(contest),
+            contest.provisional && t('results:stage.provisional'),
+          ]
+            .filter(Boolean)
+            .join(' · ')}
           right={contest.isWinner ? <StatusBadge tone="positive" label={t('elected')} /> : undefined}
         />
       ))}

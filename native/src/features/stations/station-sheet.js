@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button, Callout, Row, Sheet, Text, toast } from '@/components';
+import { StationResults } from '@/features/elections/station-results';
 import { chooseArea, chooseStation, useVoterPlan } from '@/features/elections/voter-plan';
 import { StationFacts } from './station-card';
 import { useOwnConstituency } from './use-own-constituency';
@@ -34,6 +35,7 @@ export function StationSheet({ election, station, onClose, onSaved }) {
           text={t('other.text', { theirs: station.constituencyName, yours: own.name })}
         />
       )}
+      <StationResults stationId={station.id} />
       <StationFacts station={station}>
         <Row icon="flag" label={station.constituencyName} hint={t('fact.constituency')} />
       </StationFacts>

@@ -1,7 +1,7 @@
 import { placeNameOf } from '@election-platform/contract/ballot-rules';
 import { placeIdOf } from '@election-platform/contract/election-rules';
 import { extentOf } from '@election-platform/contract/geo';
-import { fold } from '@election-platform/contract/text';
+import { fold, plainSpelling } from '@election-platform/contract/text';
 import { refuse } from '../../../platform/refusal.js';
 import { contestOf, readContests, putContest } from '../../official-data/ballots.js';
 import { figureProblems } from '../../official-data/figures.js';
@@ -34,7 +34,7 @@ async function mergeRows({ table, report, t }, matchBy, extent) {
   for await (const { row, geometry, problems, ...record } of table.records) {
     const values = withoutBlanks(record.values);
     const { polygons = [], problem } = geometry ? readPolygons(geometry, extent, t) : {};
-    const key = [values[matchBy], values.office].map((text) => fold(text ?? '')).join('\n');
+    const key = [values[matchBy], values.office].map((text) => plainSpelling(text ?? '')).join('\n');
     const entry = entries.get(key) ?? { row, values: {}, pieces: new Map() };
     if (problem) problems.push(problem);
     if (!values[matchBy] && matchBy in record.values) problems.push(t(`imports:problems.without.${matchBy}`));
@@ -55,20 +55,22 @@ function raceFinder({ workspace, t }, ballots, matchBy) {
   const find = constituencyFinder(workspace, matchBy);
   const races = racesIn(workspace, ballots);
   const codes = new Set(
-    [...workspace.areas.values(), ...workspace.constituencies.values()].map(({ code }) => fold(code)),
+    [...workspace.areas.values(), ...workspace.constituencies.values()].map(({ code }) =>
+      plainSpelling(code),
+    ),
   );
   const drafted = new Map();
   const problem = (key, text) => ({ problem: t(`imports:problems.${key}`, { text }) });
 
   return ({ office, ...values }) => {
     const { name, code = name } = values;
-    const key = fold(values[matchBy]);
+    const key = plainSpelling(values[matchBy]);
     const found = find(values[matchBy]);
     if (found.length > 1) return problem('ambiguous', name ?? code);
     if (!found.length && !drafted.has(key)) {
       if (!name) return problem('newNeedsName', code);
-      if (codes.has(fold(code))) return problem('codeTaken', code);
-      codes.add(fold(code));
+      if (codes.has(plainSpelling(code))) return problem('codeTaken', code);
+      codes.add(plainSpelling(code));
       drafted.set(key, draftConstituency(workspace.election, { code, name, sortName: fold(name) }));
     }
     const first = found[0] ?? drafted.get(key);

@@ -28,6 +28,7 @@ async function readLines({ workspace, table, options, report, t }) {
     const { constituency, problem } = values.constituency ? lookUp(values.constituency) : {};
     const label = values.name ?? values.party ?? '';
     const kind = kindOfLine(label);
+    if (kind === 'none') Object.assign(values, { name: label, party: null, partyShort: null });
     if (kind === 'remark' || (problem && kindOfLine(values.constituency) === 'total')) {
       report.warn(t('imports:warnings.leftOut'), kind === 'remark' ? label : values.constituency);
     } else if (problem || problems.length) {
@@ -93,7 +94,7 @@ function countChanges({ workspace, report, t }, ballots, before, after, pairs) {
       ...result,
       stage: race.stage && t(`results:stage.${race.stage}`),
       party: ballots.parties.get(result.partyId)?.name,
-      isWinner: t(`elections:corrections.value.${Boolean(result.isWinner)}`),
+      isWinner: t(result.isWinner ? 'imports:report.yes' : 'imports:report.no'),
     };
   const was = workspace.constituencies.get(before.constituency.id);
   for (const {

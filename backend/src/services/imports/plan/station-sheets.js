@@ -31,16 +31,16 @@ async function stationFinder(q, constituencyId) {
 
 /** Gives `find(line)`: what kind of line it is, and the places on the ballot that it could mean. */
 function candidateFinder({ parties }, results) {
+  // A party's column may also be headed "None of the above".
+  function labelsOf({ name, partyId }) {
+    const party = parties.get(partyId);
+    return [name, party?.name, party?.importedName, party?.shortName].filter(Boolean).map(fold);
+  }
   const find = remembering((_, { candidateCode, name, party }) => {
-    const isOfParty = ({ partyId }) => {
-      const { sortName, importedName, shortName } = parties.get(partyId) ?? {};
-      return [sortName, importedName, shortName && fold(shortName)].includes(party ? fold(party) : undefined);
-    };
+    const isOfParty = (result) => party && labelsOf(result).includes(fold(party));
     const named =
-      name || candidateCode
-        ? resultsMeant(results, { candidateCode, name })
-        : results.filter((result) => party && isOfParty(result));
-    const meant = named.length > 1 && named.some(isOfParty) ? named.filter(isOfParty) : named;
+      name || candidateCode ? resultsMeant(results, { candidateCode, name }) : results.filter(isOfParty);
+    const meant = named.some(isOfParty) ? named.filter(isOfParty) : named;
     return { kind: kindOfLine(name ?? party ?? ''), places: meant.map((result) => results.indexOf(result)) };
   });
   return (line) => find(`${line.candidateCode}\n${line.name}\n${line.party}`, line);
@@ -88,6 +88,7 @@ function readLine({ report, t }, count, { row, values, problems }) {
   if (isOnBallot(candidate.kind) && !candidate.places.length && (name || !problems.length))
     add(name ? 'notOnBallot' : 'nameless');
   if (problems.length) return report.reject(row, problems);
+  if (candidate.kind === 'others') report.warn(t('imports:warnings.leftOut'), name);
   const sheet = sheetOf(count, station);
   const fault = enter(sheet, candidate, values);
   if (fault) add(fault);

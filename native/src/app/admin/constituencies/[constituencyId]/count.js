@@ -1,0 +1,1 @@
+export { StationCountScreen as default } from '@/features/admin/station-count-screen';

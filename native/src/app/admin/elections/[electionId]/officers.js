@@ -1,0 +1,1 @@
+export { OfficersScreen as default } from '@/features/admin/officers-screen';

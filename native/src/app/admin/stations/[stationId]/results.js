@@ -1,0 +1,1 @@
+export { StationFiguresScreen as default } from '@/features/admin/station-figures-screen';
