@@ -8,7 +8,7 @@ import { refused } from './support/client.js';
 import { eventually } from './support/ports.js';
 import { startTestServer } from './support/server.js';
 
-const ON_SQLITE = { env: { DATABASE_URL: '' } };
+const ON_SQLITE = { env: { DATABASE_URL: '', LOG_LEVEL: 'silent' } };
 const addSet = (tx, name) => insertRow(tx, 'areaSets', { id: newId(), name, createdAt: 0 });
 const namesIn = async ({ read }) =>
   (await read.selectFrom('areaSets').select('name').orderBy('name').execute()).map(({ name }) => name);
