@@ -7,7 +7,9 @@ import path from 'node:path';
 import { queryClient } from '@/lib/query';
 import { launch, ROUTES, signIn } from './support/app';
 import { drawingFaults } from './support/drawing-faults';
+import { NEWER_VALUE, newerFixtureFor } from './support/fixtures';
 import { wipePhone } from './support/phone';
+import { resetStandIn } from './support/stand-in';
 
 const urlOf = (file, parameter = randomUUID) =>
   `/${file}`
@@ -43,6 +45,13 @@ afterEach(() => queryClient.clear());
 test.each(routes)('%s shows its data to somebody who holds every role', async (file) => {
   await signIn(ROLES);
   await open(file);
+});
+
+test.each(routes)('%s bears a newer server’s fields and values', async (file) => {
+  resetStandIn(newerFixtureFor);
+  await signIn([...ROLES, NEWER_VALUE]);
+  await open(file);
+  expect(screen.queryAllByText(new RegExp(NEWER_VALUE)).map(({ children }) => children)).toEqual([]);
 });
 
 test.each(routes)('%s opens for a visitor', open);

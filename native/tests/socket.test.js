@@ -1,6 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { renderHook } from '@testing-library/react-native';
-import { queryClient } from '@/lib/query/client';
+import { queryClient, refreshAfter } from '@/lib/query/client';
 import { endSession, startSession, useSession } from '@/lib/session';
 import { startSocket, useLiveSubject } from '@/lib/socket';
 import { FakeSocket } from './support/fake-socket';
@@ -75,4 +75,76 @@ test('the socket rests while the app is in the background', async () => {
   latest().accept();
   expect(FakeSocket.all).toHaveLength(2);
   expect(refetch).toHaveBeenCalled();
+});
+
+test('after the restart of a crowded server, it comes back at a moment of its own', async () => {
+  const random = jest.spyOn(Math, 'random').mockReturnValue(0.5);
+  latest().say({ type: 'pong', reconnectWithinMs: 40_000 });
+  latest().drop();
+  random.mockRestore();
+  await wait(20);
+  expect(FakeSocket.all).toHaveLength(1);
+  await wait(1);
+  expect(FakeSocket.all).toHaveLength(2);
+});
+
+describe('what is refetched', () => {
+  const READS = {
+    petition: ['getComplaint', { complaintId: 'petition' }],
+    otherPetition: ['getComplaint', { complaintId: 'otherPetition' }],
+    reports: ['listTeamReports', { teamId: 'team' }],
+    guide: ['getGuide', { electionId: 'election' }],
+    shell: ['getShell', {}],
+  };
+  const outdated = () =>
+    Object.keys(READS).filter((id) => queryClient.getQueryState(READS[id]).isInvalidated);
+  beforeEach(() => {
+    for (const [id, key] of Object.entries(READS)) queryClient.setQueryData(key, { id, supportCount: 1 });
+  });
+  afterEach(() => queryClient.clear());
+
+  test('a new report leaves petitions and guides alone', async () => {
+    latest().say({ type: 'report.created', subjectId: 'report' });
+    await wait(2);
+    expect(outdated()).toEqual(['reports', 'shell']);
+  });
+
+  test('an event that this app has never heard of refreshes everything', async () => {
+    latest().say({ type: 'novelty.made', subjectId: 'novelty' });
+    await wait(2);
+    expect(outdated()).toEqual(Object.keys(READS));
+  });
+
+  test('a petition’s new count is shown with no request', async () => {
+    latest().say({
+      type: 'petition.updated',
+      subjectId: 'petition',
+      figures: { supportCount: 7 },
+      spreadMs: 4,
+    });
+    await wait(2);
+    expect(queryClient.getQueryData(READS.petition)).toEqual({ id: 'petition', supportCount: 7 });
+    expect(queryClient.getQueryData(READS.otherPetition).supportCount).toBe(1);
+    expect(outdated()).toEqual([]);
+  });
+
+  test('its other changes refetch it alone, once, within the time that the crowd is given', async () => {
+    const random = jest.spyOn(Math, 'random').mockReturnValue(0.5);
+    for (let event = 0; event < 4; event++) {
+      latest().say({ type: 'petition.updated', subjectId: 'petition', spreadMs: 20_000 });
+      await wait(2);
+    }
+    random.mockRestore();
+    expect(outdated()).toEqual([]);
+    await wait(3);
+    expect(outdated()).toEqual(['petition']);
+    queryClient.setQueryData(READS.petition, { id: 'petition' });
+    await wait(10);
+    expect(outdated()).toEqual([]);
+  });
+
+  test('a support leaves reports and guides alone', async () => {
+    await refreshAfter('supportComplaint');
+    expect(outdated()).toEqual(['petition', 'otherPetition']);
+  });
 });

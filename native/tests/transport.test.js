@@ -2,7 +2,9 @@ import { calls } from '@election-platform/contract/calls';
 
 const { exchange } = jest.requireActual('@/lib/api/transport');
 
-jest.mock('expo-constants', () => ({ expoConfig: { extra: { apiUrl: 'https://vote.example.org/api' } } }));
+jest.mock('expo-constants', () => ({
+  expoConfig: { version: '2.3.4', extra: { apiUrl: 'https://vote.example.org/api' } },
+}));
 
 let request;
 
@@ -48,7 +50,7 @@ test('an upload streams the file from disk, leaves out empty fields and reports 
     { fieldName: 'purpose', string: 'proof' },
     { fieldName: 'file', uri: file.uri, headers: { 'content-type': 'application/octet-stream' } },
   ]);
-  expect(request.headers).toEqual({ 'Accept-Language': 'en' });
+  expect(request.headers).toEqual({ 'Accept-Language': 'en', 'X-App-Version': '2.3.4' });
   expect(onProgress).toHaveBeenCalledWith(0.25);
 });
 

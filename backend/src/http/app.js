@@ -35,5 +35,6 @@ export function createHttpServer(ctx) {
     .use('/embed', allowFraming)
     .use(pagesRouter(ctx), webAppRouter(), notFound)
     .use(answerFailure(ctx));
+  app.locals.languages = ctx.config.languages;
   return serverFor(app, ctx.admission);
 }

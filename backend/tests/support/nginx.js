@@ -39,7 +39,6 @@ export async function startNginx(serverUrl) {
     url,
     secureUrl: `https://127.0.0.1:${securePort}`,
     certificate: await readFile(file('fullchain.pem')),
-    errorLog: () => readFile(file('error.log'), 'utf8'),
     close: () => nginx.stop().then(folder.remove),
   };
 }

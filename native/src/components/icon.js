@@ -14,7 +14,8 @@ export const FILLS = {
 const POINTS_ALONG_THE_LINE = /-(left|right)\b|^(send|log-in|log-out|list|external-link)$/;
 const FLIPPED = { transform: [{ scaleX: -1 }] };
 
-export function Icon({ name, size = 18, tone = 'ink' }) {
+/** Without a name, as for a kind that only a newer server knows, it draws a plain ring. */
+export function Icon({ name = 'circle', size = 18, tone = 'ink' }) {
   const colors = useColors();
   const style = isMirrored() && POINTS_ALONG_THE_LINE.test(name) ? FLIPPED : undefined;
   return <Feather aria-hidden style={style} name={name} size={size} color={colors[tone] ?? colors.muted} />;

@@ -76,5 +76,27 @@ function sample(schema, name = '', place = 0) {
   }
 }
 
+const jsonSchemaOf = (schema) => z.toJSONSchema(schema, { unrepresentable: 'any' });
+
 /** A reply of the shape that the contract promises, with every list and optional field filled in. */
-export const fixtureFor = (schema) => sample(z.toJSONSchema(schema, { unrepresentable: 'any' }));
+export const fixtureFor = (schema) => sample(jsonSchemaOf(schema));
+
+export const NEWER_VALUE = 'added_later';
+
+// A list keeps its known item beside the new one, so that what only a known value opens is still reached.
+function fromNewerServer(schema, value) {
+  if (schema.enum) return NEWER_VALUE;
+  if (schema.anyOf ?? schema.oneOf) return fromNewerServer((schema.anyOf ?? schema.oneOf)[0], value);
+  if (schema.allOf && !schema.type)
+    return schema.allOf.reduce((made, part) => fromNewerServer(part, made), value);
+  if (Array.isArray(value)) {
+    if (!value.length || !JSON.stringify(schema.items ?? {}).includes('"enum"')) return value;
+    return [...value, fromNewerServer(schema.items, sample(schema.items))];
+  }
+  if (schema.type !== 'object' || !propertiesOf(schema).length) return value;
+  const fields = propertiesOf(schema).map(([key, part]) => [key, fromNewerServer(part, value[key])]);
+  return { ...value, ...Object.fromEntries(fields), [NEWER_VALUE]: fields[0][1] };
+}
+
+/** The same reply from a later release: every object has one more field, and every choice a value never seen. */
+export const newerFixtureFor = (schema) => fromNewerServer(jsonSchemaOf(schema), fixtureFor(schema));

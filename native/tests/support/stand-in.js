@@ -6,10 +6,10 @@ import { fixtureFor } from './fixtures';
 /** The server, in memory: one mock function for each call, answering from fixtures. It holds no rules. */
 export const standIn = (global.standIn ??= {});
 
-export function resetStandIn() {
+export function resetStandIn(replyFor = fixtureFor) {
   for (const { name, output } of Object.values(calls)) {
     let fixture;
-    standIn[name] = jest.fn(async () => (fixture ??= fixtureFor(output)));
+    standIn[name] = jest.fn(async () => (fixture ??= replyFor(output)));
   }
   // As on the server, the shell repeats what the calls for its parts answer.
   standIn.getShell.mockImplementation(async (...request) => ({

@@ -1,4 +1,5 @@
 import { fillPath } from '@election-platform/contract/calls';
+import Constants from 'expo-constants';
 import { uploadPart } from '../files/upload-part';
 import { currentLanguage } from '../i18n';
 import { absoluteUrl } from './address';
@@ -18,6 +19,7 @@ export function callUrl(call, input) {
 }
 
 export const headersFor = (token) => ({
+  'X-App-Version': Constants.expoConfig?.version,
   'Accept-Language': currentLanguage(),
   ...(token && { Authorization: `Bearer ${token}` }),
 });

@@ -25,7 +25,17 @@ export async function refreshSoon(isChanged = () => true) {
   refreshing = false;
 }
 
-const refreshWithin = (ms, isChanged) => setTimeout(() => refreshSoon(isChanged), Math.random() * ms);
+const planned = new Set();
+
+// Later events join the refresh that is planned, or a busy subject would undo the spreading.
+function refreshWithin(ms, key, isChanged) {
+  if (planned.has(key)) return;
+  planned.add(key);
+  setTimeout(() => {
+    planned.delete(key);
+    refreshSoon(isChanged);
+  }, Math.random() * ms);
+}
 
 export const applyOwnEvent = ({ type }) => refreshSoon(changedByEvent(type));
 
@@ -39,7 +49,11 @@ export function applyPublicEvent({ subjectId, figures, spreadMs }, also) {
   }
   const isAbout = (name, input) => also.includes(name) || Object.values(input ?? {}).includes(subjectId);
   const isCached = (name) => Boolean(calls[name]?.cache);
-  if (spreadMs <= LONGEST_WAIT_FOR_CACHED) return void refreshWithin(spreadMs, isAbout);
-  refreshWithin(LONGEST_WAIT_FOR_CACHED, (name, input) => isAbout(name, input) && isCached(name));
-  refreshWithin(spreadMs, (name, input) => isAbout(name, input) && !isCached(name));
+  if (spreadMs <= LONGEST_WAIT_FOR_CACHED) return void refreshWithin(spreadMs, subjectId, isAbout);
+  refreshWithin(
+    LONGEST_WAIT_FOR_CACHED,
+    `cached ${subjectId}`,
+    (name, input) => isAbout(name, input) && isCached(name),
+  );
+  refreshWithin(spreadMs, `own ${subjectId}`, (name, input) => isAbout(name, input) && !isCached(name));
 }
