@@ -25,7 +25,7 @@ export function ReportMap({ reports, ...props }) {
         id,
         lat,
         lng,
-        color: colors[LOOKS[type].tone] ?? colors.positive,
+        color: colors[LOOKS[type]?.tone] ?? colors.positive,
         urgent: type === 'emergency',
       })),
     [reports, colors],

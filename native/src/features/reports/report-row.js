@@ -8,7 +8,7 @@ import { isUntaken, LOOKS } from './looks';
 
 export function TypeBadge({ type }) {
   const { t } = useTranslation('reports');
-  return <StatusBadge label={t(`types.${type}.name`)} tone={LOOKS[type].tone} />;
+  return <StatusBadge label={t(`types.${type}.name`)} tone={LOOKS[type]?.tone} />;
 }
 
 export function ReportRow({ report }) {

@@ -29,7 +29,8 @@ export function TaskMoves({ task }) {
     await sendOrQueue('moveTask', { taskId: task.id, status, reason }, { label }).catch(showFailure);
   }
 
-  const [main, other] = NEXT_STATUSES[task.status];
+  const [main, other] = NEXT_STATUSES[task.status] ?? [];
+  if (!main) return null;
   return (
     <>
       <Button

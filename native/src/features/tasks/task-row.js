@@ -16,7 +16,7 @@ export function TaskBadges({ task }) {
   const { t } = useTranslation('tasks');
   return (
     <>
-      <StatusBadge tone={STATUS_LOOKS[task.status].tone} label={t(`status.${task.status}`)} />
+      <StatusBadge tone={STATUS_LOOKS[task.status]?.tone} label={t(`status.${task.status}`)} />
       {isOverdue(task, new Date()) && <StatusBadge tone="danger" icon="clock" label={t('overdue')} />}
       <PendingBadge item={task.unsent} />
     </>
