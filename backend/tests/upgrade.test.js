@@ -75,6 +75,11 @@ for (const [source, prepare] of Object.entries({ 'data folder': releasedFolder, 
   });
 }
 
+test('the very first read after an upgrade has the new columns', async (t) => {
+  const firstJob = ({ db }) => db.read.selectFrom('jobs').selectAll().executeTakeFirst();
+  assert.equal((await opened(await releasedFolder(t), firstJob)).setAsideAt, null);
+});
+
 test('an upgrade keeps a whole copy of the old database for two weeks', async (t) => {
   const [config, rolledBack] = [await releasedFolder(t), await settings(t)];
   await opened(config, () => {});

@@ -24,21 +24,28 @@ class LiteralLimitCompiler extends SqliteQueryCompiler {
 }
 
 // Rows come as arrays and become objects here, which is quicker than the native module doing it.
+function rowMaker(statement) {
+  const names = statement.columns().map(({ name }) => name);
+  const blank = { ...Object.fromEntries(names.map((name) => [name, null])) };
+  return (cells) => {
+    const row = { ...blank };
+    for (let index = 0; index < cells.length; index++) row[names[index]] = cells[index];
+    return row;
+  };
+}
+
 function prepare(database, sql) {
   const statement = database.prepare(sql);
   if (!statement.reader)
     return (values) => ({ rows: [], numAffectedRows: BigInt(statement.run(values).changes) });
-  const names = statement
-    .raw()
-    .columns()
-    .map(({ name }) => name);
-  const blank = { ...Object.fromEntries(names.map((name) => [name, null])) };
-  function rowOf(cells) {
-    const row = { ...blank };
-    for (let index = 0; index < cells.length; index++) row[names[index]] = cells[index];
-    return row;
-  }
-  return (values) => ({ rows: statement.all(values).map(rowOf) });
+  statement.raw();
+  let rowOf;
+  return (values) => {
+    const rows = statement.all(values);
+    // A connection learns of another's migration only by running a statement, so the columns are read after that.
+    rowOf ??= rowMaker(statement);
+    return { rows: rows.map(rowOf) };
+  };
 }
 
 // Kysely's own driver prepares every statement afresh and queues all callers behind one lock.
