@@ -5,6 +5,8 @@ export const STATUSES = ['open', 'petition', 'acknowledged', 'in_progress', 'res
 export const CLOSED_STATUSES = ['resolved', 'rejected'];
 export const PETITION_THRESHOLD = 50;
 const REOPEN_WINDOW = 14 * DAY;
+/** How long a candidate's word that it is fixed can be disputed. */
+export const CLAIM_WINDOW = 14 * DAY;
 
 export const isClosed = ({ status }) => CLOSED_STATUSES.includes(status);
 export const isAuthor = (complaint, user) => Boolean(user) && complaint.authorId === user.id;
@@ -13,10 +15,11 @@ const STATUS_OF_ACTION = {
   acknowledge: 'acknowledged',
   assign: 'in_progress',
   resolve: 'resolved',
+  settle: 'resolved',
   reject: 'rejected',
 };
 
-/** The status after an allowed action. Only a reopening moves it back. */
+/** The status after an entry of the timeline. Only a reopening moves it back. */
 export function statusAfter({ status, promotedAt }, action) {
   if (action === 'reopen') return promotedAt ? 'petition' : 'open';
   const target = STATUS_OF_ACTION[action];
@@ -55,7 +58,12 @@ export function reopenBlocker(complaint, user, now) {
   return now > reopenDeadline(complaint) ? 'reopen_too_late' : null;
 }
 
-export function fixVoteBlocker(complaint, hasSupported) {
+/** The author answers a candidate's word that it is fixed. Supporters answer that, and any resolution. */
+export function fixVoteBlocker(complaint, user, hasSupported) {
+  if (isAuthor(complaint, user)) return complaint.claimedAt ? null : 'supporters_only';
   if (!hasSupported) return 'supporters_only';
-  return complaint.status === 'resolved' ? null : 'complaint_not_resolved';
+  return complaint.status === 'resolved' || complaint.claimedAt ? null : 'complaint_not_resolved';
 }
+
+/** Once others have put something into a complaint, its author can only disown it. */
+export const isDeletable = ({ supportCount, firstResponseAt }) => !supportCount && !firstResponseAt;

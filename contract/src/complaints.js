@@ -4,6 +4,7 @@ import {
   day,
   done,
   flag,
+  formVersion,
   id,
   optional,
   pageInput,
@@ -16,6 +17,7 @@ import {
   time,
   wholePosition,
 } from './fields.js';
+import { EFFECTS } from './inbox-rules.js';
 
 const category = z.enum(CATEGORIES);
 const status = z.enum(STATUSES);
@@ -37,7 +39,10 @@ export const Complaint = z.object({
   lng: z.number().nullable(),
   status,
   supportCount: z.int(),
+  /** Of the supporters: who say they live there, who confirmed a contact, and whose account was under a day old. */
   residentCount: z.int(),
+  confirmedCount: z.int(),
+  newAccountCount: z.int(),
   trendCount: z.int(),
   promotedAt: time.nullable(),
   closedAt: time.nullable(),
@@ -50,7 +55,8 @@ export const Complaint = z.object({
 const Response = z.object({
   id,
   complaintId: id,
-  action: z.enum(['acknowledge', 'assign', 'respond', 'resolve', 'reject', 'duplicate', 'update', 'reopen']),
+  /** `settle` and `lapse` are nobody's: they end a claim whose 14 days have passed. */
+  action: z.enum([...EFFECTS, 'unmark', 'update', 'reopen', 'dispute', 'settle', 'lapse']),
   /** Null once a moderator has hidden it, except to its writer. */
   text: z.string().nullable(),
   photoUrls: z.array(z.string()),
@@ -64,9 +70,15 @@ const Response = z.object({
   assignedMemberId: id.nullable(),
   assignedArea: z.string().nullable(),
   taskStatus: z.string().nullable(),
+  passedTo: z.string().nullable(),
+  reference: z.string().nullable(),
+  /** Whether the resolution is credited to its candidate for this entry. */
+  credited: z.boolean(),
   hiddenReason: z.string().nullable(),
   createdAt: time,
 });
+
+const STANCES = ['silent', 'acknowledged', 'answered', 'passed', 'working', 'workDone', 'claimed', 'declined', 'credited'];
 
 const Recipient = z.object({ profileId: id, name: z.string(), holdsOffice: z.boolean() });
 
@@ -74,7 +86,14 @@ export const ComplaintDetail = Complaint.extend({
   responses: z.array(Response),
   /** Up to 20 complaints that were marked as duplicates of this one. */
   duplicates: z.array(z.object({ id, title: z.string(), supportCount: z.int() })),
-  recipients: z.array(Recipient),
+  recipients: z.array(Recipient.extend({ stance: z.enum(STANCES) })),
+  /** A candidate's word that it is fixed, which closes it at `closesAt` unless that is disputed. */
+  claim: z.object({ name: z.string(), closesAt: time }).nullable(),
+  /** The bursts of support that an administrator voided. */
+  voidings: z.array(z.object({ id, count: z.int(), note: z.string(), createdAt: time })),
+  /** Whether a new support waits until its giver has confirmed a contact. */
+  confirmsSupport: z.boolean(),
+  version: z.string(),
   supportByDay: z.array(z.object({ day, count: z.int() })),
   fixVotes: z.object({ fixed: z.int(), notFixed: z.int() }),
   /** What the caller has done and may do. A blocker is the code of the error that the action would meet. */
@@ -82,6 +101,8 @@ export const ComplaintDetail = Complaint.extend({
     isAuthor: z.boolean(),
     isRepresentative: z.boolean(),
     supported: z.boolean(),
+    supportWaits: z.boolean(),
+    hasTestimony: z.boolean(),
     muted: z.boolean(),
     fixVote: z.boolean().nullable(),
     supportBlocker: z.string().nullable(),
@@ -90,16 +111,20 @@ export const ComplaintDetail = Complaint.extend({
     canEdit: z.boolean(),
     canUpdate: z.boolean(),
     canVoteOnFix: z.boolean(),
+    canDelete: z.boolean(),
+    canUnmark: z.boolean(),
   }),
 });
 
 const content = { title: text(5, 120), body: text(0, 2000), category, place: optional(text(1, 200)) };
+const REMOVALS = ['deleted', 'disowned'];
 const statement = z.object({ id: replayId, text: text(1, 2000) });
 
 export const calls = {
   createComplaint: {
     route: 'POST /complaints',
     summary: 'File a public complaint',
+    rate: 'complaint',
     rate: 'complaint',
     input: z
       .object({
@@ -158,10 +183,31 @@ export const calls = {
     route: 'PATCH /complaints/:complaintId',
     summary: 'Change your complaint, until its first support',
     input: z
-      .object({ ...content, ...position })
+      .object({ ...content, ...position, version: formVersion })
       .partial()
       .check(wholePosition),
     output: ComplaintDetail,
+  },
+  deleteComplaint: {
+    route: 'DELETE /complaints/:complaintId',
+    summary:
+      'Delete your complaint, or disown it once it has support or a response. `unsent` also stops one that is still on its way',
+    whileSuspended: true,
+    input: z.object({ id: replayId, unsent: flag.default(false), only: optional(z.enum(REMOVALS)) }),
+    output: z.object({ outcome: z.enum(REMOVALS) }),
+  },
+  removeComplaintLocation: {
+    route: 'POST /complaints/:complaintId/location/remove',
+    summary: 'Take the exact position, or the place in words, off your complaint at any time',
+    whileSuspended: true,
+    input: z.object({ part: z.enum(['position', 'place']) }),
+    output: done,
+  },
+  removeDuplicateMark: {
+    route: 'DELETE /complaints/:complaintId/duplicate',
+    summary: "Remove a duplicate mark, as its maker or the complaint's author",
+    input: z.object({ id: replayId }),
+    output: done,
   },
   hideComplaintName: {
     route: 'POST /complaints/:complaintId/name',
@@ -184,9 +230,9 @@ export const calls = {
   },
   supportComplaint: {
     route: 'POST /complaints/:complaintId/support',
-    summary: 'Support a complaint, once. The 50th support makes it a petition',
+    summary: 'Support a complaint, once. The 50th makes it a petition. It is `waiting` while a contact must be confirmed',
     input: z.object({ id: replayId }),
-    output: z.object({ supportCount: z.int(), status }),
+    output: z.object({ supportCount: z.int(), status, waiting: z.literal(true).optional() }),
   },
   postComplaintUpdate: {
     route: 'POST /complaints/:complaintId/updates',
@@ -215,7 +261,8 @@ export const calls = {
   },
   voteOnFix: {
     route: 'POST /complaints/:complaintId/fix-vote',
-    summary: 'Say, as a supporter, whether a resolved complaint is really fixed',
+    summary: "Say whether it is really fixed. The author's answer settles a candidate's claim",
+    whileSuspended: true,
     input: z.object({ isFixed: flag }),
     output: done,
   },
@@ -234,6 +281,9 @@ export const errors = {
   already_reopened: 409,
   reopen_too_late: 409,
   too_many_updates: 409,
+  removal_changed: 409,
+  not_a_duplicate: 409,
+  not_your_mark: 403,
 };
 
 export const noticeKinds = {

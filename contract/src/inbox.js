@@ -3,6 +3,7 @@ import { CATEGORIES, STATUSES } from './complaint-rules.js';
 import {
   day,
   done,
+  formVersion,
   id,
   optional,
   pageInput,
@@ -13,7 +14,7 @@ import {
   text,
   time,
 } from './fields.js';
-import { ACTIONS, ACTIONS_NEEDING_TEXT } from './inbox-rules.js';
+import { ACTIONS, ACTIONS_NEEDING_TEXT, EFFECTS } from './inbox-rules.js';
 import { LIMITS } from './limits.js';
 
 export const INBOX_SORTS = ['waiting', 'supported', 'newest'];
@@ -21,6 +22,7 @@ export const INBOX_VIEWS = ['unhandled', 'overdue', 'workDone', 'drafted'];
 export const LONGEST_TEXT = 2000;
 
 const action = z.enum(ACTIONS);
+const effect = z.enum(EFFECTS);
 const status = z.enum(STATUSES);
 const category = z.enum(CATEGORIES);
 const maybeText = z.string().nullable();
@@ -39,11 +41,14 @@ const actionInput = (fields) =>
       text: optional(text(1, LONGEST_TEXT)),
       assignedMemberId: optional(id),
       duplicateOfId: optional(id),
+      passedTo: optional(text(2, 120)),
+      reference: optional(text(1, 60)),
       ...fields,
     })
     .check(
       needs('text', (name) => ACTIONS_NEEDING_TEXT.includes(name)),
       needs('assignedMemberId', (name) => name === 'assign'),
+      needs('passedTo', (name) => name === 'pass'),
       needs('duplicateOfId', (name) => name === 'duplicate'),
     );
 
@@ -86,6 +91,10 @@ const Item = z.object({
   assignments: z.array(z.object({ taskId: id, memberName: maybeText, status: z.string() })),
   /** For each action, the code of the error that it would meet. */
   blockers: z.record(action, maybeText),
+  /** For each action, what it would really do. */
+  effects: z.record(action, effect),
+  hasAuthor: z.boolean(),
+  reopened: z.boolean(),
   heldUntil: time.nullable(),
 });
 
@@ -102,18 +111,13 @@ const Draft = Note.extend({
   memberName: maybeText,
   duplicateOfId: id.nullable(),
   duplicateTitle: maybeText,
+  passedTo: maybeText,
+  reference: maybeText,
 });
-const SavedReply = z.object({ id, title: z.string(), text: z.string() });
+const SavedReply = z.object({ id, title: z.string(), text: z.string(), version: z.string() });
+const replyFields = { title: text(1, 40), text: text(1, LONGEST_TEXT) };
 const Counts = z.record(z.enum(['petitions', 'complaints', ...INBOX_VIEWS]), z.int());
 const Tally = z.record(category, z.int());
-
-/** Every linked candidate's handling of petitions, by the same rules. */
-export const PublicRecord = z.object({
-  received: z.int(),
-  answered: z.int(),
-  resolved: z.int(),
-  medianDaysToAnswer: z.number().nullable(),
-});
 
 const dashboardInput = z.object({ ...whose, constituencyId: optional(id) });
 
@@ -122,7 +126,7 @@ export const calls = {
     route: 'POST /petitions/:complaintId/respond',
     summary: 'Act in public on a complaint or petition of a constituency that you are linked to',
     input: actionInput({ photoUrls, draftId: optional(id) }),
-    output: z.object({ id, complaintId: id, action, status }),
+    output: z.object({ id, complaintId: id, action, effect, status }),
   },
   respondToPetitions: {
     route: 'POST /petitions/respond',
@@ -181,8 +185,14 @@ export const calls = {
   },
   saveReply: {
     route: 'POST /inbox/replies',
-    summary: 'Save a reply for reuse. One of the same title is replaced',
-    input: z.object({ id: replayId, ...whose, title: text(1, 40), text: text(1, LONGEST_TEXT) }),
+    summary: 'Save a reply for reuse, under a title of its own',
+    input: z.object({ id: replayId, ...whose, ...replyFields }),
+    output: done,
+  },
+  editSavedReply: {
+    route: 'PATCH /inbox/replies/:replyId',
+    summary: 'Change a saved reply',
+    input: z.object({ ...replyFields, version: formVersion }),
     output: done,
   },
   deleteSavedReply: {

@@ -1,23 +1,25 @@
 import * as z from 'zod';
-import { done, id, optional, pageInput, pageOf, text, time } from './fields.js';
+import { done, id, optional, pageInput, pageOf, replayId, text, time } from './fields.js';
 
 export const REPORT_REASONS = ['abuse', 'untrue', 'privacy', 'other'];
 export const CASE_STATUSES = ['open', 'hidden', 'kept'];
 export const LONGEST_REASON = 500;
 
-const kind = z.enum(['complaint', 'response', 'photo', 'profile', 'gig', 'survey']);
+const kind = z.enum(['complaint', 'response', 'testimony', 'photo', 'profile', 'gig', 'survey']);
 const subject = { kind, subjectId: id };
 const reason = text(3, LONGEST_REASON);
 const maybeText = z.string().nullable();
 const admin = ['admin'];
 
 /** Where a piece of content is shown. */
-const Page = z.object({ kind: kind.exclude(['response', 'photo']), id, title: z.string() });
+const Page = z.object({ kind: kind.exclude(['response', 'testimony', 'photo']), id, title: z.string() });
 
 const Case = z.object({
   id,
   kind,
-  status: z.enum(CASE_STATUSES),
+  /** An `appealed` case is still hidden, and is listed with the open ones. */
+  status: z.enum([...CASE_STATUSES, 'appealed']),
+  appeal: maybeText,
   page: Page.nullable(),
   text: maybeText,
   photoUrls: z.array(z.string()),
@@ -28,6 +30,17 @@ const Case = z.object({
   createdAt: time,
 });
 
+const Notice = z.object({
+  id,
+  kind,
+  page: Page.nullable(),
+  reason: z.string(),
+  appeal: z.enum(['possible', 'waiting', 'used']),
+  createdAt: time,
+});
+
+const Suspension = z.object({ reason: z.string(), createdAt: time }).nullable();
+
 export const calls = {
   reportContent: {
     route: 'POST /moderation/reports',
@@ -35,6 +48,7 @@ export const calls = {
       'Report a complaint, response, photo, profile, gig or survey. No number of reports hides anything',
     rate: (_input, user) => (user ? 'contentReport' : 'visitorReport'),
     access: 'public',
+    rate: 'contentReport',
     input: z.object({ ...subject, reason: z.enum(REPORT_REASONS), note: optional(text(1, LONGEST_REASON)) }),
     output: done,
   },
@@ -42,9 +56,14 @@ export const calls = {
     route: 'GET /moderation/notices',
     summary: 'List what a moderator hid of yours and why, everywhere or on one page, and any suspension',
     input: z.object({ pageId: optional(id), ...pageInput }),
-    output: pageOf(z.object({ id, kind, page: Page.nullable(), reason: z.string(), createdAt: time }), {
-      suspension: z.object({ reason: z.string(), createdAt: time }).nullable(),
-    }),
+    output: pageOf(Notice, { suspension: Suspension, namelessSuspension: Suspension }),
+  },
+  appealDecision: {
+    route: 'POST /moderation/notices/:caseId/appeal',
+    summary: 'Ask the administrators, once, to look again at something of yours that was hidden',
+    whileSuspended: true,
+    input: z.object({ id: replayId, reason }),
+    output: done,
   },
   blockAuthor: {
     route: 'POST /blocks',
@@ -69,17 +88,17 @@ export const calls = {
   },
   moderateContent: {
     route: 'POST /admin/moderation/decisions',
-    summary: 'Hide content with a reason that its author sees, restore it, or keep it and close its reports',
+    summary: 'Hide content with a reason that its author sees, restore it, keep it, or uphold its hiding on appeal',
     access: admin,
     input: z
-      .object({ ...subject, decision: z.enum(['hide', 'restore', 'keep']), reason: optional(reason) })
+      .object({ ...subject, decision: z.enum(['hide', 'restore', 'keep', 'uphold']), reason: optional(reason) })
       .refine((input) => input.decision === 'keep' || input.reason, { path: ['reason'], error: 'required' }),
-    output: done,
+    output: done.extend({ outcome: z.enum(['done', 'noAuthor', 'gone']) }),
   },
   suspendAccount: {
     route: 'POST /admin/suspensions',
     summary:
-      'Suspend an account, given its `userId` or some content of its own, and perhaps void its supports',
+      'Suspend an account, by `userId` or by its content, and perhaps void its supports. Nameless content stops only nameless posting',
     access: admin,
     input: z
       .object({
@@ -93,7 +112,7 @@ export const calls = {
   },
   listSuspensions: {
     route: 'GET /admin/suspensions',
-    summary: 'List suspended accounts. One suspended over a complaint without a name stays unnamed',
+    summary: 'List suspensions. One over content without a name names nobody',
     access: admin,
     input: z.object(pageInput),
     output: pageOf(
@@ -133,8 +152,13 @@ export const errors = {
   content_is_hidden: 409,
   content_is_not_hidden: 409,
   cannot_suspend_admin: 409,
+  already_appealed: 409,
+  no_appeal: 409,
+  nameless_posting_stopped: 403,
 };
 
 export const noticeKinds = {
   'content.moderated': { topic: 'account', path: '/moderation' },
+  'moderation.needed': { topic: 'account', path: '/admin/moderation' },
+  'burst.found': { topic: 'account', path: '/admin/support-bursts' },
 };

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { showing } from './cache-tags.js';
 import { pastYear, personName } from './accounts.js';
-import { PublicRecord } from './inbox.js';
+import { PublicRecord } from './public-records.js';
 import {
   day,
   done,

@@ -8,11 +8,12 @@ async function followTask(tx, task, change) {
   const cancelled = change === 'deleted' && task.status !== 'done';
   const entry = await tx
     .updateTable('responses')
-    .set({
+    .set((eb) => ({
       taskStatus: cancelled ? 'cancelled' : task.status,
+      taskDoneAt: task.status === 'done' ? eb.fn.coalesce('taskDoneAt', eb.lit(tx.now)) : null,
       assignedMemberId: task.assigneeId,
       assignedArea: task.area,
-    })
+    }))
     .where('taskId', '=', task.id)
     .returning('authorId')
     .executeTakeFirst();
@@ -29,4 +30,13 @@ async function followTask(tx, task, change) {
  */
 export async function followLinkedTasks(tx, tasks, change) {
   for (const task of tasks.filter(({ complaintId }) => complaintId)) await followTask(tx, task, change);
+}
+
+/** A task copies its complaint's title. This changes that copy, and leaves what the team wrote around it. */
+export function retitleTasks(tx, complaintId, from, to) {
+  return tx
+    .updateTable('tasks')
+    .set((eb) => ({ title: eb.fn('replace', ['title', eb.val(from), eb.val(to)]) }))
+    .where('complaintId', '=', complaintId)
+    .execute();
 }

@@ -2,6 +2,7 @@ import { authorBlocker, reopenBlocker } from '@election-platform/contract/compla
 import { once } from '../../platform/once.js';
 import { refuse, refuseIf } from '../../platform/refusal.js';
 import { detailOfComplaint } from './detail.js';
+import { requireMayPost } from './nameless.js';
 import { lockComplaint } from './records.js';
 import { appendEntry } from './timeline.js';
 
@@ -9,14 +10,15 @@ import { appendEntry } from './timeline.js';
 const MOST_UPDATES = 30;
 
 function authorAction(action, check) {
-  return ({ db }, user, { id, complaintId, text }) =>
-    db.write(async (tx) => {
+  return (ctx, user, { id, complaintId, text }) =>
+    ctx.db.write(async (tx) => {
       await once(tx, user, id, `complaint.${action} ${complaintId}`, async () => {
         const complaint = await lockComplaint(tx, complaintId, user);
         await check(tx, complaint, user);
+        await requireMayPost(tx, user, complaint);
         await appendEntry(tx, complaint, user, { action, text });
       });
-      return detailOfComplaint(tx, complaintId, user);
+      return detailOfComplaint(ctx, tx, complaintId, user);
     });
 }
 

@@ -1,16 +1,21 @@
+import { entriesOf, sinceReopening, stanceOf } from '@election-platform/contract/closing-rules';
 import {
   authorBlocker,
+  CLAIM_WINDOW,
   editBlocker,
   fixVoteBlocker,
   isAuthor,
   isClosed,
+  isDeletable,
   reopenBlocker,
   reopenDeadline,
   supportBlocker,
 } from '@election-platform/contract/complaint-rules';
 import { DAY } from '@election-platform/contract/limits';
 import { prepared, preparedRow } from '../../db/prepared.js';
-import { isoTime } from '../../db/rows.js';
+import { isoTime, withIsoTimes } from '../../db/rows.js';
+import { canSendCodes } from '../../platform/gateways.js';
+import { versionOfFields } from '../../platform/versions.js';
 import { readerOf } from '../blocks/blocks.js';
 import { listedComplaints } from './lists.js';
 import { representativesOf, viewOfRecipient } from './recipients.js';
@@ -39,58 +44,102 @@ async function supportByDay(q, complaintId) {
   return rows.map(({ day, supportCount }) => ({ day: isoTime(day * DAY).slice(0, 10), count: supportCount }));
 }
 
+async function voidingsOf(q, { id, voidedCount }) {
+  if (!voidedCount) return [];
+  const rows = await q
+    .selectFrom('supportBursts')
+    .select(['id', 'size as count', 'note', 'decidedAt as createdAt'])
+    .where((eb) => eb.and({ complaintId: id, status: 'voided' }))
+    .orderBy('decidedAt')
+    .execute();
+  return withIsoTimes(rows);
+}
+
+const UNINVOLVED = { muted: null, isFixed: null, waitingSince: null, testimonyId: null };
+
 /** `muted` is null unless the user supports it. */
-const involvementOf = preparedRow((q, person) => {
-  const own = (table, column) =>
-    q
-      .selectFrom(table)
-      .select(column)
-      .where((eb) => eb.and(person));
-  return q.selectNoFrom([own('supports', 'muted').as('muted'), own('fixVotes', 'isFixed').as('isFixed')]);
+const involvementOf = preparedRow((q, { complaintId, userId }) => {
+  const own = (table, column, owner = 'userId') =>
+    q.selectFrom(table).select(column).where('complaintId', '=', complaintId).where(owner, '=', userId);
+  return q.selectNoFrom([
+    own('supports', 'muted').as('muted'),
+    own('fixVotes', 'isFixed').as('isFixed'),
+    own('waitingSupports', 'createdAt').as('waitingSince'),
+    own('testimonies', 'id', 'authorId').as('testimonyId'),
+  ]);
 });
 
-function viewerOf(row, user, { muted, isFixed }, now) {
+function viewerOf(row, user, { muted, isFixed, waitingSince, testimonyId }, now) {
   const supported = muted !== null;
+  const supportWaits = waitingSince !== null;
   const mayReopenOnce = isAuthor(row, user) && isClosed(row) && !row.reopenedAt;
   return {
     isAuthor: isAuthor(row, user),
     supported,
+    supportWaits,
+    hasTestimony: testimonyId !== null,
     muted: Boolean(isAuthor(row, user) ? row.authorMuted : muted),
     fixVote: isFixed === null ? null : Boolean(isFixed),
-    supportBlocker: supportBlocker(row, user, supported),
+    supportBlocker: supportBlocker(row, user, supported || supportWaits),
     reopenBlocker: reopenBlocker(row, user, now),
     reopenUntil: mayReopenOnce ? isoTime(reopenDeadline(row)) : null,
     canEdit: !editBlocker(row, user),
     canUpdate: !authorBlocker(row, user),
-    canVoteOnFix: !fixVoteBlocker(row, supported),
+    canVoteOnFix: !fixVoteBlocker(row, user, supported),
+    canDelete: isAuthor(row, user) && isDeletable(row),
   };
 }
 
-/** The contract's ComplaintDetail. Inside a write, pass `tx` and no `now`. */
-export async function detailOfComplaint(q, complaintId, user, now = q.now) {
+function withStances(recipients, responses) {
+  const current = sinceReopening(responses);
+  return recipients.map((recipient) => {
+    const credited = entriesOf(responses, recipient.profileId).some((entry) => entry.credited);
+    const stance = credited ? 'credited' : stanceOf(entriesOf(current, recipient.profileId));
+    return { ...viewOfRecipient(recipient), stance };
+  });
+}
+
+function claimOf({ claimedAt }, responses) {
+  if (!claimedAt) return null;
+  const entry = responses.findLast(({ action, createdAt }) => action === 'claim' && createdAt === isoTime(claimedAt));
+  return { name: entry.authorName, closesAt: isoTime(claimedAt + CLAIM_WINDOW) };
+}
+
+export const versionOfComplaint = (row) => versionOfFields(row, ['title', 'body', 'category', 'place', 'lat', 'lng']);
+
+/** The contract's ComplaintDetail. Inside a write, `q` is its `tx`. */
+export async function detailOfComplaint({ clock, config }, q, complaintId, user) {
   const row = visible(await findComplaint(q, complaintId), user);
   const [complaint] = await viewsOfComplaints(q, [row], user);
-  const [responses, duplicates, recipients, days, involvement] = await Promise.all([
+  // Nobody is involved with a complaint that never had support, which spares a new one two reads.
+  const everSupported = Boolean(row.firstSupportAt || row.supportCount);
+  const [responses, duplicates, recipients, days, voidings, involvement] = await Promise.all([
     viewsOfResponses(q, complaint, user),
     duplicatesOf(q, { complaintId, reader: readerOf(user) }),
     representativesOf(q, row.areaId),
-    supportByDay(q, row.id),
-    user ? involvementOf(q, { complaintId, userId: user.id }) : { muted: null, isFixed: null },
+    everSupported ? supportByDay(q, row.id) : [],
+    voidingsOf(q, row),
+    user && everSupported ? involvementOf(q, { complaintId, userId: user.id }) : UNINVOLVED,
   ]);
+  const link = recipients.find(({ userId }) => userId === user?.id);
+  const mark = row.duplicateOfId && responses.findLast(({ action }) => action === 'duplicate');
   return {
     ...complaint,
     responses,
     duplicates,
-    recipients: recipients.map(viewOfRecipient),
+    voidings,
+    recipients: withStances(recipients, responses),
+    claim: claimOf(row, responses),
     supportByDay: days,
     fixVotes: { fixed: row.fixedCount, notFixed: row.notFixedCount },
+    confirmsSupport: canSendCodes(config),
+    version: versionOfComplaint(row),
     viewer: {
-      ...viewerOf(row, user, involvement, now),
-      isRepresentative: recipients.some(({ userId }) => userId === user?.id),
+      ...viewerOf(row, user, involvement, clock.now()),
+      isRepresentative: Boolean(link),
+      canUnmark: Boolean(mark) && (isAuthor(row, user) || mark.profileId === link?.profileId),
     },
   };
 }
 
-export function getComplaint({ db, clock }, user, { complaintId }) {
-  return detailOfComplaint(db.read, complaintId, user, clock.now());
-}
+export const getComplaint = (ctx, user, { complaintId }) => detailOfComplaint(ctx, ctx.db.read, complaintId, user);

@@ -1,4 +1,11 @@
-import { HOUR } from '@election-platform/contract/limits';
+import { HOUR, MINUTE } from '@election-platform/contract/limits';
+import { inOneWrite } from '../../platform/jobs.js';
+import { findSupportBursts } from './bursts.js';
+import { settleClaims } from './claims.js';
 import { expireTrends } from './support-days.js';
 
-export const jobs = { expireTrends: { every: HOUR, run: expireTrends } };
+export const jobs = {
+  expireTrends: { every: HOUR, run: expireTrends },
+  settleClaims: { every: 5 * MINUTE, run: settleClaims },
+  findSupportBursts: { run: inOneWrite(findSupportBursts) },
+};

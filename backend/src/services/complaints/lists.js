@@ -33,12 +33,13 @@ function complaintsIn(q, user, scope) {
   );
 }
 
-function filtered(q, { reader, scope, areaId, status, category, located }) {
+function filtered(q, { reader, scope, areaId, status, category, located, trending }) {
   return complaintsIn(q, reader, scope)
     .$if(Boolean(areaId), (query) => query.where('areaId', '=', areaId))
     .$if(Boolean(status), (query) => query.where('status', '=', status))
     .$if(Boolean(category), (query) => query.where('category', '=', category))
-    .$if(located, (query) => query.where('lat', 'is not', null));
+    .$if(located, (query) => query.where('lat', 'is not', null))
+    .$if(trending, (query) => query.where('trendCount', '>', 0));
 }
 
 const pageOfComplaints = preparedPage(
@@ -62,7 +63,7 @@ export async function listComplaints({ db: { read: q } }, user, input) {
   const { scope, constituencyId, status, category, located, sort, q: words } = input;
   if (scope && !user) refuse('sign_in_needed');
   const areaId = constituencyId && ((await findArea(q, constituencyId))?.id ?? constituencyId);
-  const filters = { reader: readerOf(user), scope, areaId, status, category, located };
+  const filters = { reader: readerOf(user), scope, areaId, status, category, located, trending: sort === 'trending' };
   const present = (rows) => viewsOfComplaints(q, rows, user);
 
   const newest =

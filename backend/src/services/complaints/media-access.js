@@ -1,14 +1,11 @@
+import { findRow } from '../../db/rows.js';
 import { findComplaint, isOpenTo } from './records.js';
 
-/** A photo hangs on a complaint or on one of its responses, and is as public as they are. */
-async function complaint({ db }, user, { subjectId }) {
-  const response = await db.read
-    .selectFrom('responses')
-    .select(['complaintId', 'authorId', 'hiddenAt'])
-    .where('id', '=', subjectId)
-    .executeTakeFirst();
-  if (response && !isOpenTo(response, user)) return false;
-  const row = await findComplaint(db.read, response?.complaintId ?? subjectId);
+/** A photo hangs on a complaint, or on one of its responses or testimonies, and is as public as they are. */
+async function complaint({ db: { read: q } }, user, { subjectId }) {
+  const entry = (await findRow(q, 'responses', subjectId)) ?? (await findRow(q, 'testimonies', subjectId));
+  if (entry && !isOpenTo(entry, user)) return false;
+  const row = await findComplaint(q, entry?.complaintId ?? subjectId);
   return Boolean(row) && isOpenTo(row, user);
 }
 

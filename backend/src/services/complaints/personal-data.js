@@ -1,10 +1,9 @@
-import { chunksOf, isoTime } from '../../db/rows.js';
-import { tellViewers } from './announce.js';
-import { reindexComplaint } from './search.js';
+import { chunksOf, withIsoTimes } from '../../db/rows.js';
+import { disown } from './taking-back.js';
+import { removeTestimonies } from './testimonies.js';
 import { viewsOfComplaints } from './views.js';
 import { removeSupportsOf } from './withdrawal.js';
 
-const withTime = (row) => ({ ...row, createdAt: isoTime(row.createdAt) });
 
 export async function exportData({ db: { read: q } }, user) {
   const own = (table, column = 'userId') => q.selectFrom(table).where(column, '=', user.id);
@@ -15,26 +14,22 @@ export async function exportData({ db: { read: q } }, user) {
   const responses = await own('responses', 'authorId')
     .select(['complaintId', 'action', 'text', 'createdAt'])
     .execute();
+  const waiting = await own('waitingSupports').select(['complaintId', 'createdAt']).execute();
+  const testimonies = await own('testimonies', 'authorId').select(['complaintId', 'text', 'createdAt']).execute();
   const votes = await own('fixVotes').select(['complaintId', 'isFixed']).execute();
   return {
     complaints,
-    supports: supports.map(withTime),
-    complaintResponses: responses.map(withTime),
+    supports: withIsoTimes(supports),
+    waitingSupports: withIsoTimes(waiting),
+    testimonies: withIsoTimes(testimonies),
+    complaintResponses: withIsoTimes(responses),
     fixVotes: votes.map((vote) => ({ ...vote, isFixed: Boolean(vote.isFixed) })),
   };
 }
 
-/** Complaints stay, as a former user's, without their place. */
 export async function erase(tx, user) {
   await removeSupportsOf(tx, user.id);
-  const complaints = await tx
-    .updateTable('complaints')
-    .set({ authorId: null, hideName: 0, place: null, lat: null, lng: null })
-    .where('authorId', '=', user.id)
-    .returning(['id', 'title', 'body', 'createdAt'])
-    .execute();
-  for (const complaint of complaints) {
-    await reindexComplaint(tx, complaint);
-    tellViewers(tx, complaint.id);
-  }
+  const own = (table) => tx.selectFrom(table).selectAll().where('authorId', '=', user.id).execute();
+  for (const { complaintId } of await own('testimonies')) await removeTestimonies(tx, complaintId, [user.id]);
+  for (const complaint of await own('complaints')) await disown(tx, complaint);
 }

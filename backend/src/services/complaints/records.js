@@ -12,10 +12,18 @@ export function visible(complaint, user) {
 
 export const findComplaint = (q, complaintId) => findRow(q, 'complaints', complaintId);
 
+/** Gives the row, hidden or not, or undefined. The column is one that no index holds, which keeps the lock cheap. */
+export const lockAnyComplaint = (tx, complaintId) => lockRow(tx, 'complaints', complaintId, 'hideName');
+
 /** Every write to a complaint starts here, so that its rules see the row that they will change. */
 export async function lockComplaint(tx, complaintId, user) {
-  return visible(await lockRow(tx, 'complaints', complaintId), user);
+  return visible(await lockAnyComplaint(tx, complaintId), user);
 }
 
 export const changeComplaint = (tx, complaintId, changes) =>
   changeRow(tx, 'complaints', complaintId, changes);
+
+export async function hasSupported(q, complaintId, user) {
+  const own = (eb) => eb.and({ complaintId, userId: user.id });
+  return Boolean(await q.selectFrom('supports').select('userId').where(own).executeTakeFirst());
+}

@@ -11,8 +11,7 @@ const SHOWN = 3;
 async function candidatesIn(q, user, areaId) {
   const open = unclosed(listedComplaints(q, user))
     .select(['id', 'title', 'place', 'category', 'lat', 'lng'])
-    .where('areaId', '=', areaId)
-    .where('duplicateOfId', 'is', null);
+    .where('areaId', '=', areaId);
   const lists = await Promise.all(
     Object.entries(COMPARED).map(([column, limit]) => open.orderBy(column, 'desc').limit(limit).execute()),
   );

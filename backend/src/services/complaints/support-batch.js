@@ -1,98 +1,52 @@
-import { PETITION_THRESHOLD, supportBlocker } from '@election-platform/contract/complaint-rules';
+import { supportBlocker } from '@election-platform/contract/complaint-rules';
 import { prepared } from '../../db/prepared.js';
-import { insertRows, lockRow } from '../../db/rows.js';
+import { holdRow, insertRows } from '../../db/rows.js';
+import { onceEach } from '../../platform/once.js';
 import { Refusal } from '../../platform/refusal.js';
-import { announce, tellViewers } from './announce.js';
-import { changeComplaint } from './records.js';
-import { countDay } from './support-days.js';
+import { changeComplaint, lockAnyComplaint } from './records.js';
+import { countSupports, figuresAfter } from './support-counts.js';
 
-const receiptKey = (userId, id) => `${userId} ${id}`;
+const supportersAmong = prepared((tx, { complaintId, userIds }) => {
+  const among = (table) =>
+    tx.selectFrom(table).select('userId').where('complaintId', '=', complaintId).where('userId', 'in', userIds);
+  return among('supports').unionAll(among('waitingSupports'));
+});
 
-const storedReceipts = prepared((tx, keys) =>
-  tx
-    .selectFrom('receipts')
-    .selectAll()
-    .where((eb) => eb.or(keys.map((key) => eb.and(key)))),
-);
-
-// These are the receipts of `once`, read and written for the whole batch in a statement each.
-async function receiptsOf(tx, requests) {
-  const keys = requests.filter(({ id }) => id).map(({ user, id }) => ({ userId: user.id, id }));
-  const rows = keys.length ? await storedReceipts(tx, keys) : [];
-  return new Map(rows.map((row) => [receiptKey(row.userId, row.id), row]));
+// Someone may be confirming at this moment. Their row is held, so that their support is not left waiting for ever.
+async function withFreshConfirmation(tx, request) {
+  if (request.user.confirmed) return request;
+  const row = await holdRow(tx, 'users', request.user.id);
+  const confirmed = Boolean(row?.emailConfirmedAt ?? row?.phoneConfirmedAt);
+  return { ...request, user: { ...request.user, confirmed } };
 }
 
-const storedSupports = prepared((tx, { complaintId, userIds }) =>
-  tx
-    .selectFrom('supports')
-    .select('userId')
-    .where('complaintId', '=', complaintId)
-    .where('userId', 'in', userIds),
-);
-
-async function supportersAmong(tx, complaintId, requests) {
-  const rows = await storedSupports(tx, { complaintId, userIds: requests.map(({ user }) => user.id) });
-  return new Set(rows.map(({ userId }) => userId));
+async function keepWaiting(tx, complaint, users) {
+  const rows = users.map(({ id }) => ({ complaintId: complaint.id, userId: id, createdAt: tx.now }));
+  await insertRows(tx, 'waitingSupports', rows);
+  // It will count for these words, so they freeze now.
+  if (!complaint.firstSupportAt) await changeComplaint(tx, complaint.id, { firstSupportAt: tx.now });
 }
 
-function figuresAfter({ status, supportCount }, added) {
-  const count = supportCount + added;
-  return {
-    supportCount: count,
-    status: status === 'open' && count >= PETITION_THRESHOLD ? 'petition' : status,
-  };
-}
+/** Records a batch of `{ user, id }` supports for one complaint. Gives a reply or a Refusal for each. */
+export async function recordSupports(tx, complaintId, batch, { needsConfirming }) {
+  const requests = [];
+  for (const request of batch) requests.push(needsConfirming ? await withFreshConfirmation(tx, request) : request);
+  const complaint = await lockAnyComplaint(tx, complaintId);
+  const stored = await supportersAmong(tx, { complaintId, userIds: requests.map(({ user }) => user.id) });
+  const supporters = new Set(stored.map(({ userId }) => userId));
+  const [counted, waiting] = [[], []];
 
-async function addSupporters(tx, complaint, users) {
-  const rows = users.map((user) => ({
-    complaintId: complaint.id,
-    userId: user.id,
-    isResident: Number(user.areaIds.includes(complaint.areaId)),
-    createdAt: tx.now,
-  }));
-  const residents = rows.filter(({ isResident }) => isResident).length;
-  const figures = figuresAfter(complaint, rows.length);
-  const promoted = figures.status !== complaint.status;
-
-  await insertRows(tx, 'supports', rows);
-  await countDay(tx, complaint, { supportCount: rows.length, residentCount: residents });
-  await changeComplaint(tx, complaint.id, {
-    ...figures,
-    residentCount: complaint.residentCount + residents,
-    trendCount: complaint.trendCount + residents,
-    firstSupportAt: complaint.firstSupportAt ?? tx.now,
-    promotedAt: promoted ? tx.now : complaint.promotedAt,
-  });
-  if (promoted) await announce(tx, { ...complaint, ...figures }, { event: 'petition' });
-  else tellViewers(tx, complaint.id);
-}
-
-/** Locks a complaint, then records the supports that `take()` gives. Gives a reply or a Refusal for each. */
-export async function recordSupports(tx, complaintId, take) {
-  const complaint = await lockRow(tx, 'complaints', complaintId, 'hideName');
-  const requests = take();
-  const receipts = await receiptsOf(tx, requests);
-  const supporters = await supportersAmong(tx, complaintId, requests);
-  const kind = `support ${complaintId}`;
-  const [accepted, newReceipts] = [[], []];
-
-  const outcomes = requests.map(({ user, id }) => {
-    const first = receipts.get(receiptKey(user.id, id));
-    if (first) return first.kind === kind ? JSON.parse(first.result) : new Refusal('id_reused');
+  const outcomes = await onceEach(tx, requests, `support ${complaintId}`, ({ user }) => {
     if (!complaint || complaint.hiddenAt) return new Refusal('not_found');
     const blocker = supportBlocker(complaint, user, supporters.has(user.id));
     if (blocker) return new Refusal(blocker);
-
     supporters.add(user.id);
-    const reply = figuresAfter(complaint, accepted.push(user));
-    if (id) {
-      newReceipts.push({ userId: user.id, id, kind, result: JSON.stringify(reply) });
-      receipts.set(receiptKey(user.id, id), newReceipts.at(-1));
-    }
-    return reply;
+    const waits = needsConfirming && !user.confirmed;
+    (waits ? waiting : counted).push(user);
+    return { ...figuresAfter(complaint, counted.length), ...(waits && { waiting: true }) };
   });
 
-  if (accepted.length) await addSupporters(tx, complaint, accepted);
-  await insertRows(tx, 'receipts', newReceipts);
+  if (waiting.length) await keepWaiting(tx, complaint, waiting);
+  if (counted.length) await countSupports(tx, complaint, counted);
   return outcomes;
 }

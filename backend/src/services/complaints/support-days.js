@@ -1,23 +1,29 @@
 import { DAY } from '@election-platform/contract/limits';
+import { preparedRow } from '../../db/prepared.js';
 
 const TREND_DAYS = 7;
 const COMPLAINTS_PER_STEP = 300;
 
 export const dayOf = (time) => Math.floor(time / DAY);
 
-/** Adds to today's counts of a locked complaint. */
-export function countDay(tx, { id, areaId, category }, counts) {
-  const added = (eb, column) => eb(`supportDays.${column}`, '+', counts[column]);
+const addToDay = preparedRow((tx, row) => {
+  const added = (eb, column) => eb(`supportDays.${column}`, '+', eb.ref(`excluded.${column}`));
   return tx
     .insertInto('supportDays')
-    .values({ complaintId: id, day: dayOf(tx.now), areaId, category, ...counts, trending: 1 })
+    .values(row)
     .onConflict((conflict) =>
       conflict.columns(['complaintId', 'day']).doUpdateSet((eb) => ({
         supportCount: added(eb, 'supportCount'),
         residentCount: added(eb, 'residentCount'),
       })),
     )
-    .execute();
+    .returning('supportCount');
+});
+
+/** Adds to today's counts of a locked complaint, and gives today's supports. */
+export async function countDay(tx, { id, areaId, category }, counts) {
+  const row = { complaintId: id, day: dayOf(tx.now), areaId, category, ...counts, trending: 1 };
+  return (await addToDay(tx, row)).supportCount;
 }
 
 export function lockComplaints(tx, complaintIds) {

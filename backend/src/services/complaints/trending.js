@@ -8,6 +8,7 @@ const mostTrending = prepared(
     const listed = unclosed(listedComplaints(q, reader));
     return (reader ? inAreas(listed, reader.areaIds) : listed)
       .select(SHOWN_COLUMNS)
+      .where('trendCount', '>', 0)
       .orderBy('trendCount', 'desc')
       .orderBy('createdAt', 'desc')
       .limit(limit);

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { isAuthor } from '@election-platform/contract/complaint-rules';
 import { prepared } from '../../db/prepared.js';
 import { isoTime, namesIn } from '../../db/rows.js';
@@ -21,6 +22,8 @@ export const SHOWN_COLUMNS = [
   'status',
   'supportCount',
   'residentCount',
+  'confirmedCount',
+  'newAccountCount',
   'trendCount',
   'promotedAt',
   'closedAt',
@@ -65,6 +68,8 @@ export async function viewsOfComplaints(q, rows, user) {
     status: row.status,
     supportCount: row.supportCount,
     residentCount: row.residentCount,
+    confirmedCount: row.confirmedCount,
+    newAccountCount: row.newAccountCount,
     trendCount: row.trendCount,
     promotedAt: isoTime(row.promotedAt),
     closedAt: isoTime(row.closedAt),
@@ -74,6 +79,8 @@ export async function viewsOfComplaints(q, rows, user) {
     createdAt: isoTime(row.createdAt),
   }));
 }
+
+const BY_THE_CLOCK = ['settle', 'lapse'];
 
 const entriesOf = prepared((q, { complaintId, hideName, reader }) => {
   const concealed = (eb) =>
@@ -88,7 +95,9 @@ const entriesOf = prepared((q, { complaintId, hideName, reader }) => {
     .selectAll()
     .select((eb) => concealed(eb).as('hideName'))
     .where('complaintId', '=', complaintId);
-  const columns = { id: 'entries.id', authorId: 'entries.authorId', hideName: 'entries.hideName' };
+  // Blocking someone hides their remarks. What they did to the petition is its history, and stays.
+  const unless = sql`entries.action not in ('respond', 'update')`;
+  const columns = { id: 'entries.id', authorId: 'entries.authorId', hideName: 'entries.hideName', unless };
   return withoutBlocked(q.selectFrom(entries.as('entries')).selectAll(), reader, columns)
     .orderBy('createdAt')
     .orderBy('id');
@@ -106,7 +115,7 @@ export async function viewsOfResponses(q, complaint, user) {
     rows.map((row) => row.id),
   );
   return rows.map((row) => {
-    const byAuthor = row.signedName === null;
+    const byAuthor = row.signedName === null && !BY_THE_CLOCK.includes(row.action);
     const isWriter = isAuthor(row, user);
     const readable = !row.hiddenAt || isWriter;
     return {
@@ -123,6 +132,9 @@ export async function viewsOfResponses(q, complaint, user) {
       assignedMemberId: isWriter ? row.assignedMemberId : null,
       assignedArea: row.assignedArea,
       taskStatus: row.taskStatus,
+      passedTo: readable ? row.passedTo : null,
+      reference: readable ? row.reference : null,
+      credited: Boolean(row.credited),
       hiddenReason: isWriter ? row.hiddenReason : null,
       createdAt: isoTime(row.createdAt),
     };

@@ -1,4 +1,4 @@
-import { LONGEST_HOLD } from '@election-platform/contract/inbox-rules';
+import { entriesOf, hasTakenUp, holdOf, sinceReopening, stanceOf } from '@election-platform/contract/closing-rules';
 import { prepared } from '../../db/prepared.js';
 import { groupBy } from '../../db/rows.js';
 import { representatives } from '../profiles/candidacies.js';
@@ -10,34 +10,31 @@ const entriesOn = prepared((q, complaintIds) =>
     .selectFrom('responses')
     .leftJoin('tasks', 'tasks.id', 'responses.taskId')
     .leftJoin('teamMembers', 'teamMembers.id', 'tasks.assigneeId')
-    .select(['responses.complaintId', 'profileId', 'action', 'responses.createdAt', 'taskId'])
-    .select(['tasks.status', 'teamMembers.name as memberName'])
+    .select(['responses.complaintId', 'profileId', 'action', 'responses.createdAt'])
+    .select(['taskId', 'taskStatus', 'taskDoneAt', 'tasks.status', 'teamMembers.name as memberName'])
     .where('responses.complaintId', 'in', complaintIds)
-    .where('profileId', 'is not', null)
-    .orderBy('responses.createdAt'),
+    .where('action', '!=', 'update')
+    .orderBy('responses.createdAt')
+    .orderBy('responses.id'),
 );
 
-// Counted from a rival's first assignment, so that assigning again cannot prolong it.
-function holdOf(rival, entries) {
-  const assignments = entries.filter((entry) => entry.profileId === rival.profileId && entry.taskId);
-  const unfinished = assignments.some(({ status }) => status && status !== 'done');
-  return unfinished ? assignments[0].createdAt + LONGEST_HOLD : 0;
-}
-
 function involvementOn(complaint, profileId, linked, entries, now) {
-  const rivals = linked.filter((link) => link.profileId !== profileId);
-  const own = entries.filter((entry) => entry.profileId === profileId);
-  const isCurrent = ({ createdAt }) => createdAt >= (complaint.reopenedAt ?? 0);
-  const heldUntil = Math.max(0, ...rivals.map((rival) => holdOf(rival, entries.filter(isCurrent))));
-  const waitingSince = Math.max(complaint.reopenedAt ?? 0, complaint.promotedAt ?? 0);
+  const current = sinceReopening(entries);
+  const rivals = linked
+    .filter((link) => link.profileId !== profileId)
+    .map((link) => entriesOf(current, link.profileId));
+  const own = entriesOf(entries, profileId);
+  const heldUntil = Math.max(0, ...rivals.map(holdOf));
   return {
-    profileId,
     holdsOffice: linked.some((link) => link.profileId === profileId && link.holdsOffice),
     hasRivals: rivals.length > 0,
+    rivalTookUp: rivals.some(hasTakenUp),
+    rivalsDeclined: rivals.every((theirs) => stanceOf(theirs) === 'declined'),
     heldUntil: heldUntil > now ? heldUntil : null,
     entryCount: own.length,
-    tookUp: own.some(
-      ({ action, createdAt }) => ['acknowledge', 'assign'].includes(action) && createdAt >= waitingSince,
+    stance: stanceOf(entriesOf(current, profileId)),
+    tookUp: entriesOf(current, profileId).some(
+      ({ action, createdAt }) => ['acknowledge', 'assign'].includes(action) && createdAt >= complaint.promotedAt,
     ),
     assignments: own
       .filter(({ status }) => status)

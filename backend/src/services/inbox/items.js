@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
+import { effectOf } from '@election-platform/contract/closing-rules';
 import { CLOSED_STATUSES } from '@election-platform/contract/complaint-rules';
-import { actionBlocker, ACTIONS, OVERDUE_AFTER } from '@election-platform/contract/inbox-rules';
+import { actionBlocker, ACTIONS, NOT_ANSWERS, OVERDUE_AFTER } from '@election-platform/contract/inbox-rules';
 import { DAY } from '@election-platform/contract/limits';
 import { prepared } from '../../db/prepared.js';
 import { isoTime } from '../../db/rows.js';
@@ -28,7 +29,7 @@ export function viewsOf(q, { profileId, overdueIfSince }) {
   const since = entriesBy(q, profileId)
     .select('responses.id')
     .where('responses.createdAt', '>=', waitingSince);
-  const answers = since.where('action', '!=', 'acknowledge');
+  const answers = since.where('action', 'not in', NOT_ANSWERS);
   const tasks = tasksBy(q, profileId).where(
     'responses.createdAt',
     '>=',
@@ -69,7 +70,8 @@ const ITEM_COLUMNS = [
   'promotedAt',
   'reopenedAt',
   'closedAt',
-  'closedBy',
+  'claimedAt',
+  'authorId',
 ];
 
 const markedComplaints = prepared((q, { ids, viewpoint }) => {
@@ -89,9 +91,7 @@ export async function itemsOf(q, office, ids, now) {
       const { id, title, category, status, supportCount, residentCount } = row;
       const involvement = involvementOn(row);
       const waitedUntil = CLOSED_STATUSES.includes(status) ? row.closedAt : now;
-      const blockers = Object.fromEntries(
-        ACTIONS.map((action) => [action, actionBlocker(action, row, involvement)]),
-      );
+      const byAction = (rule) => Object.fromEntries(ACTIONS.map((action) => [action, rule(action, row, involvement)]));
       return {
         id,
         title,
@@ -109,7 +109,10 @@ export async function itemsOf(q, office, ids, now) {
         workDone: Boolean(row.workDone),
         drafted: Boolean(row.drafted),
         assignments: involvement.assignments,
-        blockers,
+        blockers: byAction(actionBlocker),
+        effects: byAction(effectOf),
+        hasAuthor: row.authorId !== null,
+        reopened: row.reopenedAt !== null,
         heldUntil: isoTime(involvement.heldUntil),
       };
     });

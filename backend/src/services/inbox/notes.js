@@ -46,8 +46,8 @@ export async function getInboxItem({ db: { read: q }, clock }, user, { complaint
     };
   };
   const asDraft = (row) => {
-    const { action, assignedMemberId, memberName, duplicateOfId, duplicateTitle } = row;
-    return { ...asNote(row), action, assignedMemberId, memberName, duplicateOfId, duplicateTitle };
+    const { action, assignedMemberId, memberName, duplicateOfId, duplicateTitle, passedTo, reference } = row;
+    return { ...asNote(row), action, assignedMemberId, memberName, duplicateOfId, duplicateTitle, passedTo, reference };
   };
   return {
     ...item,
@@ -57,7 +57,9 @@ export async function getInboxItem({ db: { read: q }, clock }, user, { complaint
   };
 }
 
-async function draftColumns(tx, office, complaint, { action, assignedMemberId, duplicateOfId }) {
+async function draftColumns(tx, office, complaint, input) {
+  const { action, assignedMemberId, duplicateOfId, passedTo, reference } = input;
+  if (action === 'pass') return { action, passedTo, reference };
   if (action === 'duplicate') {
     refuseIf(originalBlocker(complaint, await findComplaint(tx, duplicateOfId)), { field: 'duplicateOfId' });
     return { action, duplicateOfId };

@@ -1,10 +1,12 @@
+import { effectOf } from '@election-platform/contract/closing-rules';
 import { authorBlocker, isAuthor, statusAfter } from '@election-platform/contract/complaint-rules';
 import { actionBlocker } from '@election-platform/contract/inbox-rules';
 import { lockRow } from '../../db/rows.js';
 import { once } from '../../platform/once.js';
 import { found, refuse, refuseIf } from '../../platform/refusal.js';
 import { tellViewers } from '../complaints/announce.js';
-import { changeComplaint, findComplaint } from '../complaints/records.js';
+import { requireMayPost } from '../complaints/nameless.js';
+import { changeComplaint, findComplaint, lockAnyComplaint } from '../complaints/records.js';
 import { appendEntry } from '../complaints/timeline.js';
 import { attachMedia } from '../media/attachments.js';
 import { representatives } from '../profiles/candidacies.js';
@@ -20,7 +22,7 @@ const actionOf = ({ action, assignedMemberId }) =>
 async function lockAll(tx, ids) {
   const rows = new Map();
   for (const id of [...new Set(ids)].filter(Boolean).sort()) {
-    const row = await lockRow(tx, 'complaints', id);
+    const row = await lockAnyComplaint(tx, id);
     if (row && !row.hiddenAt) rows.set(id, row);
   }
   return rows;
@@ -31,7 +33,7 @@ export function originalBlocker(complaint, original) {
   return fits && original.areaId === complaint.areaId ? null : 'bad_original';
 }
 
-/** Locks the items, and gives each one's row, the caller's link to its area, and what stops the action. */
+/** Locks the items, and gives each one's row, the caller's link to its area, what stops the action, and its effect. */
 async function weigh(tx, user, complaintIds, { action, duplicateOfId }) {
   const rows = await lockAll(tx, [...complaintIds, duplicateOfId]);
   const links = await representatives(tx).where('profiles.userId', '=', user.id).execute();
@@ -43,10 +45,11 @@ async function weigh(tx, user, complaintIds, { action, duplicateOfId }) {
     if (!complaint) return { complaintId, blocker: 'not_found' };
     const representative = links.find(({ areaId }) => areaId === complaint.areaId);
     if (!representative) return { complaintId, complaint, blocker: 'not_a_representative' };
+    const involvement = involvementOn(complaint);
     const blocker =
-      actionBlocker(action, complaint, involvementOn(complaint)) ??
+      actionBlocker(action, complaint, involvement) ??
       (action === 'duplicate' ? originalBlocker(complaint, rows.get(duplicateOfId)) : null);
-    return { complaintId, complaint, representative, blocker };
+    return { complaintId, complaint, representative, blocker, effect: effectOf(action, complaint, involvement) };
   });
 }
 
@@ -60,14 +63,15 @@ async function assignmentOf(tx, user, complaint, { assignedMemberId, text }) {
   return { assignedMemberId, assignedArea: member.areaName, taskId: task.id, taskStatus: task.status };
 }
 
-async function act(tx, user, { complaint, representative }, input) {
-  const { action, text, duplicateOfId } = input;
+async function act(tx, user, { complaint, representative, effect }, input) {
+  const { action, text, duplicateOfId, passedTo, reference } = input;
+  const passing = action === 'pass' && { passedTo, reference };
   const assignment = action === 'assign' && (await assignmentOf(tx, user, complaint, input));
   if (action === 'duplicate') {
     await changeComplaint(tx, complaint.id, { duplicateOfId });
     tellViewers(tx, duplicateOfId);
   }
-  return appendEntry(tx, complaint, user, { action, text, representative, ...assignment });
+  return appendEntry(tx, complaint, user, { action: effect, text, representative, ...assignment, ...passing });
 }
 
 export function respondToPetition({ db }, user, { complaintId, draftId, photoUrls, ...given }) {
@@ -75,17 +79,15 @@ export function respondToPetition({ db }, user, { complaintId, draftId, photoUrl
   const { action } = input;
   return db.write((tx) =>
     once(tx, user, input.id, `respond ${complaintId}`, async () => {
-      const [{ complaint, representative, blocker }] = await weigh(tx, user, [complaintId], input);
+      const [item] = await weigh(tx, user, [complaintId], input);
+      const { complaint, representative, blocker } = item;
       const asAuthor = blocker && action === 'resolve' && complaint && isAuthor(complaint, user);
       const field = blocker === 'bad_original' ? 'duplicateOfId' : undefined;
       refuseIf(asAuthor ? authorBlocker(complaint, user) : blocker, { field });
+      if (asAuthor) await requireMayPost(tx, user, complaint);
 
-      const id = await act(
-        tx,
-        user,
-        { complaint, representative: asAuthor ? undefined : representative },
-        input,
-      );
+      const taken = asAuthor ? { complaint, effect: action } : item;
+      const id = await act(tx, user, taken, input);
       await attachMedia(tx, user, { purpose: 'complaint', subjectId: id, urls: photoUrls });
       if (draftId && representative) {
         const draft = { id: draftId, complaintId, profileId: representative.profileId };
@@ -94,7 +96,7 @@ export function respondToPetition({ db }, user, { complaintId, draftId, photoUrl
           .where((eb) => eb.and(draft))
           .execute();
       }
-      return { id, complaintId, action, status: statusAfter(complaint, action) };
+      return { id, complaintId, action, effect: taken.effect, status: statusAfter(complaint, taken.effect) };
     }),
   );
 }

@@ -15,19 +15,27 @@ const complaint = (q) =>
 // A representative signs each response, even on an unsigned complaint of their own.
 const responseWriter = sql`case when responses."signedName" is null then ${unsignedBy('responses.authorId')} end`;
 
+const responseWords = sql`coalesce("passedTo" || ' ', '') || coalesce(reference || ' ', '') || text`;
+
 const response = (q) =>
   q
     .selectFrom('responses')
     .innerJoin('complaints', 'complaints.id', 'responses.complaintId')
-    .select(['complaintId as pageId', 'responses.authorId', 'text', responseWriter.as('unsignedId')]);
+    .select(['complaintId as pageId', 'responses.authorId', responseWords.as('text'), responseWriter.as('unsignedId')]);
+
+const unsignedTestimony = sql`case when testimonies."hideName" = 1 then testimonies.id end`;
+
+const testimony = (q) =>
+  q.selectFrom('testimonies').select(['complaintId as pageId', 'authorId', 'text', unsignedTestimony.as('unsignedId')]);
 
 const photo = (q) =>
   q
     .selectFrom('media')
     .leftJoin('responses', 'responses.id', 'media.subjectId')
     .leftJoin('complaints', 'complaints.id', 'media.subjectId')
-    .select((eb) => eb.fn.coalesce('responses.complaintId', 'media.subjectId').as('pageId'))
-    .select(['ownerId as authorId', NO_TEXT.as('text'), unsignedBy('media.ownerId').as('unsignedId')])
+    .leftJoin('testimonies', 'testimonies.id', 'media.subjectId')
+    .select(({ fn }) => [fn.coalesce('responses.complaintId', 'testimonies.complaintId', 'media.subjectId').as('pageId'), fn.coalesce(unsignedBy('media.ownerId'), unsignedTestimony).as('unsignedId')])
+    .select(['ownerId as authorId', NO_TEXT.as('text')])
     .where('purpose', 'in', ['complaint', 'profile'])
     .where('subjectId', 'is not', null);
 
@@ -56,6 +64,7 @@ const wordsOfQuestions = (json) =>
 export const KINDS = {
   complaint: { table: 'complaints', query: complaint, title: 'title' },
   response: { table: 'responses', query: response },
+  testimony: { table: 'testimonies', query: testimony },
   photo: { table: 'media', query: photo },
   profile: { table: 'profiles', query: profile, title: 'name' },
   gig: { table: 'gigs', query: gig, title: 'area' },

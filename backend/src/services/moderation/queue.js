@@ -28,20 +28,21 @@ async function latestReportsOf(q, caseIds) {
     }));
 }
 
-function authorOf(row, content) {
+function authorOf(row, content, suspensions) {
   if (!row.authorId || !content) return null;
   // A suspension shows only on the side that it came from, or it would join a name to an unsigned complaint.
-  const suspended = row.suspensionId !== null && row.suspendedOver === content.unsignedId;
+  const suspended = suspensions.some(({ userId, unsignedId }) => userId === row.authorId && unsignedId === content.unsignedId);
   return { name: content.unsignedId ? null : row.authorName, suspended };
 }
 
 async function viewsOfCases(q, rows) {
   const ids = rows.map(({ id }) => id);
-  const [contents, pageFor, photosOf, reportsOf] = await Promise.all([
+  const [contents, pageFor, photosOf, reportsOf, suspensions] = await Promise.all([
     contentsOf(q, rows),
     pagesOf(q, rows),
     mediaUrlsOf(q, ids),
     latestReportsOf(q, ids),
+    q.selectFrom('suspensions').select(['userId', 'unsignedId']).where('userId', 'in', rows.map(({ authorId }) => authorId)).execute(),
   ]);
   return rows.map((row) => {
     const { id, kind, status, reportCount, reason } = row;
@@ -52,8 +53,9 @@ async function viewsOfCases(q, rows) {
       status,
       page: pageFor(row),
       text: content?.text ?? null,
-      photoUrls: kind === 'photo' ? [mediaUrlOf(id)] : photosOf(id),
-      author: authorOf(row, content),
+      photoUrls: kind === 'photo' && content ? [mediaUrlOf(id)] : photosOf(id),
+      author: authorOf(row, content, suspensions),
+      appeal: row.appeal,
       reportCount,
       reports: reportsOf(id),
       reason,
@@ -66,10 +68,9 @@ export function listModerationCases({ db }, _admin, input) {
   const cases = db.read
     .selectFrom('moderationCases')
     .leftJoin('users', 'users.id', 'moderationCases.authorId')
-    .leftJoin('suspensions', 'suspensions.userId', 'moderationCases.authorId')
     .selectAll('moderationCases')
-    .select(['name as authorName', 'suspensions.id as suspensionId', 'unsignedId as suspendedOver'])
-    .where('status', '=', input.status);
+    .select('name as authorName')
+    .where('status', 'in', input.status === 'open' ? ['open', 'appealed'] : [input.status]);
   const order = {
     by: ['changedAt', 'moderationCases.id'],
     direction: input.status === 'open' ? 'asc' : 'desc',

@@ -1,0 +1,2 @@
+export * from '../services/public-records/comparison.js';
+export * from '../services/public-records/petitions.js';
