@@ -78,7 +78,17 @@ const Response = z.object({
   createdAt: time,
 });
 
-const STANCES = ['silent', 'acknowledged', 'answered', 'passed', 'working', 'workDone', 'claimed', 'declined', 'credited'];
+const STANCES = [
+  'silent',
+  'acknowledged',
+  'answered',
+  'passed',
+  'working',
+  'workDone',
+  'claimed',
+  'declined',
+  'credited',
+];
 
 const Recipient = z.object({ profileId: id, name: z.string(), holdsOffice: z.boolean() });
 
@@ -230,7 +240,8 @@ export const calls = {
   },
   supportComplaint: {
     route: 'POST /complaints/:complaintId/support',
-    summary: 'Support a complaint, once. The 50th makes it a petition. It is `waiting` while a contact must be confirmed',
+    summary:
+      'Support a complaint, once. The 50th makes it a petition. It is `waiting` while a contact must be confirmed',
     input: z.object({ id: replayId }),
     output: z.object({ supportCount: z.int(), status, waiting: z.literal(true).optional() }),
   },

@@ -88,10 +88,15 @@ export const calls = {
   },
   moderateContent: {
     route: 'POST /admin/moderation/decisions',
-    summary: 'Hide content with a reason that its author sees, restore it, keep it, or uphold its hiding on appeal',
+    summary:
+      'Hide content with a reason that its author sees, restore it, keep it, or uphold its hiding on appeal',
     access: admin,
     input: z
-      .object({ ...subject, decision: z.enum(['hide', 'restore', 'keep', 'uphold']), reason: optional(reason) })
+      .object({
+        ...subject,
+        decision: z.enum(['hide', 'restore', 'keep', 'uphold']),
+        reason: optional(reason),
+      })
       .refine((input) => input.decision === 'keep' || input.reason, { path: ['reason'], error: 'required' }),
     output: done.extend({ outcome: z.enum(['done', 'noAuthor', 'gone']) }),
   },

@@ -1,81 +1,78 @@
-import { isClosed, PETITION_THRESHOLD } from '@election-platform/contract/complaint-rules';
-import { id } from '@election-platform/contract/fields';
-import { found } from '../platform/refusal.js';
-import { detailOfComplaint } from '../services/complaints/detail.js';
+import { isClosed } from '@election-platform/contract/complaint-rules';
+import { translator } from '../platform/words.js';
+import { clip, publicComplaint } from './complaint-parts.js';
 import { html, page } from './html.js';
 
-const STATUS = {
-  open: 'Open complaint',
-  petition: 'Petition',
-  acknowledged: 'Petition, acknowledged',
-  in_progress: 'Petition, in progress',
-  resolved: 'Resolved',
-  rejected: 'Rejected',
-};
-
-// Escaping can make text six times longer, and the page has to stay under 20 KB.
-function clip(text, length) {
-  const letters = [...text];
-  return letters.length > length ? `${letters.slice(0, length).join('')}…` : text;
-}
-
-function supportLine({ status, supportCount }) {
-  const supports = `${supportCount.toLocaleString('en')} ${supportCount === 1 ? 'support' : 'supports'}`;
-  if (status !== 'open') return supports;
-  return `${supports}, ${PETITION_THRESHOLD - supportCount} more to become a petition`;
-}
-
-function previewTags(complaint, origin) {
+function previewTags({ complaint, url, supports, missing }, origin) {
   const { title, body, constituencyName, photoUrls } = complaint;
-  const description = `${constituencyName}: ${supportLine(complaint)}. ${clip(body, 120)}`;
+  const description = [constituencyName, supports, missing, clip(body, 120)].filter(Boolean).join(' · ');
   return html`<meta name="description" content="${description}" />
     <meta property="og:type" content="article" />
     <meta property="og:title" content="${title}" />
     <meta property="og:description" content="${description}" />
-    <meta property="og:url" content="${origin}/p/${complaint.id}" />
+    <meta property="og:url" content="${url}" />
     ${photoUrls.length > 0 && html`<meta property="og:image" content="${origin}${photoUrls[0]}" />`}
     <meta name="twitter:card" content="${photoUrls.length ? 'summary_large_image' : 'summary'}" />`;
 }
 
-function latestAnswer({ responses }) {
-  const answer = responses.findLast(({ byAuthor, text }) => !byAuthor && text);
-  return (
-    answer &&
-    html`<section>
-      <h2>Latest response</h2>
-      <small><bdi>${answer.authorName}</bdi>, ${answer.createdAt.slice(0, 10)}</small>
-      <p class="typed" dir="auto">${clip(answer.text, 300)}</p>
-    </section>`
-  );
-}
-
-async function sharePage({ db, clock, config }, { params }) {
-  const complaintId = found(id.safeParse(params.complaintId).data);
-  const complaint = await detailOfComplaint(db.read, complaintId, null, clock.now());
-  const author = complaint.hideName ? 'Name hidden' : (complaint.authorName ?? 'Former user');
+// Escaping can make text six times longer, and the page has to stay under 20 KB, so long texts are clipped.
+async function sharePage(ctx, req) {
+  const shown = await publicComplaint(ctx, req);
+  const { complaint, language, day } = shown;
+  const { id, title } = complaint;
+  const t = translator(language);
+  const answer = complaint.responses.findLast(({ byAuthor, text }) => !byAuthor && text);
   return page({
-    title: complaint.title,
-    head: previewTags(complaint, config.publicUrl),
-    body: html`<small>${STATUS[complaint.status]} · <bdi>${complaint.constituencyName}</bdi></small>
-      <h1 dir="auto">${complaint.title}</h1>
+    title,
+    language,
+    head: previewTags(shown, ctx.config.publicUrl),
+    body: html`<small>${shown.overline}</small>
+      <h1 dir="auto">${title}</h1>
       <section>
-        <h2>${supportLine(complaint)}</h2>
-        <a class="button" href="/complaints/${complaintId}"
-          >${isClosed(complaint) ? 'Read the full story' : 'Read and support'}</a
-        >
-        <p><a href="electionplatform://complaints/${complaintId}">Open in the phone app</a></p>
+        <h2>${shown.supports}</h2>
+        ${shown.missing && html`<p>${shown.missing}</p>`}
+        ${
+          complaint.supportCount > 0 &&
+          html`<table>
+            ${shown.figures.map(
+              ({ value, label }) =>
+                html`<tr>
+                  <td>${label}</td>
+                  <th>${value}</th>
+                </tr>`,
+            )}
+          </table>`
+        }
+        ${shown.voidings.slice(-1).map((text) => html`<p><small>${text}</small></p>`)}
+        <p>
+          <a class="button" href="/complaints/${id}"
+            >${t(isClosed(complaint) ? 'complaints:page.read' : 'complaints:page.support')}</a
+          >
+        </p>
+        <p><a href="electionplatform://complaints/${id}">${t('complaints:page.openApp')}</a></p>
       </section>
       <section>
-        <small><bdi>${author}</bdi>, ${complaint.createdAt.slice(0, 10)}</small>
+        <small><bdi>${shown.author}</bdi> · ${day(complaint.createdAt)}</small>
         <p class="typed" dir="auto">${clip(complaint.body, 1200)}</p>
         ${complaint.photoUrls.map(
           (url, index) =>
             html`<a href="${url}"
-              ><img src="${url}?small=true" alt="Photo ${index + 1}" loading="lazy"
+              ><img src="${url}?small=true" alt="${shown.photoLabel(index)}" loading="lazy"
             /></a> `,
         )}
       </section>
-      ${latestAnswer(complaint)}`,
+      ${
+        answer &&
+        html`<section>
+          <h2>${t('complaints:page.latest')}</h2>
+          <small><bdi>${answer.authorName}</bdi> · ${day(answer.createdAt)}</small>
+          <p class="typed" dir="auto">${clip(answer.text, 300)}</p>
+        </section>`
+      }
+      <p>
+        <a href="/p/${id}/letter?lang=${language}">${t('complaints:print.letter')}</a> ·
+        <a href="/p/${id}/poster?lang=${language}">${t('complaints:print.poster')}</a>
+      </p>`,
   });
 }
 

@@ -7,4 +7,9 @@ export { listComplaints } from '../services/complaints/lists.js';
 export { listComplaintRecipients } from '../services/complaints/recipients.js';
 export { findSimilarComplaints } from '../services/complaints/similar.js';
 export { supportComplaint } from '../services/complaints/support.js';
-export { deleteComplaint, hideComplaintName, removeComplaintLocation, removeComplaintPhoto } from '../services/complaints/taking-back.js';
+export {
+  deleteComplaint,
+  hideComplaintName,
+  removeComplaintLocation,
+  removeComplaintPhoto,
+} from '../services/complaints/taking-back.js';

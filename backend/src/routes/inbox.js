@@ -7,4 +7,9 @@ export {
   getInboxItem,
 } from '../services/inbox/notes.js';
 export { addResponsePhotos, respondToPetition, respondToPetitions } from '../services/inbox/respond.js';
-export { deleteSavedReply, editSavedReply, listSavedReplies, saveReply } from '../services/inbox/saved-replies.js';
+export {
+  deleteSavedReply,
+  editSavedReply,
+  listSavedReplies,
+  saveReply,
+} from '../services/inbox/saved-replies.js';

@@ -14,10 +14,14 @@ async function fairClosing({ db, index, addColumns }) {
       (select max("createdAt") from "taskEvents" where "taskId" = responses."taskId" and kind = 'done'), "createdAt")
     where "taskStatus" = 'done'`.execute(db);
   const resolved = sql`select 1 from complaints where id = responses."complaintId" and status = 'resolved'`;
-  await sql`update responses set credited = 1 where "taskStatus" = 'done' and exists (${resolved})`.execute(db);
+  await sql`update responses set credited = 1 where "taskStatus" = 'done' and exists (${resolved})`.execute(
+    db,
+  );
   await sql`update responses set credited = 1
     where action = 'resolve' and exists (${resolved} and "closedBy" = responses."profileId")
-    and not exists (select 1 from responses as work where work."complaintId" = responses."complaintId" and work."taskStatus" = 'done')`.execute(db);
+    and not exists (select 1 from responses as work where work."complaintId" = responses."complaintId" and work."taskStatus" = 'done')`.execute(
+    db,
+  );
 }
 
 async function trustedSupport({ db, table, addColumns }) {
@@ -25,7 +29,9 @@ async function trustedSupport({ db, table, addColumns }) {
   // `isNew`: the account was under a day old when it gave the support.
   await addColumns('supports', { isConfirmed: flag, isNew: flag });
   await sql`update supports set "isNew" = 1
-    where "createdAt" < (select users."createdAt" + 86400000 from users where id = supports."userId")`.execute(db);
+    where "createdAt" < (select users."createdAt" + 86400000 from users where id = supports."userId")`.execute(
+    db,
+  );
   await sql`update complaints
     set "newAccountCount" = (select count(*) from supports where "complaintId" = complaints.id and "isNew" = 1)
     where "supportCount" > 0`.execute(db);
@@ -76,7 +82,9 @@ async function fairModeration({ db, index, dropIndex, addColumns }) {
   await index('suspensions', ['userId']);
   // One row used to stand for both. The audit log tells which accounts were also suspended by name.
   await sql`update suspensions set "unsignedId" = null where exists (select 1 from "auditEntries"
-    where "subjectId" = suspensions."userId" and action = 'account.suspend' and "createdAt" >= suspensions."createdAt")`.execute(db);
+    where "subjectId" = suspensions."userId" and action = 'account.suspend' and "createdAt" >= suspensions."createdAt")`.execute(
+    db,
+  );
   await sql`update users set "suspendedAt" = null
     where id in (select "userId" from suspensions where "unsignedId" is not null)`.execute(db);
 }

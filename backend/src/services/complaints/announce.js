@@ -13,7 +13,16 @@ export function tellViewers(tx, complaintId) {
 
 /** Sends open copies the counts alone, so that a crowd of watchers fetches nothing. */
 export function tellFigures(tx, complaint) {
-  const { id, hiddenAt, firstSupportAt, supportCount, residentCount, confirmedCount, newAccountCount, trendCount } = complaint;
+  const {
+    id,
+    hiddenAt,
+    firstSupportAt,
+    supportCount,
+    residentCount,
+    confirmedCount,
+    newAccountCount,
+    trendCount,
+  } = complaint;
   // The first support and the last withdrawal also change what the author may do.
   if (hiddenAt || !firstSupportAt || supportCount <= 1) return tellViewers(tx, id);
   const figures = { supportCount, residentCount, confirmedCount, newAccountCount, trendCount };

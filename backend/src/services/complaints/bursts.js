@@ -14,7 +14,12 @@ const BUSY_MINUTE = [
 ];
 
 const lookLater = (tx, complaintId, delay) =>
-  scheduleJob(tx, 'findSupportBursts', { complaintId }, { runAt: tx.now + delay, uniqueKey: `bursts ${complaintId}` });
+  scheduleJob(
+    tx,
+    'findSupportBursts',
+    { complaintId },
+    { runAt: tx.now + delay, uniqueKey: `bursts ${complaintId}` },
+  );
 
 /** Given a day's supports before and after a write. Most writes cost nothing, and a very busy petition is looked at seldom. */
 export async function watchForBurst(tx, complaintId, before, after) {
@@ -66,7 +71,9 @@ async function findOfKind(tx, complaintId, { isNew, supports }) {
   const open = latest?.status === 'open' && latest;
   const minutes = await minutesOf(tx, complaintId, isNew, open ? open.startsAt : (latest?.endsAt ?? -1) + 1);
   const isBusy = (minute, index) =>
-    minutes.slice(Math.max(0, index - 1), index + 2).some((near) => near.size >= supports && touches(minute, near));
+    minutes
+      .slice(Math.max(0, index - 1), index + 2)
+      .some((near) => near.size >= supports && touches(minute, near));
 
   for (const run of runsOf(minutes.filter(isBusy))) {
     if (open && run.startsAt <= open.endsAt) await changeRow(tx, 'supportBursts', open.id, run);

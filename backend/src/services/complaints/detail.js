@@ -101,11 +101,14 @@ function withStances(recipients, responses) {
 
 function claimOf({ claimedAt }, responses) {
   if (!claimedAt) return null;
-  const entry = responses.findLast(({ action, createdAt }) => action === 'claim' && createdAt === isoTime(claimedAt));
+  const entry = responses.findLast(
+    ({ action, createdAt }) => action === 'claim' && createdAt === isoTime(claimedAt),
+  );
   return { name: entry.authorName, closesAt: isoTime(claimedAt + CLAIM_WINDOW) };
 }
 
-export const versionOfComplaint = (row) => versionOfFields(row, ['title', 'body', 'category', 'place', 'lat', 'lng']);
+export const versionOfComplaint = (row) =>
+  versionOfFields(row, ['title', 'body', 'category', 'place', 'lat', 'lng']);
 
 /** The contract's ComplaintDetail. Inside a write, `q` is its `tx`. */
 export async function detailOfComplaint({ clock, config }, q, complaintId, user) {
@@ -142,4 +145,5 @@ export async function detailOfComplaint({ clock, config }, q, complaintId, user)
   };
 }
 
-export const getComplaint = (ctx, user, { complaintId }) => detailOfComplaint(ctx, ctx.db.read, complaintId, user);
+export const getComplaint = (ctx, user, { complaintId }) =>
+  detailOfComplaint(ctx, ctx.db.read, complaintId, user);

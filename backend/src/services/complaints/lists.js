@@ -63,7 +63,15 @@ export async function listComplaints({ db: { read: q } }, user, input) {
   const { scope, constituencyId, status, category, located, sort, q: words } = input;
   if (scope && !user) refuse('sign_in_needed');
   const areaId = constituencyId && ((await findArea(q, constituencyId))?.id ?? constituencyId);
-  const filters = { reader: readerOf(user), scope, areaId, status, category, located, trending: sort === 'trending' };
+  const filters = {
+    reader: readerOf(user),
+    scope,
+    areaId,
+    status,
+    category,
+    located,
+    trending: sort === 'trending',
+  };
   const present = (rows) => viewsOfComplaints(q, rows, user);
 
   const newest =

@@ -4,7 +4,6 @@ import { removeTestimonies } from './testimonies.js';
 import { viewsOfComplaints } from './views.js';
 import { removeSupportsOf } from './withdrawal.js';
 
-
 export async function exportData({ db: { read: q } }, user) {
   const own = (table, column = 'userId') => q.selectFrom(table).where(column, '=', user.id);
   const complaints = [];
@@ -15,7 +14,9 @@ export async function exportData({ db: { read: q } }, user) {
     .select(['complaintId', 'action', 'text', 'createdAt'])
     .execute();
   const waiting = await own('waitingSupports').select(['complaintId', 'createdAt']).execute();
-  const testimonies = await own('testimonies', 'authorId').select(['complaintId', 'text', 'createdAt']).execute();
+  const testimonies = await own('testimonies', 'authorId')
+    .select(['complaintId', 'text', 'createdAt'])
+    .execute();
   const votes = await own('fixVotes').select(['complaintId', 'isFixed']).execute();
   return {
     complaints,

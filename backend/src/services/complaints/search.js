@@ -1,4 +1,10 @@
-import { forgetWords, indexWords, planNewestSearch, planSearch, reindexWords } from '../../platform/search.js';
+import {
+  forgetWords,
+  indexWords,
+  planNewestSearch,
+  planSearch,
+  reindexWords,
+} from '../../platform/search.js';
 
 const SCOPE = 'complaint';
 const entryOf = ({ id, title, body, place, createdAt }) => [id, `${title} ${body} ${place ?? ''}`, createdAt];

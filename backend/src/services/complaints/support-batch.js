@@ -8,7 +8,11 @@ import { countSupports, figuresAfter } from './support-counts.js';
 
 const supportersAmong = prepared((tx, { complaintId, userIds }) => {
   const among = (table) =>
-    tx.selectFrom(table).select('userId').where('complaintId', '=', complaintId).where('userId', 'in', userIds);
+    tx
+      .selectFrom(table)
+      .select('userId')
+      .where('complaintId', '=', complaintId)
+      .where('userId', 'in', userIds);
   return among('supports').unionAll(among('waitingSupports'));
 });
 
@@ -30,7 +34,8 @@ async function keepWaiting(tx, complaint, users) {
 /** Records a batch of `{ user, id }` supports for one complaint. Gives a reply or a Refusal for each. */
 export async function recordSupports(tx, complaintId, batch, { needsConfirming }) {
   const requests = [];
-  for (const request of batch) requests.push(needsConfirming ? await withFreshConfirmation(tx, request) : request);
+  for (const request of batch)
+    requests.push(needsConfirming ? await withFreshConfirmation(tx, request) : request);
   const complaint = await lockAnyComplaint(tx, complaintId);
   const stored = await supportersAmong(tx, { complaintId, userIds: requests.map(({ user }) => user.id) });
   const supporters = new Set(stored.map(({ userId }) => userId));

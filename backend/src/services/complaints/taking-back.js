@@ -40,18 +40,28 @@ export function removeComplaintLocation({ db }, user, { complaintId, part }) {
 /** Leaves a complaint as a former user's: its words stay, without its photos, its place or any link to the account. */
 export async function disown(tx, complaint) {
   const { id, authorId } = complaint;
-  const unlink = (table, where) => tx.updateTable(table).set({ authorId: null }).where((eb) => eb.and({ ...where, authorId }));
+  const unlink = (table, where) =>
+    tx
+      .updateTable(table)
+      .set({ authorId: null })
+      .where((eb) => eb.and({ ...where, authorId }));
   await strip(tx, complaint, { authorId: null, hideName: 0, ...WITHOUT.position, ...WITHOUT.place });
   await removePhotosOf(tx, [id]);
   await unlink('responses', { complaintId: id }).where('signedName', 'is', null).execute();
-  const signed = tx.selectFrom('responses').select('id').where((eb) => eb.and({ complaintId: id, authorId }));
+  const signed = tx
+    .selectFrom('responses')
+    .select('id')
+    .where((eb) => eb.and({ complaintId: id, authorId }));
   await unlink('moderationCases', { pageId: id }).where('id', 'not in', signed).execute();
   await tx
     .deleteFrom('receipts')
     .where('userId', '=', authorId)
     .where((eb) => eb('id', '=', id).or('kind', 'like', `complaint.% ${id}`))
     .execute();
-  await tx.deleteFrom('notifications').where((eb) => eb.and({ userId: authorId, subjectId: id })).execute();
+  await tx
+    .deleteFrom('notifications')
+    .where((eb) => eb.and({ userId: authorId, subjectId: id }))
+    .execute();
   tellViewers(tx, id);
 }
 

@@ -12,7 +12,12 @@ const less = (amounts) => (eb) =>
 
 async function removeSome(tx, complaintId, userIds) {
   const remove = (table) =>
-    tx.deleteFrom(table).where('complaintId', '=', complaintId).where('userId', 'in', userIds).returningAll().execute();
+    tx
+      .deleteFrom(table)
+      .where('complaintId', '=', complaintId)
+      .where('userId', 'in', userIds)
+      .returningAll()
+      .execute();
   const supports = (await remove('supports')).map((row) => ({ ...row, day: dayOf(row.createdAt) }));
   const votes = await remove('fixVotes');
   const tally = (rows) => ({ supportCount: rows.length, residentCount: countOf(rows, 'isResident') });
@@ -50,11 +55,15 @@ export async function removeSupports(tx, complaintId, userIds) {
 
 export async function removeSupportsOf(tx, userId) {
   await tx.deleteFrom('waitingSupports').where('userId', '=', userId).execute();
-  const rows = await tx.selectFrom('supports').select('complaintId').where('userId', '=', userId).orderBy('complaintId').execute();
+  const rows = await tx
+    .selectFrom('supports')
+    .select('complaintId')
+    .where('userId', '=', userId)
+    .orderBy('complaintId')
+    .execute();
   let removed = 0;
   for (const { complaintId } of rows) {
-    if (await lockAnyComplaint(tx, complaintId))
-      removed += await removeSupports(tx, complaintId, [userId]);
+    if (await lockAnyComplaint(tx, complaintId)) removed += await removeSupports(tx, complaintId, [userId]);
   }
   return removed;
 }
@@ -64,7 +73,10 @@ export function withdrawSupport({ db }, user, { id, complaintId }) {
   return db.write((tx) =>
     once(tx, user, id, `withdraw ${complaintId}`, async () => {
       const complaint = found(await lockAnyComplaint(tx, complaintId));
-      await tx.deleteFrom('waitingSupports').where((eb) => eb.and({ complaintId, userId: user.id })).execute();
+      await tx
+        .deleteFrom('waitingSupports')
+        .where((eb) => eb.and({ complaintId, userId: user.id }))
+        .execute();
       await removeTestimonies(tx, complaintId, [user.id]);
       const removed = await removeSupports(tx, complaintId, [user.id]);
       // A supporter can leave even a hidden complaint, which exists for nobody else.

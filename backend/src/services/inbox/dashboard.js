@@ -3,6 +3,7 @@ import { CATEGORIES } from '@election-platform/contract/complaint-rules';
 import { DAY, HOUR } from '@election-platform/contract/limits';
 import { isoTime } from '../../db/rows.js';
 import { csvFile } from '../../platform/csv-export.js';
+import { headersOf } from './headers.js';
 import { entriesBy, shownIn } from './items.js';
 import { countsOf, filtered, selectionOf } from './list.js';
 import { median } from '../../platform/median.js';
@@ -72,7 +73,7 @@ export async function getInboxDashboard({ db: { read: q }, clock }, user, input)
   return { ...inbox.header, counts, firstResponse, weeks, places };
 }
 
-export async function exportInboxTrend({ db, clock }, user, input) {
+export async function exportInboxTrend({ db, clock }, user, input, req) {
   const { areaIds } = await openInbox(db.read, user, input);
   const weeks = await weeksOf(db.read, areaIds, firstDayOf(clock.now()));
   const rows = weeks.flatMap(({ start, complaints, supports }) =>
@@ -83,6 +84,6 @@ export async function exportInboxTrend({ db, clock }, user, input) {
       supports: supports[category],
     })),
   );
-  const columns = { start: 'Week of', category: 'Category', complaints: 'Complaints', supports: 'Supports' };
+  const columns = headersOf(req, ['start', 'category', 'complaints', 'supports']);
   return csvFile('complaints-by-week.csv', columns, rows);
 }

@@ -1,4 +1,10 @@
-import { entriesOf, hasTakenUp, holdOf, sinceReopening, stanceOf } from '@election-platform/contract/closing-rules';
+import {
+  entriesOf,
+  hasTakenUp,
+  holdOf,
+  sinceReopening,
+  stanceOf,
+} from '@election-platform/contract/closing-rules';
 import { prepared } from '../../db/prepared.js';
 import { groupBy } from '../../db/rows.js';
 import { representatives } from '../profiles/candidacies.js';
@@ -34,7 +40,8 @@ function involvementOn(complaint, profileId, linked, entries, now) {
     entryCount: own.length,
     stance: stanceOf(entriesOf(current, profileId)),
     tookUp: entriesOf(current, profileId).some(
-      ({ action, createdAt }) => ['acknowledge', 'assign'].includes(action) && createdAt >= complaint.promotedAt,
+      ({ action, createdAt }) =>
+        ['acknowledge', 'assign'].includes(action) && createdAt >= complaint.promotedAt,
     ),
     assignments: own
       .filter(({ status }) => status)

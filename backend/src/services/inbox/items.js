@@ -91,7 +91,8 @@ export async function itemsOf(q, office, ids, now) {
       const { id, title, category, status, supportCount, residentCount } = row;
       const involvement = involvementOn(row);
       const waitedUntil = CLOSED_STATUSES.includes(status) ? row.closedAt : now;
-      const byAction = (rule) => Object.fromEntries(ACTIONS.map((action) => [action, rule(action, row, involvement)]));
+      const byAction = (rule) =>
+        Object.fromEntries(ACTIONS.map((action) => [action, rule(action, row, involvement)]));
       return {
         id,
         title,

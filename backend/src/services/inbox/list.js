@@ -5,6 +5,7 @@ import { preparedPage } from '../../platform/paging.js';
 import { whereMatching } from '../../platform/search.js';
 import { planComplaintSearch } from '../complaints/search.js';
 import { readerOf, withoutBlocked } from '../blocks/blocks.js';
+import { headersOf } from './headers.js';
 import { isUnclosed, itemsOf, shownIn, tasksBy, viewpointOf, viewsOf, withWaitingSince } from './items.js';
 import { openInbox } from './offices.js';
 
@@ -95,22 +96,22 @@ export async function listInbox(ctx, user, input) {
   return { ...page, ...list.header, counts };
 }
 
-const COLUMNS = {
-  id: 'Id',
-  title: 'Title',
-  constituencyName: 'Constituency',
-  category: 'Category',
-  status: 'Status',
-  supportCount: 'Supports',
-  residentCount: 'Supports from residents',
-  createdAt: 'Filed',
-  daysWaiting: 'Days waiting',
-  handled: 'Handled by this office',
-  overdue: 'Overdue',
-  assignees: 'Assigned to',
-};
+const COLUMNS = [
+  'id',
+  'title',
+  'constituencyName',
+  'category',
+  'status',
+  'supportCount',
+  'residentCount',
+  'createdAt',
+  'daysWaiting',
+  'handled',
+  'overdue',
+  'assignees',
+];
 
-export async function exportInbox(ctx, user, input) {
+export async function exportInbox(ctx, user, input, req) {
   const list = await openList(ctx, user, input);
   async function* rows() {
     for await (const item of everyItem((paging) => list.page(paging, 'newest'))) {
@@ -118,5 +119,5 @@ export async function exportInbox(ctx, user, input) {
       yield { ...item, assignees: assignees.join(', ') };
     }
   }
-  return csvFile('inbox.csv', COLUMNS, rows());
+  return csvFile('inbox.csv', headersOf(req, COLUMNS), rows());
 }

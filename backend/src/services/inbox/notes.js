@@ -47,7 +47,16 @@ export async function getInboxItem({ db: { read: q }, clock }, user, { complaint
   };
   const asDraft = (row) => {
     const { action, assignedMemberId, memberName, duplicateOfId, duplicateTitle, passedTo, reference } = row;
-    return { ...asNote(row), action, assignedMemberId, memberName, duplicateOfId, duplicateTitle, passedTo, reference };
+    return {
+      ...asNote(row),
+      action,
+      assignedMemberId,
+      memberName,
+      duplicateOfId,
+      duplicateTitle,
+      passedTo,
+      reference,
+    };
   };
   return {
     ...item,

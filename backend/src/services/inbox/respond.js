@@ -49,7 +49,13 @@ async function weigh(tx, user, complaintIds, { action, duplicateOfId }) {
     const blocker =
       actionBlocker(action, complaint, involvement) ??
       (action === 'duplicate' ? originalBlocker(complaint, rows.get(duplicateOfId)) : null);
-    return { complaintId, complaint, representative, blocker, effect: effectOf(action, complaint, involvement) };
+    return {
+      complaintId,
+      complaint,
+      representative,
+      blocker,
+      effect: effectOf(action, complaint, involvement),
+    };
   });
 }
 
@@ -71,7 +77,13 @@ async function act(tx, user, { complaint, representative, effect }, input) {
     await changeComplaint(tx, complaint.id, { duplicateOfId });
     tellViewers(tx, duplicateOfId);
   }
-  return appendEntry(tx, complaint, user, { action: effect, text, representative, ...assignment, ...passing });
+  return appendEntry(tx, complaint, user, {
+    action: effect,
+    text,
+    representative,
+    ...assignment,
+    ...passing,
+  });
 }
 
 export function respondToPetition({ db }, user, { complaintId, draftId, photoUrls, ...given }) {

@@ -53,12 +53,21 @@ export function voidSupportBurst({ db }, admin, { burstId, reason }) {
     const size = await removeSupports(tx, complaintId, userIds);
     await removeTestimonies(tx, complaintId, userIds);
 
-    await changeRow(tx, 'supportBursts', burstId, { status: 'voided', size, note: reason, decidedAt: tx.now });
+    await changeRow(tx, 'supportBursts', burstId, {
+      status: 'voided',
+      size,
+      note: reason,
+      decidedAt: tx.now,
+    });
     const { voidedCount } = await findComplaint(tx, complaintId);
     await changeComplaint(tx, complaintId, { voidedCount: voidedCount + size });
     await audit(tx, admin, 'burst.void', complaintId, reason);
     // A real person who was caught in it learns why, and can support again.
-    await notifyMany(tx, { userIds }, { kind: 'petition.updated', subjectId: complaintId, detail: { event: 'void' } });
+    await notifyMany(
+      tx,
+      { userIds },
+      { kind: 'petition.updated', subjectId: complaintId, detail: { event: 'void' } },
+    );
     tellViewers(tx, complaintId);
     return { voidedSupports: size };
   });

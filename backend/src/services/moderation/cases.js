@@ -113,12 +113,26 @@ export function moderateContent({ db }, admin, { kind, subjectId, decision, reas
     refuseIf(decisionBlocker(decision, (await lockCase(tx, content)).status));
 
     const hides = decision === 'hide' || decision === 'uphold';
-    await changeCase(tx, content.id, { status: hides ? 'hidden' : 'kept', reason: reason ?? null, changedAt: tx.now });
-    await audit(tx, admin, decision === 'uphold' ? 'appeal.refuse' : `${kind}.${decision}`, content.id, reason);
+    await changeCase(tx, content.id, {
+      status: hides ? 'hidden' : 'kept',
+      reason: reason ?? null,
+      changedAt: tx.now,
+    });
+    await audit(
+      tx,
+      admin,
+      decision === 'uphold' ? 'appeal.refuse' : `${kind}.${decision}`,
+      content.id,
+      reason,
+    );
     if (decision === 'keep') return { ok: true, outcome: 'done' };
 
     await setHidden(tx, content, hides ? reason : null);
-    await notify(tx, [content.authorId], { kind: 'content.moderated', subjectId: content.pageId, detail: { event: decision } });
+    await notify(tx, [content.authorId], {
+      kind: 'content.moderated',
+      subjectId: content.pageId,
+      detail: { event: decision },
+    });
     return { ok: true, outcome: content.authorId ? 'done' : 'noAuthor' };
   });
 }

@@ -21,12 +21,19 @@ const response = (q) =>
   q
     .selectFrom('responses')
     .innerJoin('complaints', 'complaints.id', 'responses.complaintId')
-    .select(['complaintId as pageId', 'responses.authorId', responseWords.as('text'), responseWriter.as('unsignedId')]);
+    .select([
+      'complaintId as pageId',
+      'responses.authorId',
+      responseWords.as('text'),
+      responseWriter.as('unsignedId'),
+    ]);
 
 const unsignedTestimony = sql`case when testimonies."hideName" = 1 then testimonies.id end`;
 
 const testimony = (q) =>
-  q.selectFrom('testimonies').select(['complaintId as pageId', 'authorId', 'text', unsignedTestimony.as('unsignedId')]);
+  q
+    .selectFrom('testimonies')
+    .select(['complaintId as pageId', 'authorId', 'text', unsignedTestimony.as('unsignedId')]);
 
 const photo = (q) =>
   q
@@ -34,7 +41,10 @@ const photo = (q) =>
     .leftJoin('responses', 'responses.id', 'media.subjectId')
     .leftJoin('complaints', 'complaints.id', 'media.subjectId')
     .leftJoin('testimonies', 'testimonies.id', 'media.subjectId')
-    .select(({ fn }) => [fn.coalesce('responses.complaintId', 'testimonies.complaintId', 'media.subjectId').as('pageId'), fn.coalesce(unsignedBy('media.ownerId'), unsignedTestimony).as('unsignedId')])
+    .select(({ fn }) => [
+      fn.coalesce('responses.complaintId', 'testimonies.complaintId', 'media.subjectId').as('pageId'),
+      fn.coalesce(unsignedBy('media.ownerId'), unsignedTestimony).as('unsignedId'),
+    ])
     .select(['ownerId as authorId', NO_TEXT.as('text')])
     .where('purpose', 'in', ['complaint', 'profile'])
     .where('subjectId', 'is not', null);

@@ -22,7 +22,14 @@ export async function listModerationNotices({ db }, user, input) {
     const pageFor = await pagesOf(db.read, rows);
     return rows.map((row) => {
       const { id, kind, reason } = row;
-      return { id, kind, reason, page: pageFor(row), appeal: appealOf(row), createdAt: isoTime(row.changedAt) };
+      return {
+        id,
+        kind,
+        reason,
+        page: pageFor(row),
+        appeal: appealOf(row),
+        createdAt: isoTime(row.changedAt),
+      };
     });
   });
   const suspension = await db.read

@@ -31,7 +31,9 @@ async function latestReportsOf(q, caseIds) {
 function authorOf(row, content, suspensions) {
   if (!row.authorId || !content) return null;
   // A suspension shows only on the side that it came from, or it would join a name to an unsigned complaint.
-  const suspended = suspensions.some(({ userId, unsignedId }) => userId === row.authorId && unsignedId === content.unsignedId);
+  const suspended = suspensions.some(
+    ({ userId, unsignedId }) => userId === row.authorId && unsignedId === content.unsignedId,
+  );
   return { name: content.unsignedId ? null : row.authorName, suspended };
 }
 
@@ -42,7 +44,15 @@ async function viewsOfCases(q, rows) {
     pagesOf(q, rows),
     mediaUrlsOf(q, ids),
     latestReportsOf(q, ids),
-    q.selectFrom('suspensions').select(['userId', 'unsignedId']).where('userId', 'in', rows.map(({ authorId }) => authorId)).execute(),
+    q
+      .selectFrom('suspensions')
+      .select(['userId', 'unsignedId'])
+      .where(
+        'userId',
+        'in',
+        rows.map(({ authorId }) => authorId),
+      )
+      .execute(),
   ]);
   return rows.map((row) => {
     const { id, kind, status, reportCount, reason } = row;

@@ -28,7 +28,14 @@ async function recordSuspension(tx, { userId, unsignedId }, { reason, voidedSupp
     .where('unsignedId', unsignedId ? '=' : 'is', unsignedId)
     .executeTakeFirst();
   if (!numUpdatedRows)
-    await insertRow(tx, 'suspensions', { id: newId(), userId, unsignedId, reason, voidedSupports, createdAt: tx.now });
+    await insertRow(tx, 'suspensions', {
+      id: newId(),
+      userId,
+      unsignedId,
+      reason,
+      voidedSupports,
+      createdAt: tx.now,
+    });
 }
 
 export function suspendAccount({ db }, admin, { content, reason, voidSupports, ...input }) {
@@ -45,7 +52,13 @@ export function suspendAccount({ db }, admin, { content, reason, voidSupports, .
     const voidedSupports = voids ? await removeSupportsOf(tx, userId) : 0;
     await recordSuspension(tx, { userId, unsignedId }, { reason, voidedSupports });
     await setSuspended(tx, { userId, unsignedId }, true);
-    await audit(tx, admin, unsignedId ? 'account.suspendNameless' : 'account.suspend', unsignedId ?? userId, reason);
+    await audit(
+      tx,
+      admin,
+      unsignedId ? 'account.suspendNameless' : 'account.suspend',
+      unsignedId ?? userId,
+      reason,
+    );
     if (voids) await audit(tx, admin, 'supports.void', userId, reason);
     return { voidedSupports };
   });

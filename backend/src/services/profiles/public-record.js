@@ -21,12 +21,23 @@ export function receivedPetitions(q, profileIds, areaId) {
   const credited = entries.select((eb) => eb.fn.max('credited').as('credited'));
   return representatives(q)
     .innerJoin('complaints', 'complaints.areaId', 'candidacies.areaId')
-    .select(['promotedAt', 'candidacies.createdAt as linkedAt', firstAnswer.as('answeredAt'), credited.as('credited')])
+    .select([
+      'promotedAt',
+      'candidacies.createdAt as linkedAt',
+      firstAnswer.as('answeredAt'),
+      credited.as('credited'),
+    ])
     .where('candidacies.profileId', 'in', profileIds)
     .$if(Boolean(areaId), (query) => query.where('candidacies.areaId', '=', areaId))
     .where('promotedAt', 'is not', null)
     .where('complaints.hiddenAt', 'is', null)
-    .where((eb) => eb('status', 'not in', CLOSED_STATUSES).or('complaints.closedAt', '>=', eb.ref('candidacies.createdAt')));
+    .where((eb) =>
+      eb('status', 'not in', CLOSED_STATUSES).or(
+        'complaints.closedAt',
+        '>=',
+        eb.ref('candidacies.createdAt'),
+      ),
+    );
 }
 
 export const daysToAnswer = ({ answeredAt, promotedAt, linkedAt }) =>

@@ -17,7 +17,11 @@ export async function compareRecords({ db: { read: q } }, _user, { constituencyI
     .orderBy('profiles.sortName')
     .orderBy('profileId')
     .execute();
-  const recordOf = await publicRecordOf(q, rows.map(({ profileId }) => profileId), area.id);
+  const recordOf = await publicRecordOf(
+    q,
+    rows.map(({ profileId }) => profileId),
+    area.id,
+  );
   return {
     constituencyName: area.name,
     items: rows.map(({ userId, verified, ...row }) => ({
@@ -29,10 +33,24 @@ export async function compareRecords({ db: { read: q } }, _user, { constituencyI
   };
 }
 
-const COLUMNS = ['constituencyName', 'name', 'partyName', 'holdsOffice', 'hasAccount', 'linkedAt', ...RECORD_COUNTS, 'medianDaysToAnswer'];
+const COLUMNS = [
+  'constituencyName',
+  'name',
+  'partyName',
+  'holdsOffice',
+  'hasAccount',
+  'linkedAt',
+  ...RECORD_COUNTS,
+  'medianDaysToAnswer',
+];
 
 export async function exportRecords(ctx, user, input, req) {
   const { constituencyName, items } = await compareRecords(ctx, user, input);
-  const rows = items.map(({ record, ...item }) => ({ constituencyName, ...item, ...record, hasAccount: Boolean(record) }));
+  const rows = items.map(({ record, ...item }) => ({
+    constituencyName,
+    ...item,
+    ...record,
+    hasAccount: Boolean(record),
+  }));
   return withMethod(ctx, req, 'petition-records.csv', COLUMNS, rows);
 }

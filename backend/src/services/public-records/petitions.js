@@ -30,9 +30,15 @@ function viewOfPetition(row) {
 async function openRecord(q, { profileId, constituencyId, figure }) {
   const { name } = found(await findRow(q, 'profiles', profileId));
   const areaId = constituencyId && found(await findArea(q, constituencyId)).id;
-  const received = receivedPetitions(q, [profileId], areaId).select(['complaints.id', 'title', 'status', ...COUNTS]);
+  const received = receivedPetitions(q, [profileId], areaId).select([
+    'complaints.id',
+    'title',
+    'status',
+    ...COUNTS,
+  ]);
   const petitions = BEHIND[figure](q.selectFrom(received.as('received')).selectAll());
-  const page = (paging, view) => pageOf(petitions, paging, { by: ['promotedAt', 'id'] }, (rows) => rows.map(view));
+  const page = (paging, view) =>
+    pageOf(petitions, paging, { by: ['promotedAt', 'id'] }, (rows) => rows.map(view));
   return { name, areaId, page };
 }
 
@@ -42,7 +48,18 @@ export async function listRecordPetitions({ db: { read: q } }, _user, input) {
   return { ...(await page(input, viewOfPetition)), name, record: recordOf(input.profileId) };
 }
 
-const COLUMNS = ['name', 'title', 'url', 'status', ...COUNTS, 'promotedAt', 'linkedAt', 'answeredAt', 'daysToAnswer', 'credited'];
+const COLUMNS = [
+  'name',
+  'title',
+  'url',
+  'status',
+  ...COUNTS,
+  'promotedAt',
+  'linkedAt',
+  'answeredAt',
+  'daysToAnswer',
+  'credited',
+];
 
 export async function exportRecordPetitions(ctx, _user, input, req) {
   const { page } = await openRecord(ctx.db.read, input);

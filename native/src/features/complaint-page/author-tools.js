@@ -4,7 +4,7 @@ import { MenuGroup, Row, Toggle, useConfirm } from '@/components';
 import { showFailure } from '@/components/show-failure';
 import { useAction } from '@/lib/query';
 import { PhotosSheet } from './photos-sheet';
-import { StatementSheet } from './statement-sheet';
+import { StatementSheet, useIsQueued } from './statement-sheet';
 
 function NameSwitch({ complaint: { id, hideName, authorName } }) {
   const { t } = useTranslation('complaints');
@@ -36,6 +36,7 @@ export function AuthorTools({ complaint }) {
   const { t } = useTranslation('complaints');
   const [opened, setOpened] = useState(null);
   const { id, viewer } = complaint;
+  const resolving = useIsQueued('resolve', id);
   const sheet = (name) => ({ open: opened === name, onClose: () => setOpened(null) });
   return (
     <>
@@ -52,7 +53,7 @@ export function AuthorTools({ complaint }) {
           <Row icon="edit-3" label={t('statement.update.title')} onPress={() => setOpened('update')} />
         )}
         <Row icon="image" label={t('photos.title')} onPress={() => setOpened('photos')} />
-        {viewer.canUpdate && (
+        {viewer.canUpdate && !resolving && (
           <Row
             icon="check-circle"
             label={t('statement.resolve.title')}

@@ -1,78 +1,51 @@
 import { isClosed } from '@election-platform/contract/complaint-rules';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Button, Callout, Empty, MenuGroup, QueryState, Row, Screen } from '@/components';
+import { Callout, Empty, QueryState, Row, Screen } from '@/components';
 import { RepresentativeActions } from '@/features/inbox/representative-actions';
 import { ModerationNotice } from '@/features/moderation/moderation-notice';
 import { PendingPhotos } from '@/features/outbox/pending-photos';
-import { formatNumber } from '@/lib/format';
 import { useCall } from '@/lib/query';
+import { useSession } from '@/lib/session';
 import { useLiveSubject } from '@/lib/socket';
 import { Recipients } from '@/features/complaints/recipients';
-import { useSupport } from '@/features/complaints/use-support';
 import { useUnsentComplaints } from '@/features/complaints/use-unsent';
 import { AuthorTools } from './author-tools';
+import { DuplicateMark, Duplicates } from './duplicates';
 import { FixVote } from './fix-vote';
 import { HeaderActions } from './header-actions';
 import { History } from './history';
 import { Place } from './place';
+import { Printing } from './printing';
 import { Reopening } from './reopening';
 import { Story } from './story';
 import { SupportButton, SupportSummary } from './support';
 import { SupportChart } from './support-chart';
+import { SupporterTools } from './supporter-tools';
+import { TakeBack } from './take-back';
+import { Testimonies } from './testimonies';
 import { UnsentComplaint } from './unsent-complaint';
+import { useSupportJourney } from './use-support-journey';
 
-function Notices({ complaint: { hiddenReason, duplicateOfId } }) {
+function Stances({ complaint: { recipients, constituencyId } }) {
   const { t } = useTranslation('complaints');
   return (
-    <>
-      {hiddenReason ? (
-        <Callout
-          tone="danger"
-          title={t('hidden.title')}
-          text={t('hidden.reason', { reason: hiddenReason })}
-        />
-      ) : null}
-      {duplicateOfId ? (
-        <Callout title={t('duplicate.title')} text={t('duplicate.text')}>
-          <Button
-            small
-            variant="secondary"
-            className="self-start"
-            label={t('duplicate.open')}
-            href={`/complaints/${duplicateOfId}`}
-          />
-        </Callout>
-      ) : null}
-    </>
-  );
-}
-
-function Duplicates({ duplicates }) {
-  const { t } = useTranslation('complaints');
-  return (
-    <MenuGroup title={t('duplicate.others')}>
-      {duplicates.map(({ id, title, supportCount: count }) => (
-        <Row
-          key={id}
-          icon="copy"
-          label={title}
-          hint={t('support.count', { count, number: formatNumber(count) })}
-          href={`/complaints/${id}`}
-        />
-      ))}
-    </MenuGroup>
+    <Recipients title={t('detail.stances')} recipients={recipients}>
+      <Row icon="bar-chart-2" label={t('publicRecords:compare')} href={`/records/${constituencyId}`} />
+    </Recipients>
   );
 }
 
 function ComplaintPage({ complaint, onRefresh }) {
   const { t } = useTranslation('complaints');
-  const supporting = useSupport(complaint);
-  const { isAuthor, isRepresentative, supported } = complaint.viewer;
-  const unconfirmed = supporting.unconfirmed && !supported;
+  const supporting = useSupportJourney(complaint);
+  const confirmed = useSession(({ user }) => user?.confirmed);
+  const { id, hiddenReason, viewer } = complaint;
+  const { isAuthor, isRepresentative, supported } = viewer;
+  const aboutToCount = supporting.onItsWay && !supported && Boolean(confirmed || !complaint.confirmsSupport);
   // A representative comes to answer, and a closed complaint is there to be read.
   const pinsSupport = !isRepresentative && !isClosed(complaint);
-  const supportButton = <SupportButton viewer={complaint.viewer} {...supporting} />;
+  const supportButton = <SupportButton viewer={viewer} {...supporting} />;
   return (
     <Screen
       title={t(complaint.promotedAt ? 'detail.petition' : 'detail.complaint')}
@@ -81,21 +54,32 @@ function ComplaintPage({ complaint, onRefresh }) {
       footer={pinsSupport && supportButton}
       onRefresh={onRefresh}
     >
-      <Notices complaint={complaint} />
-      {(isAuthor || isRepresentative) && <ModerationNotice pageId={complaint.id} kinds={['photo']} />}
+      {hiddenReason && !isAuthor ? (
+        <Callout
+          tone="danger"
+          title={t('hidden.title')}
+          text={t('hidden.reason', { reason: hiddenReason })}
+        />
+      ) : null}
+      {(isAuthor || isRepresentative || viewer.hasTestimony) && <ModerationNotice pageId={id} />}
       <Story complaint={complaint} />
-      <PendingPhotos recordId={complaint.id} />
-      <SupportSummary complaint={complaint} count={complaint.supportCount + Number(unconfirmed)} />
+      <PendingPhotos recordId={id} />
       <FixVote complaint={complaint} />
       <Reopening complaint={complaint} />
+      <SupportSummary complaint={complaint} count={complaint.supportCount + Number(aboutToCount)} />
+      <DuplicateMark complaint={complaint} />
       <RepresentativeActions complaint={complaint} />
+      {(supported || viewer.supportWaits) && <SupporterTools complaint={complaint} />}
+      <Stances complaint={complaint} />
       <History complaint={complaint} />
+      <Testimonies complaintId={id} />
       {!pinsSupport && supportButton}
       {isAuthor && <AuthorTools complaint={complaint} />}
       <Duplicates duplicates={complaint.duplicates} />
       <Place complaint={complaint} />
       <SupportChart complaint={complaint} />
-      <Recipients linked title={t('detail.recipients')} recipients={complaint.recipients} />
+      {!hiddenReason && <Printing complaintId={id} />}
+      {isAuthor && <TakeBack complaint={complaint} />}
     </Screen>
   );
 }

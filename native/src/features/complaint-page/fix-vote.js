@@ -1,35 +1,80 @@
 import { useTranslation } from 'react-i18next';
-import { Card, ChipGroup, ProgressBar, Text } from '@/components';
+import { View } from 'react-native';
+import { Button, Card, ChipGroup, ProgressBar, Text, useConfirm } from '@/components';
 import { showFailure } from '@/components/show-failure';
+import { formatDay, formatNumber } from '@/lib/format';
 import { useAction } from '@/lib/query';
-import { formatNumber } from '@/lib/format';
 
-export function FixVote({ complaint: { id, status, supportCount, fixVotes, viewer } }) {
+function deciderOf({ viewer, hideName, authorName }) {
+  if (viewer.isAuthor) return 'youDecide';
+  return hideName || authorName ? 'authorDecides' : 'supportersDecide';
+}
+
+function AuthorAnswer({ answers, busy, onAnswer }) {
   const { t } = useTranslation('complaints');
-  const vote = useAction('voteOnFix', { onError: showFailure });
-  if (status !== 'resolved' || !supportCount) return null;
-  const { fixed, notFixed } = fixVotes;
-  const answers = fixed + notFixed;
+  const confirm = useConfirm();
+  async function ask({ value, icon }) {
+    const name = value ? 'agree' : 'dispute';
+    const question = {
+      title: t(`fix.${name}.title`),
+      text: t(`fix.${name}.text`),
+      action: t(`fix.${name}.action`),
+      icon,
+    };
+    if (await confirm(question)) onAnswer(value);
+  }
   return (
-    <Card>
+    <View className="mt-1 flex-row flex-wrap gap-2">
+      {answers.map((answer) => (
+        <Button
+          key={answer.icon}
+          small
+          variant="secondary"
+          className="grow"
+          icon={answer.icon}
+          label={answer.label}
+          disabled={busy}
+          onPress={() => ask(answer)}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** Asks whether it is fixed, after a resolution or a candidate's claim. */
+export function FixVote({ complaint }) {
+  const { t } = useTranslation('complaints');
+  const { id, status, claim, supportCount, fixVotes, viewer } = complaint;
+  const vote = useAction('voteOnFix', { onError: showFailure });
+  if (!claim && (status !== 'resolved' || !supportCount)) return null;
+  const { fixed, notFixed } = fixVotes;
+  const votes = fixed + notFixed;
+  const answer = (isFixed) => vote.mutate({ complaintId: id, isFixed });
+  const answers = [
+    { value: true, label: t('fix.yes'), icon: 'check' },
+    { value: false, label: t('fix.no'), icon: 'x' },
+  ];
+  return (
+    <Card className={claim ? 'border border-accent' : ''}>
       <Text variant="heading" level={2}>
-        {t('fix.title')}
+        {claim ? t('fix.claimed', claim) : t('fix.title')}
       </Text>
-      {answers > 0 && <ProgressBar value={fixed / answers} label={t('fix.share')} />}
+      {claim && <Text>{t(`fix.${deciderOf(complaint)}`, { day: formatDay(claim.closesAt) })}</Text>}
+      {votes > 0 && <ProgressBar value={fixed / votes} label={t('fix.share')} />}
       <Text tone="muted">
-        {answers
+        {votes
           ? t('fix.tally', { fixed: formatNumber(fixed), notFixed: formatNumber(notFixed) })
           : t('fix.none')}
       </Text>
-      {viewer.canVoteOnFix && (
+      {viewer.canVoteOnFix && viewer.isAuthor && (
+        <AuthorAnswer answers={answers} busy={vote.isPending} onAnswer={answer} />
+      )}
+      {viewer.canVoteOnFix && !viewer.isAuthor && (
         <ChipGroup
           label={t('fix.title')}
-          options={[
-            { value: true, label: t('fix.yes'), icon: 'check' },
-            { value: false, label: t('fix.no'), icon: 'x' },
-          ]}
+          options={answers}
           value={vote.isPending ? vote.variables.isFixed : viewer.fixVote}
-          onChange={(isFixed) => vote.mutate({ complaintId: id, isFixed })}
+          onChange={answer}
         />
       )}
     </Card>

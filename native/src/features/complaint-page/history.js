@@ -14,6 +14,13 @@ const LOOKS = {
   respond: { icon: 'message-circle' },
   resolve: { icon: 'check' },
   reject: { icon: 'x', tone: 'danger' },
+  pass: { icon: 'send' },
+  claim: { icon: 'check', tone: 'attention' },
+  decline: { icon: 'minus', tone: 'danger' },
+  dispute: { icon: 'x', tone: 'attention' },
+  settle: { icon: 'check' },
+  lapse: { icon: 'rotate-ccw', tone: 'attention' },
+  unmark: { icon: 'copy', tone: 'neutral' },
   duplicate: { icon: 'copy', tone: 'neutral' },
   update: { icon: 'edit-3', tone: 'neutral' },
   reopen: { icon: 'rotate-ccw', tone: 'attention' },
@@ -23,13 +30,18 @@ const UNFINISHED = ['todo', 'doing', 'blocked'];
 
 function EntryContent({ response, closed }) {
   const { t } = useTranslation('complaints');
-  const { text, hiddenReason, photoUrls, assignedArea } = response;
+  const { text, hiddenReason, photoUrls, assignedArea, passedTo, reference } = response;
   const taskStatus = closed && UNFINISHED.includes(response.taskStatus) ? 'overtaken' : response.taskStatus;
   return (
     <>
       {text === null && <Text tone="muted">{t('hidden.entry')}</Text>}
       {hiddenReason ? <Text tone="danger">{t('hidden.reason', { reason: hiddenReason })}</Text> : null}
       {assignedArea ? <Text tone="muted">{t('history.workerArea', { area: assignedArea })}</Text> : null}
+      {passedTo ? (
+        <Text selectable variant="label">
+          {t(reference ? 'history.passedWithReference' : 'history.passedTo', { passedTo, reference })}
+        </Text>
+      ) : null}
       {taskStatus ? (
         <StatusBadge tone={TASK_TONES[taskStatus]} label={t(`history.task.${taskStatus}`)} />
       ) : null}
@@ -43,10 +55,10 @@ function entryOf(t, response, { userId, closed }) {
   const office = !byAuthor && t(holdsOffice ? 'recipients.holder' : 'recipients.candidate');
   const reportable = Boolean(text || photoUrls.length) && !(userId && userId === authorId);
   return {
-    ...LOOKS[action],
+    ...(LOOKS[action] ?? LOOKS.respond),
     key: id,
     at: createdAt,
-    title: t(`history.${action}`, { name: byAuthor ? t('history.author') : authorName }),
+    title: t([`history.${action}`, 'history.other'], { name: byAuthor ? t('history.author') : authorName }),
     meta: [office, formatDateTime(createdAt)].filter(Boolean).join(' · '),
     text,
     content: <EntryContent response={response} closed={closed} />,
@@ -68,6 +80,16 @@ function milestonesOf(t, { createdAt, promotedAt }) {
     }));
 }
 
+const voidingOf = (t, { id, count, note, createdAt }) => ({
+  key: id,
+  at: createdAt,
+  icon: 'shield',
+  tone: 'attention',
+  title: t('supports:voided.title', { count }),
+  text: note,
+  meta: formatDateTime(createdAt),
+});
+
 function unsentEntryOf(t, item) {
   const action = Object.keys(STATEMENT_CALLS).find((name) => STATEMENT_CALLS[name] === item.call);
   return {
@@ -87,6 +109,7 @@ export function History({ complaint }) {
   );
   const items = [
     ...milestonesOf(t, complaint),
+    ...(complaint.voidings ?? []).map((voiding) => voidingOf(t, voiding)),
     ...complaint.responses.map((response) => entryOf(t, response, { userId, closed: isClosed(complaint) })),
   ].sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
   return (

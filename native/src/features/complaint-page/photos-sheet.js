@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import * as z from 'zod';
 import { Button, FormError, Photo, PhotosField, Sheet, SubmitButton } from '@/components';
-import { api, errorMessage } from '@/lib/api';
+import { errorMessage } from '@/lib/api';
 import { useCallForm } from '@/lib/form';
 import { useAction } from '@/lib/query';
+import { uploadPhotos } from './upload-photos';
 
 const Picked = z.object({ photos: z.array(z.unknown()) });
 
@@ -42,12 +43,8 @@ export function PhotosSheet({ complaint: { id: complaintId, photoUrls }, ...shee
   const attach = useAction('addComplaintPhotos');
   const room = LIMITS.photosPerItem - photoUrls.length;
 
-  // A photo's own id is its upload's, so that trying again after a failure stores none twice.
   async function publish({ photos }) {
-    const uploads = await Promise.all(
-      photos.map((file) => api.uploadMedia({ id: file.id, purpose: 'complaint', file })),
-    );
-    await attach.mutateAsync({ complaintId, photoUrls: uploads.map(({ url }) => url) });
+    await attach.mutateAsync({ complaintId, photoUrls: await uploadPhotos(photos) });
     form.reset();
     sheet.onClose();
   }

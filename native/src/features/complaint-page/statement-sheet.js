@@ -1,13 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { Sheet, SubmitButton, TextField, toast } from '@/components';
 import { useCallForm } from '@/lib/form';
-import { sendOrQueue } from '@/lib/outbox';
+import { sendOrQueue, useOutbox } from '@/lib/outbox';
 
 export const STATEMENT_CALLS = {
   update: 'postComplaintUpdate',
   resolve: 'resolveOwnComplaint',
   reopen: 'reopenComplaint',
 };
+
+/** Whether this statement is in the queue already. A closing or reopening that was sent twice would be refused. */
+export const useIsQueued = (action, complaintId) =>
+  useOutbox({ call: STATEMENT_CALLS[action], complaintId, state: 'pending' }).length > 0;
 
 /** Takes the author's public words for one action. It stays mounted while closed, so that they are kept. */
 export function StatementSheet({ action, complaintId, open, onClose }) {

@@ -1,8 +1,10 @@
 import { isClosed, PETITION_THRESHOLD } from '@election-platform/contract/complaint-rules';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Hero, ProgressBar } from '@/components';
-import { formatDay, formatNumber, formatPercent } from '@/lib/format';
+import { Button, Hero, ProgressBar, Text } from '@/components';
+import { formatDay, formatNumber } from '@/lib/format';
+import { useSession } from '@/lib/session';
+import { useConfirmHref } from '@/lib/sign-in-gate';
 import { useShare } from './use-share';
 
 function supportLine(t, { status, promotedAt }, count) {
@@ -12,14 +14,22 @@ function supportLine(t, { status, promotedAt }, count) {
   return missing > 0 ? t('support.missing', { count: missing }) : t('support.completes');
 }
 
-function residentsOf(t, { supportCount, residentCount, constituencyName }) {
-  if (!supportCount) return t('support.nobodyYet');
-  return t('support.residents', {
-    count: residentCount,
-    number: formatNumber(residentCount),
-    share: formatPercent(residentCount / supportCount, 0),
-    name: constituencyName,
-  });
+function SupportFigures({ complaint }) {
+  const { t } = useTranslation('complaints');
+  return (
+    <View className="mt-3 flex-row flex-wrap gap-3 border-t border-white/20 pt-3">
+      {['residentCount', 'confirmedCount', 'newAccountCount'].map((figure) => (
+        <View key={figure} accessible className="min-w-[76px] flex-1">
+          <Text variant="heading" tone="onBrand">
+            {formatNumber(complaint[figure] ?? 0)}
+          </Text>
+          <Text variant="caption" tone="onBrand">
+            {t(`supports:figures.${figure}`)}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
 }
 
 /** `count` includes the reader's own support while it is on its way. */
@@ -32,7 +42,7 @@ export function SupportSummary({ complaint, count }) {
     <Hero
       title={t('support.count', { count, number: formatNumber(count) })}
       text={supportLine(t, complaint, count)}
-      strip={residentsOf(t, complaint)}
+      strip={t(complaint.confirmsSupport || !count ? 'support.nobodyYet' : 'supports:noConfirming')}
     >
       {complaint.status === 'open' && (
         <View className="pt-2">
@@ -43,6 +53,7 @@ export function SupportSummary({ complaint, count }) {
           />
         </View>
       )}
+      {complaint.supportCount > 0 && <SupportFigures complaint={complaint} />}
       {invites && (
         <Button
           small
@@ -57,20 +68,33 @@ export function SupportSummary({ complaint, count }) {
   );
 }
 
-export function SupportButton({ viewer, support, unconfirmed, waitsForSignal }) {
+export function SupportButton({ viewer, support, onItsWay, waitsForSignal }) {
   const { t } = useTranslation('complaints');
-  if (viewer.supported || unconfirmed) {
+  const confirmHref = useConfirmHref();
+  const suspended = useSession(({ user }) => user?.suspended);
+  if (viewer.supportWaits) {
+    return (
+      <>
+        <Button icon="shield" label={t('supports:waiting.action')} href={confirmHref} />
+        <Text role="status" variant="caption" tone="muted" className="text-center">
+          {t('supports:waiting.text')}
+        </Text>
+      </>
+    );
+  }
+  if (viewer.supported || onItsWay) {
     const waits = waitsForSignal && !viewer.supported;
     const reason = t(waits ? 'support.waiting' : 'support.blocked.already_supported');
     return <Button disabled icon={waits ? 'clock' : 'check'} label={t('support.done')} reason={reason} />;
   }
+  const blocker = viewer.supportBlocker ?? (suspended ? 'account_suspended' : null);
   return (
     <Button
       icon="thumbs-up"
       variant={viewer.isRepresentative ? 'secondary' : 'primary'}
       label={t('support.action')}
-      disabled={Boolean(viewer.supportBlocker)}
-      reason={viewer.supportBlocker && t(`support.blocked.${viewer.supportBlocker}`)}
+      disabled={Boolean(blocker)}
+      reason={blocker && t(`support.blocked.${blocker}`)}
       onPress={support}
     />
   );

@@ -6,6 +6,7 @@ import { QueuedPhotos } from '@/features/outbox/queued-photos';
 import { errorMessage } from '@/lib/api';
 import { formatAge } from '@/lib/format';
 import { StoryCard } from './story';
+import { leaveForOwnComplaints } from './take-back';
 
 export function UnsentComplaint({ item }) {
   const { t } = useTranslation('complaints');
@@ -25,7 +26,7 @@ export function UnsentComplaint({ item }) {
         title={t(refused ? 'unsent.refused' : 'unsent.title')}
         text={refused ? errorMessage(item.error) : t('unsent.text')}
       >
-        <ItemActions item={item} />
+        <ItemActions item={item} onDiscarded={leaveForOwnComplaints} />
       </Callout>
     </Screen>
   );

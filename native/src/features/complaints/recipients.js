@@ -1,7 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { Callout, MenuGroup, Row, Section } from '@/components';
+import { Callout, MenuGroup, Row, Section, StatusBadge } from '@/components';
 
-export function Recipients({ title, recipients, linked }) {
+const STANCE_TONES = {
+  working: 'positive',
+  workDone: 'positive',
+  credited: 'positive',
+  claimed: 'attention',
+  declined: 'danger',
+};
+
+/** A seat's representatives. On a complaint's page each has a `stance`, and leads to their profile. */
+export function Recipients({ title, recipients, children }) {
   const { t } = useTranslation('complaints');
   if (!recipients.length) {
     return (
@@ -12,15 +21,21 @@ export function Recipients({ title, recipients, linked }) {
   }
   return (
     <MenuGroup title={title}>
-      {recipients.map(({ profileId, name, holdsOffice }) => (
+      {recipients.map(({ profileId, name, holdsOffice, stance }) => (
         <Row
           key={profileId}
           icon={holdsOffice ? 'award' : 'user'}
           label={name}
           hint={t(holdsOffice ? 'recipients.holder' : 'recipients.candidate')}
-          href={linked ? `/profiles/${profileId}` : undefined}
+          href={stance && `/profiles/${profileId}`}
+          right={
+            stance && (
+              <StatusBadge tone={STANCE_TONES[stance]} label={t([`stance.${stance}`, 'stance.answered'])} />
+            )
+          }
         />
       ))}
+      {children}
     </MenuGroup>
   );
 }

@@ -4,25 +4,20 @@ import { toast } from '@/components';
 import { showFailure } from '@/components/show-failure';
 import { sendOrQueue, useOutbox } from '@/lib/outbox';
 import { callKey, queryClient } from '@/lib/query';
-import { useRequireUser } from '@/lib/sign-in-gate';
 
 // On a slow network the next read can be seconds behind, and the count must not dip meanwhile.
-function showReply(complaintId, reply) {
+function showReply(complaintId, { waiting = false, ...figures }) {
+  const viewer = { supported: !waiting, supportWaits: waiting, supportBlocker: 'already_supported' };
   queryClient.setQueryData(callKey('getComplaint', { complaintId }), (known) =>
     known && !known.viewer.supported
-      ? {
-          ...known,
-          ...reply,
-          viewer: { ...known.viewer, supported: true, supportBlocker: 'already_supported' },
-        }
+      ? { ...known, ...figures, viewer: { ...known.viewer, ...viewer } }
       : undefined,
   );
 }
 
-/** `support()` sends one support however often it is called, and says whether it was taken or queued. */
+/** `support()` sends one support however often it is called. It gives `{ waiting }` if that was taken or queued. */
 export function useSupport({ id: complaintId, title }) {
   const { t } = useTranslation('complaints');
-  const requireUser = useRequireUser();
   const queued = useOutbox({ call: 'supportComplaint', complaintId, state: 'pending' }).length > 0;
   const [sending, setSending] = useState(false);
   const tapped = useRef(false);
@@ -30,27 +25,27 @@ export function useSupport({ id: complaintId, title }) {
   function taken({ reply }) {
     if (reply) showReply(complaintId, reply);
     else toast(t('support.queued'), 'attention');
-    return true;
+    return { waiting: reply?.waiting };
   }
 
   function refused(error) {
-    if (error.code === 'already_supported') return true;
+    if (error.code === 'already_supported') return {};
     showFailure(error);
-    return false;
+    return null;
   }
 
   async function support() {
-    if (tapped.current || queued || !requireUser()) return false;
+    if (tapped.current || queued) return null;
     tapped.current = true;
     setSending(true);
-    const counted = await sendOrQueue('supportComplaint', { complaintId }, { label: title }).then(
+    const outcome = await sendOrQueue('supportComplaint', { complaintId }, { label: title }).then(
       taken,
       refused,
     );
     tapped.current = false;
     setSending(false);
-    return counted;
+    return outcome;
   }
 
-  return { support, unconfirmed: queued || sending, waitsForSignal: queued && !sending };
+  return { support, onItsWay: queued || sending, waitsForSignal: queued && !sending };
 }

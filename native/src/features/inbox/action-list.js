@@ -8,20 +8,29 @@ import { ACTION_ICONS } from './actions';
 // Nothing is left to explain about these, so their rows go.
 const SETTLED = ['complaint_closed', 'already_acknowledged', 'already_a_duplicate', 'petitions_only'];
 
-export function ActionList({ item, onChoose }) {
+// These can be sent again and again. Any other would be refused the second time.
+const REPEATABLE = ['assign', 'respond', 'pass'];
+
+export function ActionList({ item, queued, onChoose }) {
   const { t } = useTranslation('inbox');
-  const reasonOf = (blocker) =>
-    blocker === 'rival_at_work'
-      ? t('panel.held', { day: formatDay(item.heldUntil) })
-      : describeProblem(blocker);
+
+  function obstacleTo(action) {
+    const blocker = item.blockers[action];
+    if (blocker === 'rival_at_work') return t('panel.held', { day: formatDay(item.heldUntil) });
+    if (blocker) return describeProblem(blocker);
+    if (action === 'assign' && !item.office.teams.length) return t('form.noTeam');
+    const isQueued = queued.some(({ input, state }) => input.action === action && state === 'pending');
+    return isQueued && !REPEATABLE.includes(action) ? t('form.queued') : null;
+  }
+
   return (
     <MenuGroup>
       {ACTIONS.filter((action) => !SETTLED.includes(item.blockers[action])).map((action) => {
-        const blocker = item.blockers[action];
-        const refused = blocker && {
+        const hint = obstacleTo(action);
+        const refused = hint && {
           disabled: true,
           tone: 'muted',
-          hint: reasonOf(blocker),
+          hint,
           right: <Icon name="lock" tone="faint" />,
         };
         return (

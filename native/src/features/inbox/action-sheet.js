@@ -7,6 +7,7 @@ import { useDraft } from '@/lib/drafts';
 import { useCallForm } from '@/lib/form';
 import { sendOrQueue } from '@/lib/outbox';
 import { AssigneeField } from './assignee-field';
+import { Consequences } from './consequences';
 import { OriginalField } from './original-field';
 import { SavedReplies } from './saved-replies';
 
@@ -22,7 +23,15 @@ function ActionForm({ action, items, skipped, office, draft, typed, onClose, onS
   const [call, target] = callFor(office, items);
   const { text = '', assignedMemberId = null, duplicateOfId = null } = draft ?? {};
   const form = useCallForm(call, {
-    defaultValues: { text, assignedMemberId, duplicateOfId, photos: [], ...typed.draft },
+    defaultValues: {
+      text,
+      assignedMemberId,
+      duplicateOfId,
+      passedTo: draft?.passedTo ?? '',
+      reference: draft?.reference ?? '',
+      photos: [],
+      ...typed.draft,
+    },
     toInput: (values) => ({ ...values, ...target, action, draftId: draft?.id }),
   });
   const { control, subscribe } = form;
@@ -31,11 +40,14 @@ function ActionForm({ action, items, skipped, office, draft, typed, onClose, onS
     () =>
       subscribe({
         formState: { values: true },
-        callback: ({ values }) => save({ text: values.text, photos: values.photos }),
+        callback: ({ values: { text, photos, passedTo, reference } }) =>
+          save({ text, photos, passedTo, reference }),
       }),
     [subscribe, save],
   );
 
+  const effects = new Set(items.map((item) => item.effects?.[action] ?? action));
+  const effect = effects.size === 1 ? [...effects][0] : action;
   const takesPhotos = call === 'respondToPetition' && ['respond', 'resolve'].includes(action);
   const about = items.length === 1 ? items[0].title : t('form.several', { count: items.length });
 
@@ -54,16 +66,16 @@ function ActionForm({ action, items, skipped, office, draft, typed, onClose, onS
     onClose();
     onSent?.(outcome.partly);
     if (outcome.queued) toast(t('form.queued'), 'attention');
-    else if (!outcome.partly) toast(t(office.isCandidate ? `actions.${action}.done` : 'form.drafted'));
+    else if (!outcome.partly)
+      toast(t(office.isCandidate ? `actions.${outcome.reply?.effect ?? effect}.done` : 'form.drafted'));
   });
 
   const footer = (
     <>
       <SubmitButton
         form={form}
-        label={office.isCandidate ? t(`actions.${action}.send`) : t('form.saveDraft')}
+        label={office.isCandidate ? t(`actions.${effect}.send`) : t('form.saveDraft')}
         variant={action === 'reject' && office.isCandidate ? 'danger' : 'primary'}
-
         onPress={send}
       />
       <Text variant="caption" tone="muted" className="text-center">
@@ -73,7 +85,7 @@ function ActionForm({ action, items, skipped, office, draft, typed, onClose, onS
   );
   return (
     <Sheet open title={t(`actions.${action}.label`)} onClose={onClose} footer={footer}>
-      <Callout title={about} text={t(`actions.${action}.effect`)} />
+      <Consequences action={action} items={items} />
       {skipped > 0 && <Callout tone="attention" text={t('form.skipped', { count: skipped })} />}
       {action === 'assign' && (
         <AssigneeField
@@ -85,6 +97,18 @@ function ActionForm({ action, items, skipped, office, draft, typed, onClose, onS
       )}
       {action === 'duplicate' && (
         <OriginalField control={control} office={office} items={items} title={draft?.duplicateTitle} />
+      )}
+      {action === 'pass' && (
+        <>
+          <TextField
+            control={control}
+            name="passedTo"
+            maxLength={120}
+            label={t('form.passedTo')}
+            hint={t('form.passedToHint')}
+          />
+          <TextField control={control} name="reference" maxLength={60} label={t('form.reference')} />
+        </>
       )}
       <TextField
         control={control}

@@ -2,6 +2,7 @@ export const ACTION_ICONS = {
   acknowledge: 'eye',
   assign: 'user-plus',
   respond: 'message-square',
+  pass: 'send',
   resolve: 'check-circle',
   reject: 'x-circle',
   duplicate: 'copy',

@@ -47,7 +47,7 @@ export function NoteCard({ note, title, children }) {
           <IconButton
             icon="trash-2"
             tone="muted"
-            className="-mr-2 -mt-2"
+            className="-me-2 -mt-2"
             label={t(`${kind}.delete`)}
             onPress={askToDelete}
           />

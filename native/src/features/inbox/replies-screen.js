@@ -36,7 +36,7 @@ function ReplyCard({ reply, onEdit }) {
 
   return (
     <Card>
-      <View className="-my-2 -mr-2 flex-row items-center">
+      <View className="-my-2 -me-2 flex-row items-center">
         <Text variant="strong" className="flex-1">
           {reply.title}
         </Text>
@@ -64,11 +64,12 @@ export function RepliesScreen() {
   const replies = useSavedReplies(profileId);
   const [open, setOpen] = useState(false);
   const [edited, setEdited] = useState(BLANK);
-  const form = useCallForm('saveReply', {
+  const call = edited.id ? 'editSavedReply' : 'saveReply';
+  const form = useCallForm(call, {
     defaultValues: BLANK,
-    toInput: (values) => ({ ...values, profileId }),
+    toInput: (values) => ({ ...values, profileId, replyId: edited.id, version: edited.version }),
   });
-  const saveReply = useAction('saveReply');
+  const saveReply = useAction(call);
 
   // Opening the same one again keeps what was typed.
   function edit(reply) {
@@ -101,9 +102,7 @@ export function RepliesScreen() {
         title={edited.title || t('replies.add')}
         footer={<SubmitButton form={form} label={t('replies.save')} onPress={save} />}
       >
-        {!edited.id && (
-          <TextField control={form.control} name="title" maxLength={40} label={t('replies.name')} />
-        )}
+        <TextField control={form.control} name="title" maxLength={40} label={t('replies.name')} />
         <TextField
           control={form.control}
           name="text"

@@ -48,7 +48,7 @@ function Panel({ item }) {
         <Text tone="muted">{useWaitingText(item)}</Text>
         <Marks item={item} />
       </View>
-      {item.workDone && (
+      {item.workDone && item.blockers.resolve !== 'already_claimed' && !queued.length && (
         <Callout tone="positive" title={t('panel.workDone')} text={t(`panel.${next}Now`)}>
           <Button small label={t(`panel.${next}`)} onPress={() => setChosen({ action: next })} />
         </Callout>
@@ -64,7 +64,7 @@ function Panel({ item }) {
             onReview={() => setChosen({ action: draft.action, draft })}
           />
         ))}
-      <ActionList item={item} onChoose={(action) => setChosen({ action })} />
+      <ActionList item={item} queued={queued} onChoose={(action) => setChosen({ action })} />
       <MenuGroup>
         {item.assignments.map(({ taskId, memberName, status }) => (
           <Row

@@ -17,7 +17,7 @@ export function SelectionBar({ office, shown, selected, onSelect, onSent }) {
   const count = selected.length;
   const everything = shown.slice(0, LIMITS.pageItems).map(({ id }) => id);
   const hasAll = count === everything.length;
-  const choices = ACTIONS.map((action) => ({
+  const choices = ACTIONS.filter((action) => action !== 'assign' || office.teams.length).map((action) => ({
     action,
     items: selected.filter(({ blockers }) => !blockers[action]),
   }));

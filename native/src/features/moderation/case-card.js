@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Card, Gallery, StatusBadge, Tappable, Text, toast } from '@/components';
+import { Button, Callout, Card, Gallery, StatusBadge, Tappable, Text, toast } from '@/components';
 import { showFailure } from '@/components/show-failure';
 import { formatAge } from '@/lib/format';
 import { useAction } from '@/lib/query';
@@ -15,7 +15,7 @@ function Decisions({ item: { id, kind, status, author } }) {
     onSuccess: () => toast(t('keep.done')),
     onError: showFailure,
   });
-  const [decision, icon] = status === 'hidden' ? ['restore', 'eye'] : ['hide', 'eye-off'];
+  const [decision, icon] = ['hidden', 'appealed'].includes(status) ? ['restore', 'eye'] : ['hide', 'eye-off'];
   return (
     <View className="mt-1 flex-row flex-wrap gap-2">
       <ReasonButton
@@ -36,7 +36,27 @@ function Decisions({ item: { id, kind, status, author } }) {
           onPress={() => keep.mutate({ ...content, decision: 'keep' })}
         />
       )}
-      {author && !author.suspended && <SuspendButton content={content} />}
+      {status === 'appealed' && (
+        <ReasonButton
+          name="uphold"
+          icon="eye-off"
+          call="moderateContent"
+          input={{ ...content, decision: 'uphold' }}
+        />
+      )}
+      {author &&
+        !author.suspended &&
+        (author.name ? (
+          <SuspendButton content={content} />
+        ) : (
+          <ReasonButton
+            name="suspendNameless"
+            icon="user-x"
+            variant="danger"
+            call="suspendAccount"
+            input={{ content }}
+          />
+        ))}
     </View>
   );
 }
@@ -53,6 +73,9 @@ export function CaseCard({ item }) {
         <StatusBadge icon={KIND_ICONS[item.kind]} label={t(`kinds.${item.kind}`)} />
         {item.reportCount > 0 && (
           <StatusBadge tone="attention" label={t('queue.reports', { count: item.reportCount })} />
+        )}
+        {item.status === 'appealed' && (
+          <StatusBadge tone="attention" icon="rotate-ccw" label={t('appeal.waiting')} />
         )}
         {author?.suspended && <StatusBadge tone="danger" label={t('queue.tabs.suspended')} />}
       </View>
@@ -87,6 +110,7 @@ export function CaseCard({ item }) {
       {item.status !== 'open' && item.reason && (
         <Text tone="muted">{t('reason', { reason: item.reason })}</Text>
       )}
+      {item.appeal ? <Callout tone="attention" title={t('appeal.byAuthor')} text={item.appeal} /> : null}
       <Decisions item={item} />
     </Card>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceField, Photo, SubmitButton, TextField, toast } from '@/components';
 import { useCallForm } from '@/lib/form';
 import { useAction } from '@/lib/query';
+import { outcomeText } from './outcome';
 
 const WHOLE = 'whole';
 
@@ -19,9 +20,9 @@ function ContentForm({ call, name, defaults, content, photoUrls, onDone, childre
   const part = useWatch({ control: form.control, name: 'part' });
   const action = useAction(call);
   const send = form.submit(async (input) => {
-    await action.mutateAsync(input);
+    const reply = await action.mutateAsync(input);
     onDone();
-    toast(t(`${name}.done`));
+    toast(outcomeText(t, name, reply));
   });
   const parts = [
     { value: WHOLE, label: t('part.whole') },

@@ -1,6 +1,7 @@
 export const KIND_ICONS = {
   complaint: 'flag',
   response: 'message-square',
+  testimony: 'message-circle',
   photo: 'image',
   profile: 'user',
   gig: 'briefcase',

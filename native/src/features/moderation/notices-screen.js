@@ -1,23 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { Callout, FeedRow, MenuGroup, PagedList, Row, Screen, Text } from '@/components';
-import { formatAge, formatDay } from '@/lib/format';
+import { MenuGroup, PagedList, Row, Screen } from '@/components';
 import { usePagedCall } from '@/lib/query';
-import { hrefOfPage, KIND_ICONS } from './links';
+import { HiddenItem } from './moderation-notice';
+import { SuspensionCallout } from './suspension';
 
 export function NoticesScreen() {
   const { t } = useTranslation('moderation');
   const notices = usePagedCall('listModerationNotices');
-  const suspension = notices.firstPage?.suspension;
-  const header = suspension && (
-    <Callout
-      tone="danger"
-      title={t('notices.suspended', { day: formatDay(suspension.createdAt) })}
-      text={t('reason', { reason: suspension.reason })}
-    >
-      <Text>{t('notices.suspendedText')}</Text>
-    </Callout>
+  const { suspension, namelessSuspension } = notices.firstPage ?? {};
+  const header = (suspension || namelessSuspension) && (
+    <>
+      <SuspensionCallout name="suspended" suspension={suspension} />
+      <SuspensionCallout name="nameless" suspension={namelessSuspension} />
+    </>
   );
-  const footer = (suspension || notices.items.length > 0) && (
+  const footer = header && (
     <MenuGroup>
       <Row icon="mail" label={t('notices.mistake')} hint={t('notices.mistakeHint')} href="/about" />
     </MenuGroup>
@@ -29,18 +26,7 @@ export function NoticesScreen() {
         header={header}
         footer={footer}
         empty={{ icon: 'shield', title: t('notices.empty') }}
-        renderItem={({ item }) => (
-          <FeedRow
-            icon={KIND_ICONS[item.kind]}
-            tone="danger"
-            title={t(`notices.hidden.${item.kind}`)}
-            detail={item.page?.title}
-            meta={formatAge(item.createdAt)}
-            href={hrefOfPage(item.page)}
-          >
-            <Text className="shrink">{t('reason', { reason: item.reason })}</Text>
-          </FeedRow>
-        )}
+        renderItem={({ item }) => <HiddenItem key={item.id} linked notice={item} />}
       />
     </Screen>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Sheet, SubmitButton, Text, TextField, toast } from '@/components';
 import { useCallForm } from '@/lib/form';
 import { useAction } from '@/lib/query';
+import { outcomeText } from './outcome';
 
 function ReasonSheet({ name, call, input, defaults, variant, onClose, children }) {
   const { t } = useTranslation('moderation');
@@ -13,9 +14,9 @@ function ReasonSheet({ name, call, input, defaults, variant, onClose, children }
   });
   const action = useAction(call);
   const send = form.submit(async (values) => {
-    await action.mutateAsync(values);
+    const reply = await action.mutateAsync(values);
     onClose();
-    toast(t(`${name}.done`));
+    toast(outcomeText(t, name, reply));
   });
   const footer = <SubmitButton form={form} label={t(`${name}.action`)} variant={variant} onPress={send} />;
   return (
@@ -33,7 +34,7 @@ function ReasonSheet({ name, call, input, defaults, variant, onClose, children }
   );
 }
 
-/** An administrator's decision that needs a reason. Its words are under `name`, and `children` adds fields. */
+/** A decision or appeal that needs a reason. Its words are under `name`, and `children` adds fields. */
 export function ReasonButton({ icon, look = 'secondary', ...sheet }) {
   const { t } = useTranslation('moderation');
   const [open, setOpen] = useState(false);

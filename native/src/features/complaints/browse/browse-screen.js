@@ -43,7 +43,11 @@ export function BrowseScreen() {
   const narrowed = Boolean(filters.q || filters.status || filters.category);
   const queued = useUnsentComplaints().filter(({ id }) => !query.items.some((sent) => sent.id === id));
   const unsent = narrowed || onMap || scope === 'supported' ? [] : queued;
-  const emptiness = (narrowed && 'noMatch') || (onMap && 'noPositions') || scope;
+  const emptiness =
+    (narrowed && 'noMatch') ||
+    (onMap && 'noPositions') ||
+    (filters.sort === 'trending' && 'noTrend') ||
+    scope;
   const mapAreaId = scope === 'all' ? filters.area?.id : scope === 'areas' && user.constituencyId;
 
   const pinned = (

@@ -13,6 +13,7 @@ import {
   Wizard,
 } from '@/components';
 import { AreaField } from '@/features/areas/area-field';
+import { NamelessSuspension, SuspendedScreen } from '@/features/moderation/suspension';
 import { useDraft } from '@/lib/drafts';
 import { useSession } from '@/lib/session';
 import { PlaceFields, ProblemFields } from './fields';
@@ -66,7 +67,7 @@ function PlaceStep({ form: { control, setValue } }) {
         known={[{ id, name }]}
         onPick={(area) => setValue('constituencyName', area.name)}
       />
-      <PlaceFields control={control} />
+      <PlaceFields control={control} area={{ id, name }} />
       <PhotosField control={control} name="photos" label={t('fields.photos')} hint={t('fields.photosHint')} />
     </>
   );
@@ -100,12 +101,11 @@ function Composer({ user, draft, drafts, onDiscard }) {
         )
       }
     >
+      {name === 'problem' && <NamelessSuspension />}
       {name === 'problem' && draft && <ResumedDraft onDiscard={onDiscard} />}
       {name === 'problem' && <ProblemFields control={form.control} />}
       {name === 'place' && <PlaceStep form={form} />}
-      {name === 'review' && (
-        <ReviewStep control={form.control} user={user} onEdit={setStep} onSupported={drafts.clear} />
-      )}
+      {name === 'review' && <ReviewStep control={form.control} user={user} onEdit={setStep} />}
     </Wizard>
   );
 }
@@ -128,6 +128,7 @@ export function ComposeScreen() {
       </Screen>
     );
   }
+  if (user.suspended) return <SuspendedScreen title={t('compose.title')} />;
   const resumed = discarded ? null : draft;
   return (
     <Composer

@@ -15,10 +15,11 @@ import { useCallForm } from '@/lib/form';
 import { useAction, useCall } from '@/lib/query';
 import { PlaceFields, ProblemFields } from './fields';
 
-function Editor({ complaint: { id, title, body, category, place, lat, lng, viewer } }) {
+function Editor({ complaint }) {
+  const { id, title, body, category, place, lat, lng, version, viewer } = complaint;
   const { t } = useTranslation('complaints');
   const form = useCallForm('editComplaint', {
-    defaultValues: { complaintId: id, title, body, category, place: place ?? '', lat, lng },
+    defaultValues: { complaintId: id, title, body, category, place: place ?? '', lat, lng, version },
   });
   const edit = useAction('editComplaint');
   const allowLeaving = useConfirmExit(useFormState({ control: form.control }).isDirty);
@@ -34,7 +35,6 @@ function Editor({ complaint: { id, title, body, category, place, lat, lng, viewe
     <SubmitButton
       form={form}
       label={t('edit.save')}
-
       disabled={!viewer.canEdit}
       reason={t('edit.frozen')}
       onPress={form.submit(save)}
@@ -44,7 +44,10 @@ function Editor({ complaint: { id, title, body, category, place, lat, lng, viewe
     <Screen title={t('edit.title')} footer={footer}>
       <Callout text={t('edit.until')} />
       <ProblemFields control={form.control} />
-      <PlaceFields control={form.control} />
+      <PlaceFields
+        control={form.control}
+        area={{ id: complaint.constituencyId, name: complaint.constituencyName }}
+      />
     </Screen>
   );
 }

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { ChoiceField, LocationField, TextField } from '@/components';
+import { Callout, ChoiceField, LocationField, TextField } from '@/components';
 import { categoryOptions } from '../categories';
+import { PinField } from './pin-field';
+import { usePositionCheck } from './use-position-check';
 
 export function ProblemFields({ control }) {
   const { t } = useTranslation('complaints');
@@ -31,7 +33,8 @@ export function ProblemFields({ control }) {
   );
 }
 
-export function PlaceFields({ control }) {
+export function PlaceFields({ control, area }) {
+  const { doubt } = usePositionCheck(control, area);
   const { t } = useTranslation('complaints');
   return (
     <>
@@ -43,6 +46,8 @@ export function PlaceFields({ control }) {
         maxLength={200}
       />
       <LocationField control={control} hint={t('fields.locationHint')} />
+      <PinField control={control} areaId={area.id} />
+      {doubt && <Callout role="status" tone="attention" {...doubt} />}
     </>
   );
 }

@@ -1,9 +1,10 @@
 import { PETITION_THRESHOLD } from '@election-platform/contract/complaint-rules';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Callout, Gallery, MenuGroup, Row, Section, SwitchField, Text } from '@/components';
+import { Callout, Gallery, MenuGroup, Row, Section, Text } from '@/components';
 import { useCall } from '@/lib/query';
 import { CATEGORY_ICONS } from '../categories';
+import { HideNameField } from '../hide-name-field';
 import { Recipients } from '../recipients';
 import { SimilarComplaints } from './similar-complaints';
 
@@ -57,7 +58,7 @@ export function Signature({ control, user }) {
   );
 }
 
-export function ReviewStep({ control, user, onEdit, onSupported }) {
+export function ReviewStep({ control, user, onEdit }) {
   const { t } = useTranslation('complaints');
   const values = useWatch({ control });
   const exposure = [
@@ -67,16 +68,10 @@ export function ReviewStep({ control, user, onEdit, onSupported }) {
   ];
   return (
     <>
-      <SimilarComplaints draft={values} onSupported={onSupported} />
+      <SimilarComplaints draft={values} />
       <Section title={t('review.public')}>
         <Callout text={exposure.filter(Boolean).join('\n')} />
-        <SwitchField
-          control={control}
-          name="hideName"
-          icon="eye-off"
-          label={t('fields.hideName')}
-          hint={t('fields.hideNameHint')}
-        />
+        <HideNameField control={control} />
       </Section>
       <Answers values={values} onEdit={onEdit} />
       <WhoReceives {...values} />

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Section, Text } from '@/components';
+import { Button, Section, Text, toast } from '@/components';
 import { useCall } from '@/lib/query';
 import { ComplaintRow } from '../complaint-row';
 import { useSupport } from '../use-support';
@@ -13,14 +13,14 @@ function distanceOf(t, metres) {
     : t('similar.kilometres', { count: Math.round(metres / 1000) });
 }
 
-function Match({ complaint, onSupported }) {
+function Match({ complaint }) {
   const { t } = useTranslation('complaints');
-  const { support, unconfirmed } = useSupport(complaint);
+  const { support, onItsWay } = useSupport(complaint);
   const { supportBlocker } = complaint;
 
   async function supportInstead() {
     if (!(await support())) return;
-    onSupported();
+    toast(t('similar.draftKept'));
     router.replace(`/complaints/${complaint.id}`);
   }
 
@@ -33,7 +33,7 @@ function Match({ complaint, onSupported }) {
         icon="thumbs-up"
         className="px-4 pb-4"
         label={t('similar.support')}
-        busy={unconfirmed}
+        busy={onItsWay}
         disabled={Boolean(supportBlocker)}
         reason={supportBlocker && t(`support.blocked.${supportBlocker}`)}
         onPress={supportInstead}
@@ -43,7 +43,7 @@ function Match({ complaint, onSupported }) {
 }
 
 /** A help, never a gate: without a signal or a match it shows nothing. */
-export function SimilarComplaints({ draft: { constituencyId, title, category, lat, lng }, onSupported }) {
+export function SimilarComplaints({ draft: { constituencyId, title, category, lat, lng } }) {
   const { t } = useTranslation('complaints');
   const input = { constituencyId, title, category, ...(lat != null && { lat, lng }) };
   const { data } = useCall('findSimilarComplaints', input, { persist: false });
@@ -54,7 +54,7 @@ export function SimilarComplaints({ draft: { constituencyId, title, category, la
         {t('similar.text')}
       </Text>
       {data.items.map((complaint) => (
-        <Match key={complaint.id} complaint={complaint} onSupported={onSupported} />
+        <Match key={complaint.id} complaint={complaint} />
       ))}
     </Section>
   );

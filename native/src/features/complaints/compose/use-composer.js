@@ -1,11 +1,13 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { toast } from '@/components';
 import { useCallForm } from '@/lib/form';
 import { newId } from '@/lib/ids';
 import { sendOrQueue } from '@/lib/outbox';
 import { callKey, queryClient } from '@/lib/query';
+import { usePositionCheck } from './use-position-check';
 
 export const STEPS = [
   { name: 'problem', fields: ['title', 'category', 'body'] },
@@ -37,6 +39,8 @@ export function useComposer(defaultValues, drafts) {
   const form = useCallForm('createComplaint', { defaultValues });
   const [id] = useState(newId);
   const [step, setStep] = useState(0);
+  const [areaId, name] = useWatch({ control: form.control, name: ['constituencyId', 'constituencyName'] });
+  const { confirmPosition } = usePositionCheck(form.control, { id: areaId, name });
   useSavedAsTyped(form, drafts);
 
   async function deliver(input, { photos }) {
@@ -55,7 +59,8 @@ export function useComposer(defaultValues, drafts) {
   }
 
   async function next() {
-    if (await form.trigger(STEPS[step].fields, { shouldFocus: true })) setStep(step + 1);
+    if (!(await form.trigger(STEPS[step].fields, { shouldFocus: true }))) return;
+    if (STEPS[step].name !== 'place' || (await confirmPosition())) setStep(step + 1);
   }
 
   return { form, step, setStep, next, send };

@@ -1,0 +1,1 @@
+export { BurstsScreen as default } from '@/features/moderation/bursts-screen';
