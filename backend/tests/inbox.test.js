@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { DAY } from '@election-platform/contract/limits';
-import { publicRecordOf } from '../src/services/inbox/public-record.js';
+import { publicRecordOf } from '../src/services/profiles/public-record.js';
 import { linkCandidacy } from '../src/services/profiles/candidacies.js';
 import { refused } from './support/client.js';
 import { filedComplaint } from './support/complaints.js';

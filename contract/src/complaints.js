@@ -135,7 +135,6 @@ export const calls = {
     route: 'POST /complaints',
     summary: 'File a public complaint',
     rate: 'complaint',
-    rate: 'complaint',
     input: z
       .object({
         id: replayId,

@@ -48,7 +48,6 @@ export const calls = {
       'Report a complaint, response, photo, profile, gig or survey. No number of reports hides anything',
     rate: (_input, user) => (user ? 'contentReport' : 'visitorReport'),
     access: 'public',
-    rate: 'contentReport',
     input: z.object({ ...subject, reason: z.enum(REPORT_REASONS), note: optional(text(1, LONGEST_REASON)) }),
     output: done,
   },

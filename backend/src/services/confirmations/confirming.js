@@ -6,6 +6,7 @@ import { found, refuse, refuseIf } from '../../platform/refusal.js';
 import { replaceContact } from '../accounts/contacts.js';
 import { confirmPassword } from '../accounts/passwords.js';
 import { changedUser, getMe, updateUser } from '../accounts/users.js';
+import { countWaitingSupports } from '../complaints/waiting-supports.js';
 import { requestCode, spendCode, tryCode } from './codes.js';
 import { freeContact } from './taking.js';
 
@@ -50,6 +51,7 @@ async function confirmContact(tx, userId, code) {
   await freeContact(tx, userId, channel, recipient);
   if (account[channel] !== recipient) await replaceContact(tx, account, channel, recipient);
   await updateUser(tx, userId, { [`${channel}ConfirmedAt`]: tx.now });
+  await countWaitingSupports(tx, userId);
 }
 
 export async function checkConfirmation(ctx, user, { id, channel, code: digits }) {

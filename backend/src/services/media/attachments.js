@@ -12,12 +12,15 @@ export async function attachMedia(tx, user, { purpose, subjectId, urls, field = 
   if (!urls.length) return;
   const attached = await tx
     .selectFrom('media')
-    .select(['id', 'position'])
+    .select(['id', 'position', 'hiddenAt'])
     .where('subjectId', '=', subjectId)
     .execute();
   const ids = [...new Set(urls.map(mediaIdOf))].filter((id) => !attached.some((row) => row.id === id));
   const maximum = LIMITS.photosPerItem;
-  if (attached.length + ids.length > maximum) refuse('too_many_photos', { field, values: { maximum } });
+  // Its owner can neither see nor remove a hidden photo, so it takes up no room.
+  const shown = attached.filter((row) => !row.hiddenAt);
+  if (ids.length && shown.length + ids.length > maximum)
+    refuse('too_many_photos', { field, values: { maximum } });
 
   let position = Math.max(0, ...attached.map((row) => row.position));
   for (const id of ids) {

@@ -20,6 +20,8 @@ export const turnsTo = (centre, x) => Math.round(centre - x);
 export const zoomOf = ({ scale }) => Math.log2(scale / TILE);
 export const viewAt = ({ lng, lat }, zoom) => ({ x: worldX(lng), y: worldY(lat), scale: TILE * 2 ** zoom });
 
+export const positionOf = ({ x, y }) => ({ lat: latOf(y), lng: lngOf(x + turnsTo(0.5, x)) });
+
 export function boundsOfPoints(points) {
   if (!points.length) return null;
   const box = [Infinity, Infinity, -Infinity, -Infinity];

@@ -79,7 +79,7 @@ export function PhoneMap({
   me,
   ...events
 }) {
-  const { ready, onReady, onPressArea, onPressPin, onViewChange } = events;
+  const { ready, onReady, onPressArea, onPressPin, onPressSpot, onViewChange } = events;
   const colors = useColors();
   const map = useRef(null);
   const [moved, setMoved] = useState(null);
@@ -107,10 +107,9 @@ export function PhoneMap({
   // Apple's own test of a tap ignores holes, so it would take a town for the constituency around it.
   function pressArea({ nativeEvent: { coordinate, action } }) {
     if (action === 'marker-press') return;
-    const area = areaAt(
-      { selectedArea, areas },
-      viewAt({ lat: coordinate.latitude, lng: coordinate.longitude }, 0),
-    );
+    const position = { lat: coordinate.latitude, lng: coordinate.longitude };
+    onPressSpot?.(position);
+    const area = areaAt({ selectedArea, areas }, viewAt(position, 0));
     if (area) onPressArea?.(area);
   }
 

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import { boundsOfView, panned, toScreen, toWorld, viewAt, zoomed, zoomOf } from './camera';
+import { boundsOfView, panned, positionOf, toScreen, toWorld, viewAt, zoomed, zoomOf } from './camera';
 import { Controls } from './controls';
 import { Drawing } from './drawing';
 import { MARK_SIZE } from './marks';
@@ -21,6 +21,7 @@ export function SvgMap({
   clusters,
   onPressArea,
   onPressPin,
+  onPressSpot,
   onViewChange,
   ...content
 }) {
@@ -51,7 +52,9 @@ export function SvgMap({
       const { zoom, pins } = clusters.open(marker);
       return pins ? onPressPin?.(pins[0], pins) : move(() => viewAt(marker, zoom), { jump: true });
     }
-    const area = areaAt(content, toWorld(view, size, point));
+    const spot = toWorld(view, size, point);
+    onPressSpot?.(positionOf(spot));
+    const area = areaAt(content, spot);
     return area && onPressArea?.(area);
   }
 

@@ -1,10 +1,9 @@
 import { LIMITS } from '@election-platform/contract/limits';
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import * as z from 'zod';
-import { Button, FormError, Photo, PhotosField, Sheet, SubmitButton } from '@/components';
+import { Button, FormError, Photo, PhotosField, Sheet, SubmitButton, useConfirm } from '@/components';
 import { errorMessage } from '@/lib/api';
 import { useCallForm } from '@/lib/form';
 import { useAction } from '@/lib/query';
@@ -14,24 +13,28 @@ const Picked = z.object({ photos: z.array(z.unknown()) });
 
 function PublishedPhoto({ complaintId, url, number }) {
   const { t } = useTranslation('complaints');
-  const [sure, setSure] = useState(false);
-  const remove = useAction('removeComplaintPhoto');
+  const confirm = useConfirm();
+  const removal = useAction('removeComplaintPhoto');
+
+  async function remove() {
+    const question = { title: t('photos.removeTitle'), action: t('photos.removeForGood'), danger: true };
+    if (await confirm(question)) removal.mutate({ complaintId, mediaId: url.split('/').pop() });
+  }
+
   return (
     <>
       <View className="flex-row items-center justify-between gap-3 rounded-2xl bg-card p-2">
         <Photo small url={url} size={64} label={t('common:photos.attached', { number })} />
         <Button
           small
-          variant={sure ? 'danger' : 'quiet'}
+          variant="quiet"
           icon="trash-2"
-          label={sure ? t('photos.removeForGood') : t('common:photos.remove', { number })}
-          busy={remove.isPending}
-          onPress={() =>
-            sure ? remove.mutate({ complaintId, mediaId: url.split('/').pop() }) : setSure(true)
-          }
+          label={t('common:photos.remove', { number })}
+          busy={removal.isPending}
+          onPress={remove}
         />
       </View>
-      <FormError message={remove.error && errorMessage(remove.error)} />
+      <FormError message={removal.error && errorMessage(removal.error)} />
     </>
   );
 }

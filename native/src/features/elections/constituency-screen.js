@@ -61,6 +61,7 @@ function Details({ race }) {
           label={t('constituency.petitions')}
           href={`/complaints?constituencyId=${constituency.areaId}`}
         />
+        <Row icon="bar-chart-2" label={t('publicRecords:compare')} href={`/records/${constituency.areaId}`} />
         {FIGURES.filter((field) => constituency[field] !== null).map((field) => (
           <Row
             key={field}

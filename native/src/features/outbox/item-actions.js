@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, useConfirm } from '@/components';
 import { useOnline } from '@/lib/connection';
-import { discardItem, retryItem } from '@/lib/outbox';
+import { retryItem } from '@/lib/outbox';
+import { discardEverywhere, mayOutliveDiscarding } from './discard';
 
-export function ItemActions({ item, children }) {
+export function ItemActions({ item, onDiscarded, children }) {
   const { t } = useTranslation('outbox');
   const confirm = useConfirm();
   const online = useOnline();
@@ -19,8 +20,11 @@ export function ItemActions({ item, children }) {
 
   async function discard() {
     const action = t(`${words}.discard`);
-    const question = { title: t(`${words}.discardTitle`), text: t(`${words}.discardText`), action };
-    if (await confirm({ ...question, icon: 'trash-2', danger: true })) await discardItem(item);
+    const text = t(mayOutliveDiscarding(item) ? 'item.mayHaveArrived' : `${words}.discardText`);
+    const question = { title: t(`${words}.discardTitle`), text, action };
+    if (!(await confirm({ ...question, icon: 'trash-2', danger: true }))) return;
+    await discardEverywhere(item);
+    onDiscarded?.();
   }
 
   return (

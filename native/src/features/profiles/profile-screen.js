@@ -15,19 +15,20 @@ import {
 import { EditShortcut } from '@/features/elections/edit-shortcut';
 import { OfficialNotice } from '@/features/elections/official-notice';
 import { ContentMenu } from '@/features/moderation/content-menu';
+import { FIGURES, hrefOfFigure } from '@/features/public-records/links';
 import { useCall } from '@/lib/query';
 import { useSession } from '@/lib/session';
 import { Contests, Experience, ProfileHeading, useRecordLines } from './profile-parts';
 
-function PublicRecord({ record }) {
+function PublicRecord({ profile: { id, record } }) {
   const { t } = useTranslation('profiles');
   const linesOf = useRecordLines();
   return (
     <Section title={t('record.title')}>
       {record && (
         <MenuGroup>
-          {linesOf(record).map(([label, value]) => (
-            <Row key={label} label={label} value={value} />
+          {linesOf(record).map(([label, value], index) => (
+            <Row key={label} label={label} value={value} href={hrefOfFigure(id, FIGURES[index])} />
           ))}
         </MenuGroup>
       )}
@@ -67,7 +68,7 @@ function Profile({ profile, isOwn }) {
         ))}
       </MenuGroup>
       <Contests contests={profile.contests} />
-      <PublicRecord record={profile.record} />
+      <PublicRecord profile={profile} />
       {isOwn && <Button variant="secondary" icon="edit-3" label={t('editMine')} href="/profiles/me" />}
       {!profile.userId && <Button variant="quiet" label={t('claim')} href={claim} />}
     </>

@@ -1,7 +1,8 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@/components';
-import { holdsPosition } from '@/components/map/shapes';
+import { viewAt } from '@/components/map/camera';
+import { holds } from '@/components/map/shapes';
 import { useOutline } from '../use-outline';
 
 // About 500 metres. Outlines are simplified, and a road can be the border itself.
@@ -9,7 +10,7 @@ const LEEWAY = [-0.005, 0, 0.005];
 
 const isNear = (geometry, lat, lng) =>
   LEEWAY.some((north) =>
-    LEEWAY.some((east) => holdsPosition(geometry, { lat: lat + north, lng: lng + east })),
+    LEEWAY.some((east) => holds(geometry, viewAt({ lat: lat + north, lng: lng + east }, 0))),
   );
 
 /** Questions a form's position when it lies well outside the area. `doubt` has the words, and nothing is refused. */
