@@ -67,7 +67,7 @@ test('every sort pages through ties without a gap or a repeat', async () => {
       numbers.push(...page.items.map(({ title }) => title.at(-1)));
       cursor = page.nextCursor;
     } while (cursor);
-    assert.equal(numbers.join(''), sort === 'newest' ? '6543210' : '5316420');
+    assert.equal(numbers.join(''), { newest: '6543210', supported: '5316420', trending: '531' }[sort]);
   }
 });
 

@@ -147,10 +147,7 @@ test('trending counts residents alone, for seven days', async () => {
   ]);
 
   server.clock.advance(DAY);
-  assert.deepEqual(await ranking('trending'), [
-    ['later', 2],
-    ['first', 0],
-  ]);
+  assert.deepEqual(await ranking('trending'), [['later', 2]]);
   assert.deepEqual(await ranking('supported'), [
     ['first', 0],
     ['later', 2],

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { DAY } from '@election-platform/contract/limits';
-import { filedComplaint } from './support/complaints.js';
+import { filedComplaint, gatherSupport, WATER_MAIN } from './support/complaints.js';
 import { startTestServer } from './support/server.js';
 import { emptyTeam, smallTeam } from './support/teams.js';
 
@@ -35,7 +35,9 @@ test("Home shows everyone the upcoming elections, and a resident only their own 
       date: inDays(days).slice(0, 10),
       timeZone: 'UTC',
     });
-  const { area, author, complaint } = await filedComplaint(server);
+  const { area, author, complaint, ref } = await filedComplaint(server);
+  await gatherSupport(server, ref, 1, { area });
+  await author.createComplaint({ ...WATER_MAIN, title: 'Supported by nobody', constituencyId: area.id });
   const pollster = await server.person({ roles: ['organisation'] });
   const survey = await pollster.createSurvey({
     title: 'Bus routes',

@@ -142,11 +142,14 @@ test("a draft cannot name a rival's member, and an aide cannot delete another's 
   await miriam.deleteInboxNote({ noteId });
 });
 
-test('saved replies belong to one office, and saving under the same title replaces the words', async () => {
+test('saved replies belong to one office, and neither a second of that name nor a stale edit overwrites one', async () => {
   const { miriam, stefan } = await contestedSeat(server);
-  for (const text of ['Thanks', 'Thank you']) await miriam.saveReply({ title: 'Thanks', text });
-  const [{ id: replyId, text }, ...rest] = (await miriam.listSavedReplies()).items;
-  assert.deepEqual([text, rest], ['Thank you', []]);
+  await miriam.saveReply({ title: 'Thanks', text: 'Thanks' });
+  await refused(miriam.saveReply({ title: 'Thanks', text: 'Other words' }), 'reply_name_taken');
+  const [{ id: replyId, title, version }] = (await miriam.listSavedReplies()).items;
+  await miriam.editSavedReply({ replyId, title, version, text: 'Thank you' });
+  await refused(miriam.editSavedReply({ replyId, title, version, text: 'Ta' }), 'stale_form');
+  assert.equal((await miriam.listSavedReplies()).items[0].text, 'Thank you');
   await refused(stefan.deleteSavedReply({ replyId }), 'no_inbox');
   await miriam.deleteSavedReply({ replyId });
   assert.deepEqual((await miriam.listSavedReplies()).items, []);

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { showing } from './cache-tags.js';
 import { CATEGORIES, STATUSES } from './complaint-rules.js';
 import {
   day,
@@ -178,7 +179,7 @@ export const calls = {
     route: 'GET /complaints/recipients',
     summary: 'The representatives who receive the complaints of a constituency',
     access: 'public',
-    cache: 'official',
+    cache: showing('elections', 'people', 'parties'),
     input: z.object({ constituencyId: id }),
     output: z.object({ constituencyName: z.string(), items: z.array(Recipient) }),
   },

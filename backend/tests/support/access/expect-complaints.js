@@ -61,7 +61,7 @@ export const expected = {
   getInboxDashboard: [OFFICE, inOffice()],
   exportInboxTrend: [OFFICE, inOffice()],
   listSavedReplies: [OFFICE, inOffice()],
-  saveReply: [OFFICE, inOffice({ title: 'Noted', text: 'Private saved reply' })],
+  saveReply: [OFFICE, (scene) => inOffice({ title: unique(), text: 'Private saved reply' })(scene)],
   addInboxNote: [OFFICE, onNewInOffice({ text: 'Private note' })],
   draftInboxAction: [OFFICE, onNewInOffice({ action: 'respond', text: 'Private note' })],
   deleteInboxNote: [
