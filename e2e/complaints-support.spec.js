@@ -1,6 +1,6 @@
 import { filedComplaint, gatherSupport, WATER_MAIN } from '../backend/tests/support/complaints.js';
 import { PASSWORD } from '../backend/tests/support/fixtures.js';
-import { button } from './support/complaints.js';
+import { button, figure } from './support/complaints.js';
 import { expect, shown, test } from './support/test.js';
 
 const exact = { exact: true };
@@ -21,7 +21,7 @@ test('Acceptance check 3: the 50th support makes a petition, live on every scree
     await expect(each.getByRole('heading', { name: 'Petition', level: 1 })).toBeVisible();
     await expect(shown(each, 'Open', exact)).toHaveCount(0);
     await expect(shown(each, '50 supports', exact)).toBeVisible();
-    await expect(shown(each, '1 lives in Riverside (2%)')).toBeVisible();
+    await expect(figure(each, 1, 'Say they live there')).toBeVisible();
   }
 });
 
@@ -46,7 +46,7 @@ test('five fast taps on a slow network add one support', async ({ server, open }
   await expect(shown(page, '4 supports')).toBeVisible();
   await expect.poll(() => held.length).toBe(1);
   await held[0].continue();
-  await expect(shown(page, '0 live in Riverside')).toBeVisible();
+  await expect(figure(page, 4, 'Accounts under a day old')).toBeVisible();
   await expect(button(page, 'Mute notifications')).toBeVisible();
   await expect(shown(page, '4 supports')).toBeVisible();
   expect([held.length, (await author.getComplaint(ref)).supportCount]).toEqual([1, 4]);
@@ -81,8 +81,7 @@ test('a neighbour follows a shared link, signs in, comes back to it, supports it
   await page.getByLabel(/phone/i).fill(neighbour.user.email);
   await page.getByLabel('Password', exact).fill(PASSWORD);
   await button(page, 'Sign in').click();
-  await button(page, 'Support').click();
-  await expect(shown(sharer, '1 lives in Riverside (100%)')).toBeVisible();
+  await expect(figure(sharer, 1, 'Say they live there')).toBeVisible();
 
   await button(page, 'Mute notifications').click();
   await expect(button(page, 'Turn notifications back on')).toBeVisible();

@@ -58,7 +58,6 @@ async function setScene(supports, holdsOffice) {
     members,
     unverified,
     aide: members.miriam,
-    admin: await server.admin(),
     outsider: await server.candidate({ area: await server.area() }),
     latecomers: await server.people(LATECOMERS, { area: seat.area }),
   };
@@ -110,7 +109,7 @@ async function checkHistory(scene, complaint, accepted) {
   const countOf = (...actions) => complaint.responses.filter(({ action }) => actions.includes(action)).length;
   assert.ok(countOf('reopen') <= 1);
   assert.equal(
-    countOf('resolve', 'reject'),
+    countOf('resolve', 'reject', 'settle'),
     countOf('reopen') + Number(RANK[complaint.status] === RANK.resolved),
   );
 
@@ -119,7 +118,7 @@ async function checkHistory(scene, complaint, accepted) {
     actors.filter((who) => !LINKED.includes(who)),
     [],
   );
-  const signers = complaint.responses.filter(({ byAuthor }) => !byAuthor).map(({ profileId }) => profileId);
+  const signers = complaint.responses.map(({ profileId }) => profileId).filter(Boolean);
   assert.deepEqual(signers.sort(), actors.map((who) => scene[who].profileId).sort());
 
   const notices = (await scene.author.listNotifications({ limit: 100 })).items;
@@ -142,6 +141,9 @@ test(`whatever people do at once, a petition keeps its count, its one promotion 
       const history = [];
       for (const { daysLater, steps } of story) {
         server.clock.advance(daysLater * DAY);
+        // An administrator's session does not outlast these waits.
+        scene.admin = await server.admin();
+        await server.runJobs();
         const accepted = await play(scene, steps);
         history.push(...accepted);
         complaint = await checkRound(scene, complaint, accepted);

@@ -2,6 +2,7 @@ import { samplePhoto } from '../../backend/tests/support/fixtures.js';
 import { WATER_MAIN } from '../../backend/tests/support/complaints.js';
 
 export const button = (page, name) => page.getByRole('button', { name, exact: true });
+export const figure = (page, value, label) => page.getByText(`${value}${label}`, { exact: true });
 export const photos = (page) => page.getByRole('button', { name: /^Photo \d of \d$/ });
 
 export async function describeProblem(page, { title, body } = WATER_MAIN) {

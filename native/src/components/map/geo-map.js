@@ -16,7 +16,8 @@ const pointsOf = ({ geometry }) => geometry.coordinates.flat(geometry.type === '
  *   `selectedPin` and `me` are `{ lat, lng }`.
  * - `bounds`: `[west, south, east, north]`, by default around everything; across the 180th meridian west is the greater.
  *   The map returns to them when they or `fitKey` change.
- * - `onPressArea(area)`, `onPressPin(pin, allPinsAtThatSpot)`, and `onViewChange(bounds)` once a move ends.
+ * - `onPressArea(area)`, `onPressPin(pin, allPinsAtThatSpot)`, `onPressSpot({ lat, lng })` for a tap
+ *   beside any pin, and `onViewChange(bounds)` once a move ends.
  * - `height`, for a block in a scrolling page. Without it the map fills its parent. Children lie over it.
  */
 export function GeoMap({ label, height, areas = NONE, pins = NONE, bounds, fitKey, children, ...props }) {

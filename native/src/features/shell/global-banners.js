@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Text } from '@/components';
+import { SuspensionBanner } from '@/features/moderation/suspension-banner';
 import { EmergencyBanner } from '@/features/reports/emergency-banner';
 import { useOnline } from '@/lib/connection';
 import { UpdateBanner } from './update-banner';
@@ -11,6 +12,7 @@ export function GlobalBanners() {
   return (
     <>
       <EmergencyBanner />
+      <SuspensionBanner />
       <UpdateBanner />
       {!online && (
         <View role="status" className="flex-row items-center gap-2 bg-attention-fill px-4 py-2">
