@@ -81,6 +81,18 @@ test('a later file moves and renames a district, and a withdrawn station serves 
   assert.deepEqual(await keys.where('electionId', '=', election.id).execute(), []);
 });
 
+test('with no script, a code gives the stations and a locality gives the districts to choose from', async () => {
+  const election = await withStations();
+  const page = async (query) =>
+    (await fetch(`${office.server.url}/plain/elections/${election.id}/my-station${query}`)).text();
+  assert.doesNotMatch(await page('?q=AA'), /Your polling station/);
+  await election.load('districts', DISTRICTS);
+  assert.match(await page('?q=aa'), /Your polling station.*Boys’ School.*Girls’ School/);
+  const [, query] = /my-station(\?[^"]*)" dir="auto">Millpond/.exec(await page('?q=mill&lang=en'));
+  assert.match(query, /lang=en/);
+  assert.match(await page(query.replaceAll('&amp;', '&')), /Your polling station.*Chapel/);
+});
+
 test('a file with an unknown station or a clashing row is refused whole', async () => {
   const election = await withStations();
   const file = `${DISTRICTS}\nAC,Hill,A,9,\nAB,Elsewhere,A,1,\nAD,Lost,,1,`;

@@ -4,7 +4,7 @@ const { version, core, screens, extras } = self.BUILD;
 
 const PAGE = `/index.html?${version}`;
 const FILES = new Set([PAGE, ...core, ...screens, ...extras]);
-const SERVER_ONLY = /^\/(api\/|p\/|delete-account)/;
+const SERVER_ONLY = /^\/(api\/|embed\/|p\/|delete-account)/;
 const FREE_OF_CHARGE = { cache: 'only-if-cached', mode: 'same-origin' };
 const PATIENCE_MS = 5000;
 const AT_ONCE = 3;

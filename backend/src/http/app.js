@@ -5,7 +5,6 @@ import { refuse } from '../platform/refusal.js';
 import { apiRouter } from './api.js';
 import { answerFailure } from './failures.js';
 import { metricsRouter } from './metrics.js';
-import { allowFraming } from './other-sites.js';
 import { pagesRouter } from './pages.js';
 import { securityHeaders } from './security-headers.js';
 import { sheddingLoad } from './shedding.js';
@@ -32,7 +31,6 @@ export function createHttpServer(ctx) {
     .use((req, res, next) => (req.headers['accept-encoding'] ? compress(req, res, next) : next()))
     .use(metricsRouter(ctx))
     .use('/api', apiRouter(ctx), notFound)
-    .use('/embed', allowFraming)
     .use(pagesRouter(ctx), webAppRouter(), notFound)
     .use(answerFailure(ctx));
   app.locals.languages = ctx.config.languages;

@@ -21,12 +21,11 @@ export function answerPreflight(req, res, next) {
 }
 
 /** For pages with no script, form or account, which leave a framing site nothing to trick anyone into. */
-export function allowFraming(_req, res, next) {
+export function allowFraming(res) {
   res.removeHeader('X-Frame-Options');
   res.set({
     'Content-Security-Policy':
       "default-src 'none';style-src 'unsafe-inline';base-uri 'none';form-action 'none';frame-ancestors *",
     'Cross-Origin-Resource-Policy': 'cross-origin',
   });
-  next();
 }

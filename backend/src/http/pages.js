@@ -3,6 +3,7 @@ import { modulesIn } from '../platform/modules.js';
 import { Refusal } from '../platform/refusal.js';
 import { html, page } from '../pages/html.js';
 import { appLinksRouter } from './app-links.js';
+import { allowFraming } from './other-sites.js';
 
 const pages = Object.assign({}, ...(await modulesIn('pages')).map((module) => module.pages));
 
@@ -21,6 +22,7 @@ export function pagesRouter(ctx) {
   for (const [route, render] of Object.entries(pages)) {
     const [method, path] = route.split(' ');
     router[method.toLowerCase()](path, readForm, async (req, res) => {
+      if (path.startsWith('/embed/')) allowFraming(res);
       res.set('Cache-Control', method === 'GET' ? 'no-cache' : 'no-store');
       try {
         res.send(String(await render(ctx, req)));

@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import { metresBetween } from '@election-platform/contract/geo';
 import { fold } from '@election-platform/contract/text';
+import { isInScope } from '../../official-data/scope.js';
 import { identityOf, spotOf } from '../../official-data/station-rules.js';
 
 const NEAR_METRES = 2000;
@@ -8,12 +9,14 @@ const NEAR_METRES = 2000;
 /** Twelve characters that stand for a text, since a million whole ones do not fit in memory. */
 export const fingerprint = (text) => hash('sha1', text, 'base64').slice(0, 12);
 
-/** An election's stored stations, a constituency at a time. */
-async function* storedStations(q, { constituencies }) {
+/** The stored stations that this import may change, a constituency at a time. */
+async function* storedStations(q, { constituencies, scope }) {
   const stations = q
     .selectFrom('stations')
     .select(['id', 'constituencyId', 'code', 'name', 'address', 'lat', 'lng']);
-  for (const id of constituencies.keys()) yield await stations.where('constituencyId', '=', id).execute();
+  for (const constituency of constituencies.values())
+    if (isInScope(scope, constituency))
+      yield await stations.where('constituencyId', '=', constituency.id).execute();
 }
 
 /** What a station is compared by when its identity has changed. */

@@ -1,4 +1,5 @@
 import { deserialize, serialize } from 'node:v8';
+import { placeIdOf } from '@election-platform/contract/election-rules';
 import { fold } from '@election-platform/contract/text';
 import { newId } from '../../../db/rows.js';
 import { BLANK_STATION, doubtsAbout, identityOf, STATION_FIELDS } from '../../official-data/station-rules.js';
@@ -53,6 +54,8 @@ async function* placedRows(job, map, places) {
 
 /** Gives `chunkOf(rows)`, which lays each `{ id, values }` over its stored station and keeps those that change. */
 function stationWriter(q, { workspace, table, report, t }, { map, places, strays }) {
+  const races = [...workspace.constituencies.values()];
+  const counting = new Set(races.filter(({ stationsReported }) => stationsReported).map(placeIdOf));
   let done = 0;
   return async (matched) => {
     const ids = matched.flatMap(({ id }) => id ?? []);
@@ -70,7 +73,9 @@ function stationWriter(q, { workspace, table, report, t }, { map, places, strays
       const stored = storedById.get(id);
       const start = stored ?? { id: newId(), electionId: workspace.election.id, ...BLANK_STATION };
       const station = { ...start, ...values, sortName: fold(values.name) };
-      const box = map.boxOf(places.get(station.constituencyId));
+      // Its votes are part of a constituency's totals, so a mended position does not carry it into another.
+      if (stored && counting.has(stored.constituencyId)) station.constituencyId = stored.constituencyId;
+      const box = map.boxOf(places.get(values.constituencyId));
       for (const doubt of doubtsAbout(station, box))
         report.warn(t(`stations:doubts.${doubt}.inFile`), station.name);
       if (station.lat === null) strays.unlocated++;
