@@ -4,6 +4,7 @@ import { html, page } from './html.js';
 import { operatorNotice, plain, scheduleOf, sourceOf } from './plain-layout.js';
 import { partyTable, raceTable } from './result-tables.js';
 
+const PARTIES_FRAMED = 8;
 const RELOAD_SECONDS = 60;
 
 /** A result for another site's frame. Its links leave the frame, and it reloads itself until nothing is left to declare. */
@@ -43,7 +44,7 @@ async function electionEmbed(visit) {
     isSettled: Boolean(figuresAt) && seats.declared >= seats.total,
     body: [
       scheduleOf(visit, election),
-      figuresAt ? partyTable(visit, live) : html`<p>${visit.t('liveResults:none')}</p>`,
+      figuresAt ? partyTable(visit, live, PARTIES_FRAMED) : html`<p>${visit.t('liveResults:none')}</p>`,
     ],
   });
 }

@@ -6,7 +6,7 @@ import { scheduleOf } from './plain-layout.js';
 // These keep a page under 20 KB.
 const CORRECTIONS_SHOWN = 5;
 const CHANGES_SHOWN = 12;
-const PARTIES_SHOWN = 25;
+const PARTIES_SHOWN = 20;
 
 const OUTCOMES = {
   unopposed: 'elections:race.unopposed',
@@ -88,7 +88,11 @@ export function raceTable(visit, race) {
 }
 
 /** A whole election by party, from `getLiveResults`. */
-export function partyTable(visit, { election, parties, seats, stations, figuresAt, ...live }) {
+export function partyTable(
+  visit,
+  { election, parties, seats, stations, figuresAt, ...live },
+  most = PARTIES_SHOWN,
+) {
   const { t, number } = visit;
   const isCounting = seats.leading > 0;
   const rowOf = (party) =>
@@ -104,16 +108,16 @@ export function partyTable(visit, { election, parties, seats, stations, figuresA
   return html`${live.provisional && provisional(visit, stations.counted, stations.total)}
     <section>
       <h2>${t('liveResults:declaredOf', { declared: seats.declared, count: seats.total })}</h2>
-      <table>
+      <table style="font-size:14px">
         <tr style="white-space:nowrap">
           <th>${t('elections:table.party')}</th>
           <th>${t('liveResults:won')}</th>
           ${isCounting && html`<th>${t('liveResults:leading')}</th>`}
           <th>${t('elections:table.votes')}</th>
         </tr>
-        ${parties.slice(0, PARTIES_SHOWN).map(rowOf)}
+        ${parties.slice(0, most).map(rowOf)}
       </table>
-      ${parties.length > PARTIES_SHOWN && html`<small>${t('liveResults:moreParties', { count: parties.length - PARTIES_SHOWN })}</small>`}
+      ${parties.length > most && html`<small>${t('liveResults:moreParties', { count: parties.length - most })}</small>`}
     </section>
     ${updated(visit, figuresAt, election)}`;
 }

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ProgressBar, Section, Table, Text } from '@/components';
-import { formatNumber } from '@/lib/format';
+import { formatNumber, formatPercent } from '@/lib/format';
+import { useIsWide } from '@/lib/theme';
 import { Figures } from './figures';
 import { NameCell } from './name-cell';
 
@@ -12,6 +13,8 @@ export function PartyTable({ parties }) {
   const { t } = useTranslation('elections');
   const [all, setAll] = useState(false);
   const isCounting = parties.some(({ leading }) => leading > 0);
+  // A phone has no room for four columns with millions in one.
+  const sharesOnly = !useIsWide() && isCounting;
   const leads = {
     key: 'leading',
     title: t('liveResults:leading'),
@@ -41,9 +44,10 @@ export function PartyTable({ parties }) {
     {
       key: 'votes',
       title: t('table.votes'),
-      flex: 2.4,
+      flex: sharesOnly ? 1.9 : 2.4,
       numeric: true,
-      render: (party) => <Figures {...party} />,
+      render: (party) =>
+        sharesOnly ? <Text>{formatPercent(party.share ?? 0)}</Text> : <Figures {...party} />,
     },
   ];
   return (

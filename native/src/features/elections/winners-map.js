@@ -8,18 +8,18 @@ import { PartyTag } from './party-tag';
 import { useOverview } from './use-overview';
 
 /** The legend's entries, in the order of the parties' table, for those that colour some area. */
-function useLegend(parties, areas) {
+function useLegend(parties, areas, isLive) {
   const { t } = useTranslation('elections');
   const colors = useColors();
   return useMemo(() => {
     const entries = [
       ...parties.map((party) => (party.id ? party : { ...party, id: 'no-party', name: t('noParty') })),
       { id: 'shared', name: t('map.shared'), colour: colors.muted },
-      { id: null, name: t('map.undeclared') },
+      { id: null, name: t(isLive ? 'liveResults:waiting' : 'map.undeclared') },
     ];
     const used = new Set(areas.map(({ wonBy }) => wonBy));
     return new Map(entries.filter(({ id }) => used.has(id)).map((entry) => [entry.id, entry]));
-  }, [parties, areas, t, colors]);
+  }, [parties, areas, isLive, t, colors]);
 }
 
 const LEAD_STRENGTH = 0.4;
@@ -42,7 +42,7 @@ export function WinnersMap({ electionId, parties, places, onList }) {
     const byId = new Map(places.map((place) => [place.id, place]));
     return overview.areas.map((area) => ({ ...area, wonBy: null, ...byId.get(area.id) }));
   }, [overview.areas, places]);
-  const legend = useLegend(parties, current);
+  const legend = useLegend(parties, current, Boolean(places));
   const [selectedId, setSelectedId] = useState(null);
   const areas = useMemo(
     () =>

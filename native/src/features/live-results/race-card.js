@@ -53,10 +53,10 @@ export function RaceCard({ race }) {
     margin === 0 ? t('race.level') : margin && t(declared ? 'race.wonBy' : 'race.lead', { count: margin });
   const counted = !declared && stationsLine(t, race.stationsCounted, race.stationCount);
   return (
-    <Card padded={false}>
-      <Tappable href={`/constituencies/${id}`} className="gap-3 p-4">
-        <View className="flex-row flex-wrap items-center justify-between gap-2">
-          <Text variant="strong" className="shrink">
+    <Card padded={false} className="grow">
+      <Tappable href={`/constituencies/${id}`} className="grow gap-3 p-4">
+        <View className="flex-row items-start gap-2">
+          <Text variant="strong" className="flex-1">
             {name}
           </Text>
           <StageBadge race={race} />

@@ -4,30 +4,28 @@ import Svg, { Path } from 'react-native-svg';
 import { Card, Text } from '@/components';
 import { formatNumber } from '@/lib/format';
 import { useColors } from '@/lib/theme';
-import { layOutSeats } from './seat-layout';
+import { circlePath, layOutSeats, RADIUS } from './seat-layout';
 
-const SCALE = 200;
-
-// A lead is a ring and a win is solid, so the two differ by more than their shade.
-const LOOKS = {
-  won: (colour) => ({ fill: colour, stroke: colour }),
-  leading: (colour) => ({ fill: colour, fillOpacity: 0.18, stroke: colour }),
-  waiting: (colour) => ({ fill: colour, stroke: colour }),
-};
-
-function Dots({ dots, radius, look, colour }) {
-  const r = radius * SCALE * 0.86;
-  const circle = ({ x, y }) =>
-    `M${(x * SCALE - r).toFixed(2)} ${(y * SCALE).toFixed(2)}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0z`;
-  return <Path d={dots.map(circle).join('')} strokeWidth={radius * SCALE * 0.28} {...LOOKS[look](colour)} />;
+// A lead is an outline and a win is solid, so the two differ by more than their shade.
+function Seats({ path, look, colour, strokeWidth }) {
+  return (
+    <Path
+      d={path}
+      fill={colour}
+      fillOpacity={look === 'leading' ? 0.18 : 1}
+      stroke={colour}
+      strokeWidth={strokeWidth}
+      strokeLinejoin="round"
+    />
+  );
 }
 
 function Key({ look, colour }) {
   const { t } = useTranslation('liveResults');
   return (
     <View className="flex-row items-center gap-1.5">
-      <Svg width={12} height={12} viewBox={`${-SCALE} ${-SCALE} ${2 * SCALE} ${2 * SCALE}`}>
-        <Dots dots={[{ x: 0, y: 0 }]} radius={1} look={look} colour={colour} />
+      <Svg width={12} height={12}>
+        <Seats path={circlePath([6, 6], 5)} strokeWidth={1.5} look={look} colour={colour} />
       </Svg>
       <Text variant="caption" tone="muted">
         {{ won: t('won'), leading: t('leading'), waiting: t('waiting') }[look]}
@@ -41,20 +39,20 @@ export function SeatsCard({ live: { parties, seats } }) {
   const { t } = useTranslation('liveResults');
   const colors = useColors();
   const waiting = Math.max(0, seats.total - seats.declared - seats.leading);
-  const { groups, radius, perDot } = layOutSeats([
+  const { groups, margin, strokeWidth, perDot } = layOutSeats([
     ...parties.flatMap(({ id, colour, ...party }) => [
       { id, colour, look: 'won', count: party.seats },
       { id, colour, look: 'leading', count: party.leading },
     ]),
     { colour: colors.line, look: 'waiting', count: waiting },
   ]);
-  const [edge, width, height] = [1 + radius, 2 + 2 * radius, 1 + 2 * radius].map((size) => size * SCALE);
+  const [edge, width, height] = [RADIUS + margin, 2 * (RADIUS + margin), RADIUS + 2 * margin];
   return (
     <Card aria-hidden className="items-center">
       <View className="my-1 w-full max-w-[420px]" style={{ aspectRatio: width / height }}>
         <Svg width="100%" height="100%" viewBox={`${-edge} ${-edge} ${width} ${height}`}>
           {groups.map((group) => (
-            <Dots key={`${group.id}/${group.look}`} radius={radius} {...group} />
+            <Seats key={`${group.id}/${group.look}`} strokeWidth={strokeWidth} {...group} />
           ))}
         </Svg>
         <View className="absolute bottom-0 w-full items-center">

@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { metresBetween } from '@election-platform/contract/geo';
-import { fold } from '@election-platform/contract/text';
+import { plainSpelling } from '@election-platform/contract/text';
 import { isInScope } from '../../official-data/scope.js';
 import { identityOf, spotOf } from '../../official-data/station-rules.js';
 
@@ -24,8 +24,8 @@ export const outlineOf = ({ id, constituencyId, code = null, name, address, lat 
   id,
   constituencyId,
   code,
-  name: fingerprint(fold(name)),
-  address: address ? fingerprint(fold(address)) : null,
+  name: fingerprint(plainSpelling(name)),
+  address: address ? fingerprint(plainSpelling(address)) : null,
   lat,
   lng,
 });
@@ -82,7 +82,7 @@ export async function stationMatcher(q, workspace) {
   for await (const stations of storedStations(q, workspace)) {
     for (const station of stations) {
       unclaimed.set(fingerprint(identityOf(station)), station.id);
-      names.add(fingerprint(fold(station.name)));
+      names.add(fingerprint(plainSpelling(station.name)));
     }
   }
 
@@ -93,7 +93,7 @@ export async function stationMatcher(q, workspace) {
       unclaimed.delete(identity);
       return id;
     },
-    knowsName: (name) => names.size > 0 && names.has(fingerprint(fold(name))),
+    knowsName: (name) => names.size > 0 && names.has(fingerprint(plainSpelling(name))),
     /** Once every row has claimed what it can: gives each of the others' outlines an `id`, or says if it `hasNamesake`. */
     async matchLoosely(outlines) {
       names.clear();
