@@ -113,7 +113,8 @@ export const calls = {
     route: 'GET /elections/:electionId/overview',
     summary: 'Read every boundary, simplified, as TopoJSON, and who won within each',
     access: 'public',
-    cache: ({ electionId, outlines }) => (outlines ? showing() : showing(electionTag(electionId))),
+    cache: ({ electionId, outlines }) =>
+      outlines ? showing('boundaries') : showing(electionTag(electionId)),
     input: z.object({
       outlines: flag.optional().describe('Only the shapes are wanted, so `wonBy` may be a minute old'),
     }),

@@ -19,12 +19,12 @@ export async function demoPaths({ ctx, world }) {
         .orderBy('id')
         .executeTakeFirst()
     ).id;
-  const { upcoming, past } = world.elections;
+  const { upcoming, past, counting } = world.elections;
   const records = {
     alert: () => first('alerts', { senderId: world.candidate.id }),
     complaint: () => first('complaints', { areaId: world.areas[0].id, status: 'in_progress' }),
     constituency: () => first('constituencies', { electionId: past.id }),
-    election: (route) => (route.startsWith('/admin') ? upcoming.id : past.id),
+    election: (route) => (({ admin: upcoming, live: counting })[route.split('/')[1]] ?? past).id,
     gig: () => first('gigs'),
     member: () => world.team.lead.memberId,
     news: () => first('articles'),
@@ -32,7 +32,7 @@ export async function demoPaths({ ctx, world }) {
     profile: () => world.candidate.profileId,
     report: () => first('reports', { teamId: world.team.id }),
     request: () => first('roleRequests'),
-    station: () => first('stations', { electionId: world.elections.counting.id }),
+    station: () => first('stations', { electionId: counting.id }),
     survey: () => first('surveys', { ownerId: world.candidate.id }),
     task: () => first('tasks', { teamId: world.team.id }),
     team: () => world.team.id,

@@ -3,7 +3,7 @@ import { codeKey } from '../../districts/keys.js';
 import { publishedDistricts } from '../../districts/published.js';
 import { readPolygons } from './geometry.js';
 import { constituencyLookup } from './lookup.js';
-import { boundaryMap, ifInScope } from './placing.js';
+import { boundaryMap } from './placing.js';
 
 /** A point inside a polygon of any shape: the middle of its widest stretch at half its height. */
 function pointInside(rings) {
@@ -56,9 +56,7 @@ function districtPlacer(q, { workspace, options, t }, map) {
       (await ofStored(values.code)) ||
       (polygons && map.constituencyAt(pointInside(largest(polygons)))) ||
       only;
-    return constituency
-      ? ifInScope(workspace, constituency, t)
-      : { problem: t('stations:import.districtNowhere') };
+    return constituency ? { constituency } : { problem: t('stations:import.districtNowhere') };
   };
 }
 

@@ -2,7 +2,6 @@ import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { extentOf, holds } from '@election-platform/contract/geo';
 import { errors } from '@election-platform/contract/errors';
 import { refuse } from '../../../platform/refusal.js';
-import { isInScope } from '../../official-data/scope.js';
 import { checkedPosition } from '../../official-data/station-rules.js';
 import { latestBoundaries } from '../../official-data/workspace.js';
 import { constituencyLookup } from './lookup.js';
@@ -27,12 +26,6 @@ export async function boundaryMap(q, workspace) {
   };
 }
 
-/** An officer's rows stay within their own constituencies, however a row finds one. */
-export const ifInScope = ({ scope }, constituency, t) =>
-  isInScope(scope, constituency)
-    ? { constituency }
-    : { problem: t('imports:problems.notYours', { text: constituency.name }) };
-
 function positionOf({ values: { lat = null, lng = null }, geometry, problems }, extent, t) {
   const point = geometry?.type === 'MultiPoint' ? geometry.coordinates?.[0] : geometry?.coordinates;
   const isDrawn = lat === null && lng === null && Array.isArray(point);
@@ -56,7 +49,7 @@ export function stationPlacer({ workspace, table, options, t }, { extent, consti
   function byBoundary({ lat, lng }) {
     if (lat === null) return { problem: t('stations:import.stationNowhere') };
     const constituency = constituencyAt({ lng, lat });
-    if (constituency) return { ...ifInScope(workspace, constituency, t), byBoundary: true };
+    if (constituency) return { constituency, byBoundary: true };
     const isSwapped = constituencyAt({ lng: lat, lat: lng });
     return { problem: t(isSwapped ? 'stations:errors.position_swapped' : 'stations:import.outside') };
   }

@@ -1,7 +1,6 @@
 import { hash } from 'node:crypto';
 import { metresBetween } from '@election-platform/contract/geo';
 import { plainSpelling } from '@election-platform/contract/text';
-import { isInScope } from '../../official-data/scope.js';
 import { identityOf, spotOf } from '../../official-data/station-rules.js';
 
 const NEAR_METRES = 2000;
@@ -9,14 +8,12 @@ const NEAR_METRES = 2000;
 /** Twelve characters that stand for a text, since a million whole ones do not fit in memory. */
 export const fingerprint = (text) => hash('sha1', text, 'base64').slice(0, 12);
 
-/** The stored stations that this import may change, a constituency at a time. */
-async function* storedStations(q, { constituencies, scope }) {
+/** An election's stored stations, a constituency at a time. */
+async function* storedStations(q, { constituencies }) {
   const stations = q
     .selectFrom('stations')
     .select(['id', 'constituencyId', 'code', 'name', 'address', 'lat', 'lng']);
-  for (const constituency of constituencies.values())
-    if (isInScope(scope, constituency))
-      yield await stations.where('constituencyId', '=', constituency.id).execute();
+  for (const id of constituencies.keys()) yield await stations.where('constituencyId', '=', id).execute();
 }
 
 /** What a station is compared by when its identity has changed. */
