@@ -106,7 +106,8 @@ test('a citizen browses their area, searches, filters, sorts and opens a pin', a
   await button(page, 'Show the list').click();
   await expect(shown(page, 'Nothing matches')).toBeVisible();
   await button(page, 'Remove the filter Roads').click();
-  await expect(rows).toHaveText([/Burst/, /Café/]);
+  await expect(rows).toHaveText([/Burst/]);
+  await button(page, 'Remove the filter Trending').click();
 
   for (const [tab, count] of [
     ['All', 3],

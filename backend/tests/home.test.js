@@ -14,6 +14,7 @@ test('Home opens empty on a new server, signed in or out', async () => {
   const empty = {
     elections: [],
     complaints: [],
+    hasComplaints: false,
     surveys: [],
     news: [],
     needsTeam: false,

@@ -121,11 +121,10 @@ async function checkHistory(scene, complaint, accepted) {
   const signers = complaint.responses.map(({ profileId }) => profileId).filter(Boolean);
   assert.deepEqual(signers.sort(), actors.map((who) => scene[who].profileId).sort());
 
-  const notices = (await scene.author.listNotifications({ limit: 100 })).items;
-  assert.equal(
-    notices.filter(({ detail }) => detail.event === 'petition').length,
-    complaint.promotedAt ? 1 : 0,
-  );
+  // Unread notices merge into one, which counts those that it stands for.
+  const [notice] = (await scene.author.listNotifications()).items;
+  const byOthers = complaint.responses.filter(({ byAuthor }) => !byAuthor).length;
+  assert.equal(notice?.count ?? 0, byOthers + (complaint.promotedAt ? 1 : 0));
 }
 
 test(`whatever people do at once, a petition keeps its count, its one promotion and its order (seed ${SEED})`, async () => {

@@ -36,6 +36,7 @@ export const calls = {
       newsSources: z.int(),
       roleRequests: z.int(),
       openCases: z.int(),
+      openBursts: z.int(),
       gateways: Gateways,
       failedJobs: z.int(),
     }),

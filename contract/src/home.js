@@ -13,6 +13,7 @@ export const calls = {
       elections: z.array(Election),
       counting: z.array(Election).describe('Elections whose count is under way or has just ended'),
       complaints: z.array(Complaint),
+      hasComplaints: z.boolean().describe('Whether any is open there, trending or not'),
       surveys: z.array(SurveySummary),
       news: z.array(Article),
       needsTeam: z.boolean().describe('True for a candidate whose teams have no members'),

@@ -23,7 +23,8 @@ export async function getAdminOverview({ db: { read: q, aside }, clock, config }
     gateways: await gatewayStatus(q, config, clock.now()),
     newsSources: await countRows(q.selectFrom('newsSources')),
     roleRequests: await countRows(q.selectFrom('roleRequests').where('status', '=', 'pending')),
-    openCases: await countRows(q.selectFrom('moderationCases').where('status', '=', 'open')),
+    openCases: await countRows(q.selectFrom('moderationCases').where('status', 'in', ['open', 'appealed'])),
+    openBursts: await countRows(q.selectFrom('supportBursts').where('status', '=', 'open')),
     failedJobs: await countRows(setAsideJobs(q)),
   };
 }

@@ -8,7 +8,6 @@ const mostTrending = prepared(
     const listed = unclosed(listedComplaints(q, reader));
     return (reader ? inAreas(listed, reader.areaIds) : listed)
       .select(SHOWN_COLUMNS)
-      .where('trendCount', '>', 0)
       .orderBy('trendCount', 'desc')
       .orderBy('createdAt', 'desc')
       .limit(limit);
@@ -18,5 +17,7 @@ const mostTrending = prepared(
 
 /** The unclosed complaints of a user's areas that residents supported most this week. A visitor gets every area's. */
 export async function trendingComplaints(q, user, limit) {
-  return viewsOfComplaints(q, await mostTrending(q, { reader: readerOf(user), limit }), user);
+  const rows = await mostTrending(q, { reader: readerOf(user), limit });
+  const trending = rows.filter(({ trendCount }) => trendCount > 0);
+  return { complaints: await viewsOfComplaints(q, trending, user), hasComplaints: rows.length > 0 };
 }

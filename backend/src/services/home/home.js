@@ -43,7 +43,7 @@ export async function getHome(ctx, user) {
   return {
     elections: await electionsFor(ctx, user?.areaIds ?? []),
     counting: await ctx.cache.get('home counts', { tag: showing('elections') }, () => countingElections(ctx)),
-    complaints: await trendingComplaints(q, user, SHOWN.complaints),
+    ...(await trendingComplaints(q, user, SHOWN.complaints)),
     surveys: user ? await surveysForHome(ctx, user, SHOWN.surveys) : [],
     news: await newsForHome(ctx, SHOWN.news),
     needsTeam: await needsTeam(q, user),

@@ -27,7 +27,9 @@ export async function getMedia(ctx, user, { mediaId, small }) {
     body: found(await ctx.files.get(small && isPhoto ? smallKeyOf(media.fileKey) : media.fileKey)),
     type: media.contentType,
     name: isPhoto ? undefined : 'proof.pdf',
-    // Phones are shared, so private files stay out of the browser's cache; public ones can still be hidden.
-    cacheControl: isPrivate ? 'no-store' : 'private, max-age=3600',
+    // Phones are shared, so private files stay out of the browser's cache. It asks again for a public one, which
+    // can be hidden at any moment.
+    cacheControl: isPrivate ? 'no-store' : 'private, no-cache',
+    etag: media.fileKey,
   };
 }

@@ -7,7 +7,11 @@ import { expectationFiles } from './expectations.js';
 import { ELECTION, GUIDE_PART, KEY_DATE, makersFor, mediaIdOf, REASON, upload } from './makers.js';
 
 // These tests make thousands of calls a minute from one account. The rates have tests of their own.
-const NO_RATES = { spend: async () => {}, guessing: (_subject, attempt) => attempt() };
+const NO_RATES = {
+  spend: async () => {},
+  refund: async () => {},
+  guessing: (_subject, attempt) => attempt(),
+};
 
 async function addOfficialData(server, typed) {
   const admin = await server.admin();

@@ -56,7 +56,7 @@ export function PhotosField({ control, name, label, hint, max = LIMITS.photosPer
     setFailure(null);
     // Some browsers never say that their picker was closed, so the tiles stay usable meanwhile.
     setBusy(Platform.OS !== 'web');
-    await pickPhotos({ source, limit: max - photos.length }).then(
+    await pickPhotos({ source, limit: max - photos.length, onUnreadable: setFailure }).then(
       (picked) => onChange([...photos, ...picked]),
       setFailure,
     );

@@ -9,6 +9,7 @@ const GROUPS = {
   review: [
     { key: 'role-requests', icon: 'user-check', waiting: 'roleRequests' },
     { key: 'moderation', icon: 'flag', waiting: 'openCases' },
+    { key: 'support-bursts', icon: 'activity', waiting: 'openBursts' },
   ],
   official: [
     { key: 'elections', icon: 'calendar' },

@@ -4,7 +4,7 @@ import { ComplaintRow } from '@/features/complaints/complaint-row';
 import { NewsStrip } from '@/features/news/news-strip';
 import { SurveyRow } from '@/features/surveys/survey-row';
 
-export function HomeFeed({ home: { complaints, surveys, news }, user }) {
+export function HomeFeed({ home: { complaints, hasComplaints, surveys, news }, user }) {
   const { t } = useTranslation('home');
   const seeAll = (key, href) => ({ label: t('seeAll'), 'aria-label': t(`${key}.all`), href });
   const placeless = user && !user.constituencyId && user.otherConstituencies.length === 0;
@@ -20,7 +20,13 @@ export function HomeFeed({ home: { complaints, surveys, news }, user }) {
         {complaints.map((complaint) => (
           <ComplaintRow key={complaint.id} complaint={complaint} />
         ))}
-        {complaints.length === 0 && <Empty compact title={t('petitions.empty')} action={firstStep} />}
+        {complaints.length === 0 && (
+          <Empty
+            compact
+            title={t(hasComplaints ? 'petitions.quiet' : 'petitions.empty')}
+            action={firstStep}
+          />
+        )}
       </Section>
       {user && (
         <Section title={t('surveys.title')} action={seeAll('surveys', '/surveys')}>

@@ -45,12 +45,7 @@ export function QueueScreen() {
       title={t('queue.title')}
       access={['admin']}
       scroll={false}
-      actions={
-        <>
-          <IconButton icon="activity" label={t('supports:bursts.title')} href="/admin/support-bursts" />
-          <IconButton icon="book" label={t('audit.title')} href="/admin/audit" />
-        </>
-      }
+      actions={<IconButton icon="book" label={t('audit.title')} href="/admin/audit" />}
       pinned={<Segmented label={t('queue.title')} options={tabs} value={tab} onChange={setTab} />}
     >
       <Queue key={tab} tab={tab} />

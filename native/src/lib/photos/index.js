@@ -43,18 +43,24 @@ async function launch(source, limit) {
 
 /**
  * Photos from the `library` or the `camera`, shrunk, as `{ id, uri, name, type }`; none if the person backs out.
- * Throws an error for `errorMessage` when the camera is refused or a file is not a picture.
+ * A file that is not a picture goes to `onUnreadable(error)`, and the others are kept. Without that, and when the
+ * camera is refused, this throws an error for `errorMessage`.
  */
-export async function pickPhotos({ source = 'library', limit = LIMITS.photosPerItem } = {}) {
-  const photos = [];
-  try {
-    const { assets } = await launch(source, limit);
-    // Browsers ignore the limit. One at a time, since a decoded photo can fill a cheap phone's memory.
-    for (const asset of (assets ?? []).slice(0, limit)) photos.push(await shrink(asset));
-  } catch (error) {
+export async function pickPhotos({ source = 'library', limit = LIMITS.photosPerItem, onUnreadable } = {}) {
+  const { assets } = await launch(source, limit).catch((error) => {
     // Android 9 and older also ask for storage, from inside the picker.
     const denied = ['camera_denied', 'ERR_USER_REJECTED_PERMISSIONS'].includes(error?.code);
     throw failure(denied ? 'camera_denied' : 'unreadable_photo');
+  });
+  const photos = [];
+  // Browsers ignore the limit. One at a time, since a decoded photo can fill a cheap phone's memory.
+  for (const asset of (assets ?? []).slice(0, limit)) {
+    try {
+      photos.push(await shrink(asset));
+    } catch {
+      if (!onUnreadable) throw failure('unreadable_photo');
+      onUnreadable(failure('unreadable_photo'));
+    }
   }
   return photos;
 }
