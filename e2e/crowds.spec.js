@@ -14,6 +14,7 @@ test('an app that is too old says so, keeps what it queued, and sends it once up
   server.ctx.config.minAppVersion = '999.0.0';
   await support.click();
   await expect(shown(page, 'This app needs a reload. Unsent items are kept.')).toBeVisible();
+  await expect(page.getByText(/Your support is saved/)).toBeHidden({ timeout: 15_000 });
   await shot(page, 'too-old');
   await page.emulateMedia({ colorScheme: 'dark' });
   await shot(page, 'too-old-dark');
