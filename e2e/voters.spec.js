@@ -97,7 +97,7 @@ test('a second file is asked about its code page, its columns and its new names'
   await answer('Ama Pelle', 'A respelling');
   await answer('Łukasz Wróbel', 'Another person');
   await shot(page, 'voters-names');
-  await button(page, 'Import 3 voters').click();
+  await button(page, 'Import 4 voters').click();
   await button(page, 'Replace and import').click();
   await expect(shown(page, '4 voters imported')).toBeVisible();
   expect((await owner.listVoters({ block: '101' })).items.map(({ name, tags }) => [name, tags])).toEqual([

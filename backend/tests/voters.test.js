@@ -1,7 +1,11 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import iconv from 'iconv-lite';
+import { readConfig } from '../src/config.js';
+import { openContext } from '../src/context.js';
 import { refused } from './support/client.js';
+import { scratchFolder } from './support/processes.js';
+import { unpackReleasedFolder } from './support/released.js';
 import { startTestServer } from './support/server.js';
 import { smallTeam } from './support/teams.js';
 
@@ -243,4 +247,24 @@ test("a stale form cannot overwrite a teammate's tags", async () => {
   await owner.updateVoter({ voterId, version, tags: ['lift'] });
   await owner.updateVoter({ voterId, version, tags: ['lift'] });
   await refused(owner.updateVoter({ voterId, version, tags: ['keen'] }), 'stale_form');
+});
+
+test('tags that an earlier release stored with a # lose it in the upgrade', async (t) => {
+  const folder = await scratchFolder();
+  t.after(folder.remove);
+  const config = readConfig({ DATA_DIR: folder.path, PUSH: 'off', LOG_LEVEL: 'error' });
+  await unpackReleasedFolder(config);
+  const earlier = await openContext(config, { migrations: [] });
+  await earlier.db.write((tx) =>
+    tx.updateTable('voters').set({ tags: '["#keen","keen","no #2"]' }).execute(),
+  );
+  await earlier.db.close();
+  const { db } = await openContext(config);
+  const rows = await db.read
+    .selectFrom('voters')
+    .select('tags')
+    .distinct()
+    .execute()
+    .finally(() => db.close());
+  assert.deepEqual(rows, [{ tags: '["keen","no #2"]' }]);
 });

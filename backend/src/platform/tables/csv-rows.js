@@ -34,14 +34,17 @@ function lastLineOf(lines, first, { leavesOpen, continues, isWholeRow }) {
 
 async function* lineBatches(pieces) {
   let rest = '';
+  let lineEnd = '\n';
   for await (const piece of pieces) {
+    const text = rest + piece;
+    if (text.includes('\r\n')) lineEnd = '\r\n';
     // A return at the very end may be half of a Windows line end.
-    const lines = (rest + piece).split(/\r\n|\n|\r(?!$)/);
+    const lines = text.split(/\r\n|\n|\r(?!$)/);
     rest = lines.pop();
     if (rest.length > LONGEST_ROW) refuseFile('row_too_long', { limit: LONGEST_ROW });
-    yield { lines };
+    yield { lines, lineEnd };
   }
-  yield { lines: [rest.replace(/\r$/, '')], isLast: true };
+  yield { lines: [rest.replace(/\r$/, '')], lineEnd, isLast: true };
 }
 
 function withCells(rows, delimiter) {
@@ -78,7 +81,7 @@ export async function* csvRows(pieces, delimiter, widthAt = () => Infinity) {
       const last = isOpen ? lastLineOf(lines, at, rules) : at;
       if (last === undefined && !batch.isLast) break;
       if (last == null) rows.push({ row, text: text.replaceAll('"', ''), problem: 'unclosed_quote' });
-      else rows.push({ row, text: isOpen ? lines.slice(at, last + 1).join('\n') : text });
+      else rows.push({ row, text: isOpen ? lines.slice(at, last + 1).join(batch.lineEnd) : text });
       at = last ?? at;
     }
     waiting = lines.slice(at);

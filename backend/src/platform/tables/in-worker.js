@@ -11,7 +11,7 @@ const newLane = (workers, heapMb) => ({ turns: pLimit(workers), heapMb, spare: n
 const LANES = {
   official: newLane(2, 512),
   maps: newLane(1, 512),
-  members: newLane(2, 256),
+  members: newLane(2, 384),
   photos: newLane(1, 128),
 };
 const accountTurns = new Map();

@@ -1,4 +1,4 @@
-import { fold } from '@election-platform/contract/text';
+import { plainSpelling } from '@election-platform/contract/text';
 import { groupBy } from '../../db/rows.js';
 import { representatives } from '../profiles/candidacies.js';
 
@@ -9,13 +9,13 @@ async function areaFinder(q, ownerId) {
   );
   const areas = await q.selectFrom('areas').select(['id', 'code', 'retired']).execute();
   const byCode = groupBy(
-    areas.map((area) => ({ ...area, code: fold(area.code) })),
+    areas.map((area) => ({ ...area, code: plainSpelling(area.code) })),
     'code',
   );
   const seen = new Map();
   return (code) => {
     if (!seen.has(code)) {
-      const all = byCode.get(fold(code)) ?? [];
+      const all = byCode.get(plainSpelling(code)) ?? [];
       const own = all.filter(({ id }) => linked.has(id));
       seen.set(code, own.length ? own : all.filter(({ retired }) => !retired));
     }

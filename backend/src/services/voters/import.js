@@ -1,4 +1,4 @@
-import { fold } from '@election-platform/contract/text';
+import { plainSpelling } from '@election-platform/contract/text';
 import { VOTER_DETAILS, VOTER_FILE_FIELDS } from '@election-platform/contract/voters';
 import { prepared } from '../../db/prepared.js';
 import { newId, skipExisting } from '../../db/rows.js';
@@ -40,7 +40,8 @@ async function planFor(q, ownerId, records, { nameChanges, otherNameChanges }) {
   const entries = rows.length ? await storedEntries(q, ownerId, rows) : [];
   for (const [at, record] of records.entries()) {
     const stored = entries[at];
-    const isRenamed = stored && stored.name !== rows[at].name && fold(stored.name) !== fold(rows[at].name);
+    const isRenamed =
+      stored && stored.name !== rows[at].name && plainSpelling(stored.name) !== plainSpelling(rows[at].name);
     const answer = isRenamed && (nameChanges[record.row] ?? otherNameChanges);
     if (answer === 'another_person') plan.replacedIds.push(stored.id);
     if (isRenamed && !answer) plan.inDoubt.push({ record, storedName: stored.name });

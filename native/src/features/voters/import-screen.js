@@ -56,7 +56,7 @@ export function VoterImportScreen() {
 
   const { all, ...byRow } = answers;
   const answered = all ? preview?.namesInDoubt : Object.keys(byRow).length;
-  const count = preview && preview.changes.added + preview.changes.updated + answered;
+  const count = preview && preview.imported + answered;
 
   async function askAndStore() {
     const question = {
@@ -78,7 +78,7 @@ export function VoterImportScreen() {
       {preview && !outcome && (
         <Button
           label={t('import.action', { count })}
-          disabled={!count}
+          disabled={count === preview.changes.unchanged}
           reason={t('import.nothing')}
           busy={store.isPending}
           onPress={askAndStore}
@@ -87,7 +87,7 @@ export function VoterImportScreen() {
       {!store.isPending && (
         <Button
           icon="upload"
-          variant={preview ? 'quiet' : 'primary'}
+          variant={preview || check.asks ? 'quiet' : 'primary'}
           small={Boolean(preview)}
           label={t(check.file ? 'import.another' : 'import.choose')}
           busy={check.isPending}

@@ -31,10 +31,12 @@ export function VoterList({ isTicked, onPress, ...list }) {
   const placeOf = ({ serialNo, block, constituencyName }) =>
     t(block ? 'entryInBlock' : 'entry', { serial: serialNo, block, constituency: constituencyName });
 
+  const spansAreas = new Set(list.query.items.map(({ constituencyId }) => constituencyId)).size > 1;
   const columns = [
     ...(isTicked ? [{ key: 'tick', title: t('bulk.start'), flex: 0.8, render: tickOf }] : []),
     { key: 'name', title: t('name'), flex: 2.6 },
     { key: 'serialNo', title: t('number'), flex: 1.2 },
+    ...(spansAreas ? [{ key: 'constituencyName', title: t('constituency'), flex: 2 }] : []),
     { key: 'block', title: t('block'), flex: 1.4 },
     { key: 'address', title: t('address'), flex: 3 },
     { key: 'phone', title: t('phone'), flex: 2.5 },
