@@ -60,3 +60,21 @@ test("an owner alerts one lead's branch, after seeing how many that is", async (
   await feed.getByRole('button', { name: 'Mark all as read' }).click();
   await expect.poll(() => worker.countUnread()).toEqual({ count: 0 });
 });
+
+test('a resident reports an alert, and an administrator finds its words in the queue', async ({
+  server,
+  open,
+}) => {
+  const area = await server.area();
+  const [candidate, resident] = [await server.candidate({ area }), await server.person({ area })];
+  const text = 'Voting has moved to Friday';
+  const { id } = await candidate.sendAlert({ targetKind: 'constituency', targetId: area.id, text });
+  const page = await open(resident, `/alerts/${id}`);
+  await page.getByRole('button', { name: 'Report this alert' }).click();
+  const sheet = page.getByRole('dialog');
+  await sheet.getByRole('button', { name: /^Report/ }).click();
+  await sheet.getByRole('radio').first().click();
+  await sheet.getByRole('button', { name: /^Send/ }).click();
+  await expect(sheet).toHaveCount(0);
+  await expect(shown(await open(await server.admin(), '/admin/moderation'), text)).toBeVisible();
+});

@@ -65,6 +65,22 @@ test('an official alert reaches several constituencies or a whole election, and 
   );
 });
 
+test('only someone who got an alert can report it, and hiding it takes its words from them', async () => {
+  const { candidate, resident, target } = await constituency();
+  const admin = await server.admin();
+  const { id } = await candidate.sendAlert({ ...target, text: 'Voting has moved to Friday' });
+  const official = await admin.sendAlert({ ...target, text: 'It has not' });
+  const content = { kind: 'alert', subjectId: id, reason: 'other', note: 'Untrue' };
+  for (const stranger of [server.visitor, await server.person()])
+    await refused(stranger.reportContent(content), 'not_found');
+  await refused(resident.blockAuthor({ kind: 'alert', subjectId: official.id }), 'no_account_behind_it');
+
+  await resident.reportContent(content);
+  await admin.moderateContent({ ...content, decision: 'hide', reason: 'A false date' });
+  const { hidden, text } = await resident.getAlert({ alertId: id });
+  assert.deepEqual([hidden, text, (await textsOf(resident)).filter(Boolean)], [true, '', ['It has not']]);
+});
+
 test("a candidate's alert reaches residents alone, once, and its push holds none of its words", async () => {
   const { candidate, resident, target } = await constituency();
   const outsider = await server.person({ area: await server.area() });

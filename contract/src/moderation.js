@@ -5,7 +5,7 @@ export const REPORT_REASONS = ['abuse', 'untrue', 'privacy', 'other'];
 export const CASE_STATUSES = ['open', 'hidden', 'kept'];
 export const LONGEST_REASON = 500;
 
-const kind = z.enum(['complaint', 'response', 'testimony', 'photo', 'profile', 'gig', 'survey']);
+const kind = z.enum(['complaint', 'response', 'testimony', 'photo', 'profile', 'gig', 'survey', 'alert']);
 const subject = { kind, subjectId: id };
 const reason = text(3, LONGEST_REASON);
 const maybeText = z.string().nullable();
@@ -45,7 +45,7 @@ export const calls = {
   reportContent: {
     route: 'POST /moderation/reports',
     summary:
-      'Report a complaint, response, photo, profile, gig or survey. No number of reports hides anything',
+      'Report a complaint, response, photo, profile, gig, survey or an alert that you got. No number of reports hides anything',
     rate: (_input, user) => (user ? 'contentReport' : 'visitorReport'),
     access: 'public',
     input: z.object({ ...subject, reason: z.enum(REPORT_REASONS), note: optional(text(1, LONGEST_REASON)) }),

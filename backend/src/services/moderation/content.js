@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { groupBy } from '../../db/rows.js';
 import { found } from '../../platform/refusal.js';
+import { viewOfAlert } from '../alerts/reading.js';
 
 const NO_TEXT = sql`null`;
 // The complaint on which this author's name is hidden, if the content sits on one.
@@ -65,12 +66,20 @@ const survey = (q) =>
     .select(['id as pageId', 'ownerId as authorId', 'questions as text', NO_TEXT.as('unsignedId')])
     .where('publishedAt', 'is not', null);
 
+// An official alert speaks for the service, so nothing done to one may name its sender.
+const alertSender = sql`case when official = 0 then "senderId" end`;
+
+const alert = (q) =>
+  q
+    .selectFrom('alerts')
+    .select(['id as pageId', alertSender.as('authorId'), 'text', NO_TEXT.as('unsignedId')]);
+
 const wordsOfQuestions = (json) =>
   JSON.parse(json)
     .map(({ text, options }) => [text, ...options].join(' · '))
     .join('\n');
 
-/** The public content that can be reported and hidden. Those with a `title` column have a page of their own. */
+/** The content that can be reported and hidden. Those with a `title` column have a page of their own. */
 export const KINDS = {
   complaint: { table: 'complaints', query: complaint, title: 'title' },
   response: { table: 'responses', query: response },
@@ -79,6 +88,7 @@ export const KINDS = {
   profile: { table: 'profiles', query: profile, title: 'name' },
   gig: { table: 'gigs', query: gig, title: 'area' },
   survey: { table: 'surveys', query: survey, title: 'title', readText: wordsOfQuestions },
+  alert: { table: 'alerts', query: alert, checkReader: viewOfAlert },
 };
 
 /** `{ id, kind, pageId, authorId, unsignedId, text, hiddenAt }` by id, for those `{ id, kind }` that still exist. */
@@ -94,6 +104,12 @@ export async function contentsOf(q, subjects) {
     for (const row of rows) contents.set(row.id, { ...row, kind, text: readText(row.text) });
   }
   return contents;
+}
+
+/** `findContent` for a user or a visitor, who finds only what they can read. */
+export async function findReadable(q, user, content) {
+  await KINDS[content.kind].checkReader?.(q, found(user), content.subjectId);
+  return findContent(q, content);
 }
 
 export async function findContent(q, { kind, subjectId }) {

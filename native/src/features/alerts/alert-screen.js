@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Button, Callout, Card, QueryState, Screen, Text, useConfirm } from '@/components';
 import { showFailure } from '@/components/show-failure';
+import { ContentMenu } from '@/features/moderation/content-menu';
 import { formatDateTime, formatNumber } from '@/lib/format';
 import { useAction, useCall } from '@/lib/query';
 import { AlertLabel } from './alert-label';
@@ -45,8 +46,12 @@ export function AlertScreen() {
   const { t } = useTranslation('alerts');
   const { alertId } = useLocalSearchParams();
   const query = useCall('getAlert', { alertId });
+  // Only its sender is told how many an alert reached.
+  const menu = query.data?.audienceSize === null && (
+    <ContentMenu kind="alert" id={alertId} blockable={!query.data.official} />
+  );
   return (
-    <Screen title={t('title')} access="user">
+    <Screen title={t('title')} access="user" actions={menu}>
       <QueryState query={query}>
         {(alert) => (
           <>

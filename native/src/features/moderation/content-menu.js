@@ -9,7 +9,7 @@ import { HideForm, ReportForm } from './content-forms';
 const FORMS = { report: ReportForm, block: BlockForm, hide: HideForm };
 
 /** Report and block, for any public content. With `photoUrls`, one photo can be reported alone. */
-export function ContentMenu({ kind, id, photoUrls = [], own }) {
+export function ContentMenu({ kind, id, photoUrls = [], own, blockable = true }) {
   const { t } = useTranslation('moderation');
   const { user } = useSession();
   const requireUser = useRequireUser();
@@ -36,7 +36,7 @@ export function ContentMenu({ kind, id, photoUrls = [], own }) {
         ) : (
           <MenuGroup>
             {row('report', 'flag')}
-            {row('block', 'slash', () => setStep(requireUser() ? 'block' : null))}
+            {blockable && row('block', 'slash', () => setStep(requireUser() ? 'block' : null))}
             {user?.roles.includes('admin') && row('hide', 'eye-off')}
           </MenuGroup>
         )}

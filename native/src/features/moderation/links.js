@@ -6,6 +6,7 @@ export const KIND_ICONS = {
   profile: 'user',
   gig: 'briefcase',
   survey: 'clipboard',
+  alert: 'volume-2',
 };
 
 /** Where reported content shows. A page that has gone has no address. */
