@@ -1,3 +1,4 @@
+import { electionTag } from '@election-platform/contract/cache-tags';
 import { groupBy } from '../../db/rows.js';
 import { keep, resultsOf } from './queries.js';
 import { topologyOf } from './topology.js';
@@ -27,5 +28,7 @@ async function buildOverview(ctx, electionId) {
 
 export function getOverview(ctx, _visitor, { electionId }) {
   const size = ({ constituencies }) => 500 + constituencies.length * 300;
-  return keep(ctx, `overview:${electionId}`, size, () => buildOverview(ctx, electionId));
+  return keep(ctx, `overview:${electionId}`, size, () => buildOverview(ctx, electionId), [
+    electionTag(electionId),
+  ]);
 }

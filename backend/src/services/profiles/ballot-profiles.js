@@ -37,7 +37,7 @@ export async function stripToBallot(tx, profileId) {
     .where('profileId', '=', profileId)
     .where('areaId', 'not in', lines.select('constituencies.areaId'))
     .execute();
-  invalidate(tx, 'official');
+  invalidate(tx, 'people');
   return true;
 }
 
@@ -48,5 +48,5 @@ export async function restoreProfile(tx, resultId) {
   const profile = await insertRow(tx, 'profiles', { id: newId(), ...fromBallot(line), createdAt: tx.now });
   await indexProfile(tx, profile);
   await changeRow(tx, 'results', resultId, { candidateProfileId: profile.id });
-  invalidate(tx, 'official');
+  invalidate(tx, 'people');
 }

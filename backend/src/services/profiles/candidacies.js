@@ -23,7 +23,7 @@ export async function verifiedProfileOf(tx, { id: userId, name }) {
     .returning('id')
     .executeTakeFirst();
   if (id === fresh.id) await indexWords(tx, 'profile', [[id, name]]);
-  invalidate(tx, 'official');
+  invalidate(tx, 'people');
   return id;
 }
 
@@ -34,5 +34,5 @@ export async function linkCandidacy(tx, { profileId, areaId, holdsOffice }) {
     .values({ id: newId(), profileId, areaId, ...office, createdAt: tx.now })
     .onConflict((conflict) => conflict.columns(['profileId', 'areaId']).doUpdateSet(office))
     .execute();
-  invalidate(tx, 'official');
+  invalidate(tx, 'people');
 }

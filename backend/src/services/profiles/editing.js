@@ -37,7 +37,7 @@ async function applyChanges(
     });
   await tx.updateTable('profiles').set(columns).where('id', '=', profile.id).execute();
   await indexProfile(tx, { ...profile, name });
-  invalidate(tx, 'official');
+  invalidate(tx, 'people');
 }
 
 /** The name is not theirs to change, since it is the one that an administrator verified. */
@@ -98,6 +98,6 @@ export function endCandidacy({ db }, admin, { candidacyId }) {
         .executeTakeFirst(),
     );
     await audit(tx, admin, 'candidacy.ended', profileId);
-    invalidate(tx, 'official');
+    invalidate(tx, 'people');
   });
 }

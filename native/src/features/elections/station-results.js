@@ -40,10 +40,7 @@ function RaceAtStation({ race: { constituency, results, totalVotes, spoiltBallot
     t('updated', { time: formatDateTime(updatedAt) }),
   ];
   return (
-    <Section
-      title={title}
-      action={{ label: t('station.wholeRace'), href: `/constituencies/${constituency.id}` }}
-    >
+    <Section title={title}>
       <Table label={title} columns={columns} rows={results} rowKey={({ id }) => id} />
       <Text variant="caption" tone="muted" className="px-1">
         {notes.filter(Boolean).join(' ')}
