@@ -124,7 +124,7 @@ async function checkHistory(scene, complaint, accepted) {
   // Unread notices merge into one, which counts those that it stands for.
   const [notice] = (await scene.author.listNotifications()).items;
   const byOthers = complaint.responses.filter(({ byAuthor }) => !byAuthor).length;
-  assert.equal(notice?.count ?? 0, byOthers + (complaint.promotedAt ? 1 : 0));
+  assert.equal(notice ? notice.earlierCount + 1 : 0, byOthers + (complaint.promotedAt ? 1 : 0));
 }
 
 test(`whatever people do at once, a petition keeps its count, its one promotion and its order (seed ${SEED})`, async () => {

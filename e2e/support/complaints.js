@@ -12,18 +12,21 @@ export async function describeProblem(page, { title, body } = WATER_MAIN) {
   await button(page, 'Next: place and photos').click();
 }
 
+export async function pickFiles(page, name, buffers) {
+  const choosing = page.waitForEvent('filechooser');
+  await button(page, name).click();
+  await (
+    await choosing
+  ).setFiles(buffers.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer })));
+}
+
 export async function pickPhotos(page, count) {
   const backgrounds = ['#3b82a0', '#a0683b', '#5ba03b', '#7a3ba0'].slice(0, count);
-  const files = await Promise.all(
-    backgrounds.map(async (background, index) => ({
-      name: `${index}.jpg`,
-      mimeType: 'image/jpeg',
-      buffer: await samplePhoto({ background }),
-    })),
+  await pickFiles(
+    page,
+    'Add photos',
+    await Promise.all(backgrounds.map((background) => samplePhoto({ background }))),
   );
-  const choosing = page.waitForEvent('filechooser');
-  await button(page, 'Add photos').click();
-  await (await choosing).setFiles(files);
   await button(page, `Remove photo ${count}`).waitFor();
 }
 
