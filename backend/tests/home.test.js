@@ -13,6 +13,7 @@ const inDays = (days) => new Date(Date.now() + days * DAY).toISOString();
 test('Home opens empty on a new server, signed in or out', async () => {
   const empty = {
     elections: [],
+    counting: [],
     complaints: [],
     hasComplaints: false,
     surveys: [],

@@ -74,9 +74,9 @@ test("one candidate's handling hides nothing from a rival, and an item is overdu
 test('400 open petitions page through once each, in every order, and export whole', async () => {
   const area = await server.area();
   const miriam = await server.candidate({ area });
-  for (const author of await server.people(4)) {
+  for (const author of await server.people(8)) {
     const fields = { title: '=1+1 potholes', category: 'roads', constituencyId: area.id };
-    await Promise.all(Array.from({ length: 100 }, () => author.createComplaint(fields)));
+    await Promise.all(Array.from({ length: 50 }, () => author.createComplaint(fields)));
   }
   const promoted = { status: 'petition', promotedAt: server.clock.now(), supportCount: 50 };
   await server.ctx.db.write((tx) =>

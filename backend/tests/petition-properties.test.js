@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import fc from 'fast-check';
 import { DAY } from '@election-platform/contract/limits';
+import { gatherSupport } from './support/complaints.js';
 import { act, contestedSeat } from './support/inbox.js';
 import { startTestServer } from './support/server.js';
 import { emptyTeam } from './support/teams.js';
@@ -14,11 +15,7 @@ const UNLINKED = ['outsider', 'unverified', 'aide', 'admin'];
 const LATECOMERS = 6;
 
 let server;
-let crowd;
-before(async () => {
-  server = await startTestServer();
-  crowd = await server.people(49);
-});
+before(async () => (server = await startTestServer()));
 after(() => server.close());
 
 const latecomer = fc.nat(LATECOMERS - 1);
@@ -52,7 +49,7 @@ async function setScene(supports, holdsOffice) {
   const members = {};
   for (const name of LINKED)
     members[name] = await (await emptyTeam(server, seat[name])).join({ readsInbox: true });
-  await Promise.all(crowd.slice(0, supports).map((person) => person.supportComplaint(seat.ref)));
+  await gatherSupport(server, seat.ref, supports);
   return {
     ...seat,
     members,

@@ -8,6 +8,7 @@ import { PAPER_STYLE } from './paper-style.js';
 // What one sheet has room for. The code leads to the rest.
 const MOST_CANDIDATES = 5;
 const LETTERS_OF_RESPONSES = 900;
+const isCrowded = ({ body, recipients }) => body.length + 400 * recipients.length > 1800;
 
 function candidateRow({ complaint, day }, t, { profileId, name, stance }, room) {
   const own = complaint.responses.filter((entry) => entry.profileId === profileId);
@@ -102,7 +103,9 @@ const printable = (sheetOf) => async (ctx, req) => {
           ${t('complaints:print.how')}
         </p>
       </nav>
-      <article class="paper">${sheetOf(shown, t, { code, today: shown.day(ctx.clock.now()) })}</article>`,
+      <article class="paper ${sheetOf === letter && isCrowded(complaint) && 'dense'}">
+        ${sheetOf(shown, t, { code, today: shown.day(ctx.clock.now()) })}
+      </article>`,
   });
 };
 

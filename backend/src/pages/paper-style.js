@@ -91,13 +91,13 @@ export const PAPER_STYLE = html`<style>
     text-align: center;
   }
   .poster h1 {
-    font-size: min(8vw, 34pt);
+    font-size: min(8vw, 28pt);
     line-height: 1.15;
     margin: 12px 0;
   }
   .poster img {
     width: 100%;
-    height: 62mm;
+    height: 55mm;
     object-fit: cover;
   }
   .poster .code {
@@ -122,6 +122,16 @@ export const PAPER_STYLE = html`<style>
     .paper {
       max-width: none;
       padding: 0;
+    }
+    .dense {
+      font-size: 8pt;
+      line-height: 1.25;
+    }
+    .dense h1 {
+      font-size: 14pt;
+    }
+    .dense .row img {
+      height: 24mm;
     }
     nav {
       display: none;
