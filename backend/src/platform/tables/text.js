@@ -48,8 +48,8 @@ export async function encodingOf(read, stated) {
   if (stated && !iconv.encodingExists(stated)) refuseFile('unknown_encoding', { encoding: stated });
   const start = await firstPiece(read());
   const marked = MARKS[start.toString('hex', 0, 2)];
-  // Zero bytes belong to a picture, or to UTF-16 that has lost its mark.
-  if (!marked && start.subarray(0, 64).includes(0)) refuseFile('unreadable_file');
+  // Several zero bytes belong to a picture, or to UTF-16 that has lost its mark.
+  if (!marked && start.subarray(0, 64).filter((byte) => !byte).length > 2) refuseFile('unreadable_file');
   for (const encoding of marked ? [marked] : ['utf-8', stated].filter(Boolean)) {
     if (await decodes(read, encoding)) return encoding;
   }
