@@ -1,0 +1,1 @@
+export { ChecklistEditorScreen as default } from '@/features/headquarters/prepare/checklist-editor';

@@ -1,0 +1,1 @@
+export { EnterCountScreen as default } from '@/features/headquarters/station/enter-count-screen';

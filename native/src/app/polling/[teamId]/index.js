@@ -1,0 +1,1 @@
+export { HeadquartersScreen as default } from '@/features/headquarters/headquarters-screen';

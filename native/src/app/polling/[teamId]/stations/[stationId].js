@@ -1,0 +1,1 @@
+export { StationWorkScreen as default } from '@/features/headquarters/station/station-screen';

@@ -1,0 +1,2 @@
+/** A screen about one station, in the same round as the scope. */
+export const stationHref = ({ teamId, rehearsal }, stationId) => `/polling/${teamId}/stations/${stationId}${rehearsal ? '?rehearsal=true' : ''}`;
