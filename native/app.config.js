@@ -121,6 +121,7 @@ module.exports = {
       { ios: { enableSceneSupport: true, ...(firebase && { useFrameworks: 'dynamic' }) } },
     ],
     withRoomForStorage,
+    'expo-background-task',
     '@react-native-community/datetimepicker',
     ...(GOOGLE_MAPS_KEY ? [['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_KEY }]] : []),
     ...(firebase ? firebasePlugins : []),

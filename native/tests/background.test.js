@@ -9,7 +9,11 @@ async function workOffline(after) {
   require('@tanstack/react-query').onlineManager.setOnline(false);
   const { sendOrQueue } = require('@/lib/outbox');
   await require('@/lib/session').startSession(sessionOf('Ada'));
-  const { id } = await sendOrQueue('sendCount', { votes: { a: 7 } }, { photos: [pickedPhoto('sheet')], receipt: true });
+  const { id } = await sendOrQueue(
+    'sendCount',
+    { votes: { a: 7 } },
+    { photos: [pickedPhoto('sheet')], receipt: true },
+  );
   await sendOrQueue('createReport', { text: 'Closed' });
   await after?.();
   return id;
@@ -39,7 +43,9 @@ test('a closed app sends its whole queue, figures before photos, and repeats a l
   await wakeInPocket();
   await wakeInPocket();
   expect(sent('sendCount').map((input) => input.id)).toEqual([id, id]);
-  expect(['createReport', 'uploadMedia', 'addCountPhotos'].map((name) => sent(name).length)).toEqual([1, 1, 1]);
+  expect(['createReport', 'uploadMedia', 'addCountPhotos'].map((name) => sent(name).length)).toEqual([
+    1, 1, 1,
+  ]);
   expect(filesIn(require('expo-file-system').Paths.document)).toEqual([]);
 
   const { loadReceipts, useReceipts } = require('@/lib/outbox/receipts');

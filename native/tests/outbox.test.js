@@ -219,3 +219,14 @@ test('an item that this version cannot send is kept, and stops blocking the othe
   await wait(60);
   expect(app.storedItems()).toMatchObject([{ call: 'aRetiredCall' }]);
 });
+
+test('a complaint over the daily limit holds back other complaints, and nothing else', async () => {
+  await complain('First');
+  await complain('Second');
+  await report('All is calm');
+  standIn.createComplaint.mockRejectedValueOnce(refusal('too_many_today'));
+  await reconnect();
+  expect([sent('createComplaint').length, sent('createReport').length]).toEqual([1, 1]);
+  await wait(180);
+  expect(sent('createComplaint').map(({ title }) => title)).toEqual(['First', 'First', 'Second']);
+});

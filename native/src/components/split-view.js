@@ -18,7 +18,9 @@ export function SplitView({ route, detail, children }) {
   const open = (id) => router.setParams({ [param]: id });
   function idOf(href) {
     const address = Link.resolveHref(href);
-    return address.startsWith(prefix) ? /^[\da-f-]{36}$/.exec(address.slice(prefix.length))?.[0] : undefined;
+    return address.startsWith(prefix)
+      ? /^[\da-f-]{36}(?=$|\?)/.exec(address.slice(prefix.length))?.[0]
+      : undefined;
   }
   const mark = { outlineColor: positive, outlineStyle: 'solid', outlineWidth: 2, outlineOffset: -2 };
 

@@ -5,6 +5,7 @@ import { reportCrash, startCrashReports } from './crash';
 import { forgetDraftsOnSignOut } from './drafts';
 import { forgetCachedFiles } from './files/device-files';
 import { onOtherTabChange } from './other-tabs';
+import { sendWhileClosed } from './outbox/background';
 import { startOutbox } from './outbox/sender';
 import { startPush } from './push';
 import { QueryProvider, useShell } from './query';
@@ -41,6 +42,7 @@ export function DataProvider({ children }) {
       onUserChange((_userId, formerId) => formerId && forgetCachedFiles().catch(reportCrash)),
     ];
     restoreSession();
+    sendWhileClosed();
     return () => stops.forEach((stop) => stop());
   }, []);
 

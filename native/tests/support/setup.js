@@ -22,6 +22,11 @@ jest.mock('expo-file-system', () => (global.fileSystem ??= jest.requireActual('e
 
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-notifications', () => require('./fake-notifications').notifications);
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-background-task', () => ({
+  registerTaskAsync: jest.fn(async () => {}),
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+}));
 jest.mock('expo-device', () => ({ isDevice: false }));
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),

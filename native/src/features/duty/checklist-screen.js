@@ -5,7 +5,17 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import * as z from 'zod';
-import { Card, Chip, ChipRow, Field, NumberField, Screen, Segmented, SubmitButton, useField } from '@/components';
+import {
+  Card,
+  Chip,
+  ChipRow,
+  Field,
+  NumberField,
+  Screen,
+  Segmented,
+  SubmitButton,
+  useField,
+} from '@/components';
 import { toggled } from '@/components/chips';
 import { StationField } from '@/features/station-picker/station-field';
 import { AnswerField } from '@/features/surveys/answer-field';
@@ -31,12 +41,16 @@ function Answer({ control, question }) {
     return (
       <Field label={label}>
         <View className="rounded-2xl border border-field-edge">
-          <Segmented {...{ label, options, value }} onChange={(next) => onChange(next === value ? null : next)} />
+          <Segmented
+            {...{ label, options, value }}
+            onChange={(next) => onChange(next === value ? null : next)}
+          />
         </View>
       </Field>
     );
   }
-  if (['number', 'time'].includes(kind)) return <NumberField {...field} maxLength={7} hint={kind === 'time' ? t('answer.timeHint') : undefined} />;
+  if (['number', 'time'].includes(kind))
+    return <NumberField {...field} maxLength={7} hint={kind === 'time' ? t('answer.timeHint') : undefined} />;
   return <AnswerField {...field} question={question} hint={undefined} />;
 }
 
@@ -51,9 +65,18 @@ function Question({ control, question }) {
       <Answer control={control} question={question} />
       {(isGiven(answer.value) || question.kind === 'time') && (
         <ChipRow>
-          {question.kind === 'time' && <Chip icon="clock" label={t('answer.now')} onPress={() => answer.onChange(timeNow())} />}
+          {question.kind === 'time' && (
+            <Chip icon="clock" label={t('answer.now')} onPress={() => answer.onChange(timeNow())} />
+          )}
           {isGiven(answer.value) && (
-            <Chip role="checkbox" icon="flag" selected={isProblem} disabled={isBad} label={t(isProblem ? 'answer.marked' : 'answer.mark')} onPress={() => problems.onChange(toggled(problems.value, question.id))} />
+            <Chip
+              role="checkbox"
+              icon="flag"
+              selected={isProblem}
+              disabled={isBad}
+              label={t(isProblem ? 'answer.marked' : 'answer.mark')}
+              onPress={() => problems.onChange(toggled(problems.value, question.id))}
+            />
           )}
         </ChipRow>
       )}
@@ -66,11 +89,20 @@ function ChecklistForm({ post, checklist, drafts }) {
   const { id: checklistId, edition, title, questions } = checklist;
   const { station, teamId } = post;
   const sent = recordsOf(post, 'answerChecklist', { checklistId }).at(-1);
-  const byField = (valueOf) => Object.fromEntries(questions.map((question) => [fieldOf(question), valueOf(question)]));
-  const form = useCallForm(z.object({ stationId: id, ...byField((question) => checklistAnswer(question).optional()) }), {
-    defaultValues: { stationId: station.id, problems: sent?.problems ?? [], ...byField((question) => sent?.answers[question.id] ?? null), ...drafts.draft },
-    toInput: (values) => Object.fromEntries(Object.entries(values).filter(([, value]) => isGiven(value))),
-  });
+  const byField = (valueOf) =>
+    Object.fromEntries(questions.map((question) => [fieldOf(question), valueOf(question)]));
+  const form = useCallForm(
+    z.object({ stationId: id, ...byField((question) => checklistAnswer(question).optional()) }),
+    {
+      defaultValues: {
+        stationId: station.id,
+        problems: sent?.problems ?? [],
+        ...byField((question) => sent?.answers[question.id] ?? null),
+        ...drafts.draft,
+      },
+      toInput: (values) => Object.fromEntries(Object.entries(values).filter(([, value]) => isGiven(value))),
+    },
+  );
   const { control } = form;
   useSavedForm(form, drafts);
   const answered = useWatch({ control, name: questions.map(fieldOf) }).filter(isGiven).length;
@@ -78,7 +110,12 @@ function ChecklistForm({ post, checklist, drafts }) {
   const send = form.submit(async ({ stationId, ...input }, { problems }) => {
     const given = questions.filter((question) => isGiven(input[fieldOf(question)]));
     const answers = Object.fromEntries(given.map((question) => [question.id, input[fieldOf(question)]]));
-    await sendFrom(post, 'answerChecklist', { stationId, checklistId, edition, answers, problems }, { label: title, draft: drafts });
+    await sendFrom(
+      post,
+      'answerChecklist',
+      { stationId, checklistId, edition, answers, problems },
+      { label: title, draft: drafts },
+    );
     router.dismissTo(hrefAt(post, 'duty', { stationId }));
   });
   return (
@@ -87,7 +124,15 @@ function ChecklistForm({ post, checklist, drafts }) {
       title={title}
       subtitle={t('answer.progress', { answered, total: questions.length })}
       pinned={post.rehearsalId && <RehearsalMark />}
-      footer={<SubmitButton form={form} label={t('answer.send')} disabled={!answered} reason={t('errors.nothing_answered')} onPress={send} />}
+      footer={
+        <SubmitButton
+          form={form}
+          label={t('answer.send')}
+          disabled={!answered}
+          reason={t('errors.nothing_answered')}
+          onPress={send}
+        />
+      }
     >
       {questions.map((question) => (
         <Question key={question.id} control={control} question={question} />
@@ -107,5 +152,9 @@ export function ChecklistScreen() {
   const { checklistId, ...params } = useLocalSearchParams();
   const found = usePost(params);
   const checklist = found.post?.duty.checklists.find((each) => !checklistId || each.id === checklistId);
-  return checklist ? <WithDraft post={found.post} checklist={checklist} /> : <NoPost found={found} title={t('answer.gone')} />;
+  return checklist ? (
+    <WithDraft post={found.post} checklist={checklist} />
+  ) : (
+    <NoPost found={found} title={t('answer.gone')} />
+  );
 }

@@ -15,7 +15,9 @@ function Unsent({ post, ballot, count }) {
   const text = async () => (await composeMessage({ phone: lead.phone, body })) || copy();
   return (
     <Callout tone="attention" role="status" title={t('mine.waiting')} text={t('mine.waitingText')}>
-      {lead?.phone ? <Button small icon="message-square" label={t('mine.text', { name: lead.name })} onPress={text} /> : null}
+      {lead?.phone ? (
+        <Button small icon="message-square" label={t('mine.text', { name: lead.name })} onPress={text} />
+      ) : null}
       <Button small variant="secondary" icon="copy" label={t('mine.copy')} onPress={copy} />
     </Callout>
   );
@@ -28,8 +30,18 @@ function CountNotice({ post, ballot, count }) {
   return (
     <>
       {status === 'questioned' && (
-        <Callout tone="danger" role="status" title={t('mine.questioned')} text={count.isDisputed ? t('mine.disputed') : (count.note ?? t('mine.faulty'))}>
-          <Button small variant="secondary" label={t('mine.check')} href={hrefAt(post, 'count', { raceId: ballot.id, booth: count.booth ?? 0 })} />
+        <Callout
+          tone="danger"
+          role="status"
+          title={t('mine.questioned')}
+          text={count.isDisputed ? t('mine.disputed') : (count.note ?? t('mine.faulty'))}
+        >
+          <Button
+            small
+            variant="secondary"
+            label={t('mine.check')}
+            href={hrefAt(post, 'count', { raceId: ballot.id, booth: count.booth ?? 0 })}
+          />
         </Callout>
       )}
       <PendingPhotos recordId={count.id} />
@@ -41,9 +53,16 @@ function NextBooth({ post, ballot }) {
   const { t } = useTranslation('counts');
   const counted = countsOf(post, ballot).map((count) => count.booth);
   const booths = Array.from({ length: post.station.booths }, (_, index) => index + 1);
-  const booth = counted.length > 0 && counted.every(Boolean) && booths.find((each) => !counted.includes(each));
+  const booth =
+    counted.length > 0 && counted.every(Boolean) && booths.find((each) => !counted.includes(each));
   if (!booth) return null;
-  return <Button icon="camera" label={t('mine.another')} href={hrefAt(post, 'count', { raceId: ballot.id, booth })} />;
+  return (
+    <Button
+      icon="camera"
+      label={t('mine.another')}
+      href={hrefAt(post, 'count', { raceId: ballot.id, booth })}
+    />
+  );
 }
 
 /** What a member still has to know or do about their counts. */

@@ -22,11 +22,25 @@ function OtherStations({ duty, station }) {
     <>
       <MenuGroup>
         {others.map((other) => (
-          <Row key={other.id} icon="map-pin" label={other.name} hint={placeOf(other)} onPress={() => moveTo(other)} />
+          <Row
+            key={other.id}
+            icon="map-pin"
+            label={other.name}
+            hint={placeOf(other)}
+            onPress={() => moveTo(other)}
+          />
         ))}
         <Row icon="shuffle" label={t('duty.elsewhere')} onPress={() => setOpen(true)} />
       </MenuGroup>
-      <StationSheet open={open} onClose={() => setOpen(false)} teamId={duty.teamId} electionId={duty.election.id} nearby={duty.stations} selected={station?.id} onPick={moveTo} />
+      <StationSheet
+        open={open}
+        onClose={() => setOpen(false)}
+        teamId={duty.teamId}
+        electionId={duty.election.id}
+        nearby={duty.stations}
+        selected={station?.id}
+        onPick={moveTo}
+      />
     </>
   );
 }
@@ -55,15 +69,26 @@ export function DutyScreen() {
       <StuckNotice />
       <PostCard key={station.id + rehearsalId} post={post}>
         <RehearsalOffer post={post} />
-        {!rehearsalId && daysLeft(duty) > 0 && <Callout text={t('duty.early', { day: formatDay(duty.election.date) })} />}
+        {!rehearsalId && daysLeft(duty) > 0 && (
+          <Callout text={t('duty.early', { day: formatDay(duty.election.date) })} />
+        )}
         {!duty.postedIds.includes(station.id) && <Callout text={t('duty.notPosted')} />}
         <CountNotices post={post} />
       </PostCard>
-      {post.ballots.length ? <Fact icon="download" text={t('duty.ready')} /> : <Callout tone="attention" title={t('counts:form.noBallot')} text={t('counts:form.noBallotText')} />}
+      {post.ballots.length ? (
+        <Fact icon="download" text={t('duty.ready')} />
+      ) : (
+        <Callout tone="attention" title={t('counts:form.noBallot')} text={t('counts:form.noBallotText')} />
+      )}
       {!rehearsalId && (
         <MenuGroup>
           <Row icon="radio" label={t('duty.report')} href={report} />
-          <Row icon="alert-triangle" tone="danger" label={t('duty.emergency')} href={`${report}&type=emergency`} />
+          <Row
+            icon="alert-triangle"
+            tone="danger"
+            label={t('duty.emergency')}
+            href={`${report}&type=emergency`}
+          />
         </MenuGroup>
       )}
       <OtherStations duty={duty} station={station} />

@@ -11,9 +11,15 @@ const DAYS_OF_COUNTING = 3;
 
 function HomeDuty({ duty }) {
   const { post } = usePost({ teamId: duty.teamId, electionId: duty.election.id });
-  const symbols = duty.ballots.flatMap(({ candidates }) => candidates.flatMap(({ symbolUrl }) => symbolUrl ?? [])).join(' ');
+  const symbols = duty.ballots
+    .flatMap(({ candidates }) => candidates.flatMap(({ symbolUrl }) => symbolUrl ?? []))
+    .join(' ');
   useEffect(() => {
-    if (symbols) Image.prefetch(symbols.split(' ').map((url) => `${absoluteUrl(url)}?small=true`), 'disk');
+    if (symbols)
+      Image.prefetch(
+        symbols.split(' ').map((url) => `${absoluteUrl(url)}?small=true`),
+        'disk',
+      );
   }, [symbols]);
   if (!post) return null;
   return (

@@ -5,7 +5,10 @@ import { Empty, QueryState, Screen } from '@/components';
 export function NoPost({ found: { query, isOver, duty }, children, ...empty }) {
   const { t } = useTranslation('polling');
   const shown = isOver
-    ? { title: t('errors.rehearsal_over'), action: { label: t('duty.title'), href: `/polling/${duty.teamId}/duty?rehearsal=false` } }
+    ? {
+        title: t('errors.rehearsal_over'),
+        action: { label: t('duty.title'), href: `/polling/${duty.teamId}/duty?rehearsal=false` },
+      }
     : empty;
   return (
     <Screen access="user" title={t('duty.title')} onRefresh={query.refetch}>

@@ -16,11 +16,18 @@ function useArrival(post) {
   const { t } = useTranslation('polling');
   const confirm = useConfirm();
   async function arrive(withPosition) {
-    const early = { title: t('duty.earlyTitle'), text: t('duty.early', { day: formatDay(post.duty.election.date) }), action: t('duty.arrive') };
+    const early = {
+      title: t('duty.earlyTitle'),
+      text: t('duty.early', { day: formatDay(post.duty.election.date) }),
+      action: t('duty.arrive'),
+    };
     if (!post.rehearsalId && daysLeft(post.duty) > 0 && !(await confirm(early))) return;
     await sendFrom(post, 'reportArrival', {});
     // Indoors a fix may never come, so it follows the arrival and nothing waits for it.
-    if (withPosition) currentPosition().then((position) => position && sendFrom(post, 'reportArrival', position)).catch(showFailure);
+    if (withPosition)
+      currentPosition()
+        .then((position) => position && sendFrom(post, 'reportArrival', position))
+        .catch(showFailure);
   }
   return useMutation({ mutationFn: arrive, onError: showFailure });
 }
@@ -28,11 +35,20 @@ function useArrival(post) {
 function DistanceChoice({ checked, onChange }) {
   const { t } = useTranslation('polling');
   return (
-    <Tappable role="checkbox" aria-checked={checked} onPress={() => onChange(!checked)} className="min-h-11 flex-row items-center gap-3">
+    <Tappable
+      role="checkbox"
+      aria-checked={checked}
+      onPress={() => onChange(!checked)}
+      className="min-h-11 flex-row items-center gap-3"
+    >
       <Icon name={checked ? 'check-square' : 'square'} size={22} tone={checked ? 'accent' : 'onBrand'} />
       <View className="flex-1">
-        <Text variant="label" tone="onBrand">{t('duty.shareDistance')}</Text>
-        <Text variant="caption" tone="onBrand">{t('duty.shareDistanceHint')}</Text>
+        <Text variant="label" tone="onBrand">
+          {t('duty.shareDistance')}
+        </Text>
+        <Text variant="caption" tone="onBrand">
+          {t('duty.shareDistanceHint')}
+        </Text>
       </View>
     </Tappable>
   );
@@ -46,7 +62,8 @@ export function PostCard({ post, brief, children }) {
   const [askingTurnout, setAskingTurnout] = useState(false);
   const arrival = useArrival(post);
   const actions = { arrive: () => arrival.mutate(withPosition), turnout: () => setAskingTurnout(true) };
-  const targetOf = ({ key, href, status }) => (key === 'arrive' && status ? {} : { href, onPress: actions[key] });
+  const targetOf = ({ key, href, status }) =>
+    key === 'arrive' && status ? {} : { href, onPress: actions[key] };
   const { station, duty } = post;
   const isArriving = next?.key === 'arrive';
   const isDue = Boolean(next) && !(brief && isArriving && daysLeft(duty) > 0);
@@ -54,11 +71,18 @@ export function PostCard({ post, brief, children }) {
 
   return (
     <>
-      <Hero overline={`${t('duty.title')} · ${formatDay(duty.election.date)}`} title={station.name} text={placeOf(station)}>
+      <Hero
+        overline={`${t('duty.title')} · ${formatDay(duty.election.date)}`}
+        title={station.name}
+        text={placeOf(station)}
+      >
         <View className="mt-3 gap-3">
           <View aria-hidden className="flex-row gap-1">
             {steps.map(({ key, status }) => (
-              <View key={key} className={`h-1.5 flex-1 rounded-full ${status ? 'bg-accent' : 'bg-white/25'}`} />
+              <View
+                key={key}
+                className={`h-1.5 flex-1 rounded-full ${status ? 'bg-accent' : 'bg-white/25'}`}
+              />
             ))}
           </View>
           {isDue && isArriving && <DistanceChoice checked={withPosition} onChange={setWithPosition} />}
@@ -72,14 +96,25 @@ export function PostCard({ post, brief, children }) {
               {...targetOf(next)}
             />
           )}
-          {!next && <Text variant="label" tone="accent">{t('duty.finished')}</Text>}
+          {!next && (
+            <Text variant="label" tone="accent">
+              {t('duty.finished')}
+            </Text>
+          )}
           {brief && <Button small variant="outlined" label={t('duty.open')} href={hrefAt(post, 'duty')} />}
         </View>
       </Hero>
       {children}
       <MenuGroup>
         {(brief ? unsettled : steps).map((step) => (
-          <Row key={step.key} icon={step.icon} label={step.label} hint={step.hint} right={step.status && <SentBadge status={step.status} />} {...targetOf(step)} />
+          <Row
+            key={step.key}
+            icon={step.icon}
+            label={step.label}
+            hint={step.hint}
+            right={step.status && <SentBadge status={step.status} />}
+            {...targetOf(step)}
+          />
         ))}
       </MenuGroup>
       {askingTurnout && <TurnoutSheet post={post} onClose={() => setAskingTurnout(false)} />}

@@ -8,7 +8,14 @@ export function RehearsalOffer({ post }) {
   if (post.rehearsalId || !post.duty.rehearsalId) return null;
   return (
     <Callout title={t('rehearsal.open')}>
-      <Button small variant="secondary" icon="repeat" className="self-start" label={t('rehearsal.join')} href={hrefAt(post, 'duty', { rehearsal: 'true' })} />
+      <Button
+        small
+        variant="secondary"
+        icon="repeat"
+        className="self-start"
+        label={t('rehearsal.join')}
+        href={hrefAt(post, 'duty', { rehearsal: 'true' })}
+      />
     </Callout>
   );
 }

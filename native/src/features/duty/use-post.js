@@ -8,7 +8,10 @@ const STATUS_OF_ITEM = { pending: 'waiting', refused: 'refused' };
 
 /** The stations that a member is posted to or has really reported from. */
 export const ownStationIds = ({ postedIds, progress }) => [
-  ...new Set([...postedIds, ...progress.filter(({ rehearsalId }) => !rehearsalId).map(({ stationId }) => stationId)]),
+  ...new Set([
+    ...postedIds,
+    ...progress.filter(({ rehearsalId }) => !rehearsalId).map(({ stationId }) => stationId),
+  ]),
 ];
 
 export const daysLeft = (duty) => daysUntil(duty.election, Date.now());
@@ -29,7 +32,12 @@ function useLocalRecords(teamId, since) {
   const delivered = useReceipts((store) => store.receipts).filter(({ deliveredAt }) => deliveredAt >= since);
   const queued = useOutbox((item) => item.receipt && item.state !== 'photos');
   return [...delivered, ...queued]
-    .map(({ call, input, reply, state }) => ({ ...input, ...reply, call, status: STATUS_OF_ITEM[state] ?? 'received' }))
+    .map(({ call, input, reply, state }) => ({
+      ...input,
+      ...reply,
+      call,
+      status: STATUS_OF_ITEM[state] ?? 'received',
+    }))
     .filter((record) => record.teamId === teamId);
 }
 
@@ -48,7 +56,9 @@ export function usePost({ teamId, electionId, stationId, rehearsal }) {
   const duties = (query.data?.items ?? [])
     .filter((each) => each.teamId === teamId && (!electionId || each.election.id === electionId))
     .sort((a, b) => Math.abs(daysLeft(a)) - Math.abs(daysLeft(b)));
-  const duty = stationId ? duties.find(holdsStation) : (duties.find((each) => each.stations.length) ?? duties[0]);
+  const duty = stationId
+    ? duties.find(holdsStation)
+    : (duties.find((each) => each.stations.length) ?? duties[0]);
   if (!duty) return { query };
 
   const rehearsalId = String(rehearsal) === 'true' ? duty.rehearsalId : null;
@@ -73,11 +83,16 @@ export function usePost({ teamId, electionId, stationId, rehearsal }) {
 }
 
 export const recordsOf = (post, call, fields = {}) =>
-  post.records.filter((record) => record.call === call && Object.entries(fields).every(([name, value]) => record[name] === value));
+  post.records.filter(
+    (record) =>
+      record.call === call && Object.entries(fields).every(([name, value]) => record[name] === value),
+  );
 
 /** The member's latest count of a race for the whole station, and for each booth. */
 export function countsOf(post, ballot) {
-  const ofRace = recordsOf(post, 'sendCount').filter(({ votes }) => ballot.candidates.some(({ id }) => id in votes));
+  const ofRace = recordsOf(post, 'sendCount').filter(({ votes }) =>
+    ballot.candidates.some(({ id }) => id in votes),
+  );
   return [...new Map(ofRace.map((count) => [count.booth ?? 0, count])).values()];
 }
 

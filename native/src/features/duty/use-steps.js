@@ -18,11 +18,22 @@ export function useSteps(post) {
     const reply = recordsOf(post, 'answerChecklist', { checklistId }).at(-1);
     const total = questions.length;
     const hint = reply
-      ? t('checklists:answer.progress', { answered: questions.filter(({ id }) => id in reply.answers).length, total })
+      ? t('checklists:answer.progress', {
+          answered: questions.filter(({ id }) => id in reply.answers).length,
+          total,
+        })
       : t('checklists:questions', { count: total });
-    return { key: checklistId, icon: 'check-square', label: title, hint, status: reply?.status, href: hrefAt(post, 'checklist', { checklistId }) };
+    return {
+      key: checklistId,
+      icon: 'check-square',
+      label: title,
+      hint,
+      status: reply?.status,
+      href: hrefAt(post, 'checklist', { checklistId }),
+    };
   }
-  const checklists = (...stages) => post.duty.checklists.filter(({ stage }) => stages.includes(stage)).map(checklistStep);
+  const checklists = (...stages) =>
+    post.duty.checklists.filter(({ stage }) => stages.includes(stage)).map(checklistStep);
 
   function countStep(ballot) {
     const counts = countsOf(post, ballot);
@@ -38,13 +49,21 @@ export function useSteps(post) {
   }
 
   const steps = [
-    { key: 'arrive', icon: 'map-pin', label: t('duty.arrival'), hint: arrival && formatTime(arrival.writtenAt), status: arrival?.status },
+    {
+      key: 'arrive',
+      icon: 'map-pin',
+      label: t('duty.arrival'),
+      hint: arrival && formatTime(arrival.writtenAt),
+      status: arrival?.status,
+    },
     ...checklists('opening', 'voting'),
     {
       key: 'turnout',
       icon: 'users',
       label: t('turnout.title'),
-      hint: turnout && t('turnout.reading', { voters: formatNumber(turnout.voters), time: formatTime(turnout.writtenAt) }),
+      hint:
+        turnout &&
+        t('turnout.reading', { voters: formatNumber(turnout.voters), time: formatTime(turnout.writtenAt) }),
       status: turnout?.status,
     },
     ...checklists('closing'),
@@ -52,5 +71,8 @@ export function useSteps(post) {
   ];
   // A step that was skipped has had its hour. A count never has.
   const reached = steps.findLastIndex(({ status }) => status);
-  return { steps, next: steps.find(({ status, isNeeded }, index) => !status && (isNeeded || index > reached)) };
+  return {
+    steps,
+    next: steps.find(({ status, isNeeded }, index) => !status && (isNeeded || index > reached)),
+  };
 }

@@ -15,7 +15,13 @@ import { StationWorkScreen } from './station/station-screen';
 import { TotalsView } from './totals-view';
 import { ViewBody } from './view-body';
 
-const VIEWS = { board: BoardView, totals: TotalsView, differences: DifferencesView, answers: AnswersView, prepare: PrepareView };
+const VIEWS = {
+  board: BoardView,
+  totals: TotalsView,
+  differences: DifferencesView,
+  answers: AnswersView,
+  prepare: PrepareView,
+};
 
 function Exports({ scope }) {
   const { t } = useTranslation('polling');
@@ -26,7 +32,13 @@ function Exports({ scope }) {
       <Sheet open={open} onClose={() => setOpen(false)} title={t('board.export')}>
         <MenuGroup>
           {POLLING_TABLES.map((table) => (
-            <DownloadRow key={table} label={t(`tables.${table}`)} call="exportPolling" input={{ ...scope, table }} fileName={`${scope.rehearsal ? 'rehearsal-' : ''}${table}.csv`} />
+            <DownloadRow
+              key={table}
+              label={t(`tables.${table}`)}
+              call="exportPolling"
+              input={{ ...scope, table }}
+              fileName={`${scope.rehearsal ? 'rehearsal-' : ''}${table}.csv`}
+            />
           ))}
         </MenuGroup>
       </Sheet>
@@ -68,7 +80,15 @@ function Headquarters() {
     </>
   );
   return (
-    <Screen access="user" wide scroll={false} title={t('title')} subtitle={[deployment.election.title, team?.name].filter(Boolean).join(' · ')} actions={<Exports scope={scope} />} pinned={pinned}>
+    <Screen
+      access="user"
+      wide
+      scroll={false}
+      title={t('title')}
+      subtitle={[deployment.election.title, team?.name].filter(Boolean).join(' · ')}
+      actions={<Exports scope={scope} />}
+      pinned={pinned}
+    >
       <Shown key={scope.electionId + rehearsal} {...{ scope, deployment, deployments, manages }} />
     </Screen>
   );

@@ -1,2 +1,3 @@
 /** A screen about one station, in the same round as the scope. */
-export const stationHref = ({ teamId, rehearsal }, stationId) => `/polling/${teamId}/stations/${stationId}${rehearsal ? '?rehearsal=true' : ''}`;
+export const stationHref = ({ teamId, rehearsal }, stationId) =>
+  `/polling/${teamId}/stations/${stationId}${rehearsal ? '?rehearsal=true' : ''}`;

@@ -13,7 +13,9 @@ export const nameOf = (t, { name, senderName, isOutside }) =>
 export const whereabouts = (t, person) =>
   [
     person.memberId && !person.hasJoined && t('polling:people.notJoined'),
-    person.arrivedAt ? t('polling:people.arrived', { time: formatTime(person.arrivedAt) }) : person.isPresent && t('polling:people.present'),
+    person.arrivedAt
+      ? t('polling:people.arrived', { time: formatTime(person.arrivedAt) })
+      : person.isPresent && t('polling:people.present'),
     !person.isPosted && t('polling:people.notPosted'),
     person.elsewhereName && t('polling:people.elsewhere', { name: person.elsewhereName }),
   ].filter(Boolean);
@@ -21,7 +23,14 @@ export const whereabouts = (t, person) =>
 export function CallButton({ person }) {
   const { t } = useTranslation('polling');
   if (!person?.phone) return null;
-  return <IconButton icon="phone" tone="positive" label={t('people.call', { name: person.name })} onPress={() => dial(person.phone)} />;
+  return (
+    <IconButton
+      icon="phone"
+      tone="positive"
+      label={t('people.call', { name: person.name })}
+      onPress={() => dial(person.phone)}
+    />
+  );
 }
 
 export function RemindButton({ teamId, station }) {
@@ -31,16 +40,36 @@ export function RemindButton({ teamId, station }) {
     onError: showFailure,
     onSuccess: ({ reminded }) => toast(t(reminded ? 'people.reminded' : 'people.remindedRecently')),
   });
-  const posted = station.people.filter(({ memberId, isPosted, hasJoined }) => memberId && isPosted && hasJoined);
+  const posted = station.people.filter(
+    ({ memberId, isPosted, hasJoined }) => memberId && isPosted && hasJoined,
+  );
   if (!posted.length || station.state === 'counted') return null;
   const name = posted.map((person) => person.name).join(', ');
-  return <IconButton icon="bell" tone="positive" label={t('people.remind', { name })} disabled={remind.isPending} onPress={() => remind.mutate({ teamId, stationId: station.id })} />;
+  return (
+    <IconButton
+      icon="bell"
+      tone="positive"
+      label={t('people.remind', { name })}
+      disabled={remind.isPending}
+      onPress={() => remind.mutate({ teamId, stationId: station.id })}
+    />
+  );
 }
 
 export function PostingSheet({ teamId, station, onClose }) {
   const { t } = useTranslation('polling');
   const post = useAction('postMember');
   const pick = ({ id, name }) =>
-    post.mutateAsync({ teamId, stationId: station.id, memberId: id }).then(() => toast(t('people.posted', { name })), showFailure);
-  return <MemberSheet open teamId={teamId} title={t('people.postTo', { name: station.name })} onClose={onClose} onPick={pick} />;
+    post
+      .mutateAsync({ teamId, stationId: station.id, memberId: id })
+      .then(() => toast(t('people.posted', { name })), showFailure);
+  return (
+    <MemberSheet
+      open
+      teamId={teamId}
+      title={t('people.postTo', { name: station.name })}
+      onClose={onClose}
+      onPick={pick}
+    />
+  );
 }

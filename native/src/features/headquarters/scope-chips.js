@@ -6,7 +6,15 @@ import { useCall } from '@/lib/query';
 
 function Narrowing({ param, name = '…' }) {
   const { t } = useTranslation('polling');
-  return <Chip selected icon="x" label={name} aria-label={t('board.clear', { name })} onPress={() => router.setParams({ [param]: undefined })} />;
+  return (
+    <Chip
+      selected
+      icon="x"
+      label={name}
+      aria-label={t('board.clear', { name })}
+      onPress={() => router.setParams({ [param]: undefined })}
+    />
+  );
 }
 
 export function ConstituencySheet({ electionId, isChosen, role, ...sheet }) {
@@ -38,8 +46,19 @@ export function ScopeChips({ scope: { teamId, electionId, constituencyId, branch
     <>
       {branchOf && <Narrowing param="branchOf" name={head?.name} />}
       {area && <Narrowing param="area" name={area} />}
-      {constituencyId ? <Narrowing param="constituencyId" name={race?.constituency.name} /> : <Chip icon="filter" label={t('board.anyConstituency')} onPress={() => setOpen(true)} />}
-      {open && <ConstituencySheet electionId={electionId} isChosen={() => false} onPick={pick} onClose={() => setOpen(false)} />}
+      {constituencyId ? (
+        <Narrowing param="constituencyId" name={race?.constituency.name} />
+      ) : (
+        <Chip icon="filter" label={t('board.anyConstituency')} onPress={() => setOpen(true)} />
+      )}
+      {open && (
+        <ConstituencySheet
+          electionId={electionId}
+          isChosen={() => false}
+          onPick={pick}
+          onClose={() => setOpen(false)}
+        />
+      )}
     </>
   );
 }

@@ -28,22 +28,31 @@ export function TallyBar({ tally }) {
   const colors = useColors();
   return (
     <View aria-hidden className="h-2 w-full flex-row gap-px overflow-hidden rounded-full bg-line">
-      {Object.keys(LOOKS).filter((state) => tally[state]).map((state) => (
-        <View key={state} style={{ flex: tally[state], minWidth: 3, backgroundColor: colorOfState(colors, state) }} />
-      ))}
+      {Object.keys(LOOKS)
+        .filter((state) => tally[state])
+        .map((state) => (
+          <View
+            key={state}
+            style={{ flex: tally[state], minWidth: 3, backgroundColor: colorOfState(colors, state) }}
+          />
+        ))}
     </View>
   );
 }
 
 export const countedOf = (t, tally) =>
-  t('polling:board.countedOf', { counted: formatNumber(tally.counted), total: formatNumber(sumOf(Object.values(tally))) });
+  t('polling:board.countedOf', {
+    counted: formatNumber(tally.counted),
+    total: formatNumber(sumOf(Object.values(tally))),
+  });
 
 /** How many stations are in each state. A tile narrows the board to its state, and a second tap undoes that. */
 export function StateTiles({ tally, value, onChange, countsEmpty }) {
   const { t } = useTranslation('polling');
   const colors = useColors();
   const width = useIsWide() ? 'w-1/6' : 'w-1/3';
-  const figureOf = (state) => (!tally || (state === 'empty' && !countsEmpty) ? '…' : formatNumber(tally[state]));
+  const figureOf = (state) =>
+    !tally || (state === 'empty' && !countsEmpty) ? '…' : formatNumber(tally[state]);
   return (
     <View role="group" aria-label={t('columns.state')} className="-m-1 flex-row flex-wrap">
       {STATION_STATES.map((state) => {
@@ -57,10 +66,17 @@ export function StateTiles({ tally, value, onChange, countsEmpty }) {
               className={`grow rounded-2xl border px-2.5 py-2 ${chosen ? 'border-brand-edge bg-brand' : 'border-transparent bg-card'}`}
             >
               <View className="flex-row items-center gap-1.5">
-                <View className="h-2.5 w-2.5 rounded-full" style={{ backgroundColor: colorOfState(colors, state) }} />
-                <Text variant="heading" tone={chosen ? 'accent' : 'ink'} className="shrink">{figureOf(state)}</Text>
+                <View
+                  className="h-2.5 w-2.5 rounded-full"
+                  style={{ backgroundColor: colorOfState(colors, state) }}
+                />
+                <Text variant="heading" tone={chosen ? 'accent' : 'ink'} className="shrink">
+                  {figureOf(state)}
+                </Text>
               </View>
-              <Text variant="caption" tone={chosen ? 'onBrand' : 'muted'}>{t(`states.${state}`)}</Text>
+              <Text variant="caption" tone={chosen ? 'onBrand' : 'muted'}>
+                {t(`states.${state}`)}
+              </Text>
             </Tappable>
           </View>
         );

@@ -13,31 +13,57 @@ const showBoard = (state) => () => router.setParams({ view: 'board', layout: 'li
 function estimateOf(t, { estimate }) {
   if (estimate?.share == null) return null;
   const share = formatPercent(estimate.share);
-  return estimate.margin === null ? share : t('counts:totals.estimate', { share, margin: formatPercent(estimate.margin) });
+  return estimate.margin === null
+    ? share
+    : t('counts:totals.estimate', { share, margin: formatPercent(estimate.margin) });
 }
 
 function Progress({ totals }) {
   const { t } = useTranslation('counts');
-  const { stationsCounted, stationCount, stationsPartial, stationsQuestioned, stationsDisputed, sample } = totals;
+  const { stationsCounted, stationCount, stationsPartial, stationsQuestioned, stationsDisputed, sample } =
+    totals;
   return (
     <>
       <Hero
         overline={t('totals.unofficial')}
-        title={t('totals.counted', { counted: formatNumber(stationsCounted), total: formatNumber(stationCount) })}
+        title={t('totals.counted', {
+          counted: formatNumber(stationsCounted),
+          total: formatNumber(stationCount),
+        })}
         text={`${t('form.sum', { votes: formatNumber(totals.totalVotes) })} · ${t('form.withSpoilt', { ballots: formatNumber(totals.totalVotes + totals.spoiltBallots) })}`}
       >
-        <View className="mt-2"><ProgressBar onBrand value={stationsCounted / stationCount} /></View>
+        <View className="mt-2">
+          <ProgressBar onBrand value={stationsCounted / stationCount} />
+        </View>
       </Hero>
       {stationsDisputed + stationsQuestioned + stationsPartial > 0 && (
         <StatRow>
-          {stationsDisputed > 0 && <Stat tone="danger" value={stationsDisputed} label={t('standings.disputed')} onPress={showBoard('disputed')} />}
-          {stationsQuestioned > 0 && <Stat tone="attention" value={stationsQuestioned} label={t('standings.questioned')} onPress={showBoard('problem')} />}
+          {stationsDisputed > 0 && (
+            <Stat
+              tone="danger"
+              value={stationsDisputed}
+              label={t('standings.disputed')}
+              onPress={showBoard('disputed')}
+            />
+          )}
+          {stationsQuestioned > 0 && (
+            <Stat
+              tone="attention"
+              value={stationsQuestioned}
+              label={t('standings.questioned')}
+              onPress={showBoard('problem')}
+            />
+          )}
           {stationsPartial > 0 && <Stat value={stationsPartial} label={t('totals.partial')} />}
         </StatRow>
       )}
       {sample && (
         <Callout
-          title={t('totals.sample', { counted: formatNumber(sample.counted), size: formatNumber(sample.size), share: formatPercent(sample.counted / sample.size, 0) })}
+          title={t('totals.sample', {
+            counted: formatNumber(sample.counted),
+            size: formatNumber(sample.size),
+            share: formatPercent(sample.counted / sample.size, 0),
+          })}
           text={t(sample.counted < SMALLEST_SAMPLE ? 'totals.tooFew' : 'totals.margin')}
         />
       )}
@@ -53,11 +79,17 @@ function Line({ line }) {
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
           <Text variant="strong">{line.name}</Text>
-          {line.party ? <Text variant="caption" tone="muted">{line.party}</Text> : null}
+          {line.party ? (
+            <Text variant="caption" tone="muted">
+              {line.party}
+            </Text>
+          ) : null}
         </View>
         <View className="items-end">
           <Text variant="heading">{formatNumber(line.votes)}</Text>
-          <Text variant="caption" tone="muted">{formatPercent(line.share)}</Text>
+          <Text variant="caption" tone="muted">
+            {formatPercent(line.share)}
+          </Text>
         </View>
       </View>
       <ProgressBar value={line.share} color={line.colour} />
@@ -77,9 +109,19 @@ export function TotalsView({ scope }) {
   const totals = query.data;
   const header = (
     <>
-      <ChipRow><ScopeChips scope={scope} /></ChipRow>
+      <ChipRow>
+        <ScopeChips scope={scope} />
+      </ChipRow>
       {totals && <Progress totals={totals} />}
     </>
   );
-  return <PagedList query={query} header={header} items={totals?.totalVotes ? totals.results : []} empty={{ icon: 'bar-chart-2', title: t('totals.none') }} renderItem={({ item }) => <Line line={item} />} />;
+  return (
+    <PagedList
+      query={query}
+      header={header}
+      items={totals?.totalVotes ? totals.results : []}
+      empty={{ icon: 'bar-chart-2', title: t('totals.none') }}
+      renderItem={({ item }) => <Line line={item} />}
+    />
+  );
 }

@@ -4,6 +4,7 @@ import { Button, Empty, FeedRow, QueryState, Screen, Section } from '@/component
 import { AccountPrompt } from '@/features/accounts/account-prompts';
 import { useShowsWelcome } from '@/features/accounts/use-shows-welcome';
 import { WelcomeScreen } from '@/features/accounts/welcome-screen';
+import { HomeDuties } from '@/features/duty/home-duties';
 import { describeAccount, useModules } from '@/features/menu/modules';
 import { StuckNotice } from '@/features/outbox/stuck-notice';
 import { useCall } from '@/lib/query';
@@ -64,6 +65,7 @@ function Home() {
       onRefresh={query.refetch}
     >
       <StuckNotice />
+      <HomeDuties />
       {user && <AccountPrompt user={user} />}
       <Work tiles={tiles.filter(({ isWork }) => isWork)} home={query.data} />
       {query.data?.counting?.map(({ id, title }) => (

@@ -23,7 +23,7 @@ function Reason({ error }) {
 export function OutboxItem({ item }) {
   const { t } = useTranslation('outbox');
   const title = item.input.title ?? item.label;
-  const text = typedText(item.input);
+  const text = item.summary ?? typedText(item.input);
   const stuck = needsAttention(item);
 
   async function copy() {

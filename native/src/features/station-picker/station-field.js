@@ -11,7 +11,9 @@ export function StationField({ control, teamId, electionId, known, required, hin
   const { value, onChange, error } = useField({ control, name: 'stationId' });
   const [open, setOpen] = useState(false);
   const [picked, setPicked] = useState(null);
-  const nearby = (useDuties().data?.items ?? []).flatMap((duty) => (duty.teamId === teamId ? duty.stations : []));
+  const nearby = (useDuties().data?.items ?? []).flatMap((duty) =>
+    duty.teamId === teamId ? duty.stations : [],
+  );
   const deployments = useCall('listDeployments', { teamId }, { enabled: !nearby.length }).data?.items;
   if (!value && !nearby.length && !deployments?.length) return null;
 
@@ -35,7 +37,9 @@ export function StationField({ control, teamId, electionId, known, required, hin
         selected={value}
         onClose={() => setOpen(false)}
         onPick={pick}
-        footer={!required && <Button variant="secondary" label={t('picker.none')} onPress={() => pick(null)} />}
+        footer={
+          !required && <Button variant="secondary" label={t('picker.none')} onPress={() => pick(null)} />
+        }
       />
     </Field>
   );

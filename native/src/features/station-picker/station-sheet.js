@@ -11,7 +11,11 @@ export function StationSheet({ teamId, electionId, nearby = [], selected, onPick
   const online = useOnline();
   // A phone can show a signal that carries nothing.
   const isCutOff = useDuties().error?.offline;
-  const rowOf = (station) => ({ label: station.name, hint: placeOf(station), checked: station.id === selected });
+  const rowOf = (station) => ({
+    label: station.name,
+    hint: placeOf(station),
+    checked: station.id === selected,
+  });
   function pick(station) {
     sheet.onClose();
     onPick(station);

@@ -19,4 +19,5 @@ defineTask(TASK, async () => {
 });
 
 /** Asks the system to run the queue now and then while the app is closed. It decides when, and needs a network. */
-export const sendWhileClosed = () => registerTaskAsync(TASK, { minimumInterval: SHORTEST_GAP_MINUTES }).catch(reportCrash);
+export const sendWhileClosed = () =>
+  registerTaskAsync(TASK, { minimumInterval: SHORTEST_GAP_MINUTES }).catch(reportCrash);

@@ -1,8 +1,9 @@
 import { api, ApiError } from '../api';
 import { keptPhoto } from '../photos/kept-photo';
-import { refreshAll } from '../query/client';
+import { refreshAfter } from '../query/client';
 import { currentUserId } from '../session';
 import { within } from '../waiting';
+import { addReceipt } from './receipts';
 import { changeItem, removeItem } from './store';
 
 /** For each call whose record takes photos: why they are uploaded, and the call that attaches them. */
@@ -10,10 +11,11 @@ export const ATTACHMENTS = {
   createComplaint: { purpose: 'complaint', attach: 'addComplaintPhotos', param: 'complaintId' },
   respondToPetition: { purpose: 'complaint', attach: 'addResponsePhotos', param: 'responseId' },
   createReport: { purpose: 'report', attach: 'addReportPhotos', param: 'reportId' },
+  sendCount: { purpose: 'report', attach: 'addCountPhotos', param: 'countId' },
 };
 
 const REFRESH_PATIENCE = 1500;
-const refreshBriefly = () => within(REFRESH_PATIENCE, refreshAll());
+const refreshBriefly = ({ call }) => within(REFRESH_PATIENCE, refreshAfter(call));
 
 /** Whether the same request may succeed later with nothing changed. */
 export const willPass = (error) => !(error instanceof ApiError) || error.temporary || error.status === 401;
@@ -33,8 +35,9 @@ export async function deliverText(item) {
 }
 
 async function finishText(item, reply, isLast) {
+  if (item.receipt) await addReceipt(item, reply);
   // The pending copy stays until the screen holds the real one, so that nothing blinks out between them.
-  if (isLast) await refreshBriefly();
+  if (isLast) await refreshBriefly(item);
   if (item.photos.length)
     await changeItem(item, { state: 'photos', recordId: reply.id, error: null, faults: 0 });
   else await removeItem(item);
@@ -54,7 +57,7 @@ export async function deliverPhoto(item) {
   const photos = item.photos.filter((other) => other !== photo);
   try {
     await attachPhoto(item, photo);
-    await refreshBriefly();
+    await refreshBriefly(item);
   } catch (error) {
     if (willPass(error)) throw error;
     photos.push({ ...photo, error: reasonOf(error) });

@@ -29,9 +29,10 @@ function firstAnswer(id) {
  * Saves a write on this device, then sends it. Gives `{ id, queued: false, reply }` if the server took it within
  * a few seconds, or `{ id, queued: true }` if it will go later. A refusal within that time is thrown instead.
  * `label` names the item in the outbox when its input has no title or text. `draft` is the form's `useDraft`: it is
- * cleared unless this throws.
+ * cleared unless this throws. `summary` is its content in words, where the input has none. With `receipt`, it stays
+ * in `useReceipts` once it is delivered.
  */
-export async function sendOrQueue(call, input, { photos = [], urgent = false, label, draft } = {}) {
+export async function sendOrQueue(call, input, { photos = [], urgent = false, draft, ...notes } = {}) {
   const userId = currentUserId();
   if (!userId) throw new ApiError({ status: 401, body: { error: { code: 'sign_in_needed' } } });
   if (photos.length && !ATTACHMENTS[call]) throw new Error(`No call attaches photos to ${call}`);
@@ -43,7 +44,7 @@ export async function sendOrQueue(call, input, { photos = [], urgent = false, la
     await keepPhoto(id, photo).catch(() => {});
     kept.push({ id: photo.id, uploadId: newId(), attachId: newId() });
   }
-  const item = { id, userId, call, input: { ...input, id }, label, urgent, photos: kept };
+  const item = { id, userId, call, input: { ...input, id }, ...notes, urgent, photos: kept };
   await addItem({ ...item, state: 'pending', faults: 0, error: null, createdAt: new Date().toISOString() });
 
   const answer = isOnline() ? firstAnswer(id) : Promise.resolve({ id, queued: true });

@@ -10,7 +10,8 @@ const inTurn = takingTurns();
 /** The last items that were delivered, for a screen whose own reply could not be refreshed before the signal went. */
 export const useReceipts = create(() => ({ receipts: [] }));
 
-const stored = async () => (JSON.parse(await AsyncStorage.getItem(KEY)) ?? []).filter(({ userId }) => userId === currentUserId());
+const stored = async () =>
+  (JSON.parse(await AsyncStorage.getItem(KEY)) ?? []).filter(({ userId }) => userId === currentUserId());
 
 export const loadReceipts = () => inTurn(async () => useReceipts.setState({ receipts: await stored() }));
 

@@ -7,6 +7,7 @@ import { inOneTab, onOtherTabChange } from '../other-tabs';
 import { refreshAll } from '../query/client';
 import { onUserChange } from '../session';
 import { deliverPhoto, deliverText, reasonOf, willPass } from './deliver';
+import { forgetReceipts, loadReceipts } from './receipts';
 import { changeItem, KEY_PREFIX, loadItems, removeItem, storedItems, useOutboxStore } from './store';
 
 // After this many faults on one item, the server's or the app's own, later items pass it. It is still retried.
@@ -48,10 +49,15 @@ const lanes = [
   { name: 'photos', holds: hasPhotoToSend, send: deliverPhoto, longestWait: 5 * MINUTE },
 ].map((lane) => ({ ...lane, failures: 0, notBefore: 0, timer: null, run: null }));
 
+// A call that has reached its daily limit waits by itself, until the time kept here.
+const limitedUntil = new Map();
+const isLimited = ({ call }) => limitedUntil.get(call) > Date.now();
+
 /** Sends a lane's items in order. Gives the failure that stopped it or left an item behind, if any. */
 async function drain(lane) {
   const passed = new Set();
-  const next = () => storedItems().find((item) => lane.holds(item) && !passed.has(item.id));
+  const next = () =>
+    storedItems().find((item) => lane.holds(item) && !passed.has(item.id) && !isLimited(item));
   let failure;
   await loadItems();
   for (let item = next(); item; item = next()) {
@@ -59,12 +65,16 @@ async function drain(lane) {
       await lane.send(item, lane);
       lane.failures = 0;
     } catch (error) {
-      failure = error;
       const isOurs = !(error instanceof ApiError);
       if (isOurs && !item.faults) reportCrash(error);
       const isFault = isOurs || error.status === 500;
       const faults = item.faults + (isFault ? 1 : 0);
       await changeItem(item, { faults, error: reasonOf(error) });
+      if (error.code === 'too_many_today') {
+        limitedUntil.set(item.call, Date.now() + (error.retryAfterMs || MINUTE));
+        continue;
+      }
+      failure = error;
       if (!isFault || faults < FAULTS_BEFORE_PASSING) break;
       passed.add(item.id);
     }
@@ -80,13 +90,13 @@ async function run(lane) {
   clearTimeout(lane.timer);
   if (isOnline() && Date.now() >= lane.notBefore) {
     const failure = await inOneTab(`outbox-${lane.name}`, () => drain(lane)).catch(reportCrash);
-    if (failure) lane.failures += 1;
+    if (failure || storedItems().filter(lane.holds).some(isLimited)) lane.failures += 1;
     lane.notBefore = Date.now() + (failure?.retryAfterMs ?? 0);
   }
   releaseWaiting(lane);
   if (!isOnline() || !storedItems().some(lane.holds)) return;
   // A weak signal raises no reconnect event, so a timer tries again too.
-  const wait = Math.max(lane.notBefore - Date.now(), backoff(lane.failures, lane.longestWait));
+  const wait = backoff(lane.failures, lane.longestWait, lane.notBefore - Date.now());
   lane.timer = setTimeout(() => flushLane(lane), wait);
 }
 
@@ -99,13 +109,18 @@ async function flushLane(lane) {
 /** Tries everything that can be sent now. Calls that overlap share one run. */
 export const flush = () => Promise.all(lanes.map(flushLane));
 
+/** The same, starting from what is on disk. */
+export const sendAllStored = () => loadItems().then(flush);
+
 /** Sends the signed-in user's items from now on. Gives the function that stops it. */
 export function startOutbox() {
-  const reload = () => loadItems().then(flush).catch(reportCrash);
+  const reload = () => Promise.all([sendAllStored(), loadReceipts()]).catch(reportCrash);
   const stops = [
     onWake(reload),
     onOtherTabChange(KEY_PREFIX, loadItems),
-    onUserChange(() => {
+    onUserChange((_userId, formerId) => {
+      if (formerId) forgetReceipts().catch(reportCrash);
+      limitedUntil.clear();
       useOutboxStore.setState({ items: [] });
       lanes.forEach((lane) => Object.assign(lane, { failures: 0, notBefore: 0 }));
       reload();

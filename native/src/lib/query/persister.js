@@ -10,6 +10,7 @@ const MOST_FOR_ONE_REPLY = MOST_CHARACTERS / 3;
 const PAGES_KEPT = 5;
 const KEY = 'read-cache';
 
+const goesFirst = ({ meta }) => meta?.persist === 'first';
 const isMine = (query) => [null, currentUserId()].includes(ownerOf(query));
 
 // A refresh that failed offline leaves the last good reply, which is the thing to keep.
@@ -24,7 +25,7 @@ function lastGoodReply({ state, ...query }) {
 function serialize(cache) {
   const newestFirst = cache.clientState.queries
     .filter(isMine)
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+    .sort((a, b) => goesFirst(b) - goesFirst(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt);
   const queries = [];
   let room = MOST_CHARACTERS;
   for (const query of newestFirst.map(lastGoodReply)) {

@@ -1,7 +1,19 @@
 import { hasFault, validVotes } from '@election-platform/contract/count-rules';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Callout, Card, Gallery, IconButton, Photo, PhotosField, Text, toast, useConfirm, Wizard } from '@/components';
+import {
+  Button,
+  Callout,
+  Card,
+  Gallery,
+  IconButton,
+  Photo,
+  PhotosField,
+  Text,
+  toast,
+  useConfirm,
+  Wizard,
+} from '@/components';
 import { showFailure } from '@/components/show-failure';
 import { StationField } from '@/features/station-picker/station-field';
 import { useDraft } from '@/lib/drafts';
@@ -17,7 +29,8 @@ import { STEPS, useCountForm, useTypedSheet } from './use-count-form';
 function PhotoActions({ form, photos, onDone }) {
   const { t } = useTranslation('counts');
   if (photos.length) return <Button label={t('form.toFigures')} onPress={onDone} />;
-  const take = () => pickPhotos({ source: 'camera', limit: 1 }).then((taken) => form.setValue('photos', taken), showFailure);
+  const take = () =>
+    pickPhotos({ source: 'camera', limit: 1 }).then((taken) => form.setValue('photos', taken), showFailure);
   return (
     <>
       <Button icon="camera" label={t('form.take')} onPress={take} />
@@ -34,7 +47,9 @@ function RunningSum({ form, post, ballot, onDone }) {
     <View className="flex-row items-center gap-3">
       <View className="flex-1">
         <Text variant="heading">{t('form.sum', { votes: formatNumber(votes) })}</Text>
-        <Text variant="caption" tone="muted">{t('form.withSpoilt', { ballots: formatNumber(votes + sheet.spoiltBallots) })}</Text>
+        <Text variant="caption" tone="muted">
+          {t('form.withSpoilt', { ballots: formatNumber(votes + sheet.spoiltBallots) })}
+        </Text>
       </View>
       <Button className="flex-1" label={t('form.toReview')} onPress={onDone} />
     </View>
@@ -59,7 +74,13 @@ function ReviewStep({ form, post, ballot, photos, electionId }) {
         <Gallery urls={photos.map(({ uri }) => uri)} />
       </Card>
       <BoothField control={form.control} booths={station.booths} />
-      <StationField control={form.control} {...{ teamId, electionId }} known={station} hint={t('form.changeStation')} required />
+      <StationField
+        control={form.control}
+        {...{ teamId, electionId }}
+        known={station}
+        hint={t('form.changeStation')}
+        required
+      />
     </>
   );
 }
@@ -81,7 +102,13 @@ function Steps({ post, ballot, member, electionId, drafts, onSent, ...start }) {
   const { t } = useTranslation('counts');
   const confirm = useConfirm();
   const { station } = post;
-  const { form, step, photos, goTo, startAgain } = useCountForm({ station, ballot, drafts, skipsPhoto: Boolean(member), ...start });
+  const { form, step, photos, goTo, startAgain } = useCountForm({
+    station,
+    ballot,
+    drafts,
+    skipsPhoto: Boolean(member),
+    ...start,
+  });
   const parts = { form, post, ballot, photos, electionId };
   const toFigures = () => goTo('figures');
   const toReview = form.submit(() => goTo('review'));
@@ -92,7 +119,15 @@ function Steps({ post, ballot, member, electionId, drafts, onSent, ...start }) {
     onSent(input.stationId);
   });
   async function askToStartAgain() {
-    if (await confirm({ title: t('form.discard'), text: t('form.discardText'), action: t('form.discard'), danger: true })) startAgain();
+    if (
+      await confirm({
+        title: t('form.discard'),
+        text: t('form.discardText'),
+        action: t('form.discard'),
+        danger: true,
+      })
+    )
+      startAgain();
   }
 
   const { body, ...screen } = {
@@ -107,7 +142,10 @@ function Steps({ post, ballot, member, electionId, drafts, onSent, ...start }) {
         </>
       ),
     },
-    figures: { footer: <RunningSum {...parts} onDone={toReview} />, body: <FiguresStep {...parts} onDone={toReview} /> },
+    figures: {
+      footer: <RunningSum {...parts} onDone={toReview} />,
+      body: <FiguresStep {...parts} onDone={toReview} />,
+    },
     review: {
       instruction: t('form.reviewInstruction'),
       footer: <ReviewActions {...parts} onCorrect={toFigures} onSend={send} />,
@@ -120,7 +158,13 @@ function Steps({ post, ballot, member, electionId, drafts, onSent, ...start }) {
       key={step}
       access="user"
       title={station.name}
-      subtitle={[post.rehearsalId && t('polling:rehearsal.title'), ballot.name, member && t('form.forMember', { name: member.name })].filter(Boolean).join(' · ')}
+      subtitle={[
+        post.rehearsalId && t('polling:rehearsal.title'),
+        ballot.name,
+        member && t('form.forMember', { name: member.name }),
+      ]
+        .filter(Boolean)
+        .join(' · ')}
       actions={<IconButton icon="rotate-ccw" label={t('form.discard')} onPress={askToStartAgain} />}
       steps={STEPS.map((name) => t(`form.steps.${name}`))}
       step={place}
@@ -137,6 +181,8 @@ function Steps({ post, ballot, member, electionId, drafts, onSent, ...start }) {
 /** Photo, figures and review of one sheet. A lead who takes it down for somebody gives that `member`. */
 export function CountForm(props) {
   const { post, ballot, member, booth } = props;
-  const drafts = useDraft(['count', post.rehearsalId ?? post.teamId, post.station.id, ballot.id, booth, member?.id].join('-'));
+  const drafts = useDraft(
+    ['count', post.rehearsalId ?? post.teamId, post.station.id, ballot.id, booth, member?.id].join('-'),
+  );
   return drafts.ready && <Steps {...props} drafts={drafts} />;
 }

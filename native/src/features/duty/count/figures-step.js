@@ -18,7 +18,9 @@ function FigureRow({ control, name, label, hint, candidate, ...input }) {
       <View className="flex-1">
         <Text variant="strong">{label}</Text>
         {error || hint ? (
-          <Text variant="caption" role={error ? 'alert' : undefined} tone={error ? 'danger' : 'muted'}>{error || hint}</Text>
+          <Text variant="caption" role={error ? 'alert' : undefined} tone={error ? 'danger' : 'muted'}>
+            {error || hint}
+          </Text>
         ) : null}
       </View>
       <TextInput
@@ -46,7 +48,12 @@ function FigureRow({ control, name, label, hint, candidate, ...input }) {
 /** The keypad's own key moves down the sheet, so a thumb never leaves it. */
 export function FiguresStep({ form: { control, setFocus }, ballot, onDone }) {
   const { t } = useTranslation('counts');
-  const votes = ballot.candidates.map((candidate) => ({ name: `votes.${candidate.id}`, label: candidate.name, hint: candidate.party, candidate }));
+  const votes = ballot.candidates.map((candidate) => ({
+    name: `votes.${candidate.id}`,
+    label: candidate.name,
+    hint: candidate.party,
+    candidate,
+  }));
   const others = [
     { name: 'spoiltBallots', label: t('spoiltBallots') },
     { name: 'ballotsCast', label: t('ballotsCast'), hint: t('form.ifGiven') },
@@ -54,7 +61,15 @@ export function FiguresStep({ form: { control, setFocus }, ballot, onDone }) {
   const fields = [...votes, ...others];
   function rowOf(field) {
     const after = fields[fields.indexOf(field) + 1];
-    return <FigureRow key={field.name} control={control} {...field} autoFocus={field === fields[0]} onSubmitEditing={after ? () => setFocus(after.name) : onDone} />;
+    return (
+      <FigureRow
+        key={field.name}
+        control={control}
+        {...field}
+        autoFocus={field === fields[0]}
+        onSubmitEditing={after ? () => setFocus(after.name) : onDone}
+      />
+    );
   }
   return (
     <>
@@ -67,6 +82,9 @@ export function FiguresStep({ form: { control, setFocus }, ballot, onDone }) {
 export function BoothField({ control, booths }) {
   const { t } = useTranslation('counts');
   if (!(booths > 1)) return null;
-  const options = Array.from({ length: booths + 1 }, (_, number) => ({ value: number, label: number ? t('booth', { number }) : t('wholeStation') }));
+  const options = Array.from({ length: booths + 1 }, (_, number) => ({
+    value: number,
+    label: number ? t('booth', { number }) : t('wholeStation'),
+  }));
   return <ChoiceField control={control} name="booth" label={t('form.sheetFor')} options={options} />;
 }

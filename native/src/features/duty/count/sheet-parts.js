@@ -15,8 +15,16 @@ const ONLY_FLAGS = ['turnout', 'landslide'];
 export function SheetChecks({ checks, showing }) {
   const { t } = useTranslation('counts');
   return Object.entries(checks)
-    .filter(([check, result]) => showing.includes(result) && (result === 'flagged' || !ONLY_FLAGS.includes(check)))
-    .map(([check, result]) => <Fact key={check} {...CHECK_LOOKS[result]} text={t(`checks.${check}.${result}`, { defaultValue: '' })} />);
+    .filter(
+      ([check, result]) => showing.includes(result) && (result === 'flagged' || !ONLY_FLAGS.includes(check)),
+    )
+    .map(([check, result]) => (
+      <Fact
+        key={check}
+        {...CHECK_LOOKS[result]}
+        text={t(`checks.${check}.${result}`, { defaultValue: '' })}
+      />
+    ));
 }
 
 /** A sheet's figures. Those that any of the `others` gives differently stand out. */
@@ -33,12 +41,21 @@ export function SheetFigures({ ballot, sheet, others = [] }) {
         const figure = read(sheet) ?? null;
         const differs = figure !== null && others.some((other) => (read(other) ?? figure) !== figure);
         return (
-          <View key={key} className={`flex-row items-center gap-3 px-2 py-2 ${index ? 'border-t border-line' : ''} ${differs ? 'bg-danger-fill' : ''}`}>
-            <Text tone={differs ? 'danger' : tone} className="flex-1">{name}</Text>
+          <View
+            key={key}
+            className={`flex-row items-center gap-3 px-2 py-2 ${index ? 'border-t border-line' : ''} ${differs ? 'bg-danger-fill' : ''}`}
+          >
+            <Text tone={differs ? 'danger' : tone} className="flex-1">
+              {name}
+            </Text>
             {figure === null ? (
               <Text tone="muted">{t('blank')}</Text>
             ) : (
-              <Text variant="strong" tone={differs ? 'danger' : 'ink'} style={{ fontVariant: ['tabular-nums'] }}>
+              <Text
+                variant="strong"
+                tone={differs ? 'danger' : 'ink'}
+                style={{ fontVariant: ['tabular-nums'] }}
+              >
                 {`${differs ? '≠ ' : ''}${formatNumber(figure)}`}
               </Text>
             )}

@@ -17,10 +17,20 @@ const asFigure = (typed) => ballotFigure.safeParse(typed).data ?? null;
 
 /** A count's form, which resumes its draft at the same step, or else starts from the count that it corrects. */
 export function useCountForm({ station, ballot, booth = 0, earlier, skipsPhoto, drafts }) {
-  const start = { step: earlier || skipsPhoto ? 'figures' : 'photo', stationId: station.id, booth, photos: [], ...mapSheet(ballot, earlier, asTyped) };
+  const start = {
+    step: earlier || skipsPhoto ? 'figures' : 'photo',
+    stationId: station.id,
+    booth,
+    photos: [],
+    ...mapSheet(ballot, earlier, asTyped),
+  };
   const form = useCallForm('sendCount', {
     defaultValues: { ...start, ...drafts.draft },
-    toInput: (values) => ({ ...mapSheet(ballot, values, asTyped), stationId: values.stationId, booth: values.booth || null }),
+    toInput: (values) => ({
+      ...mapSheet(ballot, values, asTyped),
+      stationId: values.stationId,
+      booth: values.booth || null,
+    }),
     fieldFor: { votes: `votes.${ballot.candidates[0].id}` },
   });
   useSavedForm(form, drafts);

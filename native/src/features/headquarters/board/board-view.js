@@ -22,7 +22,11 @@ export function BoardView({ scope, deployment, manages }) {
   const layout = layouts.includes(asked) ? asked : 'list';
   const filters = { ...scope, state, sampled, q: (layout === 'list' && q) || undefined };
   // Some networks block sockets.
-  const query = usePagedCall('getBoard', { ...filters, limit: 50 }, { placeholderData: keepPreviousData, refetchInterval: MINUTE / 2, persist: !q });
+  const query = usePagedCall(
+    'getBoard',
+    { ...filters, limit: 50 },
+    { placeholderData: keepPreviousData, refetchInterval: MINUTE / 2, persist: !q },
+  );
   const isGrouped = BOARD_GROUPS.includes(layout);
 
   const header = (
@@ -33,10 +37,23 @@ export function BoardView({ scope, deployment, manages }) {
         value={isGrouped ? undefined : state}
         onChange={(value) => router.setParams({ state: value, layout: isGrouped ? 'list' : layout })}
       />
-      <Segmented label={t('board.layout')} options={layouts.map((value) => ({ value, label: t(`board.layouts.${value}`) }))} value={layout} onChange={(value) => router.setParams({ layout: value })} />
+      <Segmented
+        label={t('board.layout')}
+        options={layouts.map((value) => ({ value, label: t(`board.layouts.${value}`) }))}
+        value={layout}
+        onChange={(value) => router.setParams({ layout: value })}
+      />
       <ChipRow>
         <ScopeChips scope={scope} />
-        {deployment.sample && <Chip role="checkbox" icon="shuffle" label={t('board.sampled')} selected={Boolean(sampled)} onPress={() => router.setParams({ sampled: sampled ? undefined : 'true' })} />}
+        {deployment.sample && (
+          <Chip
+            role="checkbox"
+            icon="shuffle"
+            label={t('board.sampled')}
+            selected={Boolean(sampled)}
+            onPress={() => router.setParams({ sampled: sampled ? undefined : 'true' })}
+          />
+        )}
       </ChipRow>
       {layout === 'list' && <SearchField label={t('picker.search')} initial={q} onSearch={setQ} />}
     </>

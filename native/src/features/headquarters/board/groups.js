@@ -14,8 +14,12 @@ function Summary({ group: { name, tally } }) {
   return (
     <View className="gap-2">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text variant="label" className="shrink">{name}</Text>
-        <Text variant="caption" tone="muted">{countedOf(t, tally)}</Text>
+        <Text variant="label" className="shrink">
+          {name}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {countedOf(t, tally)}
+        </Text>
       </View>
       <TallyBar tally={tally} />
     </View>
@@ -26,14 +30,24 @@ function Summary({ group: { name, tally } }) {
 export function BoardGroups({ input, header }) {
   const { t } = useTranslation('polling');
   const query = usePagedCall('listBoardGroups', input);
-  const targetOf = ({ id }) => ({ onPress: () => router.setParams({ [PARAMS[input.by]]: id, layout: 'list', state: undefined }) });
+  const targetOf = ({ id }) => ({
+    onPress: () => router.setParams({ [PARAMS[input.by]]: id, layout: 'list', state: undefined }),
+  });
   const columns = [
     { key: 'name', title: t('columns.name'), flex: 4, render: (group) => <Summary group={group} /> },
-    ...STATION_STATES.map((state) => ({ key: state, title: t(`states.${state}`), numeric: true, minor: true, render: ({ tally }) => tally[state] })),
+    ...STATION_STATES.map((state) => ({
+      key: state,
+      title: t(`states.${state}`),
+      numeric: true,
+      minor: true,
+      render: ({ tally }) => tally[state],
+    })),
   ];
   const othersOf = ({ tally }) =>
     STATION_STATES.filter((state) => state !== 'counted' && tally[state])
-      .map((state) => t('board.stateCount', { state: t(`states.${state}`), number: formatNumber(tally[state]) }))
+      .map((state) =>
+        t('board.stateCount', { state: t(`states.${state}`), number: formatNumber(tally[state]) }),
+      )
       .join(' · ');
   return (
     <PagedList
@@ -43,7 +57,11 @@ export function BoardGroups({ input, header }) {
       renderItem={({ item }) => (
         <Card {...targetOf(item)}>
           <Summary group={item} />
-          {othersOf(item) ? <Text variant="caption" tone="muted">{othersOf(item)}</Text> : null}
+          {othersOf(item) ? (
+            <Text variant="caption" tone="muted">
+              {othersOf(item)}
+            </Text>
+          ) : null}
         </Card>
       )}
     />

@@ -15,7 +15,12 @@ import { ViewBody } from '../view-body';
 
 const MARGIN = 0.01;
 const within = (limit, value) => Math.max(-limit, Math.min(limit, value));
-const boxOf = ([west, south, east, north]) => ({ west: within(180, west), south: within(90, south), east: within(180, east), north: within(90, north) });
+const boxOf = ([west, south, east, north]) => ({
+  west: within(180, west),
+  south: within(90, south),
+  east: within(180, east),
+  north: within(90, north),
+});
 
 function boundsOf(pins) {
   const [west, south, east, north] = boundsAround(pins.map(({ lng, lat }) => [lng, lat]));
@@ -29,10 +34,19 @@ function Pins({ filters, whole, onPress }) {
   // Pins come and go all day, and the map must stay where it was put.
   const [bounds] = useState(() => boundsOf(whole.pins));
   const byView = Boolean(whole.merged && box);
-  const inView = useCall('getBoardPins', { ...filters, ...box }, { enabled: byView, persist: false, placeholderData: keepPreviousData }).data;
+  const inView = useCall(
+    'getBoardPins',
+    { ...filters, ...box },
+    { enabled: byView, persist: false, placeholderData: keepPreviousData },
+  ).data;
   const shown = ((byView && inView) || whole).pins;
   const pins = useMemo(
-    () => shown.map((pin) => ({ ...pin, color: colorOfState(colors, pin.state), urgent: ['problem', 'disputed'].includes(pin.state) })),
+    () =>
+      shown.map((pin) => ({
+        ...pin,
+        color: colorOfState(colors, pin.state),
+        urgent: ['problem', 'disputed'].includes(pin.state),
+      })),
     [shown, colors],
   );
   return (
@@ -60,13 +74,30 @@ export function BoardMap({ filters, header }) {
     <ViewBody>
       {header}
       <QueryState query={query}>
-        {(whole) => (whole.pins.length ? <Pins key={JSON.stringify(filters)} {...{ filters, whole }} onPress={setPressed} /> : <Empty icon="map" title={t('board.noMatch')} />)}
+        {(whole) =>
+          whole.pins.length ? (
+            <Pins key={JSON.stringify(filters)} {...{ filters, whole }} onPress={setPressed} />
+          ) : (
+            <Empty icon="map" title={t('board.noMatch')} />
+          )
+        }
       </QueryState>
       <Sheet open={pressed.length > 0} onClose={close} title={t('teams:station')}>
         {pressed.map((station) => (
           <Card key={station.id} padded={false}>
-            <Row label={station.name} right={<StateBadge state={station.state} />} href={stationHref(filters, station.id)} onPress={close} />
-            <Button small icon="user-plus" className="px-4 pb-4" label={t('people.post')} onPress={() => setFilling(station)} />
+            <Row
+              label={station.name}
+              right={<StateBadge state={station.state} />}
+              href={stationHref(filters, station.id)}
+              onPress={close}
+            />
+            <Button
+              small
+              icon="user-plus"
+              className="px-4 pb-4"
+              label={t('people.post')}
+              onPress={() => setFilling(station)}
+            />
           </Card>
         ))}
         {filling && <PostingSheet teamId={filters.teamId} station={filling} onClose={close} />}

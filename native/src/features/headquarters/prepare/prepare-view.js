@@ -18,9 +18,22 @@ function Checklists({ teamId }) {
   return (
     <MenuGroup title={t('title')}>
       {checklists?.map(({ id, title, stage, questions }) => (
-        <Row key={id} icon="check-square" label={title} hint={`${t(`stages.${stage}`)} · ${t('questions', { count: questions.length })}`} href={`${editor}?checklistId=${id}`} />
+        <Row
+          key={id}
+          icon="check-square"
+          label={title}
+          hint={`${t(`stages.${stage}`)} · ${t('questions', { count: questions.length })}`}
+          href={`${editor}?checklistId=${id}`}
+        />
       ))}
-      {checklists?.length === 0 && <Row icon="copy" label={t('useStarter')} hint={t('useStarterHint')} onPress={() => addStarter.mutate({ teamId })} />}
+      {checklists?.length === 0 && (
+        <Row
+          icon="copy"
+          label={t('useStarter')}
+          hint={t('useStarterHint')}
+          onPress={() => addStarter.mutate({ teamId })}
+        />
+      )}
       <Row icon="plus" label={t('add')} href={editor} />
     </MenuGroup>
   );
@@ -32,20 +45,40 @@ export function PrepareView({ scope: { teamId, electionId }, deployment, deploym
   const drop = useAction('deleteDeployment', { onError: showFailure });
   const at = { teamId, electionId };
   async function askToDrop() {
-    if (await confirm({ title: deployment.election.title, text: t('prepare.dropText'), action: t('prepare.drop'), danger: true })) drop.mutate(at);
+    if (
+      await confirm({
+        title: deployment.election.title,
+        text: t('prepare.dropText'),
+        action: t('prepare.drop'),
+        danger: true,
+      })
+    )
+      drop.mutate(at);
   }
   return (
     <ViewBody>
       <Elections {...{ teamId, deployment, deployments, manages }} />
       <MenuGroup title={t('prepare.postings')}>
-        <Row icon="list" label={t('prepare.fromList')} hint={t('prepare.fromListHint')} onPress={showEmpty('list')} />
+        <Row
+          icon="list"
+          label={t('prepare.fromList')}
+          hint={t('prepare.fromListHint')}
+          onPress={showEmpty('list')}
+        />
         <Row icon="map-pin" label={t('prepare.fromMap')} onPress={showEmpty('map')} />
-        <Row icon="upload" label={t('prepare.fromSheet')} hint={t('prepare.fromSheetHint')} href={`/teams/${teamId}/import`} />
+        <Row
+          icon="upload"
+          label={t('prepare.fromSheet')}
+          hint={t('prepare.fromSheetHint')}
+          href={`/teams/${teamId}/import`}
+        />
       </MenuGroup>
       {manages && <Checklists teamId={teamId} />}
       {manages && <Sample at={at} sample={deployment.sample} />}
       <Rehearsal at={at} isOpen={Boolean(deployment.rehearsalId)} manages={manages} />
-      {manages && <Button small variant="quiet" className="mt-3" label={t('prepare.drop')} onPress={askToDrop} />}
+      {manages && (
+        <Button small variant="quiet" className="mt-3" label={t('prepare.drop')} onPress={askToDrop} />
+      )}
     </ViewBody>
   );
 }

@@ -10,11 +10,24 @@ function DrawSheet({ at, title, replaces, onClose }) {
   const { t } = useTranslation('polling');
   const form = useCallForm('drawSample', { defaultValues: { ...at, size: '' } });
   const draw = useAction('drawSample', { onSuccess: onClose });
-  const footer = <SubmitButton form={form} label={title} variant={replaces ? 'danger' : 'primary'} onPress={form.submit((input) => draw.mutateAsync(input))} />;
+  const footer = (
+    <SubmitButton
+      form={form}
+      label={title}
+      variant={replaces ? 'danger' : 'primary'}
+      onPress={form.submit((input) => draw.mutateAsync(input))}
+    />
+  );
   return (
     <Sheet open {...{ title, footer, onClose }}>
       {replaces && <Callout tone="attention" text={t('sample.redrawText')} />}
-      <NumberField control={form.control} name="size" label={t('sample.size')} hint={t('sample.text')} autoFocus />
+      <NumberField
+        control={form.control}
+        name="size"
+        label={t('sample.size')}
+        hint={t('sample.text')}
+        autoFocus
+      />
     </Sheet>
   );
 }
@@ -34,9 +47,16 @@ export function Sample({ at, sample }) {
             onPress={() => router.setParams({ view: 'board', sampled: 'true', state: undefined })}
           />
         )}
-        <Row icon="shuffle" label={title} hint={!sample && t('sample.text')} onPress={() => setDrawing(true)} />
+        <Row
+          icon="shuffle"
+          label={title}
+          hint={!sample && t('sample.text')}
+          onPress={() => setDrawing(true)}
+        />
       </MenuGroup>
-      {drawing && <DrawSheet at={at} title={title} replaces={Boolean(sample)} onClose={() => setDrawing(false)} />}
+      {drawing && (
+        <DrawSheet at={at} title={title} replaces={Boolean(sample)} onClose={() => setDrawing(false)} />
+      )}
     </>
   );
 }

@@ -12,7 +12,8 @@ const TONES = { received: 'positive', accepted: 'positive', questioned: 'attenti
 const UPRIGHT = { aspectRatio: 3 / 4 };
 const ENLARGED = { ...UPRIGHT, width: 900 };
 
-export const timesOf = (t, { writtenAt, createdAt }) => t('polling:times', { written: formatDateTime(writtenAt), received: formatDateTime(createdAt) });
+export const timesOf = (t, { writtenAt, createdAt }) =>
+  t('polling:times', { written: formatDateTime(writtenAt), received: formatDateTime(createdAt) });
 
 function SheetPhotos({ photos }) {
   const { t } = useTranslation('counts');
@@ -20,7 +21,11 @@ function SheetPhotos({ photos }) {
   return (
     <View className="min-w-[200px] flex-1 gap-2">
       {photos.map(({ url }, index) => (
-        <Tappable key={url} aria-label={t('review.enlarge', { number: index + 1 })} onPress={() => setEnlarged(url)}>
+        <Tappable
+          key={url}
+          aria-label={t('review.enlarge', { number: index + 1 })}
+          onPress={() => setEnlarged(url)}
+        >
           <Photo url={url} label={t('photo')} fit="contain" style={UPRIGHT} />
         </Tappable>
       ))}
@@ -40,17 +45,34 @@ function Decision({ count, version, isOpposed }) {
   const { standing, isDisputed } = count;
   function button(action, label, { needsReason = true, variant = 'secondary' } = {}) {
     async function press() {
-      const asked = { title: label, text: t('review.reasonText'), action: label, reason: { label: t('review.reason') } };
+      const asked = {
+        title: label,
+        text: t('review.reasonText'),
+        action: label,
+        reason: { label: t('review.reason') },
+      };
       const reason = needsReason ? await confirm(asked) : undefined;
       if (reason !== false) decide.mutate({ countId: count.id, action, reason, version });
     }
-    return <Button small className="grow" {...{ label, variant }} busy={decide.isPending && decide.variables.action === action} onPress={press} />;
+    return (
+      <Button
+        small
+        className="grow"
+        {...{ label, variant }}
+        busy={decide.isPending && decide.variables.action === action}
+        onPress={press}
+      />
+    );
   }
   const counts = ['received', 'accepted'].includes(standing);
   const isChoice = isDisputed || isOpposed;
   return (
     <View className="flex-row flex-wrap gap-2">
-      {(isDisputed || !counts) && button('accept', t(isChoice ? 'review.choose' : 'review.accept'), { needsReason: isChoice, variant: 'primary' })}
+      {(isDisputed || !counts) &&
+        button('accept', t(isChoice ? 'review.choose' : 'review.accept'), {
+          needsReason: isChoice,
+          variant: 'primary',
+        })}
       {counts && button('question', t('review.question'))}
       {(counts || standing === 'questioned') && button('setAside', t('review.setAside'))}
     </View>
@@ -67,11 +89,21 @@ export function CountCard({ ballot, count, photos, others, isConfirmed, version 
       <View className="gap-1">
         <View className="flex-row flex-wrap items-center justify-between gap-2">
           <Text variant="strong" level={3} className="shrink">
-            {[count.booth && t('booth', { number: count.booth }), t('versionBy', { number: count.version, name: nameOf(t, count) })].filter(Boolean).join(' · ')}
+            {[
+              count.booth && t('booth', { number: count.booth }),
+              t('versionBy', { number: count.version, name: nameOf(t, count) }),
+            ]
+              .filter(Boolean)
+              .join(' · ')}
           </Text>
-          <StatusBadge tone={TONES[standing]} label={t(`standings.${standing}`, { defaultValue: standing })} />
+          <StatusBadge
+            tone={TONES[standing]}
+            label={t(`standings.${standing}`, { defaultValue: standing })}
+          />
         </View>
-        <Text variant="caption" tone="muted">{timesOf(t, count)}</Text>
+        <Text variant="caption" tone="muted">
+          {timesOf(t, count)}
+        </Text>
       </View>
       <View className="flex-row flex-wrap gap-3">
         {photos.length > 0 && <SheetPhotos photos={photos} />}
@@ -79,13 +111,22 @@ export function CountCard({ ballot, count, photos, others, isConfirmed, version 
           <SheetFigures ballot={ballot} sheet={count} others={others} />
           <SheetChecks checks={count.checks} showing={['failed', 'flagged']} />
           <Fact icon="camera-off" text={!photos.length && t('review.noPhoto')} />
-          <Fact icon="phone-incoming" text={count.isEntered && t('enteredBy', { name: nameOr(count.enteredByName) })} />
+          <Fact
+            icon="phone-incoming"
+            text={count.isEntered && t('enteredBy', { name: nameOr(count.enteredByName) })}
+          />
           <Fact icon="check-circle" tone="positive" text={isConfirmed && t('review.confirmed')} />
         </View>
       </View>
       {count.decisions.map(({ action, actorName, reason, createdAt }) => (
         <View key={createdAt + action} className="border-s-2 border-line ps-3">
-          <Text variant="caption" tone="muted">{t(`decided.${action}`, { name: nameOr(actorName), time: formatDateTime(createdAt), defaultValue: '' })}</Text>
+          <Text variant="caption" tone="muted">
+            {t(`decided.${action}`, {
+              name: nameOr(actorName),
+              time: formatDateTime(createdAt),
+              defaultValue: '',
+            })}
+          </Text>
           {reason ? <Text>{reason}</Text> : null}
         </View>
       ))}

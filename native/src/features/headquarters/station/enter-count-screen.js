@@ -16,10 +16,26 @@ export function EnterCountScreen() {
   const station = query.data;
   const ballot = station?.races.find(({ id }) => id === raceId);
   if (ballot && memberId)
-    return <CountForm post={{ teamId, station, rehearsalId: station.rehearsalId }} ballot={ballot} electionId={station.electionId} member={{ id: memberId, name: seat?.name ?? '…' }} onSent={goBack} />;
+    return (
+      <CountForm
+        post={{ teamId, station, rehearsalId: station.rehearsalId }}
+        ballot={ballot}
+        electionId={station.electionId}
+        member={{ id: memberId, name: seat?.name ?? '…' }}
+        onSent={goBack}
+      />
+    );
   return (
     <Screen access="user" title={t('review.enter')}>
-      <QueryState query={query}>{() => <Empty icon="user" title={t('review.whose')} action={{ label: station.name, href: stationHref(at, station.id) }} />}</QueryState>
+      <QueryState query={query}>
+        {() => (
+          <Empty
+            icon="user"
+            title={t('review.whose')}
+            action={{ label: station.name, href: stationHref(at, station.id) }}
+          />
+        )}
+      </QueryState>
     </Screen>
   );
 }

@@ -13,11 +13,20 @@ function OfficialFigures({ race: { candidates, figures, official } }) {
   ];
   function differenceOf(row) {
     const gap = row.team == null || row.official == null ? 0 : row.official - row.team;
-    return gap ? <Text variant="label" tone="danger">{`${gap > 0 ? '+' : ''}${formatNumber(gap)}`}</Text> : '–';
+    return gap ? (
+      <Text variant="label" tone="danger">{`${gap > 0 ? '+' : ''}${formatNumber(gap)}`}</Text>
+    ) : (
+      '–'
+    );
   }
   const columns = [
     { key: 'name', title: t('columns.name'), flex: 1.8 },
-    ...['team', 'official'].map((key) => ({ key, title: t(`columns.${key}`), numeric: true, render: (row) => row[key] ?? '–' })),
+    ...['team', 'official'].map((key) => ({
+      key,
+      title: t(`columns.${key}`),
+      numeric: true,
+      render: (row) => row[key] ?? '–',
+    })),
     { key: 'difference', title: t('columns.difference'), flex: 1.3, numeric: true, render: differenceOf },
   ];
   return <Table label={t('views.differences')} columns={columns} rows={rows} />;
@@ -34,7 +43,8 @@ export function RaceCounts({ race, station }) {
 
   function cardOf(count) {
     const beside = inForce.filter((other) => other !== count && other.booth === count.booth);
-    const isOwn = (other) => other.booth === count.booth && other.senderName === count.senderName && count.senderName;
+    const isOwn = (other) =>
+      other.booth === count.booth && other.senderName === count.senderName && count.senderName;
     // A correction seldom comes with a new photo.
     const { photos } = [count, ...counts.filter(isOwn)].find((each) => each.photos.length) ?? count;
     return (
@@ -51,11 +61,22 @@ export function RaceCounts({ race, station }) {
   return (
     <Section title={t('ofRace', { name: race.name })}>
       {race.outcome === 'counted' && race.official && <OfficialFigures race={race} />}
-      {disputed.length > 0 && <Callout tone="danger" title={t('review.disputed')} text={disputed.every(({ canDecide }) => !canDecide) && t('review.higher')} />}
+      {disputed.length > 0 && (
+        <Callout
+          tone="danger"
+          title={t('review.disputed')}
+          text={disputed.every(({ canDecide }) => !canDecide) && t('review.higher')}
+        />
+      )}
       {!counts.length && <Empty compact title={t('review.none')} />}
       {(showsEarlier ? counts : current).map(cardOf)}
       {!showsEarlier && counts.length > current.length && (
-        <Button small variant="quiet" label={t('review.earlier', { count: counts.length - current.length })} onPress={() => setShowsEarlier(true)} />
+        <Button
+          small
+          variant="quiet"
+          label={t('review.earlier', { count: counts.length - current.length })}
+          onPress={() => setShowsEarlier(true)}
+        />
       )}
     </Section>
   );

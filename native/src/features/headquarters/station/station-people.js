@@ -14,7 +14,8 @@ function PersonRow({ teamId, stationId, person }) {
   const { memberId, name, metres, arrivedAt, arrivalReceivedAt } = person;
   const title = t('people.withdraw', { name });
   async function askToWithdraw() {
-    if (await confirm({ title, text: t('people.withdrawText'), action: t('people.withdrawAction') })) withdraw.mutate({ teamId, stationId, memberId });
+    if (await confirm({ title, text: t('people.withdrawText'), action: t('people.withdrawAction') }))
+      withdraw.mutate({ teamId, stationId, memberId });
   }
   const heard = arrivedAt && formatTime(arrivalReceivedAt);
   const facts = [
@@ -25,10 +26,19 @@ function PersonRow({ teamId, stationId, person }) {
   const actions = (
     <View className="-my-2 -me-2 flex-row">
       <CallButton person={person} />
-      {memberId && person.isPosted && <IconButton icon="user-minus" tone="muted" label={title} onPress={askToWithdraw} />}
+      {memberId && person.isPosted && (
+        <IconButton icon="user-minus" tone="muted" label={title} onPress={askToWithdraw} />
+      )}
     </View>
   );
-  return <Row icon="user" label={nameOf(t, person)} hint={facts.filter(Boolean).join(' · ') || t('states.awaited')} right={actions} />;
+  return (
+    <Row
+      icon="user"
+      label={nameOf(t, person)}
+      hint={facts.filter(Boolean).join(' · ') || t('states.awaited')}
+      right={actions}
+    />
+  );
 }
 
 export function StationPeople({ teamId, station }) {

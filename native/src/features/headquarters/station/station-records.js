@@ -10,24 +10,35 @@ export function Replies({ station: { replies, turnout } }) {
   const { t } = useTranslation('polling');
   return (
     <>
-      {replies.filter(({ isLatest }) => isLatest).map(({ checklist, answers, problems, ...reply }) => (
-        <Section key={reply.id} title={checklist.title}>
-          <MenuGroup>
-            {checklist.questions.map(({ id, kind, text }) => (
-              <Row
-                key={id}
-                label={text}
-                value={id in answers ? answerText(t, kind, answers[id]) : '–'}
-                {...(problems.includes(id) && { icon: 'flag', tone: 'danger', hint: t('states.problem') })}
-              />
-            ))}
-          </MenuGroup>
-          <Text variant="caption" tone="muted" className="px-1">{`${nameOf(t, reply)} · ${timesOf(t, reply)}`}</Text>
-        </Section>
-      ))}
+      {replies
+        .filter(({ isLatest }) => isLatest)
+        .map(({ checklist, answers, problems, ...reply }) => (
+          <Section key={reply.id} title={checklist.title}>
+            <MenuGroup>
+              {checklist.questions.map(({ id, kind, text }) => (
+                <Row
+                  key={id}
+                  label={text}
+                  value={id in answers ? answerText(t, kind, answers[id]) : '–'}
+                  {...(problems.includes(id) && { icon: 'flag', tone: 'danger', hint: t('states.problem') })}
+                />
+              ))}
+            </MenuGroup>
+            <Text
+              variant="caption"
+              tone="muted"
+              className="px-1"
+            >{`${nameOf(t, reply)} · ${timesOf(t, reply)}`}</Text>
+          </Section>
+        ))}
       <MenuGroup title={t('turnout.title')}>
         {turnout.map((reading) => (
-          <Row key={reading.id} label={nameOf(t, reading)} hint={timesOf(t, reading)} value={formatNumber(reading.voters)} />
+          <Row
+            key={reading.id}
+            label={nameOf(t, reading)}
+            hint={timesOf(t, reading)}
+            value={formatNumber(reading.voters)}
+          />
         ))}
       </MenuGroup>
     </>
@@ -46,7 +57,15 @@ export function NamedIn({ teamId, station }) {
     <>
       <MenuGroup title={t('station.reports')}>
         {reports.map(({ id, type, text, senderName, createdAt }) => (
-          <Row key={id} icon="radio" label={text.slice(0, 120)} hint={senderName} value={formatAge(createdAt)} href={`/reports/${id}`} {...(type === 'emergency' && { icon: 'alert-triangle', tone: 'danger' })} />
+          <Row
+            key={id}
+            icon="radio"
+            label={text.slice(0, 120)}
+            hint={senderName}
+            value={formatAge(createdAt)}
+            href={`/reports/${id}`}
+            {...(type === 'emergency' && { icon: 'alert-triangle', tone: 'danger' })}
+          />
         ))}
       </MenuGroup>
       <MenuGroup title={t('station.tasks')}>

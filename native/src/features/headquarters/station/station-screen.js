@@ -26,16 +26,41 @@ function CountTools({ at, station }) {
   const [asking, setAsking] = useState(null);
   const { teamId, stationId, rehearsal } = at;
   const members = station.people.filter(({ memberId }) => memberId);
-  const enter = (raceId, memberId) => router.push({ pathname: `/polling/${teamId}/enter/${stationId}`, params: { raceId, memberId, rehearsal: String(rehearsal) } });
+  const enter = (raceId, memberId) =>
+    router.push({
+      pathname: `/polling/${teamId}/enter/${stationId}`,
+      params: { raceId, memberId, rehearsal: String(rehearsal) },
+    });
   return (
     <>
       <MenuGroup>
         {station.races.map(({ id, name }) => (
-          <Row key={id} icon="phone-incoming" label={t('review.enter')} hint={station.races.length > 1 && name} onPress={() => (members.length === 1 ? enter(id, members[0].memberId) : setAsking(id))} />
+          <Row
+            key={id}
+            icon="phone-incoming"
+            label={t('review.enter')}
+            hint={station.races.length > 1 && name}
+            onPress={() => (members.length === 1 ? enter(id, members[0].memberId) : setAsking(id))}
+          />
         ))}
-        {station.counts.length > 0 && <DownloadRow icon="printer" label={t('evidence.download')} hint={t('evidence.hint')} call="getCountEvidence" input={at} fileName={`evidence-${stationId.slice(-8)}.html`} />}
+        {station.counts.length > 0 && (
+          <DownloadRow
+            icon="printer"
+            label={t('evidence.download')}
+            hint={t('evidence.hint')}
+            call="getCountEvidence"
+            input={at}
+            fileName={`evidence-${stationId.slice(-8)}.html`}
+          />
+        )}
       </MenuGroup>
-      <MemberSheet open={Boolean(asking)} teamId={teamId} title={t('review.whose')} onClose={() => setAsking(null)} onPick={({ id }) => enter(asking, id)} />
+      <MemberSheet
+        open={Boolean(asking)}
+        teamId={teamId}
+        title={t('review.whose')}
+        onClose={() => setAsking(null)}
+        onPick={({ id }) => enter(asking, id)}
+      />
     </>
   );
 }
@@ -49,11 +74,22 @@ function StationWork({ at, station }) {
     <>
       <View className="flex-row flex-wrap items-center gap-2">
         <StateBadge state={station.state} />
-        <Text tone="muted">{[constituencyName, registeredVoters && t('board.voters', { count: registeredVoters })].filter(Boolean).join(' · ')}</Text>
+        <Text tone="muted">
+          {[constituencyName, registeredVoters && t('board.voters', { count: registeredVoters })]
+            .filter(Boolean)
+            .join(' · ')}
+        </Text>
       </View>
       {station.hasProblem && (
         <Callout tone="attention" title={t('station.problem')}>
-          <Button small variant="secondary" className="self-start" label={t('station.settle')} busy={settle.isPending} onPress={() => settle.mutate({ ...at, version })} />
+          <Button
+            small
+            variant="secondary"
+            className="self-start"
+            label={t('station.settle')}
+            busy={settle.isPending}
+            onPress={() => settle.mutate({ ...at, version })}
+          />
         </Callout>
       )}
       <StationPeople teamId={teamId} station={station} />
