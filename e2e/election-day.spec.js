@@ -70,6 +70,7 @@ test('a member works a whole day with no signal, and their lead reviews the coun
   await typeFigures(phone, VOTES);
   await phone.reload();
   await seen(phone, 'Votes: 299');
+  await expect(phone.getByLabel('Spoilt ballots')).toBeFocused();
   await shot(phone, 'count-figures');
   await phone.getByLabel('Spoilt ballots').fill('3');
   await phone.getByLabel('Ballots cast').fill('310');
@@ -138,7 +139,7 @@ test('an observer body prepares its day: stations, a checklist, a sample and a r
 
   await link(page, 'Write a checklist').click();
   await page.getByLabel('Title').fill('Access');
-  await page.getByLabel('Question', { exact: true }).fill('Is there a ramp?');
+  await page.getByLabel('What do you ask?').fill('Is there a ramp?');
   await page.getByRole('radio', { name: 'No', exact: true }).click();
   await button(page, 'Save the checklist').click();
   await button(page, 'Draw a sample').click();

@@ -19,11 +19,23 @@ const forEvery = (items, work) => Promise.all(items.map((item, index) => inTurn(
 
 /** The file's stations, each with its `lines` of votes and its `spoiltBallots`, read without the importer. */
 async function readStations() {
-  const lines = (await readFile(path.join(FOLDER, FILE), 'utf8')).trim().split('\n').slice(2).map((line) => {
-    const cells = line.split(/,(?=(?:[^"]*"[^"]*")*[^"]*$)/);
-    const [, , constituency, station, stationName, candidateCode, surname, given] = cells;
-    return { constituency, station, stationName, candidateCode, name: `${given} ${surname}`, party: cells[11], votes: Number(cells[13]) };
-  });
+  const lines = (await readFile(path.join(FOLDER, FILE), 'utf8'))
+    .trim()
+    .split('\n')
+    .slice(2)
+    .map((line) => {
+      const cells = line.split(/,(?=(?:[^"]*"[^"]*")*[^"]*$)/);
+      const [, , constituency, station, stationName, candidateCode, surname, given] = cells;
+      return {
+        constituency,
+        station,
+        stationName,
+        candidateCode,
+        name: `${given} ${surname}`,
+        party: cells[11],
+        votes: Number(cells[13]),
+      };
+    });
   return [...groupBy(lines, 'station')].map(([code, own]) => ({
     code,
     name: own[0].stationName,
@@ -48,9 +60,18 @@ describe("a team at Tasmania's 322 stations", { skip: !FOLDER && 'REAL_DATA_DIR 
     lines = stations.flatMap((station) => station.lines);
     election = await newElection(server, await server.admin());
     const divisions = [...groupBy(stations, 'constituency').keys()];
-    await load('constituencies', divisions.map((name) => ({ code: name, name })));
-    await load('results', [...groupBy(lines, 'candidateCode').values()].map(([{ station, votes, ...candidate }]) => candidate));
-    await load('stations', stations.map(({ code, name, constituency }) => ({ code, name, constituency })));
+    await load(
+      'constituencies',
+      divisions.map((name) => ({ code: name, name })),
+    );
+    await load(
+      'results',
+      [...groupBy(lines, 'candidateCode').values()].map(([{ station, votes, ...candidate }]) => candidate),
+    );
+    await load(
+      'stations',
+      stations.map(({ code, name, constituency }) => ({ code, name, constituency })),
+    );
     for (const division of divisions) {
       const { constituency, results } = await election.race(division);
       for (const { code, id } of [constituency, ...(await election.stations(division))]) ids.set(code, id);
@@ -60,7 +81,8 @@ describe("a team at Tasmania's 322 stations", { skip: !FOLDER && 'REAL_DATA_DIR 
   });
   after(() => server.close());
 
-  const totals = (division) => team.owner.getCountTotals({ teamId: team.teamId, constituencyId: ids.get(division) });
+  const totals = (division) =>
+    team.owner.getCountTotals({ teamId: team.teamId, constituencyId: ids.get(division) });
 
   test('late counts, lost replies, corrections and disputes still come to the known totals', async () => {
     const { teamId, owner } = team;
@@ -68,7 +90,9 @@ describe("a team at Tasmania's 322 stations", { skip: !FOLDER && 'REAL_DATA_DIR 
       id: randomUUID(),
       teamId,
       stationId: ids.get(station.code),
-      votes: Object.fromEntries(station.lines.map(({ name, votes }, index) => [ids.get(name), votes + (index ? 0 : slip)])),
+      votes: Object.fromEntries(
+        station.lines.map(({ name, votes }, index) => [ids.get(name), votes + (index ? 0 : slip)]),
+      ),
       spoiltBallots: station.spoiltBallots,
       writtenAt: new Date().toISOString(),
     });
@@ -79,7 +103,12 @@ describe("a team at Tasmania's 322 stations", { skip: !FOLDER && 'REAL_DATA_DIR 
       const [slipped, right] = [countOf(station, 90), countOf(station)];
       const written = index % 7 ? [right] : [slipped, right];
       // A reply that is lost makes the phone send again, and a late copy of a slip follows its correction.
-      return { member, right, isOffline: index % 3 === 0, queue: index % 5 ? written : [...written, right, written[0]] };
+      return {
+        member,
+        right,
+        isOffline: index % 3 === 0,
+        queue: index % 5 ? written : [...written, right, written[0]],
+      };
     });
     const doubted = stations.map((_, index) => index).filter((index) => index % 20 === 1);
     for (const index of doubted) phones[index - 1].queue.push(countOf(stations[index], 11));
@@ -93,32 +122,56 @@ describe("a team at Tasmania's 322 stations", { skip: !FOLDER && 'REAL_DATA_DIR 
     await send(phones.filter(({ isOffline }) => isOffline));
     const { stationsCounted, stationsDisputed } = await totals();
     assert.deepEqual([stationsCounted, stationsDisputed], [305, 17]);
-    await forEvery(doubted, (index) => lead.decideCount({ countId: phones[index].right.id, action: 'accept', reason: 'It matches the photo' }));
+    await forEvery(doubted, (index) =>
+      lead.decideCount({ countId: phones[index].right.id, action: 'accept', reason: 'It matches the photo' }),
+    );
 
     const whole = await totals();
     assert.deepEqual([whole.stationsCounted, whole.totalVotes, whole.spoiltBallots], [322, 298_809, 14_513]);
     assert.equal(whole.results.find(({ name }) => name === 'ALP').share.toFixed(4), '0.3397');
     assert.deepEqual((await lead.getCountTotals({ teamId })).results, whole.results);
     const bass = await totals('Bass');
-    assert.deepEqual([bass.stationsCounted, bass.results[0].votes, bass.results[1].votes], [61, 25_401, 20_882]);
+    assert.deepEqual(
+      [bass.stationsCounted, bass.results[0].votes, bass.results[1].votes],
+      [61, 25_401, 20_882],
+    );
     for (const [name, own] of groupBy(lines, 'name'))
-      assert.equal((await totals(own[0].constituency)).results.find((result) => result.name === name).votes, votesIn(own));
+      assert.equal(
+        (await totals(own[0].constituency)).results.find((result) => result.name === name).votes,
+        votesIn(own),
+      );
   });
 
   test('with three official stations altered, exactly those three are listed, largest first', async () => {
-    const altered = [[stations[200], 150], [stations[7], 40], [stations[310], 1]];
+    const altered = [
+      [stations[200], 150],
+      [stations[7], 40],
+      [stations[310], 1],
+    ];
     const added = new Map(altered.map(([station, votes]) => [station.lines[1], votes]));
-    await load('stationResults', lines.map((line) => ({ ...line, votes: line.votes + (added.get(line) ?? 0) })));
+    await load(
+      'stationResults',
+      lines.map((line) => ({ ...line, votes: line.votes + (added.get(line) ?? 0) })),
+    );
     const { items, stationsCompared } = await team.owner.listCountDifferences({ teamId: team.teamId });
     assert.equal(stationsCompared, 322);
-    assert.deepEqual(items.map(({ stationId, size }) => [stationId, size]), altered.map(([{ code }, votes]) => [ids.get(code), votes]));
+    assert.deepEqual(
+      items.map(({ stationId, size }) => [stationId, size]),
+      altered.map(([{ code }, votes]) => [ids.get(code), votes]),
+    );
   });
 
   test("about 93 in 100 samples of 60 stations have ALP's true share inside their margin", async (t) => {
     const byCode = groupBy(stations, 'code');
-    const estimateAt = (codes) => estimateShare(codes.map((code) => laborAt(byCode.get(code)[0])), stations.length);
+    const estimateAt = (codes) =>
+      estimateShare(
+        codes.map((code) => laborAt(byCode.get(code)[0])),
+        stations.length,
+      );
     const truth = estimateAt([...byCode.keys()]).share;
-    const estimates = Array.from({ length: 2000 }, (_, seed) => estimateAt(sampleOf(byCode.keys(), 60, seed)));
+    const estimates = Array.from({ length: 2000 }, (_, seed) =>
+      estimateAt(sampleOf(byCode.keys(), 60, seed)),
+    );
     const inside = estimates.filter(({ share, margin }) => Math.abs(share - truth) <= margin).length;
     t.diagnostic(`${inside} of 2,000`);
     assert.ok(inside >= 1820 && inside <= 1900, `${inside} of 2,000`);

@@ -96,7 +96,7 @@ export function PostCard({ post, brief, children }) {
               {...targetOf(next)}
             />
           )}
-          {!next && (
+          {steps.every(({ status }) => status) && (
             <Text variant="label" tone="accent">
               {t('duty.finished')}
             </Text>

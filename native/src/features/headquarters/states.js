@@ -51,8 +51,8 @@ export function StateTiles({ tally, value, onChange, countsEmpty }) {
   const { t } = useTranslation('polling');
   const colors = useColors();
   const width = useIsWide() ? 'w-1/6' : 'w-1/3';
-  const figureOf = (state) =>
-    !tally || (state === 'empty' && !countsEmpty) ? '…' : formatNumber(tally[state]);
+  const isLink = (state) => state === 'empty' && !countsEmpty;
+  const figureOf = (state) => (tally ? formatNumber(tally[state]) : '…');
   return (
     <View role="group" aria-label={t('columns.state')} className="-m-1 flex-row flex-wrap">
       {STATION_STATES.map((state) => {
@@ -71,7 +71,7 @@ export function StateTiles({ tally, value, onChange, countsEmpty }) {
                   style={{ backgroundColor: colorOfState(colors, state) }}
                 />
                 <Text variant="heading" tone={chosen ? 'accent' : 'ink'} className="shrink">
-                  {figureOf(state)}
+                  {isLink(state) ? t('board.see') : figureOf(state)}
                 </Text>
               </View>
               <Text variant="caption" tone={chosen ? 'onBrand' : 'muted'}>

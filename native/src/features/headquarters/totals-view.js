@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Callout, Card, ChipRow, Hero, PagedList, ProgressBar, Stat, StatRow, Text } from '@/components';
+import { sumsOf } from '@/features/duty/count/sheet-parts';
 import { formatNumber, formatPercent } from '@/lib/format';
 import { useCall } from '@/lib/query';
 import { ScopeChips } from './scope-chips';
@@ -30,7 +31,7 @@ function Progress({ totals }) {
           counted: formatNumber(stationsCounted),
           total: formatNumber(stationCount),
         })}
-        text={`${t('form.sum', { votes: formatNumber(totals.totalVotes) })} · ${t('form.withSpoilt', { ballots: formatNumber(totals.totalVotes + totals.spoiltBallots) })}`}
+        text={sumsOf(t, totals.totalVotes, totals.spoiltBallots)}
       >
         <View className="mt-2">
           <ProgressBar onBrand value={stationsCounted / stationCount} />

@@ -14,6 +14,7 @@ const GROUPS = {
     { key: 'tasks', icon: 'check-square', href: '/tasks', needs: ['candidate', 'member', 'lead'] },
     { key: 'reports', icon: 'radio', href: '/reports', needs: ['candidate', 'member', 'lead'] },
     ALERT,
+    { key: 'stationBoard', icon: 'map-pin', href: '/teams', needs: ['lead'] },
     { key: 'voters', icon: 'list', href: '/voters', needs: ['candidate', 'canvasser'] },
     { key: 'mySurveys', icon: 'pie-chart', href: '/surveys/mine', needs: POLLSTERS },
     { key: 'myProfile', icon: 'award', href: '/profiles/me', needs: POLLSTERS },
@@ -69,6 +70,7 @@ const openTo = (roles, entries) =>
 /** Someone with one team has no list to choose from, and its owner gives tasks rather than gets them. */
 const shortcutsInto = ({ id, role }) => ({
   team: `/teams/${id}`,
+  stationBoard: `/polling/${id}`,
   ...(role === 'owner' && { tasks: `/teams/${id}/tasks` }),
 });
 

@@ -1,4 +1,5 @@
 import { hasFault, validVotes } from '@election-platform/contract/count-rules';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -23,8 +24,10 @@ import { RehearsalMark } from '../marks';
 import { sendFrom } from '../use-post';
 import { countAsText } from './as-text';
 import { BoothField, FiguresStep } from './figures-step';
-import { SheetChecks, SheetFigures } from './sheet-parts';
+import { SheetChecks, SheetFigures, sumsOf } from './sheet-parts';
 import { STEPS, useCountForm, useTypedSheet } from './use-count-form';
+
+const DOUBLE_TAP_MS = 500;
 
 function PhotoActions({ form, photos, onDone }) {
   const { t } = useTranslation('counts');
@@ -60,15 +63,21 @@ function ReviewStep({ form, post, ballot, photos, electionId }) {
   const { t } = useTranslation('counts');
   const { station, teamId } = post;
   const { sheet, checks } = useTypedSheet(form, station, ballot);
+  const faults = Object.keys(checks).filter((check) => checks[check] === 'failed');
   return (
     <>
       {hasFault(checks) && (
-        <Callout tone="danger" role="alert">
-          <SheetChecks checks={checks} showing={['failed']} />
-          <Text>{t('form.faultText')}</Text>
-        </Callout>
+        <Callout
+          tone="danger"
+          role="alert"
+          title={faults.map((check) => t(`checks.${check}.failed`)).join('\n')}
+          text={t('form.faultText')}
+        />
       )}
       <Card>
+        <Text variant="label" className="px-2">
+          {sumsOf(t, validVotes(sheet), sheet.spoiltBallots)}
+        </Text>
         <SheetFigures ballot={ballot} sheet={sheet} />
         <SheetChecks checks={checks} showing={['passed', 'flagged', 'unknown']} />
         <Gallery urls={photos.map(({ uri }) => uri)} />
@@ -88,7 +97,13 @@ function ReviewStep({ form, post, ballot, photos, electionId }) {
 function ReviewActions({ form, post, ballot, onCorrect, onSend }) {
   const { t } = useTranslation('counts');
   const { checks } = useTypedSheet(form, post.station, ballot);
-  const sending = { busy: form.submitting, onPress: onSend };
+  // These buttons appear under the finger that pressed Review, and a double tap must not skip it.
+  const [disabled, setDisabled] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setDisabled(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  const sending = { disabled, busy: form.submitting, onPress: onSend };
   if (!hasFault(checks)) return <Button icon="send" label={t('form.send')} {...sending} />;
   return (
     <>

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { ChoiceField, MenuGroup, Photo, Text, useField } from '@/components';
@@ -46,7 +47,7 @@ function FigureRow({ control, name, label, hint, candidate, ...input }) {
 }
 
 /** The keypad's own key moves down the sheet, so a thumb never leaves it. */
-export function FiguresStep({ form: { control, setFocus }, ballot, onDone }) {
+export function FiguresStep({ form: { control, setFocus, getValues }, ballot, onDone }) {
   const { t } = useTranslation('counts');
   const votes = ballot.candidates.map((candidate) => ({
     name: `votes.${candidate.id}`,
@@ -59,6 +60,7 @@ export function FiguresStep({ form: { control, setFocus }, ballot, onDone }) {
     { name: 'ballotsCast', label: t('ballotsCast'), hint: t('form.ifGiven') },
   ];
   const fields = [...votes, ...others];
+  const [firstBlank] = useState(() => fields.find(({ name }) => !getValues(name))?.name);
   function rowOf(field) {
     const after = fields[fields.indexOf(field) + 1];
     return (
@@ -66,7 +68,7 @@ export function FiguresStep({ form: { control, setFocus }, ballot, onDone }) {
         key={field.name}
         control={control}
         {...field}
-        autoFocus={field === fields[0]}
+        autoFocus={field.name === firstBlank}
         onSubmitEditing={after ? () => setFocus(after.name) : onDone}
       />
     );

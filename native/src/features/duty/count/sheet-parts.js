@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Fact, Text } from '@/components';
+import { Fact, Icon, Text } from '@/components';
 import { formatNumber } from '@/lib/format';
 
 const CHECK_LOOKS = {
@@ -10,6 +10,9 @@ const CHECK_LOOKS = {
   failed: { icon: 'x-circle', tone: 'danger' },
 };
 const ONLY_FLAGS = ['turnout', 'landslide'];
+
+export const sumsOf = (t, votes, spoilt) =>
+  `${t('counts:form.sum', { votes: formatNumber(votes) })} · ${t('counts:form.withSpoilt', { ballots: formatNumber(votes + spoilt) })}`;
 
 /** The checks of a sheet whose result is one of `showing`. */
 export function SheetChecks({ checks, showing }) {
@@ -48,6 +51,7 @@ export function SheetFigures({ ballot, sheet, others = [] }) {
             <Text tone={differs ? 'danger' : tone} className="flex-1">
               {name}
             </Text>
+            {differs && <Icon name="alert-circle" size={15} tone="danger" />}
             {figure === null ? (
               <Text tone="muted">{t('blank')}</Text>
             ) : (
@@ -56,7 +60,7 @@ export function SheetFigures({ ballot, sheet, others = [] }) {
                 tone={differs ? 'danger' : 'ink'}
                 style={{ fontVariant: ['tabular-nums'] }}
               >
-                {`${differs ? '≠ ' : ''}${formatNumber(figure)}`}
+                {formatNumber(figure)}
               </Text>
             )}
           </View>

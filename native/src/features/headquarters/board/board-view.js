@@ -4,6 +4,7 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Chip, ChipRow, SearchField, Segmented } from '@/components';
 import { usePagedCall } from '@/lib/query';
 import { ScopeChips } from '../scope-chips';
@@ -37,25 +38,35 @@ export function BoardView({ scope, deployment, manages }) {
         value={isGrouped ? undefined : state}
         onChange={(value) => router.setParams({ state: value, layout: isGrouped ? 'list' : layout })}
       />
-      <Segmented
-        label={t('board.layout')}
-        options={layouts.map((value) => ({ value, label: t(`board.layouts.${value}`) }))}
-        value={layout}
-        onChange={(value) => router.setParams({ layout: value })}
-      />
-      <ChipRow>
-        <ScopeChips scope={scope} />
-        {deployment.sample && (
-          <Chip
-            role="checkbox"
-            icon="shuffle"
-            label={t('board.sampled')}
-            selected={Boolean(sampled)}
-            onPress={() => router.setParams({ sampled: sampled ? undefined : 'true' })}
+      <View className="flex-row flex-wrap items-center gap-2">
+        <View className="min-w-[280px] flex-1">
+          <Segmented
+            label={t('board.layout')}
+            options={layouts.map((value) => ({ value, label: t(`board.layouts.${value}`) }))}
+            value={layout}
+            onChange={(value) => router.setParams({ layout: value })}
           />
+        </View>
+        {layout === 'list' && (
+          <View className="min-w-[200px] flex-1">
+            <SearchField label={t('board.search')} initial={q} onSearch={setQ} />
+          </View>
         )}
-      </ChipRow>
-      {layout === 'list' && <SearchField label={t('picker.search')} initial={q} onSearch={setQ} />}
+        <View className="max-w-full">
+          <ChipRow>
+            <ScopeChips scope={scope} />
+            {deployment.sample && (
+              <Chip
+                role="checkbox"
+                icon="shuffle"
+                label={t('board.sampled')}
+                selected={Boolean(sampled)}
+                onPress={() => router.setParams({ sampled: sampled ? undefined : 'true' })}
+              />
+            )}
+          </ChipRow>
+        </View>
+      </View>
     </>
   );
   if (isGrouped) return <BoardGroups input={{ ...scope, sampled, by: layout }} header={header} />;

@@ -65,6 +65,7 @@ function Decision({ count, version, isOpposed }) {
     );
   }
   const counts = ['received', 'accepted'].includes(standing);
+  const isLive = counts || standing === 'questioned';
   const isChoice = isDisputed || isOpposed;
   return (
     <View className="flex-row flex-wrap gap-2">
@@ -73,8 +74,8 @@ function Decision({ count, version, isOpposed }) {
           needsReason: isChoice,
           variant: 'primary',
         })}
-      {counts && button('question', t('review.question'))}
-      {(counts || standing === 'questioned') && button('setAside', t('review.setAside'))}
+      {isLive && button('question', t('review.question'))}
+      {isLive && button('setAside', t('review.setAside'))}
     </View>
   );
 }
