@@ -85,7 +85,7 @@ describe("a team at Tasmania's 322 stations", { skip: !FOLDER && 'REAL_DATA_DIR 
     team.owner.getCountTotals({ teamId: team.teamId, constituencyId: ids.get(division) });
 
   test('late counts, lost replies, corrections and disputes still come to the known totals', async () => {
-    const { teamId, owner } = team;
+    const { teamId } = team;
     const countOf = (station, slip = 0) => ({
       id: randomUUID(),
       teamId,
