@@ -97,15 +97,15 @@ test.each([
 });
 
 test('a write tried again after a lost reply keeps its id, and refreshes the screen once it lands', async () => {
-  standIn.uploadMedia.mockRejectedValueOnce(NO_REPLY);
-  const { result } = show(() => ({ read: useCall('countUnread'), write: useAction('uploadMedia') }));
+  standIn.createTeam.mockRejectedValueOnce(NO_REPLY);
+  const { result } = show(() => ({ read: useCall('countUnread'), write: useAction('createTeam') }));
   await settle();
   standIn.countUnread.mockResolvedValue({ count: 9 });
   for (let press = 0; press < 3; press++) {
-    await act(() => result.current.write.mutateAsync({ purpose: 'proof' }).catch(() => {}));
+    await act(() => result.current.write.mutateAsync({ name: 'North' }).catch(() => {}));
   }
 
-  const [first, second, third] = standIn.uploadMedia.mock.calls.map(([{ id }]) => id);
+  const [first, second, third] = standIn.createTeam.mock.calls.map(([{ id }]) => id);
   expect(second).toBe(first);
   expect(third).not.toBe(first);
   await waitFor(() => expect(result.current.read.data).toEqual({ count: 9 }));
