@@ -33,9 +33,10 @@ export async function once(tx, user, clientId, kind, work) {
   return result;
 }
 
-/** Whether this user's write with this client-made id has been done already. */
-export const isReplay = async (q, user, id) =>
-  Boolean(user && id) && (await storedReceipts(q, [{ userId: user.id, id }])).length > 0;
+/** Whether this user's write with this client-made id has been done already, and is of this `kind` if given. */
+export const isReplay = async (q, user, id, kind) =>
+  Boolean(user && id) &&
+  (await storedReceipts(q, [{ userId: user.id, id }])).some((first) => !kind || first.kind === kind);
 
 const storedReceipts = prepared((tx, keys) =>
   tx
@@ -65,13 +66,4 @@ export async function onceEach(tx, requests, kind, decide) {
   });
   await insertRows(tx, 'receipts', [...receipts.values()].slice(stored.length));
   return outcomes;
-}
-
-/** Whether `once` has run for this id, for a write whose checks before its transaction would refuse a repeat. */
-export async function wasDone(q, user, clientId, kind) {
-  if (!clientId) return false;
-  const receipt = q.selectFrom('receipts').select('id');
-  return Boolean(
-    await receipt.where((eb) => eb.and({ userId: user.id, id: clientId, kind })).executeTakeFirst(),
-  );
 }

@@ -1,4 +1,4 @@
-import { once, wasDone } from '../../platform/once.js';
+import { isReplay, once } from '../../platform/once.js';
 import { refuse } from '../../platform/refusal.js';
 import { hashCode, hashPassword, newCode, passwordMatches } from '../../platform/secrets.js';
 import { endCodes } from './contacts.js';
@@ -28,7 +28,7 @@ export async function setPassword(tx, userId, passwordHash, { except, spentCodeH
 
 export async function changePassword(ctx, user, { id, password, newPassword }) {
   // After a lost reply, the repeat's current password is no longer current.
-  if (await wasDone(ctx.db.read, user, id, 'password.change')) return;
+  if (await isReplay(ctx.db.read, user, id, 'password.change')) return;
   await confirmPassword(ctx, user, password);
   const passwordHash = await hashPassword(newPassword);
   await ctx.db.write((tx) =>

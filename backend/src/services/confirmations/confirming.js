@@ -1,7 +1,7 @@
 import { CODE_TRIES } from '@election-platform/contract/confirmations';
 import { lockRow } from '../../db/rows.js';
 import { readContact } from '../../platform/contacts.js';
-import { once, wasDone } from '../../platform/once.js';
+import { isReplay, once } from '../../platform/once.js';
 import { found, refuse, refuseIf } from '../../platform/refusal.js';
 import { replaceContact } from '../accounts/contacts.js';
 import { confirmPassword } from '../accounts/passwords.js';
@@ -55,7 +55,7 @@ async function confirmContact(tx, userId, code) {
 }
 
 export async function checkConfirmation(ctx, user, { id, channel, code: digits }) {
-  if (await wasDone(ctx.db.read, user, id, 'confirmation.check')) return getMe(ctx, user);
+  if (await isReplay(ctx.db.read, user, id, 'confirmation.check')) return getMe(ctx, user);
   const { code, problem } = await tryCode(ctx.db, { userId: user.id, purpose: 'confirm', channel }, digits);
   return ctx.db.write(async (tx) => {
     await once(tx, user, id, 'confirmation.check', () => {
