@@ -22,7 +22,8 @@ function serverFor(app, admission) {
 }
 
 export function createHttpServer(ctx) {
-  const compress = compression();
+  // A smaller reply takes a packet or two either way.
+  const compress = compression({ threshold: 2048 });
   const notFound = () => refuse('not_found');
   const app = express()
     .disable('x-powered-by')

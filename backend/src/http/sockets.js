@@ -8,10 +8,10 @@ import { OVERLOADED } from './shedding.js';
 
 const HEARTBEAT_MS = 30_000;
 const MOST_WATCHED = 20;
-const SENDS_PER_TURN = 200;
+const SENDS_PER_TURN = 20;
 const MOST_MESSAGES_PER_HEARTBEAT = 1000;
-// Apps are asked to spread their refetches and reconnections, so that a crowd of any size makes 250 a second.
-const SPREAD_MS_EACH = 4;
+// Apps are given this long each, so that a larger crowd refetches or reconnects no faster than a small one.
+const SPREAD_MS_EACH = 6;
 const SIGNED_OUT = 4401;
 const TRY_LATER = 1013;
 const GOING_AWAY = 1001;
