@@ -6,7 +6,7 @@ import { freePort } from './ports.js';
 import { startTestServer } from './server.js';
 
 /** A real SMTP server on loopback. `mails` holds each `{ to, raw, code }`. It knows no mailbox at unknown.example. */
-export async function startMailServer() {
+async function startMailServer() {
   const port = await freePort();
   const mails = [];
   let smtp;

@@ -65,10 +65,6 @@ function userOfRows(rows) {
   };
 }
 
-/** `user.confirmed`, for a query that joins `users`. */
-export const hasConfirmedContact = (eb) =>
-  eb.or([eb('users.emailConfirmedAt', 'is not', null), eb('users.phoneConfirmedAt', 'is not', null)]);
-
 /** Call after changing anything that `loadUser` reads, or ending a session. */
 export function userChanged(tx, userId) {
   invalidate(tx, userId);
