@@ -119,7 +119,7 @@ test('a station’s form is refused once someone else has changed the station', 
   const [{ id: stationId, ...station }] = await coming.stations('Westfield');
   await admin.updateStation({ ...station, stationId, closes: '23:00' });
   await page.getByRole('button', { name: /^Save/ }).click();
-  await expect(shown(page, 'changed after you opened it')).toBeVisible();
+  await expect(shown(page, 'changed since you opened it')).toBeVisible();
 });
 
 test('an administrator reaches a whole election from the Alerts tab', async ({ server, open }) => {

@@ -16,16 +16,33 @@ async function* storedStations(q, { constituencies }) {
   for (const id of constituencies.keys()) yield await stations.where('constituencyId', '=', id).execute();
 }
 
-/** What a station is compared by when its identity has changed. */
-export const outlineOf = ({ id, constituencyId, code = null, name, address, lat = null, lng = null }) => ({
-  id,
-  constituencyId,
-  code,
-  name: fingerprint(plainSpelling(name)),
-  address: address ? fingerprint(plainSpelling(address)) : null,
-  lat,
-  lng,
-});
+/** What a station is compared by when its identity has changed, as one small text that sorts by name. */
+const outlineOf = ({ name, address, constituencyId, code, lat, lng, id, byBoundary }, at) =>
+  JSON.stringify([
+    fingerprint(plainSpelling(name)),
+    address ? fingerprint(plainSpelling(address)) : null,
+    constituencyId,
+    code,
+    lat,
+    lng,
+    id,
+    byBoundary,
+    at,
+  ]);
+
+function* namesakesIn(outlines) {
+  let namesakes = [];
+  outlines.sort();
+  while (outlines.length) {
+    const [name, address, constituencyId, code, lat, lng, id, byBoundary, at] = JSON.parse(outlines.pop());
+    if (namesakes.length && namesakes[0].name !== name) {
+      yield namesakes;
+      namesakes = [];
+    }
+    namesakes.push({ name, address, constituencyId, code, lat, lng, id, byBoundary, at });
+  }
+  yield namesakes;
+}
 
 const areLocated = (a, b) => a.lat !== null && b.lat !== null;
 const areNear = (a, b) => areLocated(a, b) && metresBetween(a, b) < NEAR_METRES;
@@ -91,20 +108,24 @@ export async function stationMatcher(q, workspace) {
       return id;
     },
     knowsName: (name) => names.size > 0 && names.has(fingerprint(plainSpelling(name))),
-    /** Once every row has claimed what it can: gives each of the others' outlines an `id`, or says if it `hasNamesake`. */
-    async matchLoosely(outlines) {
+    /** Once every row has claimed what it can: the `ids` of the others in their order, and the places of those left beside a namesake. */
+    async matchLoosely(rows) {
       names.clear();
-      const all = [...outlines];
+      const outlines = Array.from(rows, outlineOf);
+      const found = { ids: Array.from(outlines, () => null), besideNamesake: new Set() };
       for await (const stations of outlines.length ? storedStations(q, workspace) : []) {
         for (const station of stations)
-          if (unclaimed.delete(fingerprint(identityOf(station)))) all.push(outlineOf(station));
+          if (unclaimed.delete(fingerprint(identityOf(station)))) outlines.push(outlineOf(station));
       }
-      all.sort((a, b) => Number(a.name > b.name) - Number(a.name < b.name));
-      for (let start = 0, end = 1; start < all.length; start = end++) {
-        while (all[end]?.name === all[start].name) end++;
-        const namesakes = all.slice(start, end);
-        pairNamesakes(new Set(namesakes.filter(({ id }) => !id)), new Set(namesakes.filter(({ id }) => id)));
+      for (const namesakes of namesakesIn(outlines)) {
+        const inFile = namesakes.filter(({ id }) => !id);
+        pairNamesakes(new Set(inFile), new Set(namesakes.filter(({ id }) => id)));
+        for (const { at, id, hasNamesake } of inFile) {
+          found.ids[at] = id;
+          if (hasNamesake) found.besideNamesake.add(at);
+        }
       }
+      return found;
     },
   };
 }

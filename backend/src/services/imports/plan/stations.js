@@ -1,4 +1,4 @@
-import { deserialize, serialize } from 'node:v8';
+import { deflateSync, inflateSync } from 'node:zlib';
 import { placeIdOf } from '@election-platform/contract/election-rules';
 import { fold } from '@election-platform/contract/text';
 import { newId } from '../../../db/rows.js';
@@ -7,7 +7,7 @@ import { putConstituency } from '../../official-data/workspace.js';
 import { CHUNK_ROWS } from './chunks.js';
 import { withoutBlanks } from './lookup.js';
 import { boundaryMap, stationPlacer } from './placing.js';
-import { fingerprint, outlineOf, stationMatcher } from './station-matching.js';
+import { fingerprint, stationMatcher } from './station-matching.js';
 import { strayFinder } from './strays.js';
 
 const COMPARED = [...STATION_FIELDS, 'constituencyId'];
@@ -89,6 +89,23 @@ function stationWriter(q, { workspace, table, report, t }, { map, places, strays
   };
 }
 
+const pack = (rows) => deflateSync(JSON.stringify(rows), { level: 1 });
+const unpack = (packed) => JSON.parse(inflateSync(packed));
+
+async function* looselyMatched({ report, t }, matcher, waiting) {
+  function* everyRow() {
+    for (const packed of waiting) yield* unpack(packed);
+  }
+  const { ids, besideNamesake } = await matcher.matchLoosely(everyRow());
+  let at = 0;
+  for (const packed of waiting) {
+    yield unpack(packed).map(({ byBoundary, ...values }) => {
+      if (besideNamesake.has(at)) report.warn(t('stations:import.namesakes'), values.name);
+      return { id: ids[at++], values };
+    });
+  }
+}
+
 /** Yields its rows as it reads, since a country's stations are too many to hold. */
 export async function* planStations(q, job) {
   const { workspace, report, t } = job;
@@ -106,18 +123,12 @@ export async function* planStations(q, job) {
       row.id = matcher.claim(row.identity);
       (row.id || !matcher.knowsName(row.values.name) ? sure : unsure).push(row);
     }
-    const outlines = unsure.map(({ values, byBoundary }) => Object.assign(outlineOf(values), { byBoundary }));
-    if (unsure.length) waiting.push({ outlines, packed: serialize(unsure.map(({ values }) => values)) });
+    if (unsure.length)
+      waiting.push(pack(unsure.map(({ values, byBoundary }) => ({ ...values, byBoundary }))));
     yield await chunkOf(sure);
   }
 
-  await matcher.matchLoosely(waiting.flatMap(({ outlines }) => outlines));
-  for (const { outlines, packed } of waiting) {
-    const rows = deserialize(packed).map((values, at) => ({ ...outlines[at], values }));
-    for (const { hasNamesake, values } of rows)
-      if (hasNamesake) report.warn(t('stations:import.namesakes'), values.name);
-    yield await chunkOf(rows);
-  }
+  for await (const rows of looselyMatched(job, matcher, waiting)) yield await chunkOf(rows);
 
   for (const [id, constituency] of places)
     if (!workspace.constituencies.has(id)) putConstituency(workspace, constituency);
