@@ -27,6 +27,13 @@ test('rows of totals and spoilt ballots are never candidates, and a total that d
   );
 });
 
+test('a party’s candidate whose surname is Blank is not taken for blank ballots', async () => {
+  const election = await twoSeats();
+  const { warnings } = await election.load('results', table('A,Blank,P,9', 'A,Void,,2'), MOST_VOTES);
+  assert.deepEqual(await winnersIn(election, 'Alder'), ['Blank']);
+  assert.match(warnings.join(), /not candidates: Void\./);
+});
+
 test('"None of the above" is counted, has no profile, and when it leads the winner is left to the administrator', async () => {
   const election = await twoSeats();
   const file = table(...TWO, 'A,None of the Above,,300', 'B,Cy,P,9', 'B,NOTA,,3');

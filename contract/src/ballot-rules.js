@@ -1,7 +1,7 @@
 import { fold } from './text.js';
 
 // Matched against the whole folded name. A file with two name columns repeats the word: "Informal Informal".
-const named = (words) => new RegExp(`^(${words})( \\1)?$`);
+const named = (words) => new RegExp(`^(${fold(words)})( \\1)?$`);
 const PAPERS = '( (votes?|ballots?|(ballot )?papers?))?';
 const SPOILT = `(informal|spoilt|spoiled|invalid|rejected|blank|null|void|over|under)${PAPERS}`;
 const LINE_KINDS = Object.entries({
@@ -13,13 +13,15 @@ const LINE_KINDS = Object.entries({
   remark: named('turnout|majority|swing|electorate|electors|registered voters|(ballots|votes) (cast|polled)'),
   none: named('none of (the above|these( candidates)?)( nota)?|nota|against all|re ?open nominations( ron)?'),
 });
+const ALSO_SURNAMES = /^(blank|null|void|over|under|swing|valid|formal)$/;
 
 /**
  * What a row of results stands for: a `candidate`, `none` (of the above), `spoilt` ballots, the votes of `others` who
  * are not listed, a `total`, or a `remark` such as the turnout.
  */
-export function kindOfLine(name) {
+export function kindOfLine(name, party) {
   const words = fold(name.replace(/[-–:.,()[\]*]/g, ' '));
+  if (ALSO_SURNAMES.test(words) && party && fold(party) !== words) return 'candidate';
   return LINE_KINDS.find(([, pattern]) => pattern.test(words))?.[0] ?? 'candidate';
 }
 

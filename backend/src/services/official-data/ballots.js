@@ -44,7 +44,7 @@ export function contestOf(ballots, constituency) {
 
 // "None of the above" and a party's list are on the ballot, but are nobody.
 const isPerson = ({ name }, party) =>
-  kindOfLine(name) === 'candidate' && ![party?.name, party?.shortName].includes(name);
+  kindOfLine(name, party?.name) === 'candidate' && ![party?.name, party?.shortName].includes(name);
 
 function profileFor({ changes, now }, ballots, result, elsewhere, taken) {
   const { candidateCode, name, partyId } = result;

@@ -49,7 +49,7 @@ function nameProblems(t, parties, before, after) {
   const isTouched = ({ id, name, partyId }) =>
     stored.get(id)?.name !== name || stored.get(id).partyId !== partyId;
   const problems = after.results.filter(isTouched).map((result) => {
-    if (!isOnBallot(kindOfLine(result.name)))
+    if (!isOnBallot(kindOfLine(result.name, parties.get(result.partyId)?.name)))
       return t('results:problems.notCandidate', { name: result.name });
     const isRepeated = after.results.some((other) => other !== result && isSamePerson(other, result));
     return (

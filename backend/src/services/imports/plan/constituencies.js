@@ -2,13 +2,13 @@ import { placeNameOf } from '@election-platform/contract/ballot-rules';
 import { placeIdOf } from '@election-platform/contract/election-rules';
 import { extentOf } from '@election-platform/contract/geo';
 import { fold, plainSpelling } from '@election-platform/contract/text';
-import { refuse } from '../../../platform/refusal.js';
 import { contestOf, readContests, putContest } from '../../official-data/ballots.js';
 import { figureProblems } from '../../official-data/figures.js';
 import { racesIn, withName } from '../../official-data/races.js';
 import { constituencyFinder, draftConstituency, latestBoundaries } from '../../official-data/workspace.js';
 import { boundaryOfPacked, packPolygon, readPolygons } from './geometry.js';
 import { withoutBlanks } from './lookup.js';
+import { needColumn } from './open-table.js';
 import { warnOfSameAreas } from './same-areas.js';
 
 const COMPARED = ['name', 'registeredVoters', 'ballotsCast', 'spoiltBallots', 'statedSeats', 'boundary'];
@@ -86,11 +86,7 @@ function withValues(race, { code, seats, office, name, ...figures }, matchBy) {
 export async function planConstituencies(q, job) {
   const { workspace, table, options, report, t } = job;
   const matchBy = table.present.includes('code') ? options.matchBy : 'name';
-  if (!table.present.includes(matchBy))
-    refuse('missing_column', {
-      field: 'file',
-      values: { column: matchBy, headers: table.headers.join(', ') },
-    });
+  needColumn(table, matchBy);
   const ballots = await readContests(q, workspace);
   const drawn = await latestBoundaries(
     q,

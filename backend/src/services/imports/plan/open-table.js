@@ -1,4 +1,5 @@
 import { CANDIDATE_FIELDS, IMPORT_FIELDS } from '@election-platform/contract/imports';
+import { refuse } from '../../../platform/refusal.js';
 import { headerKey } from '../../../platform/tables/headers.js';
 import { openRecords } from '../../../platform/tables/records.js';
 
@@ -42,6 +43,12 @@ async function* narrowed(records, shared, wide) {
       if (isNamedByRow || isNamed) yield { row, values: own, problems: [] };
     }
   }
+}
+
+/** Refuses a file without this column, although its cells may be blank. */
+export function needColumn({ present, headers }, column) {
+  if (!present.includes(column))
+    refuse('missing_column', { field: 'file', values: { column, headers: headers.join(', ') } });
 }
 
 /** Opens an import's file. With `wide`, whose rows each hold several candidates, it reads as if it had a row for each. */

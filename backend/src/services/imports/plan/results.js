@@ -27,7 +27,7 @@ async function readLines({ workspace, table, options, report, t }) {
   for await (const { row, values, problems } of table.records) {
     const { constituency, problem } = values.constituency ? lookUp(values.constituency) : {};
     const label = values.name ?? values.party ?? '';
-    const kind = kindOfLine(label);
+    const kind = kindOfLine(label, values.party);
     if (kind === 'none') Object.assign(values, { name: label, party: null, partyShort: null });
     if (kind === 'remark' || (problem && kindOfLine(values.constituency) === 'total')) {
       report.warn(t('imports:warnings.leftOut'), kind === 'remark' ? label : values.constituency);
@@ -124,6 +124,8 @@ function planContest(job, ballots, before, lines, isComplete) {
     line.votes !== 0 ||
     resultsMeant(before.results, { partyId: ballots.partyOf(line)?.id }).length;
   const candidates = lines.filter((line) => isOnBallot(line.kind) && stood(line));
+  for (const { kind, name, party } of lines)
+    if (!isOnBallot(kind)) report.warn(t('imports:warnings.notCandidates'), name ?? party);
   const pairs = overlay(job, ballots, before, candidates);
   const kept = before.results.filter(({ id }) => !pairs.some(({ result }) => result.id === id));
   const isWhole = isComplete && pairs.length === candidates.length;

@@ -4,6 +4,7 @@ import { putContest, readContests } from '../../official-data/ballots.js';
 import { figureProblems } from '../../official-data/figures.js';
 import { stationResultRow, withStationFigures } from '../../official-data/station-sums.js';
 import { CHUNK_ROWS } from './chunks.js';
+import { needColumn } from './open-table.js';
 import { rejectRace } from './report.js';
 import { totalProblem } from './result-lines.js';
 import { readSheets } from './station-sheets.js';
@@ -79,6 +80,7 @@ async function planRace(q, job, ballots, { before, sheets }) {
 }
 
 export async function* planStationResults(q, job) {
+  needColumn(job.table, 'votes');
   const ballots = await readContests(q, job.workspace);
   const chunkOf = (moves, progress) => ({
     table: 'stationResults',

@@ -41,7 +41,10 @@ function candidateFinder({ parties }, results) {
     const named =
       name || candidateCode ? resultsMeant(results, { candidateCode, name }) : results.filter(isOfParty);
     const meant = named.some(isOfParty) ? named.filter(isOfParty) : named;
-    return { kind: kindOfLine(name ?? party ?? ''), places: meant.map((result) => results.indexOf(result)) };
+    return {
+      kind: meant.length ? 'candidate' : kindOfLine(name ?? party ?? ''),
+      places: meant.map((result) => results.indexOf(result)),
+    };
   });
   return (line) => find(`${line.candidateCode}\n${line.name}\n${line.party}`, line);
 }
