@@ -134,6 +134,8 @@ test('someone about to repeat a complaint supports the first one instead', async
   await expect(shown(page, '1 support', exact)).toBeVisible();
   await expect(button(page, 'Supported')).toBeDisabled();
   expect(await ownComplaints(neighbour)).toEqual([]);
+  await page.goto('/complaints/new');
+  await expect(shown(page, 'Your unfinished complaint was kept')).toBeVisible();
 });
 
 test('a photo that fails leaves the complaint saved, and a retry adds it', async ({ server, open }) => {

@@ -112,6 +112,7 @@ test("rivals handle one petition apart: one's work holds the other's closing, an
   await choose(second, 'Not yet handled by me · 1');
   await link(second, WATER).click();
   await expect(second.getByRole('button', { name: /^Resolve.*holds this open until/ })).toBeDisabled();
+  await expect(second.getByRole('button', { name: /^Assign.*no team yet/ })).toBeDisabled();
 
   await finishOnlyTask(worker);
   await takeAction(first, 'Resolve it now', { 'What was done': 'The pipe is replaced.' }, 'Mark as resolved');

@@ -87,6 +87,7 @@ test('an administrator keeps a reported response, suspends an author and voids t
   await shown(theirs, 'Your account was suspended').click();
   await expect(shown(theirs, 'Adverts every day')).toBeVisible();
   await expect(shown(theirs, 'An advert')).toBeVisible();
+  await expect(shown(theirs, 'You can read, but not post.')).toBeVisible();
   await shot(theirs, 'moderation-notices');
   await tab(desk, 'Suspended');
   await expect(desk.getByRole('article')).toHaveText([/Sam Spammer.*1 support voided/]);

@@ -1,11 +1,12 @@
 import { sql } from 'kysely';
-import { MINUTE } from '@election-platform/contract/limits';
+import { DAY, MINUTE } from '@election-platform/contract/limits';
 import { changeRow, insertRow, newId } from '../../db/rows.js';
 import { scheduleJob } from '../../platform/jobs.js';
 import { notifyAdministrators } from '../notifications/administrators.js';
 import { lockAnyComplaint } from './records.js';
 
 const SMALLEST_BURST = 20;
+const LOOK_BACK = 2 * DAY;
 const LONGEST_LULL = 5 * MINUTE;
 /** How many supports make a minute part of a burst. New and older accounts are judged apart, so that voiding one spares the other. */
 const BUSY_MINUTE = [
@@ -69,7 +70,8 @@ async function findOfKind(tx, complaintId, { isNew, supports }) {
     .orderBy('endsAt', 'desc')
     .executeTakeFirst();
   const open = latest?.status === 'open' && latest;
-  const minutes = await minutesOf(tx, complaintId, isNew, open ? open.startsAt : (latest?.endsAt ?? -1) + 1);
+  const from = open ? open.startsAt : Math.max(latest?.endsAt ?? 0, tx.now - LOOK_BACK) + 1;
+  const minutes = await minutesOf(tx, complaintId, isNew, from);
   const isBusy = (minute, index) =>
     minutes
       .slice(Math.max(0, index - 1), index + 2)
