@@ -26,7 +26,7 @@ export async function countDay(tx, { id, areaId, category }, counts) {
   return (await addToDay(tx, row)).supportCount;
 }
 
-export function lockComplaints(tx, complaintIds) {
+function lockComplaints(tx, complaintIds) {
   return tx
     .updateTable('complaints')
     .set((eb) => ({ hideName: eb.ref('hideName') }))

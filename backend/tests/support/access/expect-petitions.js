@@ -1,5 +1,5 @@
 import { MINUTE } from '@election-platform/contract/limits';
-import { insertRow, newId } from '../../../src/db/rows.js';
+import { changeRow, insertRow, newId } from '../../../src/db/rows.js';
 import { onNew, REASON, unique } from './makers.js';
 import { ADMIN, each, EVERYONE, OFFICE, SIGNED_IN } from './readers.js';
 
@@ -23,6 +23,10 @@ export async function addToScene(scene) {
   const { cast, ids, typed } = scene;
   await cast.freelancer.addTestimony({ complaintId: ids.complaintId, text: typed('It floods my yard too.') });
   await aBurst(scene);
+  const { complaintId } = await scene.make.complaint();
+  await scene.server.ctx.db.write((tx) =>
+    changeRow(tx, 'complaints', complaintId, { status: 'petition', promotedAt: tx.now }),
+  );
 }
 
 export const expected = {
