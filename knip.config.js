@@ -1,6 +1,6 @@
 export default {
   rules: { cycles: 'error' },
-  ignoreBinaries: ['ogr2ogr'],
+  ignoreBinaries: ['openssl', 'systemd-analyze', 'ogr2ogr'],
   workspaces: {
     '.': {
       // The server and its tests find these by name, and workers load the rest by address.

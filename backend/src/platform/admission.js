@@ -6,7 +6,6 @@ const WORK_MS = 10;
 const REFUSE_MS = 1;
 const LATEST_REFUSAL_MS = 250;
 const LONGEST_ACCEPTING_MS = 300;
-const IDLE_TURN_MS = 2;
 const MOST_FOR_ONE_CALLER = 32;
 const MOST_WRITES = 48;
 const MOST_AWAITING_A_CONNECTION = 32;
@@ -34,14 +33,12 @@ export function createAdmission({ db, events }) {
   let isServing = false;
   let hasAccepted = false;
   let acceptingSince = null;
-  let servedAt = 0;
 
-  function nextLine(heldBack = []) {
-    const isReady = ({ priority, needs }) =>
-      priority === 'emergency' || (!heldBack.includes(needs) && isFree[needs]());
-    return lines
-      .filter((line) => line.length && isReady(line))
-      .sort((a, b) => a.rank - b.rank || a.firstArrival - b.firstArrival)[0];
+  function nextLine() {
+    const ready = lines.filter(
+      (line) => line.length && (line.priority === 'emergency' || (!acceptingSince && isFree[line.needs]())),
+    );
+    return ready.sort((a, b) => a.rank - b.rank || a.firstArrival - b.firstArrival)[0];
   }
 
   // Refusals get a small share of each turn, or callers who come straight back would keep the server refusing.
@@ -56,32 +53,24 @@ export function createAdmission({ db, events }) {
     }
   }
 
-  async function work(start, heldBack) {
-    for (
-      let line = nextLine(heldBack);
-      line && performance.now() - start < WORK_MS;
-      line = nextLine(heldBack)
-    ) {
+  async function work(start) {
+    for (let line = nextLine(); line && performance.now() - start < WORK_MS; line = nextLine()) {
       line.takeNext(start).serve();
       await afterMicrotasks();
     }
   }
 
   // Node accepts one connection a turn, so only a run of idle turns reaches an emergency behind other newcomers.
-  function heldBackToAccept(now) {
+  function keepAccepting(now) {
     acceptingSince ??= now;
     if (!hasAccepted || now - acceptingSince > LONGEST_ACCEPTING_MS) acceptingSince = null;
     hasAccepted = false;
-    if (!acceptingSince) return [];
-    // Where jobs or sockets make the turns long anyway, holding reads back would only bring more connections.
-    return now - servedAt < IDLE_TURN_MS ? Object.keys(isFree) : ['write'];
   }
 
   async function serveLines() {
-    const heldBack = heldBackToAccept(performance.now());
+    keepAccepting(performance.now());
     sendRefusals(performance.now());
-    await work(performance.now(), heldBack);
-    servedAt = performance.now();
+    await work(performance.now());
     if (acceptingSince || refusals.length || nextLine()) setImmediate(serveLines);
     else if (lines.some((line) => line.length)) setTimeout(serveLines, 1);
     else isServing = false;
