@@ -96,7 +96,6 @@ export function DistrictFinder({ electionId, onChoose }) {
         <SearchField label={t('finder.search')} onSearch={search} />
         {q === '' && (
           <>
-            {' '}
             <Button
               icon="crosshair"
               label={t('finder.locate')}
