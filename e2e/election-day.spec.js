@@ -1,8 +1,10 @@
+import AxeBuilder from '@axe-core/playwright';
 import { readFile } from 'node:fs/promises';
 import { drawResultSheet } from '../backend/src/demo/result-sheet.js';
+import { startDemoServer } from '../backend/tests/support/demo.js';
 import { pollingDay } from '../backend/tests/support/polling.js';
 import { emptyTeam } from '../backend/tests/support/teams.js';
-import { expect, OFFLINE_READY, shot, shown, test } from './support/test.js';
+import { expect, OFFLINE_READY, shot, shown, storageOf, test } from './support/test.js';
 
 const NAMES = [
   'Amara Joss',
@@ -213,4 +215,37 @@ test('a lead takes down a texted count, settles a dispute and downloads the evid
   await page.setContent(evidence);
   await seen(page, 'I misheard');
   await shot(page, 'evidence');
+});
+
+test("the demo's observer body is in the middle of its count, on a laptop and a phone", async ({
+  browser,
+}) => {
+  test.slow();
+  const demo = await startDemoServer();
+  const session = await demo.visitor.login(demo.world.signIns.find(({ role }) => role === 'observer'));
+  const [team] = (await demo.as(session.token).listTeams()).items;
+  const views = {
+    'view=board&sampled=true': /Arrived \d/,
+    'layout=map': 'Disputed',
+    'layout=branch': /of \d+ counted/,
+    'view=totals': '±',
+    'view=differences': 'Winning margin',
+    'view=answers': 'When did voting start?',
+  };
+  for (const [device, options] of Object.entries({ laptop: LAPTOP, phone: { colorScheme: 'dark' } })) {
+    const context = await browser.newContext({ storageState: storageOf(demo.url, session), ...options });
+    const page = await context.newPage();
+    for (const [index, [query, text]] of Object.entries(views).entries()) {
+      await page.goto(`${demo.url}/polling/${team.id}?${query}`);
+      await seen(page, text);
+      const { violations } = await new AxeBuilder({ page })
+        .include('main')
+        .withTags(['wcag2a', 'wcag2aa'])
+        .analyze();
+      await shot(page, `hq-${device}-${index}`);
+      expect.soft(violations.map(({ id, nodes }) => `${query}: ${id} ${nodes[0].html}`)).toEqual([]);
+    }
+    await context.close();
+  }
+  await demo.close();
 });

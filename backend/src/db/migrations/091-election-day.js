@@ -56,7 +56,7 @@ async function addStationWork({ table }) {
       revision: counter,
       createdAt: time,
     },
-    { unique: [['roundId', 'stationId']], indexes: [['roundId', 'state', 'stationId']] },
+    { unique: [['roundId', 'stationId']] },
   );
   // One person at one station. Once they leave the team, their work stays in the branch of `leadId`.
   await table(
@@ -145,7 +145,6 @@ async function addCounts({ table }) {
         ['workId', 'constituencyId'],
         ['roundId', 'stationId', 'constituencyId'],
       ],
-      indexes: [['roundId', 'constituencyId', 'outcome', 'stationId']],
     },
   );
   await table(

@@ -1,16 +1,15 @@
 import { STATION_STATES } from '@election-platform/contract/polling-records';
 import { holdingWords } from '../polling/directory.js';
+import { postedRanks } from '../polling/postings.js';
 import { sampledIds } from '../polling/samples.js';
-import { JOINED_IDS, rowsInScope, splitIds, stationsOfSeats } from '../polling/scope.js';
+import { JOINED_IDS, ranksOf, splitIds, stationIdsOfSeats } from '../polling/scope.js';
+import { summariseSlices } from '../polling/slices.js';
 
-const postedIds = async (q, { deployment }) =>
-  splitIds(
-    await q
-      .selectFrom('postings')
-      .select(JOINED_IDS)
-      .where('deploymentId', '=', deployment.id)
-      .executeTakeFirst(),
-  );
+const ranksByState = (ctx, scope) =>
+  summariseSlices(ctx, scope, 'stationWork', async (rows) => {
+    const groups = await rows.select(['state', JOINED_IDS]).groupBy('state').execute();
+    return groups.map((group) => ({ state: group.state, ranks: ranksOf(scope.directory, splitIds(group)) }));
+  });
 
 /** The stations named by emergencies that nobody has taken. A rehearsal has none. */
 export async function alarmedIds(q, { deployment, roundId, seats }) {
@@ -29,28 +28,20 @@ export async function alarmedIds(q, { deployment, roundId, seats }) {
 export const withAlarm = (state) => (state === 'disputed' ? state : 'problem');
 
 /** The state of each of the scope's stations, at its `rank`. A branch has no empty stations: those are nobody's. */
-export async function statesOf({ db }, scope) {
+async function statesOf(ctx, scope) {
   const { directory, seats } = scope;
-  const q = db.aside;
-  const [posted, work, alarmed] = await Promise.all([
-    seats
-      ? q.selectFrom(stationsOfSeats(q, scope).as('own')).select(JOINED_IDS).executeTakeFirst().then(splitIds)
-      : postedIds(q, scope),
-    rowsInScope(q, 'stationWork', scope).select(['state', JOINED_IDS]).groupBy('state').execute(),
-    alarmedIds(db.read, scope),
+  const [manned, work, alarmed] = await Promise.all([
+    seats ? stationIdsOfSeats(ctx, scope).then((ids) => ranksOf(directory, ids)) : postedRanks(ctx, scope),
+    ranksByState(ctx, scope),
+    alarmedIds(ctx.db.read, scope),
   ]);
   const states = new Array(directory.stations.length).fill(null);
-  function mark(ids, stateAfter) {
-    for (const id of ids) {
-      const station = directory.byId.get(id);
-      if (station) states[station.rank] = stateAfter(states[station.rank]);
-    }
-  }
   for (const placeId of seats ? [] : scope.placeIds)
     for (const { rank } of directory.byPlace.get(placeId) ?? []) states[rank] = 'empty';
-  mark(posted, () => 'awaited');
-  for (const group of work) mark(splitIds(group), () => group.state);
-  mark(alarmed, withAlarm);
+  for (const rank of manned) states[rank] = 'awaited';
+  for (const { state, ranks } of work)
+    for (const rank of ranks) if (!seats || states[rank]) states[rank] = state;
+  for (const rank of ranksOf(directory, alarmed)) states[rank] = withAlarm(states[rank]);
   return states;
 }
 

@@ -44,7 +44,7 @@ export const answerChecklist = stationWrite('checklist.answer', async (tx, place
 
   const known = JSON.parse(earlier?.problems ?? '[]');
   if (problems.every((problem) => known.includes(problem))) return;
-  await reviseWork(tx, place.work, { hasProblem: 1 });
+  await reviseWork(tx, place, { hasProblem: 1 });
   await callForLead(tx, place, [place.membership.member?.path], 'problem');
 });
 

@@ -68,7 +68,7 @@ export async function settleRace(tx, place, constituencyId, ballots) {
   const unfinished = ['disputed', 'questioned', 'partial'].find((each) =>
     tallies.some((row) => row.outcome === each),
   );
-  await reviseWork(tx, work, {
+  await reviseWork(tx, place, {
     countOutcome: unfinished ?? (tallies.length >= ballots.length ? 'counted' : null),
   });
   await announceWork(tx, place);

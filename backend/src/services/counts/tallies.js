@@ -1,7 +1,7 @@
 import { everyItem } from '../../platform/csv-export.js';
 import { pageOf } from '../../platform/paging.js';
 import { chunksOf } from '../../db/rows.js';
-import { JOINED_IDS, splitIds, stationsOfSeats } from '../polling/scope.js';
+import { stationIdsOfSeats } from '../polling/scope.js';
 
 const ORDER = { by: ['stationId', 'constituencyId'], direction: 'asc' };
 
@@ -20,11 +20,6 @@ export async function talliesAt({ db }, scope, stationIds) {
   for (const ids of chunksOf(stationIds, 1000))
     tallies.push(...parsed(await talliesOf(db.aside, scope).where('stationId', 'in', ids).execute()));
   return tallies;
-}
-
-export async function stationIdsOfSeats({ db }, scope) {
-  const stations = stationsOfSeats(db.aside, scope).as('own');
-  return splitIds(await db.aside.selectFrom(stations).select(JOINED_IDS).executeTakeFirst());
 }
 
 /** The same for every station of the scope, a few hundred at a time. */

@@ -2,9 +2,10 @@ import { estimateShare, sumOf, validVotes } from '@election-platform/contract/co
 import { groupBy } from '../../db/rows.js';
 import { candidatesIn } from '../elections/candidates.js';
 import { sampledIds } from '../polling/samples.js';
-import { JOINED_IDS, openScope, splitIds } from '../polling/scope.js';
+import { JOINED_IDS, openScope, splitIds, stationIdsOfSeats } from '../polling/scope.js';
+import { summariseSlices } from '../polling/slices.js';
 import { addLines, SPOILT } from './settle.js';
-import { stationIdsOfSeats, talliesAt } from './tallies.js';
+import { talliesAt } from './tallies.js';
 
 const noOutcomes = () => ({ counted: 0, partial: 0, questioned: 0, disputed: 0 });
 
@@ -12,31 +13,42 @@ const noOutcomes = () => ({ counted: 0, partial: 0, questioned: 0, disputed: 0 }
 const isWanted = ({ race, directory }, { constituencyId }) =>
   race ? race.id === constituencyId : directory.byPlace.has(constituencyId);
 
+/** How many stations of each race have each outcome, apart from those that the authority has `withdrawn`. */
+const outcomesByRace = (ctx, scope) =>
+  summariseSlices(ctx, scope, 'stationTallies', async (rows) => {
+    const by = ['constituencyId', 'outcome'];
+    return (
+      await rows
+        .select([...by, JOINED_IDS])
+        .groupBy(by)
+        .execute()
+    ).map((group) => {
+      const ids = splitIds(group);
+      const withdrawn = ids.filter((id) => !scope.directory.byId.has(id));
+      return {
+        constituencyId: group.constituencyId,
+        outcome: group.outcome,
+        stations: ids.length - withdrawn.length,
+        withdrawn,
+      };
+    });
+  });
+
 /** The whole team's sums are kept as counts arrive, so they cost the same however many there are. */
 async function sumOfTeam(ctx, scope) {
   const { roundId, race, directory } = scope;
-  const read = async (q, table, shape) => {
-    const rows = q.selectFrom(table).select('constituencyId').where('roundId', '=', roundId);
-    return (await shape(race ? rows.where('constituencyId', '=', race.id) : rows).execute()).filter((row) =>
-      isWanted(scope, row),
-    );
-  };
-  const [running, groups] = await Promise.all([
-    read(ctx.db.read, 'runningTotals', (rows) => rows.select(['figure', 'total'])),
-    read(ctx.db.aside, 'stationTallies', (rows) =>
-      rows.select(['outcome', JOINED_IDS]).groupBy(['constituencyId', 'outcome']),
-    ),
-  ]);
+  const wanted = (rows) => rows.filter((row) => isWanted(scope, row));
+  const groups = wanted(await outcomesByRace(ctx, scope));
+  const running = await ctx.db.read
+    .selectFrom('runningTotals')
+    .select(['constituencyId', 'figure', 'total'])
+    .where((eb) => eb.and({ roundId, ...(race && { constituencyId: race.id }) }))
+    .execute();
   const totals = new Map();
-  for (const { figure, total } of running) totals.set(figure, (totals.get(figure) ?? 0) + total);
+  for (const { figure, total } of wanted(running)) totals.set(figure, (totals.get(figure) ?? 0) + total);
   const outcomes = noOutcomes();
-  const withdrawn = [];
-  for (const group of groups) {
-    for (const id of splitIds(group)) {
-      if (directory.byId.has(id)) outcomes[group.outcome] += 1;
-      else withdrawn.push(id);
-    }
-  }
+  for (const { outcome, stations } of groups) outcomes[outcome] += stations;
+  const withdrawn = groups.flatMap((group) => group.withdrawn);
   for (const tally of await talliesAt(ctx, scope, withdrawn))
     if (isWanted(scope, tally)) addLines(totals, tally.figures, -1);
   const raceIds = groups.map(({ constituencyId }) => constituencyId);

@@ -1,10 +1,11 @@
 import { DAY } from '@election-platform/contract/limits';
 import { WorkStation } from '@election-platform/contract/polling-records';
 import { fold } from '@election-platform/contract/text';
-import { chunksOf, findRow, groupBy } from '../../db/rows.js';
+import { chunksOf, findRow, groupBy, newId } from '../../db/rows.js';
 import { found } from '../../platform/refusal.js';
 import { publishedDistricts } from '../districts/published.js';
 import { constituenciesOf } from '../elections/queries.js';
+import { sliceStations } from './slices.js';
 
 const COLUMNS = ['id', 'constituencyId', 'code', 'name', 'sortName', 'address', 'lat', 'lng', 'booths'];
 const SHOWN = Object.keys(WorkStation.shape);
@@ -45,9 +46,12 @@ async function buildDirectory(q, electionId) {
   }
   const stations = parts.flat().sort(largestFirst);
   stations.forEach((station, rank) => Object.assign(station, { rank, electionId }));
+  const byId = new Map(stations.map((station) => [station.id, station]));
   return {
+    id: newId(),
     stations,
-    byId: new Map(stations.map((station) => [station.id, station])),
+    byId,
+    slices: sliceStations(byId),
     byPlace: groupBy(stations, 'constituencyId'),
   };
 }

@@ -1,8 +1,10 @@
 import { MINUTE } from '@election-platform/contract/limits';
 import { fold } from '@election-platform/contract/text';
 import { chunksOf, groupBy, skipExisting } from '../../db/rows.js';
+import { invalidate } from '../../platform/cache.js';
 import { once } from '../../platform/once.js';
 import { refuse } from '../../platform/refusal.js';
+import { countRows } from '../elections/queries.js';
 import { notifyMany } from '../notifications/fan-out.js';
 import { notify } from '../notifications/notify.js';
 import { holdMembership, seatInReach } from '../teams/membership.js';
@@ -10,10 +12,11 @@ import { inBranch } from '../teams/paths.js';
 import { refreshBoards } from './announce.js';
 import { coveredPlaceIds, coverPlaces, deploymentsOf, ensureDeployment } from './deployments.js';
 import { directoryOf, requireStation } from './directory.js';
-import { refuseUnlessLeading } from './scope.js';
+import { JOINED_IDS, ranksOf, refuseUnlessLeading, splitIds } from './scope.js';
 
 const MOST_STATIONS_EACH = 50;
 
+const postingsTag = (deploymentId) => `postings:${deploymentId}`;
 const noticeOf = (teamId, event) => ({ kind: 'posting.updated', subjectId: teamId, detail: { event } });
 
 const ofTeamAt = (teamId, stationId) => (eb) =>
@@ -57,12 +60,24 @@ export async function postMembers(tx, { team }, pairs) {
       id,
       ofElection.map(({ station }) => station.constituencyId),
     );
+    invalidate(tx, postingsTag(id));
     for (const chunk of chunksOf(ofElection)) {
       const added = await insertPostings(tx, id, chunk);
       const userIds = chunk.flatMap(({ seat }) => (added.has(seat.id) && seat.userId) || []);
       await notifyMany(tx, { userIds }, noticeOf(team.id, 'posted'));
     }
   }
+}
+
+/** The ranks of the stations that somebody is posted to. */
+export async function postedRanks({ db, cache }, { deployment, directory }) {
+  const postings = db.aside.selectFrom('postings').where('deploymentId', '=', deployment.id);
+  const tag = postingsTag(deployment.id);
+  // Postings also go with their seats, which only the count shows.
+  const key = `${tag} ${directory.id} ${await countRows(postings)}`;
+  return cache.get(key, { tag, lifetime: 10 * MINUTE, size: ({ length }) => 8 * length }, async () =>
+    ranksOf(directory, splitIds(await postings.select(JOINED_IDS).executeTakeFirst())),
+  );
 }
 
 /** Gives a function from a station's code or name to its matches in the team's election, or null without one. */

@@ -30,7 +30,10 @@ async function deploymentFor({ db, clock }, teamId, electionId) {
 
 /** A `where` condition for the seats of a branch, or of one area within it. */
 export const seatsOf = (branch, area) => (eb) =>
-  eb.and([inBranch(branch)(eb), ...(area ? [eb('teamMembers.areaKey', '=', fold(area))] : [])]);
+  eb.and([
+    branch.path ? inBranch(branch)(eb) : eb('teamMembers.teamId', '=', branch.teamId),
+    ...(area ? [eb('teamMembers.areaKey', '=', fold(area))] : []),
+  ]);
 
 /**
  * What a lead's read is about, from the contract's `scopeInput`. `seats` is null for the whole team. `placeId` is the
@@ -66,7 +69,7 @@ export async function openScope(
 const unindexed = (column) => sql`${sql.ref(column)} || ''`;
 
 /** A query for the `stationId` of every station that the scope's seats are posted to or have reported from. */
-export function stationsOfSeats(q, { deployment, roundId, seats }) {
+function stationsOfSeats(q, { deployment, roundId, seats }) {
   const members = q.selectFrom('teamMembers').where(seats);
   const visited = (link) =>
     members
@@ -92,6 +95,14 @@ export const rowsInScope = (q, table, scope) =>
 /** Selects many stations' ids as one text, which either driver reads far faster than as rows. */
 export const JOINED_IDS = sql`string_agg("stationId", ',')`.as('ids');
 export const splitIds = (row) => row.ids?.split(',') ?? [];
+
+export const ranksOf = ({ byId }, ids) =>
+  ids.map((id) => byId.get(id)?.rank).filter((rank) => rank !== undefined);
+
+export async function stationIdsOfSeats({ db }, scope) {
+  const stations = stationsOfSeats(db.aside, scope).as('own');
+  return splitIds(await db.aside.selectFrom(stations).select(JOINED_IDS).executeTakeFirst());
+}
 
 /** Whether a station's row of work belongs to this lead's branch. */
 export async function oversees(q, membership, deploymentId, { id, stationId }) {

@@ -4,6 +4,7 @@ import { refuse } from '../../platform/refusal.js';
 import { countRows } from '../elections/queries.js';
 import { holdMembership, reaches, seatInReach } from '../teams/membership.js';
 import { ensureDeployment } from './deployments.js';
+import { outdateSlice } from './slices.js';
 
 const MOST_OF_A_KIND = 500;
 
@@ -71,6 +72,7 @@ export async function enterStation(tx, user, station, { teamId, rehearsalId, mem
     state: 'arrived',
     createdAt: tx.now,
   });
+  outdateSlice(tx, work.roundId, station);
   return { membership, deployment, station, work, visit: await visitOf(tx, work, seat, user) };
 }
 
@@ -95,7 +97,8 @@ function stateOf({ countOutcome, hasProblem }) {
 }
 
 /** Changes a locked station's row in a way that a lead must see before deciding anything. */
-export function reviseWork(tx, work, changes) {
+export function reviseWork(tx, { work, station }, changes) {
+  outdateSlice(tx, work.roundId, station);
   const state = stateOf({ ...work, ...changes });
   return changeRow(tx, 'stationWork', work.id, { ...changes, state, revision: work.revision + 1 });
 }

@@ -1,0 +1,37 @@
+import { MINUTE } from '@election-platform/contract/limits';
+import { chunksOf } from '../../db/rows.js';
+import { invalidate } from '../../platform/cache.js';
+
+// A board reads every station many times a minute while few of them change. So a round's work is kept in
+// slices, each a range of ids, and a write outdates only its own.
+const STATIONS_PER_SLICE = 1000;
+const BYTES_PER_SLICE = 8 * STATIONS_PER_SLICE;
+const AFTER_EVERY_ID = '~';
+
+/** Gives each station its `slice`, and gives the ranges, which leave out no id. */
+export function sliceStations(byId) {
+  const chunks = [...chunksOf([...byId.keys()].sort(), STATIONS_PER_SLICE)];
+  chunks.forEach((ids, slice) => ids.forEach((id) => (byId.get(id).slice = slice)));
+  const starts = ['', ...chunks.slice(1).map(([first]) => first)];
+  return starts.map((from, slice) => ({ from, until: starts[slice + 1] ?? AFTER_EVERY_ID }));
+}
+
+const tagOf = (roundId, slice) => `station work:${roundId}:${slice}`;
+
+export const outdateSlice = (tx, roundId, station) => invalidate(tx, tagOf(roundId, station.slice));
+
+/** Joins the lists that `summarise(rows)` gives for each slice of a table with a `roundId` and a `stationId`. */
+export async function summariseSlices({ db, cache }, { roundId, directory }, table, summarise) {
+  const summaries = directory.slices.map(({ from, until }, slice) => {
+    const tag = tagOf(roundId, slice);
+    const rows = () =>
+      db.aside
+        .selectFrom(table)
+        .where('roundId', '=', roundId)
+        .where('stationId', '>=', from)
+        .where('stationId', '<', until);
+    const kept = { tag, lifetime: 10 * MINUTE, size: ({ length }) => (length ? BYTES_PER_SLICE : 100) };
+    return cache.get(`${table} ${tag} ${directory.id}`, kept, () => summarise(rows()));
+  });
+  return (await Promise.all(summaries)).flat();
+}
