@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { Station } from './election-records.js';
 import { flag, id, integer, optional, replayId, time } from './fields.js';
 import { areaName } from './teams.js';
 
@@ -25,15 +26,11 @@ export const scopeInput = {
   area: optional(areaName).describe("The members' area"),
 };
 
-export const WorkStation = z.object({
-  id,
-  constituencyId: id,
-  code: words,
-  name: z.string(),
-  address: words,
-  lat: figure,
-  lng: figure,
-  booths: figure,
+export const STATION_FIELDS = ['id', 'constituencyId', 'code', 'name', 'address', 'lat', 'lng', 'booths'];
+
+export const WorkStation = Station.pick(
+  Object.fromEntries(STATION_FIELDS.map((name) => [name, true])),
+).extend({
   registeredVoters: figure,
   mostVoters: figure.describe('The voters of all its districts, including those that it shares'),
 });

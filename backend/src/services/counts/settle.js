@@ -58,7 +58,6 @@ export async function settleRace(tx, place, constituencyId, ballots) {
       outcome,
       figures: figures && JSON.stringify(figures),
     });
-  await moveTotals(tx, race, JSON.parse(before?.figures ?? null), figures);
 
   const tallies = await tx
     .selectFrom('stationTallies')
@@ -72,5 +71,7 @@ export async function settleRace(tx, place, constituencyId, ballots) {
     countOutcome: unfinished ?? (tallies.length >= ballots.length ? 'counted' : null),
   });
   await announceWork(tx, place);
+  // Last, since every station of the race waits for these rows until the commit.
+  await moveTotals(tx, race, JSON.parse(before?.figures ?? null), figures);
   return settled;
 }

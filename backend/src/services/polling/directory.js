@@ -1,5 +1,5 @@
 import { DAY } from '@election-platform/contract/limits';
-import { WorkStation } from '@election-platform/contract/polling-records';
+import { STATION_FIELDS, WorkStation } from '@election-platform/contract/polling-records';
 import { fold } from '@election-platform/contract/text';
 import { chunksOf, findRow, groupBy, newId } from '../../db/rows.js';
 import { found } from '../../platform/refusal.js';
@@ -7,7 +7,7 @@ import { publishedDistricts } from '../districts/published.js';
 import { constituenciesOf } from '../elections/queries.js';
 import { sliceStations } from './slices.js';
 
-const COLUMNS = ['id', 'constituencyId', 'code', 'name', 'sortName', 'address', 'lat', 'lng', 'booths'];
+const COLUMNS = [...STATION_FIELDS, 'sortName'];
 const SHOWN = Object.keys(WorkStation.shape);
 const CONSTITUENCIES_PER_READ = 50;
 const BYTES_PER_STATION = 250;

@@ -65,8 +65,8 @@ export async function openScope(
   };
 }
 
-// Hides a column from the planner, which would start from all of a team's rows instead of from a branch's seats.
-const unindexed = (column) => sql`${sql.ref(column)} || ''`;
+// Given a plain `=`, SQLite would start from all of a team's rows instead of from a branch's seats.
+const holds = (column, value) => (eb) => eb.not(eb(column, '!=', value));
 
 /** A query for the `stationId` of every station that the scope's seats are posted to or have reported from. */
 function stationsOfSeats(q, { deployment, roundId, seats }) {
@@ -76,11 +76,11 @@ function stationsOfSeats(q, { deployment, roundId, seats }) {
       .innerJoin('visits', link, 'teamMembers.id')
       .innerJoin('stationWork', 'stationWork.id', 'workId')
       .select('stationId')
-      .where(unindexed('roundId'), '=', roundId);
+      .where(holds('roundId', roundId));
   return members
     .innerJoin('postings', 'postings.memberId', 'teamMembers.id')
     .select('stationId')
-    .where(unindexed('deploymentId'), '=', deployment.id)
+    .where(holds('deploymentId', deployment.id))
     .union(visited('visits.memberId'))
     .union(visited('visits.leadId').where('visits.memberId', 'is', null));
 }

@@ -12,7 +12,7 @@ function Unsent({ post, ballot, count }) {
   const lead = useShell('teams').data?.items.find(({ id }) => id === post.teamId)?.lead;
   const body = countAsText(t, post, ballot, count);
   const copy = () => copyText(body).then(() => toast(t('mine.copied')));
-  const text = async () => (await composeMessage({ phone: lead.phone, body })) || copy();
+  const text = async () => (await composeMessage({ phone: lead?.phone, body })) || copy();
   return (
     <Callout tone="attention" role="status" title={t('mine.waiting')} text={t('mine.waitingText')}>
       {lead?.phone ? (

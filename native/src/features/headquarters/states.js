@@ -14,14 +14,14 @@ const LOOKS = {
   awaited: { tone: 'neutral', icon: 'clock', color: 'muted' },
   empty: { tone: 'neutral', icon: 'user-x', color: 'mapBorder' },
 };
-const lookOf = (state) => LOOKS[state] ?? LOOKS.awaited;
 
-export const colorOfState = (colors, state) => colors[lookOf(state).color];
+export const colorOfState = (colors, state) => colors[LOOKS[state]?.color ?? 'muted'];
 
 export function StateBadge({ state }) {
   const { t } = useTranslation('polling');
-  const { tone, icon } = lookOf(state);
-  return <StatusBadge tone={tone} icon={icon} label={t(`states.${state}`, { defaultValue: state })} />;
+  if (!LOOKS[state]) return null;
+  const { tone, icon } = LOOKS[state];
+  return <StatusBadge tone={tone} icon={icon} label={t(`states.${state}`)} />;
 }
 
 export function TallyBar({ tally }) {

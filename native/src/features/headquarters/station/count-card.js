@@ -97,10 +97,7 @@ export function CountCard({ ballot, count, photos, others, isConfirmed, version 
               .filter(Boolean)
               .join(' · ')}
           </Text>
-          <StatusBadge
-            tone={TONES[standing]}
-            label={t(`standings.${standing}`, { defaultValue: standing })}
-          />
+          <StatusBadge tone={TONES[standing]} label={t(`standings.${standing}`, { defaultValue: '…' })} />
         </View>
         <Text variant="caption" tone="muted">
           {timesOf(t, count)}

@@ -28,12 +28,8 @@ export function EnterCountScreen() {
   return (
     <Screen access="user" title={t('review.enter')}>
       <QueryState query={query}>
-        {() => (
-          <Empty
-            icon="user"
-            title={t('review.whose')}
-            action={{ label: station.name, href: stationHref(at, station.id) }}
-          />
+        {({ id, name }) => (
+          <Empty icon="user" title={t('review.whose')} action={{ label: name, href: stationHref(at, id) }} />
         )}
       </QueryState>
     </Screen>
