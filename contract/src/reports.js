@@ -58,14 +58,14 @@ const ReportDetail = Report.extend({
   events: z.array(
     z.object({
       id,
-      kind: z.enum(['comment', 'escalated', 'taken']),
+      kind: z.enum(['comment', 'escalated', 'taken', 'handedBack', 'reopened']),
       actorName: name,
       targetName: name,
       text: z.string().nullable(),
       createdAt: time,
     }),
   ),
-  viewer: z.object({ isSender: z.boolean(), mayTake: z.boolean(), escalatesTo: name }),
+  viewer: z.object({ isSender: z.boolean(), mayTake: z.boolean(), mayHandBack: z.boolean(), escalatesTo: name }),
 });
 
 export const Emergencies = z.object({ items: z.array(Report), count: z.int() });
@@ -188,6 +188,13 @@ export const calls = {
     input: replayable,
     output: ReportDetail,
   },
+  handBackEmergency: {
+    route: 'POST /reports/:reportId/hand-back',
+    summary: 'Say that you are no longer handling an emergency, which alerts the chain again',
+    ...urgent,
+    input: replayable,
+    output: ReportDetail,
+  },
   exportReports: {
     route: 'GET /teams/:teamId/reports.csv',
     summary: 'Download your feed as a spreadsheet',
@@ -226,6 +233,7 @@ export const calls = {
 export const errors = {
   not_report_sender: 403,
   own_emergency: 403,
+  not_the_taker: 403,
   nobody_above: 409,
   already_escalated: 409,
   already_taken: 409,
@@ -240,5 +248,6 @@ export const noticeKinds = {
   'report.created': { topic: 'reports', path: '/reports/:id' },
   'report.escalated': { topic: 'reports', path: '/reports/:id' },
   'report.commented': { topic: 'reports', path: '/reports/:id' },
+  'report.reopened': { topic: 'reports', path: '/reports/:id' },
   'report.taken': { topic: 'reports', path: '/reports/:id' },
 };

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { day, done, flag, id, optional, pageInput, pageOf, replayId, text, time } from './fields.js';
+import { day, done, flag, formVersion, id, optional, pageInput, pageOf, replayId, text, time } from './fields.js';
 import { areaName } from './teams.js';
 
 export const TASK_COMMENT_LENGTH = 2000;
@@ -49,6 +49,7 @@ export const Task = z.object({
   isMine: z.boolean(),
   canManage: z.boolean(),
   canDelete: z.boolean(),
+  version: z.string(),
   createdAt: time,
   updatedAt: time,
 });
@@ -125,6 +126,7 @@ export const calls = {
       stationId: optional(id),
       ...dueDay,
       assigneeId: id.optional(),
+      version: formVersion,
     }),
     output: Task,
   },

@@ -4,6 +4,7 @@ import {
   contact,
   done,
   flag,
+  formVersion,
   id,
   optional,
   pageInput,
@@ -26,10 +27,17 @@ export const TEAM_LIMITS = {
 export const TEAM_OWNER_ROLES = ['candidate', 'organisation', 'observer', 'news'];
 /** What the owner alone can grant a member. */
 export const PERMISSIONS = ['isManager', 'readsInbox', 'usesVoterLists'];
+/** Only a candidate has an inbox and voter lists to share. */
+export const permissionsOffered = (owner) => (owner.roles.includes('candidate') ? PERMISSIONS : ['isManager']);
 
 const permissions = (schema) => Object.fromEntries(PERMISSIONS.map((name) => [name, schema]));
 const teamName = z.object({ name: text(1, 80) });
-const joinCode = z.object({ code: text(1, 200) });
+// People paste the link, or the whole message, as often as they type the code.
+function codeWithin(pasted) {
+  const [, linked] = /#((?:[a-z\d]{4}-?){3})/i.exec(pasted) ?? [];
+  return linked ?? pasted.match(/\b[a-z\d]{4}(-[a-z\d]{4}){2}\b/gi)?.at(-1) ?? pasted;
+}
+const joinCode = z.object({ code: text(1, 1000).overwrite(codeWithin) });
 const reachable = { name: z.string(), phone: z.string().nullable(), email: z.string().nullable() };
 export const areaName = text(0, 100);
 
@@ -49,7 +57,7 @@ export const TeamMember = z.object({
 });
 const InvitedMember = TeamMember.extend({ joinCode: z.string(), joinUrl: z.string() });
 const taskCounts = { openTasks: z.int(), overdueTasks: z.int() };
-const TreeRow = TeamMember.extend({ leadName: z.string().nullable(), directCount: z.int(), ...taskCounts });
+const TreeRow = TeamMember.extend({ leadName: z.string().nullable(), directCount: z.int(), ...taskCounts, branchCount: z.int(), branchOpenTasks: z.int(), branchOverdueTasks: z.int() });
 /** The people above, nearest first and ending in the owner. `canOpen` says whether the caller may see their page. */
 const chain = z.array(
   z.object({ memberId: id.nullable(), ...reachable, joined: z.boolean(), canOpen: z.boolean() }),
@@ -129,7 +137,7 @@ export const calls = {
     summary: 'Read a member of your branch, with their chain and what you may do',
     output: TreeRow.extend({
       chain,
-      branchCount: z.int(),
+      version: z.string(),
       isMe: z.boolean(),
       can: allowed('edit', 'move', 'grant', 'remove'),
     }),
@@ -142,13 +150,15 @@ export const calls = {
   },
   importMembers: {
     route: 'POST /teams/:teamId/members/import',
-    summary: 'Add the good rows of a CSV or XLSX with the columns name, contact, lead and area, in any order',
+    summary: 'Add or correct members from a CSV or XLSX with the columns name, contact, lead, area and station',
     upload: TEAM_LIMITS.sheetBytes,
     rate: 'upload',
     input: z.object({ id: replayId, dryRun: flag.default(false), ...sheetInput }),
     output: z.object({
       imported: z.int(),
       alreadyInTeam: z.int(),
+      posted: z.int(),
+      changes: z.array(z.object({ row: z.int(), name: z.string(), moves: z.boolean(), leadName: z.string().nullable(), areaName: z.string().nullable() })),
       ...sheetOutput,
       rejectedRows: z.array(
         z.object({ row: z.int(), name: z.string().nullable(), problems: z.array(z.string()) }),
@@ -229,9 +239,27 @@ export const calls = {
       parentMemberId: optional(id),
       name: personName.optional(),
       areaName: areaName.optional(),
+      ...contact,
+      version: formVersion,
       ...permissions(z.boolean().optional()),
     }),
     output: TeamMember,
+  },
+  offerSeats: {
+    route: 'POST /teams/:teamId/offers',
+    summary: 'Offer a seat to each accepted worker of your gig who has none',
+    input: z.object({ gigId: id }),
+    output: z.object({ offered: z.int() }),
+  },
+  listSeatOffers: {
+    route: 'GET /me/team-offers',
+    summary: 'List the seats that are on offer to you',
+    output: pageOf(z.object({ memberId: id, teamName: z.string() })),
+  },
+  openSeatOffer: {
+    route: 'POST /me/team-offers/:memberId/code',
+    summary: 'Get a join code for a seat that is on offer to you',
+    output: z.object({ joinCode: z.string() }),
   },
   removeMember: {
     route: 'DELETE /teams/:teamId/members/:memberId',
@@ -257,6 +285,10 @@ export const errors = {
   unknown_lead: 422,
   lead_rejected: 422,
   lead_cycle: 422,
+  lead_ambiguous: 422,
+  move_needs_manager: 422,
+  sheet_station_unknown: 422,
+  sheet_station_ambiguous: 422,
   unknown_member: 422,
   team_full: 422,
   team_too_deep: 422,
@@ -264,5 +296,6 @@ export const errors = {
 
 export const noticeKinds = {
   'team.updated': { topic: 'team', path: '/teams/:id' },
+  'team.offered': { topic: 'team', path: '/teams' },
   'team.removed': { topic: 'team', path: '/teams' },
 };

@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 import { stringify } from 'csv-stringify';
+import { languageOf, translator } from './words.js';
 
 const ROWS_PER_TURN = 250;
 
@@ -30,6 +31,12 @@ export function csvFile(name, columns, rows) {
     cast,
   };
   return { name, body: Readable.from(withPauses(rows)).compose(stringify(options)) };
+}
+
+/** `columns` for these keys, whose headers are the catalogue's words under `section`, in the caller's language. */
+export function headersFor(req, section, keys) {
+  const t = translator(languageOf(req));
+  return Object.fromEntries(keys.map((key) => [key, t(`${section}.${key}`)]));
 }
 
 /** Every item of a list, a page at a time, for an export too large to hold. */

@@ -1,4 +1,4 @@
-export { commentOnReport, escalateReport, takeEmergency } from '../services/reports/answers.js';
+export { commentOnReport, escalateReport, handBackEmergency, takeEmergency } from '../services/reports/answers.js';
 export { getReport } from '../services/reports/detail.js';
 export { listEmergencies } from '../services/reports/emergencies.js';
 export { exportReports, listGigReports, listTeamReports } from '../services/reports/feed.js';

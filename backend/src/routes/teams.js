@@ -1,8 +1,10 @@
 export { addMember } from '../services/teams/add-member.js';
-export { importMembers } from '../services/teams/import-members.js';
+export { importMembers } from '../services/team-sheet/import-members.js';
 export { renewInvitations, resendInvitation, revokeInvitation } from '../services/teams/invitations.js';
 export { declineInvitation, joinTeam, previewInvitation } from '../services/teams/joining.js';
 export { getMember, listMembers, listTeamAreas } from '../services/teams/members.js';
-export { removeMember } from '../services/teams/removal.js';
-export { createTeam, deleteTeam, getTeam, listTeams, renameTeam } from '../services/teams/teams.js';
-export { updateMember } from '../services/teams/update-member.js';
+export { removeMember } from '../services/team-changes/removal.js';
+export { createTeam, getTeam, listTeams, renameTeam } from '../services/teams/teams.js';
+export { updateMember } from '../services/team-changes/update-member.js';
+export { deleteTeam } from '../services/team-changes/disbanding.js';
+export { listSeatOffers, offerSeats, openSeatOffer } from '../services/team-changes/offers.js';

@@ -1,6 +1,7 @@
 import { prepared } from '../../db/prepared.js';
 import { isoTime } from '../../db/rows.js';
 import { invalidate } from '../../platform/cache.js';
+import { followAccount } from '../teams/follow-account.js';
 
 const distinct = (rows, field) => [...new Set(rows.map((row) => row[field]).filter(Boolean))];
 
@@ -100,8 +101,10 @@ export async function changedUser(tx, userId) {
   return viewOfUser(await loadUser(tx, userId));
 }
 
-export const updateUser = (tx, userId, changes) =>
-  tx.updateTable('users').set(changes).where('id', '=', userId).execute();
+export async function updateUser(tx, userId, changes) {
+  await followAccount(tx, userId, changes);
+  await tx.updateTable('users').set(changes).where('id', '=', userId).execute();
+}
 
 // Read afresh, because a redraw changes many people at once and tells none of their cached sessions.
 export const getMe = async ({ db }, user) => viewOfUser(await loadUser(db.read, user.id));

@@ -4,6 +4,7 @@ import { notify } from '../notifications/notify.js';
 import { detailOfReport, escalationFor, eventsOf, takeBlocker } from './detail.js';
 import { announceChange, lockReport } from './readers.js';
 import { leaveReceipt } from './receipts.js';
+import { raiseAgain, untakenAgain } from './rerouting.js';
 
 const MOST_COMMENTS = 500;
 
@@ -29,6 +30,7 @@ const answer =
         await leaveReceipt(tx, user, report);
         const recipients = readers.all.filter((userId) => userId !== user.id && tell.includes(userId));
         await notify(tx, recipients, { kind: noticeKind, subjectId: reportId });
+        if (changes.untakenSince) await raiseAgain(tx, { ...report, ...changes }, user.id);
       });
       return detailOfReport(tx, user, reportId);
     });
@@ -57,4 +59,9 @@ export const takeEmergency = answer('report.taken', ({ user, report, now }) => {
     event: { kind: 'taken' },
     tell: [report.senderId],
   };
+});
+
+export const handBackEmergency = answer('report.reopened', ({ user, report, now }) => {
+  if (report.takenById !== user.id) refuse('not_the_taker');
+  return { changes: untakenAgain(now), event: { kind: 'handedBack' }, tell: [report.senderId] };
 });

@@ -69,6 +69,7 @@ export async function detailOfReport(q, user, reportId) {
     viewer: {
       isSender: report.senderId === user.id,
       mayTake: !takeBlocker(report, user),
+      mayHandBack: report.takenById === user.id,
       escalatesTo: nameOf(escalation.targetId),
     },
   };

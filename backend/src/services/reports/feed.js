@@ -99,29 +99,13 @@ export async function listGigReports({ db }, user, input) {
   return pageOf(reports, input, { by: NEWEST }, (rows) => viewsOfReports(db.read, user, rows));
 }
 
-const COLUMNS = {
-  createdAt: 'Received',
-  writtenAt: 'Written',
-  type: 'Type',
-  senderName: 'Sender',
-  areaName: 'Area',
-  text: 'Report',
-  lat: 'Latitude',
-  lng: 'Longitude',
-  'photoUrls.length': 'Photos',
-  commentCount: 'Comments',
-  escalatedAt: 'Escalated',
-  takenAt: 'Taken',
-  takenByName: 'Taken by',
-  id: 'Id',
-  stationName: 'Station',
-};
+const COLUMNS = ['createdAt', 'writtenAt', 'type', 'senderName', 'areaName', 'text', 'lat', 'lng', 'photos', 'commentCount', 'escalatedAt', 'takenAt', 'takenByName', 'id', 'stationName'];
 
-export async function exportReports(ctx, user, input) {
+export async function exportReports(ctx, user, input, req) {
   await requireMembership(ctx.db.read, input.teamId, user);
-  return csvFile(
-    'reports.csv',
-    COLUMNS,
-    everyItem((page) => listTeamReports(ctx, user, { ...input, ...page })),
-  );
+  async function* rows() {
+    for await (const report of everyItem((page) => listTeamReports(ctx, user, { ...input, ...page })))
+      yield { ...report, photos: report.photoUrls.length };
+  }
+  return csvFile('reports.csv', headersFor(req, 'reports:columns', COLUMNS), rows());
 }

@@ -3,7 +3,7 @@ import { lockRow } from '../../db/rows.js';
 import { tellUsers } from '../../platform/live.js';
 import { found } from '../../platform/refusal.js';
 import { findTeam } from '../teams/membership.js';
-import { managersOf } from '../teams/tree.js';
+import { managersOf, seatsAbove } from '../teams/tree.js';
 
 export const searchScope = (teamId) => `reports:${teamId}`;
 
@@ -46,6 +46,12 @@ export function findReport(q, user, reportId) {
 export async function lockReport(tx, user, reportId) {
   await lockRow(tx, 'reports', reportId);
   return found(await findReport(tx, user, reportId));
+}
+
+/** The sender's seat at step 0, then each lead above it who has joined. */
+export async function recipientRows(q, seat, { id: reportId, createdAt }) {
+  const leads = (await seatsAbove(q, seat)).filter((lead) => lead.userId);
+  return [seat, ...leads].map(({ id }, step) => ({ memberId: id, step, reportId, createdAt }));
 }
 
 const recipientsOf = prepared((q, reportId) =>

@@ -8,7 +8,6 @@ import { attachMedia } from '../media/attachments.js';
 import { notify } from '../notifications/notify.js';
 import { inBranch } from '../teams/paths.js';
 import { holdMembership } from '../teams/membership.js';
-import { seatsAbove } from '../teams/tree.js';
 import { raiseEmergency } from './emergencies.js';
 import { announceChange, lockReport, readersOf, searchScope } from './readers.js';
 import { viewsOfReports } from './views.js';
@@ -40,14 +39,7 @@ async function fileInTeam(tx, user, row, { teamId, taskId, stationId }) {
   };
   const report = await insertRow(tx, 'reports', { ...row, ...link });
 
-  const leads = (await seatsAbove(tx, seat)).filter((lead) => lead.userId);
-  const recipients = [seat, ...leads].map(({ id }, step) => ({
-    memberId: id,
-    step,
-    reportId: row.id,
-    createdAt: tx.now,
-  }));
-  await insertRows(tx, 'reportRecipients', recipients);
+  await insertRows(tx, 'reportRecipients', await recipientRows(tx, seat, report));
   await indexWords(tx, searchScope(teamId), [[row.id, `${row.text} ${seat.areaName}`, tx.now]]);
   await changeRow(tx, 'teamMembers', seat.id, { lastReportAt: tx.now });
   return report;

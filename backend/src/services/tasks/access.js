@@ -1,6 +1,7 @@
 import { isClosed } from '@election-platform/contract/complaint-rules';
 import { isoTime, lockRow } from '../../db/rows.js';
 import { found, refuse } from '../../platform/refusal.js';
+import { versionOfFields } from '../../platform/versions.js';
 import { reaches, membershipIn } from '../teams/membership.js';
 import { tasksById } from './queries.js';
 
@@ -48,6 +49,8 @@ export function rightsOver(task, membership, user) {
   };
 }
 
+export const versionOfTask = (task) => versionOfFields(task, ['title', 'instructions', 'area', 'stationId', 'due']);
+
 export function viewOfTask(task, membership, user) {
   return {
     ...Object.fromEntries(AS_STORED.map((field) => [field, task[field]])),
@@ -55,6 +58,7 @@ export function viewOfTask(task, membership, user) {
     complaintClosed: isClosed({ status: task.complaintStatus }),
     dueAt: task.due && isoTime(task.dueAt),
     ...rightsOver(task, membership, user),
+    version: versionOfTask(task),
     createdAt: isoTime(task.createdAt),
     updatedAt: isoTime(task.updatedAt),
   };

@@ -2,10 +2,11 @@ import { NEXT_STATUSES } from '@election-platform/contract/tasks';
 import { fold } from '@election-platform/contract/text';
 import { once } from '../../platform/once.js';
 import { refuse } from '../../platform/refusal.js';
+import { refuseStale } from '../../platform/versions.js';
 import { stationRow } from '../elections/views.js';
 import { notify } from '../notifications/notify.js';
 import { seatInReach } from '../teams/membership.js';
-import { lockTask, readTask, rightsOver, viewOfTask } from './access.js';
+import { lockTask, readTask, rightsOver, versionOfTask, viewOfTask } from './access.js';
 import { dueColumns } from './due-dates.js';
 import { recordChange, recordEvents } from './history.js';
 import { announceAssignments, overseerOf, refreshReaders } from './notices.js';
@@ -105,6 +106,7 @@ export function updateTask({ db }, user, { taskId, assigneeId, ...input }) {
     const edits = editsOf(task, input, tx.now);
     if (edits.stationId) await stationRow(tx, edits.stationId);
     const isEdited = Object.keys(edits).length > 0;
+    if (isEdited) refuseStale(input.version, versionOfTask(task));
     let changed = isEdited
       ? await changeTask(tx, membership.team, task, edits, { kind: 'edited', actorId: user.id })
       : task;

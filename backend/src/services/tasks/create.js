@@ -5,17 +5,17 @@ import { scheduleJob } from '../../platform/jobs.js';
 import { once } from '../../platform/once.js';
 import { refuse } from '../../platform/refusal.js';
 import { stationRow } from '../elections/views.js';
-import { announceTo } from '../teams/announce.js';
+import { announceAbove } from '../teams/announce.js';
 import { inBranch } from '../teams/paths.js';
 import { findSeat, lockMembership, seatInReach } from '../teams/membership.js';
 import { dueColumns, NO_DUE_DAY } from './due-dates.js';
 import { recordEvents } from './history.js';
 import { announceAssignments, TASKS_PER_STEP } from './notices.js';
 
-const SEAT = ['id', 'teamId', 'areaName'];
+const SEAT = ['id', 'teamId', 'areaName', 'path'];
 
 /** Gives each seat of a locked team its own copy of a task. The first copy gets `id`. */
-async function insertTasks(tx, assignerId, seats, task) {
+async function insertTasks(tx, team, assignerId, seats, task) {
   const { id, title, instructions, area, stationId, dates, complaintId } = task;
   const tasks = seats.map((seat, index) => ({
     id: index === 0 && id ? id : newId(),
@@ -36,6 +36,7 @@ async function insertTasks(tx, assignerId, seats, task) {
   await insertRows(tx, 'tasks', tasks);
   await recordEvents(tx, tasks, { kind: 'assigned', actorId: assignerId });
   await announceAssignments(tx, tasks, { actorId: assignerId });
+  await announceAbove(tx, team, seats);
   return tasks;
 }
 
@@ -51,7 +52,7 @@ export async function createLinkedTask(tx, owner, { memberId, complaintId, title
   const member = team?.ownerId === owner.id && (await findSeat(tx, team.id, memberId));
   if (!member) refuse('unknown_member', { field });
   if (!member.userId) refuse('not_joined_yet', { field });
-  const [task] = await insertTasks(tx, owner.id, [member], {
+  const [task] = await insertTasks(tx, team, owner.id, [member], {
     title,
     instructions,
     complaintId,
@@ -76,13 +77,12 @@ async function audienceOf(tx, membership, { audience, assigneeIds, branchOf, are
 }
 
 /** A later step of a large assignment. A seat, the assigner's account or the team may have gone since. */
-export async function assignMore(tx, { teamId, assignerId, seatIds, task, isLast }) {
+export async function assignMore(tx, { teamId, assignerId, seatIds, task }) {
   const team = await lockRow(tx, 'teams', teamId);
   if (!team?.ownerId) return;
   const seats = await tx.selectFrom('teamMembers').select(SEAT).where('id', 'in', seatIds).execute();
   const assigner = await findRow(tx, 'users', assignerId);
-  await insertTasks(tx, assigner?.id ?? null, seats, task);
-  if (isLast) announceTo(tx, team, [team.ownerId, assignerId]);
+  await insertTasks(tx, team, assigner?.id ?? null, seats, task);
 }
 
 export function assignTasks({ db }, user, input) {
@@ -95,12 +95,11 @@ export function assignTasks({ db }, user, input) {
       if (stationId) await stationRow(tx, stationId);
       const task = { title, instructions, area, stationId, dates };
       const [first, ...rest] = chunksOf(seats, TASKS_PER_STEP);
-      await insertTasks(tx, user.id, first, { id, ...task });
+      await insertTasks(tx, membership.team, user.id, first, { id, ...task });
       for (const step of rest) {
         const who = { teamId: input.teamId, assignerId: user.id, seatIds: step.map((seat) => seat.id) };
-        await scheduleJob(tx, 'assignMoreTasks', { ...who, task, isLast: step === rest.at(-1) });
+        await scheduleJob(tx, 'assignMoreTasks', { ...who, task });
       }
-      announceTo(tx, membership.team, [membership.team.ownerId]);
       return { count: seats.length, firstTaskId: id };
     });
   });

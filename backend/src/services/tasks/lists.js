@@ -1,27 +1,15 @@
 import { isOverdue } from '@election-platform/contract/tasks';
 import { fold } from '@election-platform/contract/text';
 import { isoTime } from '../../db/rows.js';
-import { csvFile, everyItem } from '../../platform/csv-export.js';
+import { csvFile, everyItem, headersFor } from '../../platform/csv-export.js';
 import { pageOf } from '../../platform/paging.js';
 import { reaches, requireMembership } from '../teams/membership.js';
+import { tasksOfBranch } from '../teams/workload.js';
 import { openTask, readTask, membershipsFor, viewOfTask } from './access.js';
-import { tasksOfBranch, withPeople } from './queries.js';
+import { withPeople } from './queries.js';
 
 const ORDER = { by: ['tasks.isDone', 'tasks.dueAt', 'tasks.id'], direction: 'asc' };
-const COLUMNS = {
-  title: 'Task',
-  assigneeName: 'Assignee',
-  area: 'Area',
-  status: 'Status',
-  due: 'Due',
-  overdue: 'Overdue',
-  blockedReason: 'Blocked because',
-  instructions: 'Instructions',
-  assignerName: 'Assigned by',
-  createdAt: 'Created',
-  updatedAt: 'Last changed',
-  stationName: 'Station',
-};
+const COLUMNS = ['title', 'assigneeName', 'area', 'status', 'due', 'overdue', 'blockedReason', 'instructions', 'assignerName', 'createdAt', 'updatedAt', 'stationName'];
 
 export const getTask = ({ db }, user, { taskId }) => readTask(db.read, taskId, user);
 
@@ -65,13 +53,13 @@ export async function listTeamTasks(
   return pageOf(tasks, page, ORDER, (rows) => rows.map((task) => viewOfTask(task, membership, user)));
 }
 
-export async function exportTasks(ctx, user, filters) {
+export async function exportTasks(ctx, user, filters, req) {
   await requireMembership(ctx.db.read, filters.teamId, user);
   async function* rows() {
     for await (const task of everyItem((page) => listTeamTasks(ctx, user, { ...filters, ...page })))
       yield { ...task, overdue: isOverdue(task, ctx.clock.now()) };
   }
-  return csvFile('tasks.csv', COLUMNS, rows());
+  return csvFile('tasks.csv', headersFor(req, 'tasks:columns', COLUMNS), rows());
 }
 
 export async function listTaskEvents({ db }, user, { taskId, ...page }) {

@@ -1,35 +1,3 @@
-import { inBranch } from '../teams/paths.js';
-
-/** A query, with nothing selected yet, for the tasks that a membership may read. */
-export function tasksOfBranch(q, { team, manages, branch }) {
-  const tasks = q.selectFrom('tasks');
-  if (manages) return tasks.where('tasks.teamId', '=', team.id);
-  return tasks.where('assigneeId', 'in', q.selectFrom('teamMembers').select('id').where(inBranch(branch)));
-}
-
-function countOpen(tasks, now) {
-  return tasks
-    .select((eb) => [
-      eb.fn.countAll().as('openTasks'),
-      eb.fn.countAll().filterWhere('dueAt', '<', now).as('overdueTasks'),
-    ])
-    .where('isDone', '=', 0);
-}
-
-export const countBranchTasks = (q, membership, now) =>
-  countOpen(tasksOfBranch(q, membership), now).executeTakeFirst();
-
-/** Gives a function from a seat's id to its `{ openTasks, overdueTasks }`. */
-export async function countTasksBySeat(q, seatIds, now) {
-  const rows = await countOpen(q.selectFrom('tasks'), now)
-    .select('assigneeId')
-    .where('assigneeId', 'in', seatIds)
-    .groupBy('assigneeId')
-    .execute();
-  const counts = new Map(rows.map(({ assigneeId, ...figures }) => [assigneeId, figures]));
-  return (seatId) => counts.get(seatId) ?? { openTasks: 0, overdueTasks: 0 };
-}
-
 /** Selects tasks with what their view and their rules need: names, and the `holderId` and `path` of their assignee. */
 export function withPeople(tasks) {
   return tasks

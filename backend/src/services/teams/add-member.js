@@ -15,9 +15,9 @@ export function leadFor(tx, membership, parentMemberId) {
 }
 
 // Only the caller's own branch counts, or a refusal would tell them who else is in the team.
-async function refuseTwin(tx, membership, contact) {
+export async function refuseTakenContact(tx, membership, contact, exceptId) {
   const seats = await tx.selectFrom('teamMembers').selectAll().where(holdsContact(contact)).execute();
-  const sameContact = seats.find((seat) => seat.teamId === membership.team.id && reaches(membership, seat));
+  const sameContact = seats.find((seat) => seat.teamId === membership.team.id && seat.id !== exceptId && reaches(membership, seat));
   if (sameContact)
     refuse('contact_in_team', {
       field: contact.phone && sameContact.phone === contact.phone ? 'phone' : 'email',
@@ -31,7 +31,7 @@ export function addMember(ctx, user, input, req) {
     const membership = await lockMembership(tx, teamId, user);
     const memberId = await once(tx, user, input.id, 'team.add', async (id) => {
       const lead = await leadFor(tx, membership, input.parentMemberId);
-      await refuseTwin(tx, membership, contact);
+      await refuseTakenContact(tx, membership, contact);
       const [added] = await insertSeats(tx, membership.team, [{ id, name, areaName, ...contact, lead }]);
       await announceSeat(tx, membership.team, added);
       return id;

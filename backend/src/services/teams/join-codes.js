@@ -1,6 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import { chunksOf, insertRows, skipExisting } from '../../db/rows.js';
-import { csvFile } from '../../platform/csv-export.js';
+import { csvFile, headersFor } from '../../platform/csv-export.js';
 import { derivedCode, hashCode, newCode, newToken } from '../../platform/secrets.js';
 
 const GROUPS = 3;
@@ -23,6 +23,13 @@ export async function replaceCodes(tx, seats) {
   const renewed = seats.map((seat) => ({ ...seat, ...invited, joinCode: newCode(GROUPS) }));
   await storeCodes(tx, renewed);
   return renewed;
+}
+
+/** One more code for an open invitation, within the same 30 days. */
+export async function anotherCode(tx, seat) {
+  const joinCode = newCode(GROUPS);
+  await storeCodes(tx, [{ ...seat, joinCode }]);
+  return joinCode;
 }
 
 export async function endInvitation(tx, seat, invitation) {
@@ -49,13 +56,7 @@ export function withLink({ config }, req, joinCode) {
   return { joinCode, joinUrl: `${origin}/join#${joinCode}` };
 }
 
-const LINK_COLUMNS = {
-  name: 'Name',
-  contact: 'Contact',
-  areaName: 'Area',
-  joinCode: 'Code',
-  joinUrl: 'Link',
-};
+const LINK_COLUMNS = ['name', 'contact', 'areaName', 'joinCode', 'joinUrl'];
 
 /** The reply that hands out many codes. */
 export async function joinLinksOf(ctx, req, seats) {
@@ -66,11 +67,11 @@ export async function joinLinksOf(ctx, req, seats) {
     phone,
     email,
     areaName,
-    contact: phone ?? email,
+    contact: phone ?? email ?? '',
     ...withLink(ctx, req, joinCode),
   }));
   return {
     members,
-    linksFile: (await buffer(csvFile('join-links.csv', LINK_COLUMNS, members).body)).toString(),
+    linksFile: (await buffer(csvFile('join-links.csv', headersFor(req, 'teams:links.columns', LINK_COLUMNS), members).body)).toString(),
   };
 }

@@ -1,7 +1,10 @@
 import { DAY } from '@election-platform/contract/limits';
 import { PERMISSIONS, TEAM_LIMITS } from '@election-platform/contract/teams';
 import { isoTime } from '../../db/rows.js';
+import { versionOfFields } from '../../platform/versions.js';
 import { levelOf } from './paths.js';
+
+export const versionOfSeat = (seat) => versionOfFields(seat, ['name', 'areaName', 'phone', 'email']);
 
 export function invitationOf({ invitation, invitedAt }, now) {
   return invitation === 'open' && now > invitedAt + TEAM_LIMITS.invitationDays * DAY ? 'expired' : invitation;

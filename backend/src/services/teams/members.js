@@ -3,17 +3,19 @@ import { fold } from '@election-platform/contract/text';
 import { pageOf } from '../../platform/paging.js';
 import { found } from '../../platform/refusal.js';
 import { matchingWords } from '../../platform/search.js';
-import { countTasksBySeat, tasksOfBranch } from '../tasks/queries.js';
-import { viewOfMember } from './member-view.js';
+import { versionOfSeat, viewOfMember } from './member-view.js';
 import { inBranch } from './paths.js';
-import { mayRemove } from './removal.js';
-import { countSeats, searchScope } from './seats.js';
-import { reaches, requireMembership, seatInReach } from './membership.js';
+import { searchScope } from './seats.js';
+import { mayRemove, reaches, requireMembership, seatInReach } from './membership.js';
 import { ownerOf, seatsAbove } from './tree.js';
+import { countByBranch, countTasksBySeat, tasksOfBranch } from './workload.js';
+
+const SEATS_COUNTED_QUICKLY = 2000;
 
 const count = (eb) => eb.fn.countAll().as('count');
 
-async function treeRows(q, seats, now) {
+async function treeRows({ db, clock }, team, seats) {
+  const [q, now] = [db.read, clock.now()];
   const ids = seats.map((seat) => seat.id);
   const [tasks, family] = await Promise.all([
     countTasksBySeat(q, ids, now),
@@ -32,10 +34,13 @@ async function treeRows(q, seats, now) {
       .execute(),
   ]);
   const familyOf = new Map(family.map((row) => [row.id, row]));
+  const leadIds = family.filter((row) => row.directCount > 0).map((row) => row.id);
+  const branches = await countByBranch(team.seatsMade > SEATS_COUNTED_QUICKLY ? db.aside : q, leadIds, now);
+  const alone = ({ openTasks, overdueTasks }) => ({ branchCount: 0, branchOpenTasks: openTasks, branchOverdueTasks: overdueTasks });
   // A seat removed between the two reads is left out.
   return seats
     .filter((seat) => familyOf.has(seat.id))
-    .map((seat) => ({ ...viewOfMember(seat, now), ...familyOf.get(seat.id), ...tasks(seat.id) }));
+    .map((seat) => ({ ...viewOfMember(seat, now), ...familyOf.get(seat.id), ...tasks(seat.id), ...(branches.get(seat.id) ?? alone(tasks(seat.id))) }));
 }
 
 async function seatsUnder(q, membership, under) {
@@ -49,7 +54,8 @@ async function seatsUnder(q, membership, under) {
     : seats.where('id', '=', membership.member.id);
 }
 
-export async function listMembers({ db, clock }, user, { teamId, under, outsideOf, status, q, ...page }) {
+export async function listMembers(ctx, user, { teamId, under, outsideOf, status, q, ...page }) {
+  const { db } = ctx;
   const membership = await requireMembership(db.read, teamId, user);
   let seats = matchingWords(await seatsUnder(db.read, membership, under), searchScope(teamId), 'id', q);
   if (outsideOf) {
@@ -58,7 +64,7 @@ export async function listMembers({ db, clock }, user, { teamId, under, outsideO
   }
   if (status) seats = seats.where('joinedAt', status === 'active' ? 'is not' : 'is', null);
   const order = { by: ['sortName', 'id'], direction: 'asc' };
-  return pageOf(seats, page, order, (rows) => treeRows(db.read, rows, clock.now()));
+  return pageOf(seats, page, order, (rows) => treeRows(ctx, membership.team, rows));
 }
 
 /** An owner's e-mail address signs them in, so it stays private. Their number goes to those who may need to call. */
@@ -78,14 +84,15 @@ export async function viewOfChain(q, membership, seat) {
   return [...leads, { ...owner, joined: true, canOpen: false }];
 }
 
-export async function getMember({ db, clock }, user, { teamId, memberId }) {
+export async function getMember(ctx, user, { teamId, memberId }) {
+  const { db } = ctx;
   const membership = await requireMembership(db.read, teamId, user);
   const seat = await seatInReach(db.read, membership, memberId);
   const isMe = seat.userId === user.id;
   return {
-    ...found((await treeRows(db.read, [seat], clock.now()))[0]),
+    ...found((await treeRows(ctx, membership.team, [seat]))[0]),
     chain: await viewOfChain(db.read, membership, seat),
-    branchCount: (await countSeats(db.read, seat)) - 1,
+    version: versionOfSeat(seat),
     isMe,
     can: {
       edit: membership.manages || !isMe,

@@ -42,6 +42,15 @@ export const lockMembership = membershipBy(lockRow);
 
 export const reaches = (membership, seat) => seat.path.startsWith(membership.branch.path);
 
+/** Anyone may leave, and a lead may take back a seat of their branch that nobody has filled. */
+export const mayRemove = (membership, seat) =>
+  membership.manages || !seat.userId || seat.id === membership.member.id;
+
+export async function lockOwnTeam(tx, teamId, user) {
+  const membership = await lockMembership(tx, teamId, user);
+  return membership.isOwner ? membership : refuse('owner_only');
+}
+
 export function findSeat(q, teamId, memberId) {
   return q
     .selectFrom('teamMembers')

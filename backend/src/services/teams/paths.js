@@ -1,6 +1,6 @@
 const STEP = 6;
 // Sorts after every character of a step.
-const PAST_THE_END = '~';
+export const PAST_THE_END = '~';
 
 /** The path of a team's nth seat under a lead. The owner's path is empty. */
 export const pathUnder = (leadPath, seatNumber) => leadPath + seatNumber.toString(36).padStart(STEP, '0');

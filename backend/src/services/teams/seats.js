@@ -1,6 +1,6 @@
 import { TEAM_LIMITS } from '@election-platform/contract/teams';
 import { fold } from '@election-platform/contract/text';
-import { insertRows } from '../../db/rows.js';
+import { chunksOf, insertRows } from '../../db/rows.js';
 import { refuse } from '../../platform/refusal.js';
 import { indexWords, reindexWords } from '../../platform/search.js';
 import { inBranch, levelOf, pathUnder } from './paths.js';
@@ -10,7 +10,7 @@ export const searchScope = (teamId) => `team:${teamId}`;
 const wordsEntry = ({ id, name, areaName, phone, email }) => [id, [name, areaName, phone, email].join(' ')];
 const sortKeys = ({ name, areaName }) => ({ sortName: fold(name), areaKey: fold(areaName) });
 
-export async function countSeats(q, branch) {
+async function countSeats(q, branch) {
   const { count } = await q
     .selectFrom('teamMembers')
     .select((eb) => eb.fn.countAll().as('count'))
@@ -33,12 +33,12 @@ export async function refuseIfFull(q, team, newcomers) {
 export async function insertSeats(tx, team, seats) {
   await refuseIfFull(tx, team, seats.length);
   const paths = new Map();
-  const rows = seats.map(({ id, name, phone, email, areaName, lead }, index) => {
+  const rows = seats.map(({ id, name, phone, email, areaName, lead, offeredToId = null }, index) => {
     const path = pathUnder(lead ? (paths.get(lead.id) ?? lead.path) : '', team.seatsMade + index);
     if (levelOf(path.length) > TEAM_LIMITS.levels) refuse('team_too_deep', { field: 'parentMemberId' });
     paths.set(id, path);
     const place = { teamId: team.id, parentMemberId: lead?.id ?? null, path };
-    const invited = { invitation: 'open', invitedAt: tx.now, createdAt: tx.now };
+    const invited = { invitation: 'open', invitedPhone: phone, offeredToId, invitedAt: tx.now, createdAt: tx.now };
     return { id, name, phone, email, areaName, ...sortKeys({ name, areaName }), ...place, ...invited };
   });
   await insertRows(tx, 'teamMembers', rows);
@@ -75,3 +75,12 @@ export const holdsContact =
         .filter(([, value]) => value)
         .map(([column, value]) => eb(column, '=', value)),
     );
+
+/** A team's seats that hold one of these values, in a column that has an index of its own. */
+export async function seatsWith(q, teamId, column, values) {
+  const seats = [];
+  for (const chunk of chunksOf([...new Set(values)].filter(Boolean)))
+    seats.push(...(await q.selectFrom('teamMembers').selectAll().where(column, 'in', chunk).execute()));
+  // Given the team in the query, SQLite would go through all its seats instead.
+  return seats.filter((seat) => seat.teamId === teamId);
+}

@@ -11,8 +11,10 @@ const seatsAt = prepared((q, { teamId, paths }) =>
 );
 
 /** The seats above this one, nearest first, pending ones included. */
-export async function seatsAbove(q, { teamId, path }) {
-  const paths = pathsAbove(path);
+export const seatsAbove = (q, seat) => seatsAboveAny(q, seat.teamId, [seat]);
+
+export async function seatsAboveAny(q, teamId, seats) {
+  const paths = [...new Set(seats.flatMap(({ path }) => pathsAbove(path)))];
   return paths.length ? seatsAt(q, { teamId, paths }) : [];
 }
 

@@ -2,8 +2,8 @@ import { isoTime, lockRow } from '../../db/rows.js';
 import { writeInSteps } from '../../db/steps.js';
 import { clearSome, disband } from './disbanding.js';
 import { removeSeat } from './removal.js';
-import { holdsContact } from './seats.js';
-import { findSeat } from './membership.js';
+import { holdsContact } from '../teams/seats.js';
+import { findSeat } from '../teams/membership.js';
 
 const ownedBy = (q, user) => q.selectFrom('teams').where('ownerId', '=', user.id);
 
@@ -13,7 +13,7 @@ export async function exportData({ db }, user) {
   const seats = await db.read
     .selectFrom('teamMembers')
     .innerJoin('teams', 'teams.id', 'teamMembers.teamId')
-    .select(['teams.name as team', 'teamMembers.name', 'phone', 'email', 'areaName', 'joinedAt'])
+    .select(['teams.name as team', 'teamMembers.name', 'phone', 'invitedPhone', 'email', 'areaName', 'joinedAt'])
     .where('userId', '=', user.id)
     .execute();
   return {
@@ -40,7 +40,7 @@ export async function erase(tx, user) {
     .selectFrom('teamMembers')
     .select(['id', 'teamId'])
     .where((eb) =>
-      eb.or([eb('userId', '=', user.id), eb.and([eb('joinedAt', 'is', null), holdsContact(user)(eb)])]),
+      eb.or([eb('userId', '=', user.id), eb.and([eb('joinedAt', 'is', null), eb.or([holdsContact(user)(eb), eb('offeredToId', '=', user.id)])])]),
     )
     .execute();
   for (const { id, teamId } of seats) {

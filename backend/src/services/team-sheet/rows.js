@@ -5,21 +5,32 @@ import { refuse } from '../../platform/refusal.js';
 import { readTable } from '../../platform/tables/read-table.js';
 import { errorText, translator } from '../../platform/words.js';
 
-const CONTACT_HEADERS = ['phone or email', 'phone', 'phone number', 'mobile', 'email', 'email address'];
-const LEAD_HEADERS = ['lead', 'leads', 'leader', 'supervisor'].flatMap((lead) =>
-  ['contact', 'phone', 'email', ''].map((kind) => `${lead} ${kind}`),
-);
+const NUMBERS = ['phone', 'mobile', 'mobile phone', 'cell', 'cell phone', 'telephone', 'tel', 'whatsapp', 'contact'];
+const CONTACT_HEADERS = [
+  'phone or email',
+  ...NUMBERS.flatMap((kind) => [kind, `${kind} number`, `${kind} no`]),
+  'email',
+  'email address',
+];
+const LEADS = ['lead', 'team lead', 'leader', 'team leader', 'supervisor', 'manager', 'coordinator'];
+// A column of contacts comes before one of names, which can repeat.
+const LEAD_HEADERS = [
+  ...LEADS.flatMap((lead) => CONTACT_HEADERS.flatMap((kind) => [`${lead} ${kind}`, `${lead}'s ${kind}`])),
+  ...LEADS.flatMap((lead) => [lead, `${lead}s`, `${lead} name`]),
+];
 const FIELDS = {
-  name: { required: true, max: 100, headers: ['full name', 'member'] },
+  name: { required: true, max: 100, headers: ['full name', 'member', 'member name'] },
   // A sheet with a column for each leaves the phone blank for some people.
   contact: { max: 254, headers: CONTACT_HEADERS },
   email: { max: 254, headers: ['email address'] },
   lead: { max: 254, headers: [...LEAD_HEADERS, 'reports to'] },
   area: { max: 100, headers: ['area name', 'ward'] },
+  station: { max: 200, headers: ['station code', 'polling station', 'polling place', 'polling unit', 'station name'] },
 };
 const NOBODY = /^(n\/a|none|[-–—])$/i;
+const isName = (typed) => /^[^@\d]*\p{L}[^@]*$/u.test(typed ?? '') && !NOBODY.test(typed);
 
-export function contactProblem(column, typed, code, language) {
+export function cellProblem(column, typed, code, language) {
   const t = translator(language);
   const problem = errorText(code, {}, language);
   return t('tables:badCell', { column: t(`teams:import.column.${column}`), typed, problem });
@@ -32,7 +43,7 @@ function storedContact(config, typed, column, { problems, language }) {
   const bare = typed.replace(/^'/, '');
   const isEmail = bare.includes('@');
   const value = isEmail ? contact.email.safeParse(bare).data : readPhone(config, bare);
-  if (!value) problems.push(contactProblem(column, typed, isEmail ? 'bad_email' : 'bad_phone', language));
+  if (!value) problems.push(cellProblem(column, typed, isEmail ? 'bad_email' : 'bad_phone', language));
   return value ?? null;
 }
 
@@ -47,12 +58,14 @@ function personOf(config, { row, values, problems }, language) {
     areaName: values.area ?? '',
     phone: contacts.find((value) => value && !value.includes('@')) ?? null,
     email: contacts.find((value) => value?.includes('@')) ?? null,
-    leadContact: storedContact(config, values.lead, 'lead', { problems, language }),
+    leadName: isName(values.lead) ? values.lead : null,
+    leadContact: isName(values.lead) ? null : storedContact(config, values.lead, 'lead', { problems, language }),
+    stationText: values.station ?? null,
     problems,
   };
 }
 
-/** A sheet's `people` as `{ row, name, phone, email, areaName, leadContact, problems }`, and how it was read. */
+/** A sheet's `people` and how it was read. */
 export async function readPeople(config, user, { file, encoding, columns }, language) {
   const sheet = { people: [] };
   const onOpen = (reading) => Object.assign(sheet, reading);

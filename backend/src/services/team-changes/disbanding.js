@@ -4,9 +4,10 @@ import { notifyMany } from '../notifications/fan-out.js';
 import { searchScope as reportScope } from '../reports/readers.js';
 import { deleteSomeReports } from '../reports/removal.js';
 import { followLinkedTasks } from '../complaints/assignments.js';
-import { announceTo } from './announce.js';
-import { searchScope } from './seats.js';
-import { branchUserIds } from './tree.js';
+import { announceTo } from '../teams/announce.js';
+import { lockOwnTeam } from '../teams/membership.js';
+import { searchScope } from '../teams/seats.js';
+import { branchUserIds } from '../teams/tree.js';
 
 const WORDS = { key: ['scope', 'term', 'subjectTime', 'subjectId'] };
 
@@ -47,4 +48,8 @@ export async function disband(tx, team) {
     .where('teamId', '=', team.id)
     .execute();
   await clearTeam(tx, { teamId: team.id });
+}
+
+export function deleteTeam({ db }, user, { teamId }) {
+  return db.write(async (tx) => disband(tx, (await lockOwnTeam(tx, teamId, user)).team));
 }

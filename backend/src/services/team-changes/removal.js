@@ -1,35 +1,41 @@
 import { deleteSome, writeInSteps } from '../../db/steps.js';
 import { refuse } from '../../platform/refusal.js';
 import { forgetWords } from '../../platform/search.js';
+import { notifyMany } from '../notifications/fan-out.js';
 import { notify } from '../notifications/notify.js';
+import { reopenTakenBy } from '../reports/rerouting.js';
 import { handOverTasks } from '../tasks/hand-over.js';
-import { announceSeat, announceTo } from './announce.js';
+import { announceSeat, announceTo } from '../teams/announce.js';
+import { leadPathOf } from '../teams/paths.js';
+import { searchScope } from '../teams/seats.js';
+import { lockMembership, mayRemove, seatInReach } from '../teams/membership.js';
+import { branchUserIds, chainAbove } from '../teams/tree.js';
 import { rewritePaths } from './moves.js';
-import { leadPathOf } from './paths.js';
-import { searchScope } from './seats.js';
-import { lockMembership, seatInReach } from './membership.js';
-import { branchUserIds, chainAbove } from './tree.js';
+import { teamNotice, tellOfChange } from './notices.js';
 
 /** Takes a seat out of a locked team. Its members and tasks pass to its lead. */
-export async function removeSeat(tx, team, seat) {
+export async function removeSeat(tx, team, seat, actorId = seat.userId) {
   await announceSeat(tx, team, seat);
   announceTo(tx, team, await branchUserIds(tx, seat));
   const [nearestLead] = await chainAbove(tx, team, seat);
   await handOverTasks(tx, seat, nearestLead);
 
-  await tx
+  const members = await tx
     .updateTable('teamMembers')
     .set({ parentMemberId: seat.parentMemberId })
     .where('parentMemberId', '=', seat.id)
+    .returning('userId')
     .execute();
   await tx.deleteFrom('teamMembers').where('id', '=', seat.id).execute();
   await rewritePaths(tx, seat, seat.path.length, leadPathOf(seat.path));
   await forgetWords(tx, searchScope(team.id), [seat.id]);
-}
+  if (!seat.userId) return;
 
-/** Anyone may leave, and a lead may take back a seat of their branch that nobody has filled. */
-export const mayRemove = (membership, seat) =>
-  membership.manages || !seat.userId || seat.id === membership.member.id;
+  await reopenTakenBy(tx, seat);
+  await tellOfChange(tx, team, nearestLead, actorId === seat.userId ? 'left' : 'removed', actorId);
+  const userIds = members.map(({ userId }) => userId).filter((userId) => userId && userId !== actorId);
+  await notifyMany(tx, { userIds }, teamNotice(team, 'moved'));
+}
 
 export function removeMember({ db }, user, { teamId, memberId }) {
   const received = (recipients) => recipients.where('memberId', '=', memberId);
@@ -41,7 +47,7 @@ export function removeMember({ db }, user, { teamId, memberId }) {
     // The head of a large branch has received too many reports to lose in one write.
     if (await deleteSome(tx, 'reportRecipients', received, { key: ['memberId', 'createdAt', 'reportId'] }))
       return true;
-    await removeSeat(tx, membership.team, seat);
+    await removeSeat(tx, membership.team, seat, user.id);
     if (seat.userId !== user.id) await notify(tx, [seat.userId], { kind: 'team.removed', subjectId: teamId });
     return false;
   });
