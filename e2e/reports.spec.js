@@ -44,6 +44,7 @@ test('a report with a photo, a position and a task reaches the lead live, who co
   await lead.getByLabel('Add a comment').fill('I will ask for a ramp.');
   await button(lead, 'Send comment').click();
   await button(lead, 'Escalate to Olivia Owner').click();
+  await button(lead, 'Escalate it').click();
   await expect(shown(worker, 'I will ask for a ramp.')).toBeVisible();
   await expect(shown(lead, 'Lena Lead escalated this to Olivia Owner')).toBeVisible();
   await shot(lead, 'report-thread');

@@ -68,6 +68,7 @@ test('a typed code can be declined; its lead makes a new one, then revokes it', 
   await press(page, 'Make a new code');
   const code = await shown(page, /^\w{4}-\w{4}-\w{4}$/).innerText();
   await press(page, 'Revoke the code');
+  await press(page, 'Revoke it');
   await expect(shown(page, 'Invitation revoked')).toBeVisible();
   await expect(shown(await open(null, `/join#${code}`), 'This invitation no longer works')).toBeVisible();
 });

@@ -34,6 +34,7 @@ const Alert = z.object({
   targetId: id.describe('Of several constituencies, the first'),
   targetName: z.string(),
   official: z.boolean(),
+  campaign: z.boolean(),
   sentAt: time,
   /** Known to the sender alone. */
   audienceSize: z.int().nullable(),
@@ -59,6 +60,7 @@ export const calls = {
       targetName: z.string(),
       audienceSize: z.int(),
       official: z.boolean(),
+      campaign: z.boolean(),
       /** Null where there is no daily limit. */
       leftToday: z.int().nullable(),
     }),

@@ -65,7 +65,12 @@ const ReportDetail = Report.extend({
       createdAt: time,
     }),
   ),
-  viewer: z.object({ isSender: z.boolean(), mayTake: z.boolean(), mayHandBack: z.boolean(), escalatesTo: name }),
+  viewer: z.object({
+    isSender: z.boolean(),
+    mayTake: z.boolean(),
+    mayHandBack: z.boolean(),
+    escalatesTo: name,
+  }),
 });
 
 export const Emergencies = z.object({ items: z.array(Report), count: z.int() });
@@ -154,6 +159,11 @@ export const calls = {
     summary: 'Read a report',
     priority: 'emergency',
     output: ReportDetail,
+  },
+  getReportConstituency: {
+    route: 'GET /reports/:reportId/constituency',
+    summary: 'Find the constituency whose boundary holds a report’s position',
+    output: z.object({ constituencyId: id.nullable() }),
   },
   markReportRead: {
     route: 'POST /reports/:reportId/read',

@@ -1,5 +1,17 @@
 import * as z from 'zod';
-import { day, done, flag, formVersion, id, optional, pageInput, pageOf, replayId, text, time } from './fields.js';
+import {
+  day,
+  done,
+  flag,
+  formVersion,
+  id,
+  optional,
+  pageInput,
+  pageOf,
+  replayId,
+  text,
+  time,
+} from './fields.js';
 import { areaName } from './teams.js';
 
 export const TASK_COMMENT_LENGTH = 2000;

@@ -28,7 +28,8 @@ export const TEAM_OWNER_ROLES = ['candidate', 'organisation', 'observer', 'news'
 /** What the owner alone can grant a member. */
 export const PERMISSIONS = ['isManager', 'readsInbox', 'usesVoterLists'];
 /** Only a candidate has an inbox and voter lists to share. */
-export const permissionsOffered = (owner) => (owner.roles.includes('candidate') ? PERMISSIONS : ['isManager']);
+export const permissionsOffered = (owner) =>
+  owner.roles.includes('candidate') ? PERMISSIONS : ['isManager'];
 
 const permissions = (schema) => Object.fromEntries(PERMISSIONS.map((name) => [name, schema]));
 const teamName = z.object({ name: text(1, 80) });
@@ -57,7 +58,14 @@ export const TeamMember = z.object({
 });
 const InvitedMember = TeamMember.extend({ joinCode: z.string(), joinUrl: z.string() });
 const taskCounts = { openTasks: z.int(), overdueTasks: z.int() };
-const TreeRow = TeamMember.extend({ leadName: z.string().nullable(), directCount: z.int(), ...taskCounts, branchCount: z.int(), branchOpenTasks: z.int(), branchOverdueTasks: z.int() });
+const TreeRow = TeamMember.extend({
+  leadName: z.string().nullable(),
+  directCount: z.int(),
+  ...taskCounts,
+  branchCount: z.int(),
+  branchOpenTasks: z.int(),
+  branchOverdueTasks: z.int(),
+});
 /** The people above, nearest first and ending in the owner. `canOpen` says whether the caller may see their page. */
 const chain = z.array(
   z.object({ memberId: id.nullable(), ...reachable, joined: z.boolean(), canOpen: z.boolean() }),
@@ -150,7 +158,8 @@ export const calls = {
   },
   importMembers: {
     route: 'POST /teams/:teamId/members/import',
-    summary: 'Add or correct members from a CSV or XLSX with the columns name, contact, lead, area and station',
+    summary:
+      'Add or correct members from a CSV or XLSX with the columns name, contact, lead, area and station',
     upload: TEAM_LIMITS.sheetBytes,
     rate: 'upload',
     input: z.object({ id: replayId, dryRun: flag.default(false), ...sheetInput }),
@@ -158,7 +167,15 @@ export const calls = {
       imported: z.int(),
       alreadyInTeam: z.int(),
       posted: z.int(),
-      changes: z.array(z.object({ row: z.int(), name: z.string(), moves: z.boolean(), leadName: z.string().nullable(), areaName: z.string().nullable() })),
+      changes: z.array(
+        z.object({
+          row: z.int(),
+          name: z.string(),
+          moves: z.boolean(),
+          leadName: z.string().nullable(),
+          areaName: z.string().nullable(),
+        }),
+      ),
       ...sheetOutput,
       rejectedRows: z.array(
         z.object({ row: z.int(), name: z.string().nullable(), problems: z.array(z.string()) }),

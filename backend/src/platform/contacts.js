@@ -9,7 +9,10 @@ const LOST_ITS_PLUS = /^[1-9](\D*\d){10,}$/;
 export function readPhone({ defaultCountry }, typed) {
   const parse = (text) => parsePhoneNumberFromString(text, { defaultCountry, extract: false });
   // A phone's contacts copy a number between invisible direction marks.
-  const text = latinDigits(typed).replace(/\p{Cf}/gu, '').trim().replace(/^\(\s*(\+|00)/, '$1(');
+  const text = latinDigits(typed)
+    .replace(/\p{Cf}/gu, '')
+    .trim()
+    .replace(/^\(\s*(\+|00)/, '$1(');
   const [dialled, afterZeros] = [parse(text), parse(text.replace(/^00/, '+'))];
   // "009 1…" is Nigeria's way out to America, and "0091…" most countries' way to India.
   const readings = /^00\d[\s-]/.test(text) ? [dialled, afterZeros] : [afterZeros, dialled];

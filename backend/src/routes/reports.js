@@ -1,4 +1,10 @@
-export { commentOnReport, escalateReport, handBackEmergency, takeEmergency } from '../services/reports/answers.js';
+export {
+  commentOnReport,
+  escalateReport,
+  handBackEmergency,
+  takeEmergency,
+} from '../services/reports/answers.js';
+export { getReportConstituency } from '../services/reports/constituency.js';
 export { getReport } from '../services/reports/detail.js';
 export { listEmergencies } from '../services/reports/emergencies.js';
 export { exportReports, listGigReports, listTeamReports } from '../services/reports/feed.js';

@@ -6,7 +6,8 @@ export async function up({ db, addColumns, index }) {
   for (const column of ['invitedPhone', 'offeredToId'])
     await index('teamMembers', [column], { where: `"${column}" is not null` });
 
-  const ownPhone = (eb) => eb.selectFrom('users').select('users.phone').whereRef('users.id', '=', 'teamMembers.userId');
+  const ownPhone = (eb) =>
+    eb.selectFrom('users').select('users.phone').whereRef('users.id', '=', 'teamMembers.userId');
   await db
     .updateTable('teamMembers')
     .set((eb) => ({ invitedPhone: eb.ref('phone'), phone: eb.fn.coalesce(ownPhone(eb), 'phone') }))

@@ -1,6 +1,7 @@
 import { ALERTS_PER_DAY } from '@election-platform/contract/alerts';
 import { DAY } from '@election-platform/contract/limits';
 import { refuse } from '../../platform/refusal.js';
+import { loadUser } from '../accounts/users.js';
 import { currentArea } from '../areas/areas.js';
 import { representatives } from '../profiles/candidacies.js';
 import { inBranch } from '../teams/paths.js';
@@ -29,6 +30,7 @@ async function constituencyAudience(q, user, targetId, now) {
     targetId: area.id,
     targetName: area.name,
     official: !stands,
+    campaign: stands,
     leftToday: stands ? Math.max(ALERTS_PER_DAY - (await countOf(today)), 0) : null,
     people: q.selectFrom('residences').where('areaId', '=', area.id),
   };
@@ -45,6 +47,7 @@ async function teamAudience(q, user, { targetKind, targetId }) {
     teamId: membership.team.id,
     targetName: membership.team.name,
     official: false,
+    campaign: (await loadUser(q, membership.team.ownerId)).roles.includes('candidate'),
     leftToday: null,
     people: seats.where(inBranch(seat || membership.branch)),
   };
@@ -62,10 +65,16 @@ export async function audienceOf(q, user, target, now) {
 }
 
 export async function previewAlert({ db, clock }, user, target) {
-  const { targetName, audienceSize, official, leftToday } = await (isWide(target)
+  const {
+    targetName,
+    audienceSize,
+    official,
+    campaign = false,
+    leftToday,
+  } = await (isWide(target)
     ? wideAudience(db.aside, user, target)
     : audienceOf(db.read, user, target, clock.now()));
-  return { targetName, audienceSize, official, leftToday };
+  return { targetName, audienceSize, official, campaign, leftToday };
 }
 
 export async function listAlertTargets({ db: { read: q } }, user) {

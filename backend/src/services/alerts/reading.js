@@ -26,6 +26,7 @@ function present({ teamId, hiddenAt, ...alert }, user, muted = false) {
     text: hiddenAt && !mine ? '' : alert.text,
     hidden: Boolean(hiddenAt),
     official: Boolean(alert.official),
+    campaign: Boolean(alert.campaign),
     sentAt: isoTime(alert.sentAt),
     audienceSize: mine ? alert.audienceSize : null,
     canMute: !mine && !alert.official,

@@ -7,11 +7,17 @@ import { audienceOf } from './audience.js';
 import { viewOfAlert } from './reading.js';
 import { isWide, residentsOf, wideAudience } from './wide-audience.js';
 
-async function deliver(tx, user, alertId, { groups, people, audienceSize, official, targetId, teamId }) {
+async function deliver(
+  tx,
+  user,
+  alertId,
+  { groups, people, audienceSize, official, campaign, targetId, teamId },
+) {
   const notice = {
     kind: 'alert.sent',
     subjectId: alertId,
     ...(official ? { detail: { event: 'official' } } : { senderId: user.id }),
+    ...(!official && !campaign && { detail: { event: 'team' } }),
   };
   if (groups) {
     for (const group of groups) await notifyMany(tx, group, notice);
@@ -42,6 +48,7 @@ export async function sendAlert({ db }, user, input) {
           senderId: user.id,
           text: input.text,
           official: Number(official),
+          campaign: Number(Boolean(audience.campaign)),
           sentAt: tx.now,
           ...target,
         })

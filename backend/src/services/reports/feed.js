@@ -1,4 +1,4 @@
-import { csvFile, everyItem } from '../../platform/csv-export.js';
+import { csvFile, everyItem, headersFor } from '../../platform/csv-export.js';
 import { pageOf, preparedPage } from '../../platform/paging.js';
 import { refuse } from '../../platform/refusal.js';
 import { whereMatching, planSearch } from '../../platform/search.js';
@@ -99,7 +99,23 @@ export async function listGigReports({ db }, user, input) {
   return pageOf(reports, input, { by: NEWEST }, (rows) => viewsOfReports(db.read, user, rows));
 }
 
-const COLUMNS = ['createdAt', 'writtenAt', 'type', 'senderName', 'areaName', 'text', 'lat', 'lng', 'photos', 'commentCount', 'escalatedAt', 'takenAt', 'takenByName', 'id', 'stationName'];
+const COLUMNS = [
+  'createdAt',
+  'writtenAt',
+  'type',
+  'senderName',
+  'areaName',
+  'text',
+  'lat',
+  'lng',
+  'photos',
+  'commentCount',
+  'escalatedAt',
+  'takenAt',
+  'takenByName',
+  'id',
+  'stationName',
+];
 
 export async function exportReports(ctx, user, input, req) {
   await requireMembership(ctx.db.read, input.teamId, user);

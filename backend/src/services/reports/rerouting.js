@@ -19,7 +19,11 @@ async function followSender(tx, report) {
     await tx
       .deleteFrom('reportRecipients')
       .where('reportId', '=', report.id)
-      .where('memberId', 'in', rows.map(({ memberId }) => memberId))
+      .where(
+        'memberId',
+        'in',
+        rows.map(({ memberId }) => memberId),
+      )
       .execute();
     await insertRows(tx, 'reportRecipients', rows);
   }
@@ -29,12 +33,19 @@ async function followSender(tx, report) {
 /** Starts the alarm again for an emergency that `takerId` no longer handles. */
 export async function raiseAgain(tx, report, takerId) {
   const { above } = await followSender(tx, report);
-  await raiseEmergency(tx, report, above.filter((userId) => userId !== takerId));
+  await raiseEmergency(
+    tx,
+    report,
+    above.filter((userId) => userId !== takerId),
+  );
 }
 
 /** Brings the untaken emergencies of a branch that has just moved to its new leads. */
 export async function rerouteEmergencies(tx, branch) {
-  const sender = tx.selectFrom('teamMembers').select('path').whereRef('teamMembers.id', '=', 'senderMemberId');
+  const sender = tx
+    .selectFrom('teamMembers')
+    .select('path')
+    .whereRef('teamMembers.id', '=', 'senderMemberId');
   const reports = await tx
     .selectFrom('reports')
     .selectAll()
@@ -45,7 +56,11 @@ export async function rerouteEmergencies(tx, branch) {
   for (const report of reports) {
     const { all: alerted } = await readersOf(tx, report);
     const { above } = await followSender(tx, report);
-    await raiseEmergency(tx, report, above.filter((userId) => !alerted.includes(userId)));
+    await raiseEmergency(
+      tx,
+      report,
+      above.filter((userId) => !alerted.includes(userId)),
+    );
   }
 }
 
@@ -64,6 +79,7 @@ export async function reopenTakenBy(tx, { teamId, userId }) {
     const event = { id: newId(), reportId: report.id, kind: 'reopened', actorId: userId, createdAt: tx.now };
     await insertRow(tx, 'reportEvents', event);
     await raiseAgain(tx, report, userId);
-    if (report.senderMemberId) await notify(tx, [report.senderId], { kind: 'report.reopened', subjectId: report.id });
+    if (report.senderMemberId)
+      await notify(tx, [report.senderId], { kind: 'report.reopened', subjectId: report.id });
   }
 }

@@ -9,7 +9,7 @@ import { notify } from '../notifications/notify.js';
 import { inBranch } from '../teams/paths.js';
 import { holdMembership } from '../teams/membership.js';
 import { raiseEmergency } from './emergencies.js';
-import { announceChange, lockReport, readersOf, searchScope } from './readers.js';
+import { announceChange, lockReport, readersOf, recipientRows, searchScope } from './readers.js';
 import { viewsOfReports } from './views.js';
 
 // A task or a station can go while its report waits in a queue. The report then goes without the link.

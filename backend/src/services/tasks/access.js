@@ -49,7 +49,8 @@ export function rightsOver(task, membership, user) {
   };
 }
 
-export const versionOfTask = (task) => versionOfFields(task, ['title', 'instructions', 'area', 'stationId', 'due']);
+export const versionOfTask = (task) =>
+  versionOfFields(task, ['title', 'instructions', 'area', 'stationId', 'due']);
 
 export function viewOfTask(task, membership, user) {
   return {

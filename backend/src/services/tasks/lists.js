@@ -9,7 +9,20 @@ import { openTask, readTask, membershipsFor, viewOfTask } from './access.js';
 import { withPeople } from './queries.js';
 
 const ORDER = { by: ['tasks.isDone', 'tasks.dueAt', 'tasks.id'], direction: 'asc' };
-const COLUMNS = ['title', 'assigneeName', 'area', 'status', 'due', 'overdue', 'blockedReason', 'instructions', 'assignerName', 'createdAt', 'updatedAt', 'stationName'];
+const COLUMNS = [
+  'title',
+  'assigneeName',
+  'area',
+  'status',
+  'due',
+  'overdue',
+  'blockedReason',
+  'instructions',
+  'assignerName',
+  'createdAt',
+  'updatedAt',
+  'stationName',
+];
 
 export const getTask = ({ db }, user, { taskId }) => readTask(db.read, taskId, user);
 

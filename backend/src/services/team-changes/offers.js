@@ -14,8 +14,18 @@ const WORKERS_PER_STEP = 100;
 // A seat that merely holds a worker's contact is never offered to them, since a contact proves nothing.
 async function withoutSeats(tx, teamId, workers) {
   let left = workers;
-  for (const [column, field] of Object.entries({ userId: 'id', offeredToId: 'id', phone: 'phone', email: 'email' })) {
-    const seats = await seatsWith(tx, teamId, column, left.map((worker) => worker[field]));
+  for (const [column, field] of Object.entries({
+    userId: 'id',
+    offeredToId: 'id',
+    phone: 'phone',
+    email: 'email',
+  })) {
+    const seats = await seatsWith(
+      tx,
+      teamId,
+      column,
+      left.map((worker) => worker[field]),
+    );
     left = left.filter((worker) => !seats.some((seat) => seat[column] === worker[field]));
   }
   return left;
@@ -26,9 +36,21 @@ async function offerSome(tx, user, teamId, gig, workers) {
   const { team } = membership;
   const lead = await leadFor(tx, membership);
   const invited = (await withoutSeats(tx, teamId, workers)).filter(({ id }) => id !== team.ownerId);
-  const seatOf = ({ id, name, phone, email }) => ({ id: newId(), offeredToId: id, name, phone, email: phone ? null : email, areaName: gig.area, lead });
+  const seatOf = ({ id, name, phone, email }) => ({
+    id: newId(),
+    offeredToId: id,
+    name,
+    phone,
+    email: phone ? null : email,
+    areaName: gig.area,
+    lead,
+  });
   await announceAbove(tx, team, await insertSeats(tx, team, invited.map(seatOf)));
-  await notify(tx, invited.map(({ id }) => id), { kind: 'team.offered', subjectId: teamId, senderId: user.id });
+  await notify(
+    tx,
+    invited.map(({ id }) => id),
+    { kind: 'team.offered', subjectId: teamId, senderId: user.id },
+  );
   return invited.length;
 }
 

@@ -13,7 +13,15 @@ export async function exportData({ db }, user) {
   const seats = await db.read
     .selectFrom('teamMembers')
     .innerJoin('teams', 'teams.id', 'teamMembers.teamId')
-    .select(['teams.name as team', 'teamMembers.name', 'phone', 'invitedPhone', 'email', 'areaName', 'joinedAt'])
+    .select([
+      'teams.name as team',
+      'teamMembers.name',
+      'phone',
+      'invitedPhone',
+      'email',
+      'areaName',
+      'joinedAt',
+    ])
     .where('userId', '=', user.id)
     .execute();
   return {
@@ -40,7 +48,13 @@ export async function erase(tx, user) {
     .selectFrom('teamMembers')
     .select(['id', 'teamId'])
     .where((eb) =>
-      eb.or([eb('userId', '=', user.id), eb.and([eb('joinedAt', 'is', null), eb.or([holdsContact(user)(eb), eb('offeredToId', '=', user.id)])])]),
+      eb.or([
+        eb('userId', '=', user.id),
+        eb.and([
+          eb('joinedAt', 'is', null),
+          eb.or([holdsContact(user)(eb), eb('offeredToId', '=', user.id)]),
+        ]),
+      ]),
     )
     .execute();
   for (const { id, teamId } of seats) {

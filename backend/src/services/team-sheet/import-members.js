@@ -18,7 +18,11 @@ const CHANGED_PER_STEP = 20;
 
 // Each step plans its rows again, since the team may have changed after the whole sheet was. It sees no other
 // rows, so a lead who was found among them is now named by a contact of their seat.
-const forStep = (person) => ({ ...person, leadName: null, leadContact: person.lead ? contactsOf(person.lead)[0] : null });
+const forStep = (person) => ({
+  ...person,
+  leadName: null,
+  leadContact: person.lead ? contactsOf(person.lead)[0] : null,
+});
 
 /** Adds some of a sheet's people, whose leads are among them or already in the team. Gives their seats. */
 async function addPeople(tx, sheet, id, people, req) {
@@ -31,7 +35,9 @@ async function addPeople(tx, sheet, id, people, req) {
     return Object.fromEntries(plan.added.map((person) => [person.id, person.row]));
   });
   const seats = await seatsWith(tx, sheet.teamId, 'id', Object.keys(rowOf));
-  const numbered = seats.filter((seat) => reaches(membership, seat)).map((seat) => ({ ...seat, row: rowOf[seat.id] }));
+  const numbered = seats
+    .filter((seat) => reaches(membership, seat))
+    .map((seat) => ({ ...seat, row: rowOf[seat.id] }));
   return { rejected, seats: await firstCodes(tx, req, numbered) };
 }
 
@@ -43,12 +49,17 @@ async function changePeople(tx, sheet, people) {
   const { changed, rejected } = await planSheet(tx, membership, people.map(forStep), sheet);
   const seats = changed.map(({ seat }) => seat);
   await announceAbove(tx, team, seats);
-  announceTo(tx, team, seats.map(({ userId }) => userId));
+  announceTo(
+    tx,
+    team,
+    seats.map(({ userId }) => userId),
+  );
   for (const person of changed) {
     // Each move changes the paths that the next one reads.
     const fresh = (seat) => seat && findSeat(tx, teamId, seat.id);
     try {
-      if (person.hasNewLead) await moveBranch(tx, team, await fresh(person.seat), await fresh(person.lead), user.id);
+      if (person.hasNewLead)
+        await moveBranch(tx, team, await fresh(person.seat), await fresh(person.lead), user.id);
       if (person.hasNewArea) await changeSeat(tx, person.seat, { areaName: person.areaName });
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
@@ -61,7 +72,9 @@ async function changePeople(tx, sheet, people) {
 /** Each step is a write of its own, so others get their turn. An interrupted import is finished by sending it again. */
 async function applyPlan({ db }, sheet, plan, id, req) {
   // A sheet sent again takes the same steps, though its people are now found in the team.
-  const rows = await db.write((tx) => once(tx, sheet.user, id, 'team.sheet', () => plan.added.map(({ row }) => row)));
+  const rows = await db.write((tx) =>
+    once(tx, sheet.user, id, 'team.sheet', () => plan.added.map(({ row }) => row)),
+  );
   const personAt = new Map(plan.people.map((person) => [person.row, person]));
   const [seats, rejected] = [[], [...plan.rejected]];
   for (const step of chunksOf(rows, ADDED_PER_STEP)) {
@@ -76,7 +89,13 @@ async function applyPlan({ db }, sheet, plan, id, req) {
   const settled = new Set([...rows, ...rejected.map(({ row }) => row)]);
   const isLeft = ({ row }) => !settled.has(row);
   seats.sort((a, b) => a.row - b.row);
-  return { ...plan, seats, rejected, changed: plan.changed.filter(isLeft), seated: plan.seated.filter(isLeft) };
+  return {
+    ...plan,
+    seats,
+    rejected,
+    changed: plan.changed.filter(isLeft),
+    seated: plan.seated.filter(isLeft),
+  };
 }
 
 export async function importMembers(ctx, user, input, req) {
@@ -84,7 +103,13 @@ export async function importMembers(ctx, user, input, req) {
   const [{ teamId }, language] = [input, languageOf(req)];
   const membership = await requireMembership(db.read, teamId, user);
   const { people: rows, warnings, ...reading } = await readPeople(config, user, input, language);
-  const sheet = { teamId, user, language, warnings, namesLeads: rows.some((row) => row.leadContact || row.leadName) };
+  const sheet = {
+    teamId,
+    user,
+    language,
+    warnings,
+    namesLeads: rows.some((row) => row.leadContact || row.leadName),
+  };
   const stations = await findStations(ctx, sheet, rows);
   const plan = await planSheet(db.aside, membership, rows, sheet);
   await refuseIfFull(db.read, membership.team, plan.added.length);

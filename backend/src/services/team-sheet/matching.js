@@ -14,7 +14,8 @@ async function seatsByContact(q, membership, rows) {
   const entries = [];
   for (const column of ['invitedPhone', 'phone', 'email']) {
     const values = named.filter((contact) => contact.includes('@') === (column === 'email'));
-    for (const seat of await seatsWith(q, membership.team.id, column, values)) entries.push([seat[column], seat]);
+    for (const seat of await seatsWith(q, membership.team.id, column, values))
+      entries.push([seat[column], seat]);
   }
   return new Map([...entries, ...entries.filter(([, seat]) => reaches(membership, seat))]);
 }

@@ -11,13 +11,18 @@ const upFrom = (path) => [path, ...pathsAbove(path)];
 /** The paths of the seats that the caller may not move. A lead rearranges only those in which nobody has joined. */
 async function fixedPaths(q, { manages, branch }) {
   if (manages) return new Set();
-  const joined = q.selectFrom('teamMembers').select('path').where(inBranch(branch)).where('userId', 'is not', null);
+  const joined = q
+    .selectFrom('teamMembers')
+    .select('path')
+    .where(inBranch(branch))
+    .where('userId', 'is not', null);
   return new Set((await joined.execute()).flatMap(({ path }) => upFrom(path)));
 }
 
 function leadsBackToItself(person, personAt) {
   let above = personAt.get(person.leadRow);
-  for (let step = 0; above && above !== person && step < TEAM_LIMITS.levels; step++) above = personAt.get(above.leadRow);
+  for (let step = 0; above && above !== person && step < TEAM_LIMITS.levels; step++)
+    above = personAt.get(above.leadRow);
   return above === person;
 }
 
@@ -26,7 +31,12 @@ function inPlacingOrder(people, language) {
   const personAt = new Map(people.map((person) => [person.row, person]));
   const moverAt = new Map(people.filter(({ seat }) => seat).map((person) => [person.seat.path, person]));
   // A stored lead's place depends on the nearest seat, at or above it, that the sheet moves.
-  const carrierOf = (lead) => (lead?.path ? upFrom(lead.path).map((path) => moverAt.get(path)).find(Boolean) : lead);
+  const carrierOf = (lead) =>
+    lead?.path
+      ? upFrom(lead.path)
+          .map((path) => moverAt.get(path))
+          .find(Boolean)
+      : lead;
   function levelOfLead(lead) {
     if (!lead?.path) return lead?.level ?? 0;
     const carrier = carrierOf(lead);
@@ -57,17 +67,22 @@ function inPlacingOrder(people, language) {
 export async function planSheet(q, membership, rows, sheet) {
   const matched = await matchPeople(q, membership, rows, sheet);
   // Other branches are not a lead's to change, and nor is their own seat.
-  const isOthers = ({ seat }) => seat && !membership.manages && (!reaches(membership, seat) || seat.id === membership.member.id);
+  const isOthers = ({ seat }) =>
+    seat && !membership.manages && (!reaches(membership, seat) || seat.id === membership.member.id);
   const people = matched.filter((person) => !isOthers(person));
 
-  const hasNewLead = ({ seat, lead }) => seat && sheet.namesLeads && (lead?.id ?? null) !== seat.parentMemberId;
+  const hasNewLead = ({ seat, lead }) =>
+    seat && sheet.namesLeads && (lead?.id ?? null) !== seat.parentMemberId;
   const hasNewArea = ({ seat, areaName }) => Boolean(seat && areaName) && areaName !== seat.areaName;
   const movers = people.filter((person) => isGood(person) && hasNewLead(person));
   const fixed = movers.length > 0 && (await fixedPaths(q, membership));
   for (const { seat, problems } of movers)
     if (fixed.has(seat.path)) problems.push(errorText('move_needs_manager', {}, sheet.language));
 
-  const placed = inPlacingOrder([...people.filter(({ seat }) => !seat), ...movers.filter(isGood)], sheet.language);
+  const placed = inPlacingOrder(
+    [...people.filter(({ seat }) => !seat), ...movers.filter(isGood)],
+    sheet.language,
+  );
   const staying = people.filter((person) => isGood(person) && hasNewArea(person) && !hasNewLead(person));
   return {
     people,

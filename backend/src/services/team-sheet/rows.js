@@ -5,7 +5,17 @@ import { refuse } from '../../platform/refusal.js';
 import { readTable } from '../../platform/tables/read-table.js';
 import { errorText, translator } from '../../platform/words.js';
 
-const NUMBERS = ['phone', 'mobile', 'mobile phone', 'cell', 'cell phone', 'telephone', 'tel', 'whatsapp', 'contact'];
+const NUMBERS = [
+  'phone',
+  'mobile',
+  'mobile phone',
+  'cell',
+  'cell phone',
+  'telephone',
+  'tel',
+  'whatsapp',
+  'contact',
+];
 const CONTACT_HEADERS = [
   'phone or email',
   ...NUMBERS.flatMap((kind) => [kind, `${kind} number`, `${kind} no`]),
@@ -25,7 +35,10 @@ const FIELDS = {
   email: { max: 254, headers: ['email address'] },
   lead: { max: 254, headers: [...LEAD_HEADERS, 'reports to'] },
   area: { max: 100, headers: ['area name', 'ward'] },
-  station: { max: 200, headers: ['station code', 'polling station', 'polling place', 'polling unit', 'station name'] },
+  station: {
+    max: 200,
+    headers: ['station code', 'polling station', 'polling place', 'polling unit', 'station name'],
+  },
 };
 const NOBODY = /^(n\/a|none|[-–—])$/i;
 const isName = (typed) => /^[^@\d]*\p{L}[^@]*$/u.test(typed ?? '') && !NOBODY.test(typed);
@@ -59,7 +72,9 @@ function personOf(config, { row, values, problems }, language) {
     phone: contacts.find((value) => value && !value.includes('@')) ?? null,
     email: contacts.find((value) => value?.includes('@')) ?? null,
     leadName: isName(values.lead) ? values.lead : null,
-    leadContact: isName(values.lead) ? null : storedContact(config, values.lead, 'lead', { problems, language }),
+    leadContact: isName(values.lead)
+      ? null
+      : storedContact(config, values.lead, 'lead', { problems, language }),
     stationText: values.station ?? null,
     problems,
   };

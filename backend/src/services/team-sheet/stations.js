@@ -28,18 +28,25 @@ export async function findStations(ctx, { teamId, language, warnings }, rows) {
 
 /** Posts each `{ id, row }` to its row's station, and gives how many are now posted there. */
 export async function postToStations({ db }, { teamId, user, language, warnings }, people, stations) {
-  const stationOf = new Map(people.filter(({ row }) => stations.has(row)).map(({ id, row }) => [id, stations.get(row)]));
+  const stationOf = new Map(
+    people.filter(({ row }) => stations.has(row)).map(({ id, row }) => [id, stations.get(row)]),
+  );
   async function postSome(tx, ids) {
     const membership = await holdMembership(tx, teamId, user);
     await refuseUnlessLeading(tx, membership);
     const seats = (await seatsWith(tx, teamId, 'id', ids)).filter((seat) => reaches(membership, seat));
-    await postMembers(tx, membership, seats.map((seat) => ({ seat, station: stationOf.get(seat.id) })));
+    await postMembers(
+      tx,
+      membership,
+      seats.map((seat) => ({ seat, station: stationOf.get(seat.id) })),
+    );
     return seats.length;
   }
 
   let posted = 0;
   try {
-    for (const ids of chunksOf([...stationOf.keys()], 250)) posted += await db.write((tx) => postSome(tx, ids));
+    for (const ids of chunksOf([...stationOf.keys()], 250))
+      posted += await db.write((tx) => postSome(tx, ids));
   } catch (error) {
     // The new members' links are shown only once, so the reply must still go out.
     if (!(error instanceof Refusal)) throw error;

@@ -7,7 +7,12 @@ const MOST_NAMED = 20;
 
 /** A name alone never says that two people are one, so a likely double is put to whoever imports. */
 export async function namesakeWarnings(q, membership, { people, added }, language) {
-  const seats = await unlistedNamesakes(q, membership, people, added.map(({ name }) => name));
+  const seats = await unlistedNamesakes(
+    q,
+    membership,
+    people,
+    added.map(({ name }) => name),
+  );
   const names = [...new Set(seats.map(({ name }) => name))].slice(0, MOST_NAMED).join(', ');
   return names ? [translator(language)('teams:import.namesakes', { names })] : [];
 }
@@ -41,4 +46,3 @@ export function summaryOf({ added, changed, seated, rejected }) {
       })),
   };
 }
-

@@ -17,7 +17,9 @@ export function leadFor(tx, membership, parentMemberId) {
 // Only the caller's own branch counts, or a refusal would tell them who else is in the team.
 export async function refuseTakenContact(tx, membership, contact, exceptId) {
   const seats = await tx.selectFrom('teamMembers').selectAll().where(holdsContact(contact)).execute();
-  const sameContact = seats.find((seat) => seat.teamId === membership.team.id && seat.id !== exceptId && reaches(membership, seat));
+  const sameContact = seats.find(
+    (seat) => seat.teamId === membership.team.id && seat.id !== exceptId && reaches(membership, seat),
+  );
   if (sameContact)
     refuse('contact_in_team', {
       field: contact.phone && sameContact.phone === contact.phone ? 'phone' : 'email',

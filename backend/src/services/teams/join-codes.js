@@ -72,6 +72,10 @@ export async function joinLinksOf(ctx, req, seats) {
   }));
   return {
     members,
-    linksFile: (await buffer(csvFile('join-links.csv', headersFor(req, 'teams:links.columns', LINK_COLUMNS), members).body)).toString(),
+    linksFile: (
+      await buffer(
+        csvFile('join-links.csv', headersFor(req, 'teams:links.columns', LINK_COLUMNS), members).body,
+      )
+    ).toString(),
   };
 }

@@ -36,11 +36,20 @@ async function treeRows({ db, clock }, team, seats) {
   const familyOf = new Map(family.map((row) => [row.id, row]));
   const leadIds = family.filter((row) => row.directCount > 0).map((row) => row.id);
   const branches = await countByBranch(team.seatsMade > SEATS_COUNTED_QUICKLY ? db.aside : q, leadIds, now);
-  const alone = ({ openTasks, overdueTasks }) => ({ branchCount: 0, branchOpenTasks: openTasks, branchOverdueTasks: overdueTasks });
+  const alone = ({ openTasks, overdueTasks }) => ({
+    branchCount: 0,
+    branchOpenTasks: openTasks,
+    branchOverdueTasks: overdueTasks,
+  });
   // A seat removed between the two reads is left out.
   return seats
     .filter((seat) => familyOf.has(seat.id))
-    .map((seat) => ({ ...viewOfMember(seat, now), ...familyOf.get(seat.id), ...tasks(seat.id), ...(branches.get(seat.id) ?? alone(tasks(seat.id))) }));
+    .map((seat) => ({
+      ...viewOfMember(seat, now),
+      ...familyOf.get(seat.id),
+      ...tasks(seat.id),
+      ...(branches.get(seat.id) ?? alone(tasks(seat.id))),
+    }));
 }
 
 async function seatsUnder(q, membership, under) {

@@ -6,7 +6,11 @@ export const noticeTitles = {
       .select(['id', 'name as title'])
       .where('id', 'in', ids)
       .where((eb) =>
-        eb.or([eb('ownerId', '=', user.id), eb('id', 'in', withMe('userId')), eb('id', 'in', withMe('offeredToId'))]),
+        eb.or([
+          eb('ownerId', '=', user.id),
+          eb('id', 'in', withMe('userId')),
+          eb('id', 'in', withMe('offeredToId')),
+        ]),
       )
       .execute();
   },

@@ -38,7 +38,13 @@ export async function insertSeats(tx, team, seats) {
     if (levelOf(path.length) > TEAM_LIMITS.levels) refuse('team_too_deep', { field: 'parentMemberId' });
     paths.set(id, path);
     const place = { teamId: team.id, parentMemberId: lead?.id ?? null, path };
-    const invited = { invitation: 'open', invitedPhone: phone, offeredToId, invitedAt: tx.now, createdAt: tx.now };
+    const invited = {
+      invitation: 'open',
+      invitedPhone: phone,
+      offeredToId,
+      invitedAt: tx.now,
+      createdAt: tx.now,
+    };
     return { id, name, phone, email, areaName, ...sortKeys({ name, areaName }), ...place, ...invited };
   });
   await insertRows(tx, 'teamMembers', rows);

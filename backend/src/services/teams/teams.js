@@ -1,6 +1,5 @@
 import { isoTime } from '../../db/rows.js';
 import { once } from '../../platform/once.js';
-import { refuse } from '../../platform/refusal.js';
 import { viewOfChain } from './members.js';
 import { inBranch } from './paths.js';
 import { lockOwnTeam, requireMembership, membershipIn } from './membership.js';
@@ -84,4 +83,3 @@ export function renameTeam({ db }, user, { teamId, name }) {
     return viewOfTeam(tx, { ...membership, team: { ...membership.team, name } });
   });
 }
-

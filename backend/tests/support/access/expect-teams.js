@@ -18,7 +18,7 @@ const invitation = async ({ make }) => ({ code: (await make.seat()).code });
 const spareTeam = async (_scene, me) => ({ teamId: (await me.createTeam({ name: 'Spare' })).id });
 
 export const expected = {
-  ...each(SIGNED_IN, 'listTeams listTasks listEmergencies'),
+  ...each(SIGNED_IN, 'listTeams listSeatOffers listTasks listEmergencies'),
   // Every member may ask, and gets their own branch: the secrets check that it is no more.
   ...each(TEAM, 'getTeam listMembers listTeamAreas listTeamTasks exportTasks listTeamReports exportReports'),
   getTeamOverview: [TEAM, SINCE],
@@ -39,6 +39,17 @@ export const expected = {
   removeMember: [ABOVE_WORKER, onNew('seat')],
   resendInvitation: [ABOVE_WORKER, onNew('seat')],
   revokeInvitation: [ABOVE_WORKER, onNew('seat')],
+  offerSeats: [
+    ['observer'],
+    async ({ cast, make }) => ({ ...(await spareTeam(null, cast.observer)), ...(await make.gig()) }),
+  ],
+  openSeatOffer: [
+    ['freelancer'],
+    async ({ cast, ids }) => {
+      await cast.observer.offerSeats({ ...(await spareTeam(null, cast.observer)), gigId: ids.gigId });
+      return { memberId: (await cast.freelancer.listSeatOffers()).items[0].memberId };
+    },
+  ],
   previewInvitation: [EVERYONE, invitation],
   declineInvitation: [EVERYONE, invitation],
   // A code is for whoever holds it, so each gets their own, to a team that has nothing to hide.
@@ -51,7 +62,7 @@ export const expected = {
     },
   ],
 
-  ...each(WORKERS_CHAIN, 'getTask listTaskEvents getReport markReportRead'),
+  ...each(WORKERS_CHAIN, 'getTask listTaskEvents getReport getReportConstituency markReportRead'),
   assignTasks: [
     WORKERS_CHAIN,
     ({ cast }) => ({ title: 'Private task', due: '2090-01-01', assigneeIds: [cast.worker.memberId] }),
@@ -77,6 +88,14 @@ export const expected = {
   commentOnReport: [WORKERS_CHAIN, COMMENT],
   escalateReport: [['lead', 'manager'], onNew('report'), { refusal: 409 }],
   takeEmergency: [ABOVE_WORKER, ({ make }) => make.report({ type: 'emergency' })],
+  handBackEmergency: [
+    ['lead'],
+    async ({ make, cast }) => {
+      const report = await make.report({ type: 'emergency' });
+      await cast.lead.takeEmergency(report);
+      return report;
+    },
+  ],
   locateReport: [['worker'], onNew('report', { lat: 0.5, lng: 0.5 })],
   addReportPhotos: [
     ['worker'],

@@ -6,10 +6,11 @@ import { SvgMap } from './svg-map';
 
 const START_DEADLINE = 15_000;
 
+export const hasStreetMap = () => Platform.OS === 'ios' || Boolean(Constants.expoConfig?.extra?.androidMaps);
+
 /** Android's own map crashes without a Google key, and never starts without Play services. */
 export function Engine(props) {
-  const possible = Platform.OS === 'ios' || Constants.expoConfig?.extra?.androidMaps;
-  const [state, setState] = useState(possible ? 'starting' : 'unavailable');
+  const [state, setState] = useState(hasStreetMap() ? 'starting' : 'unavailable');
   useEffect(() => {
     if (state !== 'starting') return undefined;
     const timer = setTimeout(() => setState('unavailable'), START_DEADLINE);

@@ -56,7 +56,7 @@ export function AlertScreen() {
         {(alert) => (
           <>
             <Card>
-              <AlertLabel official={alert.official} />
+              <AlertLabel official={alert.official} campaign={alert.campaign} />
               <Text variant="heading" level={2}>
                 {alert.senderName ?? t('officialSender')}
               </Text>

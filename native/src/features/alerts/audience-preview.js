@@ -7,9 +7,9 @@ export function AudiencePreview({ query }) {
   const { t } = useTranslation('alerts');
   return (
     <QueryState query={query}>
-      {({ audienceSize: count, targetName: name, official, leftToday }) => (
+      {({ audienceSize: count, targetName: name, official, campaign, leftToday }) => (
         <Card role="status">
-          <AlertLabel official={official} />
+          <AlertLabel official={official} campaign={campaign} />
           <Text variant="strong">{t('compose.reach', { count, number: formatNumber(count), name })}</Text>
           <Text tone="muted">
             {t(official ? 'compose.officialNote' : 'compose.campaignNote')}

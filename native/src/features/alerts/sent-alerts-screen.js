@@ -15,7 +15,7 @@ export function SentAlertsScreen() {
       detail={item.text}
       meta={formatAge(item.sentAt)}
     >
-      <AlertLabel official={item.official} />
+      <AlertLabel official={item.official} campaign={item.campaign} />
       <Text variant="caption" tone="muted">
         {t('people', { count: item.audienceSize, number: formatNumber(item.audienceSize) })}
       </Text>

@@ -22,7 +22,9 @@ export function NotificationRow({ notice }) {
       meta={formatAge(notice.createdAt)}
       unread={!notice.read}
     >
-      {isAlert && <AlertLabel official={notice.detail.event === 'official'} />}
+      {isAlert && (
+        <AlertLabel official={notice.detail.event === 'official'} campaign={notice.detail.event !== 'team'} />
+      )}
       {!notice.read && (
         <StatusBadge
           tone="attention"

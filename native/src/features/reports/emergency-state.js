@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Callout, toast } from '@/components';
+import { Button, Callout, toast, useConfirm } from '@/components';
 import { showFailure } from '@/components/show-failure';
 import { formatTime } from '@/lib/format';
 import { currentPosition } from '@/lib/location';
 import { sendOrQueue } from '@/lib/outbox';
+import { useAction } from '@/lib/query';
 import { CallLead } from './call-lead';
 
 function AddPosition({ reportId }) {
@@ -40,6 +41,28 @@ function AddPosition({ reportId }) {
   );
 }
 
+function HandBack({ reportId }) {
+  const { t } = useTranslation('reports');
+  const confirm = useConfirm();
+  const handBack = useAction('handBackEmergency', { onError: showFailure });
+  const words = (part) => t(`emergency.handBack.${part}`);
+
+  async function ask() {
+    if (await confirm({ title: words('title'), text: words('text'), action: words('action'), danger: true }))
+      handBack.mutate({ reportId });
+  }
+
+  return (
+    <Button
+      variant="secondary"
+      icon="rotate-ccw"
+      label={words('label')}
+      busy={handBack.isPending}
+      onPress={ask}
+    />
+  );
+}
+
 /** Where an emergency that reached the server stands, in words for its sender or for those above. */
 export function EmergencyState({ report }) {
   const { t } = useTranslation('reports');
@@ -62,6 +85,7 @@ export function EmergencyState({ report }) {
           text={t(`${state}.text`)}
         />
       )}
+      {report.viewer.mayHandBack && <HandBack reportId={report.id} />}
       {isSender && !report.takenAt && <CallLead teamId={report.teamId} />}
       {isSender && report.lat === null && <AddPosition reportId={report.id} />}
     </>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Avatar, Card, Gallery, MenuGroup, Row, Section, Text, toast } from '@/components';
 import { PendingPhotos } from '@/features/outbox/pending-photos';
 import { formatDateTime } from '@/lib/format';
-import { copyText, dial } from '@/lib/share';
+import { copyText, dial, openInMaps } from '@/lib/share';
 import { ReportMap } from './report-map';
 import { TypeBadge } from './report-row';
 
@@ -28,6 +28,11 @@ function Place({ report }) {
     <Section title={t('detail.place')}>
       <ReportMap label={t('detail.place')} height={220} reports={reports} />
       <MenuGroup>
+        <Row
+          icon="navigation"
+          label={t('stations:openInMaps')}
+          onPress={() => openInMaps({ lat: report.lat, lng: report.lng, name: t('one') })}
+        />
         <Row icon="copy" label={coordinates} hint={t('detail.copy')} onPress={copy} />
       </MenuGroup>
     </Section>

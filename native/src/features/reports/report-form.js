@@ -13,7 +13,7 @@ import {
   TextField,
 } from '@/components';
 import { StationField } from '@/features/station-picker/station-field';
-import { useMyTasks } from '@/features/tasks/use-tasks';
+import { useMyTasks } from '@/features/teams/use-my-tasks';
 import { useOnline } from '@/lib/connection';
 import { useCallForm } from '@/lib/form';
 import { currentPosition } from '@/lib/location';
@@ -21,17 +21,21 @@ import { sendOrQueue } from '@/lib/outbox';
 import { CallLead } from './call-lead';
 import { TaskField } from './task-field';
 
-/** Fills in the position if it is already allowed and comes in time. Nothing waits for it. */
-function usePositionIfAllowed({ setValue }, wanted) {
+/** Fills in an emergency's position if it is already allowed, and takes it out again if the report stops being one. */
+function usePositionIfAllowed({ getValues, setValue }, wanted) {
   useEffect(() => {
-    let current = wanted;
-    if (wanted) {
-      currentPosition({ ask: false }).then((position) => {
-        if (current) Object.entries(position ?? {}).forEach(([name, value]) => setValue(name, value));
-      });
-    }
-    return () => (current = false);
-  }, [setValue, wanted]);
+    if (!wanted) return undefined;
+    const place = (position) => ['lat', 'lng'].forEach((name) => setValue(name, position?.[name] ?? null));
+    const fill = { isWanted: true, isDone: false };
+    currentPosition({ ask: false }).then((position) => {
+      fill.isDone = fill.isWanted && Boolean(position) && getValues('lat') === null;
+      if (fill.isDone) place(position);
+    });
+    return () => {
+      fill.isWanted = false;
+      if (fill.isDone) place(null);
+    };
+  }, [getValues, setValue, wanted]);
 }
 
 export function ReportForm({ teams, start, drafts, emergencyOnly }) {
@@ -51,7 +55,6 @@ export function ReportForm({ teams, start, drafts, emergencyOnly }) {
   const [type, teamId] = useWatch({ control, name: ['type', 'teamId'] });
   const urgent = type === 'emergency';
   const team = teams.find((each) => each.id === teamId);
-  usePositionIfAllowed(form, urgent);
   useEffect(
     () =>
       subscribe({
@@ -60,6 +63,8 @@ export function ReportForm({ teams, start, drafts, emergencyOnly }) {
       }),
     [subscribe, save],
   );
+  // After the subscription, so that leaving the screen saves no draft of a report that has gone.
+  usePositionIfAllowed(form, urgent);
 
   async function send(input, { photos }) {
     const { id } = await sendOrQueue(

@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 import { GeoMap } from '@/components/map';
 import { boundsOfPoints } from '@/components/map/camera';
+import { hasStreetMap } from '@/components/map/engine';
 import { useOutline } from '@/features/complaints/use-outline';
-import { useSession } from '@/lib/session';
+import { useCall } from '@/lib/query';
 import { useColors } from '@/lib/theme';
 import { LOOKS } from './looks';
 
@@ -15,10 +16,11 @@ function boundsAround(pins) {
   return [west - margin, south - margin, east + margin, north + margin];
 }
 
-/** Pins one or more located reports. Without tiles a pin needs something around it, so the reader's constituency is drawn too. */
+/** Pins one or more located reports. Without tiles a pin needs something around it, so the first one's constituency is drawn too. */
 export function ReportMap({ reports, ...props }) {
   const colors = useColors();
-  const areas = useOutline(useSession().user?.constituencyId);
+  const around = useCall('getReportConstituency', { reportId: reports[0].id }, { staleTime: 'static' });
+  const areas = useOutline(around.data?.constituencyId);
   const pins = useMemo(
     () =>
       reports.map(({ id, lat, lng, type }) => ({
@@ -35,5 +37,6 @@ export function ReportMap({ reports, ...props }) {
     () => (pins.length === 1 && areas.length ? undefined : boundsAround(pins)),
     [pins, areas],
   );
+  if (pins.length === 1 && !areas.length && !hasStreetMap()) return null;
   return <GeoMap pins={pins} areas={areas} selectedArea={areas[0]} bounds={bounds} {...props} />;
 }

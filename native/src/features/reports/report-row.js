@@ -11,10 +11,28 @@ export function TypeBadge({ type }) {
   return <StatusBadge label={t(`types.${type}.name`)} tone={LOOKS[type]?.tone} />;
 }
 
+export function ReportMarks({ report }) {
+  const { t } = useTranslation('reports');
+  const { photoUrls, commentCount } = report;
+  return (
+    <>
+      <Fact icon="alert-circle" tone="danger" text={isUntaken(report) && t('row.untaken')} />
+      <Fact
+        icon="user-check"
+        text={report.takenAt && t('row.taken', { name: report.takenByName ?? t('formerUser') })}
+      />
+      <Fact icon="circle" tone="positive" text={report.unread && t('row.unread')} />
+      <Fact icon="arrow-up" tone="attention" text={report.escalatedAt && t('row.escalated')} />
+      <Fact icon="image" text={photoUrls.length > 0 && t('row.photos', { count: photoUrls.length })} />
+      <Fact icon="message-circle" text={commentCount > 0 && t('row.comments', { count: commentCount })} />
+    </>
+  );
+}
+
 export function ReportRow({ report }) {
   const { t } = useTranslation('reports');
   const isMine = report.senderId === useUserId();
-  const { photoUrls, commentCount, readBy } = report;
+  const { readBy } = report;
   const untaken = isUntaken(report);
   const row = (
     <FeedRow
@@ -26,16 +44,8 @@ export function ReportRow({ report }) {
       unread={report.unread && !untaken}
     >
       <TypeBadge type={report.type} />
-      <Fact icon="alert-circle" tone="danger" text={untaken && t('row.untaken')} />
-      <Fact
-        icon="user-check"
-        text={report.takenAt && t('row.taken', { name: report.takenByName ?? t('formerUser') })}
-      />
-      <Fact icon="circle" tone="positive" text={report.unread && t('row.unread')} />
-      <Fact icon="arrow-up" tone="attention" text={report.escalatedAt && t('row.escalated')} />
+      <ReportMarks report={report} />
       <Fact icon={report.lat === null ? 'map' : 'map-pin'} text={report.areaName} />
-      <Fact icon="image" text={photoUrls.length > 0 && t('row.photos', { count: photoUrls.length })} />
-      <Fact icon="message-circle" text={commentCount > 0 && t('row.comments', { count: commentCount })} />
       <Fact icon="check" text={isMine && readBy.length > 0 && t('row.readBy', { count: readBy.length })} />
     </FeedRow>
   );

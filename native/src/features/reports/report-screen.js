@@ -1,7 +1,7 @@
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, FormError, QueryState, Screen, toast } from '@/components';
+import { Button, FormError, QueryState, Screen, toast, useConfirm } from '@/components';
 import { showFailure } from '@/components/show-failure';
 import { errorMessage } from '@/lib/api';
 import { useAction, useCall } from '@/lib/query';
@@ -22,10 +22,22 @@ function Answer({ report }) {
   const look = mayTake
     ? { variant: 'danger', icon: 'user-check', label: t('emergency.take') }
     : { variant: 'secondary', icon: 'arrow-up', label: t('detail.escalate', { name }) };
+  const confirm = useConfirm();
+
+  // Escalate takes the place of "I'm handling this", where the second half of a double tap lands.
+  async function press() {
+    const question = {
+      title: t('detail.escalateTitle'),
+      text: t('detail.escalateText', { name }),
+      action: t('detail.escalateAction'),
+    };
+    if (mayTake || (await confirm(question))) action.mutate({ reportId: report.id });
+  }
+
   return (
     <>
       <FormError message={action.error?.offline && errorMessage(action.error)} />
-      <Button {...look} busy={action.isPending} onPress={() => action.mutate({ reportId: report.id })} />
+      <Button {...look} busy={action.isPending} onPress={press} />
     </>
   );
 }

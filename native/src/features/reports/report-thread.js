@@ -7,6 +7,8 @@ import { formatAge, formatDateTime } from '@/lib/format';
 const EVENT_LOOKS = {
   comment: COMMENT_LOOK,
   escalated: { icon: 'arrow-up', tone: 'attention' },
+  handedBack: { icon: 'rotate-ccw', tone: 'danger' },
+  reopened: { icon: 'rotate-ccw', tone: 'danger' },
   taken: { icon: 'user-check', tone: 'positive' },
 };
 

@@ -1,9 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Empty, QueryState, Screen } from '@/components';
+import { Empty, QueryState, Screen, SplitView } from '@/components';
 import { useMyTeams } from '@/features/teams/use-my-teams';
 import { usePagedCall } from '@/lib/query';
 import { ReportList } from './report-list';
+import { ReportScreen } from './report-screen';
 import { TeamFeed } from './team-feed';
 import { useUnsentReports } from './use-unsent-reports';
 
@@ -22,7 +23,7 @@ function GigFeed({ gigId }) {
   );
 }
 
-export function ReportsScreen() {
+function Feed() {
   const { t } = useTranslation('reports');
   const { teamId, gigId, memberId, taskId } = useLocalSearchParams();
   const myTeams = useMyTeams();
@@ -47,3 +48,9 @@ export function ReportsScreen() {
     </Screen>
   );
 }
+
+export const ReportsScreen = () => (
+  <SplitView route="/reports/:reportId" detail={<ReportScreen />}>
+    <Feed />
+  </SplitView>
+);

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '@/components';
-import { useMyTasks } from '@/features/tasks/use-tasks';
+import { useMyTasks } from '@/features/teams/use-my-tasks';
 
 const MOST_OFFERED = 5;
 

@@ -9,7 +9,6 @@ import { useAction, useCall, usePagedCall } from '@/lib/query';
 import { ComposeButtons } from './compose-buttons';
 import { FeedMap } from './feed-map';
 import { ReportList } from './report-list';
-import { UntakenEmergencies } from './untaken-emergencies';
 import { useUnsentReports } from './use-unsent-reports';
 
 const MAPPED = 100;
@@ -113,7 +112,6 @@ export function TeamFeed({ team, teams, subject }) {
         />
       )}
       {leads && <PushOffer />}
-      {isWhole && <UntakenEmergencies emergencies={emergencies} />}
       {choice === 'unread' && Object.keys(narrowing).length === 1 && (
         <ClearUnread teamId={teamId} reports={feed.items} />
       )}
@@ -135,7 +133,7 @@ export function TeamFeed({ team, teams, subject }) {
             : feed
         }
         unsent={isWhole || choice === 'sent' ? unsent : []}
-        pinned={isWhole ? emergencies?.items : []}
+        emergencies={isWhole ? emergencies : undefined}
         header={header}
         empty={{ title: t(`${emptyWords}.title`), text: t(`${emptyWords}.text`) }}
       />

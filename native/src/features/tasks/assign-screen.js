@@ -21,12 +21,12 @@ import { useCallForm } from '@/lib/form';
 import { useAction, useCall } from '@/lib/query';
 import { deviceTimeZone, TaskFields } from './task-fields';
 
-function MembersAreaField({ control, teamId }) {
+function MembersAreaField({ control, teamId, hint }) {
   const { t } = useTranslation('tasks');
   const { value, onChange, error } = useField({ control, name: 'areaName' });
   const [open, setOpen] = useState(false);
   return (
-    <Field label={t('assign.area')} hint={t('assign.areaHint')} error={error}>
+    <Field label={t('assign.area')} hint={hint} error={error}>
       <PickerBox
         label={t('assign.area')}
         text={value}
@@ -46,7 +46,7 @@ function MembersAreaField({ control, teamId }) {
   );
 }
 
-function Audience({ control, teamId, memberId }) {
+function Audience({ control, teamId, memberId, isManager }) {
   const { t } = useTranslation('tasks');
   const audience = useWatch({ control, name: 'audience' });
   const member = useCall('getMember', { teamId, memberId }, { enabled: Boolean(memberId) }).data;
@@ -58,7 +58,7 @@ function Audience({ control, teamId, memberId }) {
         control={control}
         name="audience"
         label={t('assign.audience')}
-        hint={audience === 'everyone' && t('assign.everyoneHint')}
+        hint={audience === 'everyone' && t(isManager ? 'assign.teamHint' : 'assign.everyoneHint')}
         options={options}
       />
       {audience === 'members' && (
@@ -67,7 +67,13 @@ function Audience({ control, teamId, memberId }) {
       {audience === 'branch' && (
         <MemberPicker {...picker} name="branchOf" label={t('assign.branch')} hint={t('assign.branchHint')} />
       )}
-      {audience === 'area' && <MembersAreaField control={control} teamId={teamId} />}
+      {audience === 'area' && (
+        <MembersAreaField
+          control={control}
+          teamId={teamId}
+          hint={t(isManager ? 'assign.teamAreaHint' : 'assign.areaHint')}
+        />
+      )}
     </>
   );
 }
@@ -105,7 +111,12 @@ export function AssignScreen() {
   }
   return (
     <Screen access="user" title={t('assign.title')} subtitle={team?.name} footer={footer}>
-      <Audience control={form.control} teamId={teamId} memberId={memberId} />
+      <Audience
+        control={form.control}
+        teamId={teamId}
+        memberId={memberId}
+        isManager={team?.role === 'manager'}
+      />
       <TaskFields
         control={form.control}
         teamId={teamId}

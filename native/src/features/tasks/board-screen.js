@@ -9,10 +9,10 @@ import { AreaSheet } from '@/features/teams/area-sheet';
 import { MemberSheet } from '@/features/teams/member-picker';
 import { useMyTeam } from '@/features/teams/use-my-teams';
 import { downloadCall } from '@/lib/files';
-import { formatDay } from '@/lib/format';
 import { useCall, usePagedCall } from '@/lib/query';
-import { TaskBadges, TaskRow } from './task-row';
+import { TaskRow } from './task-row';
 import { TaskScreen } from './task-screen';
+import { useTaskTable } from './task-table';
 
 const NO_FILTERS = { status: undefined, area: undefined, assigneeId: undefined, overdue: undefined };
 
@@ -104,22 +104,7 @@ function Board() {
         }
       : { icon: 'check-square', title: t('board.empty'), text: t('board.emptyHint') };
   const assigneeOf = (task) => task.assigneeName ?? t('formerMember');
-  const columns = [
-    { key: 'title', title: t('fields.title'), flex: 3 },
-    { key: 'assignee', title: t('board.assignee'), flex: 2, render: assigneeOf },
-    { key: 'area', title: t('board.area'), flex: 2, minor: true },
-    { key: 'due', title: t('board.due'), flex: 1.5, minor: true, render: ({ due }) => due && formatDay(due) },
-    {
-      key: 'status',
-      title: t('board.status'),
-      flex: 2,
-      render: (task) => (
-        <View className="flex-row flex-wrap gap-1">
-          <TaskBadges task={task} />
-        </View>
-      ),
-    },
-  ];
+  const table = useTaskTable({ key: 'assignee', title: t('board.assignee'), render: assigneeOf });
   return (
     <Screen
       access="user"
@@ -141,8 +126,7 @@ function Board() {
         empty={empty}
         renderItem={({ item }) => <TaskRow task={item} about={assigneeOf(item)} />}
         label={t('board.title')}
-        columns={columns}
-        targetOf={({ id }) => ({ href: `/tasks/${id}` })}
+        {...table}
       />
     </Screen>
   );

@@ -1,11 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MenuGroup, PagedList, Row, Screen, Segmented } from '@/components';
+import { MenuGroup, PagedList, Row, Screen, Segmented, SplitView } from '@/components';
+import { useMyTasks } from '@/features/teams/use-my-tasks';
 import { useMyTeams } from '@/features/teams/use-my-teams';
 import { TaskRow } from './task-row';
-import { useMyTasks, useQueuedMoves } from './use-tasks';
+import { TaskScreen } from './task-screen';
+import { useTaskTable } from './task-table';
+import { useQueuedMoves } from './use-tasks';
 
-export function MyTasksScreen() {
+function MyTasks() {
   const { t } = useTranslation('tasks');
   const [show, setShow] = useState('open');
   const query = useMyTasks();
@@ -21,6 +24,11 @@ export function MyTasksScreen() {
       ))}
     </MenuGroup>
   );
+  const table = useTaskTable(
+    teams.length > 1
+      ? { key: 'teamName', title: t('teams:team.title') }
+      : { key: 'assignerName', title: t('detail.assigner') },
+  );
   const options = ['open', 'done'].map((value) => ({ value, label: t(`mine.${value}`) }));
   return (
     <Screen
@@ -30,6 +38,8 @@ export function MyTasksScreen() {
       pinned={<Segmented label={t('board.status')} options={options} value={show} onChange={setShow} />}
     >
       <PagedList
+        {...table}
+        label={t('mine.title')}
         query={query}
         items={tasks}
         header={led.length > 0 && boards}
@@ -47,3 +57,9 @@ export function MyTasksScreen() {
     </Screen>
   );
 }
+
+export const MyTasksScreen = () => (
+  <SplitView route="/tasks/:taskId" detail={<TaskScreen />}>
+    <MyTasks />
+  </SplitView>
+);

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { goBack, MenuGroup, Row, toast, useConfirm } from '@/components';
+import { MenuGroup, Row, toast, useConfirm } from '@/components';
 import { showFailure } from '@/components/show-failure';
+import { useClose } from '@/components/use-close';
 import { MemberSheet } from '@/features/teams/member-picker';
 import { useAction } from '@/lib/query';
 
@@ -15,7 +16,7 @@ export function TaskManagement({ task }) {
     onSuccess: ({ assigneeName: name }) => toast(t('manage.reassigned', { name })),
   });
   const reopen = useAction('reopenTask', { onError: showFailure });
-  const remove = useAction('deleteTask', { onError: showFailure, onSuccess: goBack });
+  const remove = useAction('deleteTask', { onError: showFailure, onSuccess: useClose() });
 
   async function askToReopen() {
     const reason = await confirm({

@@ -1,12 +1,14 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Callout, Card, MenuGroup, QueryState, Row, Screen, Text } from '@/components';
 import { MemberReports } from '@/features/reports/member-reports';
-import { memberHref } from '@/features/teams/member-row';
+import { memberHref } from '@/features/teams/links';
 import { useOnline } from '@/lib/connection';
 import { formatDay } from '@/lib/format';
 import { useOutbox } from '@/lib/outbox';
+import { useAction, useShell } from '@/lib/query';
 import { TaskHistory } from './task-history';
 import { TaskManagement } from './task-management';
 import { TaskMoves } from './task-moves';
@@ -82,11 +84,22 @@ function TaskDetail({ task }) {
   );
 }
 
+/** Reading a task reads its alerts, however it was reached, and those that come while it is open. */
+function useReadAlerts(taskId) {
+  const { mutate } = useAction('markNotificationsRead');
+  const unreadCount = useShell('unreadCount').data;
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (taskId && isFocused && unreadCount) mutate({ subjectIds: [taskId] });
+  }, [mutate, taskId, isFocused, unreadCount]);
+}
+
 export function TaskScreen() {
   const { t } = useTranslation('tasks');
   const { taskId } = useLocalSearchParams();
   const query = useTask(taskId);
   const task = query.data;
+  useReadAlerts(task?.id);
   const footer = task?.isMine && task.status !== 'done' && <TaskMoves task={task} />;
   return (
     <Screen

@@ -1,13 +1,6 @@
-import { useCall, usePagedCall, useShell } from '@/lib/query';
+import { useMyTasks } from '@/features/teams/use-my-tasks';
+import { useCall } from '@/lib/query';
 import { useOutbox } from '@/lib/outbox';
-
-/** The user's own tasks. The shell's page holds nearly anyone's, so they are on the device before they are needed. */
-export function useMyTasks({ enabled = true } = {}) {
-  const first = useShell('tasks');
-  const isLong = Boolean(first.data?.nextCursor);
-  const all = usePagedCall('listTasks', { limit: 100 }, { enabled: enabled && isLong });
-  return isLong && all.data ? all : { ...first, items: first.data?.items ?? [] };
-}
 
 /** Gives a function that shows a task as it will be once its queued moves are sent, with the last as `unsent`. */
 export function useQueuedMoves() {

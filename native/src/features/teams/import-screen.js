@@ -1,17 +1,23 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Button, FormError, Screen } from '@/components';
+import { Button, Done, FormError, goBack, Screen } from '@/components';
 import { FileColumns } from '@/components/file-columns';
 import { SheetQuestions } from '@/features/sheets/sheet-questions';
 import { useSheetCheck } from '@/features/sheets/use-sheet-check';
 import { errorMessage } from '@/lib/api';
 import { useAction } from '@/lib/query';
 import { JoinLinks } from './join-links';
-import { SheetPreview } from './sheet-preview';
+import { SheetLeftovers, SheetPreview } from './sheet-preview';
 import { useMyTeam } from './use-my-teams';
 
-const COLUMNS = { name: 'user', contact: 'phone', lead: 'corner-left-up', area: 'map-pin' };
-const FIELDS = ['name', 'contact', 'email', 'lead', 'area'];
+const COLUMNS = {
+  name: 'user',
+  contact: 'phone',
+  lead: 'corner-left-up',
+  area: 'map-pin',
+  station: 'archive',
+};
+const FIELDS = ['name', 'contact', 'email', 'lead', 'area', 'station'];
 const EXAMPLE = [
   'Name,Contact,Lead contact,Area',
   'Ada Example,ada@example.org,,North district',
@@ -43,6 +49,17 @@ export function ImportScreen() {
   }));
   const questions = <SheetQuestions check={check} fields={fields} />;
 
+  if (add.data?.imported === 0)
+    return (
+      <Screen
+        title={t('import.title')}
+        subtitle={teamName}
+        footer={<Button label={t('common:done')} onPress={goBack} />}
+      >
+        <Done title={t('import.applied')} />
+        <SheetLeftovers preview={preview} outcome={add.data} />
+      </Screen>
+    );
   if (add.data)
     return (
       <JoinLinks
@@ -50,15 +67,18 @@ export function ImportScreen() {
         heading={t('import.done', { count: add.data.imported })}
         teamName={teamName}
         links={add.data}
-      />
+      >
+        <SheetLeftovers preview={preview} outcome={add.data} />
+      </JoinLinks>
     );
+  const changesMore = preview?.changes.length > 0 || preview?.posted > 0;
   const footer = (
     <>
       <FormError message={failure && errorMessage(failure)} />
       {preview && (
         <Button
-          label={t('import.action', { count: preview.imported })}
-          disabled={!preview.imported}
+          label={changesMore ? t('import.apply') : t('import.action', { count: preview.imported })}
+          disabled={!preview.imported && !changesMore}
           reason={t('import.nobody')}
           busy={add.isPending}
           onPress={() => add.mutate(check.input)}

@@ -6,7 +6,7 @@ import { saveFile } from '@/lib/files';
 import { useInvitationMessage } from './invitation-card';
 
 /** Many new join codes, to send one by one or save as a file. */
-export function JoinLinks({ title, heading, teamName, links: { members, linksFile } }) {
+export function JoinLinks({ title, heading, teamName, links: { members, linksFile }, children }) {
   const { t } = useTranslation('teams');
   const { send } = useInvitationMessage(teamName);
   const [sent, setSent] = useState({});
@@ -55,7 +55,11 @@ export function JoinLinks({ title, heading, teamName, links: { members, linksFil
         query={{ data: { items: members } }}
         gap={6}
         extraData={sent}
-        header={<Done title={heading} text={t('links.text')} />}
+        header={
+          <Done title={heading} text={t('links.text')}>
+            {children}
+          </Done>
+        }
         renderItem={renderItem}
       />
     </Screen>

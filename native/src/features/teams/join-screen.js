@@ -9,11 +9,7 @@ import { InvitationAnswer, InvitationTerms } from './invitation-terms';
 
 function CodeForm({ onCode }) {
   const { t } = useTranslation('teams');
-  // People paste the whole link as often as the code.
-  const form = useCallForm('previewInvitation', {
-    defaultValues: { code: '' },
-    toInput: ({ code }) => ({ code: code.split('#').at(-1) }),
-  });
+  const form = useCallForm('previewInvitation', { defaultValues: { code: '' } });
   const submit = form.submit(async (input) => {
     await api.previewInvitation(input);
     onCode(input.code);

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { MenuGroup, PagedList, Row, Section, Stat, StatRow, Text } from '@/components';
+import { Callout, Card, MenuGroup, PagedList, Row, Section, Stat, StatRow, Text } from '@/components';
 import { RejectedRow } from '@/features/sheets/rejected-row';
 import { formatNumber } from '@/lib/format';
 
-function Summary({ preview: { imported, alreadyInTeam, rejectedRows }, questions }) {
+function Summary({ preview: { imported, alreadyInTeam, rejectedRows, changes, posted }, questions }) {
   const { t } = useTranslation('teams');
   return (
     <>
@@ -16,6 +16,12 @@ function Summary({ preview: { imported, alreadyInTeam, rejectedRows }, questions
         />
         {alreadyInTeam > 0 && <Stat value={alreadyInTeam} label={t('import.already')} />}
       </StatRow>
+      {changes.length + posted > 0 && (
+        <StatRow>
+          {changes.length > 0 && <Stat value={changes.length} label={t('import.changed')} tone="attention" />}
+          {posted > 0 && <Stat value={posted} label={t('import.posted')} />}
+        </StatRow>
+      )}
       {questions}
       {rejectedRows.length > 0 && (
         <Section title={t('import.problems')}>
@@ -50,14 +56,43 @@ function Shape({ preview: { levels, sample } }) {
   );
 }
 
+function Change({ name, moves, leadName, areaName, isFirst }) {
+  const { t } = useTranslation('teams');
+  const move = leadName ? t('import.movesUnder', { name: leadName }) : t('import.movesToTop');
+  const hint = [moves && move, areaName && t('import.newArea', { name: areaName })]
+    .filter(Boolean)
+    .join('\n');
+  const card = (
+    <Card padded={false}>
+      <Row label={name} hint={hint} />
+    </Card>
+  );
+  return isFirst ? <Section title={t('import.changes')}>{card}</Section> : card;
+}
+
+/** What went wrong in an import that its preview did not foresee. */
+export function SheetLeftovers({ preview, outcome }) {
+  const foreseen = new Set([...preview.warnings, ...preview.rejectedRows.map(({ row }) => row)]);
+  return (
+    <>
+      {outcome.warnings.map(
+        (text) => foreseen.has(text) || <Callout key={text} tone="attention" text={text} />,
+      )}
+      {outcome.rejectedRows.map((row) => foreseen.has(row.row) || <RejectedRow key={row.row} {...row} />)}
+    </>
+  );
+}
+
 export function SheetPreview({ preview, questions }) {
   return (
     <PagedList
-      query={{ data: { items: preview.rejectedRows } }}
+      query={{ data: { items: [...preview.rejectedRows, ...preview.changes] } }}
       gap={6}
       header={<Summary preview={preview} questions={questions} />}
       footer={<Shape preview={preview} />}
-      renderItem={({ item }) => <RejectedRow {...item} />}
+      renderItem={({ item }) =>
+        item.problems ? <RejectedRow {...item} /> : <Change {...item} isFirst={item === preview.changes[0]} />
+      }
     />
   );
 }

@@ -2,6 +2,7 @@ import { TEAM_OWNER_ROLES } from '@election-platform/contract/teams';
 import { useTranslation } from 'react-i18next';
 import { Empty, Hero, MenuGroup, QueryState, Row, Screen } from '@/components';
 import { useSession } from '@/lib/session';
+import { SeatOffers } from './seat-offers';
 import { useMyTeams } from './use-my-teams';
 
 function TeamCard({ team }) {
@@ -26,6 +27,7 @@ export function TeamsScreen() {
   const join = { label: t('join.withCode'), href: '/join' };
   return (
     <Screen title={t('title')} access="user" onRefresh={query.refetch}>
+      <SeatOffers />
       <QueryState query={query}>
         {({ items }) => (
           <>

@@ -2,6 +2,7 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import { useEffect } from 'react';
 import { onUserChange } from '../session';
 import { ownerOf, queryClient, refreshAll } from './client';
+import { forgetTeamsOnceLost } from './lost-access';
 import { forgetStoredReplies, persistOptions } from './persister';
 
 function forgetFormerUser(_userId, formerId) {
@@ -14,6 +15,7 @@ function forgetFormerUser(_userId, formerId) {
 
 export function QueryProvider({ children }) {
   useEffect(() => onUserChange(forgetFormerUser), []);
+  useEffect(() => forgetTeamsOnceLost(), []);
   return (
     <PersistQueryClientProvider
       client={queryClient}

@@ -1,1 +1,1 @@
-export { TeamScreen as default } from '@/features/teams/team-screen';
+export { TeamScreen as default } from '@/features/team-tree/team-screen';

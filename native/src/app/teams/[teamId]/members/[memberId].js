@@ -1,1 +1,1 @@
-export { MemberScreen as default } from '@/features/teams/member-screen';
+export { MemberScreen as default } from '@/features/team-tree/member-screen';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Callout } from '@/components';
+import { Button, Callout, useConfirm } from '@/components';
 import { showFailure } from '@/components/show-failure';
 import { useAction } from '@/lib/query';
-import { InvitationCard } from './invitation-card';
-import { useMyTeam } from './use-my-teams';
+import { InvitationCard } from '@/features/teams/invitation-card';
+import { useMyTeam } from '@/features/teams/use-my-teams';
 
 /** Where a pending seat's invitation stands, with a new code on request. */
 export function MemberInvitation({ member }) {
@@ -13,6 +13,17 @@ export function MemberInvitation({ member }) {
   const teamName = useMyTeam(teamId)?.name ?? '';
   const resend = useAction('resendInvitation', { onError: showFailure });
   const revoke = useAction('revokeInvitation', { onError: showFailure, onSuccess: resend.reset });
+  const confirm = useConfirm();
+
+  async function endCode(action, words) {
+    const question = {
+      title: t(`invite.${words}Title`),
+      text: t('invite.stops'),
+      action: t(`invite.${words}Action`),
+    };
+    if (invitation !== 'open' || (await confirm(question))) action.mutate({ teamId, memberId });
+  }
+
   return (
     <>
       <Callout
@@ -25,7 +36,7 @@ export function MemberInvitation({ member }) {
             icon="send"
             label={t('invite.resend')}
             busy={resend.isPending}
-            onPress={() => resend.mutate({ teamId, memberId })}
+            onPress={() => endCode(resend, 'resend')}
           />
           {invitation === 'open' && (
             <Button
@@ -33,12 +44,12 @@ export function MemberInvitation({ member }) {
               variant="secondary"
               label={t('invite.revoke')}
               busy={revoke.isPending}
-              onPress={() => revoke.mutate({ teamId, memberId })}
+              onPress={() => endCode(revoke, 'revoke')}
             />
           )}
         </View>
       </Callout>
-      {resend.data && <InvitationCard seat={resend.data} teamName={teamName} />}
+      {resend.data && invitation === 'open' && <InvitationCard seat={resend.data} teamName={teamName} />}
     </>
   );
 }

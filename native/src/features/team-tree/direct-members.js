@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button, MenuGroup, Row } from '@/components';
 import { usePagedCall } from '@/lib/query';
-import { memberHref } from './member-row';
+import { memberHref } from '@/features/teams/links';
 
 export function DirectMembers({ teamId, memberId }) {
   const { t } = useTranslation('teams');

@@ -1,8 +1,7 @@
-import { PERMISSIONS } from '@election-platform/contract/teams';
+import { permissionsOffered } from '@election-platform/contract/teams';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  goBack,
   MenuGroup,
   Row,
   Section,
@@ -14,19 +13,22 @@ import {
   useConfirm,
 } from '@/components';
 import { showFailure } from '@/components/show-failure';
+import { useClose } from '@/components/use-close';
 import { useCallForm } from '@/lib/form';
 import { useAction } from '@/lib/query';
-import { MemberSheet } from './member-picker';
+import { useSession } from '@/lib/session';
+import { MemberSheet } from '@/features/teams/member-picker';
 
 const refOf = ({ teamId, id }) => ({ teamId, memberId: id });
 
 export function Permissions({ member }) {
   const { t } = useTranslation('teams');
   const update = useAction('updateMember', { onError: showFailure });
+  const { user } = useSession();
   const shown = { ...member, ...(update.isPending && update.variables) };
   return (
     <Section title={t('permissions.title')}>
-      {PERMISSIONS.map((name) => (
+      {permissionsOffered(user).map((name) => (
         <Toggle
           key={name}
           label={t(`permissions.${name}`)}
@@ -42,8 +44,11 @@ export function Permissions({ member }) {
 function DetailsSheet({ member, onClose }) {
   const { t } = useTranslation('teams');
   const update = useAction('updateMember', { onSuccess: onClose });
+  const { name, areaName, phone, email, version } = member;
+  const isPending = member.status === 'pending';
+  const contact = isPending && { phone: phone ?? '', email: email ?? '' };
   const form = useCallForm('updateMember', {
-    defaultValues: { ...refOf(member), name: member.name, areaName: member.areaName },
+    defaultValues: { ...refOf(member), name, areaName, version, ...contact },
   });
   const footer = (
     <SubmitButton
@@ -57,6 +62,25 @@ function DetailsSheet({ member, onClose }) {
     <Sheet open title={t('member.edit')} onClose={onClose} footer={footer}>
       <TextField control={form.control} name="name" label={t('add.name')} maxLength={100} />
       <TextField control={form.control} name="areaName" label={t('add.area')} maxLength={100} />
+      {isPending && (
+        <>
+          <TextField
+            control={form.control}
+            name="phone"
+            kind="phone"
+            label={t('add.phone')}
+            autoComplete="off"
+          />
+          <TextField
+            control={form.control}
+            name="email"
+            kind="email"
+            label={t('add.email')}
+            hint={t('member.contactHint')}
+            autoComplete="off"
+          />
+        </>
+      )}
     </Sheet>
   );
 }
@@ -71,10 +95,11 @@ export function MemberActions({ member }) {
     onError: showFailure,
     onSuccess: () => toast(t('member.moved', { name })),
   });
-  const remove = useAction('removeMember', { onError: showFailure, onSuccess: goBack });
+  const remove = useAction('removeMember', { onError: showFailure, onSuccess: useClose() });
 
   async function askToRemove() {
-    const text = t('member.removeText', { lead: chain[0].name });
+    const heirs = { lead: chain[0].name, heir: chain.find(({ joined }) => joined).name };
+    const text = t(branchCount ? 'member.removeLeadText' : 'member.removeText', heirs);
     if (
       await confirm({
         title: t('member.removeTitle', { name }),

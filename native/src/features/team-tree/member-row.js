@@ -2,13 +2,12 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { Button, Fact, Icon, Tappable, Text } from '@/components';
+import { memberHref } from '@/features/teams/links';
 import { formatAge, formatNumber } from '@/lib/format';
 import { useColors } from '@/lib/theme';
 
 // Deeper levels stop moving right, or a phone would have no room left for their names.
-const MOST_INDENTS = 5;
-
-export const memberHref = (teamId, memberId) => `/teams/${teamId}/members/${memberId}`;
+export const MOST_INDENTS = 5;
 
 function Indented({ depth, children }) {
   return (
@@ -23,7 +22,7 @@ function Indented({ depth, children }) {
 
 function Facts({ member }) {
   const { t } = useTranslation('teams');
-  const { invitation, openTasks, overdueTasks, lastReportAt } = member;
+  const { invitation, branchOpenTasks: openTasks, branchOverdueTasks: overdueTasks, lastReportAt } = member;
   return (
     <View className="flex-row flex-wrap gap-x-3 gap-y-0.5">
       {invitation && (

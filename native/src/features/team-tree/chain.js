@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Avatar, IconButton, MenuGroup, Text } from '@/components';
 import { Surface } from '@/components/card';
 import { composeMessage, dial } from '@/lib/share';
-import { memberHref } from './member-row';
+import { memberHref } from '@/features/teams/links';
 
 function Link({ teamId, person, isNearest }) {
   const { t } = useTranslation('teams');

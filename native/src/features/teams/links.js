@@ -1,0 +1,1 @@
+export const memberHref = (teamId, memberId) => `/teams/${teamId}/members/${memberId}`;
