@@ -3,6 +3,7 @@ import { after, test } from 'node:test';
 import { updateUser } from '../src/services/accounts/users.js';
 import { GIG } from './support/access/makers.js';
 import { refused } from './support/client.js';
+import { boundariesFile, newElection, square } from './support/imports.js';
 import { emergency, feedOf, noticesAbout, report } from './support/reports.js';
 import { startTestServer } from './support/server.js';
 import { emptyTeam, smallTeam } from './support/teams.js';
@@ -129,4 +130,28 @@ test('an observer body has no inbox to share, and its alerts are no campaign’s
   await refused(owner.updateMember({ teamId, memberId: member.memberId, readsInbox: true }), 'not_allowed');
   const alert = await owner.sendAlert({ targetKind: 'team', targetId: teamId, text: 'Briefing at six' });
   assert.deepEqual([alert.campaign, await eventsFor(member)], [false, ['team']]);
+});
+
+test('a report’s map gets the constituency in which it was sent, wherever its reader lives', async () => {
+  const election = await newElection(server, await server.admin());
+  await election.load('constituencies', boundariesFile([{ code: 'A', name: 'Alder' }, square(20, 50)]));
+  const { teamId, lead, worker } = await smallTeam(server);
+  const around = async (position) =>
+    (await lead.getReportConstituency({ reportId: (await report(worker, teamId, position)).id }))
+      .constituencyId;
+  const constituencyId = await around({ lat: 50.5, lng: 20.5 });
+  assert.equal((await lead.getBoundary({ constituencyId })).properties.name, 'Alder');
+  assert.deepEqual([await around({ lat: -40, lng: 0 }), await around()], [null, null]);
+});
+
+test('a task’s form that was opened before another’s edit is refused', async () => {
+  const { teamId, owner, lead, worker } = await smallTeam(server);
+  const { firstTaskId: taskId } = await lead.assignTasks({
+    teamId,
+    title: 'Canvass',
+    assigneeIds: [worker.memberId],
+  });
+  const { version } = await lead.getTask({ taskId });
+  await owner.updateTask({ taskId, title: 'Canvass the docks', version });
+  await refused(lead.updateTask({ taskId, title: 'Canvass', area: 'Hill', version }), 'stale_form');
 });

@@ -75,11 +75,19 @@ export async function matchPeople(q, membership, rows, { user, language }) {
   const others = await unlistedNamesakes(q, membership, people, leadNames);
   const byName = groupBy([...people, ...others], 'sortName');
 
+  // A row for the caller, or for the head of their branch, stands for that person and not for a new seat.
+  function ownPlace(contacts) {
+    if (contacts.includes(head.phone)) return [top];
+    return contactsOf(user).some((contact) => contacts.includes(contact)) ? [membership.member] : null;
+  }
   function candidatesFor({ leadName, leadContact }) {
-    if (leadName) return byName.get(fold(leadName)) ?? (fold(leadName) === fold(head.name) ? [top] : []);
-    if (!leadContact || leadContact === head.phone) return [top];
-    if (contactsOf(user).includes(leadContact)) return [membership.member];
-    return [seats.get(leadContact) ?? byContact.get(leadContact)].filter(Boolean);
+    if (leadContact)
+      return (
+        ownPlace([leadContact]) ?? [seats.get(leadContact) ?? byContact.get(leadContact)].filter(Boolean)
+      );
+    if (!leadName) return [top];
+    const named = byName.get(fold(leadName))?.flatMap((lead) => ownPlace(contactsOf(lead)) ?? [lead]);
+    return named ?? (fold(leadName) === fold(head.name) ? [top] : []);
   }
 
   for (const person of people) {

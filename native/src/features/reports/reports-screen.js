@@ -13,7 +13,7 @@ function GigFeed({ gigId }) {
   const feed = usePagedCall('listGigReports', { gigId });
   const unsent = useUnsentReports({ gigId });
   return (
-    <Screen title={t('feed.gigTitle')} access="user" scroll={false}>
+    <Screen title={t('feed.gigTitle')} access="user" wide scroll={false}>
       <ReportList
         query={feed}
         unsent={unsent}

@@ -122,6 +122,7 @@ export function TeamFeed({ team, teams, subject }) {
     <Screen
       title={t('title')}
       subtitle={team.name}
+      wide
       scroll={false}
       {...{ actions, pinned }}
       footer={team.lead && <ComposeButtons teamId={teamId} />}

@@ -110,6 +110,7 @@ function Board() {
       access="user"
       title={t('board.title')}
       subtitle={team?.name}
+      wide
       scroll={false}
       actions={
         <IconButton

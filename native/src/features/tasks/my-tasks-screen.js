@@ -34,6 +34,7 @@ function MyTasks() {
     <Screen
       access="user"
       title={t('mine.title')}
+      wide
       scroll={false}
       pinned={<Segmented label={t('board.status')} options={options} value={show} onChange={setShow} />}
     >

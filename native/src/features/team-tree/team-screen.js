@@ -83,6 +83,7 @@ function Team({ teamId }) {
       actions={team && actions}
       pinned={finder}
       footer={team && footer}
+      wide={leads}
       scroll={!leads}
       onRefresh={query.refetch}
     >

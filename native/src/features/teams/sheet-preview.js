@@ -15,13 +15,9 @@ function Summary({ preview: { imported, alreadyInTeam, rejectedRows, changes, po
           tone={rejectedRows.length ? 'danger' : 'ink'}
         />
         {alreadyInTeam > 0 && <Stat value={alreadyInTeam} label={t('import.already')} />}
+        {changes.length > 0 && <Stat value={changes.length} label={t('import.changed')} tone="attention" />}
+        {posted > 0 && <Stat value={posted} label={t('import.posted')} />}
       </StatRow>
-      {changes.length + posted > 0 && (
-        <StatRow>
-          {changes.length > 0 && <Stat value={changes.length} label={t('import.changed')} tone="attention" />}
-          {posted > 0 && <Stat value={posted} label={t('import.posted')} />}
-        </StatRow>
-      )}
       {questions}
       {rejectedRows.length > 0 && (
         <Section title={t('import.problems')}>
