@@ -15,6 +15,7 @@ import * as imports from './imports.js';
 import * as inbox from './inbox.js';
 import * as liveResults from './live-results.js';
 import * as media from './media.js';
+import * as merges from './merges.js';
 import * as moderation from './moderation.js';
 import * as news from './news.js';
 import * as notifications from './notifications.js';
@@ -53,6 +54,7 @@ export const features = {
   inbox,
   liveResults,
   media,
+  merges,
   moderation,
   news,
   notifications,

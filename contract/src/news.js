@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { done, id, optional, pageInput, pageOf, replayId, text, time, webUrl } from './fields.js';
+import { done, formVersion, id, optional, pageInput, pageOf, replayId, text, time, webUrl } from './fields.js';
 
 export const Article = z.object({
   id,
@@ -17,6 +17,8 @@ const NewsSource = z.object({
   paused: z.boolean(),
   fetchedAt: time.nullable(),
   error: z.string().nullable(),
+  articleCount: z.int(),
+  version: z.string(),
 });
 
 const sourceFields = { name: text(1, 80), feedUrl: webUrl };
@@ -59,9 +61,9 @@ export const calls = {
   },
   updateNewsSource: {
     route: 'PATCH /admin/news-sources/:sourceId',
-    summary: 'Rename, move, pause or resume a source; unless paused, it is fetched again at once',
+    summary: 'Rename, pause, resume or move a source. Moving drops its articles; unless paused, it is fetched at once',
     access,
-    input: z.object({ ...sourceFields, paused: z.boolean() }).partial(),
+    input: z.object({ ...sourceFields, paused: z.boolean(), version: formVersion }).partial(),
     output: NewsSource,
   },
   removeNewsSource: {

@@ -7,6 +7,7 @@ export const SCALE = [1, 2, 3, 4, 5];
 export const MOST_QUESTIONS = 30;
 export const LONGEST_ANSWER = 500;
 export const SMALLEST_GROUP = 5;
+export const NOT_GIVEN = 'unknown';
 
 export const hasOptions = ({ kind }) => kind === 'single' || kind === 'multiple';
 
@@ -33,12 +34,22 @@ export function answerSchema({ kind, options }) {
   return kind === 'scale' ? integer(SCALE[0], SCALE.at(-1)) : optional(text(1, LONGEST_ANSWER));
 }
 
-/**
- * The groups whose waiting respondents may now be counted. Each needs five, and so do those left waiting
- * between them, or subtracting the groups from the whole would give away the few that remain.
- */
-export function groupsToAdvance(waiting) {
-  const ready = waiting.filter(({ count }) => count >= SMALLEST_GROUP).sort((a, b) => a.count - b.count);
-  const left = waiting.reduce((sum, { count }) => sum + (count < SMALLEST_GROUP ? count : 0), 0);
-  return left > 0 && left < SMALLEST_GROUP ? ready.slice(1) : ready;
+/** What a group of a breakdown is called, in the words of `t`. */
+export function groupName(t, by, { key, name }) {
+  if (key === NOT_GIVEN) return t('surveys:results.notGiven');
+  if (by === 'constituency') return name ?? t('surveys:results.formerArea');
+  return by === 'gender' ? t(`common:genders.${key}`) : key;
+}
+
+/** The fields of a survey's target that are set, as `{ label, value }` in the words of `t`. */
+export function audienceOf(t, { constituencies, target: { themes, ageMin, ageMax, gender } }) {
+  return Object.entries({
+    constituencies: constituencies.map(({ name }) => name).join(', '),
+    themes: themes.map((theme) => t(`common:themes.${theme}`, theme)).join(', '),
+    ageMin,
+    ageMax,
+    gender: gender && t(`common:genders.${gender}`),
+  })
+    .filter(([, value]) => value)
+    .map(([field, value]) => ({ label: t(`surveys:build.${field}`), value }));
 }

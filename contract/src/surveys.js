@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { GENDERS } from './accounts.js';
-import { done, id, integer, optional, pageInput, pageOf, replayId, text, time } from './fields.js';
+import { done, formVersion, id, integer, optional, pageInput, pageOf, replayId, text, time } from './fields.js';
 import { BREAKDOWNS, MOST_QUESTIONS, QUESTION_KINDS, hasOptions } from './survey-rules.js';
 
 export const SURVEY_ROLES = ['candidate', 'organisation', 'observer', 'news'];
@@ -92,6 +92,8 @@ const Survey = SurveySummary.extend({
 
 const OwnSurvey = Survey.extend({
   responseCount: z.int(),
+  isPublic: z.boolean(),
+  version: z.string(),
   constituencies: z.array(z.object({ id, name: z.string() })),
 });
 
@@ -113,7 +115,7 @@ export const calls = {
     route: 'PATCH /surveys/:surveyId',
     summary: 'Change a draft',
     access: SURVEY_ROLES,
-    input: z.object({ ...draftFields, target: TargetInput }).partial(),
+    input: z.object({ ...draftFields, target: TargetInput, version: formVersion }).partial(),
     output: OwnSurvey,
   },
   deleteSurvey: {
@@ -126,6 +128,19 @@ export const calls = {
     route: 'POST /surveys/:surveyId/publish',
     summary: 'Publish a survey, which freezes its questions, target and dates',
     access: SURVEY_ROLES,
+    output: OwnSurvey,
+  },
+  closeSurvey: {
+    route: 'POST /surveys/:surveyId/close',
+    summary: 'Close your survey now, for good',
+    access: SURVEY_ROLES,
+    output: OwnSurvey,
+  },
+  setSurveyPage: {
+    route: 'POST /surveys/:surveyId/page',
+    summary: 'Publish the totals of your survey at /plain/surveys/{surveyId}, or take that page down',
+    access: SURVEY_ROLES,
+    input: z.object({ isPublic: z.boolean() }),
     output: OwnSurvey,
   },
   listMySurveys: {
@@ -144,7 +159,7 @@ export const calls = {
   getSurvey: {
     route: 'GET /surveys/:surveyId',
     summary: 'Read a survey that you made or that is meant for you',
-    output: OwnSurvey.partial({ responseCount: true, constituencies: true }).extend({
+    output: OwnSurvey.partial({ responseCount: true, isPublic: true, version: true, constituencies: true }).extend({
       answerBlocker: z.string().nullable(),
     }),
   },
@@ -167,12 +182,19 @@ export const calls = {
         z.object({
           key: z.string(),
           name: z.string().nullable(),
+          responseCount: z.int().describe('Everyone in the group who has answered, counted or not'),
           counted: z.int(),
           questions: z.array(QuestionFigure),
         }),
       ),
       groupsHidden: z.boolean(),
     }),
+  },
+  exportSurveyResults: {
+    route: 'GET /surveys/:surveyId/results.csv',
+    summary: 'Download the totals of your survey with every breakdown, leaving out the same figures',
+    access: SURVEY_ROLES,
+    produces: 'text/csv',
   },
   getSurveyTrend: {
     route: 'GET /surveys/trend',
@@ -196,6 +218,7 @@ export const errors = {
   survey_closed: 409,
   survey_answered: 409,
   survey_frozen: 409,
+  survey_is_draft: 409,
   closing_time_passed: 422,
   closes_before_opening: 422,
   ages_reversed: 422,

@@ -1,39 +1,62 @@
 import http from 'node:http';
 import https from 'node:https';
+import { createBrotliDecompress, createUnzip } from 'node:zlib';
 import { useAgent as guardedAgent } from 'request-filtering-agent';
 
-const MOST_MB = 5;
-const MOST_SECONDS = 15;
-const MOST_REDIRECTS = 5;
+export const FETCH_LIMITS = { megabytes: 5, seconds: 15, redirects: 5 };
+
+const DECODERS = new Map([
+  ['gzip', createUnzip],
+  ['x-gzip', createUnzip],
+  ['deflate', createUnzip],
+  ['br', createBrotliDecompress],
+]);
+
+/** Its message is `private`, `large`, `slow`, `redirects` or `unreachable`. */
+export class FetchFailure extends Error {}
 
 // Global fetch ignores `agent`, and the agent is what checks each address as it connects.
 function request(url, options, allowIPAddressList) {
   const client = { 'http:': http, 'https:': https }[url.protocol];
-  if (!client) throw new Error('Only http and https addresses are fetched.');
+  if (!client) throw new FetchFailure('private');
   const agent = guardedAgent(url.href, { allowIPAddressList });
   return new Promise((resolve, reject) =>
     client.get(url, { ...options, agent }, resolve).on('error', reject),
   );
 }
 
-async function readBody(response) {
+async function readWithinLimit(stream) {
   const chunks = [];
   let bytes = 0;
-  for await (const chunk of response) {
+  for await (const chunk of stream) {
     bytes += chunk.length;
-    if (bytes > MOST_MB * 2 ** 20) throw new Error(`It is larger than the limit of ${MOST_MB} MB.`);
+    if (bytes > FETCH_LIMITS.megabytes * 2 ** 20) throw new FetchFailure('large');
     chunks.push(chunk);
   }
   return Buffer.concat(chunks);
 }
 
+async function readBody(response) {
+  const sent = await readWithinLimit(response);
+  const createDecoder = DECODERS.get(response.headers['content-encoding']?.toLowerCase());
+  return createDecoder && sent.length ? readWithinLimit(createDecoder().end(sent)) : sent;
+}
+
+function failureOf(cause, signal) {
+  if (cause instanceof FetchFailure) return cause;
+  if (signal.aborted) return new FetchFailure('slow', { cause });
+  // The agent's refusals have no code.
+  return new FetchFailure(cause.message.includes('is not allowed') ? 'private' : 'unreachable', { cause });
+}
+
 /** Gets a URL from a public address, or one of `allowed`, as `{ url, status, headers, body }`. */
 export async function fetchPublic(address, { headers, allowed }) {
-  const signal = AbortSignal.timeout(MOST_SECONDS * 1000);
+  const signal = AbortSignal.timeout(FETCH_LIMITS.seconds * 1000);
+  const options = { headers: { 'accept-encoding': 'gzip, br', ...headers }, signal };
   let url = new URL(address);
   try {
-    for (let redirects = 0; redirects <= MOST_REDIRECTS; redirects++) {
-      const response = await request(url, { headers, signal }, allowed);
+    for (let redirects = 0; redirects <= FETCH_LIMITS.redirects; redirects++) {
+      const response = await request(url, options, allowed);
       const { statusCode: status, headers: replied } = response;
       if (!(status >= 300 && status < 400 && replied.location))
         return { url, status, headers: replied, body: await readBody(response) };
@@ -41,7 +64,7 @@ export async function fetchPublic(address, { headers, allowed }) {
       url = new URL(replied.location, url);
     }
   } catch (error) {
-    throw signal.aborted ? new Error(`It took longer than the limit of ${MOST_SECONDS} s.`) : error;
+    throw failureOf(error, signal);
   }
-  throw new Error(`It redirects more than the limit of ${MOST_REDIRECTS} times.`);
+  throw new FetchFailure('redirects');
 }

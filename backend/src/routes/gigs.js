@@ -1,7 +1,10 @@
 export {
   acceptGigApplication,
+  acceptGigApplications,
   applyForGig,
   declineGigApplication,
   listGigApplications,
+  releaseGigWorker,
+  withdrawFromGig,
 } from '../services/gigs/applications.js';
-export { closeGig, createGig, getGig, listGigs } from '../services/gigs/gigs.js';
+export { closeGig, createGig, getGig, listGigs, updateGig } from '../services/gigs/gigs.js';

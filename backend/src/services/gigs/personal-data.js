@@ -1,5 +1,6 @@
-import { groupBy, withIsoTimes } from '../../db/rows.js';
+import { groupBy, lockRow, withIsoTimes } from '../../db/rows.js';
 import { notify } from '../notifications/notify.js';
+import { giveUpSlot } from './slots.js';
 
 export async function exportData({ db }, user) {
   const rowsOf = (table, column) =>
@@ -10,29 +11,27 @@ export async function exportData({ db }, user) {
   };
 }
 
-async function tellWorkers(tx, poster) {
-  const accepted = await tx
+async function tellApplicants(tx, poster) {
+  const current = await tx
     .selectFrom('gigApplications')
     .select(['gigId', 'userId'])
     .where('gigId', 'in', tx.selectFrom('gigs').select('id').where('posterId', '=', poster.id))
-    .where('status', '=', 'accepted')
+    .where('status', 'in', ['applied', 'accepted'])
     .execute();
-  for (const [subjectId, workers] of groupBy(accepted, 'gigId')) {
-    const userIds = workers.map(({ userId }) => userId);
+  for (const [subjectId, applicants] of groupBy(current, 'gigId')) {
+    const userIds = applicants.map(({ userId }) => userId);
     await notify(tx, userIds, { kind: 'gig.removed', subjectId });
   }
 }
 
-/** The user's gigs and applications go with their row. A gig that they helped to fill stays filled. */
+/** The user's gigs and applications go with their row. */
 export async function erase(tx, user) {
-  await tellWorkers(tx, user);
-  const worked = tx
-    .selectFrom('gigApplications')
-    .select('gigId')
-    .where((eb) => eb.and({ userId: user.id, status: 'accepted' }));
-  await tx
-    .updateTable('gigs')
-    .set((eb) => ({ acceptedCount: eb('acceptedCount', '-', 1) }))
-    .where('id', 'in', worked)
-    .execute();
+  await tellApplicants(tx, user);
+  const theirs = (query) => query.where((eb) => eb.and({ userId: user.id, status: 'accepted' }));
+  for (const { gigId } of await theirs(tx.selectFrom('gigApplications').select('gigId')).orderBy('gigId').execute()) {
+    const gig = await lockRow(tx, 'gigs', gigId);
+    // The poster may have released them while this waited for the lock.
+    const held = theirs(tx.deleteFrom('gigApplications')).where('gigId', '=', gigId).returning('gigId');
+    if (await held.executeTakeFirst()) await giveUpSlot(tx, gig);
+  }
 }

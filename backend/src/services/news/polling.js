@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import { MINUTE } from '@election-platform/contract/limits';
 import { insertRows, newId } from '../../db/rows.js';
 import { invalidate } from '../../platform/cache.js';
-import { fetchPublic } from '../../platform/public-fetch.js';
+import { FetchFailure, fetchPublic } from '../../platform/public-fetch.js';
 
 const REFETCH_AFTER = 15 * MINUTE;
 const KEPT_PER_SOURCE = 200;
@@ -34,6 +34,7 @@ export async function keepArticles(tx, sourceId, items) {
   invalidate(tx, 'news');
 }
 
+/** An `error` is a key under the `problems` of the news strings, followed by any HTTP status. */
 async function fetchSource({ config }, { feedUrl, etag, lastModified }) {
   const headers = {
     'user-agent': 'election-platform',
@@ -43,7 +44,7 @@ async function fetchSource({ config }, { feedUrl, etag, lastModified }) {
   try {
     const response = await fetchPublic(feedUrl, { headers, allowed: config.feedAllowedAddresses });
     if (response.status === 304) return { error: null };
-    if (response.status !== 200) return { error: `The site answered ${response.status}.` };
+    if (response.status !== 200) return { error: `status ${response.status}` };
     const items = (await import('./feed.js')).readFeed(response);
     return {
       items,
@@ -52,7 +53,7 @@ async function fetchSource({ config }, { feedUrl, etag, lastModified }) {
       lastModified: response.headers['last-modified'] ?? null,
     };
   } catch (error) {
-    return { error: (error.message || String(error.code)).replaceAll('\0', '').slice(0, 300) };
+    return { error: error instanceof FetchFailure ? error.message : 'unreadable' };
   }
 }
 

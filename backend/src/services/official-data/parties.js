@@ -23,14 +23,15 @@ function groupLines(lines) {
   return [...groupBy(keyed, 'key').values()];
 }
 
+const namesOf = ({ name, importedName, mergedNames }) => [plainSpelling(name), importedName, ...JSON.parse(mergedNames)];
+const shortsOf = ({ shortName, importedShortName, mergedShortNames }) =>
+  [shortName, importedShortName, ...JSON.parse(mergedShortNames)].filter(Boolean);
+
 // Unrelated elections may give one short name to different parties, so outside the set the full name must agree.
 function knownParty(parties, usedIds, lines, shortName) {
   const names = new Set(lines.map((line) => plainSpelling(line.party ?? line.partyShort)));
-  const shortsOf = (party) => [party.shortName, party.importedShortName].filter(Boolean);
   const isUsed = (party) => usedIds.has(party.id);
-  const named = parties.filter(
-    (party) => names.has(plainSpelling(party.name)) || names.has(party.importedName),
-  );
+  const named = parties.filter((party) => namesOf(party).some((name) => names.has(name)));
   if (!shortName) {
     const abbreviated = parties.filter((party) =>
       shortsOf(party).some((short) => names.has(plainSpelling(short))),

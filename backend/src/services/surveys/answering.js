@@ -1,13 +1,12 @@
 import { validate } from '@election-platform/contract/errors';
-import { ageOf, answerSchema, matchesTarget } from '@election-platform/contract/survey-rules';
+import { ageOf, answerSchema, matchesTarget, NOT_GIVEN } from '@election-platform/contract/survey-rules';
 import { isoTime, lockRow } from '../../db/rows.js';
 import { once } from '../../platform/once.js';
 import { pageOf } from '../../platform/paging.js';
 import { refuse, refuseIf } from '../../platform/refusal.js';
 import { withoutBlocked } from '../blocks/blocks.js';
-import { loadSurvey, ownViewOf, summaryOf, surveyRows, viewOf, withDetails } from './views.js';
+import { hasClosed, loadSurvey, ownViewOf, summaryOf, surveyRows, viewOf, withDetails } from './views.js';
 
-const UNKNOWN = 'unknown';
 const AGE_BANDS = [
   [65, '65+'],
   [55, '55–64'],
@@ -27,7 +26,7 @@ async function answerBlocker(q, survey, user, now) {
     return 'survey_answered';
   if (!matchesTarget(survey.target, user, now)) return 'survey_not_for_you';
   if (now < survey.opensAt) return 'survey_not_open';
-  return now < survey.closesAt ? null : 'survey_closed';
+  return hasClosed(survey, now) ? 'survey_closed' : null;
 }
 
 /** The answers in the questions' order. */
@@ -47,9 +46,9 @@ function readAnswers({ questions }, answers) {
 function groupsOf(user, { target }, now) {
   const age = ageOf(user, now) ?? NaN;
   return {
-    gender: user.gender ?? UNKNOWN,
-    age: AGE_BANDS.find(([from]) => age >= from)?.[1] ?? UNKNOWN,
-    constituency: target.constituencyIds.find((id) => user.areaIds.includes(id)) ?? user.areaId ?? UNKNOWN,
+    gender: user.gender ?? NOT_GIVEN,
+    age: AGE_BANDS.find(([from]) => age >= from)?.[1] ?? NOT_GIVEN,
+    constituency: target.constituencyIds.find((id) => user.areaIds.includes(id)) ?? user.areaId ?? NOT_GIVEN,
   };
 }
 

@@ -1,5 +1,6 @@
 import { groupBy, isoTime } from '../../db/rows.js';
 import { found, refuse } from '../../platform/refusal.js';
+import { versionOfFields } from '../../platform/versions.js';
 import { publicName } from '../role-requests/public-name.js';
 
 export const surveyRows = (q) =>
@@ -47,8 +48,11 @@ export async function loadOwnSurvey(q, user, surveyId) {
   return survey;
 }
 
-export function summaryOf({ id, ownerId, ownerName, title, questions, opensAt, closesAt, publishedAt }, now) {
-  const published = now < closesAt ? 'open' : 'closed';
+export const hasClosed = ({ sealed, closesAt }, now) => Boolean(sealed) || closesAt <= now;
+
+export function summaryOf(survey, now) {
+  const { id, ownerId, ownerName, title, questions, opensAt, closesAt, publishedAt } = survey;
+  const published = hasClosed(survey, now) ? 'closed' : 'open';
   return {
     id,
     ownerId,
@@ -70,5 +74,7 @@ export const viewOf = (survey, now) => ({
 export const ownViewOf = (survey, now) => ({
   ...viewOf(survey, now),
   responseCount: survey.responseCount,
+  isPublic: Boolean(survey.isPublic),
+  version: versionOfFields(survey, ['title', 'questions', 'target', 'opensAt', 'closesAt']),
   constituencies: survey.constituencies,
 });
