@@ -76,3 +76,47 @@ test('an observer posts a gig, and a citizen applies and delivers the work as a 
   await poster.getByRole('link', { name: 'Reports from your workers' }).click();
   await expect(shown(poster, 'The queues were 14, 31 and 9')).toBeVisible();
 });
+
+test('a poster edits a gig, accepts several at once and releases one, and a worker withdraws', async ({
+  server,
+  open,
+}) => {
+  const poster = await server.person({ name: 'Vote Watch', roles: ['observer'] });
+  const { id: gigId } = await poster.createGig({
+    area: 'North ward',
+    task: TASK,
+    fee: '20',
+    currency: 'EUR',
+    slots: 2,
+  });
+  const page = await open(poster, `/gigs/${gigId}`);
+  await page.getByRole('link', { name: 'Edit this gig' }).click();
+  await page.getByLabel('Fee for each worker', { exact: true }).fill('25,50');
+  await button(page, 'Save the gig').click();
+  await expect(shown(page, 'EUR 25.50')).toBeVisible();
+
+  const worker = await open(await server.person({ name: 'Ada First' }), `/gigs/${gigId}`, {
+    colorScheme: 'dark',
+  });
+  await button(worker, 'Apply for this gig').click();
+  await worker.getByLabel('Note to the poster').fill('I live next to the school.');
+  await shot(worker, 'gig-apply');
+  await button(worker, 'Send my application').click();
+  await expect(shown(page, 'I live next to the school.')).toBeVisible();
+  for (const name of ['Ben Second', 'Cy Third']) await (await server.person({ name })).applyForGig({ gigId });
+  await button(page, 'Choose several').click();
+  await button(page, 'Choose the first 2').click();
+  await shot(page, 'gig-choosing');
+  await button(page, 'Accept 2 applicants').click();
+  await button(page.getByRole('dialog'), 'Accept').click();
+  await expect(shown(page, '2 of 2')).toBeVisible();
+
+  await button(page, 'Release Ben Second').scrollIntoViewIfNeeded();
+  await shot(page, 'gig-workers');
+  await button(page, 'Release Ben Second').click();
+  await button(page.getByRole('dialog'), 'Release').click();
+  await expect(worker.getByRole('link', { name: 'Send a report' })).toBeVisible();
+  await button(worker, 'Withdraw').click();
+  await button(worker, 'Withdraw from it').click();
+  await expect(shown(page, '0 of 2')).toBeVisible();
+});

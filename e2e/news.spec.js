@@ -9,11 +9,13 @@ test('an administrator adds feeds and sees which failed, and a visitor opens an 
 }) => {
   const site = await startFeedSite({
     '/feed': rssOf([['Polls open at seven', '/story']]),
+    '/empty': rssOf([]),
     '/story': 'The story',
   });
   const admin = await open(await server.admin(), '/admin/news');
   for (const [name, path, state] of [
     ['Town Crier', '/feed', 'Working'],
+    ['Quiet Times', '/empty', 'No articles found'],
     ['Lost Post', '/gone', 'The site answered 404.'],
   ]) {
     await admin.getByRole('button', { name: 'Add a source' }).click();
@@ -29,5 +31,13 @@ test('an administrator adds feeds and sees which failed, and a visitor opens an 
   await shown(page, 'Polls open at seven').click();
   await expect(await tab).toHaveURL(`${site.url}/story`);
   await shot(page, 'news');
+
+  await page.context().setOffline(true);
+  await page.getByRole('button', { name: 'More from Town Crier' }).click();
+  await expect(shown(page, 'These are the saved articles')).toBeVisible();
+  await expect(shown(page, 'Polls open at seven')).toBeVisible();
+  await shot(page, 'news-offline');
+  await page.getByRole('radio', { name: 'All sources' }).click();
+  await expect(shown(page, 'Sources are in alphabetical order')).toBeVisible();
   site.close();
 });

@@ -72,6 +72,9 @@ test('a pollster builds and publishes a survey, a citizen answers it, and the to
   for (const person of await server.people(4))
     await person.answerSurvey({ surveyId, answers: { [questions[0].id]: 'North', [questions[1].id]: 3 } });
   await page.goto(`/surveys/${surveyId}/results`);
+  await expect(shown(page, 'figures start at 10 responses')).toBeVisible();
+  await page.getByRole('button', { name: 'Close this survey now' }).click();
+  await page.getByRole('button', { name: 'Close it for good' }).click();
   await expect(shown(page, 'Average: 3.4 out of 5')).toBeVisible();
   await shot(page, 'survey-results');
 
@@ -87,4 +90,42 @@ test('a pollster builds and publishes a survey, a citizen answers it, and the to
     ['draft', 1],
     ['open', 2],
   ]);
+});
+
+test('an owner sees every bar labelled, downloads the totals and publishes them', async ({
+  server,
+  open,
+}) => {
+  const owner = await server.person({ name: 'Open Polls', roles: ['organisation'] });
+  const options = [
+    'Water supply',
+    'Roads',
+    'Clinics',
+    'Schools',
+    'Street lighting',
+    'Buses',
+    'Parks',
+    'Drains',
+  ];
+  const { id: surveyId } = await publishedSurvey(server, owner, {
+    questions: [{ id: 'needs', kind: 'multiple', text: 'What is needed?', options }],
+  });
+  for (const [index, person] of (await server.people(12, { gender: 'female' })).entries())
+    await person.answerSurvey({ surveyId, answers: { needs: options.slice(0, 2 * index + 1) } });
+  const page = await open(owner, `/surveys/${surveyId}/results`, { colorScheme: 'dark' });
+  await page.getByRole('tab', { name: 'Gender' }).click();
+  await expect(shown(page, 'Woman (5 of 12)')).toBeVisible();
+  for (const option of options) await expect(shown(page, option, { exact: true })).toBeVisible();
+  await shot(page, 'survey-bars');
+
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Download as CSV' }).click();
+  expect((await download).suggestedFilename()).toBe('survey.csv');
+  await page.getByRole('switch', { name: 'Public page' }).click();
+  await page.getByRole('button', { name: 'Publish the page' }).click();
+  await page.getByRole('button', { name: 'Share the page’s link' }).scrollIntoViewIfNeeded();
+  await shot(page, 'survey-actions');
+  await page.goto(`/plain/surveys/${surveyId}`);
+  await expect(shown(page, 'chose to take part')).toBeVisible();
+  await shot(page, 'survey-public');
 });

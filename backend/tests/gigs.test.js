@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, test } from 'node:test';
 import { refused } from './support/client.js';
+import { PASSWORD } from './support/fixtures.js';
 import { startTestServer } from './support/server.js';
 import { publishedSurvey } from './support/surveys.js';
 
@@ -109,4 +110,71 @@ test('a closed gig leaves the list and takes nobody', async () => {
   await refused(poster.acceptGigApplication({ gigId, userId: workers[0].id }), 'gig_closed');
   assert.ok(!(await workers[0].listGigs()).items.some(({ id }) => id === gigId));
   assert.equal((await poster.listGigs({ show: 'posted' })).items[0].id, gigId);
+});
+
+const noticesOf = async (person) => (await person.listNotifications()).items.map(({ kind }) => kind);
+
+test('a fee may have a decimal comma, but no mark that could mean thousands, and needs a real currency', async () => {
+  const { poster } = await postedGig();
+  for (const fee of ['25,50', '٢٥٫٥٠']) assert.equal((await poster.createGig({ ...GIG, fee })).fee, '25.50');
+  for (const fee of ['1,500', '1.500,50']) await refused(poster.createGig({ ...GIG, fee }), 'invalid_input');
+  assert.ok((await refused(poster.createGig({ ...GIG, currency: 'ZZZ' }), 'bad_currency')).fields.currency);
+});
+
+test('applicants who were not chosen are told when the gig fills, and when it closes', async () => {
+  const { poster, gigId, workers } = await postedGig(2);
+  const [chosen, other] = workers;
+  await poster.acceptGigApplication({ gigId, userId: chosen.id });
+  assert.deepEqual(await noticesOf(other), ['gig.filled']);
+  await poster.closeGig({ gigId });
+  assert.ok((await noticesOf(other)).includes('gig.closed'));
+  assert.equal((await other.getGig({ gigId })).myApplication, 'declined');
+  assert.deepEqual(await noticesOf(chosen), ['gig.accepted']);
+  await chosen.withdrawFromGig({ gigId });
+  assert.equal((await poster.getGig({ gigId })).status, 'closed');
+});
+
+test('withdrawing, being released and deleting the account each free the slot', async () => {
+  const { poster, gigId, workers } = await postedGig(2);
+  const leaver = await server.person();
+  await leaver.applyForGig({ gigId });
+  for (const [worker, leave] of [
+    [workers[0], () => workers[0].withdrawFromGig({ gigId })],
+    [workers[1], () => poster.releaseGigWorker({ gigId, userId: workers[1].id })],
+    [leaver, () => leaver.deleteMe({ password: PASSWORD }).then(() => server.runJobs())],
+  ]) {
+    await poster.acceptGigApplication({ gigId, userId: worker.id });
+    await leave();
+    const { status, acceptedCount } = await poster.getGig({ gigId });
+    assert.deepEqual([status, acceptedCount], ['open', 0]);
+  }
+  assert.ok((await noticesOf(poster)).includes('gig.left'));
+  assert.ok((await noticesOf(workers[1])).includes('gig.released'));
+  assert.equal((await workers[1].getGig({ gigId })).posterContact, null);
+  await refused(workers[1].withdrawFromGig({ gigId }), 'application_decided');
+  await refused(workers[1].applyForGig({ gigId }), 'already_applied');
+  assert.equal((await workers[0].applyForGig({ gigId })).status, 'applied');
+});
+
+test('several applicants are accepted together or not at all', async () => {
+  const { poster, gigId, workers } = await postedGig(3, { slots: 2 });
+  const userIds = workers.map(({ id }) => id);
+  await refused(poster.acceptGigApplications({ gigId, userIds }), 'too_few_slots');
+  const input = { id: randomUUID(), gigId, userIds: [userIds[0], userIds[1], userIds[0]] };
+  const gig = await poster.acceptGigApplications(input);
+  assert.deepEqual([gig.status, gig.acceptedCount], ['filled', 2]);
+  assert.deepEqual(await poster.acceptGigApplications(input), gig);
+});
+
+test('a gig can change until the first application, and nobody applies on terms that they did not read', async () => {
+  const { poster, gigId } = await postedGig();
+  const worker = await server.person();
+  const { version } = await worker.getGig({ gigId });
+  const changed = await poster.updateGig({ gigId, version, fee: '5' });
+  assert.deepEqual([changed.fee, changed.task], ['5', GIG.task]);
+  await refused(poster.updateGig({ gigId, version, slots: 2 }), 'stale_form');
+  await refused(worker.applyForGig({ gigId, version }), 'gig_changed');
+  await worker.applyForGig({ gigId, version: changed.version, note: 'I live next door.' });
+  assert.equal((await poster.listGigApplications({ gigId })).items[0].note, 'I live next door.');
+  await refused(poster.updateGig({ gigId, fee: '1' }), 'gig_has_applicants');
 });

@@ -8,7 +8,10 @@ export const GIG_TASK_LENGTH = 2000;
 export const GIG_NOTE_LENGTH = 500;
 
 // A comma before three digits may mark thousands, so it is left to be refused.
-const withDecimalPoint = (typed) => latinDigits(typed).trim().replace(/٫|,(?=\d{1,2}$)/, '.');
+const withDecimalPoint = (typed) =>
+  latinDigits(typed)
+    .trim()
+    .replace(/٫|,(?=\d{1,2}$)/, '.');
 
 // Kept as text from end to end, so that no fee is ever rounded.
 const fee = z.preprocess(
@@ -52,7 +55,13 @@ const application = z.object({
   createdAt: time,
 });
 
-const terms = { area: text(1, 120), task: text(1, GIG_TASK_LENGTH), fee, currency, slots: integer(1, 10_000) };
+const terms = {
+  area: text(1, 120),
+  task: text(1, GIG_TASK_LENGTH),
+  fee,
+  currency,
+  slots: integer(1, 10_000),
+};
 export const GIG_TERMS = Object.keys(terms);
 
 const replayable = z.object({ id: replayId });

@@ -1,5 +1,16 @@
 import * as z from 'zod';
-import { done, formVersion, id, optional, pageInput, pageOf, replayId, text, time, webUrl } from './fields.js';
+import {
+  done,
+  formVersion,
+  id,
+  optional,
+  pageInput,
+  pageOf,
+  replayId,
+  text,
+  time,
+  webUrl,
+} from './fields.js';
 
 export const Article = z.object({
   id,
@@ -61,7 +72,8 @@ export const calls = {
   },
   updateNewsSource: {
     route: 'PATCH /admin/news-sources/:sourceId',
-    summary: 'Rename, pause, resume or move a source. Moving drops its articles; unless paused, it is fetched at once',
+    summary:
+      'Rename, pause, resume or move a source. Moving drops its articles; unless paused, it is fetched at once',
     access,
     input: z.object({ ...sourceFields, paused: z.boolean(), version: formVersion }).partial(),
     output: NewsSource,

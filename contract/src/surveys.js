@@ -1,6 +1,17 @@
 import * as z from 'zod';
 import { GENDERS } from './accounts.js';
-import { done, formVersion, id, integer, optional, pageInput, pageOf, replayId, text, time } from './fields.js';
+import {
+  done,
+  formVersion,
+  id,
+  integer,
+  optional,
+  pageInput,
+  pageOf,
+  replayId,
+  text,
+  time,
+} from './fields.js';
 import { BREAKDOWNS, MOST_QUESTIONS, QUESTION_KINDS, hasOptions } from './survey-rules.js';
 
 export const SURVEY_ROLES = ['candidate', 'organisation', 'observer', 'news'];
@@ -159,7 +170,12 @@ export const calls = {
   getSurvey: {
     route: 'GET /surveys/:surveyId',
     summary: 'Read a survey that you made or that is meant for you',
-    output: OwnSurvey.partial({ responseCount: true, isPublic: true, version: true, constituencies: true }).extend({
+    output: OwnSurvey.partial({
+      responseCount: true,
+      isPublic: true,
+      version: true,
+      constituencies: true,
+    }).extend({
       answerBlocker: z.string().nullable(),
     }),
   },

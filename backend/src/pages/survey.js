@@ -30,7 +30,9 @@ function questionOf({ t, number, percent }, { kind, text, counts, mean }, counte
 
 function methodOf({ t, longDay, number }, survey) {
   const { opensAt, closesAt, status, responseCount, counted } = survey;
-  const audience = audienceOf(t, survey).map(({ label, value }) => html`<p>${label}: <bdi>${value}</bdi></p>`);
+  const audience = audienceOf(t, survey).map(
+    ({ label, value }) => html`<p>${label}: <bdi>${value}</bdi></p>`,
+  );
   const counts = { counted: number(counted), total: number(responseCount) };
   return html`<section>
       <h2>${t('surveys:responses', { count: responseCount })}</h2>
@@ -51,7 +53,8 @@ async function surveyPage(visit) {
   const body = html`<h1 dir="auto">${survey.title}</h1>
     <p>${t('surveys:askedBy', { name: survey.ownerName })}</p>
     <p class="notice">${t('surveys:page.selfSelected')}</p>
-    ${methodOf(visit, survey)} ${survey.questions.map((question) => questionOf(visit, question, survey.counted))}`;
+    ${methodOf(visit, survey)}
+    ${survey.questions.map((question) => questionOf(visit, question, survey.counted))}`;
   return page({ title: survey.title, language, body });
 }
 

@@ -25,5 +25,8 @@ export async function up({ db, table, addColumns }) {
     .execute();
 
   // JSON lists of what the parties merged into this one were called, by which a file still finds it.
-  await addColumns('parties', { mergedNames: withDefault(text, '[]'), mergedShortNames: withDefault(text, '[]') });
+  await addColumns('parties', {
+    mergedNames: withDefault(text, '[]'),
+    mergedShortNames: withDefault(text, '[]'),
+  });
 }

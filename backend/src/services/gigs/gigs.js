@@ -16,7 +16,12 @@ function refuseUnknownCurrency({ currency }) {
 }
 
 const anyApplicant = (eb) =>
-  eb.selectFrom('gigApplications').select('gigApplications.userId').whereRef('gigApplications.gigId', '=', 'gigs.id').limit(1).as('applicantId');
+  eb
+    .selectFrom('gigApplications')
+    .select('gigApplications.userId')
+    .whereRef('gigApplications.gigId', '=', 'gigs.id')
+    .limit(1)
+    .as('applicantId');
 
 function gigsSeenBy(q, user) {
   return q
@@ -61,7 +66,9 @@ export function listGigs({ db }, user, input) {
   };
   let gigs = gigsSeenBy(db.read, user).where(narrowing[input.show]);
   if (input.show === 'open') gigs = withoutBlocked(gigs, user, { id: 'gigs.id', authorId: 'gigs.posterId' });
-  return pageOf(gigs, input, { by: ['gigs.createdAt', 'gigs.id'] }, (rows) => rows.map((row) => present(row, user)));
+  return pageOf(gigs, input, { by: ['gigs.createdAt', 'gigs.id'] }, (rows) =>
+    rows.map((row) => present(row, user)),
+  );
 }
 
 export function createGig({ db }, user, { id, ...gig }) {

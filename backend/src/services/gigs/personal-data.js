@@ -28,7 +28,9 @@ async function tellApplicants(tx, poster) {
 export async function erase(tx, user) {
   await tellApplicants(tx, user);
   const theirs = (query) => query.where((eb) => eb.and({ userId: user.id, status: 'accepted' }));
-  for (const { gigId } of await theirs(tx.selectFrom('gigApplications').select('gigId')).orderBy('gigId').execute()) {
+  for (const { gigId } of await theirs(tx.selectFrom('gigApplications').select('gigId'))
+    .orderBy('gigId')
+    .execute()) {
     const gig = await lockRow(tx, 'gigs', gigId);
     // The poster may have released them while this waited for the lock.
     const held = theirs(tx.deleteFrom('gigApplications')).where('gigId', '=', gigId).returning('gigId');

@@ -39,7 +39,9 @@ export async function inheritedDetails(tx, { going, staying }, { fields, picture
 
 const lockNamed = (tx, table, id) => lockRow(tx, table, id, 'name');
 const electionIdsOf = async (query) =>
-  (await query.select('electionId').distinct().orderBy('electionId').execute()).map(({ electionId }) => electionId);
+  (await query.select('electionId').distinct().orderBy('electionId').execute()).map(
+    ({ electionId }) => electionId,
+  );
 
 /** Runs `join(tx, { going, staying }, reason)` once, with both and their elections locked, and records it. */
 export function merge({ db }, admin, { kind, table, column, join }, { id, goingId, intoId, reason }) {

@@ -31,7 +31,9 @@ async function recordCorrections(tx, { going, staying }, reason) {
   const named = await tx.selectFrom('parties').select(['id', 'name']).execute();
   const parties = new Map(named.map((party) => [party.id, party]));
   const moved = (line) => (line.partyId === going.id ? { ...line, partyId: staying.id } : line);
-  for (const races of chunksOf(await finalLinesOf(tx, going).selectAll('constituencies').distinct().execute())) {
+  for (const races of chunksOf(
+    await finalLinesOf(tx, going).selectAll('constituencies').distinct().execute(),
+  )) {
     const ids = races.map(({ id }) => id);
     const lines = await tx.selectFrom('results').selectAll().where('constituencyId', 'in', ids).execute();
     const ballots = groupBy(lines, 'constituencyId');
@@ -53,7 +55,9 @@ async function recordCorrections(tx, { going, staying }, reason) {
 /** Without these, importing the same file again would bring the party back. */
 function namesToKeep({ going, staying }) {
   const listed = (field, ...more) =>
-    JSON.stringify([...new Set([...JSON.parse(staying[field]), ...JSON.parse(going[field]), ...more])].filter(Boolean));
+    JSON.stringify(
+      [...new Set([...JSON.parse(staying[field]), ...JSON.parse(going[field]), ...more])].filter(Boolean),
+    );
   return {
     mergedNames: listed('mergedNames', plainSpelling(going.name), going.importedName),
     mergedShortNames: listed('mergedShortNames', going.shortName, going.importedShortName),
@@ -66,7 +70,10 @@ async function join(tx, pair, reason) {
   await recordCorrections(tx, pair, reason);
   for (const table of ['results', 'profiles'])
     await tx.updateTable(table).set({ partyId: staying.id }).where(column, '=', going.id).execute();
-  const details = await inheritedDetails(tx, pair, { fields: ['shortName', 'colour', 'bio'], picture: 'symbolUrl' });
+  const details = await inheritedDetails(tx, pair, {
+    fields: ['shortName', 'colour', 'bio'],
+    picture: 'symbolUrl',
+  });
   await changeRow(tx, 'parties', staying.id, { ...details, ...namesToKeep(pair) });
   await dropParty(tx, going.id);
 }

@@ -5,7 +5,8 @@ const LONGEST_TITLE = 300;
 const LONGEST_URL = 2000;
 
 // Tags are known by name, since a headline may hold other words in angle brackets.
-const INLINE_TAGS = /<\/?(?:a|abbr|b|cite|code|del|em|font|i|ins|mark|q|s|small|span|strong|sub|sup|time|u|wbr)(?:\s[^<>]*)?\/?>/gi;
+const INLINE_TAGS =
+  /<\/?(?:a|abbr|b|cite|code|del|em|font|i|ins|mark|q|s|small|span|strong|sub|sup|time|u|wbr)(?:\s[^<>]*)?\/?>/gi;
 const BREAKING_TAGS = /<\/?(?:br|div|h[1-6]|hr|img|li|p|ul)(?:\s[^<>]*)?\/?>/gi;
 
 function webAddress(written, base) {
@@ -36,7 +37,11 @@ function plainText(element) {
 
 /** The parser ignores prefixes, so it would take a picture's media:title for the headline. That is the last resort. */
 function titleOf({ element }) {
-  const holders = [element, ...element.findElementsWithName('group'), ...element.findElementsWithName('content')];
+  const holders = [
+    element,
+    ...element.findElementsWithName('group'),
+    ...element.findElementsWithName('content'),
+  ];
   const titles = holders.flatMap((holder) => holder.findElementsWithName('title'));
   const own = titles.filter(({ namespace }) => namespace === element.namespace);
   return [...own, ...titles].map(plainText).find(Boolean);

@@ -83,7 +83,8 @@ export function updateNewsSource({ db }, user, { sourceId, version, ...changes }
     const source = found(await lockRow(tx, 'newsSources', sourceId, 'name'));
     refuseStale(version, versionOfSource(source));
     const columns = await columnsOf(tx, { ...source, ...changes });
-    if (columns.feedUrl !== source.feedUrl) await tx.deleteFrom('articles').where('sourceId', '=', sourceId).execute();
+    if (columns.feedUrl !== source.feedUrl)
+      await tx.deleteFrom('articles').where('sourceId', '=', sourceId).execute();
     await tx.updateTable('newsSources').set(columns).where('id', '=', sourceId).execute();
     await changed(tx, user, 'news.changed', sourceId);
     return viewOf(await loadSource(tx, sourceId), req);

@@ -23,7 +23,11 @@ function groupLines(lines) {
   return [...groupBy(keyed, 'key').values()];
 }
 
-const namesOf = ({ name, importedName, mergedNames }) => [plainSpelling(name), importedName, ...JSON.parse(mergedNames)];
+const namesOf = ({ name, importedName, mergedNames }) => [
+  plainSpelling(name),
+  importedName,
+  ...JSON.parse(mergedNames),
+];
 const shortsOf = ({ shortName, importedShortName, mergedShortNames }) =>
   [shortName, importedShortName, ...JSON.parse(mergedShortNames)].filter(Boolean);
 

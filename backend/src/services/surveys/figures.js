@@ -37,7 +37,11 @@ async function seenFigures(q, surveyId) {
 
 /** The responses up to a cut never change, so neither does anything that is worked out from them. */
 const remembered = ({ cache }, key, load) =>
-  cache.get(`survey ${key}`, { tag: [], lifetime: DAY, size: (value) => 3 * JSON.stringify(value).length }, load);
+  cache.get(
+    `survey ${key}`,
+    { tag: [], lifetime: DAY, size: (value) => 3 * JSON.stringify(value).length },
+    load,
+  );
 
 async function reachOf(ctx, surveyId, dimension, { cuts, seen }) {
   const upTo = cuts.at(-1);

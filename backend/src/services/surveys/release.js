@@ -52,7 +52,10 @@ const peopleIn = (parts) => parts.reduce((sum, { people }) => sum + people, 0);
 
 /** Largest first, without those under five, nor the next smallest if fewer than five would be left out. */
 function largeEnough(groups, cut) {
-  const sized = [...groups.values()].map((group) => ({ group, people: peopleIn(cellsBetween(group, 0, cut)) }));
+  const sized = [...groups.values()].map((group) => ({
+    group,
+    people: peopleIn(cellsBetween(group, 0, cut)),
+  }));
   const large = sized.filter(({ people }) => people >= SMALLEST_GROUP).sort((a, b) => b.people - a.people);
   const hidden = cut - peopleIn(large);
   if (hidden > 0 && hidden < SMALLEST_GROUP) large.pop();
@@ -64,15 +67,12 @@ export async function releasedGroups(responses, cuts, seen) {
   const groups = await groupsOf(responses, cuts, seen);
   const known = createKnownSums();
   // A group's earlier figure is known, so a later one adds only the sum of those who came since.
-  function offer(group, upTo) {
-    if (known.add(cellsBetween(group, group.upTo, upTo))) group.upTo = upTo;
+  function offer(group, upTo, options) {
+    if (known.add(cellsBetween(group, group.upTo, upTo), options)) group.upTo = upTo;
   }
 
-  const earlier = seen.map(({ dimension, key, upTo }) => [groups[dimension].get(key), upTo]);
-  for (const [group, upTo] of earlier) offer(group, upTo);
-  // One that should not have been shown is not shown again, but its reader may have kept it.
-  for (const [group, upTo] of earlier) known.add(cellsBetween(group, group.upTo, upTo), { evenIfExposing: true });
-
+  for (const { dimension, key, upTo } of seen)
+    offer(groups[dimension].get(key), upTo, { evenIfExposing: true });
   for (const cut of cuts) {
     for (const group of DIMENSIONS.flatMap((dimension) => largeEnough(groups[dimension], cut))) {
       offer(group, cut);
@@ -80,5 +80,7 @@ export async function releasedGroups(responses, cuts, seen) {
     }
   }
   const onShow = (by) => largeEnough(groups[by], cuts.at(-1)).filter(({ upTo }) => upTo);
-  return Object.fromEntries(BREAKDOWNS.map((by) => [by, Object.fromEntries(onShow(by).map(({ key, upTo }) => [key, upTo]))]));
+  return Object.fromEntries(
+    BREAKDOWNS.map((by) => [by, Object.fromEntries(onShow(by).map(({ key, upTo }) => [key, upTo]))]),
+  );
 }

@@ -43,7 +43,11 @@ export async function breakdownOf(ctx, survey, by) {
   const figures = await figuresOf(ctx, survey, by);
   if (!figures.length) return [];
   const sizes = await groupSizes(ctx, survey, by);
-  const nameOf = await namesIn(ctx.db.read, 'areas', by === 'constituency' ? figures.map(({ key }) => key) : []);
+  const nameOf = await namesIn(
+    ctx.db.read,
+    'areas',
+    by === 'constituency' ? figures.map(({ key }) => key) : [],
+  );
   return figures
     .map((figure) => ({ ...figure, name: nameOf(figure.key), responseCount: sizes.get(figure.key) }))
     .sort((a, b) => (a.name ?? a.key).localeCompare(b.name ?? b.key));
@@ -53,7 +57,11 @@ export async function getSurveyResults(ctx, user, { surveyId, by }) {
   const survey = await surveyToCount(ctx, user, surveyId);
   const groups = by ? await breakdownOf(ctx, survey, by) : [];
   const inGroups = groups.reduce((sum, group) => sum + group.responseCount, 0);
-  return { ...(await wholeOf(ctx, survey)), groups, groupsHidden: Boolean(by) && inGroups < survey.responseCount };
+  return {
+    ...(await wholeOf(ctx, survey)),
+    groups,
+    groupsHidden: Boolean(by) && inGroups < survey.responseCount,
+  };
 }
 
 /** A survey with its totals, if its owner has made them public. */
@@ -79,6 +87,9 @@ export async function getSurveyTrend(ctx, user) {
     .execute();
   const items = [];
   for (const survey of await withDetails(db.read, closed))
-    items.unshift({ ...summaryOf(survey, clock.now()), ...(await wholeOf(ctx, await sealedIfClosed(ctx, survey))) });
+    items.unshift({
+      ...summaryOf(survey, clock.now()),
+      ...(await wholeOf(ctx, await sealedIfClosed(ctx, survey))),
+    });
   return { items };
 }

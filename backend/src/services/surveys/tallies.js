@@ -29,7 +29,10 @@ function commonWords(tally) {
 function figureOf({ options, ...question }, tally, counted) {
   if (question.kind === 'text') return { ...question, counts: commonWords(tally), mean: null };
   const isScale = question.kind === 'scale';
-  const counts = (isScale ? SCALE.map(String) : options).map((option) => ({ option, count: tally.get(option) ?? 0 }));
+  const counts = (isScale ? SCALE.map(String) : options).map((option) => ({
+    option,
+    count: tally.get(option) ?? 0,
+  }));
   const mean = isScale ? counts.reduce((sum, { option, count }) => sum + option * count, 0) / counted : null;
   return { ...question, counts, mean };
 }
@@ -42,7 +45,8 @@ export function createTally(questions) {
     add(answers) {
       counted += 1;
       tallies.forEach((tally, index) => {
-        for (const value of valuesOf(questions[index], answers[index])) tally.set(value, (tally.get(value) ?? 0) + 1);
+        for (const value of valuesOf(questions[index], answers[index]))
+          tally.set(value, (tally.get(value) ?? 0) + 1);
       });
     },
     totals: () => ({

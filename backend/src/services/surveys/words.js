@@ -7,9 +7,14 @@ const MORE_URDU = 'کا کی کے کو میں سے پر نے ہے ہیں تھا 
 // Some lists hold these, but they are answers.
 const MEANINGFUL = ['no', 'sí', 'لا', 'نعم', 'نہیں', 'नहीं', 'घर'];
 
-const FILLERS = [[...eng, ...MORE_ENGLISH.split(' ')], fra, spa, [...urd, ...MORE_URDU.split(' ')], ara, hin].map(
-  (list) => new Set(list.filter((word) => !MEANINGFUL.includes(word))),
-);
+const FILLERS = [
+  [...eng, ...MORE_ENGLISH.split(' ')],
+  fra,
+  spa,
+  [...urd, ...MORE_URDU.split(' ')],
+  ara,
+  hin,
+].map((list) => new Set(list.filter((word) => !MEANINGFUL.includes(word))));
 
 // "Don't" goes whole, and "council's" loses its ending.
 const CONTRACTIONS = /\b[a-z]+n['’]t\b|['’](?:s|re|ve|ll|d|m)(?![\p{L}\p{M}])/gu;

@@ -24,6 +24,9 @@ export const expected = {
   deleteSurvey: [CANDIDATE, onNew('draftSurvey')],
   publishSurvey: [CANDIDATE, ({ make }) => make.draftSurvey('Ready to go')],
   answerSurvey: [ACTIVE, onNew('survey', { answers: { buses: 'Yes' } })],
+  closeSurvey: [CANDIDATE, onNew('survey')],
+  setSurveyPage: [CANDIDATE, onNew('survey', { isPublic: true })],
+  exportSurveyResults: [CANDIDATE],
   getSurveyResults: [CANDIDATE, { by: 'gender' }],
 
   createGig: [POSTERS, GIG],
@@ -32,6 +35,23 @@ export const expected = {
   listGigApplications: [OBSERVER],
   acceptGigApplication: [OBSERVER, onNew('application')],
   declineGigApplication: [OBSERVER, onNew('application')],
+  updateGig: [OBSERVER, onNew('gig', { fee: '30' })],
+  acceptGigApplications: [
+    OBSERVER,
+    async ({ make }) => {
+      const { gigId, userId } = await make.application();
+      return { gigId, userIds: [userId] };
+    },
+  ],
+  releaseGigWorker: [
+    OBSERVER,
+    async ({ make, cast }) => {
+      const application = await make.application();
+      await cast.observer.acceptGigApplication(application);
+      return application;
+    },
+  ],
+  withdrawFromGig: [['freelancer'], onNew('application')],
   listGigReports: [[...OBSERVER, 'freelancer']],
 
   listVoters: [OFFICE, candidatesList],

@@ -57,6 +57,34 @@ function Answers({ gig, application: { gigId, userId, name } }) {
   );
 }
 
+function Release({ application: { gigId, userId, name } }) {
+  const { t } = useTranslation('gigs');
+  const confirm = useConfirm();
+  const release = useAction('releaseGigWorker', { onError: showFailure });
+
+  async function ask() {
+    const question = {
+      title: t('releasing.title', { name }),
+      text: t('releasing.text'),
+      action: t('release'),
+    };
+    if (await confirm({ ...question, danger: true })) release.mutate({ gigId, userId });
+  }
+
+  return (
+    <View className="px-4 pb-4">
+      <Button
+        small
+        variant="secondary"
+        label={t('release')}
+        aria-label={t('releaseNamed', { name })}
+        busy={release.isPending}
+        onPress={ask}
+      />
+    </View>
+  );
+}
+
 export function ApplicantCard({ gig, application }) {
   return (
     <Card padded={false}>
@@ -70,7 +98,13 @@ export function ApplicantCard({ gig, application }) {
         </View>
         <GigBadge status={application.status} />
       </View>
+      {application.note ? (
+        <Text selectable className="px-4 pb-4">
+          {application.note}
+        </Text>
+      ) : null}
       {application.contact && <ContactRows contact={application.contact} />}
+      {application.status === 'accepted' && <Release key={application.userId} application={application} />}
       {application.status === 'applied' && (
         <Answers key={application.userId} gig={gig} application={application} />
       )}

@@ -1,31 +1,29 @@
 import { GIG_POSTERS, GIG_TASK_LENGTH } from '@election-platform/contract/gigs';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Callout, NumberField, Screen, SubmitButton, TextField, useConfirmExit } from '@/components';
+import { Callout, NumberField, TextField } from '@/components';
+import { FormScreen, Loaded, useFreshCall } from '@/features/admin/frames';
 import { useCallForm } from '@/lib/form';
-import { useAction } from '@/lib/query';
 
-export function NewGigScreen() {
+function GigForm({ gig, ...screen }) {
   const { t } = useTranslation('gigs');
-  const form = useCallForm('createGig', {
-    defaultValues: { task: '', area: '', fee: '', currency: '', slots: '1' },
+  const { id: gigId, task = '', area = '', fee = '', currency = '', slots = 1, version } = gig;
+  const call = gigId ? 'updateGig' : 'createGig';
+  const form = useCallForm(call, {
+    defaultValues: { task, area, fee, currency, slots: String(slots), version },
   });
-  const { control, formState } = form;
-  const create = useAction('createGig');
-  const allowLeaving = useConfirmExit(formState.isDirty);
-
-  async function post(input) {
-    const gig = await create.mutateAsync(input);
-    allowLeaving();
-    router.replace(`/gigs/${gig.id}`);
-  }
-
-  const footer = <SubmitButton form={form} label={t('post.action')} onPress={form.submit(post)} />;
+  const { control } = form;
   return (
-    <Screen title={t('post.title')} access={GIG_POSTERS} footer={footer}>
+    <FormScreen
+      {...screen}
+      form={form}
+      call={call}
+      params={{ gigId }}
+      action={t(gigId ? 'edit.action' : 'post.action')}
+      onSaved={gigId ? undefined : ({ id }) => router.replace(`/gigs/${id}`)}
+    >
       <TextField control={control} name="task" label={t('post.task')} multiline maxLength={GIG_TASK_LENGTH} />
       <TextField control={control} name="area" label={t('post.area')} maxLength={120} />
-
       <NumberField control={control} name="fee" label={t('fee')} decimal />
       <TextField
         control={control}
@@ -37,6 +35,18 @@ export function NewGigScreen() {
       />
       <NumberField control={control} name="slots" label={t('post.slots')} hint={t('post.slotsHint')} />
       <Callout text={t('payment')} />
-    </Screen>
+    </FormScreen>
+  );
+}
+
+/** Posts a gig, or with a `gigId` changes one that nobody has applied for yet. */
+export function NewGigScreen() {
+  const { t } = useTranslation('gigs');
+  const { gigId } = useLocalSearchParams();
+  const screen = { title: t(gigId ? 'edit.title' : 'post.title'), access: GIG_POSTERS };
+  return (
+    <Loaded {...screen} isNew={!gigId} query={useFreshCall('getGig', { gigId }, { enabled: Boolean(gigId) })}>
+      {(gig) => <GigForm {...screen} gig={gig} />}
+    </Loaded>
   );
 }

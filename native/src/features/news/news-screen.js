@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup, PagedList, Screen, Section, Text } from '@/components';
+import { useOnline } from '@/lib/connection';
 import { useCall, usePagedCall } from '@/lib/query';
 import { ArticleRow } from './article-row';
 
@@ -24,6 +25,8 @@ export function NewsScreen() {
   const news = useCall('getNews');
   const articles = usePagedCall('listArticles', { sourceId }, { enabled: Boolean(sourceId) });
   const sources = news.data?.sources ?? [];
+  const online = useOnline();
+  const saved = articles.data ? undefined : sources.find(({ id }) => id === sourceId)?.articles;
   const options = [
     { value: null, label: t('all') },
     ...sources.map(({ id, name }) => ({ value: id, label: name })),
@@ -40,7 +43,7 @@ export function NewsScreen() {
       title={t('title')}
       scroll={false}
       pinned={
-        sources.length > 1 && (
+        (sources.length > 1 || Boolean(sourceId)) && (
           <ChipGroup label={t('source')} options={options} value={sourceId} onChange={setSource} scroll />
         )
       }
@@ -49,6 +52,15 @@ export function NewsScreen() {
         <PagedList
           key={sourceId}
           query={articles}
+          items={saved}
+          footer={
+            saved &&
+            !online && (
+              <Text variant="caption" tone="muted">
+                {t('savedOnly')}
+              </Text>
+            )
+          }
           empty={empty}
           renderItem={({ item }) => <ArticleRow article={item} />}
         />

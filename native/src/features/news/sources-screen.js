@@ -18,10 +18,11 @@ import { useCallForm } from '@/lib/form';
 import { formatAge } from '@/lib/format';
 import { useAction, usePagedCall } from '@/lib/query';
 
-function stateOf({ paused, fetchedAt, error }) {
+function stateOf({ paused, fetchedAt, error, articleCount }) {
   if (paused) return ['paused', 'neutral'];
   if (error) return ['failed', 'danger'];
-  return fetchedAt ? ['working', 'positive'] : ['fetching', 'attention'];
+  if (!fetchedAt) return ['fetching', 'attention'];
+  return articleCount ? ['working', 'positive'] : ['empty', 'attention'];
 }
 
 function SourceRow({ source, onPress }) {
@@ -45,16 +46,29 @@ function SourceRow({ source, onPress }) {
   );
 }
 
-function SourceSheet({ source: { id: sourceId, name = '', feedUrl = '', paused }, onClose }) {
+function SourceSheet({
+  source: { id: sourceId, name = '', feedUrl = '', paused, articleCount, version },
+  onClose,
+}) {
   const { t } = useTranslation('news');
   const confirm = useConfirm();
   const call = sourceId ? 'updateNewsSource' : 'addNewsSource';
-  const form = useCallForm(call, { defaultValues: { sourceId, name, feedUrl, paused } });
+  const form = useCallForm(call, { defaultValues: { sourceId, name, feedUrl, paused, version } });
   const save = useAction(call, { onSuccess: onClose });
   const remove = useAction('removeNewsSource', {
     onSuccess: onClose,
     onError: showFailure,
   });
+
+  async function send(input) {
+    const question = {
+      title: t('sources.moveTitle'),
+      text: t('sources.moveText'),
+      action: t('sources.move'),
+    };
+    const losesArticles = articleCount > 0 && input.feedUrl !== feedUrl;
+    if (!losesArticles || (await confirm(question))) await save.mutateAsync(input);
+  }
 
   async function askToRemove() {
     const question = {
@@ -71,12 +85,7 @@ function SourceSheet({ source: { id: sourceId, name = '', feedUrl = '', paused }
       <TextField control={form.control} name="name" label={t('sources.name')} />
       <TextField control={form.control} name="feedUrl" kind="url" label={t('sources.feedUrl')} />
       {sourceId && <SwitchField control={form.control} name="paused" label={t('sources.pause')} />}
-      <SubmitButton
-        form={form}
-        label={t('sources.save')}
-
-        onPress={form.submit((input) => save.mutateAsync(input))}
-      />
+      <SubmitButton form={form} label={t('sources.save')} onPress={form.submit(send)} />
       {sourceId && (
         <Button variant="quiet" icon="trash-2" label={t('sources.removeThis')} onPress={askToRemove} />
       )}

@@ -5,6 +5,7 @@ import { DeleteButton } from '@/features/admin/delete-button';
 import { FormScreen, Loaded, useFreshCall } from '@/features/admin/frames';
 import { useCallForm } from '@/lib/form';
 import { ColourField } from './colour-field';
+import { MergeButton } from './merge-button';
 import { pictureValue, sendingPictureAs } from './picture';
 
 function PartyForm({ party, ...screen }) {
@@ -34,6 +35,7 @@ function PartyForm({ party, ...screen }) {
       <ColourField control={control} name="colour" />
       <PhotosField control={control} name="picture" label={t('form.symbol')} max={1} />
       <TextField control={control} name="bio" label={t('about')} multiline maxLength={4000} />
+      {partyId && <MergeButton kind="party" id={partyId} />}
       {contests?.length === 0 && (
         <DeleteButton
           call="deleteParty"

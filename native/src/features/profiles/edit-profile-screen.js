@@ -5,6 +5,7 @@ import { DeleteButton } from '@/features/admin/delete-button';
 import { FormScreen, Loaded, useFreshCall } from '@/features/admin/frames';
 import { useCallForm } from '@/lib/form';
 import { CandidacyEditor } from './candidacy-editor';
+import { MergeButton } from './merge-button';
 import { sendingPictureAs } from './picture';
 import { ProfileFields, profileValues } from './profile-fields';
 
@@ -35,6 +36,7 @@ function ProfileForm({ profile, ...screen }) {
       <ProfileFields control={form.control} profile={profile} withWords={withWords} />
       {!withWords && <Callout text={t('form.ownWords')} />}
       {profile.id && <CandidacyEditor profile={profile} />}
+      {profile.id && !profile.userId && <MergeButton kind="profile" id={profile.id} />}
       {profile.id && !profile.userId && profile.contests.length === 0 && (
         <DeleteButton
           call="deleteProfile"

@@ -11,7 +11,6 @@ import {
   Section,
   TextField,
   toast,
-  useConfirm,
   useConfirmExit,
 } from '@/components';
 import { showFailure } from '@/components/show-failure';
@@ -20,13 +19,14 @@ import { useAction } from '@/lib/query';
 import { AudienceFields } from './audience-fields';
 import { toInput, valuesOf } from './form-values';
 import { QuestionEditor } from './question-editor';
+import { useAsk } from './use-ask';
 
 /** Starts blank, or from a `source`: a draft to edit, or a published survey to copy. */
 export function Builder({ source }) {
   const draft = source?.status === 'draft' ? source : null;
   const { t } = useTranslation('surveys');
-  const confirm = useConfirm();
-  const [surveyId, setSurveyId] = useState(draft?.id);
+  const ask = useAsk();
+  const [{ id: surveyId, version }, setSaved] = useState(draft ?? {});
   const [defaultValues] = useState(() => valuesOf(source));
   const form = useCallForm('createSurvey', { defaultValues, toInput });
   const { control } = form;
@@ -45,14 +45,14 @@ export function Builder({ source }) {
   }
 
   async function save(input) {
-    const { id } = await (surveyId ? update.mutateAsync({ ...input, surveyId }) : create.mutateAsync(input));
-    setSurveyId(id);
-    return id;
+    const saved = await (surveyId
+      ? update.mutateAsync({ ...input, surveyId, version })
+      : create.mutateAsync(input));
+    setSaved(saved);
+    return saved.id;
   }
 
   const saveDraft = form.submit((input) => save(input).then(() => leave('build.saved')));
-  const ask = (words, look) =>
-    confirm({ title: t(`${words}.title`), text: t(`${words}.text`), action: t(`${words}.action`), ...look });
   const saveAndPublish = form.submit(async (input) => {
     if (!(await ask('publishing', { icon: 'send' }))) return;
     await publish.mutateAsync({ surveyId: await save(input) });

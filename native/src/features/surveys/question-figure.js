@@ -1,11 +1,31 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Text } from '@/components';
+import { Card, ProgressBar, Text } from '@/components';
 import { BarChart, DonutChart } from '@/components/charts';
+import { formatNumber, formatPercent } from '@/lib/format';
+
+/** Bars that lie under their labels, since upright ones leave no room for many or long ones. */
+function LabelledBars({ rows, total }) {
+  return (
+    <Card>
+      {rows.map(({ label, value }) => (
+        <View key={label} className="gap-1 py-0.5">
+          <View className="flex-row items-end gap-3">
+            <Text className="flex-1">{label}</Text>
+            <Text variant="label">{`${formatNumber(value)} · ${formatPercent(value / total)}`}</Text>
+          </View>
+          <ProgressBar value={value / total} />
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const CHARTS = { single: DonutChart, scale: BarChart };
 
 export function QuestionFigure({ question: { kind, text, counts, mean }, counted }) {
   const { t } = useTranslation('surveys');
-  const Chart = kind === 'single' ? DonutChart : BarChart;
+  const Chart = CHARTS[kind] ?? LabelledBars;
   const rows = counts.map(({ option, count }) => ({ label: option, value: count }));
   return (
     <View className="gap-2 pt-2">

@@ -1,22 +1,17 @@
+import { audienceOf } from '@election-platform/contract/survey-rules';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton, MenuGroup, Row, Sheet } from '@/components';
 import { formatDateTime } from '@/lib/format';
 
-function Audience({ constituencies, target: { themes, ageMin, ageMax, gender } }) {
+function Audience({ survey }) {
   const { t } = useTranslation('surveys');
-  const set = Object.entries({
-    constituencies: constituencies.map(({ name }) => name).join(', '),
-    themes: themes.map((theme) => t(`common:themes.${theme}`, theme)).join(', '),
-    ageMin,
-    ageMax,
-    gender: gender && t(`common:genders.${gender}`),
-  }).filter(([, value]) => value);
+  const set = audienceOf(t, survey);
   return (
     <MenuGroup title={t('build.audience')}>
-      {set.map(([field, value]) => (
-        <Row key={field} label={t(`build.${field}`)} value={value} />
+      {set.map((field) => (
+        <Row key={field.label} {...field} />
       ))}
       {!set.length && <Row label={t('details.everyone')} />}
     </MenuGroup>
@@ -43,7 +38,7 @@ export function SurveyDetails({ survey }) {
             <Row key={time} label={t(`build.${time}`)} value={formatDateTime(survey[time])} />
           ))}
         </MenuGroup>
-        <Audience {...survey} />
+        <Audience survey={survey} />
         <MenuGroup title={t('details.questions')}>
           {survey.questions.map(({ id, kind, text, options }) => (
             <Row key={id} label={text} hint={[t(`kinds.${kind}`), ...options].join(' · ')} />
