@@ -88,7 +88,7 @@ test('a pollster builds and publishes a survey, a citizen answers it, and the to
   const { items } = await owner.listMySurveys();
   expect(items.map((survey) => [survey.status, survey.questions.length])).toEqual([
     ['draft', 1],
-    ['open', 2],
+    ['closed', 2],
   ]);
 });
 
