@@ -2,10 +2,12 @@ const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
+// The app words every problem itself, so it needs none of zod's 50 translations, and it never compiles or stores a schema.
+const UNUSED_IN_ZOD = /\/(locales\/index|compile|serialize|deserialize|from-json-schema)\.js$/;
+
 // Metro keeps whatever a library imports, used or not.
 function isUnused(name, importer, platform) {
-  // The app words every problem itself, so it needs none of zod's 50 translations.
-  if (name === '../locales/index.js') return importer.includes(`${path.sep}zod${path.sep}`);
+  if (UNUSED_IN_ZOD.test(name)) return importer.includes(`${path.sep}zod${path.sep}`);
   // Gesture Handler takes Reanimated only if it is there, and in a browser no gesture needs it.
   return platform === 'web' && name === 'react-native-reanimated';
 }

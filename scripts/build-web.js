@@ -7,6 +7,7 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
+import { regroupChunks } from './web-chunks.js';
 
 const root = fileURLToPath(new URL('..', import.meta.url));
 const native = path.join(root, 'native');
@@ -16,6 +17,8 @@ const STAMP = '.sources';
 const SOURCES = [
   'package-lock.json',
   'scripts/build-web.js',
+  'scripts/web-chunks.js',
+  'scripts/web-loaders.js',
   'contract/src',
   'contract/locales',
   'native/src',
@@ -65,21 +68,28 @@ function rewrite(name, change) {
   writeFileSync(file, change(readFileSync(file, 'utf8')));
 }
 
-// Every screen needs the layouts, which would otherwise cost a round trip after the entry has run.
-function loadLayoutsWithPage() {
-  const scripts = built(/\/_layout-\w+\.js$/).map((address) => `<script src="${address}" defer></script>`);
-  rewrite('index.html', (html) => html.replace(/(?=<script src="[^"]*\/entry-)/, scripts.join('')));
+const readPage = () => readFileSync(path.join(staging, 'index.html'), 'utf8');
+
+function arrangeScripts() {
+  const tags = /<script src="([^"]+)" defer><\/script>/g;
+  const exported = [...readPage().matchAll(tags)].map(([, address]) => address);
+  const { scripts, strings } = regroupChunks(staging, exported, built(/^\/_expo\/.*\.js$/));
+  const arranged = scripts.map((address) => `<script src="${address}" defer></script>`).join('');
+  rewrite('index.html', (html) => html.replace(tags, '').replace('</body>', `${arranged}</body>`));
+  return strings;
 }
 
-function fillServiceWorker(version) {
-  const page = readFileSync(path.join(staging, 'index.html'), 'utf8');
+function fillServiceWorker(version, strings) {
+  const page = readPage();
   const files = built(/^\/(_expo|assets)\//);
   const core = files.filter((file) => page.includes(file) || /\/(Feather|inter-latin|logo)\./.test(file));
   const rest = files.filter((file) => !core.includes(file));
   // Fonts and languages are kept only once they have been used.
-  const extras = rest.filter((file) => /\.(woff2|ttf)$|\/strings-\w+\.js$/.test(file));
+  const extras = [...rest.filter((file) => /\.(woff2|ttf)$/.test(file)), ...Object.values(strings)];
   const screens = rest.filter((file) => file.endsWith('.js') && !extras.includes(file));
-  rewrite('sw.js', (code) => code.replace('self.BUILD', JSON.stringify({ version, core, screens, extras })));
+  rewrite('sw.js', (code) =>
+    code.replace('self.BUILD', JSON.stringify({ version, core, strings, screens, extras })),
+  );
 }
 
 async function compress(address) {
@@ -98,8 +108,7 @@ async function build() {
 
   console.log('Building the web app. The first build takes a minute or two.');
   exportWeb();
-  loadLayoutsWithPage();
-  fillServiceWorker(sources);
+  fillServiceWorker(sources, arrangeScripts());
   await Promise.all(built(/\.(js|css|ttf)$/).map(compress));
   writeFileSync(path.join(staging, STAMP), sources);
   // The old build stays in place until the new one is whole.

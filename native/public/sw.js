@@ -1,10 +1,12 @@
 // Lets the web app open, and reach its screens, with no network. Data is cached by the app, never here.
 // The build fills in the next line, so each release installs afresh. Every file but the page is named by its content.
-const { version, core, screens, extras } = self.BUILD;
+const { version, core, strings, screens, extras } = self.BUILD;
 
+// A release can install while an older one is open, and must not take over without its reader's words.
+const WORDS = strings[new URL(self.location).searchParams.get('language')];
 const PAGE = `/index.html?${version}`;
 const FILES = new Set([PAGE, ...core, ...screens, ...extras]);
-const SERVER_ONLY = /^\/(api\/|embed\/|p\/|delete-account)/;
+const SERVER_ONLY = /^\/(api|embed|p|plain|delete-account|metrics|\.well-known)(\/|$)/;
 const FREE_OF_CHARGE = { cache: 'only-if-cached', mode: 'same-origin' };
 const PATIENCE_MS = 5000;
 const AT_ONCE = 3;
@@ -38,7 +40,7 @@ async function keepTheRest() {
 }
 
 async function install() {
-  if (!(await keep([PAGE, ...core]))) throw new Error('The app could not be downloaded.');
+  if (!WORDS || !(await keep([PAGE, ...core, WORDS]))) throw new Error('The app could not be downloaded.');
   await keepTheRest();
 }
 
