@@ -11,7 +11,7 @@ i18next.use(initReactI18next).init({
   defaultNS: 'common',
   initAsync: false,
   // A newer server may send a status or kind for which this app has no words.
-  parseMissingKeyHandler: (_key, given) => given ?? i18next.t('general:unknownValue'),
+  parseMissingKeyHandler: (_key, given) => given ?? i18next.t('general:unknownValue', '…'),
   // React escapes text itself.
   interpolation: { escape: (value) => isolated(value, currentDirection()) },
 });
