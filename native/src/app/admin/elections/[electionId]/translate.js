@@ -1,0 +1,1 @@
+export { TranslateScreen as default } from '@/features/translations/translate-screen';

@@ -1,0 +1,1 @@
+export { TranslationsScreen as default } from '@/features/translations/translations-screen';
