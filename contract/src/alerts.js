@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { done, id, pageInput, pageOf, replayId, text, time } from './fields.js';
+import { knownLanguage, TEXT_FIELDS, translated } from './translation-rules.js';
 
 export const ALERT_LENGTH = 500;
 export const ALERTS_PER_DAY = 3;
@@ -23,6 +24,14 @@ const namesTarget = z.refine(
   },
 );
 
+const languages = {
+  language: knownLanguage.optional(),
+  translations: z
+    .partialRecord(knownLanguage, z.object({ text: text(1, TEXT_FIELDS.alert.text) }))
+    .optional()
+    .describe('Only an official alert has these'),
+};
+
 const Alert = z.object({
   id,
   /** Both null on an official alert, which speaks for the service. */
@@ -40,6 +49,8 @@ const Alert = z.object({
   audienceSize: z.int().nullable(),
   canMute: z.boolean(),
   muted: z.boolean(),
+  language: z.string().nullable().describe('That of the original, where the sender stated it'),
+  ...translated,
 });
 
 export const calls = {
@@ -68,7 +79,9 @@ export const calls = {
   sendAlert: {
     route: 'POST /alerts',
     summary: 'Alert constituencies, an election or part of a team, by feed, socket and push',
-    input: z.object({ id: replayId, text: text(1, ALERT_LENGTH), ...target }).check(namesTarget),
+    input: z
+      .object({ id: replayId, text: text(1, ALERT_LENGTH), ...target, ...languages })
+      .check(namesTarget),
     output: Alert,
   },
   listSentAlerts: {

@@ -33,6 +33,7 @@ import * as surveys from './surveys.js';
 import * as tables from './tables.js';
 import * as tasks from './tasks.js';
 import * as teams from './teams.js';
+import * as translations from './translations.js';
 import * as voters from './voters.js';
 
 /** Each feature exports its `calls`, and any `errors` and `noticeKinds`. Their words are in `locales/`, under its name. */
@@ -72,5 +73,6 @@ export const features = {
   tables,
   tasks,
   teams,
+  translations,
   voters,
 };

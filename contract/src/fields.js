@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { LIMITS } from './limits.js';
-import { latinDigits } from './text.js';
+import { typedDigits } from './text.js';
 
 // PostgreSQL refuses NUL, and half a surrogate pair cannot be stored as UTF-8.
 const isStorable = (value) => !/[\0\p{Surrogate}]/u.test(value);
@@ -20,13 +20,24 @@ export const text = (min, max) => z.string().trim().min(min).max(max).refine(isS
 
 function typedNumber(value) {
   if (typeof value !== 'string') return value;
-  const digits = latinDigits(value).trim();
+  const digits = typedDigits(value);
   return /^-?\d+(\.\d+)?$/.test(digits) ? Number(digits) : value;
 }
 
 /** Numbers arrive as text from forms and query strings, in any script's digits. */
 const decimal = (min, max) => z.preprocess(typedNumber, z.number().min(min).max(max));
 export const integer = (min, max) => z.preprocess(typedNumber, z.int().min(min).max(max));
+/** A time of day as 07:30, for a pattern to check. A number pad has no colon, so 730 and 7.30 are that too. */
+export const typedTime = (pattern, problem) =>
+  z.preprocess(
+    (typed) =>
+      typeof typed === 'string'
+        ? typedDigits(typed)
+            .replace(/^(\d?\d)\D?(\d\d)$/, '$1:$2')
+            .padStart(5, '0')
+        : typed,
+    z.string().regex(pattern, problem),
+  );
 export const flag = z.union([z.boolean(), z.stringbool()]);
 
 /** A field that may be left out, null or blank. Blank becomes null. */

@@ -1,3 +1,4 @@
+import { originalOf } from './translation-rules.js';
 const EARTH_RADIUS_METRES = 6_371_009;
 const MARGIN_DEGREES = 0.5;
 const radians = (degrees) => (degrees * Math.PI) / 180;
@@ -60,7 +61,8 @@ export function positionFault(lng, lat, extent) {
 }
 
 /** A page that shows a place by its position, or else its address. It is null for a place with neither. */
-export function webMapUrl({ lat, lng, address }) {
+export function webMapUrl(place) {
+  const { lat, lng, address } = originalOf(place);
   if (lat != null) return `https://www.openstreetmap.org/?mlat=${lat}&mlon=${lng}#map=17/${lat}/${lng}`;
   return address ? `https://www.openstreetmap.org/search?query=${encodeURIComponent(address)}` : null;
 }

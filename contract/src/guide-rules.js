@@ -21,8 +21,8 @@ export const TOPICS = [
 /** Short enough that a part's script-free page stays under 20 KB in any script. */
 export const LONGEST_PART = 5000;
 
-const MARKERS = { heading: /^#+\s+/, bullet: /^[-*•]\s+/, step: /^(\p{Nd}{1,2})[.)]\s+/u };
-const LINK = /(https?:\/\/[^\s<>"]*[^\s<>".,;:!?)])/;
+const MARKERS = { heading: /^#+\s+/, bullet: /^[-*•]\s+/, step: /^(\p{Nd}{1,2})[.)۔]\s+/u };
+const LINK = /(https?:\/\/[^\s<>"]*[^\s<>".,;:!?)،؛؟۔।])/;
 
 /** A part's lines as `{ kind, text, number }`. One that starts with "#", "-" or "1." is a heading, bullet or step. */
 export function blocksOf(body) {

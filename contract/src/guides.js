@@ -1,8 +1,21 @@
 import * as z from 'zod';
 import { showing, showingElection } from './cache-tags.js';
 import { Candidate, Constituency, Election } from './election-records.js';
-import { day, done, flag, formVersion, id, optional, replayId, text, time, webUrl } from './fields.js';
+import {
+  day,
+  done,
+  flag,
+  formVersion,
+  id,
+  optional,
+  replayId,
+  text,
+  time,
+  typedTime,
+  webUrl,
+} from './fields.js';
 import { LONGEST_PART, termsOf, TOPICS } from './guide-rules.js';
+import { translated } from './translation-rules.js';
 
 export const MOST_KEY_DATES = 30;
 export const MOST_AREAS = 20;
@@ -19,6 +32,7 @@ const Part = z.object({
   sourceUrl: words,
   checkedOn: day,
   publishedAt: time,
+  ...translated,
 });
 const Draft = z.object({
   body: z.string(),
@@ -59,16 +73,12 @@ const KeyDate = z.object({
   endsAt: time,
   remindAt: time,
   version: z.string(),
+  ...translated,
 });
 const keyDateInput = z.object({
   title: text(2, 80),
   date: day,
-  time: optional(
-    z
-      .string()
-      .trim()
-      .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'bad_key_date_time'),
-  ),
+  time: optional(typedTime(/^([01]\d|2[0-3]):[0-5]\d$/, 'bad_key_date_time')),
   note: optional(text(1, 120)),
 });
 

@@ -14,6 +14,7 @@ import {
   position,
   replayId,
   text,
+  typedTime,
   wholePosition,
 } from './fields.js';
 import { IMPORT_FIELDS } from './imports.js';
@@ -41,12 +42,7 @@ const Assignment = z.object({
 });
 
 const { booths } = IMPORT_FIELDS.stations;
-const clockTime = optional(
-  z
-    .string()
-    .trim()
-    .regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'not_a_clock_time'),
-);
+const clockTime = optional(typedTime(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'not_a_clock_time'));
 const stationInput = z.object({
   code: optional(text(1, 200)),
   name: text(1, 200),

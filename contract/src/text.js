@@ -9,6 +9,14 @@ export function latinDigits(text) {
   });
 }
 
+/** A typed or pasted number, without the direction marks that come with one copied from right-to-left text. */
+export const typedDigits = (text) =>
+  latinDigits(text)
+    .replace(/\p{Cf}/gu, '')
+    .replace('٫', '.')
+    .replace('−', '-')
+    .trim();
+
 // Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel points, and apostrophes. Indic vowel signs are
 // marks too, but they spell the word, so they stay.
 const IGNORED = /[\u0300-\u036f\u0591-\u05c7\u064b-\u065f\u0670\u0640'’‘ʼ`]/g;

@@ -2,7 +2,10 @@ import express from 'express';
 import { accessBlocker, calls, settingOf } from '@election-platform/contract/calls';
 import { id } from '@election-platform/contract/fields';
 import { parseInput, refuse, refuseIf } from '../platform/refusal.js';
+import { readersLanguage } from '../platform/words.js';
 import { bearerToken, userOfToken } from '../services/accounts/sessions.js';
+import { inLanguage, variesByLanguage } from '../services/reader-language/replies.js';
+import { TRANSLATED } from '../services/reader-language/stored.js';
 import { withinAllowance } from './allowances.js';
 import { refuseOldApp } from './app-version.js';
 import { inputReader } from './bodies.js';
@@ -32,6 +35,8 @@ async function callerOf(ctx, call, req) {
 
 function answer(ctx, call) {
   const readInput = inputReader(call, ctx.config);
+  const varies = variesByLanguage(call);
+  const languageFor = (req) => varies && readersLanguage(req);
 
   async function run(user, req, res) {
     const { values, file, discard } = await readInput(req, res, user);
@@ -41,7 +46,7 @@ function answer(ctx, call) {
       const handle = () => handlers[call.name](ctx, user, input, req);
       const reply = (await withinAllowance(ctx, { call, user, input, req }, handle)) ?? { ok: true };
       ctx.checkReply?.(call, reply);
-      return { input, reply };
+      return { input, reply: await inLanguage(ctx, call.name, reply, languageFor(req)) };
     } finally {
       await discard?.();
     }
@@ -51,11 +56,14 @@ function answer(ctx, call) {
     const options = { tag: (frozen) => frozen.tags, size: (frozen) => 500 + frozen.body.length * 2 };
     return async (req, res) => {
       refuseOldApp(ctx.config, req, call.priority);
+      const language = languageFor(req);
       async function load() {
         const { input, reply } = await run(null, req, res);
-        return { ...freezeReply(reply), tags: settingOf(call.cache, input, reply) };
+        const tags = [settingOf(call.cache, input, reply), language ? TRANSLATED : []].flat();
+        return { ...freezeReply(reply), tags, varies };
       }
-      await sendFrozen(req, res, await ctx.cache.get(req.originalUrl, options, load));
+      const key = language ? `${language} ${req.originalUrl}` : req.originalUrl;
+      await sendFrozen(req, res, await ctx.cache.get(key, options, load));
     };
   }
   return async (req, res) => {

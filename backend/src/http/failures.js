@@ -1,4 +1,5 @@
 import { codeOfFault } from '../db/faults.js';
+import { failurePage } from '../pages/failure.js';
 import { Refusal } from '../platform/refusal.js';
 import { sendJson } from './replies.js';
 
@@ -19,6 +20,7 @@ export function answerFailure({ log }) {
     if (res.headersSent) return res.destroy();
     res.removeHeader('Content-Disposition');
     if (values?.seconds) res.set('Retry-After', String(values.seconds));
+    if (res.locals.isPage) return res.status(status).send(String(failurePage(req, code, values)));
     return sendJson(res, status, { ...extra, error: { code, message, fields, problems, values } });
   };
 }

@@ -50,7 +50,7 @@ export async function sendFrozen(req, res, reply) {
     'Content-Type': JSON_TYPE,
     'Cache-Control': 'no-cache',
     ETag: reply.etag,
-    Vary: 'Accept-Encoding',
+    Vary: reply.varies ? 'Accept-Encoding, Accept-Language' : 'Accept-Encoding',
   };
   if (clientHolds(req, reply.etag)) return res.writeHead(304, headers).end();
 

@@ -3,6 +3,7 @@ import { isClosed } from '@election-platform/contract/complaint-rules';
 import { translator } from '../platform/words.js';
 import { clip, publicComplaint } from './complaint-parts.js';
 import { html, page } from './html.js';
+import { keepingLanguage, languageSwitcher } from './languages.js';
 import { PAPER_STYLE } from './paper-style.js';
 
 // What one sheet has room for. The code leads to the rest.
@@ -64,7 +65,10 @@ function letter(shown, t, { code, today }) {
     </div>
     ${shown.voidings.slice(-1).map((text) => html`<p><small>${text}</small></p>`)} ${responses(shown, t)}
     <p>
-      <small>${t('complaints:print.source', { day: today })} <a href="${shown.url}">${shown.url}</a></small>
+      <small
+        >${t('complaints:print.source', { day: today })}
+        <a href="${shown.url}" dir="ltr">${shown.url}</a></small
+      >
     </p>`;
 }
 
@@ -81,7 +85,7 @@ function poster(shown, t, { code, today }) {
       ${t(isClosed(complaint) ? 'complaints:print.scanToRead' : 'complaints:print.scanToSupport')}
     </p>
     <p>
-      <small><a href="${shown.url}">${shown.url}</a> · ${today}</small>
+      <small><a href="${shown.url}" dir="ltr">${shown.url}</a> · ${today}</small>
     </p>
   </div>`;
 }
@@ -97,9 +101,10 @@ const printable = (sheetOf) => async (ctx, req) => {
     title: complaint.title,
     language,
     head: PAPER_STYLE,
-    body: html`<nav>
+    body: html`${languageSwitcher(req)}
+      <nav>
         <p>
-          <a href="/complaints/${complaint.id}">${t('complaints:edit.open')}</a> ·
+          <a href="${keepingLanguage(req, `/complaints/${complaint.id}`)}">${t('complaints:edit.open')}</a> ·
           ${t('complaints:print.how')}
         </p>
       </nav>

@@ -2,6 +2,7 @@ import { isClosed } from '@election-platform/contract/complaint-rules';
 import { translator } from '../platform/words.js';
 import { clip, publicComplaint } from './complaint-parts.js';
 import { html, page } from './html.js';
+import { keepingLanguage, languageSwitcher } from './languages.js';
 
 function previewTags({ complaint, url, supports, missing }, origin) {
   const { title, body, constituencyName, photoUrls } = complaint;
@@ -26,7 +27,7 @@ async function sharePage(ctx, req) {
     title,
     language,
     head: previewTags(shown, ctx.config.publicUrl),
-    body: html`<small>${shown.overline}</small>
+    body: html`${languageSwitcher(req)}<small>${shown.overline}</small>
       <h1 dir="auto">${title}</h1>
       <section>
         <h2>${shown.supports}</h2>
@@ -45,7 +46,7 @@ async function sharePage(ctx, req) {
         }
         ${shown.voidings.slice(-1).map((text) => html`<p><small>${text}</small></p>`)}
         <p>
-          <a class="button" href="/complaints/${id}"
+          <a class="button" href="${keepingLanguage(req, `/complaints/${id}`)}"
             >${t(isClosed(complaint) ? 'complaints:page.read' : 'complaints:page.support')}</a
           >
         </p>

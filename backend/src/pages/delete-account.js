@@ -5,14 +5,17 @@ import { errorText, languageOf, translator } from '../platform/words.js';
 import { closeAccount } from '../services/accounts/erasure.js';
 import { authenticate } from '../services/accounts/sign-in.js';
 import { html, page } from './html.js';
+import { languageSwitcher } from './languages.js';
 
-function formPage(language, { contact = '', problem } = {}) {
+function formPage(req, { contact = '', problem } = {}) {
+  const language = languageOf(req);
   const t = translator(language);
   const effect = (key) =>
     html`<li>
       <strong>${t(`settings:delete.${key}.title`)}</strong><br />${t(`settings:delete.${key}.text`)}
     </li>`;
-  const body = html`<h1>${t('settings:delete.title')}</h1>
+  const body = html`${languageSwitcher(req)}
+    <h1>${t('settings:delete.title')}</h1>
     <section>
       <h2>${t('settings:delete.final')}</h2>
       <ul>
@@ -22,7 +25,12 @@ function formPage(language, { contact = '', problem } = {}) {
     <form method="post">
       ${problem && html`<p class="notice" role="alert">${problem}</p>`}
       <label
-        >${t('accounts:contact')}<input name="contact" value="${contact}" autocomplete="username" required
+        >${t('accounts:contact')}<input
+          name="contact"
+          value="${contact}"
+          autocomplete="username"
+          dir="ltr"
+          required
       /></label>
       <label
         >${t('accounts:password')}<input
@@ -47,7 +55,7 @@ async function deleteAccount(ctx, req) {
     if (!(error instanceof Refusal)) throw error;
     req.res.status(error.status);
     const { code, values } = Object.values(error.problems ?? {})[0] ?? error;
-    return formPage(language, { contact, problem: errorText(code, values, language) });
+    return formPage(req, { contact, problem: errorText(code, values, language) });
   }
   const t = translator(language);
   const body = html`<h1>${t('settings:delete.pageDone')}</h1>
@@ -56,6 +64,6 @@ async function deleteAccount(ctx, req) {
 }
 
 export const pages = {
-  'GET /delete-account': (_ctx, req) => formPage(languageOf(req)),
+  'GET /delete-account': (_ctx, req) => formPage(req),
   'POST /delete-account': deleteAccount,
 };

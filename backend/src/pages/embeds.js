@@ -1,6 +1,7 @@
 import { getResults } from '../services/elections/results.js';
 import { getLiveResults } from '../services/live-results/count.js';
 import { html, page } from './html.js';
+import { languageSwitcher } from './languages.js';
 import { operatorNotice, plain, scheduleOf, sourceOf } from './plain-layout.js';
 import { partyTable, raceTable } from './result-tables.js';
 
@@ -17,8 +18,9 @@ async function embed(visit, { title, election, appPath, isSettled, body }) {
       />${!isSettled && html`<meta http-equiv="refresh" content="${RELOAD_SECONDS}" />`}`,
     body: html`<h1 dir="auto" style="margin-top:0">${title}</h1>
       ${body}
-      <p><a href="${appPath}">${visit.t('liveResults:full')}</a></p>
-      <small>${sourceOf(visit, election)}<br />${await operatorNotice(visit)}</small>`,
+      <p><a href="${visit.link(appPath)}">${visit.t('liveResults:full')}</a></p>
+      <small>${sourceOf(visit, election)}<br />${await operatorNotice(visit)}</small
+      >${languageSwitcher(visit.req)}`,
   });
 }
 

@@ -6,6 +6,7 @@ import { getGuide } from '../services/guides/guide.js';
 import { getKeyDates } from '../services/guides/key-dates.js';
 import { getLiveResults } from '../services/live-results/count.js';
 import { html } from './html.js';
+import { translationNotice } from './languages.js';
 import { nextLink, plain, plainPage, scheduleOf, searchForm, sourceOf } from './plain-layout.js';
 import { partyTable } from './result-tables.js';
 
@@ -26,7 +27,9 @@ function partOf(visit, part) {
   if (!part) return html`<section>${t('guides:notPublished')}</section>`;
   const termOf = ({ term, meaning }) => html`<p><b>${term}</b>: ${linked(meaning)}</p>`;
   const text = part.topic === 'glossary' ? termsOf(part.body).map(termOf) : blocksOf(part.body).map(blockOf);
-  return html`<section dir="auto">${text}</section>
+  const notice = translationNotice(visit, part);
+  return html`${notice && html`<p><strong>${notice}</strong></p>`}
+    <section dir="auto">${text}</section>
     <p>${sourceOf(visit, part)}<br />${t('guides:checkedOn', { day: longDay(part.checkedOn) })}</p>`;
 }
 
@@ -94,10 +97,11 @@ async function topicPage(visit) {
 async function datesPage(visit) {
   const { t, read, link, longDay } = visit;
   const { election, items } = await read(getKeyDates);
-  const entryOf = ({ title, date, time, note }) =>
+  const entryOf = ({ title, date, time, note, translation }) =>
     html`<p dir="auto">
       <b>${title ?? t('guides:dates.electionDay')}</b><br />
       ${longDay(date)}${time && ` · ${time}`}${note && html`<br />${note}`}
+      ${translation && translation !== 'current' && html`<br /><small dir="auto">${translationNotice(visit, { translation })}</small>`}
     </p>`;
   const calendar = link(`/api/elections/${election.id}/dates.ics`, { reminders: true });
   const body = html`${scheduleOf(visit, election)}

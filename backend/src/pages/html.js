@@ -94,6 +94,24 @@ const STYLE = html`<style>
     border-radius: 12px;
     font: inherit;
   }
+  .languages {
+    display: flex;
+    flex-wrap: wrap;
+    font-size: 14px;
+  }
+  .languages > * {
+    min-width: 44px;
+    padding-inline-end: 6px;
+    line-height: 44px;
+    text-align: center;
+  }
+  body:lang(ur),
+  body:lang(ar) {
+    font-family: Inter, 'Noto Naskh Arabic', 'Geeza Pro', system-ui, sans-serif;
+  }
+  html:is(:lang(ur), :lang(ar), :lang(hi)) :is(body, h1, article) {
+    line-height: var(--tall-lines, 1.7);
+  }
   .typed {
     white-space: pre-wrap;
   }

@@ -4,6 +4,12 @@ import { html } from './html.js';
 
 const KEPT_IN_QUERY = ['q', 'district', 'constituencyId'];
 
+/** A language that was asked for by name goes with every link. */
+export function keepingLanguage(req, path) {
+  if (!req.query.lang) return path;
+  return `${path}${path.includes('?') ? '&' : '?'}lang=${languageOf(req)}`;
+}
+
 /** Links to the same page in each language that is offered, under that language's own name. */
 export function languageSwitcher(req) {
   const offered = req.app.locals.languages;
@@ -25,4 +31,5 @@ export const translationNotice = ({ t }, { translation = 'current' }) =>
   translation !== 'current' && t(`translations:notice.${translation}`);
 
 export const titleNotice = ({ t }, { translation }) =>
-  ['missing', 'outdated'].includes(translation) && html`<p><small>${t('translations:originalTitle')}</small></p>`;
+  ['missing', 'outdated'].includes(translation) &&
+  html`<p><small>${t('translations:originalTitle')}</small></p>`;

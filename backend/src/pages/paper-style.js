@@ -112,6 +112,7 @@ export const PAPER_STYLE = html`<style>
   @media print {
     html:root {
       color-scheme: light;
+      --tall-lines: 1.45;
     }
     html body {
       background: none;

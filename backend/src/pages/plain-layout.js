@@ -4,7 +4,10 @@ import { id } from '@election-platform/contract/fields';
 import { parseInput, refuse } from '../platform/refusal.js';
 import { languageOf, translator } from '../platform/words.js';
 import { operatorOf } from '../services/admin/operator.js';
+import { inLanguage } from '../services/reader-language/replies.js';
+import { TRANSLATED } from '../services/reader-language/stored.js';
 import { html, page } from './html.js';
+import { keepingLanguage, languageSwitcher, titleNotice } from './languages.js';
 
 const formats = new Map();
 
@@ -35,7 +38,7 @@ function formatsOf(language) {
 }
 
 /** Answers a cached call from a page's path and query, checked and kept as the API would. */
-function readCall(ctx, req, service, values) {
+function readCall(ctx, req, language, service, values) {
   const call = calls[service.name];
   const ids = Object.entries(req.params).filter(([name]) => name.endsWith('Id'));
   const input = {
@@ -45,31 +48,27 @@ function readCall(ctx, req, service, values) {
     ),
   };
   const options = {
-    tag: (reply) => settingOf(call.cache, input, reply),
+    tag: (reply) => [settingOf(call.cache, input, reply), TRANSLATED].flat(),
     size: (reply) => 3 * JSON.stringify(reply).length,
   };
-  return ctx.cache.get(`${call.name} ${JSON.stringify(input)}`, options, () => service(ctx, null, input));
+  const load = async () => inLanguage(ctx, call.name, await service(ctx, null, input), language);
+  return ctx.cache.get(`${language} ${call.name} ${JSON.stringify(input)}`, options, load);
 }
 
 /** Makes a page of `render(visit)`. A visit has the reader's words and formats, `read(service)`, and `link(path, query)`. */
 export const plain = (render) => (ctx, req) => {
   const language = languageOf(req);
-  // A language that was asked for by name goes with every link.
-  const chosen = req.query.lang === language ? { lang: language } : {};
   function link(path, query = {}) {
-    const search = String(
-      new URLSearchParams(Object.entries({ ...query, ...chosen }).filter(([, value]) => value)),
-    );
-    return search ? `${path}?${search}` : path;
+    const search = String(new URLSearchParams(Object.entries(query).filter(([, value]) => value)));
+    return keepingLanguage(req, search ? `${path}?${search}` : path);
   }
-  const read = (service, values) => readCall(ctx, req, service, values);
+  const read = (service, values) => readCall(ctx, req, language, service, values);
   const q = typeof req.query.q === 'string' ? req.query.q.trim() : '';
   return render({
     ctx,
     req,
     q,
     language,
-    chosen,
     t: translator(language),
     ...formatsOf(language),
     link,
@@ -90,10 +89,10 @@ export function scheduleOf({ t }, ...records) {
   return html`<p><strong>${t(`elections:scheduleNotice.${changed.schedule}.title`, { name })}</strong></p>`;
 }
 
-export const searchForm = ({ t, q, chosen }, action, label) =>
+export const searchForm = ({ t, q, req, language }, action, label) =>
   html`<form action="${action}">
     <label>${label}<input name="q" value="${q}" maxlength="200" dir="auto" /></label>
-    ${chosen.lang && html`<input type="hidden" name="lang" value="${chosen.lang}" />`}
+    ${req.query.lang && html`<input type="hidden" name="lang" value="${language}" />`}
     <button class="button">${t('guides:plain.search')}</button>
   </form>`;
 
@@ -111,22 +110,24 @@ export async function operatorNotice({ ctx, t }) {
 
 /** The frame of every text-only page of official data. `appPath` is the same thing in the app. */
 export async function plainPage(visit, { title, election, appPath, body }) {
-  const { t, language, link } = visit;
+  const { t, req, language, link } = visit;
   const about =
     election &&
     html`<p><small>${sourceOf(visit, election)}</small></p>
-      <p><a href="${link(`/plain/elections/${election.id}`)}" dir="auto">${election.title}</a></p>`;
+      <p><a href="${link(`/plain/elections/${election.id}`)}" dir="auto">${election.title}</a></p>
+      ${titleNotice(visit, election)}`;
   return page({
     title,
     language,
-    body: html`<p class="notice">${await operatorNotice(visit)}</p>
+    body: html`${languageSwitcher(req)}
+      <p class="notice">${await operatorNotice(visit)}</p>
       <h1 dir="auto">${title}</h1>
       ${body}
       <footer>
         ${about}
         <p>
           <a href="${link('/plain')}">${t('guides:plain.all')}</a> ·
-          <a href="${appPath}">${t('guides:plain.app')}</a>
+          <a href="${link(appPath)}">${t('guides:plain.app')}</a>
         </p>
       </footer>`,
   });

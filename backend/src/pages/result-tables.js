@@ -27,7 +27,7 @@ const votesOf = ({ number, percent }, { votes, share }) =>
 
 function candidateOf({ t }, { name, party, isWinner }) {
   const elected = isWinner && html` · <b>${t('elections:race.elected')}</b>`;
-  return html`<bdi>${name}</bdi>${elected}${party && html`<br /><small>${party}</small>`}`;
+  return html`<bdi>${name}</bdi>${elected}${party && html`<br /><small><bdi>${party}</bdi></small>`}`;
 }
 
 function countOf(visit, { results, stage, turnout, majority, otherVotes, totalVotes }) {

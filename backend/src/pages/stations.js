@@ -29,7 +29,7 @@ async function stationsPage(visit) {
   const { election, constituency } = await read(getResults);
   const list = await read(listStations, { limit: PER_PAGE });
   // An address in a link would triple in size, so the list links only positions.
-  const entryOf = (station) => stationOf(visit, station, webMapUrl({ ...station, address: null }));
+  const entryOf = (station) => stationOf(visit, station, webMapUrl({ lat: station.lat, lng: station.lng }));
   const body = html`${scheduleOf(visit, election, constituency)}
     <p>${t('stations:checkAssigned')}</p>
     ${searchForm(visit, req.path, t('stations:search'))}

@@ -51,6 +51,27 @@ export function matchingWords(query, scope, idColumn, q) {
   return whereMatching(query, idColumn, { scope, listed, tested: [], matchesNothing: !listed.length });
 }
 
+/** The scope of names' spellings in other scripts. A subject is the folded name, as tables keep it in `sortName`. */
+export const SPELLINGS = 'spelling';
+
+/** The ids of a table's rows whose name is spelt, in another script, with a word in each of these ranges. */
+export const idsSpelt = (q, table, ranges) =>
+  whereMatching(q.selectFrom(`${table} as spelt`).select('spelt.id'), 'spelt.sortName', {
+    scope: SPELLINGS,
+    listed: ranges,
+    tested: [],
+  });
+
+/** As `matchingWords`, for a table of official names, which are also found by their spellings. */
+export function matchingNames(query, scope, table, q) {
+  const ranges = rangesOf(q ?? '');
+  if (!ranges.length) return matchingWords(query, scope, `${table}.id`, q);
+  const [first, ...listed] = ranges;
+  const named = (eb) =>
+    whereMatching(holdersOf(eb, scope, first), 'subjectId', { scope, listed, tested: [] });
+  return query.where(`${table}.id`, 'in', (eb) => named(eb).union(idsSpelt(eb, table, ranges)));
+}
+
 const countHolders = preparedRow((q, { scope, range }) =>
   q
     .selectFrom(holdersOf(q, scope, range).limit(COMMON).as('holders'))

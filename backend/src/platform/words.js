@@ -21,13 +21,22 @@ const CATALOGUES = {
 /** i18next's `t` for one language, over the strings that the app reads too: `t('gigs:title', values)`. */
 export const translator = (language = 'en') => CATALOGUES[directionOf(language)].getFixedT(language);
 
+const offeredTo = (req) => req.app?.locals.languages ?? ['en'];
+
 /** The offered language that a request asks for: `?lang=`, then `Accept-Language`, then the operator's default. */
 export function languageOf(req) {
-  const offered = req.app?.locals.languages ?? ['en'];
+  const offered = offeredTo(req);
+  // The app names exactly one, which spares its every request the weighing of a browser's list.
+  const named = [String(req.query?.lang).split('-')[0].toLowerCase(), req.headers?.['accept-language']];
   return (
-    offered.find((language) => language === req.query?.lang) ??
-    (req.acceptsLanguages?.(offered) || offered[0])
+    named.find((language) => offered.includes(language)) ?? (req.acceptsLanguages?.(offered) || offered[0])
   );
+}
+
+/** The same for a person. A program that asks for no language has none, and is given records as they are stored. */
+export function readersLanguage(req) {
+  const asks = (req.headers['accept-language'] ?? '*') !== '*' || /[?&]lang=/.test(req.url);
+  return asks ? languageOf(req) : undefined;
 }
 
 export const errorText = (code, values, language) =>

@@ -11,7 +11,11 @@ export function TranslationNotice({ of: { translation = 'current' }, small }) {
   if (translation === 'current') return null;
   const text = t(`notice.${translation}`);
   if (!small) return <Callout text={text} />;
-  return <Text variant="caption" tone="muted">{text}</Text>;
+  return (
+    <Text variant="caption" tone="muted">
+      {text}
+    </Text>
+  );
 }
 
 /** Draws an official text through `children(record)`, under its notice, and lets the reader turn to the original. */
@@ -24,7 +28,13 @@ export function Translated({ record, children }) {
       {!(isTranslated && isOriginal) && <TranslationNotice of={record} />}
       {children(isOriginal ? originalOf(record) : record)}
       {isTranslated && (
-        <Button small variant="quiet" icon="globe" label={t(isOriginal ? 'showTranslation' : 'showOriginal')} onPress={() => setIsOriginal(!isOriginal)} />
+        <Button
+          small
+          variant="quiet"
+          icon="globe"
+          label={t(isOriginal ? 'showTranslation' : 'showOriginal')}
+          onPress={() => setIsOriginal(!isOriginal)}
+        />
       )}
     </>
   );

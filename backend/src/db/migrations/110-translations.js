@@ -24,5 +24,5 @@ export async function up({ table, index, addColumns }) {
     { script: text, original: text, foldedOriginal: text, spelling: text, foldedSpelling: text },
     { primaryKey: ['original', 'script'], indexes: [['foldedOriginal'], ['script']] },
   );
-  await index('districtRows', ['sortName']);
+  await index('districtRows', ['sortName', 'electionId']);
 }

@@ -3,8 +3,8 @@ import { fold, latinDigits } from '@election-platform/contract/text';
 const NO_VALUE = /^(n\/?a|#n\/a|null|none|nan|[-–—])$/i;
 const GROUPED = /^-?[1-9]\d{0,2}([,.' ])(\d{2,3}\1)*\d{3}$/;
 const CLOCK = /^(\d{1,2})(?:[:.h ]?(\d\d)(?::\d\d)?)? ?(?:([ap])\.? ?m\.?|h|hrs)?$/;
-const YES = ['y', 'yes', 'true', '1', 'elected'];
-const NO = ['n', 'no', 'false', '0', 'not elected', 'unelected'];
+const YES = ['y', 'yes', 'true', '1', 'elected', ...['oui', 'sí', 'نعم', 'ہاں', 'हाँ', 'हां'].map(fold)];
+const NO = ['n', 'no', 'false', '0', 'not elected', 'unelected', ...['non', 'لا', 'نہیں', 'नहीं'].map(fold)];
 
 const twoDigits = (number) => String(number).padStart(2, '0');
 
@@ -22,6 +22,7 @@ export function cellText(cell) {
 
 const plainNumber = (text) =>
   latinDigits(text.normalize('NFKC'))
+    .replace(/\p{Cf}/gu, '')
     .replace(/\s/g, ' ')
     .replace(/^['+]/, '')
     .replace('−', '-')
@@ -71,9 +72,9 @@ const READERS = {
 
 /** Gives `{ value }`, null for a blank, or `{ problem }` with the code of an error and what fills its gaps. */
 export function readCell(cell, field) {
-  const { kind = 'text', required } = field;
+  const { kind = 'text', required, mayBeBlank } = field;
   const text = cellText(cell);
   if (text && (['text', 'yesNo'].includes(kind) || !NO_VALUE.test(text)))
     return READERS[kind](text, field, cell);
-  return required ? { problem: 'required' } : { value: null };
+  return required && !mayBeBlank ? { problem: 'required' } : { value: null };
 }

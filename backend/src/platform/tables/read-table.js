@@ -8,7 +8,7 @@ const READER = new URL('./records.js', import.meta.url);
  * over a limit or short of a required column is refused before the first chunk.
  *
  * - `fields`: `{ name: { kind, required, min, max, headers } }`. The kinds are text (the default), integer,
- *   decimal, yesNo and time. `headers` lists other names for the column.
+ *   decimal, yesNo and time. `headers` lists other names for the column. `mayBeBlank` requires only the column.
  * - `columns`: `{ name: header }`, or a list of headers to join, or null to leave the field unread.
  * - `only`, `except`: `{ header: value }`, the rows to take or leave. `set`: `{ name: value }` for every row.
  * - `encoding`: the code page of a file that is not Unicode. `language`: that of the problems and warnings.

@@ -1,5 +1,6 @@
 import { refuse } from '../../platform/refusal.js';
 import { hashToken, newToken } from '../../platform/secrets.js';
+import { languageOf } from '../../platform/words.js';
 import { createAccount } from './registration.js';
 
 const anyAdmin = (q) =>
@@ -18,8 +19,8 @@ export async function setupLink({ db, config }) {
   return `${config.publicUrl}/setup?code=${code}`;
 }
 
-export function setUpAdmin(ctx, _visitor, input) {
-  return createAccount(ctx, input, ['admin'], async (tx) => {
+export function setUpAdmin(ctx, _visitor, input, req) {
+  return createAccount(ctx, { ...input, language: languageOf(req) }, ['admin'], async (tx) => {
     // Each start prints a link of its own, and using one spends them all.
     const spent = await tx.deleteFrom('setupCodes').returning('id').execute();
     if (!spent.some(({ id }) => id === hashToken(input.code)) || (await anyAdmin(tx))) refuse('setup_closed');

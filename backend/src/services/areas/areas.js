@@ -1,7 +1,7 @@
 import { preparedRow } from '../../db/prepared.js';
 import { pageOf } from '../../platform/paging.js';
 import { refuse } from '../../platform/refusal.js';
-import { matchingWords } from '../../platform/search.js';
+import { matchingNames } from '../../platform/search.js';
 
 /** The lasting area that an area's or any constituency's id stands for, or undefined. */
 export const findArea = preparedRow((q, id) => {
@@ -33,7 +33,7 @@ export function listAreas({ db }, _visitor, input) {
     .where('retired', '=', 0)
     .$if(Boolean(input.setId), (query) => query.where('setId', '=', input.setId));
   return pageOf(
-    matchingWords(areas, 'area', 'areas.id', input.q),
+    matchingNames(areas, 'area', 'areas', input.q),
     input,
     { by: ['sortName', 'areas.id'], direction: 'asc' },
     (rows) => rows.map(({ sortName, ...area }) => area),

@@ -33,7 +33,8 @@ export async function sendAccountCode({ db, config }, _visitor, { purpose, ...co
   });
 }
 
-export async function register(ctx, _visitor, input) {
+export async function register(ctx, _visitor, details, req) {
+  const input = { ...details, language: languageOf(req) };
   if (!input.code) return createAccount(ctx, input);
   const [channel, address] = firstContact(readContact(ctx.config, input));
   const match = { contactHash: hashContact(channel, address), purpose: 'register' };

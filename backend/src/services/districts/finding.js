@@ -1,7 +1,7 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { LIMITS } from '@election-platform/contract/limits';
 import { pageOf } from '../../platform/paging.js';
-import { rangesOf } from '../../platform/search.js';
+import { idsSpelt, rangesOf } from '../../platform/search.js';
 import { areaIdsOf } from '../areas/areas.js';
 import { electionRow, viewOfStation } from '../elections/views.js';
 import { cellsAt, codeKey } from './keys.js';
@@ -10,21 +10,26 @@ import { publishedDistricts } from './published.js';
 // The reply is kept on the voter's phone.
 const LONGEST_BOUNDARY = 100_000;
 
-/** An election's districts that have a key for each of these conditions. */
-function districtsWith(q, electionId, conditions) {
-  const keys = q.selectFrom('districtKeys').select('districtId').where('electionId', '=', electionId);
-  const all = publishedDistricts(q)
+const keysOf = (q, electionId) =>
+  q.selectFrom('districtKeys').select('districtId').where('electionId', '=', electionId);
+
+const districtsAmong = (q, ids) =>
+  publishedDistricts(q)
     .innerJoin('constituencies', 'constituencies.id', 'districtRows.constituencyId')
     .select(['id', 'code', 'name', 'sortName', 'registeredVoters'].map((field) => `districtRows.${field}`))
-    .select(['constituencyId', 'constituencies.name as constituencyName', 'areaId']);
-  return conditions.reduce(
-    (query, condition) => query.where('districtRows.id', 'in', keys.where(condition)),
-    all,
-  );
-}
+    .select(['constituencyId', 'constituencies.name as constituencyName', 'areaId'])
+    .where('districtRows.id', 'in', ids);
 
-const withCode = (q, electionId, code) =>
-  districtsWith(q, electionId, [(eb) => eb('key', '=', codeKey(code))]);
+const withKey = (q, electionId, keys) => districtsAmong(q, keysOf(q, electionId).where('key', 'in', keys));
+const withCode = (q, electionId, code) => withKey(q, electionId, [codeKey(code)]);
+
+function withWords(q, electionId, ranges) {
+  const named = ranges
+    .map(({ from, until }) => keysOf(q, electionId).where('key', '>=', from).where('key', '<', until))
+    .reduce((all, next) => all.intersect(next));
+  const spelt = idsSpelt(q, 'districtRows', ranges).where('spelt.electionId', '=', electionId);
+  return districtsAmong(q, named.union(spelt));
+}
 
 const viewOfDistrict = ({ id, sortName, stationIds, geometry, ...district }) => district;
 
@@ -56,9 +61,7 @@ export async function getMyStation({ db: { read: q } }, _visitor, { electionId, 
 
 export async function locateMyStation({ db: { read: q } }, _visitor, { electionId, lat, lng }) {
   await electionRow(q, electionId);
-  const near = await districtsWith(q, electionId, [(eb) => eb('key', 'in', cellsAt(lng, lat))])
-    .select(['stationIds', 'geometry'])
-    .execute();
+  const near = await withKey(q, electionId, cellsAt(lng, lat)).select(['stationIds', 'geometry']).execute();
   return assignmentOf(
     q,
     near.filter(({ geometry }) => booleanPointInPolygon([lng, lat], JSON.parse(geometry))),
@@ -69,14 +72,10 @@ export async function locateMyStation({ db: { read: q } }, _visitor, { electionI
 export async function listDistricts({ db }, _visitor, { electionId, q, ...paging }) {
   await electionRow(db.read, electionId);
   const coded = withCode(db.read, electionId, q);
-  const words = rangesOf(q).map(
-    ({ from, until }) =>
-      (eb) =>
-        eb('key', '>=', from).and('key', '<', until),
-  );
+  const words = rangesOf(q);
   const isCode = !words.length || (await coded.limit(1).executeTakeFirst());
   const order = { by: ['districtRows.sortName', 'districtRows.id'], direction: 'asc' };
-  return pageOf(isCode ? coded : districtsWith(db.read, electionId, words), paging, order, (rows) =>
+  return pageOf(isCode ? coded : withWords(db.read, electionId, words), paging, order, (rows) =>
     rows.map(viewOfDistrict),
   );
 }

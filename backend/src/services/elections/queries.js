@@ -9,12 +9,25 @@ const MOST_WORDS = 8;
 export const keep = ({ cache }, key, size, load, tags = ['elections', 'parties']) =>
   cache.get(key, { tag: showing(...tags), lifetime: 30 * DAY, size }, load);
 
-/** Narrows a query, already limited to one election or constituency, to rows whose name or `other` column holds every word. */
+/** Narrows a query, already limited to one election or constituency, to rows whose name or `other` column holds every word, in any script. */
 export function containingWords(query, q, other) {
   if (!q) return query;
   const holds = (column, text) => sql`${column} like ${`%${text.replace(/[%_!]/g, '!$&')}%`} escape '!'`;
+  const isSpelt = (eb, column, word) =>
+    eb.exists(
+      eb
+        .selectFrom('spellings')
+        .select('script')
+        .whereRef('original', '=', column)
+        .where(holds(sql.ref('foldedSpelling'), fold(word))),
+    );
   const hasWord = (word) => (eb) =>
-    eb.or([holds(eb.ref('sortName'), fold(word)), holds(eb.fn('lower', [other]), word.toLowerCase())]);
+    eb.or([
+      holds(eb.ref('sortName'), fold(word)),
+      holds(eb.fn('lower', [other]), word.toLowerCase()),
+      isSpelt(eb, 'name', word),
+      isSpelt(eb, other, word),
+    ]);
   return q.split(/\s+/, MOST_WORDS).reduce((narrowed, word) => narrowed.where(hasWord(word)), query);
 }
 

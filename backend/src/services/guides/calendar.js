@@ -2,6 +2,7 @@ import ical from 'ical-generator';
 import { DateTime } from 'luxon';
 import { languageOf, translator } from '../../platform/words.js';
 import { electionRow } from '../elections/views.js';
+import { inLanguage } from '../reader-language/replies.js';
 import { datesOf, getKeyDates } from './key-dates.js';
 
 const STATUSES = { scheduled: 'CONFIRMED', postponed: 'TENTATIVE', cancelled: 'CANCELLED' };
@@ -15,10 +16,12 @@ async function sequencesOf(q, electionId) {
 
 /** Events keep their ids, so that a calendar which takes the file again moves them instead of adding twins. */
 export async function downloadCalendar(ctx, _visitor, { electionId, reminders }, req) {
-  const t = translator(languageOf(req));
+  const language = languageOf(req);
+  const t = translator(language);
   // Read first, so that an edit made meanwhile never lends its number to the dates before it.
   const sequenceOf = await sequencesOf(ctx.db.read, electionId);
-  const { election, items } = await getKeyDates(ctx, null, { electionId });
+  const dates = await getKeyDates(ctx, null, { electionId });
+  const { election, items } = await inLanguage(ctx, 'getKeyDates', dates, language);
   const calendar = ical({
     // The library escapes an event's texts, but writes the calendar's name as it is given.
     name: election.title.replace(/\s+/g, ' '),

@@ -1,6 +1,7 @@
 import { dayIn } from '@election-platform/contract/election-rules';
 import { TOPICS } from '@election-platform/contract/guide-rules';
-import { groupBy, insertRows, isoTime, lockRow } from '../../db/rows.js';
+import { guideSubject } from '@election-platform/contract/translation-rules';
+import { groupBy, insertRows, isoTime, lockRow, skipExisting } from '../../db/rows.js';
 import { audit } from '../../platform/audit.js';
 import { invalidate } from '../../platform/cache.js';
 import { once } from '../../platform/once.js';
@@ -73,6 +74,21 @@ export async function discardGuideDraft({ db }, _admin, { electionId, topic, ver
   });
 }
 
+/** They show once a part is published with the words that they were made from. */
+async function copyTranslations(tx, fromElectionId, drafts) {
+  const rows = await tx
+    .selectFrom('translations')
+    .selectAll()
+    .where('electionId', '=', fromElectionId)
+    .execute();
+  const copies = drafts.flatMap(({ electionId, topic }) =>
+    rows
+      .filter(({ subjectId }) => subjectId === guideSubject(fromElectionId, topic))
+      .map((row) => ({ ...row, electionId, subjectId: guideSubject(electionId, topic) })),
+  );
+  await insertRows(tx, 'translations', copies, skipExisting);
+}
+
 /** Copies come as drafts with no check date, so that someone must check each against today's law. */
 export function copyGuide({ db }, admin, { id, electionId, fromElectionId }) {
   return db.write((tx) =>
@@ -90,6 +106,7 @@ export function copyGuide({ db }, admin, { id, electionId, fromElectionId }) {
           savedAt: tx.now,
         }));
       await insertRows(tx, 'guideDrafts', drafts);
+      await copyTranslations(tx, fromElectionId, drafts);
       return { copied: drafts.length };
     }),
   );

@@ -82,6 +82,11 @@ export function deleteKeyDate({ db }, admin, { keyDateId }) {
       .where('id', '=', keyDateId)
       .returning('electionId')
       .executeTakeFirst();
-    if (removed) await announce(tx, admin, 'keyDate.delete', removed.electionId);
+    if (!removed) return;
+    await tx
+      .deleteFrom('translations')
+      .where((eb) => eb.and({ ...removed, subjectId: keyDateId }))
+      .execute();
+    await announce(tx, admin, 'keyDate.delete', removed.electionId);
   });
 }

@@ -1,7 +1,7 @@
 import { DAY, HOUR, MINUTE } from '@election-platform/contract/limits';
 import { describeNotice } from '@election-platform/contract/notice-kinds';
 import { prepared } from '../../db/prepared.js';
-import { insertRows, newId } from '../../db/rows.js';
+import { groupBy, insertRows, newId } from '../../db/rows.js';
 import { scheduleJob } from '../../platform/jobs.js';
 import { fitsInPush } from '../../platform/push.js';
 import { translator } from '../../platform/words.js';
@@ -20,10 +20,10 @@ export function wakeLane(tx, lane, runAt = tx.now) {
   return scheduleJob(tx, LANES[lane].job, {}, { runAt, uniqueKey: LANES[lane].job });
 }
 
-function messageFor(notice, lane) {
+function messageFor(notice, lane, language) {
   const { kind, subjectId, detail, urgent } = notice;
   const message = {
-    body: translator()(describeNotice(notice).textKeys),
+    body: translator(language)(describeNotice(notice).textKeys),
     // A sleeping Android phone holds back any other priority. It is meant for pushes that show, as all of ours do.
     priority: 'high',
     sound: 'default',
@@ -36,7 +36,11 @@ function messageFor(notice, lane) {
 }
 
 const devicesOf = prepared((tx, { userIds, topic }) => {
-  const devices = tx.selectFrom('devices').select('id').where('userId', 'in', userIds);
+  const devices = tx
+    .selectFrom('devices')
+    .innerJoin('users', 'users.id', 'devices.userId')
+    .select(['devices.id', 'language'])
+    .where('userId', 'in', userIds);
   if (!topic) return devices;
   const muted = tx
     .selectFrom('mutedTopics')
@@ -58,15 +62,14 @@ export async function queuePushes(tx, userIds, notice) {
   const lane = notice.urgent ? 'emergency' : 'ordinary';
   const push = {
     lane,
-    message: messageFor(notice, lane),
     dueAt: tx.now,
     expiresAt: tx.now + LANES[lane].lifetime,
   };
-  await insertRows(
-    tx,
-    'pushes',
-    devices.map(({ id }) => ({ id: newId(), deviceId: id, ...push })),
-  );
+  const pushes = [...groupBy(devices, 'language')].flatMap(([language, alike]) => {
+    const message = messageFor(notice, lane, language);
+    return alike.map(({ id }) => ({ id: newId(), deviceId: id, message, ...push }));
+  });
+  await insertRows(tx, 'pushes', pushes);
   // No unique key here: on PostgreSQL, every write that notifies would wait on that one row.
   await scheduleJob(tx, LANES[lane].job);
 }

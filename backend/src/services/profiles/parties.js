@@ -23,9 +23,13 @@ async function idsMatching(q, text) {
   const wanted = wordsOf(text);
   const matches = (words) =>
     wanted.length > 0 && wanted.every((start) => words.some((word) => word.startsWith(start)));
-  const all = await q.selectFrom('parties').select(['id', 'name', 'shortName']).execute();
+  const all = await q
+    .selectFrom('parties')
+    .leftJoin('spellings', 'original', 'name')
+    .select(['id', 'name', 'shortName', 'spelling'])
+    .execute();
   return all
-    .filter(({ name, shortName }) => matches(wordsOf(`${name} ${shortName ?? ''}`)))
+    .filter(({ name, shortName, spelling }) => matches(wordsOf([name, shortName, spelling].join(' '))))
     .map(({ id }) => id);
 }
 

@@ -1,6 +1,6 @@
 import { pageOf } from '../../platform/paging.js';
 import { found } from '../../platform/refusal.js';
-import { matchingWords } from '../../platform/search.js';
+import { matchingNames } from '../../platform/search.js';
 import { constituencyRow } from '../elections/views.js';
 import { profileRows, summaryOf, viewOfProfile, viewsOfProfiles } from './views.js';
 
@@ -9,7 +9,7 @@ export function listProfiles({ db }, _visitor, { q, partyId, ...input }) {
     .where('hiddenAt', 'is', null)
     .$if(Boolean(partyId), (query) => query.where('partyId', '=', partyId));
   return pageOf(
-    matchingWords(listed, 'profile', 'profiles.id', q),
+    matchingNames(listed, 'profile', 'profiles', q),
     input,
     { by: ['profiles.sortName', 'profiles.id'], direction: 'asc' },
     (rows) => rows.map(summaryOf),

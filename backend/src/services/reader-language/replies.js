@@ -17,7 +17,8 @@ function replace(record, field, value) {
 
 function translateQuote(record, { kind, shownAs }, row) {
   const [field] = Object.keys(TEXT_FIELDS[kind]);
-  if (isShown(stateOf(row, { [field]: record[shownAs] }))) replace(record, shownAs, JSON.parse(row.wording)[field]);
+  if (isShown(stateOf(row, { [field]: record[shownAs] })))
+    replace(record, shownAs, JSON.parse(row.wording)[field]);
 }
 
 function translateText(record, { kind }, row) {
@@ -28,6 +29,7 @@ function translateText(record, { kind }, row) {
 
 async function translateTexts({ db, config }, stock, language, { copy, places }) {
   function writtenIn({ record, text: { kind } }) {
+    // A feed entry does not say which language its alert has, so it is always looked up.
     if (kind === 'alert') return record.language === null ? config.languages[0] : record.language;
     const electionId = kind === 'election' ? (record.electionId ?? record.id) : copy.election.id;
     return stock.electionLanguages.get(electionId) ?? config.languages[0];

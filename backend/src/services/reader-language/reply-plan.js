@@ -4,7 +4,16 @@ const NAME_FIELDS = ['constituencyName', 'stationName', 'targetName', 'party', '
 // These hold an official name only in the features and lists below. Elsewhere they are a user's own words.
 const VAGUE_FIELDS = ['name', 'shortName', 'address', 'accessibility', 'office', 'place', 'station'];
 const OFFICIAL_FEATURES = [
-  'areas', 'counts', 'elections', 'guides', 'liveResults', 'polling', 'profiles', 'publicRecords', 'results', 'stations',
+  'areas',
+  'counts',
+  'elections',
+  'guides',
+  'liveResults',
+  'polling',
+  'profiles',
+  'publicRecords',
+  'results',
+  'stations',
 ];
 const OFFICIAL_LISTS = ['constituencies', 'otherConstituencies', 'recipients', 'targets'];
 
@@ -14,10 +23,23 @@ const OFFICIAL_LISTS = ['constituencies', 'otherConstituencies', 'recipients', '
  */
 const TEXTS = [
   { kind: 'election', have: ['id', 'title', 'timeZone'], subjectOf: ({ id }) => id },
-  { kind: 'election', have: ['electionId', 'electionTitle'], shownAs: 'electionTitle', subjectOf: ({ electionId }) => electionId },
+  {
+    kind: 'election',
+    have: ['electionId', 'electionTitle'],
+    shownAs: 'electionTitle',
+    subjectOf: ({ electionId }) => electionId,
+  },
   { kind: 'keyDate', have: ['id', 'title', 'remindAt'], subjectOf: ({ id, title }) => title && id },
-  { kind: 'guidePart', have: ['topic', 'body'], subjectOf: ({ topic }, { election }) => guideSubject(election.id, topic) },
-  { kind: 'alert', have: ['id', 'text', 'official'], subjectOf: ({ id, text, official }) => official && text && id },
+  {
+    kind: 'guidePart',
+    have: ['topic', 'body'],
+    subjectOf: ({ topic }, { election }) => guideSubject(election.id, topic),
+  },
+  {
+    kind: 'alert',
+    have: ['id', 'text', 'official'],
+    subjectOf: ({ id, text, official }) => official && text && id,
+  },
   {
     kind: 'alert',
     have: ['subjectId', 'title', 'earlierCount'],

@@ -35,7 +35,11 @@ export async function translationsOf(q, language, ids) {
 }
 
 const spellingRows = prepared((q, { script, names }) =>
-  q.selectFrom('spellings').select(['original', 'spelling']).where('original', 'in', names).where('script', '=', script),
+  q
+    .selectFrom('spellings')
+    .select(['original', 'spelling'])
+    .where('original', 'in', names)
+    .where('script', '=', script),
 );
 
 export async function spellingsOf(q, script, originals) {

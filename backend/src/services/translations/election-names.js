@@ -25,7 +25,9 @@ export async function* namesOf(q, electionId) {
     .orderBy('constituencies.sortName')
     .execute();
   for (const { id, ...race } of races) {
-    const rows = await Promise.all(namedIn(q).map((query) => query.where('constituencyId', '=', id).execute()));
+    const rows = await Promise.all(
+      namedIn(q).map((query) => query.where('constituencyId', '=', id).execute()),
+    );
     const names = [race, ...rows.flat()].flatMap(Object.values);
     yield names.filter((name) => name && !seen.has(name) && seen.add(name));
     await nextTurn();
@@ -41,6 +43,9 @@ export async function downloadNames({ db: { read: q } }, _admin, { electionId, s
     }
   }
   const t = translator(languageOf(req));
-  const columns = { name: t('translations:names.column.name'), spelling: t('translations:names.column.spelling') };
+  const columns = {
+    name: t('translations:names.column.name'),
+    spelling: t('translations:names.column.spelling'),
+  };
   return csvFile(`names-${script}.csv`, columns, rows());
 }

@@ -18,7 +18,7 @@ const headersOf = (field) =>
   Object.keys(LANGUAGES).map((language) => translator(language)(`translations:names.column.${field}`));
 const FIELDS = {
   name: { required: true, max: 500, headers: headersOf('name') },
-  spelling: { required: true, max: 500, headers: headersOf('spelling') },
+  spelling: { required: true, mayBeBlank: true, max: 500, headers: headersOf('spelling') },
 };
 
 /** Gives a function from a name as typed to the stored names that it stands for. */
@@ -41,14 +41,16 @@ function rowReader(findNames, script, language) {
   const letters = new RegExp(`\\p{sc=${script[0].toUpperCase()}${script.slice(1)}}`, 'u');
   const earlier = new Map();
   const problem = (code, values) => ({ problems: [errorText(code, values, language)] });
-  return ({ row, values, problems, blanks }) => {
-    if (blanks?.includes('spelling')) return {};
+  return ({ row, values, problems }) => {
     if (problems.length) return { problems };
+    if (!values.spelling) return {};
     const spelling = REMOVAL.test(values.spelling) ? null : values.spelling;
     const names = findNames(values.name);
     if (!names.length) return problem('unknown_name');
     if (spelling && !letters.test(spelling)) return problem('wrong_script');
-    const rival = names.map((name) => earlier.get(name)).find((other) => other && other.spelling !== spelling);
+    const rival = names
+      .map((name) => earlier.get(name))
+      .find((other) => other && other.spelling !== spelling);
     if (rival) return problem('spelt_twice', { row: rival.row });
     const fresh = names.filter((name) => !earlier.has(name));
     for (const name of fresh) earlier.set(name, { row, spelling });
@@ -61,7 +63,12 @@ async function storeSpellings(tx, script, changes) {
   await tx.deleteFrom('spellings').where('original', 'in', originals).where('script', '=', script).execute();
   const rows = changes
     .filter(({ spelling }) => spelling)
-    .map((row) => ({ ...row, script, foldedOriginal: fold(row.original), foldedSpelling: fold(row.spelling) }));
+    .map((row) => ({
+      ...row,
+      script,
+      foldedOriginal: fold(row.original),
+      foldedSpelling: fold(row.spelling),
+    }));
   await insertRows(tx, 'spellings', rows);
 
   const keys = [...new Set(originals.map(fold))];
@@ -79,20 +86,31 @@ export async function importNames({ db }, admin, { electionId, script, dryRun, f
   const report = { unchanged: 0, rejectedCount: 0, rejectedRows: [] };
   const onOpen = (reading) => Object.assign(report, reading);
   const changes = [];
-  for await (const records of readTable(file.path, { ...sheet, fields: FIELDS, language, account: admin.id, onOpen })) {
+  for await (const records of readTable(file.path, {
+    ...sheet,
+    fields: FIELDS,
+    language,
+    account: admin.id,
+    onOpen,
+  })) {
     const wanted = records.flatMap((record) => {
       const { problems, spellings = [] } = readRow(record);
       if (problems && ++report.rejectedCount <= REJECTIONS_SHOWN)
         report.rejectedRows.push({ row: record.row, name: record.values.name ?? null, problems });
       return spellings;
     });
-    const stored = await spellingsOf(db.read, script, wanted.map(({ original }) => original));
+    const stored = await spellingsOf(
+      db.read,
+      script,
+      wanted.map(({ original }) => original),
+    );
     const changed = wanted.filter(({ original, spelling }) => (stored.get(original) ?? null) !== spelling);
     report.unchanged += wanted.length - changed.length;
     changes.push(...changed);
   }
   if (!dryRun && changes.length) {
-    for (const step of chunksOf(changes, NAMES_PER_STEP)) await db.write((tx) => storeSpellings(tx, script, step));
+    for (const step of chunksOf(changes, NAMES_PER_STEP))
+      await db.write((tx) => storeSpellings(tx, script, step));
     await db.write(async (tx) => {
       await audit(tx, admin, 'translation.names', electionId);
       invalidate(tx, TRANSLATED);

@@ -44,8 +44,13 @@ function viewOfTranslation({ original }, language, row) {
 export async function getTranslations({ db, config: { languages } }, _admin, { electionId }) {
   const election = await electionRow(db.read, electionId);
   const writtenIn = election.language ?? languages[0];
-  const rows = await db.read.selectFrom('translations').selectAll().where('electionId', '=', electionId).execute();
-  const rowOf = ({ subjectId }, language) => rows.find((row) => row.subjectId === subjectId && row.language === language);
+  const rows = await db.read
+    .selectFrom('translations')
+    .selectAll()
+    .where('electionId', '=', electionId)
+    .execute();
+  const rowOf = ({ subjectId }, language) =>
+    rows.find((row) => row.subjectId === subjectId && row.language === language);
   const texts = (await textsOf(db.read, election)).map((text) => ({
     ...text,
     translations: languages
@@ -71,7 +76,8 @@ async function recordChange(tx, admin, action, { id, revision, language }) {
 
 function checkedWording({ original, topic }, input) {
   const fields = Object.keys(original).map((field) => [field, input[field] ?? refuse('required', { field })]);
-  if (topic === 'glossary' && termsOf(input.body).some(({ meaning }) => !meaning)) refuse('bad_glossary', { field: 'body' });
+  if (topic === 'glossary' && termsOf(input.body).some(({ meaning }) => !meaning))
+    refuse('bad_glossary', { field: 'body' });
   return Object.fromEntries(fields);
 }
 
@@ -95,7 +101,10 @@ export function removeTranslation({ db }, admin, input) {
     const { election, stored } = await lockText(tx, input);
     if (stored.state === 'missing') return;
     refuseStale(input.version, stored.version);
-    await tx.deleteFrom('translations').where((eb) => eb.and({ subjectId, language })).execute();
+    await tx
+      .deleteFrom('translations')
+      .where((eb) => eb.and({ subjectId, language }))
+      .execute();
     await recordChange(tx, admin, 'translation.remove', election);
   });
 }

@@ -1,6 +1,6 @@
 import { hasTrailingWinner } from '@election-platform/contract/ballot-rules';
 import { STAGES } from '@election-platform/contract/election-records';
-import { latinDigits } from '@election-platform/contract/text';
+import { typedDigits } from '@election-platform/contract/text';
 import { EDITOR_ROLES } from '@election-platform/contract/official-data';
 import { useLocalSearchParams } from 'expo-router';
 import { useFieldArray, useWatch } from 'react-hook-form';
@@ -54,7 +54,7 @@ function BallotLine({ control, index, canWin, onRemove }) {
 function TrailingWinner({ control }) {
   const { t } = useTranslation('results');
   const lines = useWatch({ control, name: 'results' });
-  const typed = ({ votes }) => (votes === null || votes === '' ? null : Number(latinDigits(String(votes))));
+  const typed = ({ votes }) => (votes === null || votes === '' ? null : Number(typedDigits(String(votes))));
   if (!hasTrailingWinner(lines.map((line) => ({ ...line, votes: typed(line) })))) return null;
   return (
     <Callout tone="attention" title={t('ballot.trails')} text={t('ballot.trailsText')}>

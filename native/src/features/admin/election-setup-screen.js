@@ -8,6 +8,7 @@ import { useAction } from '@/lib/query';
 import { Checklist, electionSteps, importPath } from './checklist';
 import { DeleteButton } from './delete-button';
 import { Loaded, useFreshCall, useIsAdmin } from './frames';
+import { TranslationsRow } from './translations-row';
 
 function SharedAreasOffer({ election: { id, unusedAreas } }) {
   const { t } = useTranslation('admin', { keyPrefix: 'setup' });
@@ -83,6 +84,7 @@ function ElectionSetup({ election, onRefresh }) {
       </MenuGroup>
       {isAdmin && (
         <MenuGroup>
+          <TranslationsRow electionId={id} />
           <Row icon="user-check" label={t('results:officers.title')} href={`${base}/officers`} />
           <Row
             icon="link"

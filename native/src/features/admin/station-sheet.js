@@ -1,3 +1,4 @@
+import { originalOf } from '@election-platform/contract/translation-rules';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MenuGroup, NumberField, Row, Sheet, SubmitButton, TextField, toast, useConfirm } from '@/components';
@@ -32,7 +33,7 @@ export function StationSheet({ constituencyId, station, onClose, onDelete }) {
   const { t } = useTranslation('admin');
   const confirm = useConfirm();
   const call = station.id ? 'updateStation' : 'addStation';
-  const { id: stationId, ...details } = station;
+  const { id: stationId, ...details } = originalOf(station);
   const form = useCallForm(call, { defaultValues: { ...BLANK, ...details } });
   const save = useAction(call);
   const { isDirty } = form.formState;

@@ -18,8 +18,10 @@ import {
 import { ElectionPicker } from '@/features/admin/election-picker';
 import { AreaField } from '@/features/areas/area-field';
 import { MemberPicker } from '@/features/teams/member-picker';
+import { alertLanguages, AlertTranslations } from '@/features/translations/alert-translations';
 import { useCallForm } from '@/lib/form';
 import { formatNumber } from '@/lib/format';
+import { currentLanguage } from '@/lib/i18n';
 import { useAction, useCall } from '@/lib/query';
 import { AudiencePreview } from './audience-preview';
 
@@ -62,6 +64,8 @@ function ComposerForm({ targets, anyConstituency }) {
   ];
   const { teamId } = useLocalSearchParams();
   const preset = options.length === 1 ? options[0] : options.find(({ value }) => value === teamId);
+  const isOfficial = (values) =>
+    anyConstituency && !['team', 'subtree'].includes(targetOf(targets, values)?.targetKind);
   const form = useCallForm('sendAlert', {
     defaultValues: {
       choice: preset?.value ?? null,
@@ -69,8 +73,15 @@ function ComposerForm({ targets, anyConstituency }) {
       electionId: null,
       branches: {},
       text: '',
+      language: currentLanguage(),
+      alsoIn: [],
+      translations: {},
     },
-    toInput: (values) => ({ text: values.text, ...targetOf(targets, values) }),
+    toInput: (values) => ({
+      text: values.text,
+      ...targetOf(targets, values),
+      ...(isOfficial(values) && alertLanguages(values)),
+    }),
     fieldFor: { targetKind: 'choice', targetId: 'choice', targetIds: 'areaIds' },
   });
   const { control } = form;
@@ -145,6 +156,7 @@ function ComposerForm({ targets, anyConstituency }) {
         multiline
         maxLength={ALERT_LENGTH}
       />
+      {isOfficial(values) && <AlertTranslations control={control} />}
       <MenuGroup>
         <Row icon="clock" label={t('sent.title')} href="/alerts/sent" />
       </MenuGroup>

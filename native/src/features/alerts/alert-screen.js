@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Button, Callout, Card, QueryState, Screen, Text, useConfirm } from '@/components';
 import { showFailure } from '@/components/show-failure';
+import { Translated } from '@/components/translation-notice';
 import { ContentMenu } from '@/features/moderation/content-menu';
 import { formatDateTime, formatNumber } from '@/lib/format';
 import { useAction, useCall } from '@/lib/query';
@@ -61,7 +62,9 @@ export function AlertScreen() {
                 {alert.senderName ?? t('officialSender')}
               </Text>
               {alert.hidden && <Text tone="attention">{t('hidden')}</Text>}
-              {alert.text !== '' && <Text selectable>{alert.text}</Text>}
+              {alert.text !== '' && (
+                <Translated record={alert}>{({ text }) => <Text selectable>{text}</Text>}</Translated>
+              )}
               <Text variant="caption" tone="muted">
                 {t('sentTo', { name: alert.targetName, time: formatDateTime(alert.sentAt) })}
               </Text>

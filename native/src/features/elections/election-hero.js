@@ -1,6 +1,6 @@
 import { electionStatus } from '@election-platform/contract/election-rules';
 import { useTranslation } from 'react-i18next';
-import { Hero } from '@/components';
+import { Hero, Text } from '@/components';
 import { formatDay } from '@/lib/format';
 import { countdownText, useNow } from './countdown';
 
@@ -17,14 +17,22 @@ export function useStatusLine(election, hasResults) {
 /** Opens the election, unless it is `plain`. Takes the hero's other props too. */
 export function ElectionHero({ election, hasResults = election.hasResults, plain, ...props }) {
   const { t } = useTranslation('elections');
+  const isOriginal = ['missing', 'outdated'].includes(election.translation);
   return (
-    <Hero
-      overline={t(`levelLong.${election.level}`)}
-      title={election.title}
-      text={formatDay(election.date, { long: true })}
-      strip={useStatusLine(election, hasResults)}
-      {...(!plain && { href: `/elections/${election.id}`, stripAction: t('open') })}
-      {...props}
-    />
+    <>
+      <Hero
+        overline={t(`levelLong.${election.level}`)}
+        title={election.title}
+        text={formatDay(election.date, { long: true })}
+        strip={useStatusLine(election, hasResults)}
+        {...(!plain && { href: `/elections/${election.id}`, stripAction: t('open') })}
+        {...props}
+      />
+      {plain && isOriginal && (
+        <Text variant="caption" tone="muted" className="px-1">
+          {t('translations:originalTitle')}
+        </Text>
+      )}
+    </>
   );
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Icon, Row } from '@/components';
 import { absoluteUrl } from '@/lib/api';
+import { currentLanguage } from '@/lib/i18n';
 import { openWebPage } from '@/lib/share';
 
 export function LinkRow({ url, ...row }) {
@@ -36,7 +37,7 @@ export function PlainPageRow({ path = '' }) {
       icon="align-left"
       label={t('plain.label')}
       hint={t('plain.hint')}
-      url={absoluteUrl(`/plain${path}`)}
+      url={absoluteUrl(`/plain${path}?lang=${currentLanguage()}`)}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { MenuGroup, QueryState, Section, StatusBadge, Text, Timeline } from '@/components';
+import { TranslationNotice } from '@/components/translation-notice';
 import { countdownText, useNow } from '@/features/elections/countdown';
 import { ElectionHero } from '@/features/elections/election-hero';
 import { PlainPageRow, SourceRow } from '@/features/elections/source-row';
@@ -30,7 +31,12 @@ function Dates({ dates }) {
       title: item.title ?? t('dates.electionDay'),
       meta: whenOf(item, election),
       text: item.note,
-      content: election.schedule === 'scheduled' && <StatusBadge tone={tone} label={countdown} />,
+      content: (
+        <>
+          <TranslationNotice small of={item} />
+          {election.schedule === 'scheduled' && <StatusBadge tone={tone} label={countdown} />}
+        </>
+      ),
     };
   }
 

@@ -2,6 +2,7 @@ import { blocksOf } from '@election-platform/contract/guide-rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout, ChoiceRow, Empty, MenuGroup, Row, Section, Text } from '@/components';
+import { TranslationNotice } from '@/components/translation-notice';
 import { AreaPicker } from '@/features/areas/area-picker';
 import { ElectionHero } from '@/features/elections/election-hero';
 import { chooseArea, setTicked, useVoterPlan } from '@/features/elections/voter-plan';
@@ -69,6 +70,7 @@ function Checklist({ election, checklist }) {
     );
   return (
     <Section title={t('topic.checklist')}>
+      {checklist && <TranslationNotice of={checklist} />}
       {checklist ? (
         <MenuGroup>
           {blocksOf(checklist.body).map(lineOf)}

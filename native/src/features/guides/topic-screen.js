@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Empty, MenuGroup, QueryState, Row } from '@/components';
+import { Translated } from '@/components/translation-notice';
 import { useElectionDay } from '@/features/elections/use-election-day';
 import { useCall } from '@/lib/query';
 import { PartText } from './part-text';
@@ -16,7 +17,7 @@ function Topic({ guide: { election, parts }, topic }) {
   return (
     <>
       {part ? (
-        <PartText part={part} />
+        <Translated record={part}>{(shown) => <PartText part={shown} />}</Translated>
       ) : (
         <Empty icon="clock" title={t('notPublished')} text={t('notPublishedText')} />
       )}

@@ -1,3 +1,4 @@
+import { originalOf } from '@election-platform/contract/translation-rules';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { PhotosField, TextField } from '@/components';
@@ -56,7 +57,7 @@ export function EditPartyScreen() {
   const screen = { title: t(isNew ? 'parties.add' : 'parties.edit') };
   return (
     <Loaded {...screen} isNew={isNew} query={useFreshCall('getParty', { partyId }, { enabled: !isNew })}>
-      {(party) => <PartyForm {...screen} party={party} />}
+      {(party) => <PartyForm {...screen} party={originalOf(party)} />}
     </Loaded>
   );
 }

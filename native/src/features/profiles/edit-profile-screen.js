@@ -1,3 +1,4 @@
+import { originalOf } from '@election-platform/contract/translation-rules';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Callout, TextField } from '@/components';
@@ -57,7 +58,7 @@ export function EditProfileScreen() {
   const screen = { title: t(isNew ? 'people.add' : 'people.edit') };
   return (
     <Loaded {...screen} isNew={isNew} query={useFreshCall('getProfile', { profileId }, { enabled: !isNew })}>
-      {(profile) => <ProfileForm {...screen} key={profileId} profile={profile} />}
+      {(profile) => <ProfileForm {...screen} key={profileId} profile={originalOf(profile)} />}
     </Loaded>
   );
 }

@@ -10,7 +10,9 @@ export function alertLanguages({ language, alsoIn, translations }) {
   const others = alsoIn.filter((other) => other !== language);
   return {
     language,
-    translations: Object.fromEntries(others.map((other) => [other, { text: translations[other]?.text ?? '' }])),
+    translations: Object.fromEntries(
+      others.map((other) => [other, { text: translations[other]?.text ?? '' }]),
+    ),
   };
 }
 
@@ -23,11 +25,31 @@ export function AlertTranslations({ control }) {
   if (!others.length) return null;
   return (
     <>
-      <LanguageChips label={t('alert.writtenIn')} languages={offered} value={language.value} onChange={language.onChange} />
-      <LanguageChips multiple label={t('alert.add')} hint={t('alert.hint')} languages={others} value={alsoIn.value} onChange={alsoIn.onChange} />
-      {others.filter((other) => alsoIn.value.includes(other)).map((other) => (
-        <TranslationFields key={other} control={control} prefix={`translations.${other}.`} kind="alert" language={other} />
-      ))}
+      <LanguageChips
+        label={t('alert.writtenIn')}
+        languages={offered}
+        value={language.value}
+        onChange={language.onChange}
+      />
+      <LanguageChips
+        multiple
+        label={t('alert.add')}
+        hint={t('alert.hint')}
+        languages={others}
+        value={alsoIn.value}
+        onChange={alsoIn.onChange}
+      />
+      {others
+        .filter((other) => alsoIn.value.includes(other))
+        .map((other) => (
+          <TranslationFields
+            key={other}
+            control={control}
+            prefix={`translations.${other}.`}
+            kind="alert"
+            language={other}
+          />
+        ))}
     </>
   );
 }

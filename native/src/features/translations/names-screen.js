@@ -2,7 +2,19 @@ import { SCRIPTS } from '@election-platform/contract/translation-rules';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ChipGroup, Field, FormError, goBack, MenuGroup, Screen, Stat, StatRow, Text, toast } from '@/components';
+import {
+  Button,
+  ChipGroup,
+  Field,
+  FormError,
+  goBack,
+  MenuGroup,
+  Screen,
+  Stat,
+  StatRow,
+  Text,
+  toast,
+} from '@/components';
 import { DownloadRow } from '@/components/download';
 import { ADMIN } from '@/features/admin/frames';
 import { RejectedRow } from '@/features/sheets/rejected-row';
@@ -21,7 +33,9 @@ function Preview({ imported, unchanged, rejectedCount, rejectedRows }) {
         <Stat label={t('unchanged')} value={formatNumber(unchanged)} />
         <Stat label={t('rejected')} value={formatNumber(rejectedCount)} />
       </StatRow>
-      {rejectedRows.map((row) => <RejectedRow key={row.row} {...row} />)}
+      {rejectedRows.map((row) => (
+        <RejectedRow key={row.row} {...row} />
+      ))}
     </>
   );
 }
@@ -51,9 +65,22 @@ export function NamesScreen() {
     <>
       <FormError message={failure && errorMessage(failure)} />
       {preview && (
-        <Button label={t('save')} disabled={!preview.imported} reason={t('nothing')} busy={save.isPending} onPress={() => save.mutate(check.input)} />
+        <Button
+          label={t('save')}
+          disabled={!preview.imported}
+          reason={t('nothing')}
+          busy={save.isPending}
+          onPress={() => save.mutate(check.input)}
+        />
       )}
-      <Button variant={preview ? 'quiet' : 'primary'} small={Boolean(preview)} icon="upload" label={t('choose')} busy={check.isPending} onPress={check.pickFile} />
+      <Button
+        variant={preview ? 'quiet' : 'primary'}
+        small={Boolean(preview)}
+        icon="upload"
+        label={t('choose')}
+        busy={check.isPending}
+        onPress={check.pickFile}
+      />
     </>
   );
   return (
@@ -63,7 +90,14 @@ export function NamesScreen() {
         <ChipGroup label={t('script')} options={options} value={script} onChange={chooseScript} />
       </Field>
       <MenuGroup>
-        <DownloadRow icon="file-text" label={t('download')} hint={t('hint')} call="downloadNames" input={{ electionId, script }} fileName={`names-${script}.csv`} />
+        <DownloadRow
+          icon="file-text"
+          label={t('download')}
+          hint={t('hint')}
+          call="downloadNames"
+          input={{ electionId, script }}
+          fileName={`names-${script}.csv`}
+        />
       </MenuGroup>
       <SheetQuestions check={check} fields={fields} />
       {preview && <Preview {...preview} />}

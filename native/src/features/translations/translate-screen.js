@@ -17,7 +17,9 @@ function TranslationForm({ electionId, title, ...current }) {
   const { language, version, state, wording, translatedFrom, byModel } = translation;
   const subject = { electionId, subjectId: text.subjectId, language, version };
   const fields = Object.keys(text.original).map((field) => [field, wording[field] ?? '']);
-  const form = useCallForm('saveTranslation', { defaultValues: { ...subject, ...Object.fromEntries(fields), byModel } });
+  const form = useCallForm('saveTranslation', {
+    defaultValues: { ...subject, ...Object.fromEntries(fields), byModel },
+  });
   const remove = useAction('removeTranslation', { onSuccess: () => goBack(), onError: showFailure });
 
   async function askToRemove() {
@@ -26,12 +28,30 @@ function TranslationForm({ electionId, title, ...current }) {
   }
 
   return (
-    <FormScreen form={form} call="saveTranslation" action={t('publish')} title={labelOf(t, text)} subtitle={title}>
+    <FormScreen
+      form={form}
+      call="saveTranslation"
+      action={t('publish')}
+      title={labelOf(t, text)}
+      subtitle={title}
+    >
       {state === 'outdated' && <Callout tone="attention" text={t('changed')} />}
-      <TranslationFields control={form.control} kind={text.kind} language={language} original={text.original} translatedFrom={translatedFrom} />
+      <TranslationFields
+        control={form.control}
+        kind={text.kind}
+        language={language}
+        original={text.original}
+        translatedFrom={translatedFrom}
+      />
       <CheckboxField control={form.control} name="byModel" label={t('byModel')} />
       {state !== 'missing' && (
-        <Button variant="secondary" icon="trash-2" label={t('remove.action')} busy={remove.isPending} onPress={askToRemove} />
+        <Button
+          variant="secondary"
+          icon="trash-2"
+          label={t('remove.action')}
+          busy={remove.isPending}
+          onPress={askToRemove}
+        />
       )}
     </FormScreen>
   );
@@ -51,5 +71,9 @@ export function TranslateScreen() {
       </Screen>
     );
   }
-  return <Loaded title={t('title')} query={useFreshCall('getTranslations', { electionId })}>{formOf}</Loaded>;
+  return (
+    <Loaded title={t('title')} query={useFreshCall('getTranslations', { electionId })}>
+      {formOf}
+    </Loaded>
+  );
 }

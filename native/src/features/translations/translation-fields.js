@@ -7,8 +7,12 @@ import { Card, Text, TextField } from '@/components';
 function Quote({ label, text, tone }) {
   return (
     <Card className="gap-1">
-      <Text variant="caption" tone="muted">{label}</Text>
-      <Text selectable tone={tone}>{text}</Text>
+      <Text variant="caption" tone="muted">
+        {label}
+      </Text>
+      <Text selectable tone={tone}>
+        {text}
+      </Text>
     </Card>
   );
 }

@@ -1,7 +1,17 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Empty, MenuGroup, ProgressBar, QueryState, Row, Screen, StatusBadge, Text } from '@/components';
+import {
+  Card,
+  Empty,
+  MenuGroup,
+  ProgressBar,
+  QueryState,
+  Row,
+  Screen,
+  StatusBadge,
+  Text,
+} from '@/components';
 import { showFailure } from '@/components/show-failure';
 import { ADMIN, useFreshCall } from '@/features/admin/frames';
 import { useAction } from '@/lib/query';
@@ -35,7 +45,9 @@ function Texts({ electionId, texts, languages }) {
         <Text tone="muted">{t('intro')}</Text>
       </Card>
       {Object.entries(GROUPS).map(([kind, title]) => (
-        <MenuGroup key={kind} title={t(title)}>{texts.filter((text) => text.kind === kind).map(rowOf)}</MenuGroup>
+        <MenuGroup key={kind} title={t(title)}>
+          {texts.filter((text) => text.kind === kind).map(rowOf)}
+        </MenuGroup>
       ))}
     </>
   );
@@ -47,11 +59,25 @@ function Overview({ electionId, writtenIn, languages, texts }) {
   const others = languages.filter((language) => language !== writtenIn);
   return (
     <>
-      {others.length ? <Texts electionId={electionId} texts={texts} languages={others} /> : <Empty compact icon="globe" title={t('oneLanguage')} />}
+      {others.length ? (
+        <Texts electionId={electionId} texts={texts} languages={others} />
+      ) : (
+        <Empty compact icon="globe" title={t('oneLanguage')} />
+      )}
       <MenuGroup>
-        <Row icon="type" label={t('names.title')} hint={t('names.hint')} href={`/admin/elections/${electionId}/names`} />
+        <Row
+          icon="type"
+          label={t('names.title')}
+          hint={t('names.hint')}
+          href={`/admin/elections/${electionId}/names`}
+        />
       </MenuGroup>
-      <LanguageChips label={t('writtenIn')} languages={languages} value={writtenIn} onChange={(language) => setLanguage.mutate({ electionId, language })} />
+      <LanguageChips
+        label={t('writtenIn')}
+        languages={languages}
+        value={writtenIn}
+        onChange={(language) => setLanguage.mutate({ electionId, language })}
+      />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { originalOf } from '@election-platform/contract/translation-rules';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +19,7 @@ import {
 } from '@/components';
 import { showFailure } from '@/components/show-failure';
 import { useMayDiscard } from '@/components/use-confirm-exit';
+import { TranslationsRow } from '@/features/admin/translations-row';
 import { useCallForm } from '@/lib/form';
 import { useAction, useCall } from '@/lib/query';
 import { whenOf } from '../when';
@@ -131,8 +133,11 @@ export function DatesEditorScreen() {
       footer={election && <Button icon="plus" label={t('datesEditor.add')} onPress={() => setEditing({})} />}
     >
       <Callout text={t('datesEditor.intro')} />
-      <QueryState query={query}>{({ items }) => <MenuGroup>{items.map(rowOf)}</MenuGroup>}</QueryState>
+      <QueryState query={query}>
+        {({ items }) => <MenuGroup>{items.map(originalOf).map(rowOf)}</MenuGroup>}
+      </QueryState>
       <MenuGroup>
+        <TranslationsRow electionId={electionId} />
         <Row icon="eye" label={t('admin:seePublic')} href={`/vote/dates?electionId=${electionId}`} />
       </MenuGroup>
     </Screen>

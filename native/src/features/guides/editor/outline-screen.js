@@ -14,6 +14,7 @@ import {
   toast,
 } from '@/components';
 import { showFailure } from '@/components/show-failure';
+import { TranslationsRow } from '@/features/admin/translations-row';
 import { formatDay } from '@/lib/format';
 import { useAction, useCall, usePagedCall } from '@/lib/query';
 import { TOPIC_GROUPS, TOPIC_ICONS } from '../topics';
@@ -82,6 +83,7 @@ function Outline({ election, parts }) {
           hint={t('editor.copyHint')}
           onPress={() => setCopying(true)}
         />
+        <TranslationsRow electionId={election.id} />
         <Row icon="eye" label={t('admin:seePublic')} href={`/vote?electionId=${election.id}`} />
       </MenuGroup>
       {Object.entries(TOPIC_GROUPS).map(([group, topics]) => (
