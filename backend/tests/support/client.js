@@ -11,10 +11,11 @@ function formOf({ file, ...fields }) {
 }
 
 /** Makes one call over HTTP and gives `{ status, headers, body }`. */
-export async function send(baseUrl, token, name, input) {
+export async function send(baseUrl, token, name, input, language) {
   const call = calls[name];
   const { path, rest } = fillPath(call, input);
   const request = { method: call.method, headers: token ? { authorization: `Bearer ${token}` } : {} };
+  if (language) request.headers['accept-language'] = language;
   let query = '';
   if (call.method === 'GET')
     query = `?${new URLSearchParams(Object.entries(rest).filter(([, value]) => value !== null))}`;
@@ -28,8 +29,8 @@ export async function send(baseUrl, token, name, input) {
 }
 
 /** `client.<call>(input)` gives the reply or throws. `client.attempt(call, input)` gives the whole response. */
-export function clientFor(baseUrl, token) {
-  const attempt = (name, input) => send(baseUrl, token, name, input);
+export function clientFor(baseUrl, token, language) {
+  const attempt = (name, input) => send(baseUrl, token, name, input, language);
   const methods = Object.keys(calls).map((name) => [
     name,
     async (input) => {
@@ -38,7 +39,12 @@ export function clientFor(baseUrl, token) {
       throw Object.assign(new Error(`${name} answered ${status}: ${JSON.stringify(body)}`), { status, body });
     },
   ]);
-  return { ...Object.fromEntries(methods), attempt, token };
+  return {
+    ...Object.fromEntries(methods),
+    attempt,
+    token,
+    reading: (other) => clientFor(baseUrl, token, other),
+  };
 }
 
 /** Asserts that a call is refused with this code, and gives the error. */

@@ -1,4 +1,5 @@
 import { webMapUrl } from '@election-platform/contract/geo';
+import { originalOf } from '@election-platform/contract/translation-rules';
 import { setStringAsync } from 'expo-clipboard';
 import { Linking, Platform, Share } from 'react-native';
 import { absoluteUrl } from './api';
@@ -49,5 +50,5 @@ export const canOpenInMaps = ({ lat, address }) => lat != null || Boolean(addres
 export function openInMaps(place) {
   if (Platform.OS === 'web') return open(webMapUrl(place));
   const spot = place.lat == null ? null : `${place.lat},${place.lng}`;
-  return open(MAP_URLS[Platform.OS](spot, encodeURIComponent(spot ? place.name : place.address)));
+  return open(MAP_URLS[Platform.OS](spot, encodeURIComponent(spot ? place.name : originalOf(place).address)));
 }
