@@ -17,6 +17,7 @@ import inbox from './inbox.json' with { type: 'json' };
 import liveResults from './live-results.json' with { type: 'json' };
 import maps from './maps.json' with { type: 'json' };
 import media from './media.json' with { type: 'json' };
+import merges from './merges.json' with { type: 'json' };
 import moderation from './moderation.json' with { type: 'json' };
 import news from './news.json' with { type: 'json' };
 import notifications from './notifications.json' with { type: 'json' };
@@ -57,6 +58,7 @@ export const strings = {
   liveResults,
   maps,
   media,
+  merges,
   moderation,
   news,
   notifications,
