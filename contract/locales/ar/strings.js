@@ -36,6 +36,7 @@ import surveys from './surveys.json' with { type: 'json' };
 import tables from './tables.json' with { type: 'json' };
 import tasks from './tasks.json' with { type: 'json' };
 import teams from './teams.json' with { type: 'json' };
+import translations from './translations.json' with { type: 'json' };
 import voters from './voters.json' with { type: 'json' };
 
 export const strings = {
@@ -77,5 +78,6 @@ export const strings = {
   tables,
   tasks,
   teams,
+  translations,
   voters,
 };
