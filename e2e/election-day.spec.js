@@ -86,7 +86,7 @@ test('a member works a whole day with no signal, and their lead reviews the coun
   await phone.context().setOffline(false);
   await seen(phone, 'Your count is questioned');
   await expect(row).toContainText('Problem');
-  await row.click();
+  await row.press('Enter');
   await expect(button(desk, 'Enlarge photo 1')).toBeVisible();
   await shot(desk, 'board-review');
   await button(desk, 'Accept').click();
@@ -161,7 +161,7 @@ test('an observer body prepares its day: stations, a checklist, a sample and a r
   await page.getByRole('radio', { name: /Omar/ }).click();
   await expect(page.getByRole('checkbox', { name: '2 Not arrived' })).toBeVisible();
 
-  await page.getByRole('radio', { name: 'Prepare' }).click();
+  await page.getByRole('tab', { name: 'Prepare' }).click();
   await button(page, 'Start a rehearsal').click();
   await button(page.getByRole('dialog'), 'Start a rehearsal').click();
   await seen(page, '0 of 1 have completed it');
@@ -204,7 +204,7 @@ test('a lead takes down a texted count, settles a dispute and downloads the evid
 
   await admin.saveStationResults({ stationId: mill.id, votes: votesOf([90, 110]) });
   await button(page, 'Back').click();
-  await page.getByRole('radio', { name: 'Differences' }).click();
+  await page.getByRole('tab', { name: 'Differences' }).click();
   await seen(page, 'Winning margin');
   await shot(page, 'differences');
   await link(page, /Mill School/).click();

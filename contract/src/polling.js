@@ -228,7 +228,6 @@ export const calls = {
     }),
     output: z.object({
       merged: z.boolean(),
-      constituencyId: id.nullable().describe('Set when all the stations serve one constituency'),
       pins: z.array(
         z.object({ id, name: z.string(), lat: z.number(), lng: z.number(), state, count: z.int() }),
       ),

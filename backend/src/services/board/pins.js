@@ -36,10 +36,5 @@ export async function getBoardPins(ctx, user, { west, south, east, north, ...inp
       count: 1,
     }));
   const merged = pins.length > MOST_PINS;
-  const placeId = stations[0]?.constituencyId ?? null;
-  return {
-    merged,
-    constituencyId: stations.every(({ constituencyId }) => constituencyId === placeId) ? placeId : null,
-    pins: merged ? mergeOnGrid(pins) : pins,
-  };
+  return { merged, pins: merged ? mergeOnGrid(pins) : pins };
 }

@@ -2,7 +2,7 @@ import { POLLING_TABLES } from '@election-platform/contract/polling';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChipGroup, IconButton, MenuGroup, QueryState, Screen, Sheet, SplitView } from '@/components';
+import { IconButton, MenuGroup, QueryState, Screen, Sheet, SplitView } from '@/components';
 import { DownloadRow } from '@/components/download';
 import { RehearsalMark } from '@/features/duty/marks';
 import { useCall, useShell } from '@/lib/query';
@@ -14,6 +14,7 @@ import { PrepareView } from './prepare/prepare-view';
 import { StationWorkScreen } from './station/station-screen';
 import { TotalsView } from './totals-view';
 import { ViewBody } from './view-body';
+import { ViewTabs } from './view-tabs';
 
 const VIEWS = {
   board: BoardView,
@@ -70,13 +71,7 @@ function Headquarters() {
   const pinned = (
     <>
       {rehearsal && <RehearsalMark onLeave={() => router.setParams({ rehearsal: undefined })} />}
-      <ChipGroup
-        scroll
-        label={t('title')}
-        options={Object.keys(VIEWS).map((value) => ({ value, label: t(`views.${value}`) }))}
-        value={view}
-        onChange={(value) => router.setParams({ view: value, stationId: undefined })}
-      />
+      <ViewTabs value={view} onChange={(value) => router.setParams({ view: value, stationId: undefined })} />
     </>
   );
   return (

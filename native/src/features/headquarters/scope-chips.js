@@ -22,7 +22,7 @@ export function ConstituencySheet({ electionId, isChosen, role, ...sheet }) {
   return (
     <SearchSheet
       open
-      title={t('board.layouts.constituency')}
+      title={t('columns.constituencyName')}
       call="listConstituencies"
       input={{ electionId }}
       searchLabel={t('board.searchConstituencies')}

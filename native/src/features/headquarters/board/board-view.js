@@ -39,7 +39,7 @@ export function BoardView({ scope, deployment, manages }) {
         onChange={(value) => router.setParams({ state: value, layout: isGrouped ? 'list' : layout })}
       />
       <View className="flex-row flex-wrap items-center gap-2">
-        <View className="min-w-[280px] flex-1">
+        <View className="min-w-[280px] max-w-[420px] flex-1">
           <Segmented
             label={t('board.layout')}
             options={layouts.map((value) => ({ value, label: t(`board.layouts.${value}`) }))}

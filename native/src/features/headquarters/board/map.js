@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Button, Card, Empty, QueryState, Row, Sheet } from '@/components';
 import { GeoMap } from '@/components/map';
-import { useOutline } from '@/features/complaints/use-outline';
+import { useOverview } from '@/features/elections/use-overview';
 import { useCall } from '@/lib/query';
 import { useColors } from '@/lib/theme';
 import { stationHref } from '../links';
@@ -13,7 +13,7 @@ import { PostingSheet } from '../people';
 import { colorOfState, StateBadge } from '../states';
 import { ViewBody } from '../view-body';
 
-const MARGIN = 0.01;
+const LEAST_MARGIN = 0.01;
 const within = (limit, value) => Math.max(-limit, Math.min(limit, value));
 const boxOf = ([west, south, east, north]) => ({
   west: within(180, west),
@@ -24,7 +24,8 @@ const boxOf = ([west, south, east, north]) => ({
 
 function boundsOf(pins) {
   const [west, south, east, north] = boundsAround(pins.map(({ lng, lat }) => [lng, lat]));
-  return [west - MARGIN, south - MARGIN, east + MARGIN, north + MARGIN];
+  const margin = Math.max(LEAST_MARGIN, (east - west) / 8, (north - south) / 8);
+  return [west - margin, south - margin, east + margin, north + margin];
 }
 
 function Pins({ filters, whole, onPress }) {
@@ -39,6 +40,11 @@ function Pins({ filters, whole, onPress }) {
     { ...filters, ...box },
     { enabled: byView, persist: false, placeholderData: keepPreviousData },
   ).data;
+  const outlines = useOverview(filters.electionId, { outlines: true }).areas;
+  const areas = useMemo(
+    () => outlines.map((area) => ({ ...area, fill: colors.mapEmpty })),
+    [outlines, colors],
+  );
   const shown = ((byView && inView) || whole).pins;
   const pins = useMemo(
     () =>
@@ -52,9 +58,8 @@ function Pins({ filters, whole, onPress }) {
   return (
     <GeoMap
       label={t('board.layouts.map')}
-      height={Math.max(320, useWindowDimensions().height - 400)}
-      areas={useOutline(whole.constituencyId)}
-      {...{ pins, bounds }}
+      height={Math.max(320, useWindowDimensions().height - 330)}
+      {...{ areas, pins, bounds }}
       onViewChange={(view) => setBox(boxOf(view))}
       onPressPin={(_pin, atSpot) => onPress(atSpot)}
     />
