@@ -231,3 +231,15 @@ test('differences from the official figures come largest first, each with a page
   assert.match(await table('counts'), /Mill School,Wale Worker,.*,1,Replaced,,Amara Joss,12,/);
   assert.match(await table('totals'), /Unofficial votes[^]*Amara Joss,Joss Party,430,/);
 });
+
+test('a station with two races is counted once both are in, and their votes never mix', async () => {
+  const { teamId, owner, worker, election, mill, at, count, totals, stateOf } = await pollingDay(server);
+  await election.load('constituencies', 'code,name,office\nW,Westfield,Mayor');
+  await election.load('results', 'constituency,office,name\nW,Mayor,Uma Soren');
+  const [, mayor] = (await worker.listDuties()).items[0].ballots;
+  await worker.sendCount({ ...at(mill), votes: { [mayor.candidates[0].id]: 150 } });
+  assert.equal(await stateOf(mill), 'arrived');
+  await count(worker, mill, [120, 80]);
+  assert.deepEqual([await stateOf(mill), await totals()], ['counted', [120, 80]]);
+  assert.equal((await owner.getCountTotals({ teamId, constituencyId: mayor.id })).totalVotes, 150);
+});

@@ -69,7 +69,7 @@ export async function narrowBoard(ctx, scope, board, input) {
 }
 
 export function tallyOf({ stations, stateOf }) {
-  const tally = Object.fromEntries(STATION_STATES.map((state) => [state, 0]));
-  for (const station of stations) tally[stateOf(station)] += 1;
-  return tally;
+  const counts = STATION_STATES.map(() => 0);
+  for (const station of stations) counts[STATION_STATES.indexOf(stateOf(station))] += 1;
+  return Object.fromEntries(STATION_STATES.map((state, index) => [state, counts[index]]));
 }

@@ -21,7 +21,7 @@ export async function deploymentsOf(q, teamId, now) {
   return (await rowsOf(q, teamId)).sort((a, b) => distance(a) - distance(b));
 }
 
-export const findDeployment = async (q, teamId, electionId) =>
+const findDeployment = async (q, teamId, electionId) =>
   (await rowsOf(q, teamId)).find((row) => row.electionId === electionId);
 
 export const electionOf = ({ electionId, title, date, timeZone }) => ({

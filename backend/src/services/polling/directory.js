@@ -44,8 +44,11 @@ async function buildDirectory(q, electionId) {
     const districts = await within(publishedDistricts(q).select(['registeredVoters', 'stationIds']));
     parts.push(addVoters(await within(q.selectFrom('stations').select(COLUMNS)), districts));
   }
-  const stations = parts.flat().sort(largestFirst);
-  stations.forEach((station, rank) => Object.assign(station, { rank, electionId }));
+  // Copied in their new order, a board walks through them far faster than through the driver's rows.
+  const stations = parts
+    .flat()
+    .sort(largestFirst)
+    .map((station, rank) => ({ rank, slice: 0, electionId, ...station }));
   const byId = new Map(stations.map((station) => [station.id, station]));
   return {
     id: newId(),

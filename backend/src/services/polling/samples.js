@@ -18,7 +18,7 @@ export function sampleOf(ids, size, seed) {
   return pool.slice(0, size);
 }
 
-export const sampledStations = (q, { id }) => q.selectFrom('sampledStations').where('deploymentId', '=', id);
+const sampledStations = (q, { id }) => q.selectFrom('sampledStations').where('deploymentId', '=', id);
 
 export const sampledIds = async (q, deployment) =>
   new Set(splitIds(await sampledStations(q, deployment).select(JOINED_IDS).executeTakeFirst()));

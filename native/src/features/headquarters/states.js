@@ -9,7 +9,7 @@ import { useColors, useIsWide } from '@/lib/theme';
 const LOOKS = {
   counted: { tone: 'positive', icon: 'check', color: 'positive' },
   arrived: { tone: 'neutral', icon: 'user-check', color: 'mapMe' },
-  problem: { tone: 'attention', icon: 'alert-triangle', color: 'accent' },
+  problem: { tone: 'attention', icon: 'alert-triangle', color: 'attention' },
   disputed: { tone: 'danger', icon: 'git-pull-request', color: 'destructive' },
   awaited: { tone: 'neutral', icon: 'clock', color: 'muted' },
   empty: { tone: 'neutral', icon: 'user-x', color: 'mapBorder' },
