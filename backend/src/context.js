@@ -8,6 +8,7 @@ import { diskStore } from './platform/disk-store.js';
 import { watchHealth } from './platform/health.js';
 import { objectStore } from './platform/object-store.js';
 import { createRates } from './platform/rates.js';
+import { createWordQueue } from './platform/word-queue.js';
 
 // Database errors carry the offending row in other fields, and with it people's contacts.
 const withoutData = ({ name, message, code, stack }) => ({ name, message, code, stack });
@@ -31,6 +32,7 @@ export async function openContext(config, parts = {}) {
     cache: createCache({ events, clock }),
     admission: createAdmission({ db, events }),
     rates: createRates(db),
+    wordQueue: createWordQueue({ db, events, log }),
     checkHealth: watchHealth({ db, files, events }),
     files,
     ...parts,

@@ -20,6 +20,7 @@ export async function startServer(ctx) {
   const server = createHttpServer(ctx);
   const closeSockets = attachSockets(ctx, server);
   await once(server.listen({ port: config.port, host: config.host, backlog: 4096 }), 'listening');
+  const stopIndexing = ctx.wordQueue.start();
   const url = `http://${config.host.includes(':') ? `[${config.host}]` : config.host}:${server.address().port}`;
   config.publicUrl ??= url;
 
@@ -28,7 +29,7 @@ export async function startServer(ctx) {
     closeSockets();
     const sweep = setInterval(() => server.closeIdleConnections(), 50);
     const deadline = setTimeout(() => server.closeAllConnections(), DRAIN_MS);
-    await Promise.all([once(server.close(), 'close'), jobs.stop()]);
+    await Promise.all([once(server.close(), 'close'), jobs.stop(), stopIndexing()]);
     clearInterval(sweep);
     clearTimeout(deadline);
     await ctx.db.close();

@@ -45,7 +45,12 @@ async function leaveTraces(user, phone) {
 const PEOPLE = [
   ['citizen', world.citizen, '+447400111001', []],
   ['field worker', world.team.worker, '+447400111002', []],
-  ['candidate', world.candidate, '+447400111003', ['profiles', 'responses', 'results', 'searchTerms']],
+  [
+    'candidate',
+    world.candidate,
+    '+447400111003',
+    ['profiles', 'responses', 'results', 'searchTerms', 'searchTexts'],
+  ],
 ];
 
 for (const [role, user, phone, publicRecord] of PEOPLE) {

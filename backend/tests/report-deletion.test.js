@@ -13,7 +13,7 @@ after(() => server.close());
 const leave = (person) => person.deleteMe({ password: PASSWORD });
 
 async function tracesOf(reportId) {
-  const holders = { reports: 'id', media: 'subjectId', searchTerms: 'subjectId' };
+  const holders = { reports: 'id', media: 'subjectId', searchTerms: 'subjectId', searchTexts: 'subjectId' };
   const queries = Object.entries(holders).map(([table, column]) =>
     server.ctx.db.read.selectFrom(table).select(column).where(column, '=', reportId).execute(),
   );

@@ -1,8 +1,9 @@
+import { open } from 'node:fs/promises';
 import { connectionInThread } from './sqlite-thread.js';
 
 // In pages. One that is written often then reaches the main file once, not many times.
-const LONG_LOG = 8000;
-const FEW_LEFT = 1500;
+const LONG_LOG = 16_000;
+const FEW_LEFT = 1000;
 const COPY = 'pragma wal_checkpoint(passive)';
 
 /**
@@ -12,26 +13,34 @@ const COPY = 'pragma wal_checkpoint(passive)';
 export function checkpoints(writing) {
   const thread = connectionInThread(writing.name);
   const measure = writing.prepare('pragma wal_checkpoint(noop)');
-  let isCopying = false;
+  let file;
+  let copying;
   // SQLite's own checkpoint is left for when the thread cannot keep up.
   writing.pragma(`wal_autocheckpoint = ${4 * LONG_LOG}`);
 
   async function copyIfLong() {
     const { log, checkpointed } = measure.get();
     if (log < LONG_LOG) return;
-    if (log - checkpointed <= FEW_LEFT) writing.exec(COPY);
-    else await thread.executeQuery({ sql: COPY, parameters: [] });
+    if (log - checkpointed <= FEW_LEFT) return void writing.exec(COPY);
+    await thread.executeQuery({ sql: COPY, parameters: [] });
+    // SQLite syncs the file only when the whole log is copied, which would leave that wait to the writer.
+    file ??= await open(writing.name, 'r+');
+    await file.datasync();
   }
 
   return {
     afterCommit() {
-      if (isCopying) return;
-      isCopying = true;
       // A checkpoint that fails, as on a full disk, loses nothing, and the next commit tries again.
-      copyIfLong()
+      copying ??= copyIfLong()
         .catch(() => {})
-        .finally(() => (isCopying = false));
+        .finally(() => (copying = undefined));
     },
-    close: thread.close,
+    /** `closeConnections` runs before the file is closed, since closing it drops all this process's locks on it. */
+    async close(closeConnections) {
+      await copying;
+      await thread.close();
+      closeConnections();
+      await file?.close();
+    },
   };
 }

@@ -132,9 +132,8 @@ export function open({ config, events }) {
     async close() {
       clearInterval(watch);
       await commits.settled();
-      await Promise.all([aside.close(), copier.close()]);
-      reading.close();
-      writing.close();
+      await aside.close();
+      await copier.close(() => [reading, writing].forEach((connection) => connection.close()));
     },
   };
 }

@@ -1,27 +1,84 @@
 import { sql } from 'kysely';
 import { termsOf, wordsOf } from '@election-platform/contract/text';
 import { prepared, preparedRow } from '../db/prepared.js';
-import { chunksOf, insertRows } from '../db/rows.js';
+import { chunksOf, insertRows, newId, skipExisting } from '../db/rows.js';
 
 const MOST_QUERY_WORDS = 8;
 const COMMON = 3000;
 const MOST_COMPLETIONS = 64;
+const TERMS_PER_STATEMENT = 100;
+const FORGOTTEN_PER_STEP = 100;
 const AFTER_EVERY_LETTER = '\u{10FFFF}';
 
 export { wordsOf };
 
-/** Makes new subjects findable. `entries` are `[subjectId, text]`, then its time if `newestHolders` is to find it. */
-export function indexWords(tx, scope, entries) {
-  const rows = entries.flatMap(([subjectId, text, subjectTime = 0]) =>
-    termsOf(text).map((term) => ({ scope, term, subjectTime, subjectId })),
-  );
-  return insertRows(tx, 'searchTerms', rows);
+// `searchTexts` leads from a subject to its terms, and `searchTerms` from a term to its subjects.
+function textRowOf(scope, [subjectId, text, subjectTime = 0]) {
+  return { subjectId, scope, subjectTime, terms: ['', ...termsOf(text)].join(' ') };
 }
+
+const termsOfRow = ({ terms }) => terms.split(' ').slice(1);
+
+export function termRowsOf(text) {
+  const { scope, subjectTime, subjectId } = text;
+  return termsOfRow(text).map((term) => ({ scope, term, subjectTime, subjectId }));
+}
+
+const insertSomeTerms = prepared((tx, rows) => skipExisting(tx.insertInto('searchTerms').values(rows)));
+
+export async function insertTerms(tx, rows) {
+  for (const some of chunksOf(rows, TERMS_PER_STATEMENT)) await insertSomeTerms(tx, some);
+}
+
+/** Makes new subjects findable. `entries` are `[subjectId, text]`, then its time if `newestHolders` is to find it. */
+export async function indexWords(tx, scope, entries) {
+  const texts = entries.map((entry) => textRowOf(scope, entry)).filter(({ terms }) => terms);
+  await insertRows(tx, 'searchTexts', texts);
+  await insertTerms(tx, texts.flatMap(termRowsOf));
+}
+
+/**
+ * The same for what crowds write. Each term is on a page of its own, so they go in later, many subjects' at a time.
+ * A search of such a scope first awaits `ctx.wordQueue.catchUp()`.
+ */
+export async function queueWords(tx, scope, entry) {
+  const text = textRowOf(scope, entry);
+  if (!text.terms) return;
+  await insertRows(tx, 'searchTexts', [{ ...text, queueId: newId() }]);
+  tx.signal('wordsQueued');
+}
+
+const deleteTerms = prepared((tx, { holder, terms }) =>
+  tx
+    .deleteFrom('searchTerms')
+    .where((eb) => eb.and(holder))
+    .where('term', 'in', terms),
+);
 
 export async function forgetWords(tx, scope, subjectIds) {
   for (const ids of chunksOf(subjectIds)) {
-    await tx.deleteFrom('searchTerms').where('subjectId', 'in', ids).where('scope', '=', scope).execute();
+    const texts = tx.deleteFrom('searchTexts').where('subjectId', 'in', ids).where('scope', '=', scope);
+    for (const text of await texts.returningAll().execute()) {
+      const holder = { scope, subjectTime: text.subjectTime, subjectId: text.subjectId };
+      await deleteTerms(tx, { holder, terms: termsOfRow(text) });
+    }
   }
+}
+
+/** Forgets some subjects of a scope, and says whether there may be more. */
+export async function forgetSomeOf(tx, scope) {
+  const someIn = (table) =>
+    tx.selectFrom(table).select('subjectId').where('scope', '=', scope).limit(FORGOTTEN_PER_STEP);
+  const rows = [
+    ...(await someIn('searchTexts').where('queueId', 'is not', null).execute()),
+    ...(await someIn('searchTerms').execute()),
+  ];
+  await forgetWords(
+    tx,
+    scope,
+    rows.map(({ subjectId }) => subjectId),
+  );
+  return rows.length >= FORGOTTEN_PER_STEP;
 }
 
 export async function reindexWords(tx, scope, entries) {
@@ -97,6 +154,14 @@ export async function planSearch(q, scope, text) {
   return { scope, listed, tested, matchesNothing: !counted[0]?.count };
 }
 
+// A word has no character that LIKE treats specially.
+const textsWith = (q, scope, { from }) =>
+  q
+    .selectFrom('searchTexts')
+    .select('searchTexts.subjectId')
+    .where('searchTexts.scope', '=', scope)
+    .where('terms', 'like', sql`'% ' || ${from} || '%'`);
+
 /** Narrows a query to what a planned search finds. */
 export function whereMatching(query, idColumn, search) {
   if (!search) return query;
@@ -107,7 +172,11 @@ export function whereMatching(query, idColumn, search) {
       ...listed.map((range) => eb(idColumn, 'in', holdersOf(eb, scope, range))),
       // The limit keeps either engine from turning this test of one row back into a list.
       ...tested.map((range) =>
-        eb(holdersOf(eb, scope, range).whereRef('subjectId', '=', idColumn).limit(1), 'is not', null),
+        eb(
+          textsWith(eb, scope, range).whereRef('searchTexts.subjectId', '=', idColumn).limit(1),
+          'is not',
+          null,
+        ),
       ),
     ]),
   );

@@ -33,9 +33,9 @@ async function representativeIds(tx, complaint) {
   return (await representativesOf(tx, complaint.areaId)).map(({ userId }) => userId);
 }
 
-export async function announceFiling(tx, complaint) {
-  const others = (await representativeIds(tx, complaint)).filter((userId) => userId !== complaint.authorId);
-  await notify(tx, others, { kind: 'petition.filed', subjectId: complaint.id });
+export function announceFiling(tx, complaint, recipients) {
+  const others = recipients.map(({ userId }) => userId).filter((userId) => userId !== complaint.authorId);
+  return notify(tx, others, { kind: 'petition.filed', subjectId: complaint.id, isFirst: true });
 }
 
 /** Tells the author, the supporters and, unless one of them acted, the representatives: each person once. */

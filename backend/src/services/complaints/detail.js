@@ -111,10 +111,10 @@ export const versionOfComplaint = (row) =>
   versionOfFields(row, ['title', 'body', 'category', 'place', 'lat', 'lng']);
 
 /** The contract's ComplaintDetail. Inside a write, `q` is its `tx`. */
-export async function detailOfComplaint({ clock, config }, q, complaintId, user) {
+export async function detailOfComplaint(ctx, q, complaintId, user) {
   const row = visible(await findComplaint(q, complaintId), user);
   const [complaint] = await viewsOfComplaints(q, [row], user);
-  // Nobody is involved with a complaint that never had support, which spares a new one two reads.
+  // Nobody is involved with a complaint that never had support, which spares two reads.
   const everSupported = Boolean(row.firstSupportAt || row.supportCount);
   const [responses, duplicates, recipients, days, voidings, involvement] = await Promise.all([
     viewsOfResponses(q, complaint, user),
@@ -124,6 +124,28 @@ export async function detailOfComplaint({ clock, config }, q, complaintId, user)
     voidingsOf(q, row),
     user && everSupported ? involvementOf(q, { complaintId, userId: user.id }) : UNINVOLVED,
   ]);
+  return detailOf(ctx, row, user, {
+    complaint,
+    responses,
+    duplicates,
+    recipients,
+    days,
+    voidings,
+    involvement,
+  });
+}
+
+/** The same from its parts. A new complaint has only the first two. */
+export function detailOf({ clock, config }, row, user, parts) {
+  const {
+    complaint,
+    recipients,
+    responses = [],
+    duplicates = [],
+    days = [],
+    voidings = [],
+    involvement = UNINVOLVED,
+  } = parts;
   const link = recipients.find(({ userId }) => userId === user?.id);
   const mark = row.duplicateOfId && responses.findLast(({ action }) => action === 'duplicate');
   return {

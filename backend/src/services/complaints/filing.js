@@ -5,13 +5,15 @@ import { once } from '../../platform/once.js';
 import { refuse, refuseIf } from '../../platform/refusal.js';
 import { refuseStale } from '../../platform/versions.js';
 import { currentArea } from '../areas/areas.js';
-import { attachMedia } from '../media/attachments.js';
+import { attachMedia, mediaUrlsOf } from '../media/attachments.js';
 import { announceFiling, tellViewers } from './announce.js';
 import { retitleTasks } from './assignments.js';
-import { detailOfComplaint, versionOfComplaint } from './detail.js';
+import { detailOf, detailOfComplaint, versionOfComplaint } from './detail.js';
 import { requireMayPost } from './nameless.js';
+import { representativesOf } from './recipients.js';
 import { changeComplaint, lockComplaint } from './records.js';
 import { indexComplaint, reindexComplaint } from './search.js';
+import { viewOfComplaint } from './views.js';
 
 const attachPhotos = (tx, user, subjectId, urls) =>
   attachMedia(tx, user, { purpose: 'complaint', subjectId, urls });
@@ -31,32 +33,45 @@ async function insertComplaint(tx, values) {
   return (!taken && (await insertIfNew(tx, values))) || refuse('id_reused');
 }
 
+async function fileComplaint(ctx, tx, user, input) {
+  const { id, title, body, category, place, lat, lng, photoUrls } = input;
+  await requireMayPost(tx, user, input);
+  const area = await currentArea(tx, input.constituencyId);
+  const row = await insertComplaint(tx, {
+    id,
+    title,
+    body,
+    category,
+    place,
+    lat,
+    lng,
+    authorId: user.id,
+    hideName: Number(input.hideName),
+    areaId: area.id,
+    status: 'open',
+    createdAt: tx.now,
+  });
+  const recipients = await representativesOf(tx, area.id);
+  await attachPhotos(tx, user, id, photoUrls);
+  await indexComplaint(tx, row);
+  await announceFiling(tx, row, recipients);
+
+  const photosOf = await mediaUrlsOf(tx, photoUrls.length ? [id] : []);
+  const complaint = viewOfComplaint(row, user, {
+    authorNameOf: () => user.name,
+    areaNameOf: () => area.name,
+    photosOf,
+  });
+  return detailOf(ctx, row, user, { complaint, recipients });
+}
+
 export function createComplaint(ctx, user, input) {
-  const { title, body, category, place, lat, lng } = input;
   return ctx.db.write(async (tx) => {
+    let filed;
     const complaintId = await once(tx, user, input.id, 'complaint.create', async (id) => {
-      await requireMayPost(tx, user, input);
-      const area = await currentArea(tx, input.constituencyId);
-      const complaint = await insertComplaint(tx, {
-        id,
-        title,
-        body,
-        category,
-        place,
-        lat,
-        lng,
-        authorId: user.id,
-        hideName: Number(input.hideName),
-        areaId: area.id,
-        status: 'open',
-        createdAt: tx.now,
-      });
-      await attachPhotos(tx, user, id, input.photoUrls);
-      await indexComplaint(tx, complaint);
-      await announceFiling(tx, complaint);
-      return id;
+      filed = await fileComplaint(ctx, tx, user, { ...input, id });
     });
-    return detailOfComplaint(ctx, tx, complaintId, user);
+    return filed ?? detailOfComplaint(ctx, tx, complaintId, user);
   });
 }
 

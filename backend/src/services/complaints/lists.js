@@ -18,6 +18,9 @@ export function listedComplaints(q, user) {
 
 export const unclosed = (query) => query.where('status', 'not in', CLOSED_STATUSES);
 
+// The number is written into the query, so that either engine sees that its partial index fits.
+export const trendingOnly = (query) => query.where((eb) => eb('trendCount', '>', eb.lit(0)));
+
 export const inAreas = (query, areaIds) =>
   areaIds.length ? query.where('areaId', 'in', areaIds) : query.where((eb) => eb.lit(false));
 
@@ -39,7 +42,7 @@ function filtered(q, { reader, scope, areaId, status, category, located, trendin
     .$if(Boolean(status), (query) => query.where('status', '=', status))
     .$if(Boolean(category), (query) => query.where('category', '=', category))
     .$if(located, (query) => query.where('lat', 'is not', null))
-    .$if(trending, (query) => query.where('trendCount', '>', 0));
+    .$if(trending, trendingOnly);
 }
 
 const pageOfComplaints = preparedPage(
@@ -59,7 +62,7 @@ const newestAmong = prepared((q, ids) =>
     .orderBy('id', 'desc'),
 );
 
-export async function listComplaints({ db: { read: q } }, user, input) {
+export async function listComplaints({ db: { read: q }, wordQueue }, user, input) {
   const { scope, constituencyId, status, category, located, sort, q: words } = input;
   if (scope && !user) refuse('sign_in_needed');
   const areaId = constituencyId && ((await findArea(q, constituencyId))?.id ?? constituencyId);
@@ -74,6 +77,7 @@ export async function listComplaints({ db: { read: q } }, user, input) {
   };
   const present = (rows) => viewsOfComplaints(q, rows, user);
 
+  if (words) await wordQueue.catchUp();
   const newest =
     words && sort === 'newest' && !scope && !areaId && (await planNewestComplaintSearch(q, words));
   if (newest) {

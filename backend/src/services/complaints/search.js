@@ -1,15 +1,15 @@
 import {
   forgetWords,
-  indexWords,
   planNewestSearch,
   planSearch,
+  queueWords,
   reindexWords,
 } from '../../platform/search.js';
 
 const SCOPE = 'complaint';
 const entryOf = ({ id, title, body, place, createdAt }) => [id, `${title} ${body} ${place ?? ''}`, createdAt];
 
-export const indexComplaint = (tx, complaint) => indexWords(tx, SCOPE, [entryOf(complaint)]);
+export const indexComplaint = (tx, complaint) => queueWords(tx, SCOPE, entryOf(complaint));
 export const reindexComplaint = (tx, complaint) => reindexWords(tx, SCOPE, [entryOf(complaint)]);
 export const forgetComplaint = (tx, complaintId) => forgetWords(tx, SCOPE, [complaintId]);
 

@@ -51,7 +51,12 @@ export async function viewsOfComplaints(q, rows, user) {
       rows.map((row) => row.id),
     ),
   ]);
-  return rows.map((row) => ({
+  const lookUps = { authorNameOf, areaNameOf, photosOf };
+  return rows.map((row) => viewOfComplaint(row, user, lookUps));
+}
+
+export function viewOfComplaint(row, user, { authorNameOf, areaNameOf, photosOf }) {
+  return {
     id: row.id,
     authorId: shownAuthorId(row, user),
     authorName: authorNameOf(shownAuthorId(row, user)),
@@ -77,7 +82,7 @@ export async function viewsOfComplaints(q, rows, user) {
     duplicateOfId: row.duplicateOfId,
     hiddenReason: row.hiddenReason,
     createdAt: isoTime(row.createdAt),
-  }));
+  };
 }
 
 const BY_THE_CLOCK = ['settle', 'lapse'];

@@ -1,4 +1,5 @@
 import { placeIdOf } from '@election-platform/contract/election-rules';
+import { prepared } from '../../db/prepared.js';
 import { groupBy } from '../../db/rows.js';
 import { candidatesIn } from '../elections/candidates.js';
 import { racesBeside } from '../elections/station-results.js';
@@ -29,9 +30,16 @@ const resultsIn = (q, races) =>
     races.map(({ id }) => id),
   );
 
+const bareResultsIn = prepared((q, races) => resultsIn(q, races).select(['id', 'constituencyId']));
+
 /** The races at a constituency's stations that have candidates, each candidate with an id alone. */
 export const bareBallotsAt = (q, placeId) =>
-  ballotsWith(q, placeId, (races) => resultsIn(q, races).select(['id', 'constituencyId']).execute());
+  ballotsWith(q, placeId, (races) =>
+    bareResultsIn(
+      q,
+      races.map(({ id }) => ({ id })),
+    ),
+  );
 
 /** The same with all that a form shows of each candidate. */
 export const ballotsAt = (ctx, placeId) =>

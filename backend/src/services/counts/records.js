@@ -1,4 +1,4 @@
-import { prepared } from '../../db/prepared.js';
+import { prepared, preparedRow } from '../../db/prepared.js';
 import { timesOf } from '../polling/attendance.js';
 import { withVisitor } from '../polling/visits.js';
 
@@ -14,15 +14,18 @@ const rowsAt = prepared((q, workIds) => selectCounts(q).where('workId', 'in', wo
 /** Every count at these stations, oldest first. */
 export const countsAt = async (q, workIds) => (workIds.length ? (await rowsAt(q, workIds)).map(parsed) : []);
 
-/** A count with its `stationId`, `deploymentId` and `teamId`, unless its round has been cleared. */
-export async function findCount(q, countId) {
-  const row = await selectCounts(q)
+const countById = preparedRow((q, countId) =>
+  selectCounts(q)
     .innerJoin('stationWork', 'stationWork.id', 'workId')
     .innerJoin('rounds', 'rounds.id', 'roundId')
     .innerJoin('deployments', 'deployments.id', 'deploymentId')
     .select(['stationId', 'deploymentId', 'deployments.teamId'])
-    .where('counts.id', '=', countId)
-    .executeTakeFirst();
+    .where('counts.id', '=', countId),
+);
+
+/** A count with its `stationId`, `deploymentId` and `teamId`, unless its round has been cleared. */
+export async function findCount(q, countId) {
+  const row = await countById(q, countId);
   return row && parsed(row);
 }
 

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
-import { changeRow, insertRow, insertRows } from '../../db/rows.js';
+import { prepared, preparedRow } from '../../db/prepared.js';
+import { changeRow, insertRows } from '../../db/rows.js';
 import { announceWork } from '../polling/announce.js';
 import { reviseWork } from '../polling/visits.js';
 import { reconcile } from './reconcile.js';
@@ -16,17 +17,31 @@ export function addLines(totals, sheet, sign = 1) {
   return totals;
 }
 
-function moveTotals(tx, race, before, after) {
-  const changes = [...addLines(addLines(new Map(), before, -1), after)].filter(([, change]) => change);
-  // One order for every writer, so that two stations cannot wait for each other's rows.
-  const rows = changes.sort().map(([figure, total]) => ({ ...race, figure, total }));
-  return insertRows(tx, 'runningTotals', rows, (insert) =>
-    insert.onConflict((conflict) =>
+const addToTotals = prepared((tx, rows) =>
+  tx
+    .insertInto('runningTotals')
+    .values(rows)
+    .onConflict((conflict) =>
       conflict
         .columns(['roundId', 'constituencyId', 'figure'])
         .doUpdateSet({ total: sql`"runningTotals".total + excluded.total` }),
     ),
-  );
+);
+const takeTally = preparedRow((tx, tally) =>
+  tx
+    .deleteFrom('stationTallies')
+    .where((eb) => eb.and(tally))
+    .returning('figures'),
+);
+const talliesOfWork = prepared((tx, workId) =>
+  tx.selectFrom('stationTallies').select('outcome').where('workId', '=', workId),
+);
+
+async function moveTotals(tx, race, before, after) {
+  const changes = [...addLines(addLines(new Map(), before, -1), after)].filter(([, change]) => change);
+  // One order for every writer, so that two stations cannot wait for each other's rows.
+  const rows = changes.sort().map(([figure, total]) => ({ ...race, figure, total }));
+  if (rows.length) await addToTotals(tx, rows);
 }
 
 export const countsOfRace = async (tx, work, constituencyId) =>
@@ -45,25 +60,19 @@ export async function settleRace(tx, place, constituencyId, ballots) {
 
   const race = { roundId: work.roundId, constituencyId };
   const tally = { workId: work.id, constituencyId };
-  const before = await tx
-    .deleteFrom('stationTallies')
-    .where((eb) => eb.and(tally))
-    .returning('figures')
-    .executeTakeFirst();
+  const before = await takeTally(tx, tally);
   if (outcome)
-    await insertRow(tx, 'stationTallies', {
-      ...tally,
-      ...race,
-      stationId: station.id,
-      outcome,
-      figures: figures && JSON.stringify(figures),
-    });
+    await insertRows(tx, 'stationTallies', [
+      {
+        ...tally,
+        ...race,
+        stationId: station.id,
+        outcome,
+        figures: figures && JSON.stringify(figures),
+      },
+    ]);
 
-  const tallies = await tx
-    .selectFrom('stationTallies')
-    .select('outcome')
-    .where('workId', '=', work.id)
-    .execute();
+  const tallies = await talliesOfWork(tx, work.id);
   const unfinished = ['disputed', 'questioned', 'partial'].find((each) =>
     tallies.some((row) => row.outcome === each),
   );

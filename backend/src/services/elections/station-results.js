@@ -1,3 +1,4 @@
+import { prepared } from '../../db/prepared.js';
 import { isoTime } from '../../db/rows.js';
 import { found } from '../../platform/refusal.js';
 import { versionOf } from '../../platform/versions.js';
@@ -15,14 +16,16 @@ export async function stationFigures(q, constituencyId, stationIds) {
   return new Map(rows.map((row) => [row.stationId, { ...row, votes: JSON.parse(row.votes) }]));
 }
 
-/** Every race that an election holds in this constituency's area, the first one first. */
-export const racesBeside = (q, { electionId, areaId }) =>
+const racesAt = prepared((q, place) =>
   q
     .selectFrom('constituencies')
     .selectAll()
-    .where((eb) => eb.and({ areaId, electionId }))
-    .orderBy('id')
-    .execute();
+    .where((eb) => eb.and(place))
+    .orderBy('id'),
+);
+
+/** Every race that an election holds in this constituency's area, the first one first. */
+export const racesBeside = (q, { electionId, areaId }) => racesAt(q, { areaId, electionId });
 
 export const versionOfFigures = (figures) => versionOf([figures?.votes, figures?.spoiltBallots]);
 

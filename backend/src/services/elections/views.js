@@ -1,10 +1,9 @@
 import { Constituency, Election, Station } from '@election-platform/contract/election-records';
 import { electionStatus } from '@election-platform/contract/election-rules';
-import { isoTime } from '../../db/rows.js';
+import { findRow, isoTime } from '../../db/rows.js';
 import { found, refuse } from '../../platform/refusal.js';
 
-const rowOf = async (q, table, id) =>
-  found(await q.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst());
+const rowOf = async (q, table, id) => found(await findRow(q, table, id));
 
 export const electionRow = (q, id) => rowOf(q, 'elections', id);
 export const constituencyRow = (q, id) => rowOf(q, 'constituencies', id);
@@ -12,7 +11,7 @@ export const stationRow = (q, id) => rowOf(q, 'stations', id);
 
 /** The election that an input's field names. */
 export async function namedElection(q, id, field) {
-  const election = await q.selectFrom('elections').selectAll().where('id', '=', id).executeTakeFirst();
+  const election = await findRow(q, 'elections', id);
   return election ?? refuse('unknown_election', { field });
 }
 

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { insertRows } from '../../db/rows.js';
-import { indexWords, reindexWords } from '../../platform/search.js';
+import { forgetWords, indexWords, reindexWords } from '../../platform/search.js';
 import { COLUMNS, replacing, SEARCHED } from '../official-data/changes.js';
 
 const ROWS_PER_WRITE = 1000;
@@ -79,12 +79,17 @@ export async function publishStaged(tx) {
 }
 
 async function emptyStagingTables(tx) {
-  for (const table of Object.keys(SEARCHED)) {
-    const unpublished = tx
+  for (const [table, { scope }] of Object.entries(SEARCHED)) {
+    const unpublished = await tx
       .selectFrom(twinOf(table))
       .select('id')
-      .where((eb) => eb.not(isStored(table)(eb)));
-    await tx.deleteFrom('searchTerms').where('subjectId', 'in', unpublished).execute();
+      .where((eb) => eb.not(isStored(table)(eb)))
+      .execute();
+    await forgetWords(
+      tx,
+      scope,
+      unpublished.map(({ id }) => id),
+    );
   }
   for (const table of Object.keys(COLUMNS)) await tx.deleteFrom(twinOf(table)).execute();
   return currentEdition(tx);

@@ -69,9 +69,10 @@ const pageOfKeys = preparedPage(
   [...CHOICES, 'sort'],
 );
 
-async function openList({ db: { read: q }, clock }, user, input) {
+async function openList({ db: { read: q }, clock, wordQueue }, user, input) {
   const now = clock.now();
   const inbox = await openInbox(q, user, input);
+  if (input.q) await wordQueue.catchUp();
   const selection = await selectionOf(q, user, inbox, input, now);
   const present = (rows) =>
     itemsOf(

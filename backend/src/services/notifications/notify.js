@@ -48,6 +48,7 @@ async function takeEarlier(tx, userIds, { kind, subjectId, detail, urgent }) {
  * - `kind`: a row of the contract's NOTICE_KINDS.
  * - `detail`: ids and codes, never names or contacts.
  * - `urgent`: an emergency, whose push goes ahead of all others and ignores toggles.
+ * - `isFirst`: the subject is new, so there is nothing to replace.
  * - `senderId`: leaves out those who muted or blocked this user.
  */
 export async function notify(tx, userIds, notice) {
@@ -62,7 +63,7 @@ export async function notify(tx, userIds, notice) {
   for (const chunk of chunksOf([...new Set(userIds)].filter(Boolean))) {
     const muted = senderId ? await whoMuted(tx, senderId, chunk) : new Set();
     const recipients = chunk.filter((userId) => !muted.has(userId));
-    const earlier = await takeEarlier(tx, recipients, entry);
+    const earlier = notice.isFirst ? new Map() : await takeEarlier(tx, recipients, entry);
     await insertRows(
       tx,
       'notifications',

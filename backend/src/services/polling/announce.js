@@ -1,12 +1,11 @@
 import { prepared } from '../../db/prepared.js';
 import { tellUsers } from '../../platform/live.js';
 import { notify } from '../notifications/notify.js';
-import { chainAbove, managersOf } from '../teams/tree.js';
+import { chainAbove, managersOf, seatsAboveAny } from '../teams/tree.js';
 
 /** Refreshes the screens of these seats, of everyone above them, and of the managers. */
 export async function refreshBoards(tx, team, seats) {
-  const people = [...seats, ...(await managersOf(tx, team.id))];
-  for (const seat of seats) people.push(...(await chainAbove(tx, team, seat)));
+  const people = [...seats, ...(await managersOf(tx, team.id)), ...(await seatsAboveAny(tx, team.id, seats))];
   const userIds = new Set([team.ownerId, ...people.map(({ userId }) => userId)]);
   tellUsers(tx, [...userIds].filter(Boolean), { type: 'posting.changed', subjectId: team.id });
 }

@@ -1,7 +1,6 @@
 import { prepared, preparedRow } from '../../db/prepared.js';
 import { changeRow, insertRow, newId } from '../../db/rows.js';
 import { refuse } from '../../platform/refusal.js';
-import { countRows } from '../elections/queries.js';
 import { holdMembership, reaches, seatInReach } from '../teams/membership.js';
 import { ensureDeployment } from './deployments.js';
 import { outdateSlice } from './slices.js';
@@ -78,9 +77,18 @@ export async function enterStation(tx, user, station, { teamId, rehearsalId, mem
 
 export const phoneTime = (tx, { writtenAt }) => (writtenAt ? Date.parse(writtenAt) : tx.now);
 
+const countOfKind = preparedRow(
+  (tx, { table, visitId }) =>
+    tx
+      .selectFrom(table)
+      .select((eb) => eb.fn.countAll().as('count'))
+      .where('visitId', '=', visitId),
+  ['table'],
+);
+
 /** Stores a record of a visit with both its times. Nothing is overwritten, so each kind has a limit. */
 export async function keepRecord(tx, table, { visit }, input, row) {
-  if ((await countRows(tx.selectFrom(table).where('visitId', '=', visit.id))) >= MOST_OF_A_KIND)
+  if ((await countOfKind(tx, { table, visitId: visit.id })).count >= MOST_OF_A_KIND)
     refuse('too_many_versions', { values: { maximum: MOST_OF_A_KIND } });
   return insertRow(tx, table, {
     ...row,

@@ -62,7 +62,7 @@ const pageOfReports = preparedPage(
   ['only'],
 );
 
-export async function listTeamReports({ db }, user, input) {
+export async function listTeamReports({ db, wordQueue }, user, input) {
   const q = db.read;
   const { teamId, type, only, located, taskId, stationId } = input;
   const { isOwner, manages, member } = await requireMembership(q, teamId, user);
@@ -76,6 +76,7 @@ export async function listTeamReports({ db }, user, input) {
     manages,
     seatId: manages || isNarrow ? undefined : member.id,
   };
+  if (input.q) await wordQueue.catchUp();
   const search = await planSearch(q, searchScope(teamId), input.q);
   // What a seat received has no index by these, so a rare value means going through all of it.
   const mayBeLong = source.seatId && (type || located);

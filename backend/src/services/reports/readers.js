@@ -49,10 +49,13 @@ export async function lockReport(tx, user, reportId) {
 }
 
 /** The sender's seat at step 0, then each lead above it who has joined. */
-export async function recipientRows(q, seat, { id: reportId, createdAt }) {
+export async function recipientsFrom(q, seat) {
   const leads = (await seatsAbove(q, seat)).filter((lead) => lead.userId);
-  return [seat, ...leads].map(({ id }, step) => ({ memberId: id, step, reportId, createdAt }));
+  return [seat, ...leads].map(({ id, userId }, step) => ({ memberId: id, userId, step }));
 }
+
+export const recipientRows = (recipients, { id: reportId, createdAt }) =>
+  recipients.map(({ memberId, step }) => ({ memberId, step, reportId, createdAt }));
 
 const recipientsOf = prepared((q, reportId) =>
   q
@@ -80,8 +83,11 @@ export async function readersOf(q, report) {
       all: [gig.posterId, report.senderId].filter(Boolean),
     };
   }
-  const seats = await recipientsOf(q, report.id);
-  const team = await findTeam(q, report.teamId);
+  return readersInTeam(q, report, await findTeam(q, report.teamId), await recipientsOf(q, report.id));
+}
+
+/** The same, given a report's team and recipients. */
+export async function readersInTeam(q, report, team, seats) {
   const idsOf = (rows) => rows.map((row) => row.userId);
   const chain = [...idsOf(seats.filter(({ step }) => step > 0)), team.ownerId];
   const all = [...new Set([...chain, ...idsOf(seats), ...idsOf(await managersOf(q, report.teamId))])];

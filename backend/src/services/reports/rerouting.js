@@ -3,7 +3,7 @@ import { findRow, insertRow, insertRows, newId } from '../../db/rows.js';
 import { notify } from '../notifications/notify.js';
 import { inBranch } from '../teams/paths.js';
 import { raiseEmergency } from './emergencies.js';
-import { announceChange, readableBy, readersOf, recipientRows } from './readers.js';
+import { announceChange, readableBy, readersOf, recipientRows, recipientsFrom } from './readers.js';
 
 // Nothing marks an emergency as over, so one taken longer ago than this is left as history.
 const HANDLED_WITHIN = 3 * DAY;
@@ -15,7 +15,7 @@ async function followSender(tx, report) {
   const seat = report.senderMemberId && (await findRow(tx, 'teamMembers', report.senderMemberId));
   if (seat) {
     await tx.updateTable('reportRecipients').set({ step: 0 }).where('reportId', '=', report.id).execute();
-    const rows = await recipientRows(tx, seat, report);
+    const rows = recipientRows(await recipientsFrom(tx, seat), report);
     await tx
       .deleteFrom('reportRecipients')
       .where('reportId', '=', report.id)

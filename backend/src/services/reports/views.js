@@ -31,32 +31,35 @@ export async function viewsOfReports(q, user, reports) {
   const wasCleared = (report) =>
     marks.some((mark) => mark.teamId === report.teamId && mark.seenUpTo >= report.createdAt);
 
-  return reports.map((report) => {
-    const readBy = readsByReport.get(report.id)?.map((read) => read.userId) ?? [];
-    return {
-      id: report.id,
-      teamId: report.teamId,
-      gigId: report.gigId,
-      taskId: report.taskId,
-      stationId: report.stationId,
-      stationName: stationNameOf(report.stationId),
-      senderId: report.senderId,
-      senderMemberId: report.senderMemberId,
-      areaName: report.areaName,
-      type: report.type,
-      text: report.text,
-      lat: report.lat,
-      lng: report.lng,
-      commentCount: report.commentCount,
-      senderName: nameOf(report.senderId),
-      takenByName: nameOf(report.takenById),
-      photoUrls: photosOf(report.id),
-      writtenAt: isoTime(report.writtenAt),
-      createdAt: isoTime(report.createdAt),
-      escalatedAt: isoTime(report.escalatedAt),
-      takenAt: isoTime(report.takenAt),
-      readBy,
-      unread: report.senderId !== user.id && !readBy.includes(user.id) && !wasCleared(report),
-    };
-  });
+  const lookUps = { photosOf, nameOf, stationNameOf, wasCleared };
+  const readerIdsOf = ({ id }) => readsByReport.get(id)?.map((read) => read.userId);
+  return reports.map((report) => viewOfReport(report, user, lookUps, readerIdsOf(report)));
+}
+
+export function viewOfReport(report, user, { photosOf, nameOf, stationNameOf, wasCleared }, readBy = []) {
+  return {
+    id: report.id,
+    teamId: report.teamId,
+    gigId: report.gigId,
+    taskId: report.taskId,
+    stationId: report.stationId,
+    stationName: stationNameOf(report.stationId),
+    senderId: report.senderId,
+    senderMemberId: report.senderMemberId,
+    areaName: report.areaName,
+    type: report.type,
+    text: report.text,
+    lat: report.lat,
+    lng: report.lng,
+    commentCount: report.commentCount,
+    senderName: nameOf(report.senderId),
+    takenByName: nameOf(report.takenById),
+    photoUrls: photosOf(report.id),
+    writtenAt: isoTime(report.writtenAt),
+    createdAt: isoTime(report.createdAt),
+    escalatedAt: isoTime(report.escalatedAt),
+    takenAt: isoTime(report.takenAt),
+    readBy,
+    unread: report.senderId !== user.id && !readBy.includes(user.id) && !wasCleared(report),
+  };
 }

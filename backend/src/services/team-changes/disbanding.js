@@ -1,5 +1,6 @@
 import { deleteSome } from '../../db/steps.js';
 import { scheduleJob } from '../../platform/jobs.js';
+import { forgetSomeOf } from '../../platform/search.js';
 import { notifyMany } from '../notifications/fan-out.js';
 import { searchScope as reportScope } from '../reports/readers.js';
 import { deleteSomeReports } from '../reports/removal.js';
@@ -9,16 +10,13 @@ import { lockOwnTeam } from '../teams/membership.js';
 import { searchScope } from '../teams/seats.js';
 import { branchUserIds } from '../teams/tree.js';
 
-const WORDS = { key: ['scope', 'term', 'subjectTime', 'subjectId'] };
-
 /** Deletes some of a disbanded team's records, and in the end the team. Says whether there may be more. */
 export async function clearSome(tx, teamId) {
   const ofTeam = (rows) => rows.where('teamId', '=', teamId);
-  const inScope = (scope) => (terms) => terms.where('scope', '=', scope);
   const isUnfinished =
     (await deleteSomeReports(tx, { teamId })) ||
-    (await deleteSome(tx, 'searchTerms', inScope(reportScope(teamId)), WORDS)) ||
-    (await deleteSome(tx, 'searchTerms', inScope(searchScope(teamId)), WORDS)) ||
+    (await forgetSomeOf(tx, reportScope(teamId))) ||
+    (await forgetSomeOf(tx, searchScope(teamId))) ||
     (await deleteSome(tx, 'tasks', ofTeam)) ||
     // Members go before their leads.
     (await deleteSome(tx, 'teamMembers', (seats) => ofTeam(seats).orderBy('path', 'desc'), { limit: 100 }));
