@@ -11,6 +11,7 @@ import { removeOldUpgradeCopies } from '../src/db/upgrade-copy.js';
 import { startServer } from '../src/server.js';
 import { restore } from '../src/services/backups/restore.js';
 import { getComplaint } from '../src/services/complaints/detail.js';
+import { getSurveyResults } from '../src/services/surveys/results.js';
 import { clientFor } from './support/client.js';
 import { emptyDatabase } from './support/database.js';
 import { scratchFolder } from './support/processes.js';
@@ -190,5 +191,43 @@ test('released petitions keep their credit, and learn how many of their supporte
     const { newAccountCount, recipients } = await getComplaint(ctx, null, { complaintId });
     assert.equal(newAccountCount, 1 + others.filter(wasNew).length);
     assert.equal(recipients.find(({ stance }) => stance === 'credited').profileId, closedBy);
+  });
+});
+
+test('a released survey shows what its owner last saw, and released gigs get their free slots back', async (t) => {
+  const config = await restoredBackup(t);
+  const { surveys, surveyFigures, gigs } = releasedContents().tables;
+  const { surveyId, groups: seen } = surveyFigures.find(({ dimension }) => dimension === 'gender');
+  const [closed, deserted] = [1, 0].map(
+    (taken) => gigs.find(({ acceptedCount }) => acceptedCount === taken).id,
+  );
+  async function prepare(tx) {
+    await tx.updateTable('gigs').set({ status: 'closed' }).where('id', '=', closed).execute();
+    await tx.updateTable('gigs').set({ status: 'filled' }).where('id', '=', deserted).execute();
+  }
+  await opened(config, ({ db }) => db.write(prepare), AS_IT_IS);
+
+  await opened(config, async (ctx) => {
+    const owner = { id: surveys.find(({ id }) => id === surveyId).ownerId };
+    const { groups } = await getSurveyResults(ctx, owner, { surveyId, by: 'gender' });
+    assert.deepEqual(
+      groups.map(({ key, counted }) => [key, counted]),
+      JSON.parse(seen)
+        .groups.map(([key, { counted }]) => [key, counted])
+        .sort(),
+    );
+    const statuses = async (table, where) =>
+      (
+        await ctx.db.read
+          .selectFrom(table)
+          .select('status')
+          .where((eb) => eb.and(where))
+          .execute()
+      ).map(({ status }) => status);
+    assert.deepEqual(await statuses('gigs', { id: deserted }), ['open']);
+    assert.deepEqual(
+      new Set(await statuses('gigApplications', { gigId: closed })),
+      new Set(['accepted', 'declined']),
+    );
   });
 });
