@@ -2,6 +2,7 @@ import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
 import i18next from 'eslint-plugin-i18next';
 import globals from 'globals';
+import { projectRules } from './scripts/lint-rules.js';
 
 const APP_RULES = expo
   .flatMap(({ rules = {} }) => Object.keys(rules))
@@ -19,12 +20,14 @@ export default [
   ...expo,
   {
     languageOptions: { ecmaVersion: 'latest', globals: globals.node },
+    plugins: { project: projectRules },
     settings: { 'import/resolver': { typescript: { project: 'native/jsconfig.json' } } },
     rules: {
       'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
       'no-nested-ternary': 'error',
       'prefer-const': 'error',
       eqeqeq: ['error', 'smart'],
+      'project/no-folder-cycle': 'error',
       'import/named': 'error',
       // These parse every dependency's source, which takes minutes and finds nothing that `import/named` misses.
       'import/namespace': 'off',
@@ -56,6 +59,7 @@ export default [
     files: ['native/src/**'],
     plugins: { i18next },
     rules: {
+      'project/no-physical-side': 'error',
       'i18next/no-literal-string': [
         'error',
         {

@@ -6,6 +6,7 @@ export default {
       // The server and its tests find these by name, and workers load the rest by address.
       entry: [
         'backend/tests/*.test.js',
+        'backend/tests/support/access/expect-*.js',
         'backend/src/{routes,pages,commands,db/migrations,demo/parts}/*.js',
         'backend/src/services/*/{jobs,personal-data,media-access,notice-titles}.js',
         'backend/src/platform/tables/{worker-process,records}.js',
@@ -20,13 +21,8 @@ export default {
         'public/sw.js',
         'tests/support/{setup,styles,compile-styles,transformer}.js',
       ],
-      // The first three come with Expo and NativeWind. The last is named in app.config.js only when Firebase's files exist.
-      ignoreDependencies: [
-        'babel-jest',
-        'babel-preset-expo',
-        'react-native-css-interop',
-        'expo-build-properties',
-      ],
+      // These come with Expo and NativeWind.
+      ignoreDependencies: ['babel-jest', 'babel-preset-expo', 'react-native-css-interop'],
     },
   },
 };

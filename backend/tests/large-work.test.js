@@ -67,6 +67,7 @@ test('notifications go after 90 days, however many there are', async () => {
   await tell(300);
   server.clock.advance(2 * DAY);
   await tell(1);
+  assert.notEqual((await reader.listNotifications()).items.length, 1);
   server.clock.advance(89 * DAY);
   await server.runJobs();
   assert.equal((await reader.listNotifications()).items.length, 1);

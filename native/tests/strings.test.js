@@ -1,4 +1,5 @@
 import { errors } from '@election-platform/contract/errors';
+import { LANGUAGES } from '@election-platform/contract/languages';
 import { NOTICE_KINDS } from '@election-platform/contract/notice-kinds';
 import path from 'node:path';
 import { i18n } from '@/lib/i18n';
@@ -36,12 +37,10 @@ const entriesOf = (value, key) =>
         entriesOf(inner, key.endsWith(':') ? key + name : `${key}.${name}`),
       );
 
-const stringsOf = (language) =>
-  Object.entries(i18n.getDataByLanguage(language)).flatMap(([namespace, strings]) =>
-    entriesOf(strings, `${namespace}:`),
-  );
+const stringsOf = (catalogue) =>
+  Object.entries(catalogue).flatMap(([namespace, strings]) => entriesOf(strings, `${namespace}:`));
 
-const english = stringsOf('en');
+const english = stringsOf(i18n.getDataByLanguage('en'));
 const keys = [...new Set(english.map(([key]) => key.replace(PLURAL, '')))];
 
 test('every key that the code asks for has an English string', () => {
@@ -58,26 +57,41 @@ test('every English string is asked for, by its key or by words that occur in th
   expect(keys.filter((key) => !uses.some((use) => fits(key, use)))).toEqual([]);
 });
 
-test('every language has each plural form that it needs, and only the gaps that the code fills', () => {
-  const gapsOf = (text) => text.match(/(?<={{)\w+/g) ?? [];
-  const known = new Set(
-    english.flatMap(([key, text]) =>
-      ['count', ...gapsOf(text)].map((gap) => `${key.replace(PLURAL, '')}/${gap}`),
+const gapsOf = (text) => [...new Set(text.match(/(?<={{)\w+/g))].sort();
+
+/** What a language must hold: each English key, in that language's plural forms, with the English that it renders. */
+function neededIn(language) {
+  const forms = i18n.services.pluralResolver.getSuffixes(language);
+  const texts = new Map(english);
+  return new Map(
+    keys.flatMap((key) =>
+      texts.has(key)
+        ? [[key, texts.get(key)]]
+        : forms.map((form) => [key + form, texts.get(key + form) ?? texts.get(`${key}_other`)]),
     ),
   );
-  const faults = Object.keys(i18n.store.data).flatMap((language) => {
-    const strings = new Map(stringsOf(language));
-    return [...strings].flatMap(([key, text]) => {
-      const base = key.replace(PLURAL, '');
-      const forms = key === base ? [] : i18n.services.pluralResolver.getSuffixes(language);
-      const strange = keys.includes(base) ? gapsOf(text).filter((gap) => !known.has(`${base}/${gap}`)) : [];
-      return [
-        ...forms
-          .filter((form) => !strings.has(base + form))
-          .map((form) => `${language} lacks ${base}${form}`),
-        ...strange.map((gap) => `${language} ${key} has an unknown {{${gap}}}`),
-      ];
-    });
-  });
-  expect(faults).toEqual([]);
-});
+}
+
+test.each(Object.keys(LANGUAGES))(
+  '%s has every key, plural form and gap, and nothing else',
+  async (language) => {
+    const strings = new Map(stringsOf((await LANGUAGES[language].load()).strings));
+    const needed = neededIn(language);
+    // Where a form stands for one number, the number may be a word.
+    const significant = (key, text) =>
+      gapsOf(text)
+        .filter((gap) => !(gap === 'count' && /_(zero|one|two)$/.test(key)))
+        .join();
+    expect({
+      missing: [...needed.keys()].filter((key) => !strings.has(key)),
+      unknown: [...strings.keys()].filter(
+        (key) => !needed.has(key) && !needed.has(key.replace(/_zero$/, '_other')),
+      ),
+      wrongGaps: [...needed]
+        .filter(
+          ([key, text]) => strings.has(key) && significant(key, strings.get(key)) !== significant(key, text),
+        )
+        .map(([key]) => key),
+    }).toEqual({ missing: [], unknown: [], wrongGaps: [] });
+  },
+);

@@ -9,7 +9,7 @@ import { Text } from './text';
 export function SheetTitle({ title, onClose }) {
   const { t } = useTranslation();
   return (
-    <View className="flex-row items-center gap-2 py-2 pl-5 pr-2">
+    <View className="flex-row items-center gap-2 py-2 ps-5 pe-2">
       <Text variant="heading" level={2} className="flex-1 py-2">
         {title}
       </Text>

@@ -15,3 +15,8 @@ export const expected = {
     },
   ],
 };
+
+export async function addToScene({ cast: { admin }, ids: { constituencyId, stationId } }) {
+  const [{ id }] = (await admin.getResults({ constituencyId })).results;
+  await admin.saveStationResults({ stationId, votes: { [id]: 5 } });
+}

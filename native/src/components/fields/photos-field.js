@@ -35,7 +35,7 @@ function PickedTile({ photo, number, onRemove }) {
       <Tappable
         aria-label={t('photos.remove', { number })}
         onPress={onRemove}
-        className="absolute right-0 top-0 h-11 w-11 items-end p-1"
+        className="absolute end-0 top-0 h-11 w-11 items-end p-1"
       >
         <View className="rounded-full bg-brand-deep p-1">
           <Icon name="x" size={14} tone="onBrand" />
