@@ -13,7 +13,7 @@ import { scratchFolder } from './support/processes.js';
 
 const EMAILS = ['a.b@gmail.com', 'ab@gmail.com', 'ab+2@googlemail.com'];
 const ids = EMAILS.map(() => newId());
-const [profileId, constituencyId] = [newId(), newId()];
+const [profileId, constituencyId, teamId] = [newId(), newId(), newId()];
 
 async function rowsOfFirstRelease() {
   const [setId, areaId, electionId, createdAt] = [newId(), newId(), newId(), 1];
@@ -21,7 +21,14 @@ async function rowsOfFirstRelease() {
   const north = { code: 'N', name: 'North', sortName: 'north' };
   const [userId] = ids;
   return {
-    users: EMAILS.map((email, index) => ({ id: ids[index], name: 'Ada', email, passwordHash, createdAt })),
+    users: EMAILS.map((email, index) => ({
+      id: ids[index],
+      name: 'Ada',
+      email,
+      phone: `+234803999000${index}`,
+      passwordHash,
+      createdAt,
+    })),
     sessions: ids.map((id) => ({ id: hashToken(id), userId: id, createdAt })),
     userRoles: { userId, role: 'news' },
     roleRequests: { id: newId(), userId, role: 'news', orgName: 'Gazette', status: 'approved', createdAt },
@@ -40,6 +47,21 @@ async function rowsOfFirstRelease() {
     },
     constituencies: { id: constituencyId, electionId, areaId, ...north },
     results: { id: newId(), constituencyId, name: 'Gone Candidate' },
+    teams: { id: teamId, ownerId: userId, name: 'Desk', seatsMade: 1, createdAt },
+    teamMembers: {
+      id: newId(),
+      teamId,
+      userId: ids[1],
+      path: '000000',
+      name: 'Ada',
+      sortName: 'ada',
+      phone: '+2348031110001',
+      areaName: '',
+      areaKey: '',
+      invitedAt: 1,
+      joinedAt: 1,
+      createdAt,
+    },
   };
 }
 
@@ -56,6 +78,14 @@ const server = await startServerWithCodes({ env });
 after(() => server.close().then(database.drop).then(folder.remove));
 await server.runJobs();
 const { visitor } = server;
+
+test('a team gets the number that a member changed to, and its sheet still knows them by the old one', async () => {
+  const file = 'Name,Phone\nAda,+2348031110001';
+  const owner = await server.person({ roles: ['news'] });
+  await server.ctx.db.write((tx) => tx.updateTable('teams').set({ ownerId: owner.id }).execute());
+  assert.equal((await owner.listMembers({ teamId })).items[0].phone, '+2348039990001');
+  assert.equal((await owner.importMembers({ teamId, file })).alreadyInTeam, 1);
+});
 
 test('old profiles follow their roles, and a ballot line that lost its profile is compared again', async () => {
   const [{ id, verified }] = (await visitor.listProfiles({ q: 'gazette' })).items;

@@ -90,6 +90,7 @@ test("a candidate's alert reaches residents alone, once, and its push holds none
     targetName: 'Riverside',
     audienceSize: 1,
     official: false,
+    campaign: true,
     leftToday: 3,
   });
 

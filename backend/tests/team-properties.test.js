@@ -107,7 +107,7 @@ test('under random simultaneous changes the tree stays a tree, and each report h
     const holders = new Map([[null, owner], ...people.map((person) => [person.memberId, person])]);
     const team = { teamId, owner, holders, everySeat: people.map((person) => person.memberId) };
 
-    let models = [{ seats: await seatsOnServer(team), reports: {} }];
+    let models = [{ seats: await seatsOnServer(team), reports: {}, emergencies: {} }];
     for (const round of rounds) models = await playRound(team, models, round);
 
     for (const [seat, reader] of holders) {

@@ -1,6 +1,7 @@
 /**
- * A team as the rules describe it, with no database: `seats` maps an id to `{ parent, joined, manager }`, and
- * `reports` maps an id to the seats that had it. Each step changes the model, and says whether it is allowed.
+ * A team as the rules describe it, with no database: `seats` maps an id to `{ parent, joined, manager }`, `reports` maps
+ * an id to the seats that had it, and `emergencies` an id to its sender's seat.
+ * Each step changes the model, and says whether it is allowed.
  */
 const STEPS = {
   add({ seats }, { id, under }) {
@@ -8,9 +9,13 @@ const STEPS = {
     seats[id] = { parent: under, joined: false, manager: false };
     return true;
   },
-  move({ seats }, { seat, under }) {
+  move({ seats, reports, emergencies }, { seat, under }) {
     if (!seats[seat] || (under && (!seats[under] || lineOf(seats, under).includes(seat)))) return false;
+    if (seats[seat].parent === under) return true;
     seats[seat].parent = under;
+    for (const [id, sender] of Object.entries(emergencies))
+      if (seats[sender] && lineOf(seats, sender).includes(seat))
+        reports[id] = [...new Set([...reports[id], ...joinedLineOf(seats, sender)])];
     return true;
   },
   remove({ seats }, { seat }) {
@@ -23,9 +28,10 @@ const STEPS = {
     seats[seat].manager = flag;
     return true;
   },
-  report({ seats, reports }, { id, seat }) {
+  report({ seats, reports, emergencies }, { id, seat, type }) {
     if (!seats[seat]?.joined) return false;
-    reports[id] = lineOf(seats, seat).filter((each) => seats[each].joined);
+    reports[id] = joinedLineOf(seats, seat);
+    if (type === 'emergency') emergencies[id] = seat;
     return true;
   },
 };
@@ -39,6 +45,8 @@ export function lineOf(seats, seat) {
   }
   return line;
 }
+
+const joinedLineOf = (seats, seat) => lineOf(seats, seat).filter((each) => seats[each].joined);
 
 /** The models that some order of these simultaneous steps leads to, with just the `accepted` ones allowed. */
 export function outcomesOf(model, steps) {

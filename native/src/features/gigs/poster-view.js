@@ -15,6 +15,7 @@ import {
 import { toggled } from '@/components/chips';
 import { showFailure } from '@/components/show-failure';
 import { ModerationNotice } from '@/features/moderation/moderation-notice';
+import { OfferSeats } from '@/features/teams/seat-offers';
 import { useAction, usePagedCall } from '@/lib/query';
 import { ApplicantCard } from './applicant-card';
 import { AskingButton } from './asking-button';
@@ -81,6 +82,7 @@ export function PosterView({ gig }) {
           />
         )}
       </MenuGroup>
+      <OfferSeats gig={gig} />
       <Section title={t('applicants.title')} action={first.length > 1 ? choosing : undefined} />
     </>
   );
