@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { prepared, preparedRow } from './prepared.js';
 
 export { v7 as newId } from 'uuid';
@@ -68,6 +69,10 @@ const updateById = prepared(
 
 /** `changes` are plain values. */
 export const changeRow = (tx, table, id, changes) => updateById(tx, { table, id, changes });
+
+/** Selects the name of the row that a column refers to. */
+export const nameAt = (table, idColumn) =>
+  sql`(select name from ${sql.table(table)} as named where named.id = ${sql.ref(idColumn)})`;
 
 const namesById = prepared(
   (q, { table, ids }) => q.selectFrom(table).select(['id', 'name']).where('id', 'in', ids),

@@ -1,7 +1,9 @@
 import { parentPort, workerData } from 'node:worker_threads';
 import Database from 'better-sqlite3';
+import { LRUCache } from 'lru-cache';
 
 const database = new Database(workerData.file, workerData.options);
+const statements = new LRUCache({ max: 100, memoMethod: (sql) => database.prepare(sql) });
 
 parentPort.on('message', (query) => {
   if (!query) {
@@ -10,7 +12,7 @@ parentPort.on('message', (query) => {
     return;
   }
   try {
-    parentPort.postMessage({ rows: database.prepare(query.sql).all(query.parameters) });
+    parentPort.postMessage({ rows: statements.memo(query.sql).all(query.parameters) });
   } catch ({ message, code }) {
     parentPort.postMessage({ fault: { message, code } });
   }

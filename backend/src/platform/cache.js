@@ -2,6 +2,8 @@ import { LRUCache } from 'lru-cache';
 import { MINUTE } from '@election-platform/contract/limits';
 
 const MOST_BYTES = 64 * 1024 * 1024;
+// A country's stations take seconds to index. Kept apart, they are neither pushed out by small entries nor too large to keep.
+const LARGE = { bytes: MOST_BYTES / 8, most: 4 };
 const MOST_TAGS = 50_000;
 
 /** Drops, in every process, what was cached under a tag, once this write commits. */
@@ -11,6 +13,7 @@ export function invalidate(tx, tag) {
 
 export function createCache({ events, clock }) {
   const entries = new LRUCache({ maxSize: MOST_BYTES });
+  const largeEntries = new LRUCache({ max: LARGE.most });
   const loading = new Map();
   const changedAt = new Map();
   let tick = 0;
@@ -19,6 +22,7 @@ export function createCache({ events, clock }) {
   function reset() {
     resetAt = ++tick;
     entries.clear();
+    largeEntries.clear();
     changedAt.clear();
   }
   events.on('reset', reset).on('outsideWrite', reset);
@@ -34,7 +38,9 @@ export function createCache({ events, clock }) {
       const value = await load();
       if (value === undefined) return value;
       entry.tags = [typeof tag === 'function' ? tag(value) : tag].flat();
-      entries.set(key, { ...entry, value }, { size: key.length + (size?.(value) ?? 1000) });
+      const bytes = key.length + (size?.(value) ?? 1000);
+      if (bytes > LARGE.bytes) largeEntries.set(key, { ...entry, value });
+      else entries.set(key, { ...entry, value }, { size: bytes });
       return value;
     } finally {
       if (loading.get(key)?.entry === entry) loading.delete(key);
@@ -42,8 +48,9 @@ export function createCache({ events, clock }) {
   }
 
   function get(key, options, load, askedAt) {
-    const kept = entries.get(key);
+    const kept = largeEntries.get(key) ?? entries.get(key);
     if (kept && isFresh(kept)) return kept.value;
+    largeEntries.delete(key);
 
     // One load of a key at a time, however fast writes outdate it. Whoever asked after such a write shares the next.
     const shared = loading.get(key);

@@ -19,8 +19,12 @@ import { versionOfFields } from '../../platform/versions.js';
 import { readerOf } from '../blocks/blocks.js';
 import { listedComplaints } from './lists.js';
 import { representativesOf, viewOfRecipient } from './recipients.js';
-import { findComplaint, visible } from './records.js';
-import { viewsOfComplaints, viewsOfResponses } from './views.js';
+import { visible } from './records.js';
+import { LINKED_COLUMNS, viewsOfComplaints, viewsOfResponses } from './views.js';
+
+const shownComplaint = preparedRow((q, id) =>
+  q.selectFrom('complaints').selectAll().select(LINKED_COLUMNS).where('id', '=', id),
+);
 
 const duplicatesOf = prepared((q, { complaintId, reader }) =>
   listedComplaints(q, reader)
@@ -112,7 +116,7 @@ export const versionOfComplaint = (row) =>
 
 /** The contract's ComplaintDetail. Inside a write, `q` is its `tx`. */
 export async function detailOfComplaint(ctx, q, complaintId, user) {
-  const row = visible(await findComplaint(q, complaintId), user);
+  const row = visible(await shownComplaint(q, complaintId), user);
   const [complaint] = await viewsOfComplaints(q, [row], user);
   // Nobody is involved with a complaint that never had support, which spares two reads.
   const everSupported = Boolean(row.firstSupportAt || row.supportCount);

@@ -5,7 +5,7 @@ import { once } from '../../platform/once.js';
 import { refuse, refuseIf } from '../../platform/refusal.js';
 import { refuseStale } from '../../platform/versions.js';
 import { currentArea } from '../areas/areas.js';
-import { attachMedia, mediaUrlsOf } from '../media/attachments.js';
+import { attachMedia } from '../media/attachments.js';
 import { announceFiling, tellViewers } from './announce.js';
 import { retitleTasks } from './assignments.js';
 import { detailOf, detailOfComplaint, versionOfComplaint } from './detail.js';
@@ -13,7 +13,7 @@ import { requireMayPost } from './nameless.js';
 import { representativesOf } from './recipients.js';
 import { changeComplaint, lockComplaint } from './records.js';
 import { indexComplaint, reindexComplaint } from './search.js';
-import { viewOfComplaint } from './views.js';
+import { viewsOfComplaints } from './views.js';
 
 const attachPhotos = (tx, user, subjectId, urls) =>
   attachMedia(tx, user, { purpose: 'complaint', subjectId, urls });
@@ -56,12 +56,8 @@ async function fileComplaint(ctx, tx, user, input) {
   await indexComplaint(tx, row);
   await announceFiling(tx, row, recipients);
 
-  const photosOf = await mediaUrlsOf(tx, photoUrls.length ? [id] : []);
-  const complaint = viewOfComplaint(row, user, {
-    authorNameOf: () => user.name,
-    areaNameOf: () => area.name,
-    photosOf,
-  });
+  const linked = { authorName: user.name, areaName: area.name, hasMedia: photoUrls.length > 0 };
+  const [complaint] = await viewsOfComplaints(tx, [Object.assign(row, linked)], user);
   return detailOf(ctx, row, user, { complaint, recipients });
 }
 

@@ -1,13 +1,15 @@
 import { chunksOf, withIsoTimes } from '../../db/rows.js';
 import { disown } from './taking-back.js';
 import { removeTestimonies } from './testimonies.js';
-import { viewsOfComplaints } from './views.js';
+import { LINKED_COLUMNS, viewsOfComplaints } from './views.js';
 import { removeSupportsOf } from './withdrawal.js';
 
 export async function exportData({ db: { read: q } }, user) {
   const own = (table, column = 'userId') => q.selectFrom(table).where(column, '=', user.id);
   const complaints = [];
-  for (const rows of chunksOf(await own('complaints', 'authorId').selectAll().execute()))
+  for (const rows of chunksOf(
+    await own('complaints', 'authorId').selectAll().select(LINKED_COLUMNS).execute(),
+  ))
     complaints.push(...(await viewsOfComplaints(q, rows, user)));
   const supports = await own('supports').select(['complaintId', 'createdAt']).execute();
   const responses = await own('responses', 'authorId')

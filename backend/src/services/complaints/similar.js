@@ -2,7 +2,7 @@ import { supportBlocker } from '@election-platform/contract/complaint-rules';
 import { currentArea } from '../areas/areas.js';
 import { listedComplaints, unclosed } from './lists.js';
 import { resembling } from './resemblance.js';
-import { viewsOfComplaints } from './views.js';
+import { LINKED_COLUMNS, viewsOfComplaints } from './views.js';
 
 const COMPARED = { createdAt: 500, supportCount: 200 };
 const SHOWN = 3;
@@ -27,7 +27,7 @@ export async function findSimilarComplaints({ db: { read: q } }, user, draft) {
     .selectFrom('complaints')
     .leftJoin('supports', (join) => join.onRef('complaintId', '=', 'id').on('userId', '=', user.id))
     .selectAll('complaints')
-    .select('userId as supporterId')
+    .select([...LINKED_COLUMNS, 'userId as supporterId'])
     .where(
       'id',
       'in',

@@ -1,14 +1,22 @@
 import { sql } from 'kysely';
 import { isAuthor } from '@election-platform/contract/complaint-rules';
 import { prepared } from '../../db/prepared.js';
-import { isoTime, namesIn } from '../../db/rows.js';
-import { mediaUrlsOf } from '../media/attachments.js';
+import { isoTime, nameAt } from '../../db/rows.js';
+import { hasMedia, mediaUrlsOf, mediaUrlsOfRows } from '../media/attachments.js';
 import { readerOf, withoutBlocked } from '../blocks/blocks.js';
 
 /** The one place that decides who learns an author's identity. */
 const shownAuthorId = (row, user) => (row.hideName && !isAuthor(row, user) ? null : row.authorId);
 
+/** What a view needs besides a complaint's own columns. */
+export const LINKED_COLUMNS = [
+  nameAt('users', 'complaints.authorId').as('authorName'),
+  nameAt('areas', 'complaints.areaId').as('areaName'),
+  hasMedia('complaints.id'),
+];
+
 export const SHOWN_COLUMNS = [
+  ...LINKED_COLUMNS,
   'id',
   'authorId',
   'hideName',
@@ -35,34 +43,14 @@ export const SHOWN_COLUMNS = [
 
 /** Turns rows with the SHOWN_COLUMNS into the contract's Complaint, as `user` (null for a visitor) sees it. */
 export async function viewsOfComplaints(q, rows, user) {
-  const [authorNameOf, areaNameOf, photosOf] = await Promise.all([
-    namesIn(
-      q,
-      'users',
-      rows.map((row) => shownAuthorId(row, user)),
-    ),
-    namesIn(
-      q,
-      'areas',
-      rows.map((row) => row.areaId),
-    ),
-    mediaUrlsOf(
-      q,
-      rows.map((row) => row.id),
-    ),
-  ]);
-  const lookUps = { authorNameOf, areaNameOf, photosOf };
-  return rows.map((row) => viewOfComplaint(row, user, lookUps));
-}
-
-export function viewOfComplaint(row, user, { authorNameOf, areaNameOf, photosOf }) {
-  return {
+  const photosOf = await mediaUrlsOfRows(q, rows);
+  return rows.map((row) => ({
     id: row.id,
     authorId: shownAuthorId(row, user),
-    authorName: authorNameOf(shownAuthorId(row, user)),
+    authorName: shownAuthorId(row, user) && row.authorName,
     hideName: Boolean(row.hideName),
     constituencyId: row.areaId,
-    constituencyName: areaNameOf(row.areaId),
+    constituencyName: row.areaName,
     title: row.title,
     body: row.body,
     category: row.category,
@@ -82,7 +70,7 @@ export function viewOfComplaint(row, user, { authorNameOf, areaNameOf, photosOf 
     duplicateOfId: row.duplicateOfId,
     hiddenReason: row.hiddenReason,
     createdAt: isoTime(row.createdAt),
-  };
+  }));
 }
 
 const BY_THE_CLOCK = ['settle', 'lapse'];

@@ -1,5 +1,6 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { LIMITS } from '@election-platform/contract/limits';
+import { prepared } from '../../db/prepared.js';
 import { pageOf } from '../../platform/paging.js';
 import { idsSpelt, rangesOf } from '../../platform/search.js';
 import { areaIdsOf } from '../areas/areas.js';
@@ -21,7 +22,6 @@ const districtsAmong = (q, ids) =>
     .where('districtRows.id', 'in', ids);
 
 const withKey = (q, electionId, keys) => districtsAmong(q, keysOf(q, electionId).where('key', 'in', keys));
-const withCode = (q, electionId, code) => withKey(q, electionId, [codeKey(code)]);
 
 function withWords(q, electionId, ranges) {
   const named = ranges
@@ -33,15 +33,26 @@ function withWords(q, electionId, ranges) {
 
 const viewOfDistrict = ({ id, sortName, stationIds, geometry, ...district }) => district;
 
+const stationsAmong = prepared((q, ids) =>
+  q.selectFrom('stations').selectAll().where('id', 'in', ids).orderBy('sortName'),
+);
+
+const districtsKeyed = prepared((q, { electionId, key, areaId }) =>
+  withKey(q, electionId, [key])
+    .select(['stationIds', 'geometry'])
+    .$if(Boolean(areaId), (query) => query.where('areaId', '=', areaId))
+    .orderBy('constituencies.sortName')
+    .limit(LIMITS.pageItems),
+);
+
 async function assignmentOf(q, rows) {
   if (rows.length !== 1)
     return { district: null, stations: [], boundary: null, choices: rows.map(viewOfDistrict) };
   const [{ stationIds, geometry }] = rows;
   const ids = JSON.parse(stationIds);
-  const serving = q.selectFrom('stations').selectAll().where('id', 'in', ids).orderBy('sortName');
   return {
     district: viewOfDistrict(rows[0]),
-    stations: ids.length ? (await serving.execute()).map(viewOfStation) : [],
+    stations: ids.length ? (await stationsAmong(q, ids)).map(viewOfStation) : [],
     boundary: geometry?.length <= LONGEST_BOUNDARY ? JSON.parse(geometry) : null,
     choices: [],
   };
@@ -50,13 +61,7 @@ async function assignmentOf(q, rows) {
 export async function getMyStation({ db: { read: q } }, _visitor, { electionId, district, constituencyId }) {
   await electionRow(q, electionId);
   const [areaId] = await areaIdsOf(q, constituencyId ? [constituencyId] : []);
-  const rows = await withCode(q, electionId, district)
-    .select(['stationIds', 'geometry'])
-    .$if(Boolean(areaId), (query) => query.where('areaId', '=', areaId))
-    .orderBy('constituencies.sortName')
-    .limit(LIMITS.pageItems)
-    .execute();
-  return assignmentOf(q, rows);
+  return assignmentOf(q, await districtsKeyed(q, { electionId, key: codeKey(district), areaId }));
 }
 
 export async function locateMyStation({ db: { read: q } }, _visitor, { electionId, lat, lng }) {
@@ -71,7 +76,7 @@ export async function locateMyStation({ db: { read: q } }, _visitor, { electionI
 /** A whole code finds its own districts alone, and not all whose codes start the same. */
 export async function listDistricts({ db }, _visitor, { electionId, q, ...paging }) {
   await electionRow(db.read, electionId);
-  const coded = withCode(db.read, electionId, q);
+  const coded = withKey(db.read, electionId, [codeKey(q)]);
   const words = rangesOf(q);
   const isCode = !words.length || (await coded.limit(1).executeTakeFirst());
   const order = { by: ['districtRows.sortName', 'districtRows.id'], direction: 'asc' };

@@ -53,8 +53,10 @@ function involvementOn(complaint, profileId, linked, entries, now) {
 export async function involvementOf(q, profileId, complaints, now) {
   const areaIds = [...new Set(complaints.map(({ areaId }) => areaId))];
   const links = groupBy(await linkedTo(q, areaIds), 'areaId');
-  const complaintIds = complaints.map(({ id }) => id);
-  const entries = groupBy(await entriesOn(q, complaintIds), 'complaintId');
+  const answeredIds = complaints
+    .filter(({ firstResponseAt }) => firstResponseAt !== null)
+    .map(({ id }) => id);
+  const entries = groupBy(answeredIds.length ? await entriesOn(q, answeredIds) : [], 'complaintId');
   return (complaint) =>
     involvementOn(
       complaint,

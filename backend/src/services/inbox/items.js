@@ -72,6 +72,7 @@ const ITEM_COLUMNS = [
   'closedAt',
   'claimedAt',
   'authorId',
+  'firstResponseAt',
 ];
 
 const markedComplaints = prepared((q, { ids, viewpoint }) => {
@@ -91,8 +92,11 @@ export async function itemsOf(q, office, ids, now) {
       const { id, title, category, status, supportCount, residentCount } = row;
       const involvement = involvementOn(row);
       const waitedUntil = CLOSED_STATUSES.includes(status) ? row.closedAt : now;
-      const byAction = (rule) =>
-        Object.fromEntries(ACTIONS.map((action) => [action, rule(action, row, involvement)]));
+      const [blockers, effects] = [{}, {}];
+      for (const action of ACTIONS) {
+        blockers[action] = actionBlocker(action, row, involvement);
+        effects[action] = effectOf(action, row, involvement);
+      }
       return {
         id,
         title,
@@ -110,8 +114,8 @@ export async function itemsOf(q, office, ids, now) {
         workDone: Boolean(row.workDone),
         drafted: Boolean(row.drafted),
         assignments: involvement.assignments,
-        blockers: byAction(actionBlocker),
-        effects: byAction(effectOf),
+        blockers,
+        effects,
         hasAuthor: row.authorId !== null,
         reopened: row.reopenedAt !== null,
         heldUntil: isoTime(involvement.heldUntil),

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { LIMITS } from '@election-platform/contract/limits';
 import { prepared } from '../../db/prepared.js';
 import { chunksOf, groupBy } from '../../db/rows.js';
@@ -51,6 +52,16 @@ export async function mediaUrlsOf(q, subjectIds) {
   const bySubject = groupBy(rows, 'subjectId');
   return (subjectId) => bySubject.get(subjectId)?.map((row) => mediaUrlOf(row.id)) ?? [];
 }
+
+/** Selects what `mediaUrlsOfRows` needs, which then spares most pages a query. */
+export const hasMedia = (idColumn) =>
+  sql`exists (select 1 from media where "subjectId" = ${sql.ref(idColumn)})`.as('hasMedia');
+
+export const mediaUrlsOfRows = (q, rows) =>
+  mediaUrlsOf(
+    q,
+    rows.filter((row) => row.hasMedia).map(({ id }) => id),
+  );
 
 /** Deletes the media rows that `narrow(query)` picks, and their files soon after. */
 export async function deleteMedia(tx, narrow) {

@@ -21,7 +21,9 @@ export function sampleOf(ids, size, seed) {
 const sampledStations = (q, { id }) => q.selectFrom('sampledStations').where('deploymentId', '=', id);
 
 export const sampledIds = async (q, deployment) =>
-  new Set(splitIds(await sampledStations(q, deployment).select(JOINED_IDS).executeTakeFirst()));
+  new Set(
+    deployment.sample && splitIds(await sampledStations(q, deployment).select(JOINED_IDS).executeTakeFirst()),
+  );
 
 export async function drawSample(ctx, user, { id, size, ...input }) {
   const directory = await directoryOf(ctx, input.electionId);

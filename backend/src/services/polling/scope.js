@@ -1,17 +1,21 @@
 import { sql } from 'kysely';
 import { placeIdOf } from '@election-platform/contract/election-rules';
 import { fold } from '@election-platform/contract/text';
+import { preparedRow } from '../../db/prepared.js';
 import { refuse } from '../../platform/refusal.js';
-import { anyRow } from '../elections/queries.js';
 import { constituencyRow, electionRow } from '../elections/views.js';
 import { requireMembership, seatInReach } from '../teams/membership.js';
-import { inBranch } from '../teams/paths.js';
+import { inBranch, rangeOfBranch } from '../teams/paths.js';
 import { coveredPlaceIds, deploymentsOf } from './deployments.js';
 import { directoryOf } from './directory.js';
 import { isWithin, withVisitor } from './visits.js';
 
+const anyMemberUnder = preparedRow((q, leadId) =>
+  q.selectFrom('teamMembers').select('id').where('parentMemberId', '=', leadId).limit(1),
+);
+
 export const isLeading = async (q, { manages, member }) =>
-  manages || anyRow(q.selectFrom('teamMembers').where('parentMemberId', '=', member.id));
+  manages || Boolean(await anyMemberUnder(q, member.id));
 
 /** A witness who could read a colleague's figures would no longer confirm them. */
 export async function refuseUnlessLeading(q, membership) {
@@ -28,12 +32,22 @@ async function deploymentFor({ db, clock }, teamId, electionId) {
   );
 }
 
-/** A `where` condition for the seats of a branch, or of one area within it. */
-export const seatsOf = (branch, area) => (eb) =>
+/** The seats of a branch, or of one area within it. */
+export const seatsOf = (branch, area) => ({ ...rangeOfBranch(branch), areaKey: area ? fold(area) : null });
+
+/** A `where` condition for those. */
+export const amongSeats = (seats) => (eb) =>
   eb.and([
-    branch.path ? inBranch(branch)(eb) : eb('teamMembers.teamId', '=', branch.teamId),
-    ...(area ? [eb('teamMembers.areaKey', '=', fold(area))] : []),
+    seats.path ? inBranch(seats)(eb) : eb('teamMembers.teamId', '=', seats.teamId),
+    ...(seats.areaKey === null ? [] : [eb('teamMembers.areaKey', '=', seats.areaKey)]),
   ]);
+
+/** As much of a scope as a prepared query needs. */
+export const keysOfScope = ({ deployment: { id, teamId }, roundId, seats }) => ({
+  deployment: { id, teamId },
+  roundId,
+  seats,
+});
 
 /**
  * What a lead's read is about, from the contract's `scopeInput`. `seats` is null for the whole team. `placeId` is the
@@ -69,8 +83,8 @@ export async function openScope(
 const holds = (column, value) => (eb) => eb.not(eb(column, '!=', value));
 
 /** A query for the `stationId` of every station that the scope's seats are posted to or have reported from. */
-function stationsOfSeats(q, { deployment, roundId, seats }) {
-  const members = q.selectFrom('teamMembers').where(seats);
+export function stationsOfSeats(q, { deployment, roundId, seats }) {
+  const members = q.selectFrom('teamMembers').where(amongSeats(seats));
   const visited = (link) =>
     members
       .innerJoin('visits', link, 'teamMembers.id')

@@ -3,7 +3,7 @@ import { lockRow } from '../../db/rows.js';
 import { scheduleJob } from '../../platform/jobs.js';
 import { notify, repeatPush } from '../notifications/notify.js';
 import { readableBy, readersOf } from './readers.js';
-import { viewsOfReports } from './views.js';
+import { selectShown, viewsOfReports } from './views.js';
 
 const REPEAT_EVERY = 5 * MINUTE;
 const REPEAT_FOR = HOUR;
@@ -44,7 +44,7 @@ export async function listEmergencies({ db }, user, { teamId }) {
     .unionAll(db.read.selectFrom('teamMembers').select('teamId as id').where('userId', '=', user.id));
   const rows = await db.read
     .selectFrom('reports')
-    .selectAll()
+    .$call(selectShown)
     .select((eb) => eb.fn.countAll().over().as('count'))
     .where('untakenSince', 'is not', null)
     .where('teamId', 'in', teamId ? [teamId] : myTeams)

@@ -5,7 +5,7 @@ import { whereMatching, planSearch } from '../../platform/search.js';
 import { viewOfGig } from '../gigs/gigs.js';
 import { requireMembership } from '../teams/membership.js';
 import { readableBy, searchScope } from './readers.js';
-import { viewsOfReports } from './views.js';
+import { selectShown, viewsOfReports } from './views.js';
 
 const NEWEST = ['reports.createdAt', 'reports.id'];
 const NEWEST_RECEIVED = ['reportRecipients.createdAt', 'reportRecipients.reportId'];
@@ -16,11 +16,11 @@ function sourceOf(q, { reader, teamId, manages, seatId }) {
     return q
       .selectFrom('reportRecipients')
       .innerJoin('reports', 'reports.id', 'reportRecipients.reportId')
-      .selectAll('reports')
+      .$call(selectShown)
       .select('reportRecipients.reportId')
       .where('memberId', '=', seatId);
   }
-  const ofTeam = q.selectFrom('reports').selectAll('reports').where('reports.teamId', '=', teamId);
+  const ofTeam = q.selectFrom('reports').$call(selectShown).where('reports.teamId', '=', teamId);
   return manages ? ofTeam : ofTeam.where(readableBy(reader));
 }
 
@@ -94,7 +94,7 @@ export async function listGigReports({ db }, user, input) {
   if (gig.posterId !== user.id && gig.myApplication !== 'accepted') refuse('not_gig_worker');
   const reports = db.read
     .selectFrom('reports')
-    .selectAll()
+    .$call(selectShown)
     .where('gigId', '=', gig.id)
     .where(readableBy(user));
   return pageOf(reports, input, { by: NEWEST }, (rows) => viewsOfReports(db.read, user, rows));

@@ -4,6 +4,7 @@ import { tellUsers } from '../../platform/live.js';
 import { found } from '../../platform/refusal.js';
 import { findTeam } from '../teams/membership.js';
 import { managersOf, seatsAbove } from '../teams/tree.js';
+import { selectShown } from './views.js';
 
 export const searchScope = (teamId) => `reports:${teamId}`;
 
@@ -37,7 +38,7 @@ export const readableBy = (user) => (eb) => {
 export function findReport(q, user, reportId) {
   return q
     .selectFrom('reports')
-    .selectAll()
+    .$call(selectShown)
     .where('id', '=', reportId)
     .where(readableBy(user))
     .executeTakeFirst();

@@ -4,7 +4,7 @@ import { once } from '../../platform/once.js';
 import { found, refuse } from '../../platform/refusal.js';
 import { queueWords } from '../../platform/search.js';
 import { viewOfGig } from '../gigs/gigs.js';
-import { attachMedia, mediaUrlsOf } from '../media/attachments.js';
+import { attachMedia } from '../media/attachments.js';
 import { notify } from '../notifications/notify.js';
 import { inBranch } from '../teams/paths.js';
 import { holdMembership } from '../teams/membership.js';
@@ -18,7 +18,7 @@ import {
   recipientsFrom,
   searchScope,
 } from './readers.js';
-import { viewOfReport, viewsOfReports } from './views.js';
+import { selectShown, viewsOfReports } from './views.js';
 
 // A task or a station can go while its report waits in a queue. The report then goes without the link.
 async function taskInReach(tx, { manages, branch }, taskId) {
@@ -83,11 +83,8 @@ async function fileReport(tx, user, input) {
   const { report, station, readers } = await (input.gigId ? fileForGig : fileInTeam)(tx, user, row, input);
   await attachMedia(tx, user, { purpose: 'report', subjectId: id, urls: photoUrls });
   await deliver(tx, report, readers);
-  return viewOfReport(report, user, {
-    photosOf: await mediaUrlsOf(tx, photoUrls.length ? [id] : []),
-    nameOf: (userId) => userId && user.name,
-    stationNameOf: () => station?.name ?? null,
-  });
+  const names = { senderName: user.name, takenByName: null, stationName: station?.name ?? null };
+  return Object.assign(report, names, { hasMedia: photoUrls.length > 0 });
 }
 
 export function createReport({ db }, user, input) {
@@ -97,7 +94,8 @@ export function createReport({ db }, user, input) {
     const reportId = await once(tx, user, input.id, 'report.create', async (id) => {
       filed = await fileReport(tx, user, { ...input, id });
     });
-    return filed ?? (await viewsOfReports(tx, user, [found(await findRow(tx, 'reports', reportId))]))[0];
+    filed ??= await selectShown(tx.selectFrom('reports')).where('id', '=', reportId).executeTakeFirst();
+    return (await viewsOfReports(tx, user, [found(filed)]))[0];
   });
 }
 

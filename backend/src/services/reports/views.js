@@ -1,65 +1,58 @@
+import { sql } from 'kysely';
 import { prepared } from '../../db/prepared.js';
-import { groupBy, isoTime, namesIn } from '../../db/rows.js';
-import { mediaUrlsOf } from '../media/attachments.js';
+import { isoTime, nameAt } from '../../db/rows.js';
+import { hasMedia, mediaUrlsOfRows } from '../media/attachments.js';
 
-const readsOf = prepared((q, ids) =>
-  q.selectFrom('reportReads').select(['reportId', 'userId']).where('reportId', 'in', ids),
-);
+/** Selects what `viewsOfReports` takes. */
+export const selectShown = (reports) =>
+  reports
+    .selectAll('reports')
+    .select([
+      nameAt('users', 'reports.senderId').as('senderName'),
+      nameAt('users', 'reports.takenById').as('takenByName'),
+      nameAt('stations', 'reports.stationId').as('stationName'),
+      sql`(select string_agg("userId", ',') from "reportReads" where "reportId" = reports.id)`.as(
+        'readerIds',
+      ),
+      hasMedia('reports.id'),
+    ]);
+
 const marksOf = prepared((q, userId) =>
   q.selectFrom('reportMarks').select(['teamId', 'seenUpTo']).where('userId', '=', userId),
 );
 
 export async function viewsOfReports(q, user, reports) {
-  if (!reports.length) return [];
-  const ids = reports.map((report) => report.id);
-  const [photosOf, nameOf, stationNameOf, reads, marks] = await Promise.all([
-    mediaUrlsOf(q, ids),
-    namesIn(
-      q,
-      'users',
-      reports.flatMap(({ senderId, takenById }) => [senderId, takenById]),
-    ),
-    namesIn(
-      q,
-      'stations',
-      reports.map(({ stationId }) => stationId),
-    ),
-    readsOf(q, ids),
-    marksOf(q, user.id),
-  ]);
-  const readsByReport = groupBy(reads, 'reportId');
+  const photosOf = await mediaUrlsOfRows(q, reports);
+  const marks = reports.every(({ senderId }) => senderId === user.id) ? [] : await marksOf(q, user.id);
   const wasCleared = (report) =>
     marks.some((mark) => mark.teamId === report.teamId && mark.seenUpTo >= report.createdAt);
 
-  const lookUps = { photosOf, nameOf, stationNameOf, wasCleared };
-  const readerIdsOf = ({ id }) => readsByReport.get(id)?.map((read) => read.userId);
-  return reports.map((report) => viewOfReport(report, user, lookUps, readerIdsOf(report)));
-}
-
-export function viewOfReport(report, user, { photosOf, nameOf, stationNameOf, wasCleared }, readBy = []) {
-  return {
-    id: report.id,
-    teamId: report.teamId,
-    gigId: report.gigId,
-    taskId: report.taskId,
-    stationId: report.stationId,
-    stationName: stationNameOf(report.stationId),
-    senderId: report.senderId,
-    senderMemberId: report.senderMemberId,
-    areaName: report.areaName,
-    type: report.type,
-    text: report.text,
-    lat: report.lat,
-    lng: report.lng,
-    commentCount: report.commentCount,
-    senderName: nameOf(report.senderId),
-    takenByName: nameOf(report.takenById),
-    photoUrls: photosOf(report.id),
-    writtenAt: isoTime(report.writtenAt),
-    createdAt: isoTime(report.createdAt),
-    escalatedAt: isoTime(report.escalatedAt),
-    takenAt: isoTime(report.takenAt),
-    readBy,
-    unread: report.senderId !== user.id && !readBy.includes(user.id) && !wasCleared(report),
-  };
+  return reports.map((report) => {
+    const readBy = report.readerIds?.split(',') ?? [];
+    return {
+      id: report.id,
+      teamId: report.teamId,
+      gigId: report.gigId,
+      taskId: report.taskId,
+      stationId: report.stationId,
+      stationName: report.stationName,
+      senderId: report.senderId,
+      senderMemberId: report.senderMemberId,
+      areaName: report.areaName,
+      type: report.type,
+      text: report.text,
+      lat: report.lat,
+      lng: report.lng,
+      commentCount: report.commentCount,
+      senderName: report.senderName,
+      takenByName: report.takenByName,
+      photoUrls: photosOf(report.id),
+      writtenAt: isoTime(report.writtenAt),
+      createdAt: isoTime(report.createdAt),
+      escalatedAt: isoTime(report.escalatedAt),
+      takenAt: isoTime(report.takenAt),
+      readBy,
+      unread: report.senderId !== user.id && !readBy.includes(user.id) && !wasCleared(report),
+    };
+  });
 }

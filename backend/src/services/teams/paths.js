@@ -14,12 +14,15 @@ export function pathsAbove(path) {
   return Array.from({ length: Math.max(above, 0) }, (_, index) => path.slice(0, (above - index) * STEP));
 }
 
+/** A branch as a prepared query can take it. */
+export const rangeOfBranch = ({ teamId, path }) => ({ teamId, path, pathsEnd: path + PAST_THE_END });
+
 /** A `where` condition for a seat and everyone under it. The empty path gives the whole team. */
 export const inBranch =
-  ({ teamId, path }, table = 'teamMembers') =>
+  ({ teamId, path, pathsEnd = path + PAST_THE_END }, table = 'teamMembers') =>
   (eb) =>
     eb.and([
       eb(`${table}.teamId`, '=', teamId),
       eb(`${table}.path`, '>=', path),
-      eb(`${table}.path`, '<', path + PAST_THE_END),
+      eb(`${table}.path`, '<', pathsEnd),
     ]);
