@@ -1,4 +1,4 @@
-import { surveyInput } from '../surveys.js';
+import { publishedSurvey, surveyInput } from '../surveys.js';
 import { GIG, onNew, unique } from './makers.js';
 import { ABOVE_WORKER, ACTIVE, each, except, OFFICE, POSTERS, SIGNED_IN, SURVEYORS } from './readers.js';
 
@@ -66,3 +66,17 @@ export const expected = {
     }),
   ],
 };
+
+/** A survey with figures to show, on a public page. */
+export async function addToScene({ server, cast: { candidate }, typed }) {
+  const options = [typed('Yes'), typed('No')];
+  const { id: surveyId } = await publishedSurvey(server, candidate, {
+    title: typed('Getting around'),
+    questions: [{ id: 'buses', kind: 'single', text: typed('Are buses on time?'), options }],
+  });
+  for (const person of await server.people(5))
+    await person.answerSurvey({ surveyId, answers: { buses: options[0] } });
+  await candidate.closeSurvey({ surveyId });
+  await candidate.setSurveyPage({ surveyId, isPublic: true });
+  return { surveyId };
+}
