@@ -58,7 +58,7 @@ test('a support given offline is counted on reconnecting', async ({ server, open
   await button(page, 'Support').waitFor();
   await page.context().setOffline(true);
   await button(page, 'Support').click();
-  await expect(shown(page, 'Your support is sent when you have a signal.')).toBeVisible();
+  await expect(shown(page, 'Your support is sent as soon as the app gets through.')).toBeVisible();
   await page.context().setOffline(false);
   await expect(shown(page, 'You support this.')).toBeVisible();
   expect((await author.getComplaint(ref)).supportCount).toBe(1);
