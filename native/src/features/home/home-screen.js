@@ -91,5 +91,7 @@ function Home() {
 }
 
 export function HomeScreen() {
-  return useShowsWelcome() ? <WelcomeScreen /> : <Home />;
+  // With the hook inside the expression, the React Compiler would redraw Home at every change of address.
+  const welcome = useShowsWelcome();
+  return welcome ? <WelcomeScreen /> : <Home />;
 }

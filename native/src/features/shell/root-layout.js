@@ -13,18 +13,25 @@ import { DataProvider } from '@/lib/data-provider';
 import { currentDirection } from '@/lib/i18n';
 import { startLanguage, wantedLanguage } from '@/lib/i18n/choice';
 import { loadPreferences } from '@/lib/preferences';
+import { ScreenReads } from '@/lib/query';
 import { useSession } from '@/lib/session';
 import { useIsWide, useScheme, useThemeVariables } from '@/lib/theme';
 import { Chooser } from './chooser';
 import { loadFonts } from './fonts';
 import { GlobalBanners } from './global-banners';
-import { useLeaveOnSessionEnd, withinSession } from './session-end';
+import { OfThisSession, useLeaveOnSessionEnd } from './session-end';
 import { SideRail } from './side-rail';
 import { useAppearance } from './use-appearance';
 
 preventAutoHideAsync();
 
 const BANNERS = <GlobalBanners />;
+
+const aroundScreen = ({ children }) => (
+  <OfThisSession>
+    <ScreenReads>{children}</ScreenReads>
+  </OfThisSession>
+);
 
 async function prepareLook() {
   await loadPreferences();
@@ -64,7 +71,7 @@ function Frame() {
       <View className="flex-1">
         <Banners value={BANNERS}>
           <LocaleProvider direction={currentDirection()}>
-            <Stack screenOptions={{ headerShown: false }} screenLayout={withinSession} />
+            <Stack screenOptions={{ headerShown: false }} screenLayout={aroundScreen} />
           </LocaleProvider>
         </Banners>
         <ToastHost />

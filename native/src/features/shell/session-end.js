@@ -4,12 +4,10 @@ import { keepPlace } from '@/features/accounts/use-return';
 import { onUserChange, useSession, useSessionsEnded } from '@/lib/session';
 import { useSignInHref } from '@/lib/sign-in-gate';
 
-function OfThisSession({ children }) {
+/** Starts a screen afresh when a session ends, so nothing typed is left. */
+export function OfThisSession({ children }) {
   return <Fragment key={useSessionsEnded()}>{children}</Fragment>;
 }
-
-/** A navigator's `screenLayout` that starts every screen afresh when a session ends, so nothing typed is left. */
-export const withinSession = ({ children }) => <OfThisSession>{children}</OfThisSession>;
 
 /** However a session ends, its screens close. If the server ended it, sign-in opens, and leads only that person back. */
 export function useLeaveOnSessionEnd() {

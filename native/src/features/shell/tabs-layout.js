@@ -3,6 +3,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import { Platform, View } from 'react-native';
 import { AboveTabBar } from '@/components';
 import { useShowsWelcome } from '@/features/accounts/use-shows-welcome';
+import { ScreenReads } from '@/lib/query';
 import { useIsWide } from '@/lib/theme';
 import { TabBar } from './tab-bar';
 
@@ -12,7 +13,11 @@ function TabScene({ children }) {
   return <View style={[{ flex: 1 }, hidden && { visibility: 'hidden' }]}>{children}</View>;
 }
 
-const inScene = ({ children }) => <TabScene>{children}</TabScene>;
+const inScene = ({ children }) => (
+  <TabScene>
+    <ScreenReads>{children}</ScreenReads>
+  </TabScene>
+);
 
 export function TabsLayout() {
   const wide = useIsWide();

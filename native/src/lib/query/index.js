@@ -1,5 +1,5 @@
 export { callKey, queryClient, refreshAll } from './client';
 export { QueryProvider } from './provider';
-export { useCall, usePagedCall } from './reads';
+export { ScreenReads, useCall, usePagedCall } from './reads';
 export { useAction } from './use-action';
 export { useShell } from './use-shell';

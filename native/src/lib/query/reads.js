@@ -1,10 +1,19 @@
 import { calls } from '@election-platform/contract/calls';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useMemo } from 'react';
+import { createContext, use, useDeferredValue, useMemo } from 'react';
 import { api } from '../api';
 import { useSession, useUserId } from '../session';
 import { callKey, isWithdrawn } from './client';
+
+const InView = createContext(true);
+
+/** Goes around each screen. Pausing its reads redraws it, so that waits until the screen that covers it is drawn. */
+export function ScreenReads({ children }) {
+  const isFocused = useIsFocused();
+  const wasFocused = useDeferredValue(isFocused);
+  return <InView value={isFocused || wasFocused}>{children}</InView>;
+}
 
 function useReadOptions(name, input, { enabled = true, persist, ...options }) {
   const ready = useSession((session) => session.ready);
@@ -13,7 +22,7 @@ function useReadOptions(name, input, { enabled = true, persist, ...options }) {
     queryKey: callKey(name, input, userId),
     enabled: Boolean(enabled && ready && (userId || calls[name].access === 'public')),
     // Covered screens stay mounted. They catch up when shown, instead of refetching with every change.
-    subscribed: useIsFocused(),
+    subscribed: use(InView),
     meta: { persist },
     ...options,
   };
