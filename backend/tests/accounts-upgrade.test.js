@@ -1,15 +1,11 @@
 import assert from 'node:assert/strict';
-import { readdir } from 'node:fs/promises';
-import { after, test } from 'node:test';
-import { readConfig } from '../src/config.js';
-import { openContext } from '../src/context.js';
+import { test } from 'node:test';
 import { newId } from '../src/db/rows.js';
 import { hashPassword, hashToken } from '../src/platform/secrets.js';
 import { refused } from './support/client.js';
 import { startServerWithCodes } from './support/codes.js';
-import { emptyDatabase } from './support/database.js';
+import { upgradedFrom } from './support/first-release.js';
 import { PASSWORD as password } from './support/fixtures.js';
-import { scratchFolder } from './support/processes.js';
 
 const EMAILS = ['a.b@gmail.com', 'ab@gmail.com', 'ab+2@googlemail.com'];
 const ids = EMAILS.map(() => newId());
@@ -65,18 +61,7 @@ async function rowsOfFirstRelease() {
   };
 }
 
-const [folder, database] = [await scratchFolder(), await emptyDatabase()];
-const env = { DATA_DIR: folder.path, DATABASE_URL: database.url, LOG_LEVEL: 'error' };
-const files = await readdir(new URL('../src/db/migrations', import.meta.url));
-const migrations = files.filter((name) => name < '020').map((name) => name.replace('.js', ''));
-const old = await openContext(readConfig(env), { migrations });
-for (const [table, rows] of Object.entries(await rowsOfFirstRelease()))
-  await old.db.write((tx) => tx.insertInto(table).values(rows).execute());
-await old.db.close();
-
-const server = await startServerWithCodes({ env });
-after(() => server.close().then(database.drop).then(folder.remove));
-await server.runJobs();
+const server = await upgradedFrom(await rowsOfFirstRelease(), startServerWithCodes);
 const { visitor } = server;
 
 test('a team gets the number that a member changed to, and its sheet still knows them by the old one', async () => {

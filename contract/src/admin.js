@@ -33,6 +33,10 @@ export const calls = {
         .object({ id, title: z.string(), status: Election.shape.status, counts: ElectionCounts })
         .nullable()
         .describe('The next election, or else the latest'),
+      undecided: z
+        .array(z.object({ id, name: z.string(), electionTitle: z.string() }))
+        .default([])
+        .describe('The first few races that have final figures and no winner'),
       newsSources: z.int(),
       roleRequests: z.int(),
       openCases: z.int(),

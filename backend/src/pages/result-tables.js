@@ -30,7 +30,7 @@ function candidateOf({ t }, { name, party, isWinner }) {
   return html`<bdi>${name}</bdi>${elected}${party && html`<br /><small><bdi>${party}</bdi></small>`}`;
 }
 
-function countOf(visit, { results, stage, turnout, majority, otherVotes, totalVotes }) {
+function countOf(visit, { results, stage, seats, turnout, majority, otherVotes, totalVotes }) {
   const { t, number, percent } = visit;
   const others = otherVotes
     ? [{ name: t('liveResults:unlisted'), votes: otherVotes, share: otherVotes / totalVotes }]
@@ -52,7 +52,7 @@ function countOf(visit, { results, stage, turnout, majority, otherVotes, totalVo
     </tr>
     ${[...results, ...others].map(rowOf)}
     ${stage !== 'provisional' && fact(t('elections:figures.turnout'), turnout === null ? t('elections:figures.notReported') : percent(turnout))}
-    ${majority !== null && fact(t('elections:figures.majority'), number(majority))}
+    ${majority !== null && fact(t(seats > 1 ? 'elections:figures.lastSeat' : 'elections:figures.majority'), number(majority))}
   </table>`;
 }
 

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { newId } from '../rows.js';
 import { counter, flag, integer, key, nullable, partOf, text, time, withDefault } from '../schema.js';
 
 // A constituency's row is one race. An area's further races name its first, which holds the boundary and stations.
@@ -94,6 +95,14 @@ async function markStoredFigures({ db }) {
   );
 }
 
+async function scheduleMending({ db }) {
+  for (const { id: electionId } of await db.selectFrom('elections').select('id').execute()) {
+    const payload = JSON.stringify({ electionId });
+    await db.insertInto('jobs').values({ id: newId(), name: 'mendResults', payload, runAt: 0 }).execute();
+  }
+}
+
 export async function up(schema) {
-  for (const step of [widenTables, addStationResults, addTables, markStoredFigures]) await step(schema);
+  for (const step of [widenTables, addStationResults, addTables, markStoredFigures, scheduleMending])
+    await step(schema);
 }

@@ -12,7 +12,7 @@ import { electionRow } from './views.js';
 export const BY_NAME = { by: ['sortName', 'id'], direction: 'asc' };
 // The headers are the importer's field names, so that a download loads into another installation as it is.
 const RESULT_COLUMNS =
-  'constituency constituencyName name party partyShort votes share rank isWinner registeredVoters ballotsCast spoiltBallots seats turnout office otherVotes stage stationsCounted';
+  'constituency constituencyName name party partyShort votes share rank isWinner registeredVoters ballotsCast spoiltBallots seats turnout office otherVotes stage stationsCounted schedule';
 const STATION_COLUMNS =
   'constituency constituencyName code name address lat lng booths opens closes accessibility';
 
@@ -28,13 +28,14 @@ export function racesOf(ctx, electionId, constituencyId) {
   );
 }
 
-async function* resultRows(races) {
+async function* resultRows(election, races) {
   for await (const race of races) {
     yield* race.results.map((result) => ({
       ...race,
       ...result,
       constituency: race.code,
       constituencyName: placeNameOf(race),
+      schedule: election.schedule === 'scheduled' ? race.schedule : election.schedule,
     }));
   }
 }
@@ -74,11 +75,11 @@ async function* featureCollection(q, races) {
 }
 
 export async function downloadResults(ctx, _visitor, { electionId, constituencyId }) {
-  const { date } = await electionRow(ctx.db.read, electionId);
+  const election = await electionRow(ctx.db.read, electionId);
   return csvFile(
-    `results-${date}.csv`,
+    `results-${election.date}.csv`,
     RESULT_COLUMNS.split(' '),
-    resultRows(racesOf(ctx, electionId, constituencyId)),
+    resultRows(election, racesOf(ctx, electionId, constituencyId)),
   );
 }
 

@@ -72,15 +72,28 @@ export async function unseatEarlierWinners(tx, election) {
   await unseat(tx, without(winners, holdersAmong(winners, dayIn(election.timeZone, tx.now))));
 }
 
-/** Runs a change that may alter which race is an area's latest, such as a new date, then hands the offices over. */
-export async function handingOverOffices(tx, election, change) {
-  const holders = async () => holdersAmong(await winnersIn(tx, election), dayIn(election.timeZone, tx.now));
-  const before = await holders();
-  await change();
-  const after = await holders();
+async function handOver(tx, before, after) {
   await unseat(tx, without(before, after));
   const seated = without(after, before).map(({ areaId, candidateProfileId: profileId }) => {
     return { id: newId(), profileId, areaId, holdsOffice: 1, createdAt: tx.now };
   });
   await insertRows(tx, 'candidacies', seated, replacing('candidacies'));
+}
+
+/** Runs a change that may alter which race is an area's latest, such as a new date, then hands the offices over. */
+export async function handingOverOffices(tx, election, change) {
+  const holders = async () => holdersAmong(await winnersIn(tx, election), dayIn(election.timeZone, tx.now));
+  const before = await holders();
+  await change();
+  await handOver(tx, before, await holders());
+}
+
+/** Gives back to earlier winners the offices that the winners of cancelled races were left holding. */
+export async function handBackAnnulledOffices(tx, election) {
+  const today = dayIn(election.timeZone, tx.now);
+  const annulled = await resultsOfSet(tx, election.setId).where('annulledWin', '=', 1).execute();
+  if (!annulled.length) return;
+  const winners = await winnersIn(tx, election);
+  const asStored = [...winners, ...annulled.map((result) => ({ ...result, isWinner: 1 }))];
+  await handOver(tx, holdersAmong(asStored, today), holdersAmong(winners, today));
 }

@@ -4,6 +4,7 @@ import { formatNumber } from '@/lib/format';
 import { Checklist, electionSteps } from './checklist';
 import { ADMIN, useFreshCall } from './frames';
 import { GatewayNotices } from './gateway-notices';
+import { UndecidedRaces } from './undecided-races';
 
 const GROUPS = {
   review: [
@@ -67,6 +68,7 @@ export function AdminScreen() {
     <Screen title={t('hub.title')} access={ADMIN} onRefresh={overview.refetch}>
       <FailedJobsWarning count={overview.data?.failedJobs} />
       {overview.data?.gateways && <GatewayNotices gateways={overview.data.gateways} />}
+      <UndecidedRaces races={overview.data?.undecided} />
       <QueryState query={overview}>{checklist}</QueryState>
       {Object.entries(GROUPS).map(([group, links]) => (
         <MenuGroup key={group} title={t(`hub.groups.${group}`)}>

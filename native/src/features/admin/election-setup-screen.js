@@ -9,6 +9,7 @@ import { Checklist, electionSteps, importPath } from './checklist';
 import { DeleteButton } from './delete-button';
 import { Loaded, useFreshCall, useIsAdmin } from './frames';
 import { TranslationsRow } from './translations-row';
+import { UndecidedRaces } from './undecided-races';
 
 function SharedAreasOffer({ election: { id, unusedAreas } }) {
   const { t } = useTranslation('admin', { keyPrefix: 'setup' });
@@ -49,17 +50,7 @@ function ElectionSetup({ election, onRefresh }) {
         title={t(`setup.${status}`)}
         steps={electionSteps(election).filter(({ forAdmin }) => isAdmin || !forAdmin)}
       />
-      <MenuGroup title={t('setup.undecided')}>
-        {undecided.map((seat) => (
-          <Row
-            key={seat.id}
-            icon="alert-circle"
-            tone="attention"
-            label={seat.name}
-            href={`/admin/constituencies/${seat.id}/ballot`}
-          />
-        ))}
-      </MenuGroup>
+      <UndecidedRaces races={undecided} />
       <MenuGroup title={t('setup.manage')}>
         <Row icon="edit-2" label={t('election.edit')} hint={t('setup.editHint')} href={`${base}/edit`} />
         <Row
