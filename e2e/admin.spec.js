@@ -62,8 +62,7 @@ test('a results file is mapped, checked and imported, and a later change is a co
   }
 
   await check(RESULTS);
-  await expect(shown(page, 'Total votes “many”: Enter a whole number.')).toBeVisible();
-  await expect(shown(page, 'Row 6')).toBeVisible();
+  await expect(page.getByRole('row', { name: '6 Total votes “many”: Enter a whole number.' })).toBeVisible();
   await shot(page, 'import-check');
   await page.getByRole('switch', { name: /Import the good rows only/ }).click();
   await press(page, 'Import and publish');

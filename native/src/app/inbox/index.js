@@ -1,1 +1,1 @@
-export { InboxScreen as default } from '@/features/inbox/inbox-screen';
+export { InboxWithComplaint as default } from '@/features/complaint-page/beside-inbox';

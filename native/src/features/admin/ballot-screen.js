@@ -19,6 +19,7 @@ import {
   useConfirm,
 } from '@/components';
 import { useCallForm } from '@/lib/form';
+import { useIsWide } from '@/lib/theme';
 import { FormScreen, Loaded, useFreshCall } from './frames';
 import { ReasonField } from './reason-field';
 
@@ -28,13 +29,39 @@ function BallotLine({ control, index, canWin, onRemove }) {
   const { t } = useTranslation('admin');
   const field = (name) => ({ control, name: `results.${index}.${name}`, label: t(`imports:fields.${name}`) });
   const number = index + 1;
+  const remove = (
+    <IconButton icon="trash-2" tone="muted" label={t('ballot.remove', { number })} onPress={onRemove} />
+  );
+  if (useIsWide()) {
+    return (
+      <Card role="group" aria-label={t('ballot.numbered', { number })} className="flex-row items-start">
+        <View className="flex-[3]">
+          <TextField {...field('name')} />
+        </View>
+        <View className="flex-[3]">
+          <TextField {...field('party')} />
+        </View>
+        <View className="flex-[1.5]">
+          <NumberField {...field('votes')} />
+        </View>
+        <View className="mt-6 min-h-[52px] flex-row items-center">
+          {canWin && (
+            <View className="w-36">
+              <CheckboxField {...field('isWinner')} />
+            </View>
+          )}
+          {remove}
+        </View>
+      </Card>
+    );
+  }
   return (
     <Card role="group" aria-label={t('ballot.numbered', { number })}>
       <View className="-my-2 -me-2 flex-row items-center justify-between">
         <Text variant="overline" tone="muted">
           {t('ballot.numbered', { number })}
         </Text>
-        <IconButton icon="trash-2" tone="muted" label={t('ballot.remove', { number })} onPress={onRemove} />
+        {remove}
       </View>
       <TextField {...field('name')} />
       <View className="flex-row gap-3">
@@ -111,6 +138,7 @@ function BallotForm({ contest }) {
       access={EDITOR_ROLES}
       title={t('ballot.title')}
       subtitle={name}
+      wide
       form={form}
       call="saveBallot"
       mayProceed={mayProceed}

@@ -1,13 +1,14 @@
-import { shownCode } from '@election-platform/contract/ballot-rules';
 import { EDITOR_ROLES } from '@election-platform/contract/official-data';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, FeedRow, IconButton, PagedList, Screen, SearchField, StatusBadge } from '@/components';
+import { Button, IconButton, Screen, SearchField, SplitView } from '@/components';
+import { RaceList } from '@/features/elections/race-list';
 import { useCall, usePagedCall } from '@/lib/query';
 import { importPath } from './checklist';
+import { ContestScreen } from './contest-screen';
 
-export function ConstituenciesScreen() {
+function Constituencies() {
   const { t } = useTranslation('admin');
   const { electionId } = useLocalSearchParams();
   const [q, setQ] = useState('');
@@ -15,23 +16,12 @@ export function ConstituenciesScreen() {
 
   const election = useCall('getElection', { electionId });
 
-  const row = ({ item: { id, code, name, schedule, stage, winners } }) => (
-    <FeedRow
-      title={name}
-      meta={shownCode(code)}
-      detail={winners.map((winner) => winner.name).join(', ')}
-      href={`/admin/constituencies/${id}`}
-    >
-      {schedule !== 'scheduled' && <StatusBadge tone="attention" label={t(`schedule.${schedule}`)} />}
-      {stage === 'provisional' && <StatusBadge tone="attention" label={t('results:stage.provisional')} />}
-    </FeedRow>
-  );
-
   return (
     <Screen
       title={t('checklist.constituencies.label')}
       subtitle={election.data?.title}
       access={EDITOR_ROLES}
+      wide
       scroll={false}
       actions={<IconButton icon="upload" label={t('hub.imports')} href={importPath(electionId)} />}
       pinned={<SearchField label={t('constituency.search')} onSearch={setQ} />}
@@ -43,9 +33,9 @@ export function ConstituenciesScreen() {
         />
       }
     >
-      <PagedList
+      <RaceList
+        path="/admin/constituencies"
         query={constituencies}
-        renderItem={row}
         empty={{
           icon: 'map',
           title: t(q ? 'noMatch' : 'constituency.none'),
@@ -58,3 +48,9 @@ export function ConstituenciesScreen() {
     </Screen>
   );
 }
+
+export const ConstituenciesScreen = () => (
+  <SplitView route="/admin/constituencies/:constituencyId" detail={<ContestScreen />}>
+    <Constituencies />
+  </SplitView>
+);

@@ -1,6 +1,7 @@
 import { createContext, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, goBack, QueryState, Screen, SubmitButton, toast, useConfirmExit } from '@/components';
+import { Button, QueryState, Screen, SubmitButton, toast, useConfirmExit } from '@/components';
+import { useClose } from '@/components/use-close';
 import { useMayDiscard } from '@/components/use-confirm-exit';
 import { useAction, useCall } from '@/lib/query';
 import { useSession } from '@/lib/session';
@@ -52,6 +53,7 @@ export function FormScreen({
   const { t } = useTranslation('admin');
   const save = useAction(call);
   const reopen = use(Reopen);
+  const close = useClose();
   const mayDiscard = useMayDiscard();
   const allowLeaving = useConfirmExit(form.formState.isDirty);
 
@@ -61,7 +63,7 @@ export function FormScreen({
     allowLeaving();
     if (onSaved) return onSaved(reply);
     toast(t('saved'));
-    return goBack();
+    return close();
   }
 
   const footer = (

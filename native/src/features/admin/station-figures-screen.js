@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { NumberField, Text } from '@/components';
 import { useCallForm } from '@/lib/form';
 import { useCall } from '@/lib/query';
+import { useIsWide } from '@/lib/theme';
 import { FormScreen, Loaded, useFreshCall } from './frames';
 import { ReasonField } from './reason-field';
 
 function FiguresForm({ stationId, figures: { results, spoiltBallots, version }, contest, ...screen }) {
   const { t } = useTranslation('results');
+  const isWide = useIsWide();
   const votesOf = ({ id }) => [id, results.find((result) => result.id === id)?.votes ?? ''];
   const form = useCallForm('saveStationResults', {
     defaultValues: {
@@ -28,9 +30,10 @@ function FiguresForm({ stationId, figures: { results, spoiltBallots, version }, 
       action={t('station.publish')}
     >
       <Text tone="muted">{t(contest.results.length ? 'station.intro' : 'station.candidatesFirst')}</Text>
-      {contest.results.map(({ id, name, party }) => (
+      {contest.results.map(({ id, name, party }, index) => (
         <NumberField
           key={id}
+          autoFocus={isWide && index === 0}
           control={form.control}
           name={`votes.${id}`}
           label={party ? `${name} (${party})` : name}

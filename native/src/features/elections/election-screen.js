@@ -1,13 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryState, Screen, SearchField, Segmented } from '@/components';
+import { QueryState, Screen, SearchField, Segmented, SplitView } from '@/components';
 import { useCall } from '@/lib/query';
 import { ConstituencyList } from './constituency-list';
+import { ConstituencyScreen } from './constituency-screen';
 import { EditShortcut } from './edit-shortcut';
 import { ElectionOverview } from './election-overview';
 
-export function ElectionScreen() {
+function Election() {
   const { t } = useTranslation('elections');
   const { electionId } = useLocalSearchParams();
   const query = useCall('getElection', { electionId });
@@ -31,6 +32,7 @@ export function ElectionScreen() {
       subtitle={query.data?.title}
       actions={<EditShortcut href={`/admin/elections/${electionId}`} />}
       pinned={pinned}
+      wide={listing}
       scroll={!listing}
       onRefresh={query.refetch}
     >
@@ -44,3 +46,9 @@ export function ElectionScreen() {
     </Screen>
   );
 }
+
+export const ElectionScreen = () => (
+  <SplitView route="/constituencies/:constituencyId" detail={<ConstituencyScreen />}>
+    <Election />
+  </SplitView>
+);

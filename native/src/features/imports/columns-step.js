@@ -1,8 +1,10 @@
 import { IMPORT_FIELDS, RESULT_KINDS } from '@election-platform/contract/imports';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button, Callout, MenuGroup, Row } from '@/components';
 import { formatNumber } from '@/lib/format';
+import { useIsWide } from '@/lib/theme';
 import { fieldsToMap } from './choices';
 import { ColumnSheet } from './column-sheet';
 import { StepFrame } from './frame';
@@ -17,6 +19,8 @@ export function ColumnsStep({ job }) {
   const { table, choices, target, tryOut, inspect } = job;
   const { layout, wide, stage, winners } = choices;
   const [editing, setEditing] = useState(null);
+  const isWide = useIsWide();
+  const half = `gap-3 ${isWide ? 'flex-1' : ''}`;
   const names = fieldsToMap(target.kind, choices);
   const isNeeded = (name) =>
     IMPORT_FIELDS[target.kind][name].required || (name === 'votes' && target.kind === 'stationResults');
@@ -41,33 +45,39 @@ export function ColumnsStep({ job }) {
   const instruction = t('columns.instruction', { count: table.total, number: formatNumber(table.total) });
 
   return (
-    <StepFrame job={job} instruction={instruction} action={action}>
+    <StepFrame job={job} instruction={instruction} action={action} wide>
       {table.byStation && (
         <Callout tone="attention" text={t('columns.byStation')}>
           <Button small label={t('columns.asStations')} onPress={() => inspect({ kind: 'stationResults' })} />
         </Callout>
       )}
       {table.remembered && <Callout tone="positive" text={t('columns.remembered')} />}
-      {target.kind === 'results' && <WayField job={job} name="stage" />}
-      {RESULT_KINDS.includes(target.kind) && <WideColumns job={job} />}
-      <MenuGroup>
-        {names.map((name) => (
-          <Row
-            key={name}
-            icon={sourceOf(name) ? 'check-circle' : 'circle'}
-            tone={sourceOf(name) ? 'positive' : 'faint'}
-            label={t(`fields.${name}`)}
-            value={sourceOf(name) ?? t(isNeeded(name) ? 'columns.needed' : 'columns.unused')}
-            onPress={() => setEditing(name)}
-          />
-        ))}
-      </MenuGroup>
-      <UnreadColumns job={job} />
-      {declares && <WayField job={job} name="winners" />}
-      {nobodyWins && <Callout tone="attention" text={t('winners.nobody')} />}
-      <WayField job={job} name="matchBy" />
-      <Preview table={table} choices={choices} fields={names.filter(sourceOf)} />
-      <RowFilters job={job} />
+      <View className={isWide ? 'flex-row gap-6' : 'gap-3'}>
+        <View className={half}>
+          {target.kind === 'results' && <WayField job={job} name="stage" />}
+          {RESULT_KINDS.includes(target.kind) && <WideColumns job={job} />}
+          <MenuGroup>
+            {names.map((name) => (
+              <Row
+                key={name}
+                icon={sourceOf(name) ? 'check-circle' : 'circle'}
+                tone={sourceOf(name) ? 'positive' : 'faint'}
+                label={t(`fields.${name}`)}
+                value={sourceOf(name) ?? t(isNeeded(name) ? 'columns.needed' : 'columns.unused')}
+                onPress={() => setEditing(name)}
+              />
+            ))}
+          </MenuGroup>
+          <UnreadColumns job={job} />
+        </View>
+        <View className={half}>
+          {declares && <WayField job={job} name="winners" />}
+          {nobodyWins && <Callout tone="attention" text={t('winners.nobody')} />}
+          <WayField job={job} name="matchBy" />
+          <Preview table={table} choices={choices} fields={names.filter(sourceOf)} />
+          <RowFilters job={job} />
+        </View>
+      </View>
       {editing && <ColumnSheet job={job} field={editing} onClose={() => setEditing(null)} />}
     </StepFrame>
   );

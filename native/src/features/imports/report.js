@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, MenuGroup, Row, Section } from '@/components';
+import { Button, Section, Table, Text } from '@/components';
 import { formatNumber } from '@/lib/format';
 import { saveFile } from '@/lib/files';
 
@@ -16,19 +16,19 @@ export function RejectedRows({ report: { rejectedRows, rejectedCount } }) {
     return saveFile({ name: 'rejected-rows.txt', type: 'text/plain', content });
   }
 
+  const title = t('rejected', { count: rejectedCount, number: formatNumber(rejectedCount) });
+  const columns = [
+    { key: 'row', title: t('rowNumber'), render: ({ row }) => String(row) },
+    {
+      key: 'problems',
+      title: t('problem'),
+      flex: 3.5,
+      render: ({ problems }) => <Text tone="danger">{problems.join('\n')}</Text>,
+    },
+  ];
   return (
-    <Section title={t('rejected', { count: rejectedCount, number: formatNumber(rejectedCount) })}>
-      <MenuGroup>
-        {rejectedRows.slice(0, MOST_SHOWN).map(({ row, problems }) => (
-          <Row
-            key={row}
-            icon="alert-circle"
-            tone="danger"
-            label={t('row', { row })}
-            hint={problems.join('\n')}
-          />
-        ))}
-      </MenuGroup>
+    <Section title={title}>
+      <Table label={title} columns={columns} rows={rejectedRows.slice(0, MOST_SHOWN)} />
       {rejectedCount > MOST_SHOWN && (
         <Button
           variant="secondary"

@@ -8,7 +8,7 @@ import { toggled } from '@/components/chips';
 import { errorMessage } from '@/lib/api';
 import { formatNumber } from '@/lib/format';
 import { countFilters, InboxFilters, NO_FILTERS } from './filters';
-import { InboxRow } from './inbox-row';
+import { InboxRow, useInboxTable } from './inbox-row';
 import { hasNoInbox, NoInbox, OfficeChoice, useOfficeLine } from './office';
 import { SelectionBar } from './selection-bar';
 import { useInbox } from './use-inbox';
@@ -29,6 +29,8 @@ export function InboxScreen() {
   const subtitle = useOfficeLine(office);
   const [selectedIds, setSelectedIds] = useState(null);
   const [partly, setPartly] = useState(null);
+  const showArea = office?.areas.length > 1;
+  const table = useInboxTable(showArea);
 
   if (hasNoInbox(query)) {
     return (
@@ -123,16 +125,17 @@ export function InboxScreen() {
   );
 
   return (
-    <Screen title={t('title')} access="user" scroll={false} {...{ subtitle, actions, pinned, footer }}>
+    <Screen title={t('title')} access="user" wide scroll={false} {...{ subtitle, actions, pinned, footer }}>
       <PagedList
         query={query}
         header={header}
         empty={empty}
         extraData={selectedIds}
+        {...(!selectedIds && table)}
         renderItem={({ item }) => (
           <InboxRow
             item={item}
-            showArea={office?.areas.length > 1}
+            showArea={showArea}
             selected={selected.includes(item)}
             onToggle={selectedIds && (() => toggle(item.id))}
           />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Avatar, Empty, QueryState, Screen, Tappable, Text } from '@/components';
 import { OfficialNotice } from '@/features/elections/official-notice';
+import { FIGURES, hrefOfFigure } from '@/features/public-records/links';
 import { useCall } from '@/lib/query';
 import { NOTHING, useRecordLines } from './profile-parts';
 
@@ -24,13 +25,33 @@ function Band({ people, children }) {
   );
 }
 
+function Fact({ name, fact: [figure, value, href] }) {
+  const { t } = useTranslation('publicRecords');
+  const words = (
+    <>
+      <Text variant="caption" tone="muted">
+        {figure}
+      </Text>
+      <Text numberOfLines={10} {...(href && { variant: 'strong', tone: 'positive' })}>
+        {value}
+      </Text>
+    </>
+  );
+  if (!href) return words;
+  return (
+    <Tappable href={href} aria-label={t('figureOf', { name, figure, value })} className="min-h-11 gap-1">
+      {words}
+    </Tappable>
+  );
+}
+
 /** One column a candidate, and a line for each fact that any has. Labels repeat, to read alone when scrolled to. */
 function Comparison({ people }) {
   const { t } = useTranslation('profiles');
   const recordLines = useRecordLines();
-  const factsOf = ({ contests, record, experience, bio, selfPublished }) => [
+  const factsOf = ({ id, contests, record, experience, bio, selfPublished }) => [
     [t('compare.won'), t('compare.wonOf', winsOf(contests))],
-    ...recordLines(record),
+    ...recordLines(record).map((fact, index) => [...fact, record && hrefOfFigure(id, FIGURES[index])]),
     [t('experience'), experience.map(({ role }) => role).join('\n') || NOTHING],
     [t(selfPublished ? 'selfPublished' : 'about'), bio || NOTHING],
   ];
@@ -55,14 +76,7 @@ function Comparison({ people }) {
       </Band>
       {lines.map((line) => (
         <Band key={line} people={people}>
-          {(person) => (
-            <>
-              <Text variant="caption" tone="muted">
-                {factsOf(person)[line][0]}
-              </Text>
-              <Text numberOfLines={10}>{factsOf(person)[line][1]}</Text>
-            </>
-          )}
+          {(person) => <Fact name={person.name} fact={factsOf(person)[line]} />}
         </Band>
       ))}
     </ScrollView>
