@@ -1,8 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { smallTeam } from '../backend/tests/support/teams.js';
-import { expect, shot, test } from './support/test.js';
-
-const LAPTOP = { viewport: { width: 1366, height: 768 } };
+import { expect, LAPTOP, shot, test } from './support/test.js';
 
 test('on a laptop a lead goes down a table of tasks by keyboard, and each opens beside it', async ({
   server,

@@ -6,6 +6,8 @@ export { expect };
 /** Options for a device that will open screens with no network. `open` waits until it holds the whole app. */
 export const OFFLINE_READY = { serviceWorkers: 'allow' };
 
+export const LAPTOP = { viewport: { width: 1366, height: 768 } };
+
 const untilOfflineReady = (page) =>
   expect
     .poll(() => page.evaluate('Boolean(navigator.serviceWorker.controller)'), { timeout: 60_000 })
