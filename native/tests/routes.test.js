@@ -1,10 +1,12 @@
 import { ROLES } from '@election-platform/contract/accounts';
+import { directionOf } from '@election-platform/contract/languages';
 import { NOTICE_KINDS } from '@election-platform/contract/notice-kinds';
 import { screen } from 'expo-router/testing-library';
 import { randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
-import { Platform } from 'react-native';
+import { I18nManager, Platform } from 'react-native';
+import { setPreferences } from '@/lib/preferences';
 import { queryClient } from '@/lib/query';
 import { launch, ROUTES, signIn } from './support/app';
 import { drawingFaults } from './support/drawing-faults';
@@ -34,18 +36,26 @@ async function open(file) {
 
   expect([...thrown, ...logged]).toEqual([]);
   expect(drawingFaults(screen.toJSON())).toEqual([]);
-  expect(screen.queryAllByText(/\w/)).not.toHaveLength(0);
+  expect(screen.queryAllByText(/[\w\u0600-\u06ff]/)).not.toHaveLength(0);
   expect(
     screen.queryAllByText(/undefined|NaN|\[object|Invalid Date|{{/).map(({ children }) => children),
   ).toEqual([]);
 }
 
-beforeEach(wipePhone);
+/** A phone that has restarted in this language. */
+function speak(language) {
+  I18nManager.isRTL = directionOf(language) === 'rtl';
+  return setPreferences({ language });
+}
+
+beforeEach(() => wipePhone().then(() => speak('en')));
 afterEach(() => queryClient.clear());
 
-test.each(routes)('%s shows its data to somebody who holds every role', async (file) => {
+test.each(routes)('%s shows its data, right to left, to somebody who holds every role', async (file) => {
+  await speak('ur');
   await signIn(ROLES);
   await open(file);
+  expect(screen.getAllByText(/^[\u0600-\u06ff]/)[0]).toHaveStyle({ writingDirection: 'rtl' });
 });
 
 // The platforms read a reply alike, so one of them is enough.

@@ -2,22 +2,24 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, Icon, Logo, Tappable, Text, useWindowTitle } from '@/components';
-import { LanguagePicker } from '@/features/languages/language-picker';
+import { LanguageLine } from '@/features/languages/language-picker';
 import { setPreferences } from '@/lib/preferences';
+import { useIsCramped } from '@/lib/theme';
 
 const BENEFITS = { vote: 'calendar', petition: 'flag', results: 'bar-chart-2' };
 
 export function WelcomeScreen() {
   const { t } = useTranslation('accounts');
   const { top, bottom } = useSafeAreaInsets();
+  const cramped = useIsCramped();
   useWindowTitle(t('common:appName'));
   return (
     <View role="main" className="flex-1 bg-brand" style={{ paddingTop: top, paddingBottom: bottom }}>
       <ScrollView contentContainerClassName="grow items-center">
         <View className="max-h-[760px] w-full max-w-[440px] grow gap-6 px-6 pb-3 pt-6">
-          <LanguagePicker />
+          <LanguageLine />
           <View className="grow items-center justify-center gap-3">
-            <Logo size={96} />
+            {!cramped && <Logo size={96} />}
             <Text variant="display" tone="onBrand" level={1} className="text-center">
               {t('common:appName')}
             </Text>

@@ -4,6 +4,8 @@ import { currentDirection } from './index';
 import { SCRIPTS } from './scripts';
 
 const WEB = Platform.OS === 'web';
+// For scripts whose letters differ by dots and small marks.
+const SMALLEST_LEGIBLE = 13;
 const PLAIN_LATIN = /^[\0-\u058f\u2000-\u2065]*$/;
 
 export const isMirrored = () => currentDirection() === 'rtl';
@@ -20,9 +22,9 @@ function sideOf(className, swapsSides) {
 function fontFor(text, className) {
   const name = Object.keys(SCRIPTS).find((each) => SCRIPTS[each].letters.test(text));
   if (!name) return undefined;
-  const size = Number(/.*text-\[(\d+)px\]/.exec(className)?.[1]);
+  const size = Math.max(SMALLEST_LEGIBLE, /.*text-\[(\d+)px\]/.exec(className)?.[1]);
   return {
-    ...(size && { lineHeight: Math.ceil(size * SCRIPTS[name].leading) }),
+    ...(size && { fontSize: size, lineHeight: Math.ceil(size * SCRIPTS[name].leading) }),
     // Spacing would break the joins between letters.
     letterSpacing: 0,
     // A browser chooses a font letter by letter.
