@@ -17,6 +17,7 @@ import inbox from './inbox.json' with { type: 'json' };
 import liveResults from './live-results.json' with { type: 'json' };
 import maps from './maps.json' with { type: 'json' };
 import media from './media.json' with { type: 'json' };
+import merges from './merges.json' with { type: 'json' };
 import moderation from './moderation.json' with { type: 'json' };
 import news from './news.json' with { type: 'json' };
 import notifications from './notifications.json' with { type: 'json' };
@@ -35,6 +36,7 @@ import surveys from './surveys.json' with { type: 'json' };
 import tables from './tables.json' with { type: 'json' };
 import tasks from './tasks.json' with { type: 'json' };
 import teams from './teams.json' with { type: 'json' };
+import translations from './translations.json' with { type: 'json' };
 import voters from './voters.json' with { type: 'json' };
 
 export const strings = {
@@ -57,6 +59,7 @@ export const strings = {
   liveResults,
   maps,
   media,
+  merges,
   moderation,
   news,
   notifications,
@@ -75,5 +78,6 @@ export const strings = {
   tables,
   tasks,
   teams,
+  translations,
   voters,
 };
