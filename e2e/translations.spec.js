@@ -40,6 +40,9 @@ test('a guide is translated, read in Urdu, and falls back when its original chan
   await shot(voter, 'plain-urdu');
   await voter.getByRole('link', { name: 'हिन्दी' }).click();
   await expect(voter.getByRole('heading', { level: 1 })).toHaveText(translator('hi')('guides:dates.title'));
+  await voter.getByRole('link', { name: translator('hi')('guides:plain.app') }).click();
+  await expect(shown(voter, translator('hi')('guides:dates.remember'))).toBeVisible();
+  await shot(voter, 'dates-hindi');
 });
 
 test('imported names show in Urdu, and an editor who reads Urdu still edits the original', async ({

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { afterEach, beforeEach, test } from 'node:test';
 import { LANGUAGES } from '@election-platform/contract/languages';
+import { sheddingLoad } from '../src/http/shedding.js';
 import { translator } from '../src/platform/words.js';
 import { refused } from './support/client.js';
 import { startPushService } from './support/push-service.js';
@@ -211,4 +212,12 @@ test('a script-free page keeps its language across links and forms, offers the o
   assert.equal(missing.status, 404);
   assert.match(missing.headers.get('vary'), /Accept-Language/);
   assert.match(await missing.text(), /lang="ur" dir="rtl".*<h1>\p{sc=Arabic}/u);
+});
+
+test('a browser that a busy server turns away is told so in its language', () => {
+  const admission = { isKeepingUp: () => false, wait: ({ turnAway }) => turnAway() };
+  const req = { method: 'GET', url: '/plain', headers: { accept: 'text/html', 'accept-language': 'ur-PK' } };
+  let sent;
+  sheddingLoad(admission)(req, { writeHead: () => ({ end: (page) => (sent = String(page)) }) });
+  assert.match(sent, /dir="rtl".*<h1>\p{sc=Arabic}/u);
 });

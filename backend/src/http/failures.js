@@ -1,6 +1,6 @@
 import { codeOfFault } from '../db/faults.js';
-import { failurePage } from '../pages/failure.js';
 import { Refusal } from '../platform/refusal.js';
+import { failurePage } from './failure-pages.js';
 import { sendJson } from './replies.js';
 
 function asRefusal(error) {

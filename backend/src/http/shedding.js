@@ -1,5 +1,6 @@
 import { calls } from '@election-platform/contract/calls';
 import { Refusal } from '../platform/refusal.js';
+import { busyPage } from './failure-pages.js';
 
 const { status, code, message } = new Refusal('overloaded');
 const body = JSON.stringify({ error: { code, message } });
@@ -44,6 +45,14 @@ function priorityByBody(call, req) {
   }
 }
 
+function turnAway(req, res) {
+  if (!req.headers.accept?.startsWith('text/html'))
+    return res.writeHead(status, OVERLOADED.headers).end(body);
+  const page = busyPage(req);
+  const ofPage = { 'Content-Type': 'text/html; charset=utf-8', 'Content-Length': page.length };
+  return res.writeHead(status, { ...OVERLOADED.headers, ...ofPage }).end(page);
+}
+
 /** Wraps a request listener, so that when the server falls behind each request waits by its call's priority. */
 export function sheddingLoad(admission, listener) {
   function wait(req, res, priority, isCached) {
@@ -53,7 +62,7 @@ export function sheddingLoad(admission, listener) {
       needs: isCached ? 'nothing' : use,
       caller: req.headers.authorization,
       serve: () => req.socket.destroyed || listener(req, res),
-      turnAway: () => res.writeHead(status, OVERLOADED.headers).end(body),
+      turnAway: () => turnAway(req, res),
     });
   }
 

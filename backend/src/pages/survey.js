@@ -3,6 +3,7 @@ import { audienceOf } from '@election-platform/contract/survey-rules';
 import { found } from '../platform/refusal.js';
 import { publicResults } from '../services/surveys/results.js';
 import { html, page } from './html.js';
+import { languageSwitcher } from './languages.js';
 import { plain } from './plain-layout.js';
 
 function questionOf({ t, number, percent }, { kind, text, counts, mean }, counted) {
@@ -55,7 +56,7 @@ async function surveyPage(visit) {
     <p class="notice">${t('surveys:page.selfSelected')}</p>
     ${methodOf(visit, survey)}
     ${survey.questions.map((question) => questionOf(visit, question, survey.counted))}`;
-  return page({ title: survey.title, language, body });
+  return page({ title: survey.title, language, body: [languageSwitcher(visit.req), body] });
 }
 
 export const pages = { 'GET /plain/surveys/:surveyId': plain(surveyPage) };

@@ -31,7 +31,8 @@ async function deliver(
   return isLarge ? notifyMany(tx, { userIds }, notice) : notify(tx, userIds, notice);
 }
 
-async function addTranslations(tx, alertId, { text, translations = {} }) {
+async function addTranslations(tx, alertId, { text, official, translations = {} }) {
+  if (!official && Object.keys(translations).length) refuse('wrong_value', { field: 'translations' });
   for (const [language, wording] of Object.entries(translations))
     await storeTranslation(tx, { alertId, subjectId: alertId, language }, { original: { text }, wording });
 }
@@ -60,7 +61,7 @@ export async function sendAlert({ db, config }, user, input) {
           ...target,
         })
         .execute();
-      if (official) await addTranslations(tx, id, input);
+      await addTranslations(tx, id, { ...input, official });
       await deliver(tx, user, id, audience);
       return id;
     });

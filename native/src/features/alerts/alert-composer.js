@@ -64,8 +64,6 @@ function ComposerForm({ targets, anyConstituency }) {
   ];
   const { teamId } = useLocalSearchParams();
   const preset = options.length === 1 ? options[0] : options.find(({ value }) => value === teamId);
-  const isOfficial = (values) =>
-    anyConstituency && !['team', 'subtree'].includes(targetOf(targets, values)?.targetKind);
   const form = useCallForm('sendAlert', {
     defaultValues: {
       choice: preset?.value ?? null,
@@ -80,7 +78,7 @@ function ComposerForm({ targets, anyConstituency }) {
     toInput: (values) => ({
       text: values.text,
       ...targetOf(targets, values),
-      ...(isOfficial(values) && alertLanguages(values)),
+      ...(preview.data?.official && alertLanguages(values)),
     }),
     fieldFor: { targetKind: 'choice', targetId: 'choice', targetIds: 'areaIds' },
   });
@@ -156,7 +154,7 @@ function ComposerForm({ targets, anyConstituency }) {
         multiline
         maxLength={ALERT_LENGTH}
       />
-      {isOfficial(values) && <AlertTranslations control={control} />}
+      {preview.data?.official && <AlertTranslations control={control} />}
       <MenuGroup>
         <Row icon="clock" label={t('sent.title')} href="/alerts/sent" />
       </MenuGroup>

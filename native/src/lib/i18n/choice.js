@@ -37,8 +37,17 @@ async function turnLayout(direction) {
   await reloadAppAsync();
 }
 
+// Whoever comes from a script-free page goes on in its language, unless they have chosen one here.
+async function takeLinksLanguage() {
+  const language = new URLSearchParams(window.location.search).get('lang');
+  const preferences = usePreferences.getState();
+  if (!preferences.language && offeredLanguages(preferences).includes(language))
+    await setPreferences({ language });
+}
+
 /** Runs once the preferences have loaded, before the first screen. */
 export async function startLanguage() {
+  if (Platform.OS === 'web') await takeLinksLanguage();
   const language = wantedLanguage();
   for (const [namespace, strings] of Object.entries(await load(language)))
     i18n.addResourceBundle(language, namespace, strings);
