@@ -89,6 +89,7 @@ test('an authority announces an election, and its officer counts by keyboard, de
 
   await tap(desk, 'Import a file');
   await chooseFile(desk, 'final.csv', 'Ward,Red,Blue\nA,170,190\nB,300,200\nZ,1,2');
+  await expect(row(desk, 'A 170 190')).toBeVisible();
   await tap(desk, 'Most votes');
   await shot(desk, 'story-officer-columns');
   await press(desk, 'Check the file');

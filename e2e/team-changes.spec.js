@@ -2,9 +2,8 @@ import AxeBuilder from '@axe-core/playwright';
 import { GIG } from '../backend/tests/support/access/makers.js';
 import { emergency, report } from '../backend/tests/support/reports.js';
 import { emptyTeam, smallTeam } from '../backend/tests/support/teams.js';
-import { expect, shot, shown, test } from './support/test.js';
+import { expect, LAPTOP, shot, shown, test } from './support/test.js';
 
-const LAPTOP = { viewport: { width: 1366, height: 768 } };
 const press = (page, name) => page.getByRole('button', { name }).last().click();
 const rowOf = (page, text) => page.getByRole('row').filter({ hasText: text });
 

@@ -111,6 +111,46 @@ test('provisional figures say so on every script-free page and in every export',
     assert.match(await textOf(`/api/elections/${election.id}/${file}`), /Alder.*provisional/);
 });
 
+test('a download of a count under way loads elsewhere without declaring its provisional races', async () => {
+  const [source, copy] = [await readyToCount(), await readyToCount()];
+  await source.load('stationResults', EARLY);
+  await source.load('results', table('B,Cy,Red,9', 'B,Di,Blue,4'), MOST_VOTES);
+  await copy.load('results', await textOf(`/api/elections/${source.id}/results.csv`), MOST_VOTES);
+  assert.deepEqual((await live(copy)).seats, { total: 2, declared: 1, leading: 1 });
+});
+
+test('a race that is cancelled during its count says so in the download, and is not waited for', async () => {
+  const election = await readyToCount();
+  await election.load('stationResults', byStation('B,1,Cy,3'));
+  await election.load('results', FINAL, MOST_VOTES);
+  const { id: constituencyId, code, name } = await election.constituency('Birch');
+  await office.admin.updateConstituency({ constituencyId, code, name, schedule: 'cancelled' });
+  assert.equal((await live(election)).provisional, false);
+  assert.match(await textOf(`/api/elections/${election.id}/results.csv`), /Birch,Cy.*cancelled/);
+});
+
+test('an election without parties is framed by its races, and names who won each', async () => {
+  const bar = await office.election({ level: 'bar' });
+  await bar.load('constituencies', 'code,name\nB,The Bar');
+  const rows = [
+    'President,Ann,9,y',
+    'President,Bo,4,',
+    'Committee,Cy,8,y',
+    'Committee,Di,7,y',
+    'Committee,Ed,2,',
+  ];
+  await bar.load('results', ['office,name,votes,isWinner', ...rows].join('\n'), {
+    set: { constituency: 'B' },
+  });
+  for (const start of ['/plain', '/embed']) {
+    const page = await textOf(`${start}/elections/${bar.id}`);
+    assert.match(page, /President.*Ann<\/bdi> · <b>Elected/);
+    assert.doesNotMatch(page, /No party/);
+  }
+  const committee = await bar.constituency('The Bar · Committee');
+  assert.match(await textOf(`/embed/constituencies/${committee.id}`), /Lead for the last seat\D*5/);
+});
+
 test('the file by station loads into another election as it is', async () => {
   const [source, copy] = [await readyToCount(), await readyToCount()];
   await source.load('stationResults', `${EARLY}\nA,3,Ann,5\nA,3,Bo,0`);

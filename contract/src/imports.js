@@ -30,6 +30,7 @@ export const IMPORT_FIELDS = {
     validVotes: count,
     otherVotes: count,
     stationsCounted: count,
+    stage: {},
   },
   stationResults: {
     constituency: { required: true, headers: ['constituency code'] },

@@ -13,6 +13,7 @@ const RaceBrief = z.object({
   stationsCounted: z.int(),
   stationCount: z.int(),
   totalVotes: z.int(),
+  seats: z.int().default(1),
   margin: z.int().nullable().describe('The votes between the last place that elects and the next'),
   figuresAt: time.nullable(),
   top: z.array(

@@ -33,7 +33,19 @@ export function briefOf(race) {
       const { party, colour, votes, share, isWinner } = each;
       return { id: each.id, name: each.name, party, colour, votes, share, isWinner };
     });
-  return { id, name, stage, declared, stationsCounted, stationCount, totalVotes, margin, figuresAt, top };
+  return {
+    id,
+    name,
+    stage,
+    seats,
+    declared,
+    stationsCounted,
+    stationCount,
+    totalVotes,
+    margin,
+    figuresAt,
+    top,
+  };
 }
 
 /** "12 of 61 stations counted", or null where no station has been. */

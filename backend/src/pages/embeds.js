@@ -3,7 +3,7 @@ import { getLiveResults } from '../services/live-results/count.js';
 import { html, page } from './html.js';
 import { languageSwitcher } from './languages.js';
 import { operatorNotice, plain, scheduleOf, sourceOf } from './plain-layout.js';
-import { partyTable, raceTable } from './result-tables.js';
+import { electionTable, raceTable } from './result-tables.js';
 
 const PARTIES_FRAMED = 8;
 const RELOAD_SECONDS = 60;
@@ -46,7 +46,7 @@ async function electionEmbed(visit) {
     isSettled: Boolean(figuresAt) && seats.declared >= seats.total,
     body: [
       scheduleOf(visit, election),
-      figuresAt ? partyTable(visit, live, PARTIES_FRAMED) : html`<p>${visit.t('liveResults:none')}</p>`,
+      figuresAt ? electionTable(visit, live, PARTIES_FRAMED) : html`<p>${visit.t('liveResults:none')}</p>`,
     ],
   });
 }

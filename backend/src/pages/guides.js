@@ -8,7 +8,7 @@ import { getLiveResults } from '../services/live-results/count.js';
 import { html } from './html.js';
 import { translationNotice } from './languages.js';
 import { nextLink, plain, plainPage, scheduleOf, searchForm, sourceOf } from './plain-layout.js';
-import { partyTable } from './result-tables.js';
+import { electionTable } from './result-tables.js';
 
 const ELECTIONS_PER_PAGE = 25;
 
@@ -66,7 +66,7 @@ async function electionPage(visit) {
   const body = html`<p>
       ${longDay(election.date)} · <a href="${link(`${here}/dates`)}">${t('guides:dates.title')}</a>
     </p>
-    ${scheduleOf(visit, election)}${live.figuresAt && partyTable(visit, live)}
+    ${scheduleOf(visit, election)}${live.figuresAt && electionTable(visit, live)}
     ${hasDistricts && search(t('stations:finder.title'), '/my-station', t('stations:finder.search'))}
     ${search(t('guides:plain.find'), '/constituencies', t('guides:plain.constituency'))}
     <section>

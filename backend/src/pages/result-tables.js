@@ -30,27 +30,31 @@ function candidateOf({ t }, { name, party, isWinner }) {
   return html`<bdi>${name}</bdi>${elected}${party && html`<br /><small><bdi>${party}</bdi></small>`}`;
 }
 
+const candidateRow = (visit, result) =>
+  html`<tr>
+    <td>${candidateOf(visit, result)}</td>
+    <td>${votesOf(visit, result)}</td>
+  </tr>`;
+
+const candidateRows = (visit, results) =>
+  html`<tr>
+      <th>${visit.t('elections:table.candidate')}</th>
+      <th style="width:6.5rem">${visit.t('elections:table.votes')}</th>
+    </tr>
+    ${results.map((result) => candidateRow(visit, result))}`;
+
 function countOf(visit, { results, stage, seats, turnout, majority, otherVotes, totalVotes }) {
   const { t, number, percent } = visit;
   const others = otherVotes
     ? [{ name: t('liveResults:unlisted'), votes: otherVotes, share: otherVotes / totalVotes }]
     : [];
-  const rowOf = (result) =>
-    html`<tr>
-      <td>${candidateOf(visit, result)}</td>
-      <td>${votesOf(visit, result)}</td>
-    </tr>`;
   const fact = (label, value) =>
     html`<tr>
       <th>${label}</th>
       <td>${value}</td>
     </tr>`;
   return html`<table>
-    <tr>
-      <th>${t('elections:table.candidate')}</th>
-      <th style="width:6.5rem">${t('elections:table.votes')}</th>
-    </tr>
-    ${[...results, ...others].map(rowOf)}
+    ${candidateRows(visit, [...results, ...others])}
     ${stage !== 'provisional' && fact(t('elections:figures.turnout'), turnout === null ? t('elections:figures.notReported') : percent(turnout))}
     ${majority !== null && fact(t(seats > 1 ? 'elections:figures.lastSeat' : 'elections:figures.majority'), number(majority))}
   </table>`;
@@ -87,12 +91,7 @@ export function raceTable(visit, race) {
     ${correctionsOf(visit, race.corrections)}${updated(visit, race.figuresAt, election)}`;
 }
 
-/** A whole election by party, from `getLiveResults`. */
-export function partyTable(
-  visit,
-  { election, parties, seats, stations, figuresAt, ...live },
-  most = PARTIES_SHOWN,
-) {
+function byParty(visit, { parties, seats }, most) {
   const { t, number } = visit;
   const isCounting = seats.leading > 0;
   const rowOf = (party) =>
@@ -105,19 +104,34 @@ export function partyTable(
       ${isCounting && html`<td>${number(party.leading)}</td>`}
       <td style="white-space:nowrap">${votesOf(visit, party)}</td>
     </tr>`;
+  return html`<table style="font-size:14px">
+      <tr style="white-space:nowrap">
+        <th>${t('elections:table.party')}</th>
+        <th>${t('liveResults:won')}</th>
+        ${isCounting && html`<th>${t('liveResults:leading')}</th>`}
+        <th>${t('elections:table.votes')}</th>
+      </tr>
+      ${parties.slice(0, most).map(rowOf)}
+    </table>
+    ${parties.length > most && html`<small>${t('liveResults:moreParties', { count: parties.length - most })}</small>`}`;
+}
+
+const byRace = (visit, { latest }) =>
+  latest.map(
+    ({ id, name, top }) =>
+      html`<h3 dir="auto"><a href="${visit.link(`/plain/constituencies/${id}`)}">${name}</a></h3>
+        <table>
+          ${candidateRows(visit, top)}
+        </table>`,
+  );
+
+/** A whole election, from `getLiveResults`: by party, or its latest races where nobody stands for one. */
+export function electionTable(visit, live, mostParties = PARTIES_SHOWN) {
+  const { election, parties, seats, stations, figuresAt } = live;
   return html`${live.provisional && provisional(visit, stations.counted, stations.total)}
     <section>
-      <h2>${t('liveResults:declaredOf', { declared: seats.declared, count: seats.total })}</h2>
-      <table style="font-size:14px">
-        <tr style="white-space:nowrap">
-          <th>${t('elections:table.party')}</th>
-          <th>${t('liveResults:won')}</th>
-          ${isCounting && html`<th>${t('liveResults:leading')}</th>`}
-          <th>${t('elections:table.votes')}</th>
-        </tr>
-        ${parties.slice(0, most).map(rowOf)}
-      </table>
-      ${parties.length > most && html`<small>${t('liveResults:moreParties', { count: parties.length - most })}</small>`}
+      <h2>${visit.t('liveResults:declaredOf', { declared: seats.declared, count: seats.total })}</h2>
+      ${parties.some(({ id }) => id) ? byParty(visit, live, mostParties) : byRace(visit, live)}
     </section>
     ${updated(visit, figuresAt, election)}`;
 }

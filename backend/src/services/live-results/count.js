@@ -88,7 +88,7 @@ export async function getLiveResults(ctx, _visitor, { electionId }) {
   return {
     election,
     figuresAt: latest[0]?.figuresAt ?? null,
-    provisional: listed.some(({ stage }) => stage === 'provisional'),
+    provisional: held.some(({ stage }) => stage === 'provisional'),
     seats: {
       total: Math.max(0, sumOf(held, ({ seats }) => seats ?? 1) - notSeats),
       declared: sumOf(parties, ({ seats }) => seats),
@@ -113,6 +113,7 @@ export async function countingElections({ db, clock }) {
   const moving = (eb) =>
     constituenciesOf(eb, eb.ref('elections.id'))
       .select('constituencies.id')
+      .where('constituencies.schedule', '!=', 'cancelled')
       .where((race) => race('stage', '=', 'provisional').or('figuresAt', '>', now - 2 * DAY));
   const rows = await db.read
     .selectFrom('elections')

@@ -1,6 +1,6 @@
 import { CANDIDATE_FIELDS, IMPORT_FIELDS } from '@election-platform/contract/imports';
 
-const FIGURES = ['votes', 'isWinner', 'validVotes', 'otherVotes', 'stationsCounted'];
+const FIGURES = ['votes', 'isWinner', 'validVotes', 'otherVotes', 'stationsCounted', 'stage'];
 
 const mapValues = (values, change) =>
   Object.fromEntries(Object.entries(values).map(([key, value]) => [key, change(value)]));

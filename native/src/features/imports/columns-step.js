@@ -45,7 +45,7 @@ export function ColumnsStep({ job }) {
   const instruction = t('columns.instruction', { count: table.total, number: formatNumber(table.total) });
 
   return (
-    <StepFrame job={job} instruction={instruction} action={action} wide>
+    <StepFrame job={job} instruction={instruction} action={action}>
       {table.byStation && (
         <Callout tone="attention" text={t('columns.byStation')}>
           <Button small label={t('columns.asStations')} onPress={() => inspect({ kind: 'stationResults' })} />

@@ -6,7 +6,7 @@ import { errorMessage } from '@/lib/api';
 const STEPS = ['file', 'columns', 'check'];
 
 /** One step of the import, whose button takes `action`'s props and shows how far its work has come. */
-export function StepFrame({ job, instruction, action, wide, children }) {
+export function StepFrame({ job, instruction, action, children }) {
   const { t } = useTranslation('imports');
   const { step, busy, error, progress, isUploading, file, goTo } = job;
   const doing = t(isUploading ? 'working.upload' : `working.${STEPS[step]}`);
@@ -30,7 +30,7 @@ export function StepFrame({ job, instruction, action, wide, children }) {
       access={EDITOR_ROLES}
       steps={STEPS.map((name) => t(`steps.${name}`))}
       step={step}
-      wide={wide}
+      wide
       instruction={instruction}
       onBack={step && !busy ? () => goTo(step - 1) : undefined}
       error={

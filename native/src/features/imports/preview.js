@@ -7,16 +7,20 @@ const COLUMN_WIDTH = 128;
 /** The file's first rows as the chosen columns read them. */
 export function Preview({ table: { headers, rows }, choices, fields }) {
   const { t } = useTranslation('imports');
-  const cellOf = (cells, field) =>
-    choices.columns[field]
-      ?.map((header) => cells[headers.indexOf(header)])
+  const reading = (names) => (cells) =>
+    names
+      .map((header) => cells[headers.indexOf(header)])
       .join(' ')
-      .trim() ?? choices.set[field];
-  const columns = fields.map((key) => ({
-    key,
-    title: t(`fields.${key}`),
-    render: (cells) => cellOf(cells, key),
-  }));
+      .trim();
+  const ofCandidates = choices.wide.flatMap((group) => Object.values(group.columns)).filter(Boolean);
+  const columns = [
+    ...fields.map((key) => ({
+      key,
+      title: t(`fields.${key}`),
+      render: choices.columns[key] ? reading(choices.columns[key]) : () => choices.set[key],
+    })),
+    ...ofCandidates.map((names, key) => ({ key, title: names.join(' + '), render: reading(names) })),
+  ];
   if (!columns.length) return null;
   return (
     <Section title={t('columns.preview')}>

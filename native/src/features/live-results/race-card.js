@@ -46,11 +46,16 @@ function StageBadge({ race: { declared, stage } }) {
   return <StatusBadge label={t(stage ? 'race.undeclared' : 'none')} />;
 }
 
+function leadOf(t, { margin, seats, declared }) {
+  if (margin === null) return null;
+  if (seats > 1) return t('race.lastSeat', { margin });
+  return margin ? t(declared ? 'race.wonBy' : 'race.lead', { count: margin }) : t('race.level');
+}
+
 export function RaceCard({ race }) {
   const { t } = useTranslation('liveResults');
-  const { id, name, declared, margin, totalVotes, top } = race;
-  const lead =
-    margin === 0 ? t('race.level') : margin && t(declared ? 'race.wonBy' : 'race.lead', { count: margin });
+  const { id, name, declared, totalVotes, top } = race;
+  const lead = leadOf(t, race);
   const counted = !declared && stationsLine(t, race.stationsCounted, race.stationCount);
   return (
     <Card padded={false} className="grow">

@@ -16,7 +16,14 @@ import { overlay, raceFigures, resultsMeant } from './result-lines.js';
 
 const COMPARED = ['name', 'party', 'votes', 'isWinner', 'candidateCode'];
 const RACE_COMPARED = ['stage', 'office', 'spoiltBallots', 'otherVotes', 'stationsCounted'];
-const NO_FIGURES = { votes: null, isWinner: null, validVotes: null, otherVotes: null, stationsCounted: null };
+const NO_FIGURES = {
+  votes: null,
+  isWinner: null,
+  validVotes: null,
+  otherVotes: null,
+  stationsCounted: null,
+  stage: null,
+};
 
 const isCounted = ({ votes }) => votes != null;
 
@@ -149,6 +156,12 @@ function planContest(job, ballots, before, lines, isComplete) {
   return countChanges(job, ballots, before, after, pairs);
 }
 
+/** A race that the file itself calls provisional stays so, though the file's other races are final. */
+const atStageOf = (job, lines) =>
+  lines.some(({ stage }) => stage?.toLowerCase() === 'provisional')
+    ? { ...job, options: { ...job.options, stage: 'provisional' } }
+    : job;
+
 export async function planResults(q, job) {
   const { workspace, report, t } = job;
   const { lines, incomplete } = await readLines(job);
@@ -168,7 +181,14 @@ export async function planResults(q, job) {
       for (const line of own) line.race = race;
     }
     for (const [race, own] of groupBy(inArea, 'race')) {
-      if (race) planContest(job, ballots, contestOf(ballots, race), own, !incomplete.has(first.areaId));
+      if (race)
+        planContest(
+          atStageOf(job, own),
+          ballots,
+          contestOf(ballots, race),
+          own,
+          !incomplete.has(first.areaId),
+        );
       else for (const { row } of own) report.reject(row, [t('imports:problems.whichOffice')]);
     }
   }
