@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-const GROUP_MS = 10;
+const GROUP_MS = 20;
 
 /**
  * Runs SQLite writes one after another, each under its own savepoint, and commits those that arrived
@@ -54,9 +54,19 @@ export function groupCommits(database, tx, afterCommit) {
     }
   }
 
+  // A sync costs much the same for one write as for many, so a group waits while each turn brings more.
+  async function gather() {
+    const deadline = performance.now() + GROUP_MS;
+    let count;
+    do {
+      count = waiting.length;
+      await nextTurn();
+    } while (waiting.length > count && performance.now() < deadline);
+  }
+
   async function drain() {
     do {
-      await nextTurn();
+      await gather();
       await runGroup();
       afterCommit();
     } while (waiting.length);

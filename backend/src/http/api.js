@@ -42,7 +42,12 @@ function answer(ctx, call) {
     const { values, file, discard } = await readInput(req, res, user);
     try {
       refuseOldApp(ctx.config, req, settingOf(call.priority, values));
-      const input = { ...parseInput(call.input, values), ...readParams(call, req), ...(file && { file }) };
+      const input = Object.assign(
+        {},
+        parseInput(call.input, values),
+        readParams(call, req),
+        file && { file },
+      );
       const handle = () => handlers[call.name](ctx, user, input, req);
       const reply = (await withinAllowance(ctx, { call, user, input, req }, handle)) ?? { ok: true };
       ctx.checkReply?.(call, reply);
@@ -60,7 +65,7 @@ function answer(ctx, call) {
       async function load() {
         const { input, reply } = await run(null, req, res);
         const tags = [settingOf(call.cache, input, reply), language ? TRANSLATED : []].flat();
-        return { ...freezeReply(reply), tags, varies };
+        return { tags, varies, ...freezeReply(reply) };
       }
       const key = language ? `${language} ${req.originalUrl}` : req.originalUrl;
       await sendFrozen(req, res, await ctx.cache.get(key, options, load));

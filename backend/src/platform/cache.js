@@ -39,8 +39,9 @@ export function createCache({ events, clock }) {
       if (value === undefined) return value;
       entry.tags = [typeof tag === 'function' ? tag(value) : tag].flat();
       const bytes = key.length + (size?.(value) ?? 1000);
-      if (bytes > LARGE.bytes) largeEntries.set(key, { ...entry, value });
-      else entries.set(key, { ...entry, value }, { size: bytes });
+      entry.value = value;
+      if (bytes > LARGE.bytes) largeEntries.set(key, entry);
+      else entries.set(key, entry, { size: bytes });
       return value;
     } finally {
       if (loading.get(key)?.entry === entry) loading.delete(key);

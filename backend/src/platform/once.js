@@ -16,7 +16,7 @@ export async function once(tx, user, clientId, kind, work) {
   const isThis = (eb) => eb.and(receipt);
 
   // On PostgreSQL a second sender waits here until the first has committed.
-  if (!(await claim(tx, { ...receipt, kind }))) {
+  if (!(await claim(tx, { kind, ...receipt }))) {
     const first = await tx.selectFrom('receipts').select(['kind', 'result']).where(isThis).executeTakeFirst();
     if (first.kind !== kind) refuse('id_reused');
     return first.result === null ? clientId : JSON.parse(first.result);
@@ -61,7 +61,7 @@ export async function onceEach(tx, requests, kind, decide) {
     if (first) return first.kind === kind ? JSON.parse(first.result) : new Refusal('id_reused');
     const outcome = decide(request);
     if (key && !(outcome instanceof Refusal))
-      receipts.set(keyOf(key), { ...key, kind, result: JSON.stringify(outcome) });
+      receipts.set(keyOf(key), { kind, result: JSON.stringify(outcome), ...key });
     return outcome;
   });
   await insertRows(tx, 'receipts', [...receipts.values()].slice(stored.length));

@@ -44,7 +44,7 @@ export async function indexWords(tx, scope, entries) {
 export async function queueWords(tx, scope, entry) {
   const text = textRowOf(scope, entry);
   if (!text.terms) return;
-  await insertRows(tx, 'searchTexts', [{ ...text, queueId: newId() }]);
+  await insertRows(tx, 'searchTexts', [{ queueId: newId(), ...text }]);
   tx.signal('wordsQueued');
 }
 

@@ -3,8 +3,9 @@ import { prepared } from '../db/prepared.js';
 import { chunksOf, groupBy } from '../db/rows.js';
 import { insertTerms, termRowsOf } from './search.js';
 
-const EVERY_MS = 1000;
-const TEXTS_PER_BATCH = 4000;
+// On PostgreSQL a search may come to another process, which does not know what this one has queued.
+const EVERY_MS = { sqlite: 3000, postgres: 1000 };
+const TEXTS_PER_BATCH = 5000;
 const TERMS_PER_WRITE = 2000;
 
 const queued = (q) => q.selectFrom('searchTexts').where('queueId', 'is not', null);
@@ -43,7 +44,7 @@ async function indexBatch(db) {
   return texts.length === TEXTS_PER_BATCH;
 }
 
-/** Indexes what `queueWords` stored, once a second and before a search. */
+/** Indexes what `queueWords` stored, every few seconds and before a search. */
 export function createWordQueue({ db, events, log }) {
   const inTurn = pLimit(1);
   let [writes, indexedWrites] = [1, 0];
@@ -65,7 +66,7 @@ export function createWordQueue({ db, events, log }) {
     catchUp: () => (indexedWrites < writes ? indexSoon() : undefined),
     /** Gives the function that stops it. */
     start() {
-      const timer = setInterval(indexSoon, EVERY_MS);
+      const timer = setInterval(indexSoon, EVERY_MS[db.engine]);
       return () => {
         clearInterval(timer);
         return inTurn(() => {});

@@ -32,7 +32,7 @@ async function openSession({ db, clock, log }, sessionId) {
     db.write((tx) => recordUse(tx, sessionId)).catch((err) =>
       log.warn({ err }, "Could not record a session's use"),
     );
-  return { ...user, sessionId };
+  return { sessionId, ...user };
 }
 
 /** The user whom a token belongs to, with its `sessionId`, or undefined. */

@@ -153,8 +153,8 @@ export function detailOf({ clock, config }, row, user, parts) {
   const link = recipients.find(({ userId }) => userId === user?.id);
   const mark = row.duplicateOfId && responses.findLast(({ action }) => action === 'duplicate');
   return {
-    ...complaint,
     responses,
+    ...complaint,
     duplicates,
     voidings,
     recipients: withStances(recipients, responses),

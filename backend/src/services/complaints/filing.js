@@ -33,8 +33,8 @@ async function insertComplaint(tx, values) {
   return (!taken && (await insertIfNew(tx, values))) || refuse('id_reused');
 }
 
-async function fileComplaint(ctx, tx, user, input) {
-  const { id, title, body, category, place, lat, lng, photoUrls } = input;
+async function fileComplaint(ctx, tx, user, id, input) {
+  const { title, body, category, place, lat, lng, photoUrls } = input;
   await requireMayPost(tx, user, input);
   const area = await currentArea(tx, input.constituencyId);
   const row = await insertComplaint(tx, {
@@ -56,8 +56,11 @@ async function fileComplaint(ctx, tx, user, input) {
   await indexComplaint(tx, row);
   await announceFiling(tx, row, recipients);
 
-  const linked = { authorName: user.name, areaName: area.name, hasMedia: photoUrls.length > 0 };
-  const [complaint] = await viewsOfComplaints(tx, [Object.assign(row, linked)], user);
+  const [complaint] = await viewsOfComplaints(
+    tx,
+    [{ authorName: user.name, areaName: area.name, hasMedia: photoUrls.length > 0, ...row }],
+    user,
+  );
   return detailOf(ctx, row, user, { complaint, recipients });
 }
 
@@ -65,7 +68,7 @@ export function createComplaint(ctx, user, input) {
   return ctx.db.write(async (tx) => {
     let filed;
     const complaintId = await once(tx, user, input.id, 'complaint.create', async (id) => {
-      filed = await fileComplaint(ctx, tx, user, { ...input, id });
+      filed = await fileComplaint(ctx, tx, user, id, input);
     });
     return filed ?? detailOfComplaint(ctx, tx, complaintId, user);
   });

@@ -25,7 +25,7 @@ function sheetOf(input, station, ballots) {
     ballotsCast: input.ballotsCast ?? null,
   };
   const checks = checkSheet(figures, limitsAt(station, ballot, input.booth));
-  return { ...figures, checks, constituencyId: ballot.id, booth: input.booth ?? 0 };
+  return { checks, constituencyId: ballot.id, booth: input.booth ?? 0, ...figures };
 }
 
 /** Sending the same figures again, say with a better photo, undoes no decision. It does answer a lead's question. */
@@ -51,9 +51,9 @@ async function fileCount(tx, user, place, sheet, input) {
       await changeRow(tx, 'counts', id, { standing: 'received', note: null });
   }
   return keepRecord(tx, 'counts', place, input, {
+    id: input.id,
     ...sheet,
     ...standingOf(sheet, earlier),
-    id: input.id,
     authorId: user.id,
     isEntered,
     version: (earlier?.version ?? 0) + 1,
@@ -94,7 +94,7 @@ export async function sendCount(ctx, user, input) {
       return id;
     });
     const count = await ownCount(tx, user, countId);
-    return { ...viewOfCount(count), stationId: count.stationId };
+    return { stationId: count.stationId, ...viewOfCount(count) };
   });
 }
 

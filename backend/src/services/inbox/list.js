@@ -84,7 +84,7 @@ async function openList({ db: { read: q }, clock, wordQueue }, user, input) {
   return {
     header: inbox.header,
     counts: () => countsOf(q, selection),
-    page: (paging, sort) => pageOfKeys(q, { ...selection, sort }, paging, SORTS[sort], present),
+    page: (paging, sort) => pageOfKeys(q, { sort, ...selection }, paging, SORTS[sort], present),
   };
 }
 
@@ -94,7 +94,7 @@ export async function listInbox(ctx, user, input) {
     list.page(input, input.sort),
     input.cursor ? null : list.counts(),
   ]);
-  return { ...page, ...list.header, counts };
+  return { counts, ...page, ...list.header };
 }
 
 const COLUMNS = [

@@ -91,8 +91,8 @@ export async function keepRecord(tx, table, { visit }, input, row) {
   if ((await countOfKind(tx, { table, visitId: visit.id })).count >= MOST_OF_A_KIND)
     refuse('too_many_versions', { values: { maximum: MOST_OF_A_KIND } });
   return insertRow(tx, table, {
-    ...row,
     visitId: visit.id,
+    ...row,
     writtenAt: phoneTime(tx, input),
     createdAt: tx.now,
   });
