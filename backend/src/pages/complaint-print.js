@@ -1,4 +1,3 @@
-import { toString as drawCode } from 'qrcode';
 import { isClosed } from '@election-platform/contract/complaint-rules';
 import { translator } from '../platform/words.js';
 import { clip, publicComplaint } from './complaint-parts.js';
@@ -95,6 +94,7 @@ const printable = (sheetOf) => async (ctx, req) => {
   const { complaint, language } = shown;
   const t = translator(language);
   // The drawing is the library's own markup, and holds nobody's text.
+  const { toString: drawCode } = await import('qrcode');
   const drawing = html([await drawCode(shown.url, { type: 'svg' })]);
   const code = html`<div class="code" role="img" aria-label="${t('complaints:print.code')}">${drawing}</div>`;
   return page({

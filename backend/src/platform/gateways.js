@@ -1,5 +1,3 @@
-import { createTransport } from 'nodemailer';
-
 const DEADLINE_MS = 15_000;
 // What every SMS centre passes unchanged in its 7-bit alphabet.
 const PLAIN_SMS = /^[A-Za-z0-9 .,:;!?'()+-]*$/;
@@ -16,6 +14,7 @@ export class GatewayError extends Error {
 }
 
 async function sendMail({ smtpUrl, mailFrom }, { to, subject, text }) {
+  const { createTransport } = await import('nodemailer');
   const transport = createTransport({
     url: smtpUrl,
     dnsTimeout: DEADLINE_MS,

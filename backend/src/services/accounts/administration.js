@@ -5,7 +5,7 @@ import { invalidate } from '../../platform/cache.js';
 import { readPhone } from '../../platform/contacts.js';
 import { pageOf } from '../../platform/paging.js';
 import { found, refuse } from '../../platform/refusal.js';
-import { matchingWords } from '../../platform/search.js';
+import { planSearch, whereMatching } from '../../platform/search.js';
 import { hashCode, newCode } from '../../platform/secrets.js';
 import { notify } from '../notifications/notify.js';
 import { verifiedProfileOf } from '../profiles/candidacies.js';
@@ -50,14 +50,15 @@ async function accountOf(q, userId) {
   return account;
 }
 
-export function listUsers({ db, config }, _admin, { q, role, ...page }) {
+export async function listUsers({ db, config }, _admin, { q, role, ...page }) {
   const [channel, address] = q?.includes('@')
     ? ['email', q.toLowerCase()]
     : ['phone', q && readPhone(config, q)];
-  let matches = accounts(db.read);
+  // Two common names that few people share mean going through many accounts.
+  let matches = accounts(db.aside);
   matches = address
     ? matches.where(byContact(channel, address))
-    : matchingWords(matches, 'user', 'users.id', q);
+    : whereMatching(matches, 'users.id', await planSearch(db.read, 'user', q));
   if (role)
     matches = matches.where(
       'id',

@@ -1,4 +1,5 @@
 import { mailboxOf } from '@election-platform/contract/accounts';
+import { prepared } from '../../db/prepared.js';
 import { hashToken } from '../../platform/secrets.js';
 import { updateUser, userChanged } from './users.js';
 
@@ -13,12 +14,21 @@ export const hashContact = (channel, address) =>
 
 export const isConfirmed = (account, channel) => account[`${channel}ConfirmedAt`] !== null;
 
-export const byContact = (channel, address) => (eb) =>
-  channel === 'email' ? eb.or({ email: address, mailbox: mailboxOf(address) }) : eb('phone', '=', address);
+const spellingsOf = (channel, address) =>
+  channel === 'email' ? { email: address, mailbox: mailboxOf(address) } : { phone: address };
+
+export const byContact = (channel, address) => (eb) => eb.or(spellingsOf(channel, address));
+
+const accountsWith = prepared((q, spellings) =>
+  q
+    .selectFrom('users')
+    .selectAll()
+    .where((eb) => eb.or(spellings)),
+);
 
 /** The accounts that a contact reaches, its exact spelling first. Only old accounts can share a mailbox. */
 export async function holdersOf(q, channel, address) {
-  const holders = await q.selectFrom('users').selectAll().where(byContact(channel, address)).execute();
+  const holders = await accountsWith(q, spellingsOf(channel, address));
   const isExact = (account) => account[channel] === address;
   return holders.sort((a, b) => isExact(b) - isExact(a) || a.createdAt - b.createdAt);
 }

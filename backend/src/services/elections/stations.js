@@ -11,8 +11,7 @@ import { versionOf } from '../../platform/versions.js';
 import { constituenciesOf, containingWords } from './queries.js';
 import { constituencyRow, electionRow, stationRow, viewOfStation } from './views.js';
 
-const STATIONS_PER_TURN = 1000;
-const BYTES_PER_STATION = 250;
+const BYTES_PER_STATION = 50;
 const FIELDS = Object.keys(Station.shape);
 const MOST_PINS = 12_000;
 const MERGE_GRID = 80;
@@ -26,35 +25,37 @@ async function* locatedStations(db, electionId) {
   }
 }
 
-// A station is kept as the JSON of its values, which takes a third of an object's memory.
+// Stations are kept as the JSON of their values, end to end, which takes a third of the memory of objects.
 const pack = (row) => JSON.stringify(FIELDS.map((field) => row[field]));
 
-function unpack(packed) {
+function stationAt({ bytes, starts }, place) {
   const station = {};
-  JSON.parse(packed).forEach((value, index) => (station[FIELDS[index]] = value));
+  const values = JSON.parse(bytes.toString('utf8', starts[place], starts[place + 1]));
+  values.forEach((value, index) => (station[FIELDS[index]] = value));
   return station;
 }
 
 async function buildIndex(db, electionId) {
   await electionRow(db.read, electionId);
-  const [packed, lngs, lats] = [[], [], []];
+  const [parts, starts, lngs, lats] = [[], [0], [], []];
   for await (const rows of locatedStations(db, electionId)) {
-    for (const row of rows) {
-      lngs.push(row.lng);
-      lats.push(row.lat);
-      if (packed.push(pack(row)) % STATIONS_PER_TURN === 0) await nextTurn();
-    }
+    const packed = rows.map(pack);
+    parts.push(Buffer.from(packed.join('')));
+    for (const text of packed) starts.push(starts.at(-1) + Buffer.byteLength(text));
+    lngs.push(...rows.map(({ lng }) => lng));
+    lats.push(...rows.map(({ lat }) => lat));
+    await nextTurn();
   }
-  const tree = new KDBush(packed.length);
-  lngs.forEach((lng, index) => tree.add(lng, lats[index]));
-  return { tree: tree.finish(), packed, lngs, lats };
+  const tree = new KDBush(lngs.length);
+  lngs.forEach((lng, place) => tree.add(lng, lats[place]));
+  return { tree: tree.finish(), bytes: Buffer.concat(parts), starts, lngs, lats };
 }
 
 /** Call in any write that adds, changes or removes a station. A new result then need not rebuild the index. */
 export const stationsChanged = (tx) => invalidate(tx, 'stations');
 
 function indexOf({ db, cache }, electionId) {
-  const size = ({ packed }) => 500 + packed.length * BYTES_PER_STATION;
+  const size = ({ bytes, lngs }) => 500 + bytes.length + lngs.length * BYTES_PER_STATION;
   return cache.get(`stations:${electionId}`, { tag: 'stations', lifetime: 30 * DAY, size }, () =>
     buildIndex(db, electionId),
   );
@@ -85,10 +86,10 @@ function placeNamesOf({ db, cache }, electionId) {
 }
 
 export async function listNearestStations(ctx, _visitor, { electionId, lat, lng, limit }) {
-  const { tree, packed } = await indexOf(ctx, electionId);
-  if (!packed.length) return { items: [] };
+  const index = await indexOf(ctx, electionId);
+  if (!index.lngs.length) return { items: [] };
   const names = await placeNamesOf(ctx, electionId);
-  const items = around(tree, lng, lat, limit).map((index) => unpack(packed[index]));
+  const items = around(index.tree, lng, lat, limit).map((place) => stationAt(index, place));
   for (const station of items) {
     station.constituencyName = names.get(station.constituencyId);
     station.metres = Math.round(distance(lng, lat, station.lng, station.lat) * 1000);

@@ -1,7 +1,11 @@
 import { isoTime } from '../../db/rows.js';
+import { deleteSome, writeInSteps } from '../../db/steps.js';
 import { getNotificationSettings } from './settings.js';
 
-// Every row here is part of its user's, and goes with it.
+export const eraseBulk = (db, user) =>
+  writeInSteps(db, (tx) => deleteSome(tx, 'notifications', (rows) => rows.where('userId', '=', user.id)));
+
+// Every other row here is part of its user's, and goes with it.
 export async function exportData(ctx, user) {
   const mine = (table, columns) =>
     ctx.db.read

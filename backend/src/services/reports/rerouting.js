@@ -69,8 +69,9 @@ export async function reopenTakenBy(tx, { teamId, userId }) {
   const reports = await tx
     .updateTable('reports')
     .set(untakenAgain(tx.now))
-    .where('id', 'in', tx.selectFrom('reports').select('id').where('takenById', '=', userId))
-    .where('teamId', '=', teamId)
+    .where('takenById', '=', userId)
+    // Given a plain `=`, SQLite would go through all the team's reports.
+    .where((eb) => eb.not(eb('teamId', '!=', teamId)))
     .where('takenAt', '>', tx.now - HANDLED_WITHIN)
     .where((eb) => eb.not(readableBy({ id: userId })(eb)))
     .returningAll()
