@@ -11,7 +11,7 @@ const t = translator('ur');
 const SMALL_URDU_PHONE = { locale: 'ur-PK', viewport: { width: 320, height: 568 } };
 // The fixtures' own names are the only Latin words that may show.
 const NAMES =
-  /\b(Mill|School|Lane|Westfield|Assembly|Amara|Joss|Zofia|Pell|Party|Wale|Worker|Lena|Lead|Riverside|campaign)\b/g;
+  /\b(Mill|School|Lane|Westfield|Assembly election|Amara|Joss|Zofia|Pell|Party|Wale|Worker|Lena|Lead|Riverside|campaign)\b/g;
 
 const test = base.extend({
   // eslint-disable-next-line no-empty-pattern

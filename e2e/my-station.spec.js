@@ -136,7 +136,7 @@ test('an administrator reaches a whole election from the Alerts tab', async ({ s
   await page.getByRole('radio', { name: /A whole election/ }).click();
   await page.getByRole('button', { name: /^Election/ }).click();
   await page.getByRole('radio', { name: /Coming election/ }).click();
-  await page.getByLabel('Message').fill('Polls open at seven.');
+  await page.getByLabel('Message', { exact: true }).fill('Polls open at seven.');
   await shot(page, 'alert-wide');
   await button(page, 'Send alert').click();
   await button(page, 'Send now').click();
