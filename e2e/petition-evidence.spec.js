@@ -1,4 +1,5 @@
 import { uploadPhoto } from '../backend/tests/support/complaints.js';
+import { newElection } from '../backend/tests/support/imports.js';
 import { act, contestedSeat } from '../backend/tests/support/inbox.js';
 import { link } from './support/accounts.js';
 import { button } from './support/complaints.js';
@@ -24,6 +25,20 @@ test("a reader goes from a petition to the seat's table, and from a figure to th
   await page.getByRole('tab', { name: 'Received · 2' }).click();
   await expect(link(page, /50 supports/)).toHaveCount(2);
   await shot(page, 'record-petitions');
+});
+
+test('a figure among the candidates side by side opens the petitions behind it', async ({ server, page }) => {
+  const { ref, miriam, promote } = await contestedSeat(server);
+  await promote(ref);
+  const election = await newElection(server, await server.admin());
+  await election.load('constituencies', 'code,name\nA,Alder');
+  await election.load('results', 'constituency,name\nA,Miriam Okafell');
+  await server.ctx.db.write((tx) =>
+    tx.updateTable('results').set({ candidateProfileId: miriam.profileId }).execute(),
+  );
+  await page.goto(`/constituencies/${(await election.constituency('A')).id}/compare`);
+  await link(page, 'Miriam Okafell, Petitions received: 1').click();
+  await expect(link(page, /50 supports/)).toHaveText([/Burst water main/]);
 });
 
 test('the longest petition prints on one sheet, as a letter and as a poster', async ({ server, page }) => {

@@ -1,19 +1,13 @@
-import { readFile } from 'node:fs/promises';
-import { parse } from 'csv-parse/sync';
 import { newElection } from '../backend/tests/support/imports.js';
 import { byStation, MOST_VOTES, racesOf, table } from '../backend/tests/support/races.js';
 import { dayIn } from '../backend/tests/support/voting.js';
 import { press } from './support/admin.js';
+import { downloadedRows } from './support/downloads.js';
 import { expect, LAPTOP, shot, shown, test } from './support/test.js';
 
 test.use({ ...LAPTOP, permissions: ['clipboard-read', 'clipboard-write'] });
 
 const lines = (rows, ...fields) => rows.map((row) => fields.map((field) => row[field]).join(' '));
-
-async function download(page, name) {
-  const [file] = await Promise.all([page.waitForEvent('download'), press(page, name)]);
-  return parse(await readFile(await file.path()), { bom: true, columns: true });
-}
 
 /** The text-only page, the frame and the app all say this. It ends in the app. */
 async function everyPageSays(page, path, figures, appPath = path) {
@@ -51,7 +45,7 @@ test('a reporter finds the same figures on the screens, plain pages, frames, API
     stationsCounted: 1,
     turnout: null,
   });
-  const early = await download(page, 'Candidates and votes (CSV)');
+  const early = await downloadedRows(page, 'Candidates and votes (CSV)');
   expect(lines(early, 'name', 'votes', 'share', 'stage', 'turnout')).toEqual([
     'Ann 150 0.6 provisional ',
     'Bo 100 0.4 provisional ',
@@ -77,7 +71,7 @@ test('a reporter finds the same figures on the screens, plain pages, frames, API
   const { summary } = await api(whole);
   expect([summary.totalVotes, summary.turnout]).toEqual([1000, 0.5]);
   expect(lines(summary.parties, 'name', 'seats', 'votes')).toEqual(['Red 1 600', 'Blue 1 400']);
-  const final = await download(page, 'Candidates and votes (CSV)');
+  const final = await downloadedRows(page, 'Candidates and votes (CSV)');
   expect(lines(final, 'name', 'votes', 'rank', 'turnout', 'stage')).toEqual([
     'Bo 300 1 0.5 final',
     'Ann 200 2 0.5 final',
@@ -86,7 +80,7 @@ test('a reporter finds the same figures on the screens, plain pages, frames, API
   ]);
   const [chapel] = (await api(`${race}/stations`)).items;
   const { results, spoiltBallots } = await api(`/stations/${chapel.id}/results`);
-  expect(lines(await download(page, 'Votes by station (CSV)'), 'name', 'votes').sort()).toEqual([
+  expect(lines(await downloadedRows(page, 'Votes by station (CSV)'), 'name', 'votes').sort()).toEqual([
     ...lines(results, 'name', 'votes'),
     `Spoilt ballots ${spoiltBallots}`,
   ]);

@@ -5,6 +5,7 @@ import { finishOnlyTask } from '../backend/tests/support/inbox.js';
 import { smallTeam } from '../backend/tests/support/teams.js';
 import { box, fillAccount, link, title } from './support/accounts.js';
 import { button, describeProblem, reviewAndSend } from './support/complaints.js';
+import { downloadedRows } from './support/downloads.js';
 import { finish, pickFrom, takeAction } from './support/inbox.js';
 import { expect, LAPTOP, shot, shown, test } from './support/test.js';
 
@@ -87,4 +88,6 @@ test('a resident with no water gathers a petition, which a rival can neither tak
   await expect(link(home, 'Miriam Okafell, Resolved: 1')).toBeVisible();
   await expect(link(home, 'Stefan Adeyar, Resolved: 0')).toBeVisible();
   await shot(home, 'story-resident-records');
+  const records = await downloadedRows(home, 'Download as CSV');
+  expect(records.map((row) => row['Petitions resolved'])).toEqual(['1', '0']);
 });
