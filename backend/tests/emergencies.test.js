@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
-import { MINUTE } from '@election-platform/contract/limits';
+import { DAY, MINUTE } from '@election-platform/contract/limits';
 import { refused } from './support/client.js';
+import { upgradedFrom } from './support/first-release.js';
 import { startPushService } from './support/push-service.js';
 import { emergency, noticesAbout, report } from './support/reports.js';
 import { startTestServer } from './support/server.js';
@@ -91,4 +92,45 @@ test('a position can follow an emergency, once', async () => {
   await worker.locateReport({ reportId, lat: 9.05, lng: 7.49 });
   await refused(worker.locateReport({ reportId, lat: 0, lng: 0 }), 'already_located');
   assert.equal((await lead.getReport({ reportId })).lat, 9.05);
+});
+
+test('an upgrade reopens a recent emergency whose taker had left the team, and no other', async () => {
+  const now = Date.now();
+  const taken = (id, takenById, age) => ({
+    id,
+    teamId: 'team',
+    type: 'emergency',
+    text: 'Help',
+    areaName: '',
+    takenById,
+    takenAt: now - age,
+    writtenAt: 0,
+    createdAt: 0,
+  });
+  const upgraded = await upgradedFrom(
+    {
+      users: ['owner', 'removed'].map((id) => ({
+        id,
+        name: id,
+        email: `${id}@example.org`,
+        passwordHash: '',
+        createdAt: 0,
+      })),
+      teams: [{ id: 'team', ownerId: 'owner', name: 'Team', createdAt: 0 }],
+      reports: [
+        taken('recent', 'removed', MINUTE),
+        taken('old', 'removed', 4 * DAY),
+        taken('held', 'owner', MINUTE),
+      ],
+    },
+    startTestServer,
+  );
+  const untaken = upgraded.ctx.db.read
+    .selectFrom('reports')
+    .select('id')
+    .where('untakenSince', 'is not', null);
+  assert.deepEqual(
+    (await untaken.execute()).map(({ id }) => id),
+    ['recent'],
+  );
 });
