@@ -163,6 +163,17 @@ test('a lead’s sheet neither doubles nor changes other branches, and moves nob
   assert.deepEqual(await leadsOf(owner, teamId), before);
 });
 
+test('a preview does not tell a member who is in other branches, and the owner hears of a sheet that skips them', async () => {
+  const { teamId, owner, worker, invite } = await smallTeam(server);
+  const input = { teamId, file: sheet('Guess,08031110007,,', 'Under,08031110009,08031110007,') };
+  const before = await worker.importMembers({ ...input, dryRun: true });
+  await invite({ phone: '+2348031110007' });
+  assert.deepEqual(await worker.importMembers({ ...input, dryRun: true }), before);
+  assert.equal((await owner.importMembers({ ...input, dryRun: true })).alreadyInTeam, 1);
+  assert.equal((await worker.importMembers(input)).imported, 0);
+  assert.equal((await owner.listNotifications()).items[0].detail.event, 'overlap');
+});
+
 test('a station column posts new and present members, by code or by name', async () => {
   const { teamId, owner, hall, at } = await pollingDay(server);
   const file =

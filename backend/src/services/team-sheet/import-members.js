@@ -2,7 +2,9 @@ import { chunksOf } from '../../db/rows.js';
 import { once } from '../../platform/once.js';
 import { Refusal } from '../../platform/refusal.js';
 import { errorText, languageOf } from '../../platform/words.js';
+import { notify } from '../notifications/notify.js';
 import { moveBranch } from '../team-changes/moves.js';
+import { teamNotice } from '../team-changes/notices.js';
 import { announceAbove, announceTo } from '../teams/announce.js';
 import { firstCodes, joinLinksOf } from '../teams/join-codes.js';
 import { findSeat, lockMembership, reaches, requireMembership } from '../teams/membership.js';
@@ -108,6 +110,7 @@ export async function importMembers(ctx, user, input, req) {
     user,
     language,
     warnings,
+    isPreview: input.dryRun,
     namesLeads: rows.some((row) => row.leadContact || row.leadName),
   };
   const stations = await findStations(ctx, sheet, rows);
@@ -116,9 +119,13 @@ export async function importMembers(ctx, user, input, req) {
   warnings.push(...(await namesakeWarnings(db.aside, membership, plan, language)));
 
   if (input.dryRun) {
-    const postable = [...plan.added, ...plan.seated.filter(({ seat }) => reaches(membership, seat))];
-    const posted = postable.filter(({ row }) => stations.has(row)).length;
+    const posted = [...plan.added, ...plan.seated].filter(({ row }) => stations.has(row)).length;
     return { ...summaryOf(plan), ...reading, warnings, posted, members: [], linksFile: '' };
+  }
+  // Skipping somebody shows that they are in the team, so it never happens behind the owner's back.
+  if (plan.seated.some(({ seat }) => !reaches(membership, seat))) {
+    const { team } = membership;
+    await db.write((tx) => notify(tx, [team.ownerId], teamNotice(team, 'overlap')));
   }
   const done = await applyPlan(ctx, sheet, plan, input.id, req);
   return {

@@ -9,7 +9,7 @@ import { cellProblem } from './rows.js';
 export const contactsOf = ({ phone, email, invitedPhone }) => [phone, email, invitedPhone].filter(Boolean);
 
 /** The seat for each contact. Later entries win: a present number over a former one, the caller's branch over others. */
-async function seatsByContact(q, membership, rows) {
+async function seatsByContact(q, membership, rows, isPreview) {
   const named = rows.flatMap((row) => [row.phone, row.email, row.leadContact]).filter(Boolean);
   const entries = [];
   for (const column of ['invitedPhone', 'phone', 'email']) {
@@ -17,7 +17,9 @@ async function seatsByContact(q, membership, rows) {
     for (const seat of await seatsWith(q, membership.team.id, column, values))
       entries.push([seat[column], seat]);
   }
-  return new Map([...entries, ...entries.filter(([, seat]) => reaches(membership, seat))]);
+  const own = entries.filter(([, seat]) => reaches(membership, seat));
+  // A preview leaves no trace, so it must not tell a member who else is in the team.
+  return new Map(isPreview ? own : [...entries, ...own]);
 }
 
 /** The seats of the caller's branch that have one of these names, and that no row of the sheet stands for. */
@@ -64,8 +66,8 @@ function firstRows(people, language) {
  * Finds who each row is. A person gains the `seat` that they already have, if any, and their `lead`: a seat, a new
  * person of the sheet, null for the top level, or undefined with a problem.
  */
-export async function matchPeople(q, membership, rows, { user, language }) {
-  const seats = await seatsByContact(q, membership, rows);
+export async function matchPeople(q, membership, rows, { user, language, isPreview }) {
+  const seats = await seatsByContact(q, membership, rows, isPreview);
   const people = rows.map((row) => personOf(row, seats.get(row.phone) ?? seats.get(row.email)));
   const byContact = firstRows(people, language);
   const leadNames = people.flatMap(({ leadName }) => leadName ?? []);

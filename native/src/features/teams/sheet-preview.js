@@ -68,9 +68,14 @@ function Change({ name, moves, leadName, areaName, isFirst }) {
 
 /** What went wrong in an import that its preview did not foresee. */
 export function SheetLeftovers({ preview, outcome }) {
+  const { t } = useTranslation('teams');
+  const skipped = outcome.alreadyInTeam - preview.alreadyInTeam;
   const foreseen = new Set([...preview.warnings, ...preview.rejectedRows.map(({ row }) => row)]);
   return (
     <>
+      <MenuGroup>
+        {skipped > 0 && <Row label={t('import.already')} value={formatNumber(skipped)} />}
+      </MenuGroup>
       {outcome.warnings.map(
         (text) => foreseen.has(text) || <Callout key={text} tone="attention" text={text} />,
       )}
