@@ -19,6 +19,8 @@ test('Home opens empty on a new server, signed in or out', async () => {
     surveys: [],
     news: [],
     needsTeam: false,
+    isInvited: false,
+    waitingPetitions: 0,
     waitingRoleRequests: 0,
   };
   assert.deepEqual(await server.visitor.getHome(), empty);
@@ -67,6 +69,17 @@ test('Home tells a candidate without members to add one, and only an administrat
   const { needsTeam, waitingRoleRequests } = await owner.getHome();
   assert.deepEqual([needsTeam, waitingRoleRequests], [false, 0]);
   assert.equal((await (await server.admin()).getHome()).waitingRoleRequests, 1);
+});
+
+test('Home tells a candidate of a petition until they handle it', async () => {
+  const { area, complaint, ref } = await filedComplaint(server);
+  const candidate = await server.candidate({ area });
+  const waiting = async () => (await candidate.getHome()).waitingPetitions;
+  assert.equal(await waiting(), 0);
+  await gatherSupport(server, ref, 50, { area });
+  assert.equal(await waiting(), 1);
+  await candidate.respondToPetition({ complaintId: complaint.id, action: 'acknowledge', text: 'Seen' });
+  assert.equal(await waiting(), 0);
 });
 
 test('one request gives each person what the six calls around every screen would', async () => {

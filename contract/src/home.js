@@ -17,6 +17,8 @@ export const calls = {
       surveys: z.array(SurveySummary),
       news: z.array(Article),
       needsTeam: z.boolean().describe('True for a candidate whose teams have no members'),
+      isInvited: z.boolean().describe('Whether a team has offered you a seat'),
+      waitingPetitions: z.int().describe('For a candidate, the open petitions that they have not handled'),
       waitingRoleRequests: z.int().describe('For an administrator, counted up to 100'),
     }),
   },

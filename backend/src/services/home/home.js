@@ -1,9 +1,11 @@
 import { showing } from '@election-platform/contract/cache-tags';
 import { trendingComplaints } from '../complaints/trending.js';
 import { upcomingElections } from '../elections/elections.js';
+import { waitingPetitions } from '../inbox/waiting.js';
 import { countingElections } from '../live-results/count.js';
 import { newsForHome } from '../news/articles.js';
 import { surveysForHome } from '../surveys/answering.js';
+import { openOffers } from '../team-changes/offers.js';
 
 const SHOWN = { elections: 6, complaints: 3, surveys: 3, news: 12 };
 const MOST_COUNTED = 100;
@@ -47,6 +49,8 @@ export async function getHome(ctx, user) {
     surveys: user ? await surveysForHome(ctx, user, SHOWN.surveys) : [],
     news: await newsForHome(ctx, SHOWN.news),
     needsTeam: await needsTeam(q, user),
+    isInvited: Boolean(user) && (await openOffers(q, user.id, ctx.clock.now())).length > 0,
+    waitingPetitions: await waitingPetitions(ctx, user),
     waitingRoleRequests: await waitingRoleRequests(q, user),
   };
 }

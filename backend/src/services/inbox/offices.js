@@ -18,7 +18,7 @@ const teamsOf = prepared((q, ownerIds) =>
 );
 
 /** The inboxes that a user may read: their own first, then those of the candidates whom they aid. */
-async function officesOf(q, user) {
+export async function officesOf(q, user) {
   const owners = [user.id, ...(await ownersWhoAllow(q, user.id, 'readsInbox'))];
   const links = await candidaciesOf(q, owners);
   const teams = await teamsOf(q, owners);

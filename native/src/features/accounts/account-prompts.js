@@ -4,33 +4,39 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Callout } from '@/components';
+import { Notice } from '@/components/one-notice';
 
-function promptFor(user, putOff) {
-  if (user.suspended) return { key: 'suspended', href: '/moderation', tone: 'danger' };
-  if (!user.email && !user.phone) return { key: 'contact', href: '/settings/contacts', tone: 'danger' };
+function Prompt({ name, href, tone, kind = 'account', children }) {
+  const { t } = useTranslation('accounts');
+  return (
+    <Notice kind={kind}>
+      <Callout tone={tone} title={t(`prompts.${name}.title`)} text={t(`prompts.${name}.text`)}>
+        <View className="mt-1 flex-row flex-wrap gap-2">
+          <Button small label={t(`prompts.${name}.action`)} href={href} className="max-w-full" />
+          {children}
+        </View>
+      </Callout>
+    </Notice>
+  );
+}
+
+/** The one thing, if any, that this account's owner must put right. */
+export function AccountPrompt({ user }) {
+  if (!user.email && !user.phone) return <Prompt name="contact" href="/settings/contacts" tone="danger" />;
   if (user.constituencyRedrawn || user.otherConstituencies.some(({ redrawn }) => redrawn))
-    return { key: 'redrawn', href: '/settings/constituencies', tone: 'attention' };
-  if (!user.hasRecoveryCode && !putOff) return { key: 'recovery', href: '/settings/recovery' };
+    return <Prompt name="redrawn" href="/settings/constituencies" tone="attention" />;
   return null;
 }
 
-/** The one thing, if any, that this account most needs from its owner. */
-export function AccountPrompt({ user }) {
+export function RecoveryOffer({ user }) {
   const { t } = useTranslation('accounts');
   // "Not now" holds until the app next starts, or for a day.
   const [putOffAt, setPutOffAt] = useState(null);
   useFocusEffect(useCallback(() => setPutOffAt((at) => (Date.now() - at < DAY ? at : null)), []));
-  const prompt = promptFor(user, putOffAt);
-  if (!prompt) return null;
-  const { key, href, tone } = prompt;
+  if (user.hasRecoveryCode || putOffAt) return null;
   return (
-    <Callout tone={tone} title={t(`prompts.${key}.title`)} text={t(`prompts.${key}.text`)}>
-      <View className="mt-1 flex-row flex-wrap gap-2">
-        <Button small label={t(`prompts.${key}.action`)} href={href} className="max-w-full" />
-        {key === 'recovery' && (
-          <Button small variant="quiet" label={t('prompts.later')} onPress={() => setPutOffAt(Date.now())} />
-        )}
-      </View>
-    </Callout>
+    <Prompt name="recovery" href="/settings/recovery" kind="advice">
+      <Button small variant="quiet" label={t('prompts.later')} onPress={() => setPutOffAt(Date.now())} />
+    </Prompt>
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button, Callout, toast } from '@/components';
+import { Notice } from '@/components/one-notice';
 import { PendingPhotos } from '@/features/outbox/pending-photos';
 import { useShell } from '@/lib/query';
 import { composeMessage, copyText } from '@/lib/share';
@@ -26,23 +27,30 @@ function Unsent({ post, ballot, count }) {
 function CountNotice({ post, ballot, count }) {
   const { t } = useTranslation('counts');
   const status = statusOfCount(count);
-  if (['waiting', 'refused'].includes(status)) return <Unsent {...{ post, ballot, count }} />;
+  if (['waiting', 'refused'].includes(status))
+    return (
+      <Notice kind="unsentCount">
+        <Unsent {...{ post, ballot, count }} />
+      </Notice>
+    );
   return (
     <>
       {status === 'questioned' && (
-        <Callout
-          tone="danger"
-          role="status"
-          title={t('mine.questioned')}
-          text={count.isDisputed ? t('mine.disputed') : (count.note ?? t('mine.faulty'))}
-        >
-          <Button
-            small
-            variant="secondary"
-            label={t('mine.check')}
-            href={hrefAt(post, 'count', { raceId: ballot.id, booth: count.booth ?? 0 })}
-          />
-        </Callout>
+        <Notice kind="questionedCount">
+          <Callout
+            tone="danger"
+            role="status"
+            title={t('mine.questioned')}
+            text={count.isDisputed ? t('mine.disputed') : (count.note ?? t('mine.faulty'))}
+          >
+            <Button
+              small
+              variant="secondary"
+              label={t('mine.check')}
+              href={hrefAt(post, 'count', { raceId: ballot.id, booth: count.booth ?? 0 })}
+            />
+          </Callout>
+        </Notice>
       )}
       <PendingPhotos recordId={count.id} />
     </>

@@ -5,9 +5,7 @@ import { absoluteUrl } from '@/lib/api';
 import { CountNotices } from './count-notices';
 import { PostCard } from './post-card';
 import { RehearsalOffer } from './rehearsal-offer';
-import { daysLeft, usePost } from './use-post';
-
-const DAYS_OF_COUNTING = 3;
+import { DAYS_OF_COUNTING, daysLeft, usePost } from './use-post';
 
 function HomeDuty({ duty }) {
   const { post } = usePost({ teamId: duty.teamId, electionId: duty.election.id });

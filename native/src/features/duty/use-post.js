@@ -14,6 +14,7 @@ export const ownStationIds = ({ postedIds, progress }) => [
   ]),
 ];
 
+export const DAYS_OF_COUNTING = 3;
 export const daysLeft = (duty) => daysUntil(duty.election, Date.now());
 
 /** What the server holds of a visit, in the shape of the writes that made it. */

@@ -1,16 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Empty, FeedRow, QueryState, Screen, Section } from '@/components';
-import { AccountPrompt } from '@/features/accounts/account-prompts';
+import { Button, Empty, QueryState, Screen, Section } from '@/components';
+import { Notice, OneNotice } from '@/components/one-notice';
+import { AccountPrompt, RecoveryOffer } from '@/features/accounts/account-prompts';
 import { useShowsWelcome } from '@/features/accounts/use-shows-welcome';
 import { WelcomeScreen } from '@/features/accounts/welcome-screen';
 import { HomeDuties } from '@/features/duty/home-duties';
 import { describeAccount, useModules } from '@/features/menu/modules';
 import { StuckNotice } from '@/features/outbox/stuck-notice';
-import { useCall } from '@/lib/query';
+import { useCall, useShell } from '@/lib/query';
 import { useSession } from '@/lib/session';
 import { HomeFeed } from './home-feed';
 import { Tiles } from './tiles';
+import { Today } from './today';
 import { UpcomingElections } from './upcoming-elections';
 
 const QUESTIONS = [
@@ -28,14 +30,6 @@ function Work({ tiles, home }) {
   return (
     <View className="-mt-3 mb-2">
       <Section title={t('groups.work')}>
-        {home?.waitingRoleRequests > 0 && (
-          <FeedRow
-            icon="key"
-            tone="attention"
-            title={t('roleRequests', { count: home.waitingRoleRequests })}
-            href="/admin/role-requests"
-          />
-        )}
         <Tiles tiles={tiles} />
         {home?.needsTeam && (
           <Empty compact title={t('team.empty')} action={{ label: t('team.action'), href: '/teams' }} />
@@ -49,12 +43,11 @@ function Home() {
   const { t } = useTranslation('home');
   const { user } = useSession();
   const query = useCall('getHome');
-  const tiles = useModules().flatMap((group) =>
-    group.entries.map((entry) => ({
-      ...entry,
-      isWork: group.key === 'work',
-      label: t(`modules.${entry.key}`),
-    })),
+  // These two show above every screen, and stand for Home's notice.
+  const emergencies = useShell('emergencies').data;
+  const hasBanner = emergencies?.count > 0 || user?.suspended;
+  const tiles = useModules().flatMap(({ entries }) =>
+    entries.map((entry) => ({ ...entry, label: t(`modules.${entry.key}`) })),
   );
   return (
     <Screen
@@ -64,27 +57,24 @@ function Home() {
       actions={!user && <Button small variant="quiet" label={t('common:signIn')} href="/sign-in" />}
       onRefresh={query.refetch}
     >
-      <StuckNotice />
-      <HomeDuties />
-      {user && <AccountPrompt user={user} />}
-      <Work tiles={tiles.filter(({ isWork }) => isWork)} home={query.data} />
-      {query.data?.counting?.map(({ id, title }) => (
-        <FeedRow
-          key={id}
-          icon="radio"
-          tone="accent"
-          title={t('liveResults:title')}
-          detail={title}
-          href={`/live/${id}`}
-        />
-      ))}
-      <QueryState query={query}>{({ elections }) => <UpcomingElections elections={elections} />}</QueryState>
-      <View className="mt-1">
-        <Tiles tiles={QUESTIONS.map((tile) => ({ ...tile, label: t(`questions.${tile.key}`) }))} />
-      </View>
+      <OneNotice>
+        {hasBanner && <Notice kind="banner" />}
+        <StuckNotice />
+        {user && <AccountPrompt user={user} />}
+        <HomeDuties />
+        <Today home={query.data} />
+        <Work tiles={tiles.filter(({ main }) => main)} home={query.data} />
+        <QueryState query={query}>
+          {({ elections }) => <UpcomingElections elections={elections} />}
+        </QueryState>
+        <View className="mt-1">
+          <Tiles tiles={QUESTIONS.map((tile) => ({ ...tile, label: t(`questions.${tile.key}`) }))} />
+        </View>
+        {user && <RecoveryOffer user={user} />}
+      </OneNotice>
       {query.data && <HomeFeed home={query.data} user={user} />}
       <Section title={t('more')}>
-        <Tiles tiles={tiles.filter(({ key, isWork }) => !isWork && !LINKED_ABOVE.includes(key))} />
+        <Tiles tiles={tiles.filter(({ key, main }) => !main && !LINKED_ABOVE.includes(key))} />
       </Section>
     </Screen>
   );

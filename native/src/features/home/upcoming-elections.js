@@ -22,7 +22,7 @@ export function UpcomingElections({ elections }) {
   const more = elections.length - SHOWN_AT_FIRST;
   return (
     <>
-      <OfficialNotice electionId={elections[0].id} />
+      <OfficialNotice quiet electionId={elections[0].id} />
       {(expanded ? elections : elections.slice(0, SHOWN_AT_FIRST)).map((election) => (
         <ElectionHero key={election.id} election={election} />
       ))}

@@ -5,21 +5,40 @@ import { useSession } from '@/lib/session';
 const ALERT = { key: 'alert', icon: 'volume-2', href: '/alerts/new', needs: ['candidate', 'lead', 'admin'] };
 const POLLSTERS = ['candidate', 'organisation', 'observer', 'news'];
 
-// `needs` lists roles and parts in a team, any of which opens the module.
+// A group is one job. `needs` lists roles and parts in a team, any of which opens the module, and Home leads with
+// those that are `main`.
 const GROUPS = {
-  work: [
-    { key: 'inbox', icon: 'inbox', href: '/inbox', needs: ['candidate', 'aide'] },
+  run: [
+    { key: 'officer', icon: 'briefcase', href: '/admin/appointments', needs: ['officer'], main: true },
+    { key: 'admin', icon: 'shield', href: '/admin', needs: ['admin'], main: true },
+  ],
+  represent: [
+    { key: 'inbox', icon: 'inbox', href: '/inbox', needs: ['candidate', 'aide'], main: true },
     { key: 'dashboard', icon: 'trending-up', href: '/inbox/dashboard', needs: ['candidate', 'aide'] },
-    { key: 'team', icon: 'users', href: '/teams', needs: [...TEAM_OWNER_ROLES, 'member', 'lead'] },
-    { key: 'tasks', icon: 'check-square', href: '/tasks', needs: ['candidate', 'member', 'lead'] },
-    { key: 'reports', icon: 'radio', href: '/reports', needs: ['candidate', 'member', 'lead'] },
+  ],
+  team: [
+    {
+      key: 'team',
+      icon: 'users',
+      href: '/teams',
+      needs: [...TEAM_OWNER_ROLES, 'member', 'lead'],
+      main: true,
+    },
+    {
+      key: 'tasks',
+      icon: 'check-square',
+      href: '/tasks',
+      needs: ['candidate', 'member', 'lead'],
+      main: true,
+    },
+    { key: 'reports', icon: 'radio', href: '/reports', needs: ['candidate', 'member', 'lead'], main: true },
+    { key: 'stationBoard', icon: 'map-pin', href: '/teams', needs: ['lead'], main: true },
+  ],
+  reach: [
     ALERT,
-    { key: 'stationBoard', icon: 'map-pin', href: '/teams', needs: ['lead'] },
     { key: 'voters', icon: 'list', href: '/voters', needs: ['candidate', 'canvasser'] },
-    { key: 'mySurveys', icon: 'pie-chart', href: '/surveys/mine', needs: POLLSTERS },
+    { key: 'mySurveys', icon: 'pie-chart', href: '/surveys/mine', needs: POLLSTERS, main: true },
     { key: 'myProfile', icon: 'award', href: '/profiles/me', needs: POLLSTERS },
-    { key: 'officer', icon: 'briefcase', href: '/admin/appointments', needs: ['officer'] },
-    { key: 'admin', icon: 'shield', href: '/admin', needs: ['admin'] },
   ],
   takePart: [
     { key: 'complaints', icon: 'flag', href: '/complaints' },
