@@ -4,7 +4,8 @@ import { drawResultSheet } from '../backend/src/demo/result-sheet.js';
 import { startDemoServer } from '../backend/tests/support/demo.js';
 import { pollingDay } from '../backend/tests/support/polling.js';
 import { emptyTeam } from '../backend/tests/support/teams.js';
-import { expect, OFFLINE_READY, shot, shown, storageOf, test } from './support/test.js';
+import { button, link, seen, typeFigures } from './support/polling.js';
+import { expect, LAPTOP, OFFLINE_READY, shot, storageOf, test } from './support/test.js';
 
 const NAMES = [
   'Amara Joss',
@@ -17,20 +18,6 @@ const NAMES = [
   'Zofia Pell',
 ];
 const VOTES = [120, 80, 41, 33, 12, 9, 4, 0];
-const LAPTOP = { viewport: { width: 1440, height: 900 }, isMobile: false, hasTouch: false };
-
-const button = (page, name) => page.getByRole('button', { name });
-const link = (page, name) => page.getByRole('link', { name });
-const seen = (page, text) => expect(shown(page, text).first()).toBeVisible();
-
-async function typeFigures(page, figures) {
-  await expect(page.getByLabel('Amara Joss', { exact: true })).toBeFocused();
-  for (const figure of figures) {
-    const field = await page.locator('input:focus').getAttribute('aria-label');
-    await page.keyboard.type(`${figure}\n`);
-    await expect(page.locator(`input:focus[aria-label="${field}"]`)).toHaveCount(0);
-  }
-}
 
 test('a member works a whole day with no signal, and their lead reviews the count', async ({
   server,
@@ -151,6 +138,7 @@ test('an observer body prepares its day: stations, a checklist, a sample and a r
   await shot(page, 'prepare');
 
   await button(page, 'Fill empty stations').click();
+  await page.getByRole('checkbox', { name: 'Sample', checked: true }).click();
   await button(page, 'Post a member to Town Hall').click();
   await page.getByRole('radio', { name: /Omar/ }).click();
   await expect(button(page, 'Post a member to Town Hall')).toBeHidden();
@@ -158,6 +146,7 @@ test('an observer body prepares its day: stations, a checklist, a sample and a r
   await page.getByTestId('map-pin').filter({ hasNotText: /\d/ }).last().click({ force: true });
   await shot(page, 'board-map');
   await button(page, 'Post a member').click();
+  await button(page, 'Show members who have a station too').click();
   await page.getByRole('radio', { name: /Omar/ }).click();
   await expect(page.getByRole('checkbox', { name: '2 Not arrived' })).toBeVisible();
 

@@ -243,3 +243,60 @@ test('a station with two races is counted once both are in, and their votes neve
   assert.deepEqual([await stateOf(mill), await totals()], ['counted', [120, 80]]);
   assert.equal((await owner.getCountTotals({ teamId, constituencyId: mayor.id })).totalVotes, 150);
 });
+
+test('inviting somebody gives a member no sight of a colleague’s figures, and no way to confirm their own', async () => {
+  const { teamId, admin, owner, worker, join, mill, at, race, count, totals, votesOf } =
+    await pollingDay(server);
+  const url = await photoBy(worker);
+  await count(worker, mill, [317, 80], { photoUrls: [url] });
+  await admin.saveStationResults({ stationId: mill.id, votes: votesOf([90, 110]) });
+  const other = await join();
+  const seat = await other.addMember({ teamId, name: 'Anyone', email: 'anyone@example.org', areaName: '' });
+  await other.reportArrival(at(mill));
+
+  const { counts, races } = await other.getStationWork(at(mill));
+  assert.deepEqual(
+    [counts[0].isOutside, counts[0].votes, counts[0].photos, races[0].figures],
+    [true, {}, [], null],
+  );
+  assert.deepEqual([await totals(other), (await other.listCountDifferences(race)).items], [[0, 0], []]);
+  await refused(other.getMedia({ mediaId: url.slice(-36) }), 'not_found');
+  for (const [call, input] of [
+    ['exportPolling', { ...race, table: 'counts' }],
+    ['getCountEvidence', at(mill)],
+  ]) {
+    const shows = async (reader) => /[,>]317[,<]/.test((await reader.attempt(call, input)).body);
+    assert.deepEqual([await shows(owner), await shows(other)], [true, false], call);
+  }
+  assert.deepEqual(await totals(owner, { branchOf: other.memberId }), [317, 80]);
+
+  const confirmed = async () => (await owner.getStationWork(at(mill))).counts.at(-1).isConfirmed;
+  for (const memberId of [undefined, seat.id]) await count(other, mill, [1, 2], { memberId });
+  assert.equal(await confirmed(), false);
+  await count(other, mill, [317, 80]);
+  assert.equal(await confirmed(), true);
+});
+
+test('where two branches share a station’s booths, each lead adds up their own', async () => {
+  const { worker, lead, join, hall, count, totals } = await pollingDay(server);
+  await count(worker, hall, [10, 20], { booth: 1 });
+  await count(await join(), hall, [5, 5], { booth: 2 });
+  assert.deepEqual(await totals(), [15, 25]);
+  assert.deepEqual(await totals(lead), [10, 20]);
+});
+
+test('the totals of a branch of over a thousand stations follow each count and each move', async () => {
+  const { teamId, owner, worker, lead, election, mill, count, totals } = await pollingDay(server, {
+    moreStations: 1100,
+  });
+  const rows = Array.from({ length: 1100 }, (_, n) => `Agent ${n},a${n}@example.org,Lena Lead,X${n}`);
+  await owner.importMembers({ teamId, file: ['Name,Contact,Team lead,Station', ...rows].join('\n') });
+  const unposted = (await election.stations('Westfield'))[0];
+  assert.deepEqual(await totals(lead), [0, 0]);
+  await count(worker, mill, [120, 80]);
+  assert.deepEqual(await totals(lead), [120, 80]);
+  await count(lead, unposted, [1, 2]);
+  assert.deepEqual(await totals(lead), [121, 82]);
+  await owner.updateMember({ teamId, memberId: worker.memberId, parentMemberId: null });
+  assert.deepEqual(await totals(lead), [1, 2]);
+});

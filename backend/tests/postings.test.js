@@ -201,3 +201,30 @@ test('a sample can be drawn again from its seed, and cannot be replaced once cou
   await refused(owner.drawSample({ ...deployment, size: 2 }), 'sample_in_use');
   await refused(owner.deleteDeployment(deployment), 'deployment_in_use');
 });
+
+test('a branch’s and an area’s stations follow postings, strays, new areas and removals', async () => {
+  const { teamId, owner, lead, worker, hall, ferry, at } = await pollingDay(server);
+  const { memberId } = worker;
+  const boards = async () =>
+    [
+      await owner.getBoard({ teamId, branchOf: lead.memberId }),
+      await owner.getBoard({ teamId, area: 'Docks' }),
+    ].map((board) => namesOf(board).join(', '));
+  const steps = [
+    [() => {}, 'Mill School', ''],
+    [() => lead.postMember({ ...at(hall), memberId }), 'Town Hall, Mill School', ''],
+    [() => lead.withdrawPosting({ ...at(hall), memberId }), 'Mill School', ''],
+    [() => owner.updateMember({ teamId, memberId, areaName: 'Docks' }), 'Mill School', 'Mill School'],
+    [() => worker.reportArrival(at(ferry)), 'Mill School, Ferry Shed', 'Mill School, Ferry Shed'],
+    [() => owner.removeMember({ teamId, memberId }), 'Ferry Shed', ''],
+  ];
+  for (const [change, ...expected] of steps) {
+    await change();
+    assert.deepEqual(await boards(), expected);
+  }
+});
+
+test('whoever fills a station is offered the members who have none yet', async () => {
+  const { teamId, owner, hall } = await pollingDay(server);
+  assert.deepEqual(namesOf(await owner.listMembers({ teamId, freeFor: hall.id })), ['Lena Lead']);
+});

@@ -83,9 +83,10 @@ const StationWork = BoardRow.extend({
     Count.extend({
       ...signed,
       enteredByName: words,
+      isConfirmed: z.boolean().describe('Another witness gives the same figures'),
       canDecide: z.boolean(),
       decisions: z.array(z.object({ action: z.string(), reason: words, actorName: words, createdAt: time })),
-    }),
+    }).describe('One that `isOutside` the reader’s branch comes without its figures and photos'),
   ),
   replies: z.array(ChecklistReply.extend({ id, isLatest: z.boolean(), ...signed, checklist: Checklist })),
   turnout: z.array(TurnoutReading.extend({ id, ...signed })),

@@ -134,6 +134,7 @@ export const calls = {
     input: z.object({
       under: optional(z.union([z.literal('top'), id])),
       outsideOf: optional(id),
+      freeFor: optional(id).describe('A station: leaves out those who are posted anywhere in its election'),
       status: optional(TeamMember.shape.status),
       q: searchText,
       ...pageInput,

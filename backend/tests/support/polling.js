@@ -13,13 +13,14 @@ D2,Town,W,S2,900
 D3,Ferry,W,S3,200`;
 
 /** An election today with four stations, and a small team whose worker is posted to Mill School in Westfield. */
-export async function pollingDay(server, { names = ['Amara Joss', 'Zofia Pell'] } = {}) {
+export async function pollingDay(server, { names = ['Amara Joss', 'Zofia Pell'], moreStations = 0 } = {}) {
   const admin = await server.admin();
   const election = await newElection(server, admin, { date: dayIn(0) });
   await election.load('constituencies', 'code,name\nW,Westfield\nE,Eastmoor');
   const rows = names.map((name) => `W,${name},${name.split(' ')[1]} Party`);
   await election.load('results', ['constituency,name,party', ...rows, 'E,Idris Joss,Joss Party'].join('\n'));
-  await election.load('stations', STATIONS);
+  const more = Array.from({ length: moreStations }, (_, n) => `X${n},Ward School ${n},,W,,,1`);
+  await election.load('stations', [STATIONS, ...more].join('\n'));
   await election.load('districts', DISTRICTS);
   const [ferry, mill, hall] = await election.stations('Westfield');
   const { constituency, results } = await election.race('Westfield');

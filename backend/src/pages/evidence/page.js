@@ -94,7 +94,7 @@ function versionOf(words, race, count) {
     <ul>
       ${facts.filter(Boolean).map((fact) => html`<li>${fact}</li>`)}
     </ul>
-    ${figuresTable(words, race, [[t('counts:votes'), count]])}
+    ${count.isOutside ? html`<p>${t('counts:review.sealed')}</p>` : figuresTable(words, race, [[t('counts:votes'), count]])}
     ${count.photos.map((photo) => photoOf(words, photo))}
   </section>`;
 }

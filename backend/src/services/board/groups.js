@@ -4,7 +4,7 @@ import { pageOfList } from '../polling/list-page.js';
 import { openScope, seatsOf } from '../polling/scope.js';
 import { listMembers, listTeamAreas } from '../teams/members.js';
 import { seatInReach } from '../teams/membership.js';
-import { boardOf, tallyOf } from './states.js';
+import { boardMaker, boardOf, tallyOf } from './states.js';
 
 async function byConstituency(ctx, _user, scope, input) {
   const board = await boardOf(ctx, scope, input);
@@ -28,10 +28,11 @@ async function byConstituency(ctx, _user, scope, input) {
 }
 
 async function tallied(ctx, scope, input, page, groupOf) {
+  const boardOfSeats = await boardMaker(ctx, scope, input);
   const items = [];
   for (const item of page.items) {
     const { id, seats } = await groupOf(item);
-    items.push({ id, name: item.name, tally: tallyOf(await boardOf(ctx, { ...scope, seats }, input)) });
+    items.push({ id, name: item.name, tally: tallyOf(await boardOfSeats(seats)) });
   }
   return { items, nextCursor: page.nextCursor };
 }

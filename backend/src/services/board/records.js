@@ -1,6 +1,7 @@
 import { groupBy, isoTime } from '../../db/rows.js';
 import { repliesAt, viewOfReply } from '../checklists/replies.js';
 import { mayDecide } from '../counts/decisions.js';
+import { isConfirmed } from '../counts/reconcile.js';
 import { countsAt, viewOfCount } from '../counts/records.js';
 import { readingsOf, viewOfReading } from '../polling/attendance.js';
 import { isWithin, senderOf, withVisitor } from '../polling/visits.js';
@@ -23,6 +24,18 @@ async function namesKnownTo(q, membership, userIds) {
   const names = new Map(people.filter(isKnown).map(({ id, name }) => [id, name]));
   return (userId) => names.get(userId) ?? null;
 }
+
+// Anyone can become a lead by inviting somebody, and can report from any station. So a lead learns that another
+// branch has counted, and nothing that they could copy.
+const SEALED = {
+  votes: {},
+  spoiltBallots: null,
+  ballotsCast: null,
+  checks: {},
+  photos: [],
+  note: null,
+  decisions: [],
+};
 
 // Each of these gives a lead's view of one kind of record at some stations, as `{ workId, view }`.
 
@@ -49,6 +62,7 @@ export async function countsFor(q, membership, workIds) {
       ...viewOfCount(count),
       ...senderOf(membership, count),
       enteredByName: nameOf(enteredBy(count)),
+      isConfirmed: isConfirmed(count, byStation.get(count.workId)),
       canDecide: count.standing !== 'replaced' && mayDecide(membership, count, byStation.get(count.workId)),
       decisions: (byCount.get(count.id) ?? []).map(({ action, reason, actorId, createdAt }) => ({
         action,
@@ -56,6 +70,7 @@ export async function countsFor(q, membership, workIds) {
         actorName: nameOf(actorId),
         createdAt: isoTime(createdAt),
       })),
+      ...(!isWithin(membership, count) && SEALED),
     },
   }));
 }

@@ -1,13 +1,10 @@
 import { STATION_STATES } from '@election-platform/contract/polling-records';
-import { prepared, preparedRow } from '../../db/prepared.js';
+import { preparedRow } from '../../db/prepared.js';
 import { holdingWords } from '../polling/directory.js';
 import { postedRanks } from '../polling/postings.js';
 import { sampledIds } from '../polling/samples.js';
 import { amongSeats, JOINED_IDS, keysOfScope, ranksOf, splitIds, stationsOfSeats } from '../polling/scope.js';
 import { summariseSlices } from '../polling/slices.js';
-
-const withRanks = (directory, groups) =>
-  groups.map((group) => ({ state: group.state ?? 'awaited', ranks: ranksOf(directory, splitIds(group)) }));
 
 const alarmedStations = preparedRow((q, { deployment, seats }) => {
   const untaken = q
@@ -15,9 +12,9 @@ const alarmedStations = preparedRow((q, { deployment, seats }) => {
     .select(JOINED_IDS)
     .where('reports.teamId', '=', deployment.teamId)
     .where('untakenSince', 'is not', null);
-  return seats
-    ? untaken.innerJoin('teamMembers', 'teamMembers.id', 'senderMemberId').where(amongSeats(seats))
-    : untaken;
+  // Given a join, SQLite would read every report of the branch.
+  const sender = q.selectFrom('teamMembers').select('path').whereRef('teamMembers.id', '=', 'senderMemberId');
+  return seats ? untaken.where((eb) => eb.exists(sender.where(amongSeats(seats)).limit(1))) : untaken;
 });
 
 /** The stations named by emergencies that nobody has taken. A rehearsal has none. */
@@ -26,71 +23,75 @@ export const alarmedIds = async (q, scope) =>
 
 export const withAlarm = (state) => (state === 'disputed' ? state : 'problem');
 
-// The next two give `states`, by rank, and the `stations` that have one, largest first.
-
-async function statesOfTeam(ctx, scope, alarmed) {
+/** The state of each station that somebody has reported from, by rank. */
+async function reportedStates(ctx, scope) {
   const { directory } = scope;
-  const [manned, work] = await Promise.all([
-    postedRanks(ctx, scope),
-    summariseSlices(ctx, scope, 'stationWork', async (rows) =>
-      withRanks(directory, await rows.select(['state', JOINED_IDS]).groupBy('state').execute()),
-    ),
-  ]);
+  const groups = await summariseSlices(ctx, scope, 'stationWork', async (rows) =>
+    (await rows.select(['state', JOINED_IDS]).groupBy('state').execute()).map((group) => ({
+      state: group.state,
+      ranks: ranksOf(directory, splitIds(group)),
+    })),
+  );
+  const states = new Array(directory.stations.length).fill(null);
+  for (const { state, ranks } of groups) for (const rank of ranks) states[rank] = state;
+  return states;
+}
+
+// The next two give a board's `stations`, largest first, and `silentState(rank)` for one that has not reported.
+
+async function groundOfTeam(ctx, scope, reported, alarmed) {
+  const { directory } = scope;
   const states = new Array(directory.stations.length).fill(null);
   for (const placeId of scope.placeIds)
     for (const { rank } of directory.byPlace.get(placeId) ?? []) states[rank] = 'empty';
-  for (const rank of manned) states[rank] = 'awaited';
-  markWork(states, work, alarmed);
-  return { states, stations: directory.stations.filter((_station, rank) => states[rank]) };
+  for (const rank of alarmed) states[rank] = 'empty';
+  for (const rank of await postedRanks(ctx, scope)) states[rank] = 'awaited';
+  return {
+    stations: directory.stations.filter((_station, rank) => states[rank] ?? reported[rank]),
+    silentState: (rank) => states[rank],
+  };
 }
-
-const workOfSeats = prepared((q, scope) => {
-  const state = q
-    .selectFrom('stationWork')
-    .select('state')
-    .where('roundId', '=', scope.roundId)
-    .whereRef('stationWork.stationId', '=', 'own.stationId');
-  const own = q.selectFrom(stationsOfSeats(q, scope).as('own'));
-  return own.select([state.as('state'), JOINED_IDS]).groupBy('state');
-});
 
 /** A branch has no empty stations: those are nobody's. */
-async function statesOfSeats({ db }, scope, alarmed) {
-  const { directory } = scope;
-  const states = {};
-  markWork(states, withRanks(directory, await workOfSeats(db.aside, keysOfScope(scope))), alarmed);
-  // Keys that are whole numbers come in rising order.
-  return { states, stations: Object.keys(states).map((rank) => directory.stations[rank]) };
+async function groundOfSeats(ctx, scope, _reported, alarmed) {
+  const own = await stationsOfSeats(ctx, scope);
+  const others = [...alarmed]
+    .map((rank) => scope.directory.stations[rank])
+    .filter((each) => !own.includes(each));
+  return {
+    stations: others.length ? [...own, ...others].sort((a, b) => a.rank - b.rank) : own,
+    silentState: () => 'awaited',
+  };
 }
 
-function markWork(states, work, alarmed) {
-  for (const { state, ranks } of work) for (const rank of ranks) states[rank] = state;
-  for (const rank of alarmed) states[rank] = withAlarm(states[rank]);
-}
-
-/** The scope's `stations`, largest first, with `stateOf(station)` and the ids of the `sample`. */
-export async function boardOf(ctx, scope, { sampled, q }) {
-  const { directory, placeId, deployment, seats } = scope;
-  const [alarmed, sample] = await Promise.all([
-    alarmedIds(ctx.db.read, scope),
+/** Gives a function from some `seats` to their board, so that many boards share what is read for the round. */
+export async function boardMaker(ctx, scope, { sampled, q }) {
+  const { directory, placeId, deployment } = scope;
+  const [reported, sample] = await Promise.all([
+    reportedStates(ctx, scope),
     sampledIds(ctx.db.read, deployment),
   ]);
-  const { states, stations } = await (seats ? statesOfSeats : statesOfTeam)(
-    ctx,
-    scope,
-    ranksOf(directory, alarmed),
-  );
   const tests = [
     placeId && (({ constituencyId }) => constituencyId === placeId),
     sampled && (({ id }) => sample.has(id)),
     q && holdingWords(q),
-  ];
-  return {
-    stations: tests.filter(Boolean).reduce((rest, test) => rest.filter(test), stations),
-    sample,
-    stateOf: (station) => states[station.rank],
+  ].filter(Boolean);
+  return async (seats) => {
+    const narrowed = { ...scope, seats };
+    const alarmed = new Set(ranksOf(directory, await alarmedIds(ctx.db.read, narrowed)));
+    const groundOf = seats ? groundOfSeats : groundOfTeam;
+    const { stations, silentState } = await groundOf(ctx, narrowed, reported, alarmed);
+    return {
+      stations: tests.reduce((rest, test) => rest.filter(test), stations),
+      sample,
+      stateOf: ({ rank }) =>
+        alarmed.has(rank) ? withAlarm(reported[rank]) : (reported[rank] ?? silentState(rank)),
+    };
   };
 }
+
+/** The scope's `stations`, largest first, with `stateOf(station)` and the ids of the `sample`. */
+export const boardOf = async (ctx, scope, input) => (await boardMaker(ctx, scope, input))(scope.seats);
 
 /** The board's stations in one state, or all. A lead who asks for the empty ones gets the team's, to fill them. */
 export async function narrowBoard(ctx, scope, board, input) {

@@ -3,6 +3,18 @@ import { groupBy } from '../../db/rows.js';
 
 export const isLive = ({ standing }) => ['received', 'accepted', 'questioned'].includes(standing);
 
+/** Whether another witness gives the same figures. Nobody confirms their own by entering them for a member. */
+export const isConfirmed = (count, ofStation) =>
+  ofStation.some(
+    (other) =>
+      isLive(other) &&
+      other.visitId !== count.visitId &&
+      (!other.authorId || other.authorId !== count.authorId) &&
+      other.constituencyId === count.constituencyId &&
+      other.booth === count.booth &&
+      sheetsAgree(other, count),
+  );
+
 /** What the live counts of one sheet say. */
 function readSheet(counts) {
   const has = (standing) => counts.some((count) => count.standing === standing);

@@ -2,8 +2,8 @@ import { estimateShare, sumOf, validVotes } from '@election-platform/contract/co
 import { groupBy } from '../../db/rows.js';
 import { candidatesIn } from '../elections/candidates.js';
 import { sampledIds } from '../polling/samples.js';
-import { JOINED_IDS, openScope, splitIds, stationIdsOfSeats } from '../polling/scope.js';
-import { summariseSlices } from '../polling/slices.js';
+import { JOINED_IDS, keyOfSeats, openScope, splitIds, stationsOfSeats } from '../polling/scope.js';
+import { summariseBranch, summariseSlices } from '../polling/slices.js';
 import { addLines, SPOILT } from './settle.js';
 import { talliesAt } from './tallies.js';
 
@@ -66,19 +66,38 @@ const isInPlace =
   (id) =>
     directory.byId.has(id) && (!placeId || directory.byId.get(id).constituencyId === placeId);
 
-async function sumOfBranch(ctx, scope) {
-  const stationIds = (await stationIdsOfSeats(ctx, scope)).filter(isInPlace(scope));
-  const tallies = (await talliesAt(ctx, scope, stationIds)).filter((tally) => isWanted(scope, tally));
-  const [totals, outcomes] = [new Map(), noOutcomes()];
-  for (const { outcome, figures } of tallies) {
+async function sumOfStations(ctx, scope, stations) {
+  const tallies = await talliesAt(
+    ctx,
+    scope,
+    stations.map(({ id }) => id),
+  );
+  const [totals, outcomes, raceIds] = [new Map(), noOutcomes(), new Set()];
+  for (const { outcome, figures, constituencyId } of tallies.filter((tally) => isWanted(scope, tally))) {
     outcomes[outcome] += 1;
     addLines(totals, figures);
+    raceIds.add(constituencyId);
+  }
+  return { totals, outcomes, raceIds };
+}
+
+async function sumOfBranch(ctx, scope) {
+  const { placeId, race, membership } = scope;
+  const stations = (await stationsOfSeats(ctx, scope)).filter(
+    ({ constituencyId }) => !placeId || constituencyId === placeId,
+  );
+  const key = `totals ${keyOfSeats(scope)} ${race?.id} as read by ${membership.branch.path}`;
+  const parts = await summariseBranch(ctx, scope, key, stations, (some) => sumOfStations(ctx, scope, some));
+  const [totals, outcomes] = [new Map(), noOutcomes()];
+  for (const part of parts) {
+    for (const [figure, total] of part.totals) totals.set(figure, (totals.get(figure) ?? 0) + total);
+    for (const outcome of Object.keys(outcomes)) outcomes[outcome] += part.outcomes[outcome];
   }
   return {
     totals,
     outcomes,
-    raceIds: tallies.map(({ constituencyId }) => constituencyId),
-    stationCount: stationIds.length,
+    raceIds: parts.flatMap(({ raceIds }) => [...raceIds]),
+    stationCount: stations.length,
   };
 }
 

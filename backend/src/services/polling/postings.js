@@ -7,6 +7,7 @@ import { refuse } from '../../platform/refusal.js';
 import { countRows } from '../elections/queries.js';
 import { notifyMany } from '../notifications/fan-out.js';
 import { notify } from '../notifications/notify.js';
+import { outdateBranches } from '../teams/branch-tag.js';
 import { holdMembership, seatInReach } from '../teams/membership.js';
 import { inBranch } from '../teams/paths.js';
 import { refreshBoards } from './announce.js';
@@ -61,6 +62,7 @@ export async function postMembers(tx, { team }, pairs) {
       ofElection.map(({ station }) => station.constituencyId),
     );
     invalidate(tx, postingsTag(id));
+    outdateBranches(tx, team.id);
     for (const chunk of chunksOf(ofElection)) {
       const added = await insertPostings(tx, id, chunk);
       const userIds = chunk.flatMap(({ seat }) => (added.has(seat.id) && seat.userId) || []);
@@ -120,6 +122,7 @@ export function withdrawPosting({ db }, user, { teamId, stationId, memberId }) {
       .where(ofTeamAt(teamId, stationId))
       .where('memberId', '=', memberId);
     if (!(await posting.returning('memberId').executeTakeFirst())) return;
+    outdateBranches(tx, teamId);
     await notify(tx, [seat.userId], noticeOf(teamId, 'withdrawn'));
     await refreshBoards(tx, membership.team, [seat]);
   });

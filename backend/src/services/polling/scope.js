@@ -1,9 +1,11 @@
 import { sql } from 'kysely';
 import { placeIdOf } from '@election-platform/contract/election-rules';
+import { MINUTE } from '@election-platform/contract/limits';
 import { fold } from '@election-platform/contract/text';
 import { preparedRow } from '../../db/prepared.js';
 import { refuse } from '../../platform/refusal.js';
 import { constituencyRow, electionRow } from '../elections/views.js';
+import { branchesTag } from '../teams/branch-tag.js';
 import { requireMembership, seatInReach } from '../teams/membership.js';
 import { inBranch, rangeOfBranch } from '../teams/paths.js';
 import { coveredPlaceIds, deploymentsOf } from './deployments.js';
@@ -14,12 +16,8 @@ const anyMemberUnder = preparedRow((q, leadId) =>
   q.selectFrom('teamMembers').select('id').where('parentMemberId', '=', leadId).limit(1),
 );
 
-export const isLeading = async (q, { manages, member }) =>
-  manages || Boolean(await anyMemberUnder(q, member.id));
-
-/** A witness who could read a colleague's figures would no longer confirm them. */
-export async function refuseUnlessLeading(q, membership) {
-  if (!(await isLeading(q, membership))) refuse('leads_only');
+export async function refuseUnlessLeading(q, { manages, member }) {
+  if (!manages && !(await anyMemberUnder(q, member.id))) refuse('leads_only');
 }
 
 async function deploymentFor({ db, clock }, teamId, electionId) {
@@ -83,7 +81,7 @@ export async function openScope(
 const holds = (column, value) => (eb) => eb.not(eb(column, '!=', value));
 
 /** A query for the `stationId` of every station that the scope's seats are posted to or have reported from. */
-export function stationsOfSeats(q, { deployment, roundId, seats }) {
+function stationIdsOfSeats(q, { deployment, roundId, seats }) {
   const members = q.selectFrom('teamMembers').where(amongSeats(seats));
   const visited = (link) =>
     members
@@ -104,7 +102,7 @@ export const rowsInScope = (q, table, scope) =>
   q
     .selectFrom(table)
     .where(`${table}.roundId`, '=', scope.roundId)
-    .$if(Boolean(scope.seats), (rows) => rows.where(`${table}.stationId`, 'in', stationsOfSeats(q, scope)));
+    .$if(Boolean(scope.seats), (rows) => rows.where(`${table}.stationId`, 'in', stationIdsOfSeats(q, scope)));
 
 /** Selects many stations' ids as one text, which either driver reads far faster than as rows. */
 export const JOINED_IDS = sql`string_agg("stationId", ',')`.as('ids');
@@ -113,9 +111,21 @@ export const splitIds = (row) => row.ids?.split(',') ?? [];
 export const ranksOf = ({ byId }, ids) =>
   ids.map((id) => byId.get(id)?.rank).filter((rank) => rank !== undefined);
 
-export async function stationIdsOfSeats({ db }, scope) {
-  const stations = stationsOfSeats(db.aside, scope).as('own');
-  return splitIds(await db.aside.selectFrom(stations).select(JOINED_IDS).executeTakeFirst());
+const joinedIdsOfSeats = preparedRow((q, scope) =>
+  q.selectFrom(stationIdsOfSeats(q, scope).as('own')).select(JOINED_IDS),
+);
+
+export const keyOfSeats = ({ roundId, directory, seats }) =>
+  JSON.stringify([roundId, directory.id, seats.teamId, seats.path, seats.areaKey]);
+
+/** The stations of the scope's seats, largest first. They change far less often than their states do. */
+export async function stationsOfSeats({ db, cache }, scope) {
+  const { directory, seats } = scope;
+  const kept = { tag: branchesTag(seats.teamId), lifetime: 10 * MINUTE, size: ({ length }) => 8 * length };
+  const ranks = await cache.get(`stations ${keyOfSeats(scope)}`, kept, async () =>
+    ranksOf(directory, splitIds(await joinedIdsOfSeats(db.aside, keysOfScope(scope)))).sort((a, b) => a - b),
+  );
+  return ranks.map((rank) => directory.stations[rank]);
 }
 
 /** Whether a station's row of work belongs to this lead's branch. */

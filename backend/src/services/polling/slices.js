@@ -1,6 +1,7 @@
 import { MINUTE } from '@election-platform/contract/limits';
-import { chunksOf } from '../../db/rows.js';
+import { chunksOf, groupBy } from '../../db/rows.js';
 import { invalidate } from '../../platform/cache.js';
+import { branchesTag } from '../teams/branch-tag.js';
 
 // A board reads every station many times a minute while few of them change. So a round's work is kept in
 // slices, each a range of ids, and a write outdates only its own.
@@ -34,4 +35,15 @@ export async function summariseSlices({ db, cache }, { roundId, directory }, tab
     return cache.get(`${table} ${tag} ${directory.id}`, kept, () => summarise(rows()));
   });
   return (await Promise.all(summaries)).flat();
+}
+
+/** Gives `summarise(some)` for parts of a branch's stations. Those of a large branch are kept, under `key`. */
+export function summariseBranch({ cache }, { roundId, seats }, key, stations, summarise) {
+  if (stations.length <= STATIONS_PER_SLICE) return Promise.all([summarise(stations)]);
+  const summaries = [...groupBy(stations, 'slice')].map(([slice, some]) => {
+    const tag = [tagOf(roundId, slice), branchesTag(seats.teamId)];
+    const kept = { tag, lifetime: 10 * MINUTE, size: () => BYTES_PER_SLICE };
+    return cache.get(`${key} ${slice}`, kept, () => summarise(some));
+  });
+  return Promise.all(summaries);
 }

@@ -1,6 +1,7 @@
 import { prepared, preparedRow } from '../../db/prepared.js';
 import { changeRow, insertRow, newId } from '../../db/rows.js';
 import { refuse } from '../../platform/refusal.js';
+import { outdateBranches } from '../teams/branch-tag.js';
 import { holdMembership, reaches, seatInReach } from '../teams/membership.js';
 import { ensureDeployment } from './deployments.js';
 import { outdateSlice } from './slices.js';
@@ -39,7 +40,14 @@ export function senderOf(membership, record) {
 
 const visitsTo = prepared((q, workId) => q.selectFrom('visits').selectAll().where('workId', '=', workId));
 
-async function visitOf(tx, work, seat, user) {
+const findPosting = preparedRow((q, posting) =>
+  q
+    .selectFrom('postings')
+    .select('memberId')
+    .where((eb) => eb.and(posting)),
+);
+
+async function visitOf(tx, deployment, work, seat, user) {
   const who = {
     memberId: seat?.id ?? null,
     userId: seat ? seat.userId : user.id,
@@ -49,6 +57,10 @@ async function visitOf(tx, work, seat, user) {
   const visits = await visitsTo(tx, work.id);
   const sharing = (link) => who[link] && visits.find((visit) => visit[link] === who[link]);
   const earlier = sharing('memberId') || sharing('userId');
+  if (seat && earlier?.memberId !== seat.id) {
+    const posting = { deploymentId: deployment.id, stationId: work.stationId, memberId: seat.id };
+    if (!(await findPosting(tx, posting))) outdateBranches(tx, seat.teamId);
+  }
   if (!earlier) return insertRow(tx, 'visits', { id: newId(), workId: work.id, ...who });
   await changeRow(tx, 'visits', earlier.id, who);
   return { ...earlier, ...who };
@@ -72,7 +84,7 @@ export async function enterStation(tx, user, station, { teamId, rehearsalId, mem
     createdAt: tx.now,
   });
   outdateSlice(tx, work.roundId, station);
-  return { membership, deployment, station, work, visit: await visitOf(tx, work, seat, user) };
+  return { membership, deployment, station, work, visit: await visitOf(tx, deployment, work, seat, user) };
 }
 
 export const phoneTime = (tx, { writtenAt }) => (writtenAt ? Date.parse(writtenAt) : tx.now);

@@ -3,6 +3,7 @@ import { TEAM_LIMITS } from '@election-platform/contract/teams';
 import { refuse } from '../../platform/refusal.js';
 import { rerouteEmergencies } from '../reports/rerouting.js';
 import { announceAbove, announceTo } from '../teams/announce.js';
+import { outdateBranches } from '../teams/branch-tag.js';
 import { findSeat } from '../teams/membership.js';
 import { inBranch, leadPathOf, levelOf } from '../teams/paths.js';
 import { branchUserIds, chainAbove } from '../teams/tree.js';
@@ -10,6 +11,7 @@ import { tellOfChange } from './notices.js';
 
 /** Swaps the start of every path in a branch. Each keeps its own last step, so none can collide. */
 export function rewritePaths(tx, branch, cutLength, start) {
+  outdateBranches(tx, branch.teamId);
   return tx
     .updateTable('teamMembers')
     .set({ path: sql`cast(${start} as text) || substr(path, ${sql.lit(cutLength + 1)})` })

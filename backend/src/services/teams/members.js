@@ -63,7 +63,20 @@ async function seatsUnder(q, membership, under) {
     : seats.where('id', '=', membership.member.id);
 }
 
-export async function listMembers(ctx, user, { teamId, under, outsideOf, status, q, ...page }) {
+/** A seat's postings in the election of this station. */
+const postingsBeside = (eb, stationId) =>
+  eb
+    .selectFrom('postings')
+    .innerJoin('deployments', 'deployments.id', 'deploymentId')
+    .select('memberId')
+    .whereRef('memberId', '=', 'teamMembers.id')
+    .where(
+      'electionId',
+      '=',
+      eb.selectFrom('stations').select('stations.electionId').where('stations.id', '=', stationId),
+    );
+
+export async function listMembers(ctx, user, { teamId, under, outsideOf, freeFor, status, q, ...page }) {
   const { db } = ctx;
   const membership = await requireMembership(db.read, teamId, user);
   let seats = matchingWords(await seatsUnder(db.read, membership, under), searchScope(teamId), 'id', q);
@@ -71,6 +84,7 @@ export async function listMembers(ctx, user, { teamId, under, outsideOf, status,
     const inside = inBranch(await seatInReach(db.read, membership, outsideOf));
     seats = seats.where((eb) => eb.not(inside(eb)));
   }
+  if (freeFor) seats = seats.where((eb) => eb.not(eb.exists(postingsBeside(eb, freeFor))));
   if (status) seats = seats.where('joinedAt', status === 'active' ? 'is not' : 'is', null);
   const order = { by: ['sortName', 'id'], direction: 'asc' };
   return pageOf(seats, page, order, (rows) => treeRows(ctx, membership.team, rows));

@@ -3,6 +3,7 @@ import { fold } from '@election-platform/contract/text';
 import { chunksOf, insertRows } from '../../db/rows.js';
 import { refuse } from '../../platform/refusal.js';
 import { indexWords, reindexWords } from '../../platform/search.js';
+import { outdateBranches } from './branch-tag.js';
 import { inBranch, levelOf, pathUnder } from './paths.js';
 
 export const searchScope = (teamId) => `team:${teamId}`;
@@ -68,6 +69,7 @@ export async function changeSeat(tx, seat, changes) {
     .where('id', '=', seat.id)
     .returningAll()
     .executeTakeFirst();
+  if (changed.areaKey !== seat.areaKey) outdateBranches(tx, seat.teamId);
   await reindexWords(tx, searchScope(seat.teamId), [wordsEntry(changed)]);
   return changed;
 }

@@ -1,5 +1,6 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, toast } from '@/components';
+import { Button, IconButton, toast } from '@/components';
 import { showFailure } from '@/components/show-failure';
 import { MemberSheet } from '@/features/teams/member-picker';
 import { formatTime } from '@/lib/format';
@@ -63,6 +64,12 @@ export function PostingSheet({ teamId, station, onClose }) {
     post
       .mutateAsync({ teamId, stationId: station.id, memberId: id })
       .then(() => toast(t('people.posted', { name })), showFailure);
+  const [showsAll, setShowsAll] = useState(false);
+  const onlyFree = {
+    freeFor: station.id,
+    empty: { icon: 'users', title: t('people.noneFree') },
+    footer: <Button variant="secondary" label={t('people.showPosted')} onPress={() => setShowsAll(true)} />,
+  };
   return (
     <MemberSheet
       open
@@ -70,6 +77,7 @@ export function PostingSheet({ teamId, station, onClose }) {
       title={t('people.postTo', { name: station.name })}
       onClose={onClose}
       onPick={pick}
+      {...(!showsAll && onlyFree)}
     />
   );
 }

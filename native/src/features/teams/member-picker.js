@@ -8,6 +8,7 @@ export function MemberSheet({
   teamId,
   joinedOnly,
   outsideOf,
+  freeFor,
   selected,
   multiple,
   noneLabel,
@@ -34,14 +35,14 @@ export function MemberSheet({
   const none = noneLabel && <Button variant="secondary" label={noneLabel} onPress={() => pick(null)} />;
   return (
     <SearchSheet
-      {...sheet}
       call="listMembers"
-      input={{ teamId, outsideOf, ...(joinedOnly && { status: 'active' }) }}
+      input={{ teamId, outsideOf, freeFor, ...(joinedOnly && { status: 'active' }) }}
       searchLabel={t('search')}
       empty={{ icon: 'users', title: t(joinedOnly ? 'nobodyJoined' : 'empty') }}
       footer={multiple ? <Button label={t('common:done')} onPress={sheet.onClose} /> : none}
       rowOf={rowOf}
       onPick={pick}
+      {...sheet}
     />
   );
 }

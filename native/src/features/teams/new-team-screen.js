@@ -1,16 +1,19 @@
 import { TEAM_OWNER_ROLES } from '@election-platform/contract/teams';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Button, Callout, Screen, SubmitButton, TextField } from '@/components';
+import { Button, Callout, goBack, Screen, SubmitButton, TextField } from '@/components';
 import { useCallForm } from '@/lib/form';
 import { useAction } from '@/lib/query';
 import { useSession } from '@/lib/session';
 
 export function NewTeamScreen() {
   const { t } = useTranslation('teams');
+  const { then } = useLocalSearchParams();
   const hasPhone = Boolean(useSession().user?.phone);
   const form = useCallForm('createTeam', { defaultValues: { name: '' } });
-  const create = useAction('createTeam', { onSuccess: (team) => router.replace(`/teams/${team.id}`) });
+  const create = useAction('createTeam', {
+    onSuccess: (team) => (then === 'back' ? goBack() : router.replace(`/teams/${team.id}`)),
+  });
   const submit = form.submit((input) => create.mutateAsync(input));
   const footer = <SubmitButton form={form} label={t('new.action')} onPress={submit} />;
   return (

@@ -36,7 +36,7 @@ export function OfferSeats({ gig }) {
         />
       ))}
       {!teams.length && (
-        <Row icon="users" label={t('new.title')} hint={t('list.startHint')} href="/teams/new" />
+        <Row icon="users" label={t('new.title')} hint={t('list.startHint')} href="/teams/new?then=back" />
       )}
     </MenuGroup>
   );

@@ -8,8 +8,6 @@ import { Elections } from './elections';
 import { Rehearsal } from './rehearsal';
 import { Sample } from './sample';
 
-const showEmpty = (layout) => () => router.setParams({ view: 'board', state: 'empty', layout });
-
 function Checklists({ teamId }) {
   const { t } = useTranslation('checklists');
   const checklists = useCall('listChecklists', { teamId }).data?.items;
@@ -44,6 +42,9 @@ export function PrepareView({ scope: { teamId, electionId }, deployment, deploym
   const confirm = useConfirm();
   const drop = useAction('deleteDeployment', { onError: showFailure });
   const at = { teamId, electionId };
+  // A team that drew a sample fills that first.
+  const sampled = deployment.sample ? 'true' : undefined;
+  const showEmpty = (layout) => () => router.setParams({ view: 'board', state: 'empty', layout, sampled });
   async function askToDrop() {
     if (
       await confirm({

@@ -81,7 +81,7 @@ function Decision({ count, version, isOpposed }) {
 }
 
 /** One count, with the photo of its sheet beside its figures where there is room. `others` are those that it differs from. */
-export function CountCard({ ballot, count, photos, others, isConfirmed, version }) {
+export function CountCard({ ballot, count, photos, others, version }) {
   const { t } = useTranslation('counts');
   const standing = count.isDisputed ? 'disputed' : count.standing;
   const nameOr = (name) => name ?? t('polling:people.unnamed');
@@ -106,14 +106,18 @@ export function CountCard({ ballot, count, photos, others, isConfirmed, version 
       <View className="flex-row flex-wrap gap-3">
         {photos.length > 0 && <SheetPhotos photos={photos} />}
         <View className="min-w-[200px] flex-1 gap-2">
-          <SheetFigures ballot={ballot} sheet={count} others={others} />
+          {count.isOutside ? (
+            <Fact icon="lock" text={t('review.sealed')} />
+          ) : (
+            <SheetFigures ballot={ballot} sheet={count} others={others} />
+          )}
           <SheetChecks checks={count.checks} showing={['failed', 'flagged']} />
-          <Fact icon="camera-off" text={!photos.length && t('review.noPhoto')} />
+          <Fact icon="camera-off" text={!photos.length && !count.isOutside && t('review.noPhoto')} />
           <Fact
             icon="phone-incoming"
             text={count.isEntered && t('enteredBy', { name: nameOr(count.enteredByName) })}
           />
-          <Fact icon="check-circle" tone="positive" text={isConfirmed && t('review.confirmed')} />
+          <Fact icon="check-circle" tone="positive" text={count.isConfirmed && t('review.confirmed')} />
         </View>
       </View>
       {count.decisions.map(({ action, actorName, reason, createdAt }) => (

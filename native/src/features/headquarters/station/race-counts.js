@@ -53,8 +53,7 @@ export function RaceCounts({ race, station }) {
         {...{ count, photos }}
         ballot={race}
         version={station.version}
-        others={beside.filter((other) => !sheetsAgree(other, count))}
-        isConfirmed={beside.some((other) => !isOwn(other) && sheetsAgree(other, count))}
+        others={beside.filter((other) => !other.isOutside && !sheetsAgree(other, count))}
       />
     );
   }

@@ -1,0 +1,14 @@
+import { expect, shown } from './test.js';
+
+export const button = (page, name) => page.getByRole('button', { name });
+export const link = (page, name) => page.getByRole('link', { name });
+export const seen = (page, text) => expect(shown(page, text).first()).toBeVisible();
+
+export async function typeFigures(page, figures) {
+  await expect(page.getByLabel('Amara Joss', { exact: true })).toBeFocused();
+  for (const figure of figures) {
+    const field = await page.locator('input:focus').getAttribute('aria-label');
+    await page.keyboard.type(`${figure}\n`);
+    await expect(page.locator(`input:focus[aria-label="${field}"]`)).toHaveCount(0);
+  }
+}
