@@ -134,7 +134,8 @@ export const PAPER_STYLE = html`<style>
     .dense .row img {
       height: 24mm;
     }
-    nav {
+    nav,
+    nav.languages {
       display: none;
     }
   }
