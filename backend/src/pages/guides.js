@@ -98,10 +98,10 @@ async function datesPage(visit) {
   const { t, read, link, longDay } = visit;
   const { election, items } = await read(getKeyDates);
   const entryOf = ({ title, date, time, note, translation }) =>
-    html`<p dir="auto">
-      <b>${title ?? t('guides:dates.electionDay')}</b><br />
-      ${longDay(date)}${time && ` · ${time}`}${note && html`<br />${note}`}
-      ${translation && translation !== 'current' && html`<br /><small dir="auto">${translationNotice(visit, { translation })}</small>`}
+    html`<p>
+      <b dir="auto">${title ?? t('guides:dates.electionDay')}</b><br />
+      ${longDay(date)}${time && ` · ${time}`}${note && html`<br /><bdi>${note}</bdi>`}
+      ${translation && translation !== 'current' && html`<br /><small>${translationNotice(visit, { translation })}</small>`}
     </p>`;
   const calendar = link(`/api/elections/${election.id}/dates.ics`, { reminders: true });
   const body = html`${scheduleOf(visit, election)}

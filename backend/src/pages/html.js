@@ -97,11 +97,11 @@ const STYLE = html`<style>
   .languages {
     display: flex;
     flex-wrap: wrap;
+    column-gap: 10px;
     font-size: 14px;
   }
   .languages > * {
     min-width: 44px;
-    padding-inline-end: 6px;
     line-height: 44px;
     text-align: center;
   }
