@@ -28,5 +28,7 @@ keepAppOffline([
   () => import('./tasks/[taskId]/index'),
   () => import('./vote/index'),
   () => import('./vote/day'),
+  () => import('./vote/dates'),
+  () => import('./vote/station'),
   () => import('./vote/[topic]'),
 ]);
