@@ -90,6 +90,19 @@ test('a long read that fails says why, and the next one works', async () => {
   assert.deepEqual((await sql`select 1 as one`.execute(aside)).rows, [{ one: 1 }]);
 });
 
+test('pages read at the same moment each get their own rows, also around one that fails', async () => {
+  const { lists } = server.ctx.db;
+  const texts = Array.from({ length: 20 }, (_, number) => `"page" ${number} محلہ`);
+  const queries = texts.map((text) => sql`select cast(${text} as text) as text`);
+  const outcomes = await Promise.allSettled(
+    queries.toSpliced(10, 0, sql`select * from nothing_here`).map((query) => query.execute(lists)),
+  );
+  assert.deepEqual(
+    outcomes.map(({ value }) => value?.rows[0].text),
+    texts.toSpliced(10, 0, undefined),
+  );
+});
+
 test('the kept index of stations follows an import, a move and a deletion', async () => {
   const admin = await server.admin();
   const { id: electionId, load, stations } = await newElection(server, admin);

@@ -1,5 +1,5 @@
 import { open } from 'node:fs/promises';
-import { connectionInThread } from './sqlite-thread.js';
+import { connectionsInThreads } from './sqlite-thread.js';
 
 // In pages. One that is written often then reaches the main file once, not many times.
 const LONG_LOG = 16_000;
@@ -11,7 +11,7 @@ const COPY = 'pragma wal_checkpoint(passive)';
  * afresh only if it has all been copied between two writes, so the writer copies the last few pages itself.
  */
 export function checkpoints(writing) {
-  const thread = connectionInThread(writing.name);
+  const thread = connectionsInThreads(writing.name);
   const measure = writing.prepare('pragma wal_checkpoint(noop)');
   let file;
   let copying;

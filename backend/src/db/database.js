@@ -26,6 +26,7 @@ export async function openReader(config) {
  *
  * `work` awaits nothing but `tx`, and may run twice after a deadlock or on a full disk. A `db.write` inside it throws.
  * `db.aside` is `db.read` for a query that must go through many rows: on SQLite it runs in another thread.
+ * `db.lists` is the same for the pages that crowds read. It has threads of its own, so they never wait behind those.
  * `db.direct` is the bare writing connection, for migrations and restores alone.
  */
 export async function openDatabase(parts) {

@@ -42,6 +42,7 @@ export async function open({ config, events, log, readOnly }) {
     pool,
     read: db,
     aside: db,
+    lists: db,
     direct: db,
     transact,
     hearsOthers: () => listener.isListening(),

@@ -1,40 +1,67 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
-import pLimit from 'p-limit';
 
-const KEEP_WARM_MS = 30_000;
+const KEEP_WARM_MS = 60_000;
 
-/** A connection in another thread, which lives only while it is in use. Its statements run one at a time. */
-export function connectionInThread(file, options) {
-  const inTurn = pLimit(1);
-  let worker;
-  let idle;
+function startThread(workerData, onStop) {
+  const worker = new Worker(new URL('./sqlite-worker.js', import.meta.url), {
+    execArgv: [],
+    resourceLimits: { maxYoungGenerationSizeMb: 4 },
+    workerData,
+  });
+  // Answers come in the order of their questions.
+  const asked = [];
+  const exited = once(worker, 'exit').catch((crash) => {
+    retire();
+    for (const { reject } of asked.splice(0)) reject(crash);
+  });
+  const idle = setTimeout(() => asked.length || stop(), KEEP_WARM_MS).unref();
+  let isRetired = false;
 
-  async function stop() {
+  function retire() {
     clearTimeout(idle);
-    if (!worker) return;
-    const exited = once(worker, 'exit');
+    if (!isRetired) onStop();
+    isRetired = true;
+  }
+
+  function stop() {
+    retire();
     worker.ref();
     worker.postMessage(null);
-    worker = undefined;
-    await exited;
+    return exited;
   }
 
-  async function ask({ sql, parameters }) {
-    clearTimeout(idle);
-    const workerData = { file, options };
-    worker ??= new Worker(new URL('./sqlite-worker.js', import.meta.url), { execArgv: [], workerData });
-    worker.ref();
-    worker.postMessage({ sql, parameters });
-    const [{ rows, fault }] = await once(worker, 'message').catch((crash) => {
-      worker = undefined;
-      throw crash;
-    });
+  worker.on('message', (answer) => {
+    const { resolve, reject } = asked.shift();
+    if (typeof answer === 'string') resolve({ rows: JSON.parse(answer) });
+    else reject(Object.assign(new Error(answer.message), answer));
+    if (asked.length || isRetired) return;
     worker.unref();
-    idle = setTimeout(() => inTurn(stop), KEEP_WARM_MS).unref();
-    if (fault) throw Object.assign(new Error(fault.message), fault);
-    return { rows };
+    idle.refresh();
+  });
+
+  const ask = ({ sql, parameters }) =>
+    new Promise((resolve, reject) => {
+      worker.postMessage({ sql, parameters });
+      if (asked.push({ resolve, reject }) === 1) worker.ref();
+    });
+  return { ask, stop, load: () => asked.length };
+}
+
+/** Connections in up to `count` other threads, each of which lives only while it is in use. */
+export function connectionsInThreads(file, options, count = 1) {
+  const threads = new Set();
+
+  function leastBusy() {
+    const [first] = [...threads].sort((a, b) => a.load() - b.load());
+    if (first && (!first.load() || threads.size === count)) return first;
+    const thread = startThread({ file, options }, () => threads.delete(thread));
+    threads.add(thread);
+    return thread;
   }
 
-  return { executeQuery: (query) => inTurn(ask, query), close: () => inTurn(stop) };
+  return {
+    executeQuery: (query) => leastBusy().ask(query),
+    close: () => Promise.all([...threads].map((thread) => thread.stop())),
+  };
 }

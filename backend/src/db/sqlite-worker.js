@@ -1,9 +1,9 @@
 import { parentPort, workerData } from 'node:worker_threads';
 import Database from 'better-sqlite3';
-import { LRUCache } from 'lru-cache';
+import { statementRunner } from './sqlite-statements.js';
 
 const database = new Database(workerData.file, workerData.options);
-const statements = new LRUCache({ max: 100, memoMethod: (sql) => database.prepare(sql) });
+const run = statementRunner(database);
 
 parentPort.on('message', (query) => {
   if (!query) {
@@ -12,8 +12,9 @@ parentPort.on('message', (query) => {
     return;
   }
   try {
-    parentPort.postMessage({ rows: statements.memo(query.sql).all(query.parameters) });
+    // The server's thread reads JSON faster than a cloned object.
+    parentPort.postMessage(JSON.stringify(run(query).rows));
   } catch ({ message, code }) {
-    parentPort.postMessage({ fault: { message, code } });
+    parentPort.postMessage({ message, code });
   }
 });

@@ -1,13 +1,16 @@
 import { existsSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import Database from 'better-sqlite3';
 import { Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
-import { LRUCache } from 'lru-cache';
 import { checkpoints } from './checkpoints.js';
 import { groupCommits } from './group-commit.js';
-import { connectionInThread } from './sqlite-thread.js';
+import { statementRunner } from './sqlite-statements.js';
+import { connectionsInThreads } from './sqlite-thread.js';
 
 const OTHER_WRITERS_POLL_MS = 200;
+// Two keep up with the server's own thread. Without cores to spare, handing a query over only adds to its cost.
+const LIST_THREADS = availableParallelism() > 2 ? 2 : 0;
 
 class TransactionalAdapter extends SqliteAdapter {
   get supportsTransactionalDdl() {
@@ -23,36 +26,10 @@ class LiteralLimitCompiler extends SqliteQueryCompiler {
   }
 }
 
-// Rows come as arrays and become objects here, which is quicker than the native module doing it.
-function rowMaker(statement) {
-  const names = statement.columns().map(({ name }) => name);
-  const blank = { ...Object.fromEntries(names.map((name) => [name, null])) };
-  return (cells) => {
-    const row = { ...blank };
-    for (let index = 0; index < cells.length; index++) row[names[index]] = cells[index];
-    return row;
-  };
-}
-
-function prepare(database, sql) {
-  const statement = database.prepare(sql);
-  if (!statement.reader)
-    return (values) => ({ rows: [], numAffectedRows: BigInt(statement.run(values).changes) });
-  statement.raw();
-  let rowOf;
-  return (values) => {
-    const rows = statement.all(values);
-    // A connection learns of another's migration only by running a statement, so the columns are read after that.
-    rowOf ??= rowMaker(statement);
-    return { rows: rows.map(rowOf) };
-  };
-}
-
 // Kysely's own driver prepares every statement afresh and queues all callers behind one lock.
-function kyselyOn(database, executeQuery) {
-  const statements = new LRUCache({ max: 500, memoMethod: (sql) => prepare(database, sql) });
+function kyselyOn(database, executeQuery = statementRunner(database)) {
   const connection = {
-    executeQuery: executeQuery ?? (async ({ sql, parameters }) => statements.memo(sql)(parameters)),
+    executeQuery,
     async *streamQuery({ sql, parameters }) {
       for (const row of database.prepare(sql).iterate(parameters)) yield { rows: [row] };
     },
@@ -106,8 +83,8 @@ export function open({ config, events }) {
   writing.pragma('secure_delete = ON');
   if (config.sqliteMaxPages) writing.pragma(`max_page_count = ${config.sqliteMaxPages}`);
   const reading = new Database(file, { readonly: true });
-  reading.pragma('cache_size = -65536');
-  const aside = connectionInThread(file, { readonly: true });
+  const aside = connectionsInThreads(file, { readonly: true });
+  const lists = connectionsInThreads(file, { readonly: true }, LIST_THREADS);
   const writer = kyselyOn(writing);
   const copier = checkpoints(writing);
   const commits = groupCommits(writing, writer, copier.afterCommit);
@@ -125,6 +102,7 @@ export function open({ config, events }) {
     engine: 'sqlite',
     read: kyselyOn(reading),
     aside: kyselyOn(reading, aside.executeQuery),
+    lists: kyselyOn(reading, LIST_THREADS > 0 ? lists.executeQuery : undefined),
     direct: writer,
     transact: commits.transact,
     hearsOthers: () => true,
@@ -132,7 +110,7 @@ export function open({ config, events }) {
     async close() {
       clearInterval(watch);
       await commits.settled();
-      await aside.close();
+      await Promise.all([aside.close(), lists.close()]);
       await copier.close(() => [reading, writing].forEach((connection) => connection.close()));
     },
   };

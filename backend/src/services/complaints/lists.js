@@ -62,7 +62,7 @@ const newestAmong = prepared((q, ids) =>
     .orderBy('id', 'desc'),
 );
 
-export async function listComplaints({ db: { read: q }, wordQueue }, user, input) {
+export async function listComplaints({ db: { read: q, lists }, wordQueue }, user, input) {
   const { scope, constituencyId, status, category, located, sort, q: words } = input;
   if (scope && !user) refuse('sign_in_needed');
   const areaId = constituencyId && ((await findArea(q, constituencyId))?.id ?? constituencyId);
@@ -81,10 +81,10 @@ export async function listComplaints({ db: { read: q }, wordQueue }, user, input
   const newest =
     words && sort === 'newest' && !scope && !areaId && (await planNewestComplaintSearch(q, words));
   if (newest) {
-    return pageOfNewestFound(q, { filters, search: newest }, input, NEWEST_HOLDERS, async (found) =>
+    return pageOfNewestFound(lists, { filters, search: newest }, input, NEWEST_HOLDERS, async (found) =>
       present(
         await newestAmong(
-          q,
+          lists,
           found.map(({ subjectId }) => subjectId),
         ),
       ),
@@ -92,7 +92,7 @@ export async function listComplaints({ db: { read: q }, wordQueue }, user, input
   }
   const search = await planComplaintSearch(q, words);
   return pageOfComplaints(
-    q,
+    lists,
     { filters, search },
     input,
     { by: [...RANKED_BY[sort], 'createdAt', 'id'] },

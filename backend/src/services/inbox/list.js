@@ -69,22 +69,22 @@ const pageOfKeys = preparedPage(
   [...CHOICES, 'sort'],
 );
 
-async function openList({ db: { read: q }, clock, wordQueue }, user, input) {
+async function openList({ db: { read: q, lists }, clock, wordQueue }, user, input) {
   const now = clock.now();
   const inbox = await openInbox(q, user, input);
   if (input.q) await wordQueue.catchUp();
   const selection = await selectionOf(q, user, inbox, input, now);
   const present = (rows) =>
     itemsOf(
-      q,
+      lists,
       inbox.office,
       rows.map(({ id }) => id),
       now,
     );
   return {
     header: inbox.header,
-    counts: () => countsOf(q, selection),
-    page: (paging, sort) => pageOfKeys(q, { sort, ...selection }, paging, SORTS[sort], present),
+    counts: () => countsOf(lists, selection),
+    page: (paging, sort) => pageOfKeys(lists, { sort, ...selection }, paging, SORTS[sort], present),
   };
 }
 

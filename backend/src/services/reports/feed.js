@@ -81,7 +81,7 @@ export async function listTeamReports({ db, wordQueue }, user, input) {
   // What a seat received has no index by these, so a rare value means going through all of it.
   const mayBeLong = source.seatId && (type || located);
   return pageOfReports(
-    mayBeLong ? db.aside : q,
+    mayBeLong ? db.aside : db.lists,
     { source, type, memberId, taskId, stationId, located, only, search },
     input,
     { by: orderOf(source) },
