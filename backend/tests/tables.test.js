@@ -82,6 +82,14 @@ test('a stray quote costs its own row and no other', async () => {
   );
 });
 
+test('two stray quotes swallow no rows where rows leave out their last cells', async () => {
+  const records = await read('name,serialNo,votes,notes\nA,1\n"B,2\nC,3\nD",4\nE,5,"7\nF,6\nG,7,8"');
+  assert.deepEqual(
+    records.map(({ values }) => values.serialNo),
+    [...'1234567'],
+  );
+});
+
 test('wherever quotes are strewn, each row is read or named', async () => {
   const strewn = fc.array(fc.array(fc.nat(20), { maxLength: 4 }), { minLength: 1, maxLength: 12 });
   const withQuote = (line, at) => `${line.slice(0, at)}"${line.slice(at)}`;

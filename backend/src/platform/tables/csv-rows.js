@@ -19,7 +19,7 @@ function quoteRules(delimiter) {
  * The last line of a row whose quote is still open at the end of line `first`. Null if that quote is a stray one,
  * which a parser would let swallow the rows below, and undefined if more lines are needed to tell.
  */
-function lastLineOf(lines, first, { leavesOpen, continues, isWholeRow }) {
+function lastLineOf(lines, first, { leavesOpen, continues, isWholeRow, isShortRow }) {
   let wholeRows = Number(isWholeRow(lines[first]));
   let length = 0;
   for (let at = first + 1; at < lines.length; at++) {
@@ -27,7 +27,8 @@ function lastLineOf(lines, first, { leavesOpen, continues, isWholeRow }) {
     length += lines[at].length;
     const isTooLong = at - first === MOST_LINES_IN_A_ROW || length > LONGEST_ROW;
     if (isTooLong || wholeRows > 1 || !continues.test(lines[at])) return null;
-    if (!leavesOpen.test(`"${lines[at]}`)) return at;
+    // A program that writes cells of several lines writes every cell. Rows typed by hand stop early.
+    if (!leavesOpen.test(`"${lines[at]}`)) return isShortRow(lines.slice(first, at + 1).join('')) ? null : at;
   }
   return undefined;
 }
@@ -66,7 +67,8 @@ export async function* csvRows(pieces, delimiter, widthAt = () => Infinity) {
   const filled = new RegExp(`[^\\s${delimiter}]`);
   let row = 0;
   const isWholeRow = (line) => line.split(delimiter).length >= widthAt(row);
-  const rules = { ...quoteRules(delimiter), isWholeRow };
+  const isShortRow = (text) => widthAt(row) < Infinity && !isWholeRow(text.replace(/"[^"]*"/g, ''));
+  const rules = { ...quoteRules(delimiter), isWholeRow, isShortRow };
   let waiting = [];
 
   for await (const batch of lineBatches(pieces)) {
