@@ -118,6 +118,9 @@ test('a fee may have a decimal comma, but no mark that could mean thousands, and
   const { poster } = await postedGig();
   for (const fee of ['25,50', '٢٥٫٥٠']) assert.equal((await poster.createGig({ ...GIG, fee })).fee, '25.50');
   for (const fee of ['1,500', '1.500,50']) await refused(poster.createGig({ ...GIG, fee }), 'invalid_input');
+  await refused(poster.createGig({ ...GIG, fee: '1.500', currency: 'EUR' }), 'bad_fee');
+  const { id: gigId } = await poster.createGig({ ...GIG, fee: '1.500', currency: 'KWD' });
+  await refused(poster.updateGig({ gigId, currency: 'CLP' }), 'bad_fee');
   assert.ok((await refused(poster.createGig({ ...GIG, currency: 'ZZZ' }), 'bad_currency')).fields.currency);
 });
 

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
+import { MINUTE } from '@election-platform/contract/limits';
 import { refused } from './support/client.js';
 import { startTestServer } from './support/server.js';
 import { publishedSurvey } from './support/surveys.js';
@@ -28,6 +29,15 @@ const KINDS = {
 
 for (const [kind, { post, text, list, read, takePart }] of Object.entries(KINDS)) {
   const isListed = async (reader, id) => (await list(reader)).items.some((item) => item.id === id);
+
+  test(`a ${kind} is no longer offered once its owner has lost the role`, async () => {
+    const [owner, admin] = [await server.person({ roles: ['observer'] }), await server.admin()];
+    const { id } = await post(owner);
+    assert.ok(await isListed(admin, id));
+    await admin.setUserRole({ userId: owner.id, role: 'observer', held: false, reason: 'Forged papers' });
+    server.clock.advance(MINUTE);
+    assert.equal(await isListed(admin, id), false);
+  });
 
   test(`a reported ${kind} that a moderator hides opens only to its owner, until it is restored`, async () => {
     const owner = await server.person({ roles: ['observer'] });

@@ -28,3 +28,9 @@ export async function removeRole(tx, userId, role) {
   await tx.deleteFrom('userRoles').where('userId', '=', userId).where('role', '=', role).execute();
   userChanged(tx, userId);
 }
+
+/** A condition on a query that joins `users`: the person holds one of these roles, and is not suspended. */
+export const mayUseRole = (roles) => (eb) => {
+  const held = eb.selectFrom('userRoles').select('role').whereRef('userRoles.userId', '=', 'users.id');
+  return eb.and([eb('users.suspendedAt', 'is', null), eb.exists(held.where('role', 'in', roles))]);
+};

@@ -1,9 +1,11 @@
 import { validate } from '@election-platform/contract/errors';
 import { ageOf, answerSchema, matchesTarget, NOT_GIVEN } from '@election-platform/contract/survey-rules';
+import { SURVEY_ROLES } from '@election-platform/contract/surveys';
 import { isoTime, lockRow } from '../../db/rows.js';
 import { once } from '../../platform/once.js';
 import { pageOf } from '../../platform/paging.js';
 import { refuse, refuseIf } from '../../platform/refusal.js';
+import { mayUseRole } from '../accounts/roles.js';
 import { withoutBlocked } from '../blocks/blocks.js';
 import { hasClosed, loadSurvey, ownViewOf, summaryOf, surveyRows, viewOf, withDetails } from './views.js';
 
@@ -91,7 +93,7 @@ async function eligibleSurveys({ db, cache, clock }, user, input, present) {
   const now = clock.now();
   const running = await cache.get('running surveys', { tag: 'surveys' }, async () => {
     const published = surveyRows(db.read).where('publishedAt', 'is not', null).where('closesAt', '>', now);
-    return withDetails(db.read, await published.where('users.suspendedAt', 'is', null).execute());
+    return withDetails(db.read, await published.where(mayUseRole(SURVEY_ROLES)).execute());
   });
   const open = running.filter(
     (survey) =>

@@ -1,4 +1,5 @@
 import { refuse } from '../../platform/refusal.js';
+import { mayUseRole } from '../accounts/roles.js';
 
 export const namesOfKind = (scopes, wanted) =>
   scopes.filter(({ kind }) => kind === wanted).map(({ name }) => name);
@@ -11,10 +12,12 @@ export async function openList(q, user, ownerId) {
   const grants = await q
     .selectFrom('teamMembers')
     .innerJoin('teams', 'teams.id', 'teamMembers.teamId')
+    .innerJoin('users', 'users.id', 'teams.ownerId')
     .leftJoin('voterScopes', 'voterScopes.memberId', 'teamMembers.id')
     .select(['teams.ownerId', 'voterScopes.kind', 'voterScopes.name'])
     .where('teamMembers.userId', '=', user.id)
     .where('usesVoterLists', '=', 1)
+    .where(mayUseRole(['candidate']))
     .execute();
   const own = user.roles.includes('candidate') ? [user.id] : [];
   const ownerIds = [...new Set([...own, ...grants.map((grant) => grant.ownerId).sort()])];

@@ -2,6 +2,11 @@ import { plainSpelling } from '@election-platform/contract/text';
 import { groupBy } from '../../db/rows.js';
 import { representatives } from '../profiles/candidacies.js';
 
+// Spreadsheets, and our own export, put an apostrophe before what would be taken for a formula or a number.
+const KEPT_AS_TEXT = /^'(?=[-+=@\d])/;
+// How a spreadsheet saves a long number, whose last digits are then lost.
+const ROUNDED = /^\d([.,]\d+)?e\+?\d+$/i;
+
 /** Finds the areas that a code can mean: the owner's own constituencies first, then every current one. */
 async function areaFinder(q, ownerId) {
   const linked = new Set(
@@ -29,14 +34,15 @@ export async function rowChecker(q, ownerId, t) {
   const firstRows = new Map();
   return (record) => {
     const { row, values, problems } = record;
-    const { serialNo: serial, constituencyCode: code } = values;
+    for (const field in values) values[field] &&= values[field].replace(KEPT_AS_TEXT, '');
+    const { serialNo: serial, constituencyCode: code, phone } = values;
+    for (const typed of [serial, phone])
+      if (typed && ROUNDED.test(typed)) problems.push(t('voters:problems.rounded', { typed }));
     const areas = code ? findAreas(code) : null;
     if (areas && areas.length !== 1)
       problems.push(t(areas.length ? 'voters:problems.sharedCode' : 'voters:problems.unknownCode', { code }));
     if (problems.length) return;
 
-    // Spreadsheets, and our own export, keep a leading + by putting an apostrophe before it.
-    values.phone &&= values.phone.replace(/^'/, '');
     record.areaId = areas[0].id;
     const roll = `${record.areaId} ${values.block ?? ''}`;
     if (!firstRows.has(roll)) firstRows.set(roll, new Map());

@@ -7,7 +7,7 @@ import { readTable } from '../../platform/tables/read-table.js';
 import { languageOf, translator } from '../../platform/words.js';
 import { openList } from './access.js';
 import { rowChecker } from './file-rows.js';
-import { storedEntries } from './matching.js';
+import { SEVERAL_ENTRIES, storedEntries } from './matching.js';
 import { searchColumnsOf } from './views.js';
 
 const MOST_ROWS_LISTED = 1000;
@@ -35,11 +35,15 @@ function rowOf(ownerId, { areaId, values }, stored) {
 
 /** Sorts some good records by what they would do to the list. */
 async function planFor(q, ownerId, records, { nameChanges, otherNameChanges }) {
-  const plan = { added: [], updated: [], unchanged: [], replacedIds: [], inDoubt: [] };
+  const plan = { added: [], updated: [], unchanged: [], replacedIds: [], inDoubt: [], unplaced: [] };
   const rows = records.map((record) => rowOf(ownerId, record));
   const entries = rows.length ? await storedEntries(q, ownerId, rows) : [];
   for (const [at, record] of records.entries()) {
     const stored = entries[at];
+    if (stored === SEVERAL_ENTRIES) {
+      plan.unplaced.push(record);
+      continue;
+    }
     const isRenamed =
       stored && stored.name !== rows[at].name && plainSpelling(stored.name) !== plainSpelling(rows[at].name);
     const answer = isRenamed && (nameChanges[record.row] ?? otherNameChanges);
@@ -82,6 +86,7 @@ function addToReport(report, plan, records, t) {
     );
     report.namesInDoubt++;
   }
+  for (const { problems } of plan.unplaced) problems.push(t('voters:problems.severalBlocks'));
   for (const { row, values, problems, storedName } of records) {
     if (problems.length && ++report.rejected <= MOST_ROWS_LISTED)
       report.rejectedRows.push({ row, name: values.name, problems, storedName });

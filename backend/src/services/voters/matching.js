@@ -19,10 +19,12 @@ const entriesNamed = prepared((q, { ownerId, sortNames }) =>
 const placeOf = ({ areaId, block, serialNo }) => [areaId, block, serialNo];
 const keyOf = (voter) => placeOf(voter).join('\n');
 
+export const SEVERAL_ENTRIES = Symbol('several entries');
+
 /**
  * The stored entry, if any, for each of a file's voters: the one in the same constituency and block with the same
  * serial number. Where the file or the entry names no block, the same number and name make the same person, so a
- * roll that gains or loses its block column does not double.
+ * roll that gains or loses its block column does not double. If that fits people in several blocks, it is SEVERAL_ENTRIES.
  */
 export async function storedEntries(q, ownerId, voters) {
   const atPlaces = await entriesAt(q, { ownerId, places: voters.map(placeOf) });
@@ -36,8 +38,10 @@ export async function storedEntries(q, ownerId, voters) {
   return voters.map(({ areaId, serialNo, block }, at) => {
     const isSame = (entry) =>
       entry.areaId === areaId && entry.serialNo === serialNo && !(entry.block && block);
-    const entry =
-      entries[at] ?? namesakes.get(sortNames[at])?.find((other) => isSame(other) && !used.has(other.id));
+    if (entries[at]) return entries[at];
+    const [entry, another] =
+      namesakes.get(sortNames[at])?.filter((other) => isSame(other) && !used.has(other.id)) ?? [];
+    if (another) return SEVERAL_ENTRIES;
     used.add(entry?.id);
     return entry;
   });
