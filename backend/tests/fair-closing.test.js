@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, before, test } from 'node:test';
 import fc from 'fast-check';
 import { isClosed } from '@election-platform/contract/complaint-rules';
@@ -99,13 +100,29 @@ test('"says it is fixed" stays open if the author disputes it, and closes when t
   const { ref, author, miriam, stefan } = await reopenedPetition();
   assert.equal((await act(miriam, ref, 'resolve')).effect, 'claim');
   assert.equal((await pageOf(ref)).claim.name, 'Miriam Okafell');
-  await author.voteOnFix({ ...ref, isFixed: false });
+  const dispute = { ...ref, id: randomUUID(), isFixed: false };
+  await author.voteOnFix(dispute);
+  await author.voteOnFix(dispute);
   await daysPass(15);
   assert.equal((await pageOf(ref)).status, 'petition');
 
   await act(stefan, ref, 'resolve');
   await author.voteOnFix({ ...ref, isFixed: true });
   assert.deepEqual([(await pageOf(ref)).status, ...(await resolvedBy(miriam, stefan))], ['resolved', 0, 1]);
+});
+
+test('a suspended author, named or not, can still reopen what one rival closed', async () => {
+  const admin = await server.admin();
+  const { author, stefan, file, promote } = await contestedSeat(server);
+  for (const ref of [await file({ hideName: true }), await file()]) {
+    await promote(ref);
+    await admin.suspendAccount({
+      content: { kind: 'complaint', subjectId: ref.complaintId },
+      reason: 'Rude',
+    });
+    await act(stefan, ref, 'reject');
+    assert.equal((await author.reopenComplaint({ ...ref, text: 'Still dry' })).status, 'petition');
+  }
 });
 
 test('an undisputed claim closes after 14 days, and no sooner', async () => {

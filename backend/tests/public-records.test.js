@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { parse } from 'csv-parse/sync';
 import { DAY } from '@election-platform/contract/limits';
+import { PASSWORD } from './support/fixtures.js';
 import { act, contestedSeat } from './support/inbox.js';
 import { startTestServer } from './support/server.js';
 
@@ -63,4 +64,14 @@ test('the letter and the poster carry a QR code and no script, and keep typed te
     assert.ok(!page.includes('<script'));
   }
   assert.match(await fetchText(`${path}/letter`), /Passed to Water Board, reference WB\/41/);
+});
+
+test('the letter keeps the answer of a candidate who has left the seat, and then the app', async () => {
+  const { stefan, ref } = seat;
+  const letter = () => fetchText(`/p/${ref.complaintId}/letter`);
+  const admin = await server.admin();
+  await admin.setUserRole({ userId: stefan.id, role: 'candidate', held: false, reason: 'Retired' });
+  assert.match(await letter(), /Stefan Adeyar.*Words to resolve/s);
+  await stefan.deleteMe({ password: PASSWORD });
+  assert.match(await letter(), /Stefan Adeyar.*Words to resolve/s);
 });

@@ -116,6 +116,17 @@ test('older accounts make a burst only when they rush, and one that is kept is n
   assert.deepEqual([size, await burstsOn(admin, rushed), await figuresAt(rushed)], [30, [], [30, 0, 30, 0]]);
 });
 
+test('a burst is found whichever support happens to be its last', async () => {
+  const { ref } = await filedComplaint(server);
+  const neighbours = await server.people(5, CONFIRMED);
+  server.clock.advance(2 * DAY - (server.clock.now() % DAY));
+  const admin = await server.admin();
+  for (const person of [...neighbours, ...(await server.people(24, CONFIRMED))])
+    await person.supportComplaint(ref).then(() => server.runJobs());
+  server.clock.advance(6 * MINUTE);
+  assert.equal((await burstsOn(admin, ref))[0]?.size, 24);
+});
+
 test('"This affects me too" is a supporter’s, named or not, can be hidden, and leaves with them', async () => {
   const { ref, author } = await filedComplaint(server);
   const [named, nameless] = await gatherSupport(server, ref, 2, CONFIRMED);

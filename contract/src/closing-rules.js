@@ -33,6 +33,12 @@ export function stanceOf(entries) {
     : (stance ?? 'silent');
 }
 
+/** What the public is told of the candidate whose entries `isTheirs` picks from a whole timeline. */
+export const shownStanceOf = (entries, isTheirs) =>
+  entries.some((entry) => isTheirs(entry) && entry.credited)
+    ? 'credited'
+    : stanceOf(sinceReopening(entries).filter(isTheirs));
+
 export const hasTakenUp = (entries) => entries.some(({ action }) => TAKING_UP.includes(action));
 
 /** Until when one candidate's assignments keep their rivals from closing, or 0. Assigning again cannot prolong it. */

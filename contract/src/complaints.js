@@ -260,6 +260,7 @@ export const calls = {
   reopenComplaint: {
     route: 'POST /complaints/:complaintId/reopen',
     summary: 'Reopen your closed complaint, once, within 14 days',
+    whileSuspended: true,
     input: statement,
     output: ComplaintDetail,
   },
@@ -274,7 +275,7 @@ export const calls = {
     route: 'POST /complaints/:complaintId/fix-vote',
     summary: "Say whether it is really fixed. The author's answer settles a candidate's claim",
     whileSuspended: true,
-    input: z.object({ isFixed: flag }),
+    input: z.object({ id: replayId, isFixed: flag }),
     output: done,
   },
 };

@@ -1,3 +1,4 @@
+import { shownStanceOf } from '@election-platform/contract/closing-rules';
 import { isClosed } from '@election-platform/contract/complaint-rules';
 import { translator } from '../platform/words.js';
 import { clip, publicComplaint } from './complaint-parts.js';
@@ -8,10 +9,29 @@ import { PAPER_STYLE } from './paper-style.js';
 // What one sheet has room for. The code leads to the rest.
 const MOST_CANDIDATES = 5;
 const LETTERS_OF_RESPONSES = 900;
-const isCrowded = ({ body, recipients }) => body.length + 400 * recipients.length > 1800;
 
-function candidateRow({ complaint, day }, t, { profileId, name, stance }, room) {
-  const own = complaint.responses.filter((entry) => entry.profileId === profileId);
+// A profile can go with its account, which leaves only the signature.
+const isBy =
+  ({ profileId, name }) =>
+  (entry) =>
+    !entry.byAuthor && (entry.profileId ?? entry.authorName) === (profileId ?? name);
+
+/** The seat's candidates, then those who acted on it and are linked no longer. */
+function candidatesOf({ recipients, responses: entries }) {
+  const candidates = [...recipients];
+  for (const entry of entries) {
+    if (entry.byAuthor || !entry.authorName || candidates.some((known) => isBy(known)(entry))) continue;
+    const former = { profileId: entry.profileId, name: entry.authorName };
+    candidates.push({ ...former, stance: shownStanceOf(entries, isBy(former)) });
+  }
+  return candidates;
+}
+
+const isCrowded = (complaint) => complaint.body.length + 400 * candidatesOf(complaint).length > 1800;
+
+function candidateRow({ complaint, day }, t, candidate, room) {
+  const { name, stance } = candidate;
+  const own = complaint.responses.filter(isBy(candidate));
   const words = own.findLast(({ text }) => text);
   const passing = own.findLast(({ passedTo }) => passedTo);
   return html`<tr>
@@ -24,16 +44,16 @@ function candidateRow({ complaint, day }, t, { profileId, name, stance }, room) 
 }
 
 function responses(shown, t) {
-  const { recipients } = shown.complaint;
+  const candidates = candidatesOf(shown.complaint);
   const hasSpoken = ({ stance }) => stance !== 'silent';
-  const chosen = recipients.toSorted((a, b) => hasSpoken(b) - hasSpoken(a)).slice(0, MOST_CANDIDATES);
+  const chosen = candidates.toSorted((a, b) => hasSpoken(b) - hasSpoken(a)).slice(0, MOST_CANDIDATES);
   const room = LETTERS_OF_RESPONSES / Math.max(1, chosen.filter(hasSpoken).length);
-  const left = recipients.length - chosen.length;
+  const left = candidates.length - chosen.length;
   return (
     chosen.length > 0 &&
     html`<h2>${t('complaints:detail.stances')}</h2>
       <table>
-        ${recipients.filter((each) => chosen.includes(each)).map((each) => candidateRow(shown, t, each, room))}
+        ${candidates.filter((each) => chosen.includes(each)).map((each) => candidateRow(shown, t, each, room))}
       </table>
       ${left > 0 && html`<p><small>${t('complaints:print.moreCandidates', { count: left })}</small></p>`}`
   );

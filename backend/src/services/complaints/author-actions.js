@@ -15,7 +15,8 @@ function authorAction(action, check) {
       await once(tx, user, id, `complaint.${action} ${complaintId}`, async () => {
         const complaint = await lockComplaint(tx, complaintId, user);
         await check(tx, complaint, user);
-        await requireMayPost(tx, user, complaint);
+        // Reopening happens once, and without it a suspension would make one rival's closing final.
+        if (action !== 'reopen') await requireMayPost(tx, user, complaint);
         await appendEntry(tx, complaint, user, { action, text });
       });
       return detailOfComplaint(ctx, tx, complaintId, user);

@@ -83,8 +83,9 @@ async function findOfKind(tx, complaintId, { isNew, supports }) {
       await insertRow(tx, 'supportBursts', { id: newId(), complaintId, isNew, ...run, status: 'open' });
       await notifyAdministrators(tx, { kind: 'burst.found', subjectId: complaintId });
     }
-    if (tx.now - run.endsAt < LONGEST_LULL) await lookLater(tx, complaintId, LONGEST_LULL);
   }
+  // Supports that are still arriving may make or enlarge a burst before a write next asks for a look.
+  if (tx.now - minutes.at(-1)?.endsAt < LONGEST_LULL) await lookLater(tx, complaintId, LONGEST_LULL);
 }
 
 /** Records a complaint's new bursts, and brings the one that is still growing up to date. */

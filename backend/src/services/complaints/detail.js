@@ -1,4 +1,4 @@
-import { entriesOf, sinceReopening, stanceOf } from '@election-platform/contract/closing-rules';
+import { shownStanceOf } from '@election-platform/contract/closing-rules';
 import {
   authorBlocker,
   CLAIM_WINDOW,
@@ -94,14 +94,11 @@ function viewerOf(row, user, { muted, isFixed, waitingSince, testimonyId }, now)
   };
 }
 
-function withStances(recipients, responses) {
-  const current = sinceReopening(responses);
-  return recipients.map((recipient) => {
-    const credited = entriesOf(responses, recipient.profileId).some((entry) => entry.credited);
-    const stance = credited ? 'credited' : stanceOf(entriesOf(current, recipient.profileId));
-    return { ...viewOfRecipient(recipient), stance };
-  });
-}
+const withStances = (recipients, responses) =>
+  recipients.map((recipient) => ({
+    ...viewOfRecipient(recipient),
+    stance: shownStanceOf(responses, ({ profileId }) => profileId === recipient.profileId),
+  }));
 
 function claimOf({ claimedAt }, responses) {
   if (!claimedAt) return null;
