@@ -8,7 +8,7 @@ const MOST_SHOWN = 6;
  * Where a counted race stands. `ahead` are its winners once it is declared, and before that whoever would be elected
  * on these votes; nobody leads for a place that is tied.
  */
-export function standingOf({ seats, totalVotes, results }) {
+export function leadersOf({ seats, totalVotes, results }) {
   const people = results.slice(0, seats + 2).filter(({ name }) => kindOfLine(name) !== 'none');
   const winners = results.filter(({ isWinner }) => isWinner);
   const nextVotes = people[seats]?.votes ?? 0;
@@ -25,7 +25,7 @@ export function standingOf({ seats, totalVotes, results }) {
 export function briefOf(race) {
   const { constituency, seats, totalVotes, stationCount, figuresAt, results } = race;
   const { id, name, stage, stationsCounted } = constituency;
-  const { declared, margin } = standingOf(race);
+  const { declared, margin } = leadersOf(race);
   const top = [...results]
     .sort((a, b) => b.isWinner - a.isWinner)
     .slice(0, Math.min(seats + 1, MOST_SHOWN))

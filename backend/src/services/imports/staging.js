@@ -8,7 +8,7 @@ const ROWS_PER_WRITE = 1000;
 /** Too many to move in one write: each row belongs to a range of editions, and readers see the current one. */
 const EDITIONED = { stations: 'stationRows', districts: 'districtRows', stationResults: 'stationResultRows' };
 
-const twinOf = (table) => `staged${table[0].toUpperCase()}${table.slice(1)}`;
+const stagingTableOf = (table) => `staged${table[0].toUpperCase()}${table.slice(1)}`;
 
 export async function currentEdition(q) {
   const { edition } = await q
@@ -51,7 +51,7 @@ export async function stage(tx, edition, chunk) {
   // Keys show and go with their districts.
   if (table === 'districtKeys') return insertRows(tx, table, rows);
   if (SEARCHED[table]) await indexNewRows(tx, table, rows);
-  return insertRows(tx, twinOf(table), rows);
+  return insertRows(tx, stagingTableOf(table), rows);
 }
 
 const isStored = (table) => (eb) =>
@@ -59,19 +59,19 @@ const isStored = (table) => (eb) =>
     eb
       .selectFrom(table)
       .select('id')
-      .whereRef(`${table}.id`, '=', `${twinOf(table)}.id`),
+      .whereRef(`${table}.id`, '=', `${stagingTableOf(table)}.id`),
   );
 
 /** Moves the staged rows into their tables. Staged stations need no move: they show once their edition does. */
 export async function publishStaged(tx) {
   for (const [table, { scope, entryOf }] of Object.entries(SEARCHED)) {
-    const renamed = await tx.selectFrom(twinOf(table)).selectAll().where(isStored(table)).execute();
+    const renamed = await tx.selectFrom(stagingTableOf(table)).selectAll().where(isStored(table)).execute();
     await reindexWords(tx, scope, renamed.map(entryOf));
   }
   for (const [table, columns] of Object.entries(COLUMNS)) {
     // SQLite needs a WHERE between a SELECT and ON CONFLICT.
     const staged = tx
-      .selectFrom(twinOf(table))
+      .selectFrom(stagingTableOf(table))
       .select(columns)
       .where(sql`true`);
     await replacing(table)(tx.insertInto(table).columns(columns).expression(staged)).execute();
@@ -81,7 +81,7 @@ export async function publishStaged(tx) {
 async function emptyStagingTables(tx) {
   for (const [table, { scope }] of Object.entries(SEARCHED)) {
     const unpublished = await tx
-      .selectFrom(twinOf(table))
+      .selectFrom(stagingTableOf(table))
       .select('id')
       .where((eb) => eb.not(isStored(table)(eb)))
       .execute();
@@ -91,7 +91,7 @@ async function emptyStagingTables(tx) {
       unpublished.map(({ id }) => id),
     );
   }
-  for (const table of Object.keys(COLUMNS)) await tx.deleteFrom(twinOf(table)).execute();
+  for (const table of Object.keys(COLUMNS)) await tx.deleteFrom(stagingTableOf(table)).execute();
   return currentEdition(tx);
 }
 

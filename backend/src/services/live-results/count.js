@@ -1,6 +1,6 @@
 import { countRace, dayIn, placeIdOf } from '@election-platform/contract/election-rules';
 import { DAY } from '@election-platform/contract/limits';
-import { briefOf, COUNT_DAYS, standingOf } from '@election-platform/contract/live-rules';
+import { briefOf, COUNT_DAYS, leadersOf } from '@election-platform/contract/live-rules';
 import { groupBy, isoTime } from '../../db/rows.js';
 import { leadingParty } from '../elections/overview.js';
 import { constituenciesOf, countRows, resultsOf } from '../elections/queries.js';
@@ -22,7 +22,7 @@ async function racesWithFigures(q, electionId, constituencies) {
     .filter(({ id }) => ballots.has(id))
     .map((constituency) => {
       const race = countRace(constituency, ballots.get(constituency.id), false);
-      return { constituency, ...race, ...standingOf(race) };
+      return { constituency, ...race, ...leadersOf(race) };
     });
 }
 

@@ -11,8 +11,8 @@ const finalLinesOf = (q, party) => linesOf(q, column, party.id).where('stage', '
 
 // An import tells a race's lines apart by name and party.
 async function refuseTwins(q, pair) {
-  const twins = meetingsOf(q, column, pair).whereRef('other.name', '=', 'results.name');
-  if (await countOf(twins, 'results.id')) refuse('merge_same_ballot');
+  const namesakes = meetingsOf(q, column, pair).whereRef('other.name', '=', 'results.name');
+  if (await countOf(namesakes, 'results.id')) refuse('merge_same_ballot');
 }
 
 export async function previewPartyMerge({ db: { read: q } }, _admin, { partyId, intoId }) {

@@ -74,7 +74,7 @@ async function countAndStore(ctx, { id: surveyId, questions }, dimension, histor
 }
 
 /** The released figures of one dimension, as `{ key, counted, questions }`. */
-export async function figuresOf(ctx, survey, dimension) {
+export async function releasedFigures(ctx, survey, dimension) {
   const seen = await seenFigures(ctx.db.read, survey.id);
   const cuts = cutsOf(survey, seen);
   const upTo = cuts.at(-1);

@@ -1,6 +1,6 @@
 import { namesIn } from '../../db/rows.js';
 import { found } from '../../platform/refusal.js';
-import { figuresOf } from './figures.js';
+import { releasedFigures } from './figures.js';
 import { WHOLE } from './release.js';
 import { hasClosed, loadOwnSurvey, ownViewOf, summaryOf, surveyRows, withDetails } from './views.js';
 
@@ -24,7 +24,7 @@ export const surveyToCount = async (ctx, user, surveyId) =>
   sealedIfClosed(ctx, await loadOwnSurvey(ctx.db.read, user, surveyId));
 
 export async function wholeOf(ctx, survey) {
-  const [{ counted = 0, questions = [] } = {}] = await figuresOf(ctx, survey, WHOLE);
+  const [{ counted = 0, questions = [] } = {}] = await releasedFigures(ctx, survey, WHOLE);
   return { responseCount: survey.responseCount, counted, questions };
 }
 
@@ -40,7 +40,7 @@ async function groupSizes({ db }, { id, responseCount }, by) {
 }
 
 export async function breakdownOf(ctx, survey, by) {
-  const figures = await figuresOf(ctx, survey, by);
+  const figures = await releasedFigures(ctx, survey, by);
   if (!figures.length) return [];
   const sizes = await groupSizes(ctx, survey, by);
   const nameOf = await namesIn(
