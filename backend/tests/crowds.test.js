@@ -84,7 +84,8 @@ test('a cached reply comes compressed, and not at all to a client that holds it'
   );
 });
 
-test('whatever is said to change is a feature or a call', () => {
+test('every feature says what it changes, and names only features and calls', () => {
+  for (const { feature } of Object.values(calls)) assert.ok(feature in CHANGES, feature);
   const named = [Object.entries(CHANGES), Object.values(calls).map((call) => call.refreshes)].flat(3);
   assert.deepEqual(
     named.filter((name) => name && !features[name] && !calls[name]),

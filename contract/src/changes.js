@@ -1,37 +1,52 @@
 import { calls } from './calls.js';
 
 const ANYTHING = null;
+const SHOWING_PETITIONS = [
+  'complaints',
+  'supports',
+  'inbox',
+  'publicRecords',
+  'home',
+  'getProfile',
+  'compareCandidates',
+];
 
 /**
- * For each feature, the other features and single calls whose replies its writes and events can change. A feature that
- * is not listed is taken to change everything and to be changed by everything, so leaving one out only costs requests.
+ * For each feature, the other features and single calls whose replies its writes and events can change. A call or
+ * an event that this table does not know is taken to change everything and to be changed by everything.
  */
 export const CHANGES = {
   accounts: ANYTHING,
   admin: ANYTHING,
-  alerts: ['notifications'],
+  alerts: ['notifications', 'translations'],
   areas: ANYTHING,
   checklists: ['polling'],
-  complaints: ['inbox', 'home', 'getProfile', 'compareCandidates', 'getTask'],
+  complaints: [...SHOWING_PETITIONS, 'getTask'],
+  confirmations: ANYTHING,
   counts: ['polling'],
   elections: [],
+  general: [],
   gigs: ['reports'],
-  guides: ['elections', 'officialData', 'home', 'admin'],
+  guides: ['elections', 'officialData', 'translations', 'home', 'admin'],
   home: [],
   imports: ANYTHING,
-  inbox: ['complaints', 'home', 'getProfile', 'compareCandidates', 'tasks', 'getTeamOverview', 'shell'],
-  liveResults: ['getResults'],
+  inbox: [...SHOWING_PETITIONS, 'tasks', 'getTeamOverview', 'shell'],
+  liveResults: ['getResults', 'results'],
   media: [],
+  merges: ANYTHING,
   moderation: ANYTHING,
   news: ['home', 'admin'],
   notifications: ['shell'],
   officialData: ANYTHING,
   polling: ['counts', 'checklists'],
   profiles: ANYTHING,
+  publicRecords: [],
   reports: ['teams', 'polling', 'gigs', 'notifications', 'shell'],
+  results: ANYTHING,
   roleRequests: ANYTHING,
   shell: [],
   stations: ANYTHING,
+  supports: ANYTHING,
   surveys: ['home'],
   tasks: ['teams', 'getTeamOverview', 'inbox', 'getComplaint', 'shell'],
   teams: [
@@ -49,6 +64,7 @@ export const CHANGES = {
     'home',
     'shell',
   ],
+  translations: ANYTHING,
   voters: [],
 };
 
