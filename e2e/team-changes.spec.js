@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { GIG } from '../backend/tests/support/access/makers.js';
 import { emergency, report } from '../backend/tests/support/reports.js';
+import { teamSheet } from '../backend/tests/support/team-sheet.js';
 import { emptyTeam, smallTeam } from '../backend/tests/support/teams.js';
 import { expect, LAPTOP, shot, shown, test } from './support/test.js';
 
@@ -107,3 +108,28 @@ test('a gig’s poster invites its worker, who joins from the Teams screen', asy
   await press(page, 'Join this team');
   await expect(shown(page, 'My reports')).toBeVisible();
 });
+
+for (const colorScheme of ['light', 'dark']) {
+  test(`an owner removes those who never joined, under one member and then everywhere (${colorScheme})`, async ({
+    server,
+    open,
+  }) => {
+    const { teamId, owner, worker, invite } = await smallTeam(server);
+    await invite({ name: 'Pat Pending' });
+    await worker.importMembers({ teamId, file: teamSheet(60) });
+    const page = await open(owner, `/teams/${teamId}/members/${worker.memberId}`, { colorScheme });
+    await press(page, 'Remove those under them who have not joined');
+    await shot(page, `remove-pending-${colorScheme}`);
+    await press(page, 'Remove them');
+    await expect(shown(page, '60 people were removed')).toBeVisible();
+    await expect(shown(page, '60 people have not joined')).toHaveCount(0);
+
+    await page.goto(`${server.url}/teams/${teamId}/settings`);
+    await expect(shown(page, '1 person has not joined')).toBeVisible();
+    await shot(page, `team-settings-${colorScheme}`);
+    await press(page, 'Remove everyone who has not joined');
+    await press(page, 'Remove them');
+    await expect(shown(page, '1 person was removed')).toBeVisible();
+    expect((await owner.getTeam({ teamId })).memberCount).toBe(2);
+  });
+}

@@ -20,6 +20,7 @@ import { sheetInput, sheetOutput } from './tables.js';
 export const TEAM_LIMITS = {
   members: 50_000,
   levels: 20,
+  pendingPerMember: 1000,
   invitationDays: 30,
   sheetRows: 10_000,
   sheetBytes: 10 * 1024 * 1024,
@@ -146,6 +147,7 @@ export const calls = {
     summary: 'Read a member of your branch, with their chain and what you may do',
     output: TreeRow.extend({
       chain,
+      pendingCount: z.int().describe('The pending seats below them'),
       version: z.string(),
       isMe: z.boolean(),
       can: allowed('edit', 'move', 'grant', 'remove'),
@@ -285,6 +287,13 @@ export const calls = {
     whileSuspended: true,
     output: done,
   },
+  removePendingSeats: {
+    route: 'POST /teams/:teamId/pending-seats/removal',
+    summary:
+      'Remove the pending seats of your branch, or those below `under`, unless someone under them has joined',
+    input: z.object({ under: optional(id) }),
+    output: z.object({ removed: z.int() }),
+  },
 };
 
 export const errors = {
@@ -309,6 +318,7 @@ export const errors = {
   sheet_station_ambiguous: 422,
   unknown_member: 422,
   team_full: 422,
+  too_many_pending: 422,
   team_too_deep: 422,
 };
 

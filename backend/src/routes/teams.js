@@ -4,6 +4,7 @@ export { renewInvitations, resendInvitation, revokeInvitation } from '../service
 export { declineInvitation, joinTeam, previewInvitation } from '../services/teams/joining.js';
 export { getMember, listMembers, listTeamAreas } from '../services/teams/members.js';
 export { removeMember } from '../services/team-changes/removal.js';
+export { removePendingSeats } from '../services/team-changes/pending-seats.js';
 export { createTeam, getTeam, listTeams, renameTeam } from '../services/teams/teams.js';
 export { updateMember } from '../services/team-changes/update-member.js';
 export { deleteTeam } from '../services/team-changes/disbanding.js';

@@ -48,5 +48,5 @@ export async function smallTeam(server, owner) {
 export function addBlankSeats(db, teamId, count) {
   const blank = { name: '', areaName: '', phone: null, email: null, lead: null };
   const seats = Array.from({ length: count }, () => ({ ...blank, id: newId() }));
-  return db.write(async (tx) => insertSeats(tx, await findTeam(tx, teamId), seats));
+  return db.write(async (tx) => insertSeats(tx, { team: await findTeam(tx, teamId), manages: true }, seats));
 }

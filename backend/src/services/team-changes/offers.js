@@ -46,7 +46,7 @@ async function offerSome(tx, user, teamId, gig, workers) {
     areaName: gig.area,
     lead,
   });
-  await announceAbove(tx, team, await insertSeats(tx, team, invited.map(seatOf)));
+  await announceAbove(tx, team, await insertSeats(tx, membership, invited.map(seatOf)));
   await notify(
     tx,
     invited.map(({ id }) => id),

@@ -33,7 +33,7 @@ async function addPeople(tx, sheet, id, people, req) {
   const rowOf = await once(tx, sheet.user, id, 'team.import', async () => {
     const plan = await planSheet(tx, membership, people.map(forStep), sheet);
     rejected = plan.rejected;
-    await announceAbove(tx, membership.team, await insertSeats(tx, membership.team, plan.added));
+    await announceAbove(tx, membership.team, await insertSeats(tx, membership, plan.added));
     return Object.fromEntries(plan.added.map((person) => [person.id, person.row]));
   });
   const seats = await seatsWith(tx, sheet.teamId, 'id', Object.keys(rowOf));
@@ -115,7 +115,7 @@ export async function importMembers(ctx, user, input, req) {
   };
   const stations = await findStations(ctx, sheet, rows);
   const plan = await planSheet(db.aside, membership, rows, sheet);
-  await refuseIfFull(db.read, membership.team, plan.added.length);
+  await refuseIfFull(db.read, membership, plan.added.length);
   warnings.push(...(await namesakeWarnings(db.aside, membership, plan, language)));
 
   if (input.dryRun) {

@@ -34,7 +34,7 @@ export function addMember(ctx, user, input, req) {
     const memberId = await once(tx, user, input.id, 'team.add', async (id) => {
       const lead = await leadFor(tx, membership, input.parentMemberId);
       await refuseTakenContact(tx, membership, contact);
-      const [added] = await insertSeats(tx, membership.team, [{ id, name, areaName, ...contact, lead }]);
+      const [added] = await insertSeats(tx, membership, [{ id, name, areaName, ...contact, lead }]);
       await announceSeat(tx, membership.team, added);
       return id;
     });

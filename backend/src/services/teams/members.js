@@ -5,7 +5,7 @@ import { found } from '../../platform/refusal.js';
 import { matchingWords } from '../../platform/search.js';
 import { versionOfSeat, viewOfMember } from './member-view.js';
 import { inBranch } from './paths.js';
-import { searchScope } from './seats.js';
+import { countSeats, searchScope } from './seats.js';
 import { mayRemove, reaches, requireMembership, seatInReach } from './membership.js';
 import { ownerOf, seatsAbove } from './tree.js';
 import { countByBranch, countTasksBySeat, tasksOfBranch } from './workload.js';
@@ -112,9 +112,11 @@ export async function getMember(ctx, user, { teamId, memberId }) {
   const membership = await requireMembership(db.read, teamId, user);
   const seat = await seatInReach(db.read, membership, memberId);
   const isMe = seat.userId === user.id;
+  const { pendingCount } = await countSeats(db.read, inBranch(seat));
   return {
     ...found((await treeRows(ctx, membership.team, [seat]))[0]),
     chain: await viewOfChain(db.read, membership, seat),
+    pendingCount: seat.userId ? pendingCount : pendingCount - 1,
     version: versionOfSeat(seat),
     isMe,
     can: {

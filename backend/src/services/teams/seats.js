@@ -11,19 +11,25 @@ export const searchScope = (teamId) => `team:${teamId}`;
 const wordsEntry = ({ id, name, areaName, phone, email }) => [id, [name, areaName, phone, email].join(' ')];
 const sortKeys = ({ name, areaName }) => ({ sortName: fold(name), areaKey: fold(areaName) });
 
-async function countSeats(q, branch) {
-  const { count } = await q
+/** How many seats meet a `where` condition, and how many of those are pending. */
+export async function countSeats(q, condition) {
+  const { seats, joined } = await q
     .selectFrom('teamMembers')
-    .select((eb) => eb.fn.countAll().as('count'))
-    .where(inBranch(branch))
+    .select((eb) => [eb.fn.countAll().as('seats'), eb.fn.count('userId').as('joined')])
+    .where(condition)
     .executeTakeFirst();
-  return count;
+  return { memberCount: seats, pendingCount: seats - joined };
 }
 
-export async function refuseIfFull(q, team, newcomers) {
+export async function refuseIfFull(q, { team, manages, member }, newcomers) {
+  const teamId = team.id;
+  if (!manages) {
+    const { pendingCount } = await countSeats(q, (eb) => eb.and({ invitedById: member.userId, teamId }));
+    if (pendingCount + newcomers > TEAM_LIMITS.pendingPerMember) refuse('too_many_pending');
+  }
   // No team holds more seats than it ever made, so most never need counting.
   const room = TEAM_LIMITS.members - newcomers;
-  if (team.seatsMade > room && (await countSeats(q, { teamId: team.id, path: '' })) > room)
+  if (team.seatsMade > room && (await countSeats(q, inBranch({ teamId, path: '' }))).memberCount > room)
     refuse('team_full');
 }
 
@@ -31,8 +37,9 @@ export async function refuseIfFull(q, team, newcomers) {
  * Adds pending seats to a locked team. Each is `{ id, name, phone, email, areaName, lead }`, where `lead` is
  * null, a stored seat, or an earlier one of the list.
  */
-export async function insertSeats(tx, team, seats) {
-  await refuseIfFull(tx, team, seats.length);
+export async function insertSeats(tx, membership, seats) {
+  const { team, manages, member } = membership;
+  await refuseIfFull(tx, membership, seats.length);
   const paths = new Map();
   const rows = seats.map(({ id, name, phone, email, areaName, lead, offeredToId = null }, index) => {
     const path = pathUnder(lead ? (paths.get(lead.id) ?? lead.path) : '', team.seatsMade + index);
@@ -42,6 +49,7 @@ export async function insertSeats(tx, team, seats) {
     const invited = {
       invitation: 'open',
       invitedPhone: phone,
+      invitedById: manages ? null : member.userId,
       offeredToId,
       invitedAt: tx.now,
       createdAt: tx.now,

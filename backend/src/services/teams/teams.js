@@ -3,6 +3,7 @@ import { once } from '../../platform/once.js';
 import { viewOfChain } from './members.js';
 import { inBranch } from './paths.js';
 import { lockOwnTeam, requireMembership, membershipIn } from './membership.js';
+import { countSeats } from './seats.js';
 import { chainAbove } from './tree.js';
 import { countBranchTasks } from './workload.js';
 
@@ -62,16 +63,10 @@ export async function listTeams({ db }, user) {
 
 export async function getTeam({ db, clock }, user, { teamId }) {
   const membership = await requireMembership(db.read, teamId, user);
-  const { seats, joined } = await db.read
-    .selectFrom('teamMembers')
-    .select((eb) => [eb.fn.countAll().as('seats'), eb.fn.count('userId').as('joined')])
-    .where(inBranch(membership.branch))
-    .executeTakeFirst();
   return {
     ...(await viewOfTeam(db.read, membership)),
     chain: membership.member ? await viewOfChain(db.read, membership, membership.member) : [],
-    memberCount: seats,
-    pendingCount: seats - joined,
+    ...(await countSeats(db.read, inBranch(membership.branch))),
     ...(await countBranchTasks(db.read, membership, clock.now())),
   };
 }

@@ -37,6 +37,7 @@ export const expected = {
   importMembers: [TEAM, () => ({ file: `name,contact\nListed Member,${newEmail()}\n` })],
   updateMember: [MANAGERS, onNew('seat', { parentMemberId: null, areaName: 'South ward' })],
   removeMember: [ABOVE_WORKER, onNew('seat')],
+  removePendingSeats: [ABOVE_WORKER, async ({ make }) => ({ under: (await make.seat()).memberId })],
   resendInvitation: [ABOVE_WORKER, onNew('seat')],
   revokeInvitation: [ABOVE_WORKER, onNew('seat')],
   offerSeats: [

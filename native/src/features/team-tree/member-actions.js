@@ -18,6 +18,7 @@ import { useCallForm } from '@/lib/form';
 import { useAction } from '@/lib/query';
 import { useSession } from '@/lib/session';
 import { MemberSheet } from '@/features/teams/member-picker';
+import { RemovePendingRow } from '@/features/teams/remove-pending-row';
 
 const refOf = ({ teamId, id }) => ({ teamId, memberId: id });
 
@@ -89,7 +90,7 @@ export function MemberActions({ member }) {
   const { t } = useTranslation('teams');
   const confirm = useConfirm();
   const [sheet, setSheet] = useState(null);
-  const { teamId, id, name, can, chain, branchCount, isMe } = member;
+  const { teamId, id, name, can, chain, branchCount, pendingCount, isMe } = member;
   const close = () => setSheet(null);
   const move = useAction('updateMember', {
     onError: showFailure,
@@ -124,6 +125,7 @@ export function MemberActions({ member }) {
             onPress={() => setSheet('lead')}
           />
         )}
+        {pendingCount > 0 && <RemovePendingRow teamId={teamId} under={id} count={pendingCount} />}
         {can.remove && !isMe && (
           <Row icon="user-x" tone="danger" label={t('member.remove')} onPress={askToRemove} />
         )}

@@ -5,6 +5,7 @@ import { showFailure } from '@/components/show-failure';
 import { useCallForm } from '@/lib/form';
 import { useAction, useCall } from '@/lib/query';
 import { JoinLinks } from './join-links';
+import { RemovePendingRow } from './remove-pending-row';
 
 function Rename({ team }) {
   const { t } = useTranslation('teams');
@@ -55,6 +56,7 @@ function Choices({ team, renew }) {
           {...row('renew', () => renew.mutate({ teamId }))}
         />
       )}
+      {team.pendingCount > 0 && <RemovePendingRow teamId={teamId} count={team.pendingCount} />}
       {memberId ? (
         <Row icon="log-out" tone="danger" {...row('leave', () => exit.mutate({ teamId, memberId }), true)} />
       ) : (
