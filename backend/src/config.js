@@ -18,7 +18,7 @@ function trustedProxies(value) {
 const country = z.string().toUpperCase().refine(isSupportedCountry);
 const listOf = (item) => z.preprocess((value) => value.split(/[\s,]+/).filter(Boolean), z.array(item));
 
-const Settings = z.object({
+export const Settings = z.object({
   PORT: integer(0, 65535).default(4000),
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: z.string().default('./data'),

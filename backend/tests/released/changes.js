@@ -16,3 +16,11 @@ export const CHANGES = [
   // A suspension over a nameless item no longer shows on its author's account.
   ['users', (row) => (row.email === 'nameless@demo.example' ? { ...row, suspendedAt: null } : row)],
 ];
+
+/** The reply fields that can now hold another type. The changelog must name each. */
+export const WIDENED_FIELDS = ['before', 'after'].map(
+  (side) => `getResults.json.corrections.changes.${side}`,
+);
+
+/** Codes that are no longer sent. The first two only ever chose the words for a field's problem. */
+export const RETIRED_ERRORS = ['too_few', 'too_many', 'closing_was_reopened'];

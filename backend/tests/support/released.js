@@ -10,6 +10,7 @@ const fileOf = (name) => path.join(import.meta.dirname, '../released/1.0.0', nam
 
 export const RELEASED_BACKUP = fileOf('backup.gz');
 export const releasedPhone = () => JSON.parse(readFileSync(fileOf('phone.json')));
+export const releasedInterface = () => JSON.parse(gunzipSync(readFileSync(fileOf('interface.json.gz'))));
 export const unpackReleasedFolder = ({ dataDir }) =>
   promisify(execFile)('tar', ['-xzf', fileOf('data.tar.gz'), '-C', dataDir]);
 
