@@ -5,7 +5,9 @@ import { existsSync, mkdirSync, readdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import { chromium } from '@playwright/test';
+import { translator } from '../backend/src/platform/words.js';
 import { clientFor } from '../backend/tests/support/client.js';
+import { samplePhoto } from '../backend/tests/support/fixtures.js';
 import { eventually } from '../backend/tests/support/ports.js';
 import { scratchFolder, serverProcess } from '../backend/tests/support/processes.js';
 import playwrightConfig from '../playwright.config.js';
@@ -30,19 +32,17 @@ async function doMainJob(url, admin) {
   });
   await admin.importFile({ electionId, kind: 'constituencies', file: 'code,name\nM1,Mill Ward' });
   const [{ id: constituencyId }] = (await visitor.listConstituencies({ electionId })).items;
-  const register = async (name) =>
-    clientFor(
-      url,
-      (
-        await visitor.register({
-          name,
-          email: `${name}@example.org`,
-          password,
-          constituencyId,
-          acceptTerms: true,
-        })
-      ).token,
-    );
+  const { demoCode } = await visitor.getCodeChannels();
+  async function register(name) {
+    const account = { name, email: `${name}@example.org`, password, constituencyId, acceptTerms: true };
+    const person = clientFor(url, (await visitor.register(account)).token);
+    if (demoCode) {
+      await person.sendConfirmation({ channel: 'email' });
+      await eventually('the code', async () => (await person.getConfirmation()).pending.state === 'sent');
+      await person.checkConfirmation({ channel: 'email', code: demoCode });
+    }
+    return person;
+  }
 
   const [author, candidate] = [await register('author'), await register('candidate')];
   const proof = await candidate.uploadMedia({ purpose: 'proof', file: '%PDF-1.4' });
@@ -53,22 +53,33 @@ async function doMainJob(url, admin) {
     constituencyId,
   });
   await admin.approveRoleRequest({ requestId });
+  const photo = await author.uploadMedia({ purpose: 'complaint', file: await samplePhoto() });
   const { id: complaintId } = await author.createComplaint({
     title: 'Burst water main',
     body: 'No water.',
     category: 'water',
+    photoUrls: [photo.url],
     constituencyId,
   });
   for (let count = 0; count < 50; count++)
     await (await register(`neighbour${count}`)).supportComplaint({ complaintId });
   assert.equal((await visitor.getComplaint({ complaintId })).status, 'petition');
   await candidate.respondToPetition({ complaintId, action: 'respond', text: 'A crew comes tomorrow.' });
+  assert.equal((await author.listComplaints({ constituencyId })).items[0].id, complaintId);
+  return complaintId;
+}
 
+async function readInUrdu(url, complaintId) {
   const browser = await chromium.launch(playwrightConfig.use.launchOptions);
   try {
-    const page = await browser.newPage();
+    const page = await browser.newPage({ locale: 'ur-PK' });
     await page.goto(`${url}/complaints/${complaintId}`);
     await page.getByText('A crew comes tomorrow.').first().waitFor();
+    await page.getByText(translator('ur')('complaints:category.water')).first().waitFor();
+    const fonts = await page.evaluate(
+      'Promise.all([...document.fonts].map((font) => font.load().then(() => font.family)))',
+    );
+    assert.ok(fonts.length, 'The page has no fonts');
   } finally {
     await browser.close();
   }
@@ -93,6 +104,14 @@ const signIns = {
   },
 };
 
+function checkFiles(installed) {
+  const contract = path.join(installed, 'node_modules/@election-platform');
+  const namesIn = (...parts) => readdirSync(path.join(...parts), { recursive: true }).sort();
+  assert.deepEqual(namesIn(installed, 'backend/src'), namesIn(ROOT, 'backend/src'));
+  assert.deepEqual(namesIn(contract, 'contract/locales'), namesIn(ROOT, 'contract/locales'));
+  assert.deepEqual(namesIn(installed, 'native/dist/assets'), namesIn(ROOT, 'native/dist/assets'));
+}
+
 async function checkInstall(name, source) {
   const folder = path.join(scratch.path, name);
   mkdirSync(folder);
@@ -100,6 +119,7 @@ async function checkInstall(name, source) {
   console.log(`Installing from ${name}…`);
   npm(folder, 'install', source);
   assert.ok(!existsSync(path.join(folder, 'node_modules/expo')), "The app's build tools were installed too");
+  checkFiles(path.join(folder, 'node_modules/election-platform'));
 
   for (const [command, signIn] of Object.entries(signIns)) {
     const env = { DATA_DIR: path.join(folder, 'data'), DEMO_DIR: path.join(folder, 'demo') };
@@ -107,7 +127,8 @@ async function checkInstall(name, source) {
       launch: [path.join(folder, 'node_modules/.bin/election-platform'), command],
     });
     try {
-      await doMainJob(server.url, clientFor(server.url, (await signIn(server)).token));
+      const admin = clientFor(server.url, (await signIn(server)).token);
+      await readInUrdu(server.url, await doMainJob(server.url, admin));
     } finally {
       await server.stop();
     }

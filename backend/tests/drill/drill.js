@@ -8,19 +8,23 @@ import { startSeaweed } from '../support/seaweed.js';
 import { smallTeam } from '../support/teams.js';
 import { startCrowd } from './crowd.js';
 import { faults } from './faults.js';
+import { checkFigures, prepareCount } from './figures.js';
 
 const PEOPLE = 8;
 const WRITES_BETWEEN_FAULTS = 30;
 
-async function gatherPeople(fixtures) {
+async function gatherPeople(ctx, fixtures) {
   const { teamId, owner, lead, join } = await smallTeam(fixtures);
   const workers = [];
   while (workers.length < PEOPLE) workers.push(await join({ under: lead }));
   const area = await fixtures.area('Drill');
-  return { area, teamId, owner, lead, workers, citizens: await fixtures.people(PEOPLE, { area }) };
+  const citizens = await fixtures.people(PEOPLE, { area });
+  return { area, teamId, owner, lead, workers, citizens, ...(await prepareCount(ctx, fixtures)) };
 }
 
-async function checkStored({ db, files }, { complaints, supports, reports, emergencies, media }, chain) {
+async function checkStored({ db, files }, acknowledged, chain) {
+  const { complaints, supports, reports, emergencies, media, counts, typedResults, resultFiles } =
+    acknowledged;
   const all = (table) => db.read.selectFrom(table).selectAll().execute();
   const holds = (rows, expected, keyOf = (row) => row.id) =>
     assert.deepEqual(rows.map(keyOf).sort(), [...expected].sort());
@@ -40,6 +44,14 @@ async function checkStored({ db, files }, { complaints, supports, reports, emerg
   holds(mediaRows, media);
   for (const { fileKey, bytes } of mediaRows) assert.equal((await files.get(fileKey)).length, bytes);
 
+  holds(await all('counts'), counts);
+  holds(
+    (await all('imports')).filter(({ kind }) => kind === 'stationResults'),
+    resultFiles,
+  );
+  const typings = (await all('auditEntries')).filter(({ action }) => action === 'station.counted');
+  assert.equal(typings.length, typedResults.length);
+
   const isEmergency = new Set(emergencies);
   for (const { id } of chain) {
     holds(
@@ -52,7 +64,8 @@ async function checkStored({ db, files }, { complaints, supports, reports, emerg
 
 /**
  * Puts an installation through faults under mixed load, and throws unless the database ends up with exactly the
- * acknowledged writes and every emergency reached its whole chain. PostgreSQL runs two servers and an object store.
+ * acknowledged writes, every total is its stations' sum, and every emergency reached its whole chain.
+ * PostgreSQL runs two servers and an object store.
  */
 export async function runDrill({ engine, kills }) {
   const shared = engine === 'postgres';
@@ -67,11 +80,11 @@ export async function runDrill({ engine, kills }) {
   try {
     while (servers.length < (shared ? 2 : 1)) servers.push(await serverProcess(deployment.env));
     const urls = servers.map(({ url }) => url);
-    const people = await deployment.inside((_ctx, fixtures) => gatherPeople(fixtures), urls[0]);
+    const people = await deployment.inside(gatherPeople, urls[0]);
     const chain = [people.lead, people.owner];
     const phones = await Promise.all(chain.map((person) => expo.phoneOf(person)));
 
-    crowd = await startCrowd({ urls, ...people });
+    crowd = await startCrowd(urls, people);
     const plan = [
       ...Array(kills).fill('kill'),
       'failPushes',
@@ -97,7 +110,9 @@ export async function runDrill({ engine, kills }) {
       150,
     );
     await deployment.inside((ctx) => checkStored(ctx, acknowledged, chain));
-    return { engine, kills, writes: crowd.total(), emergencies: acknowledged.emergencies.length, retries };
+    await deployment.inside((ctx) => checkFigures(ctx, urls, people));
+    const byKind = Object.entries(acknowledged).map(([kind, ids]) => [kind, ids.length]);
+    return { engine, kills, writes: crowd.total(), ...Object.fromEntries(byKind), retries };
   } finally {
     await crowd?.stop().catch(() => {});
     await Promise.all(servers.map((server) => server.stop('SIGKILL')));

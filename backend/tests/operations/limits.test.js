@@ -113,6 +113,11 @@ test('a town behind one address can register 1,000 people, and is stopped at 3,0
   assertRefused(await tryAgain(), 429, /3000 in 10 min/);
 });
 
+test('a town that looks for its stations over 3,000 times can still sign in', async () => {
+  await times(3100, () => visitor.lookAround({ electionId: election.id, lat: 1, lng: 1 }));
+  await visitor.login({ email: citizen.user.email, password: PASSWORD });
+});
+
 test('a team is refused a 21st level, a sheet of over 10,000, and a 50,001st member', async () => {
   const { teamId, invite } = await emptyTeam(null, candidate);
   const add = (more) =>
