@@ -1,10 +1,21 @@
 import { kindOfLine } from './ballot-rules.js';
+import { LANGUAGES } from './languages.js';
 import { DAY } from './limits.js';
 
 const calendars = new Map();
 
+const CLOCKS = [{}, { dayPeriod: 'short' }, { hourCycle: 'h23' }];
+
+/** Urdu and Hindi would get "AM" in Latin letters. They name the part of the day, or else count to 24. */
+function clockOf(locale) {
+  if (LANGUAGES[locale.split('-')[0]]?.script === 'latin') return {};
+  const sample = (clock) => new Intl.DateTimeFormat(locale, { hour: 'numeric', ...clock }).format(0);
+  return CLOCKS.find((clock) => !/[a-z]/i.test(sample(clock)));
+}
+
 /** A date formatter. An old phone lacks newer zone names, such as Europe/Kyiv, and then its own zone stands in. */
-export function dateFormatter(locale, { timeZone, ...style }) {
+export function dateFormatter(locale, { timeZone, ...fields }) {
+  const style = { ...fields, ...(fields.hour && clockOf(locale)) };
   try {
     return new Intl.DateTimeFormat(locale, { ...style, timeZone });
   } catch {

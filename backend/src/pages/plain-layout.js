@@ -1,3 +1,4 @@
+import { dateFormatter } from '@election-platform/contract/election-rules';
 import { showing } from '@election-platform/contract/cache-tags';
 import { calls, settingOf } from '@election-platform/contract/calls';
 import { id } from '@election-platform/contract/fields';
@@ -29,7 +30,7 @@ function formatsOf(language) {
       percent: new Intl.NumberFormat(locale, { style: 'percent', minimumFractionDigits: 1 }).format,
       moment(time, timeZone) {
         if (!moments.has(timeZone))
-          moments.set(timeZone, new Intl.DateTimeFormat(locale, { ...style, timeZone }));
+          moments.set(timeZone, dateFormatter(locale, { ...style, timeZone }));
         return moments.get(timeZone).format(new Date(time));
       },
     });

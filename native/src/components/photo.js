@@ -76,7 +76,9 @@ export function Gallery({ urls }) {
 function initialsOf(name) {
   const words = (name ?? '').trim().split(/\s+/);
   const ends = words.length > 1 ? [words[0], words.at(-1)] : words;
-  return ends.map(([letter = '']) => letter.toUpperCase()).join('');
+  const letters = ends.map(([letter = '']) => letter.toUpperCase());
+  // In a script without capitals, two letters would read as a word.
+  return letters[0] === letters[0].toLowerCase() ? letters[0] : letters.join('');
 }
 
 export function Avatar({ name, url, size = 40 }) {

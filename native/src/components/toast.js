@@ -31,7 +31,7 @@ function Toast() {
     >
       {message && (
         <View
-          className={`w-full max-w-[480px] flex-row items-center gap-3 rounded-xl border px-4 py-3 ${failed ? 'border-destructive bg-destructive' : 'border-brand-edge bg-brand-deep'}`}
+          className={`w-full max-w-[480px] flex-row items-center gap-3 rounded-xl border px-4 py-3 shadow-lg ${failed ? 'border-destructive bg-destructive' : 'border-accent bg-brand-deep'}`}
         >
           <Icon
             name={message.tone === 'positive' ? 'check-circle' : 'alert-circle'}

@@ -4,6 +4,7 @@ import { languageOf, translator } from '../../platform/words.js';
 import { publishedDistricts } from '../districts/published.js';
 import { constituenciesOf } from '../elections/queries.js';
 import { electionRow } from '../elections/views.js';
+import { publishedParts } from '../guides/guide.js';
 import { spellingsOf } from '../reader-language/stored.js';
 
 const namedIn = (q) => [
@@ -16,9 +17,12 @@ const namedIn = (q) => [
   publishedDistricts(q).select('name'),
 ];
 
-/** Every name in an election, once each, in a list for each constituency. */
+/** Every name in an election, once each: a list of its sources, then one for each constituency. */
 export async function* namesOf(q, electionId) {
   const seen = new Set();
+  const unseen = (names) => names.filter((name) => name && !seen.has(name) && seen.add(name));
+  const sourced = [await electionRow(q, electionId), ...(await publishedParts(q, electionId))];
+  yield unseen(sourced.map(({ sourceName }) => sourceName));
   const races = await constituenciesOf(q, electionId)
     .innerJoin('areas', 'areas.id', 'constituencies.areaId')
     .select(['constituencies.id', 'constituencies.name', 'areas.name as area', 'office'])
@@ -28,8 +32,7 @@ export async function* namesOf(q, electionId) {
     const rows = await Promise.all(
       namedIn(q).map((query) => query.where('constituencyId', '=', id).execute()),
     );
-    const names = [race, ...rows.flat()].flatMap(Object.values);
-    yield names.filter((name) => name && !seen.has(name) && seen.add(name));
+    yield unseen([race, ...rows.flat()].flatMap(Object.values));
     await nextTurn();
   }
 }

@@ -1,9 +1,13 @@
+import { daysUntil } from '@election-platform/contract/election-rules';
 import { useTranslation } from 'react-i18next';
 import { MenuGroup, Row } from '@/components';
 import { DAYS_OF_COUNTING, daysLeft } from '@/features/duty/use-post';
+import { countdownText, useNow } from '@/features/elections/countdown';
 import { useMyTasks } from '@/features/teams/use-my-tasks';
 import { useMyTeams } from '@/features/teams/use-my-teams';
 import { useCall } from '@/lib/query';
+
+const DAYS_TO_PREPARE = 7;
 
 /** A team's board, from the eve of its election until the counting is over. */
 function Board({ team }) {
@@ -22,6 +26,11 @@ export function Today({ home }) {
   const { t } = useTranslation('home');
   const ledTeams = useMyTeams().data?.items.filter(({ role }) => role !== 'member') ?? [];
   const tasks = useMyTasks().items.filter(({ status }) => status !== 'done');
+  const now = useNow();
+  const imminent = home?.elections.find((election) => {
+    const days = daysUntil(election, now);
+    return election.schedule === 'scheduled' && days >= 0 && days <= DAYS_TO_PREPARE;
+  });
   const waiting = [
     {
       key: 'teams:noticeKinds.team.offered.default',
@@ -42,6 +51,9 @@ export function Today({ home }) {
         {waiting.map(({ key, count, ...row }) => (
           <Row key={key} label={t(key, { count })} {...row} />
         ))}
+        {imminent && (
+          <Row icon="sun" label={t('modules.day')} value={countdownText(imminent, now)} href={`/vote/day?electionId=${imminent.id}`} />
+        )}
         {home?.counting?.map(({ id, title }) => (
           <Row key={id} icon="radio" label={t('liveResults:title')} hint={title} href={`/live/${id}`} />
         ))}
