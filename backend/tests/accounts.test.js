@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { DAY } from '@election-platform/contract/limits';
 import { refused } from './support/client.js';
@@ -26,6 +26,15 @@ test('signing out revokes that token alone', async () => {
   await person.logout();
   await refused(person.getMe(), 'sign_in_needed');
   assert.equal((await second.getMe()).id, person.id);
+});
+
+test('a token’s hash signs it out, and opens nothing', async () => {
+  const person = await server.person();
+  const tokenHash = createHash('sha256').update(person.token).digest('hex');
+  await refused(server.as(tokenHash).getMe(), 'sign_in_needed');
+  assert.equal((await person.getMe()).id, person.id);
+  await visitor.logoutByHash({ tokenHash });
+  await refused(person.getMe(), 'sign_in_needed');
 });
 
 test('a recovery code resets the password once, and signs every device out', async () => {

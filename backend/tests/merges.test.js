@@ -40,6 +40,10 @@ test('merging parties corrects each final result once, and the same file does no
   assert.equal(await idOf('listParties', 'Rivr Party'), undefined);
   const { colour, contests } = await admin.getParty({ partyId: pair.intoId });
   assert.deepEqual([colour, Math.max(...contests.map(({ seats }) => seats))], ['#1d70b8', 2]);
+  assert.deepEqual(
+    await admin.getParty({ partyId: pair.partyId }),
+    await admin.getParty({ partyId: pair.intoId }),
+  );
   const { corrections } = await election.race('Alder');
   assert.deepEqual(
     corrections.map((each) => [
@@ -81,4 +85,18 @@ test('merging profiles moves ballots and offices, but never joins rivals or remo
   assert.equal(await idOf('listProfiles', 'G Green'), undefined);
   assert.deepEqual(await candidaciesIn(election, 'Alder'), { 'Gus Green': 1 });
   assert.equal((await entriesFor('profile.merged')).length, 1);
+});
+
+test('a link to a merged profile leads to the one that stayed, through later merges, until that is deleted', async () => {
+  const { admin, server } = office;
+  const [first, second, third] = await Promise.all(
+    ['J Oak', 'Jo Oak', 'Joanna Oak'].map((name) => admin.createProfile({ name })),
+  );
+  const link = { profileId: first.id };
+  await admin.mergeProfile({ ...link, intoId: second.id, reason });
+  assert.equal((await server.visitor.getProfile(link)).id, second.id);
+  await admin.mergeProfile({ profileId: second.id, intoId: third.id, reason });
+  assert.equal((await server.visitor.getProfile(link)).name, 'Joanna Oak');
+  await admin.deleteProfile({ profileId: third.id, reason });
+  await refused(server.visitor.getProfile(link), 'not_found');
 });

@@ -2,8 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { refused } from './support/client.js';
 import { boundariesFile, electionOffice, square } from './support/imports.js';
+import { MOST_VOTES, racesOf, table } from './support/races.js';
 
 const office = electionOffice();
+const { candidaciesIn } = racesOf(office);
 const picker = async (q) => (await office.server.visitor.listAreas({ q })).items;
 const complaint = (constituencyId) => ({
   title: 'The pump is dry',
@@ -69,6 +71,62 @@ test('a reused code shares nothing, but is warned of, and linking joins homes, c
     { profileId: results[0].candidateProfileId },
   ]);
   await refused(office.admin.linkElections(link), 'areas_already_shared');
+});
+
+/** A past and a coming election, each with an area of its own under this name. */
+async function twinElections(name) {
+  const [past, coming] = [await office.election(), await office.election({ date: '2099-05-01' })];
+  for (const election of [past, coming]) await election.load('constituencies', `code,name\n${name},${name}`);
+  const areas = [await past.constituency(name), await coming.constituency(name)];
+  const link = () => office.admin.linkElections({ electionId: past.id, sameAreasAs: coming.id });
+  return { past, coming, areas, link };
+}
+
+test('linking leaves in office a winner who stands again', async () => {
+  const { past, coming, link } = await twinElections('Vetch');
+  await past.load('results', table('Vetch,Ann,Red,9', 'Vetch,Bo,Blue,1'), MOST_VOTES);
+  await coming.load('results', table('Vetch,Ann,Red,', 'Vetch,Bo,Blue,'));
+  await link();
+  assert.deepEqual(await candidaciesIn(coming, 'Vetch'), { Ann: 1, Bo: 0 });
+});
+
+test('linking keeps the office and the first link of a candidate who had both areas', async () => {
+  const { admin, server } = office;
+  const { areas, link } = await twinElections('Woad');
+  const { id: profileId } = await admin.createProfile({ name: 'Cy' });
+  const records = async ({ id }) => (await server.visitor.compareRecords({ constituencyId: id })).items;
+  await admin.addCandidacy({ profileId, constituencyId: areas[0].id, holdsOffice: true });
+  const before = await records(areas[0]);
+  await admin.addCandidacy({ profileId, constituencyId: areas[1].id, holdsOffice: false });
+  await link();
+  assert.deepEqual(await records(areas[1]), before);
+});
+
+test('linking loses no voter and no mark where a list has the same number in both areas', async () => {
+  const { areas, link } = await twinElections('Yarrow');
+  const [going, staying] = areas.map(({ id }) => ({ constituencyId: id }));
+  const owner = await office.server.candidate({ area: areas[0] });
+  for (const entry of [
+    { ...going, serialNo: '1', name: 'Di', contactStatus: 'do_not_contact', tags: ['dog'], phone: '5550100' },
+    { ...staying, serialNo: '1', name: 'Di', contactStatus: 'contacted', tags: ['lift'] },
+    { ...going, serialNo: '2', name: 'Ed' },
+    { ...staying, serialNo: '2', name: 'Flo' },
+    { ...going, serialNo: '3', name: 'Gus' },
+    { ...staying, serialNo: '3', name: 'Gus' },
+  ])
+    await owner.addVoter(entry);
+  await link();
+
+  assert.deepEqual(
+    (await owner.listVoters()).items.map((each) => [each.serialNo, each.name, each.contactStatus, each.tags]),
+    [
+      ['1', 'Di', 'do_not_contact', ['lift', 'dog']],
+      ['2 (2)', 'Ed', 'not_contacted', []],
+      ['2', 'Flo', 'not_contacted', []],
+      ['3', 'Gus', 'not_contacted', []],
+    ],
+  );
+  assert.equal((await owner.listVoters({ q: '5550100' })).items[0].name, 'Di');
 });
 
 test('a redraw asks residents to pick again and keeps old complaints readable', async () => {

@@ -121,6 +121,15 @@ export const calls = {
     whileSuspended: true,
     output: done,
   },
+  logoutByHash: {
+    route: 'POST /auth/logout-by-hash',
+    summary:
+      'Revoke a token by its SHA-256 in hex, which a browser that signed out offline keeps in its place',
+    access: 'public',
+    whileSuspended: true,
+    input: z.object({ tokenHash: z.string().regex(/^[0-9a-f]{64}$/) }),
+    output: done,
+  },
   resetPassword: {
     route: 'POST /auth/reset',
     summary:

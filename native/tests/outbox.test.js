@@ -146,6 +146,18 @@ test('a refused photo leaves the complaint saved, lets the next photo go, and ca
   expect(app.storedItems()).toEqual([]);
 });
 
+test('a photo that is discarded while it uploads is never attached', async () => {
+  let finishUpload;
+  standIn.uploadMedia.mockImplementation(() => new Promise((resolve) => (finishUpload = resolve)));
+  await complain('No water', { photos: [pickedPhoto('my own door')] });
+  await reconnect();
+  await app.discardItem(app.storedItems()[0]);
+  finishUpload({ url: '/api/media/door' });
+  await wait(60);
+
+  expect([sent('addComplaintPhotos'), app.storedItems()]).toEqual([[], []]);
+});
+
 test('a stalled photo holds up no text, and stalled text holds up no emergency', async () => {
   standIn.uploadMedia.mockImplementation(never);
   await complain('No water', { photos: [pickedPhoto('tap')] });

@@ -126,13 +126,34 @@ test('an emergency with no signal offers the dialler, with the lead’s number',
   expect(Linking.openURL).toHaveBeenCalledWith('tel:+447400123456');
 });
 
-test('photos from the camera and the picker outlive the cache folder in the queue, and go once sent', async () => {
+const picked = (content) => ({ assets: [{ ...pickedPhoto(content), width: 640, height: 480 }] });
+
+function allowCamera() {
   ImageManipulator.manipulate = (uri) => ({
     renderAsync: async () => ({ saveAsync: async () => ({ uri }), release() {} }),
     release() {},
   });
-  const picked = (content) => ({ assets: [{ ...pickedPhoto(content), width: 640, height: 480 }] });
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+}
+
+test('a photo taken while Android ended the app returns to its own form, and to no other', async () => {
+  allowCamera();
+  ImagePicker.launchCameraAsync.mockReturnValue(new Promise(() => {}));
+  await signInAsWorker();
+  await launch('/reports/new');
+  await press('Take photo');
+  screen.unmount();
+
+  ImagePicker.getPendingResultAsync.mockResolvedValue(picked('taken'));
+  await launch('/reports/new?type=emergency');
+  expect(screen.queryAllByLabelText('Remove photo 1')).toHaveLength(0);
+  screen.unmount();
+  await launch('/reports/new');
+  expect(screen.queryAllByLabelText('Remove photo 1')).toHaveLength(Platform.select({ android: 1, ios: 0 }));
+});
+
+test('photos from the camera and the picker outlive the cache folder in the queue, and go once sent', async () => {
+  allowCamera();
   ImagePicker.launchCameraAsync.mockResolvedValue(picked('taken'));
   ImagePicker.launchImageLibraryAsync.mockResolvedValue(picked('chosen'));
   await signInAsWorker();

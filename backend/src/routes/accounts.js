@@ -11,7 +11,7 @@ export { exportMe } from '../services/accounts/export.js';
 export { changePassword, makeRecoveryCode } from '../services/accounts/passwords.js';
 export { joinConstituency, leaveConstituency } from '../services/accounts/residences.js';
 export { setUpAdmin } from '../services/accounts/setup.js';
-export { login, logout } from '../services/accounts/sign-in.js';
+export { login, logout, logoutByHash } from '../services/accounts/sign-in.js';
 export { getMe } from '../services/accounts/users.js';
 export { resetPassword } from '../services/confirmations/reset.js';
 export { register } from '../services/confirmations/visitors.js';

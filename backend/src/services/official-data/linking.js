@@ -5,6 +5,8 @@ import { scheduleJob } from '../../platform/jobs.js';
 import { refuse } from '../../platform/refusal.js';
 import { joinAreas } from '../areas/repoint.js';
 import { namedElection } from '../elections/views.js';
+import { reconcileCandidacies } from '../profiles/joining.js';
+import { reconcileVoters } from '../voters/joining.js';
 import { COLUMNS } from './changes.js';
 import { electionToEdit, recordChange } from './elections.js';
 import { joinPeople } from './people.js';
@@ -90,11 +92,10 @@ export function linkElections({ db }, user, { electionId, sameAreasAs, matchBy, 
     if (dryRun) return outcome;
 
     await keepOneResidence(tx, goingSetId, setId);
-    await joinAreas(
-      tx,
-      db.engine,
-      pairs.map((pair) => pair.map(({ id }) => id)),
-    );
+    const idPairs = pairs.map((pair) => pair.map(({ id }) => id));
+    await reconcileCandidacies(tx, idPairs);
+    await reconcileVoters(tx, idPairs);
+    await joinAreas(tx, db.engine, idPairs);
     for (const table of ['areas', 'elections'])
       await tx.updateTable(table).set({ setId }).where('setId', '=', goingSetId).execute();
     await tx.deleteFrom('areaSets').where('id', '=', goingSetId).execute();

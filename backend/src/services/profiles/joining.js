@@ -1,7 +1,37 @@
+import { changeRow, chunksOf, groupBy } from '../../db/rows.js';
+import { noteSuccessor } from '../../platform/successors.js';
 import { dropProfile } from './removal.js';
 
-/** Moves one profile's ballots and candidacies to another, which is the same person's. */
+const twinsBy = (candidacies, field) =>
+  [...groupBy(candidacies, field).values()].filter(({ length }) => length > 1);
+
+/** Two candidacies that are about to become one both get the office of either, so that either can stay. */
+async function pool(tx, twins, changes) {
+  const holdsOffice = Math.max(...twins.map((twin) => twin.holdsOffice));
+  for (const { id } of twins) await changeRow(tx, 'candidacies', id, { holdsOffice, ...changes });
+}
+
+const candidaciesWith = (tx, column, ids) =>
+  tx.selectFrom('candidacies').selectAll().where(column, 'in', ids).execute();
+
+/** Readies the candidacies of those who have one in both areas of a `[from, to]` pair, for the areas to be joined. */
+export async function reconcileCandidacies(tx, pairs) {
+  for (const some of chunksOf(pairs)) {
+    const byArea = groupBy(await candidaciesWith(tx, 'areaId', some.flat()), 'areaId');
+    for (const pair of some) {
+      const inEither = pair.flatMap((areaId) => byArea.get(areaId) ?? []);
+      // The public record runs from the earlier link.
+      for (const twins of twinsBy(inEither, 'profileId'))
+        await pool(tx, twins, { createdAt: Math.min(...twins.map(({ createdAt }) => createdAt)) });
+    }
+  }
+}
+
+/** Moves one profile's ballots, candidacies and offices to another, which is the same person's. */
 export async function joinProfiles(tx, going, staying) {
+  const ofEither = await candidaciesWith(tx, 'profileId', [going, staying]);
+  for (const twins of twinsBy(ofEither, 'areaId')) await pool(tx, twins);
+  await noteSuccessor(tx, going, staying);
   await tx
     .updateTable('results')
     .set({ candidateProfileId: staying })
@@ -18,16 +48,6 @@ export async function joinProfiles(tx, going, staying) {
 
 /** A person's own profile keeps its name, words and record, and takes over an imported one's ballots and offices. */
 export async function absorbProfile(tx, imported, ownId) {
-  const held = tx
-    .selectFrom('candidacies')
-    .select('areaId')
-    .where((eb) => eb.and({ profileId: imported.id, holdsOffice: 1 }));
-  await tx
-    .updateTable('candidacies')
-    .set({ holdsOffice: 1 })
-    .where('profileId', '=', ownId)
-    .where('areaId', 'in', held)
-    .execute();
   await joinProfiles(tx, imported.id, ownId);
   await tx
     .updateTable('profiles')

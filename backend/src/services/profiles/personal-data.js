@@ -1,10 +1,7 @@
 import { stripToBallot } from './ballot-profiles.js';
 import { dropProfile } from './removal.js';
-import { viewOfProfile } from './views.js';
 
-export const exportData = async ({ db }, user) => ({
-  profile: (await viewOfProfile(db.read, 'userId', user.id, user)) ?? null,
-});
+export { getMyProfile as exportData } from './reading.js';
 
 export async function erase(tx, user) {
   // Pictures that an administrator put on parties and others' profiles are the platform's, so they stay.

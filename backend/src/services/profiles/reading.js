@@ -1,6 +1,7 @@
 import { pageOf } from '../../platform/paging.js';
 import { found } from '../../platform/refusal.js';
 import { matchingNames } from '../../platform/search.js';
+import { findOrSuccessor } from '../../platform/successors.js';
 import { constituencyRow } from '../elections/views.js';
 import { profileRows, summaryOf, viewOfProfile, viewsOfProfiles } from './views.js';
 
@@ -17,7 +18,7 @@ export function listProfiles({ db }, _visitor, { q, partyId, ...input }) {
 }
 
 export const getProfile = async ({ db }, user, { profileId }) =>
-  found(await viewOfProfile(db.read, 'id', profileId, user));
+  found(await findOrSuccessor(db.read, profileId, (id) => viewOfProfile(db.read, 'id', id, user)));
 
 export const getMyProfile = async ({ db }, user) => ({
   profile: (await viewOfProfile(db.read, 'userId', user.id, user)) ?? null,

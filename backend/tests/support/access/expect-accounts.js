@@ -31,6 +31,7 @@ export const expected = {
   ],
   setUpAdmin: [[], () => ({ ...newAccount(), code: 'a guess' })],
   logout: [SIGNED_IN, {}, { endsSession: true }],
+  logoutByHash: [EVERYONE, { tokenHash: '0'.repeat(64) }],
   ...each(SIGNED_IN, 'getMe getShell exportMe listBlocks listModerationNotices listMyRoleRequests'),
   updateMe: [ACTIVE, { birthYear: 1980, gender: 'other', themes: ['health'] }],
   changeContacts: [ACTIVE, (_scene, { user }) => ({ email: user.email, phone: user.phone, password })],

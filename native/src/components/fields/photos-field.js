@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { errorMessage } from '@/lib/api';
-import { pickPhotos } from '@/lib/photos';
+import { useInterruptedPhotos, usePickPhotos } from '@/lib/photos/interrupted';
 import { Button } from '../button';
 import { Icon } from '../icon';
 import { Photo, TILE } from '../photo';
@@ -51,15 +51,15 @@ export function PhotosField({ control, name, label, hint, max = LIMITS.photosPer
   const [failure, setFailure] = useState(null);
   const [busy, setBusy] = useState(false);
   const photos = value ?? [];
+  const keep = (picked) => onChange([...photos, ...picked].slice(0, max));
+  const pickPhotos = usePickPhotos();
+  useInterruptedPhotos(keep);
 
   async function add(source) {
     setFailure(null);
     // Some browsers never say that their picker was closed, so the tiles stay usable meanwhile.
     setBusy(Platform.OS !== 'web');
-    await pickPhotos({ source, limit: max - photos.length, onUnreadable: setFailure }).then(
-      (picked) => onChange([...photos, ...picked]),
-      setFailure,
-    );
+    await pickPhotos({ source, limit: max - photos.length, onUnreadable: setFailure }).then(keep, setFailure);
     setBusy(false);
   }
 

@@ -20,7 +20,7 @@ export function ItemActions({ item, onDiscarded, children }) {
 
   async function discard() {
     const action = t(`${words}.discard`);
-    const text = t(mayOutliveDiscarding(item) ? 'item.mayHaveArrived' : `${words}.discardText`);
+    const text = t(mayOutliveDiscarding(item) ? `${words}.mayHaveArrived` : 'item.discardText');
     const question = { title: t(`${words}.discardTitle`), text, action };
     if (!(await confirm({ ...question, icon: 'trash-2', danger: true }))) return;
     await discardEverywhere(item);

@@ -52,8 +52,10 @@ function PartyHeader({ party }) {
 
 export function PartyScreen() {
   const { t } = useTranslation('profiles');
-  const { id: partyId } = useLocalSearchParams();
-  const party = useCall('getParty', { partyId });
+  const { id } = useLocalSearchParams();
+  const party = useCall('getParty', { partyId: id });
+  // A link to a merged party gives the one that stayed.
+  const partyId = party.data?.id ?? id;
   return (
     <Screen
       title={t('party')}

@@ -88,11 +88,11 @@ export function ProfileScreen() {
       actions={
         profile.data && (
           <>
-            <EditShortcut href={`/admin/profiles/${profileId}`} />
+            <EditShortcut href={`/admin/profiles/${profile.data.id}`} />
             {!isOwn && (
               <ContentMenu
                 kind="profile"
-                id={profileId}
+                id={profile.data.id}
                 photoUrls={[profile.data.photoUrl].filter(Boolean)}
               />
             )}

@@ -6,7 +6,7 @@ import { Button, Field, IconButton, MenuGroup, Row, useField } from '@/component
 import { errorMessage } from '@/lib/api';
 import { pickDocuments } from '@/lib/files';
 import { newId } from '@/lib/ids';
-import { pickPhotos } from '@/lib/photos';
+import { useInterruptedPhotos, usePickPhotos } from '@/lib/photos/interrupted';
 
 const TYPES = ['application/pdf', 'image/jpeg', 'image/png', 'image/webp'];
 
@@ -16,13 +16,13 @@ export function ProofsField({ control, name, hint }) {
   const { value: proofs, onChange, error } = useField({ control, name });
   const [failure, setFailure] = useState(null);
   const limit = LIMITS.photosPerItem - proofs.length;
+  const keep = (files) => onChange([...proofs, ...files.map((file) => ({ id: newId(), file }))]);
+  const pickPhotos = usePickPhotos();
+  useInterruptedPhotos(keep);
 
   function add(picking) {
     setFailure(null);
-    picking.then(
-      (files) => onChange([...proofs, ...files.map((file) => ({ id: newId(), file }))]),
-      setFailure,
-    );
+    picking.then(keep, setFailure);
   }
 
   return (

@@ -4,7 +4,7 @@ import { refreshAfter } from '../query/client';
 import { currentUserId } from '../session';
 import { within } from '../waiting';
 import { addReceipt } from './receipts';
-import { changeItem, removeItem } from './store';
+import { changeItem, isStored, removeItem } from './store';
 
 /** For each call whose record takes photos: why they are uploaded, and the call that attaches them. */
 export const ATTACHMENTS = {
@@ -48,6 +48,8 @@ async function attachPhoto(item, photo) {
   const file = await keptPhoto(item.id, photo.id);
   if (!file) throw new ApiError({ status: 410, body: { error: { code: 'photo_gone' } } });
   const { url } = await sendAsOwner(item, 'uploadMedia', { id: photo.uploadId, purpose, file });
+  // An upload can take minutes, and shows to nobody until it is attached.
+  if (!(await isStored(item))) return;
   await sendAsOwner(item, attach, { id: photo.attachId, [param]: item.recordId, photoUrls: [url] });
 }
 

@@ -48,6 +48,9 @@ export const addItem = (item) =>
     return write({ ...item, format: FORMAT, order });
   });
 
+/** Reads the disk, since another tab may have discarded it. */
+export const isStored = (item) => inTurn(async () => Boolean(await AsyncStorage.getItem(keyOf(item))));
+
 /** Changes an item, unless it was discarded or another tab finished it meanwhile. */
 export const changeItem = (item, changes) =>
   inTurn(async () => {

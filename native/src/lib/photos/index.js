@@ -25,6 +25,14 @@ async function shrink(asset) {
   return photoAt(newId(), saved.uri);
 }
 
+/** The photos that the camera or the picker gave after Android had ended the app behind it. */
+export async function uncollectedPhotos() {
+  const photos = [];
+  for (const asset of (await ImagePicker.getPendingResultAsync())?.assets ?? [])
+    photos.push(await shrink(asset));
+  return photos;
+}
+
 async function launch(source, limit) {
   const options = { mediaTypes: ['images'] };
   if (source !== 'camera') {

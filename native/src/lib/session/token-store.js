@@ -6,3 +6,6 @@ export const saveSecret = (key, secret) =>
     keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
   });
 export const forgetSecret = (key) => SecureStore.deleteItemAsync(key);
+
+/** What to keep of a token until the server has revoked it. The keychain is safe for the token itself. */
+export const revocationOf = async (token) => ({ token });

@@ -19,7 +19,7 @@ import { showFailure } from '@/components/show-failure';
 import { StationField } from '@/features/station-picker/station-field';
 import { useDraft } from '@/lib/drafts';
 import { formatNumber } from '@/lib/format';
-import { pickPhotos } from '@/lib/photos';
+import { usePickPhotos } from '@/lib/photos/interrupted';
 import { RehearsalMark } from '../marks';
 import { sendFrom } from '../use-post';
 import { countAsText } from './as-text';
@@ -31,6 +31,7 @@ const DOUBLE_TAP_MS = 500;
 
 function PhotoActions({ form, photos, onDone }) {
   const { t } = useTranslation('counts');
+  const pickPhotos = usePickPhotos();
   if (photos.length) return <Button label={t('form.toFigures')} onPress={onDone} />;
   const take = () =>
     pickPhotos({ source: 'camera', limit: 1 }).then((taken) => form.setValue('photos', taken), showFailure);
