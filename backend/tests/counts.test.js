@@ -198,6 +198,27 @@ test('a count and its photo stay with the branch when the sender deletes their a
     );
 });
 
+test('a count stays in its branch’s totals as its sender moves and leaves, and then their lead does', async () => {
+  const { owner, lead, worker, teamId, join, mill, count, totals } = await pollingDay(server);
+  const head = await join();
+  const deputy = await join({ under: head });
+  await Promise.all([join({ under: head }), join({ under: lead })]);
+  await count(worker, mill, [120, 80]);
+  await owner.updateMember({ teamId, memberId: worker.memberId, parentMemberId: deputy.memberId });
+  for (const { memberId } of [worker, deputy]) {
+    await owner.removeMember({ teamId, memberId });
+    assert.deepEqual({ head: await totals(head), former: await totals(lead) }, { head: [120, 80], former: [0, 0] });
+  }
+});
+
+test('differences stand beside no winning margin where the winner did not have the most votes', async () => {
+  const { election, owner, worker, mill, race, count } = await pollingDay(server);
+  await count(worker, mill, [120, 80]);
+  await election.load('stationResults', 'constituency,station,name,votes\nW,S1,Amara Joss,100');
+  await election.load('results', 'constituency,name,votes,isWinner\nW,Amara Joss,300,yes\nW,Zofia Pell,310,no');
+  assert.equal((await owner.listCountDifferences(race)).races[0].winningMargin, null);
+});
+
 test('differences from the official figures come largest first, each with a page of evidence', async () => {
   const { admin, owner, worker, mill, hall, ferry, at, race, count, votesOf } = await pollingDay(server);
   await count(worker, mill, [12, 80]);

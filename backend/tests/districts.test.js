@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { refused } from './support/client.js';
 import { boundariesFile, electionOffice, problemsByRow, square } from './support/imports.js';
 
 const office = electionOffice();
@@ -74,11 +75,31 @@ test('a later file moves and renames a district, and a withdrawn station serves 
   assert.equal((await election.servedBy('AA')).length, 2);
   await election.load('districts', 'code,name,constituency,station\nAA,Weir,A,Girls’ School');
   assert.deepEqual([await election.servedBy('AA'), await election.search('lane')], [['Girls’ School'], []]);
+  await election.load('constituencies', 'code,name\nA,Alder Vale');
+  assert.equal((await election.mine('AA')).district.constituencyName, 'Alder Vale');
   await office.admin.deleteStation({ stationId: (await election.mine('AA')).stations[0].id });
   assert.deepEqual(await election.servedBy('AA'), []);
   await office.admin.deleteElection({ electionId: election.id, reason: 'A trial' });
   const keys = office.server.ctx.db.read.selectFrom('districtKeys').selectAll();
   assert.deepEqual(await keys.where('electionId', '=', election.id).execute(), []);
+});
+
+test('a mistaken district is deleted by its own officer, and a wrong file’s by an administrator', async () => {
+  const election = await withStations();
+  const electionId = election.id;
+  await election.load('districts', DISTRICTS);
+  const [alder, birch] = (await election.mine('AB')).choices;
+  const officer = await office.server.person();
+  await office.admin.appointOfficer({ electionId, userId: officer.id, constituencyIds: [alder.constituencyId] });
+  await refused(officer.deleteDistrict(birch), 'not_allowed');
+  await Promise.all([officer.deleteDistrict(alder), officer.deleteDistrict(alder)]);
+  assert.deepEqual([await election.servedBy('AB'), await election.search('orchard')], [['Chapel'], []]);
+
+  const wrong = Array.from({ length: 600 }, (_, n) => `X${n},Elsewhere,B,9`);
+  await election.load('districts', ['code,name,constituency,station', ...wrong].join('\n'));
+  await office.admin.deleteDistricts({ electionId, reason: 'Last year’s file' });
+  assert.deepEqual([await election.servedBy('AB'), (await election.ask('getElectionDay')).hasDistricts], [[], false]);
+  assert.equal((await election.load('districts', DISTRICTS)).changes.added, 3);
 });
 
 test('with no script, a code gives the stations and a locality gives the districts to choose from', async () => {

@@ -153,9 +153,10 @@ test('an election without parties is framed by its races, and names who won each
 
 test('the file by station loads into another election as it is', async () => {
   const [source, copy] = [await readyToCount(), await readyToCount()];
-  await source.load('stationResults', `${EARLY}\nA,3,Ann,5\nA,3,Bo,0`);
+  for (const election of [source, copy]) await election.load('stations', 'constituency,name\nA,Barn');
+  await source.load('stationResults', `${EARLY}\nA,Barn,Ann,5\nA,Barn,Bo,0`);
   const file = String(await office.server.visitor.downloadStationResults({ electionId: source.id }));
-  assert.match(file, /A,Alder,,1,Chapel,Ann,Red,,30,provisional/);
+  assert.match(file, /A,Alder,,1,Chapel,Ann,Red,,30,provisional,scheduled/);
   await copy.load('stationResults', file);
   const race = await copy.race('Alder');
   assert.deepEqual(

@@ -111,18 +111,50 @@ test('a cancelled race has no winner or office and is not the previous one, unti
     await candidaciesIn(first, 'Alder'),
     (await coming.race('Alder')).previous.date,
   ];
-  const race = { ...(await openBallot(second, 'Alder')), version: undefined, seats: null, ...REASON };
-  for (const reschedule of [
-    (schedule) => office.admin.updateConstituency({ ...race, schedule }),
-    (schedule) => update(second, { schedule }),
+  for (const mark of [
+    (schedule) => reschedule(second, 'Alder', schedule),
+    (schedule) => update(second, { schedule, ...REASON }),
   ]) {
-    await reschedule('cancelled');
+    await mark('cancelled');
     await second.load('results', table('A,Ann,Red,10', 'A,Bo,Blue,90'), MOST_VOTES);
     await refused(editBallot(second, 'Alder', { Bo: { isWinner: true } }), 'impossible_figures');
     assert.deepEqual(await standing(), [[], { Ann: 1, Bo: 0 }, '2016-05-01']);
-    await reschedule('scheduled');
+    await mark('scheduled');
     assert.deepEqual(await standing(), [['Bo'], { Ann: 0, Bo: 1 }, '2020-05-01']);
   }
+});
+
+async function reschedule(election, name, schedule) {
+  const race = { ...(await openBallot(election, name)), seats: null };
+  return office.admin.updateConstituency({ ...race, schedule, ...REASON });
+}
+
+test('a cancelled race’s votes leave the totals of its election and of its parties', async () => {
+  const election = await twoSeats();
+  const { visitor } = office.server;
+  await election.load('stations', 'constituency,name\nA,Chapel\nB,Mill');
+  const file = table('A,Ann,Teal,10', 'A,Bo,Plum,90', 'B,Cy,Teal,300', 'B,Di,Plum,200');
+  await election.load('results', file, MOST_VOTES);
+  await reschedule(election, 'Birch', 'cancelled');
+  const { totalVotes, turnout, stationCount, parties } = await election.summary();
+  assert.deepEqual([totalVotes, turnout, stationCount], [100, 0.1, 1]);
+  assert.deepEqual(parties.map(({ name, votes, share }) => `${name} ${votes} ${share}`), ['Plum 90 0.9', 'Teal 10 0.1']);
+  assert.equal((await visitor.getParty({ partyId: parties[0].id })).contests[0].votes, 90);
+  const [{ candidateProfileId: profileId, votes }] = (await election.race('Birch')).results;
+  assert.deepEqual([votes, (await visitor.getProfile({ profileId })).contests[0].cancelled], [300, true]);
+  await reschedule(election, 'Birch', 'scheduled');
+  assert.equal((await election.summary()).totalVotes, 600);
+  await refused(update(election, { schedule: 'cancelled', reason: null }), 'correction_needs_reason');
+});
+
+test('a race that was polled again while it was cancelled does not get its old winner back', async () => {
+  const election = await twoSeats();
+  await election.load('results', table('A,Ann,Red,10', 'A,Bo,Blue,90'), MOST_VOTES);
+  await reschedule(election, 'Alder', 'cancelled');
+  await election.load('results', table('A,Ann,Red,70', 'A,Bo,Blue,30'), { ...MOST_VOTES, ...REASON });
+  await reschedule(election, 'Alder', 'scheduled');
+  const { undecided } = await office.admin.getElectionSetup({ electionId: election.id });
+  assert.deepEqual([await winnersIn(election, 'Alder'), undecided[0].name], [[], 'Alder']);
 });
 
 test('the office follows the latest winner when a date is mended, a result is withdrawn or an election is deleted', async () => {

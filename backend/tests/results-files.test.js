@@ -27,6 +27,39 @@ test('rows of totals and spoilt ballots are never candidates, and a total that d
   );
 });
 
+test('totals, spoilt ballots and the electorate are known in each of the six languages', async () => {
+  const wordings = [
+    ['Total number of valid votes', 'Rejected', 'Total electors'],
+    ['کل درست ووٹ', 'مسترد شدہ ووٹ', 'کل رجسٹرڈ ووٹرز'],
+    ['مجموع الأصوات الصحيحة', 'الاصوات الباطله', 'عدد الناخبين المسجلين'],
+    ['कुल वैध मत', 'अस्वीकृत मत', 'कुल मतदाता'],
+    ['Total des suffrages exprimés', 'Blancs et nuls', 'Inscrits'],
+    ['TOTAL DE VOTOS VALIDOS', 'Votos nulos', 'Censo electoral'],
+  ];
+  for (const [total, spoilt, voters] of wordings) {
+    const election = await twoSeats();
+    const file = table(`A,${voters},,1000`, `A,${total},,200`, ...TWO, `A,${spoilt},,5`);
+    await election.load('results', file, MOST_VOTES);
+    const race = await election.race('Alder');
+    assert.deepEqual([votesOf(race), race.constituency.spoiltBallots], [{ One: 120, Two: 80 }, 5]);
+  }
+});
+
+test('valid votes may count the blank ballots and not the spoilt ones', async () => {
+  const election = await twoSeats();
+  await election.load('results', table(...TWO, 'A,En blanco,,3', 'A,Nulos,,2', 'A,Votos válidos,,203'));
+  assert.equal((await election.race('Alder')).totalVotes, 200);
+});
+
+test('a last row that adds up the others is not elected on a guess, whatever it is called', async () => {
+  const election = await twoSeats();
+  const attempt = await election.attempt('results', table(...TWO, 'A,Jumla,,200'), MOST_VOTES);
+  assert.match(problemsByRow(attempt)[4], /“Jumla” has as many votes as all the rows above it/);
+  await election.load('results', table('A,Jumla,,200', ...TWO, 'B,Cy,,4', 'B,Di,,6', 'B,Ed,,10'), MOST_VOTES);
+  await election.load('results', table(...TWO, 'A,Jumla,,200'), MOST_VOTES);
+  assert.deepEqual([await winnersIn(election, 'Alder'), await winnersIn(election, 'Birch')], [['Jumla'], ['Ed']]);
+});
+
 test('a party’s candidate whose surname is Blank is not taken for blank ballots', async () => {
   const election = await twoSeats();
   const { warnings } = await election.load('results', table('A,Blank,P,9', 'A,Void,,2'), MOST_VOTES);
@@ -119,6 +152,16 @@ test('the next file with the same headers starts from the last one’s choices',
     [choices.columns, choices.only, undefined, choices.columns, undefined],
   );
   assert.deepEqual(votesOf(await election.race('Alder')), { Ann: null });
+});
+
+test('numbers on the ballot are not suggested as people’s codes, which would join strangers’ profiles', async () => {
+  const election = await twoSeats();
+  async function suggested(...codes) {
+    const rows = ['A,Ann', 'A,Bo', 'B,Cy', 'B,Di'].map((row, index) => `${row},${codes[index]}`);
+    const file = ['constituency,name,Candidate No', ...rows].join('\n');
+    return (await inspect(election, 'results', file)).columns.candidateCode;
+  }
+  assert.deepEqual([await suggested(1, 2, 1, 2), await suggested(1, 2, 3, 4)], [null, ['Candidate No']]);
 });
 
 test('valid votes are not suggested as ballots cast', async () => {

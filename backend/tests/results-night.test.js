@@ -6,7 +6,7 @@ import { electionOffice, problemsByRow } from './support/imports.js';
 import { byStation, MOST_VOTES, racesOf, table, votesOf, winnersIn } from './support/races.js';
 
 const office = electionOffice();
-const { twoSeats, readyToCount, candidaciesIn, editBallot } = racesOf(office);
+const { twoSeats, readyToCount, candidaciesIn, openBallot, editBallot } = racesOf(office);
 const PROVISIONAL = { stage: 'provisional' };
 const FIRST = byStation('A,1,Ann,30', 'A,1,Bo,10', 'A,1,Informal,2');
 
@@ -220,4 +220,14 @@ test('an officer edits only what they were given, is audited, and loses the role
   await admin.deleteElection({ electionId: other.id, reason: 'Trial' });
   await admin.endAppointment({ appointmentId: (await officer.listMyAppointments()).items[0].id });
   assert.deepEqual((await officer.getMe()).roles, ['citizen']);
+});
+
+test('a name that leaves the ballot takes its votes out of each station’s total', async () => {
+  const election = await readyToCount();
+  await election.load('stationResults', byStation('A,1,Ann,30', 'A,1,Bo,20'));
+  const { constituencyId, results } = await openBallot(election, 'Alder');
+  await office.admin.saveBallot({ constituencyId, results: results.slice(0, 1) });
+  assert.equal((await office.admin.listStationFigures({ constituencyId })).items[0].totalVotes, 30);
+  await election.load('stationResults', byStation('A,1,Ann,31', 'A,1,Total,31'));
+  assert.deepEqual(votesOf(await election.race('Alder')), { Ann: 31 });
 });

@@ -46,6 +46,22 @@ test('namesakes stay apart, whichever comes first in the file', async () => {
   assert.deepEqual([stations.length, stations.find((each) => each.id === id).lat], [3, 50.9]);
 });
 
+test('a list sent again renames a station without a code, and a supplement says that it may double one', async () => {
+  const election = await mapped();
+  const unchanged = [',Chapel,,A,50.1,10.1', ',Mill,,B,50.2,11.2'];
+  const listed = async () => (await election.stations('Alder')).map(({ id, name }) => [name, id]);
+  await election.loadRows(',Hall,,A,50.5,10.5', ',School,1 Mill Lane,A,,', ...unchanged);
+  const { Chapel, Hall, School } = Object.fromEntries(await listed());
+  const renamed = await election.loadRows(',Town Hall,,A,50.5,10.5', ',Academy,1 Mill Lane,A,,', ...unchanged);
+  assert.match(renamed.warnings.join(), /give it a new name: Town Hall, Academy/);
+  assert.deepEqual(Object.fromEntries(await listed()), { Academy: School, Chapel, 'Town Hall': Hall });
+
+  const supplement = 'name,constituency,lat,lng\nTown Hall (women),A,50.5,10.5';
+  const { changes, warnings } = await election.load('stations', supplement, { dryRun: true });
+  assert.deepEqual([changes.added, changes.updated], [1, 0]);
+  assert.match(warnings.join(), /listed twice: Town Hall \(women\)/);
+});
+
 test('a station 500 km from its constituency is imported and named, with or without boundaries', async () => {
   const bare = await office.election();
   await bare.load('constituencies', 'code,name\nA,Alder');

@@ -1,26 +1,17 @@
+import { ALSO_NAMES, LINE_WORDS } from './line-words.js';
 import { fold } from './text.js';
 
 // Matched against the whole folded name. A file with two name columns repeats the word: "Informal Informal".
 const named = (words) => new RegExp(`^(${fold(words)})( \\1)?$`);
-const PAPERS = '( (votes?|ballots?|(ballot )?papers?))?';
-const SPOILT = `(informal|spoilt|spoiled|invalid|rejected|blank|null|void|over|under)${PAPERS}`;
-const LINE_KINDS = Object.entries({
-  spoilt: named(`(total )?${SPOILT}|(votos |votes |bulletins )?(nulos|nuls|blancs|en blanco)`),
-  total: named(
-    `((grand |sub ?)?totals?( valid| formal)?|valid|formal)${PAPERS}( cast| polled)?|المجموع|میزان|कुल`,
-  ),
-  others: named('(all )?others?( candidates| parties)?|write ?ins?|scattering|remainder'),
-  remark: named('turnout|majority|swing|electorate|electors|registered voters|(ballots|votes) (cast|polled)'),
-  none: named('none of (the above|these( candidates)?)( nota)?|nota|against all|re ?open nominations( ron)?'),
-});
-const ALSO_SURNAMES = /^(blank|null|void|over|under|swing|valid|formal)$/;
+const LINE_KINDS = Object.entries(LINE_WORDS).map(([kind, words]) => [kind, named(words.join('|'))]);
+const ALSO_SURNAMES = new RegExp(`^(${fold(ALSO_NAMES)})$`);
 
 /**
  * What a row of results stands for: a `candidate`, `none` (of the above), `spoilt` ballots, the votes of `others` who
  * are not listed, a `total`, or a `remark` such as the turnout.
  */
 export function kindOfLine(name, party) {
-  const words = fold(name.replace(/[-–:.,()[\]*]/g, ' '));
+  const words = fold(name.replace(/[-–:.,،۔।/()[\]*]/g, ' '));
   if (ALSO_SURNAMES.test(words) && party && fold(party) !== words) return 'candidate';
   return LINE_KINDS.find(([, pattern]) => pattern.test(words))?.[0] ?? 'candidate';
 }
@@ -28,7 +19,7 @@ export function kindOfLine(name, party) {
 export const isOnBallot = (kind) => kind === 'candidate' || kind === 'none';
 
 const INDEPENDENT = named(
-  'ind|indep|independents?|independiente|independant|non ?-?party|nonpartisan|no party|no description|sans etiquette|ازاد|مستقل|निर्दलीय',
+  'ind|indep|independents?|independiente|independante?|non ?-?party|nonpartisan|no party|no description|sans etiquette|ازاد( امیدوار)?|مستقلة?|निर्दलीय',
 );
 
 /** Independents are people, not one party. */

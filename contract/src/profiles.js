@@ -91,6 +91,7 @@ const Profile = ProfileSummary.extend({
       share: z.number().nullable(),
       isWinner: z.boolean(),
       provisional: z.boolean(),
+      cancelled: z.boolean(),
     }),
   ),
   /** Null for someone who has no account here, and so receives no petitions. */

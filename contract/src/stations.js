@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { showing } from './cache-tags.js';
+import { showingElection } from './cache-tags.js';
 import { Station } from './election-records.js';
 import {
   done,
@@ -20,7 +20,7 @@ import {
 import { IMPORT_FIELDS } from './imports.js';
 import { EDITOR_ROLES } from './official-data.js';
 
-const open = { access: 'public', cache: showing('stations') };
+const open = { access: 'public', cache: showingElection('stations') };
 
 const District = z.object({
   code: z.string(),
@@ -100,6 +100,20 @@ export const calls = {
     route: 'DELETE /admin/stations/:stationId',
     summary: 'Delete a polling station',
     access: EDITOR_ROLES,
+    output: done,
+  },
+  deleteDistrict: {
+    route: 'DELETE /admin/constituencies/:constituencyId/districts',
+    summary: 'Delete the polling district that has this code',
+    access: EDITOR_ROLES,
+    input: z.object({ code: text(1, 200) }),
+    output: done,
+  },
+  deleteDistricts: {
+    route: 'DELETE /admin/elections/:electionId/districts',
+    summary: "Delete all of an election's polling districts, as after importing a wrong file",
+    access: ['admin'],
+    input: z.object({ reason: text(1, 500) }),
     output: done,
   },
 };

@@ -6,6 +6,7 @@ export {
   copyConstituencies,
   updateConstituency,
 } from '../services/official-data/contests.js';
+export { deleteDistrict, deleteDistricts } from '../services/official-data/districts.js';
 export { createElection, updateElection } from '../services/official-data/elections.js';
 export { linkElections, redrawAreas } from '../services/official-data/linking.js';
 export { deleteConstituency, deleteElection } from '../services/official-data/removal.js';

@@ -1,4 +1,6 @@
 import { sumOf } from '@election-platform/contract/count-rules';
+import { countRace } from '@election-platform/contract/election-rules';
+import { standingOf } from '@election-platform/contract/live-rules';
 import { chunksOf, findRow, groupBy } from '../../db/rows.js';
 import { stationFigures } from '../elections/station-results.js';
 import { pageOfList } from '../polling/list-page.js';
@@ -12,12 +14,6 @@ function linesApart(figures, official) {
   return linesOf(figures)
     .map(([id, team]) => ({ id, team, official: published.get(id) }))
     .filter((line) => line.team != null && line.official != null && line.team !== line.official);
-}
-
-/** The official votes between the last seat and the first candidate without one. */
-function winningMargin(candidates, seats) {
-  const votes = candidates.flatMap((candidate) => candidate.votes ?? []).sort((a, b) => b - a);
-  return votes.length > seats ? votes[seats - 1] - votes[seats] : null;
 }
 
 async function compareRace({ db }, directory, constituencyId, tallies) {
@@ -38,10 +34,11 @@ async function compareRace({ db }, directory, constituencyId, tallies) {
   }
   if (!apart.length) return { compared, items: [] };
 
-  const { name, seats } = await findRow(db.read, 'constituencies', constituencyId);
+  const race = await findRow(db.read, 'constituencies', constituencyId);
+  const { name } = race;
   const candidates = await db.read
     .selectFrom('results')
-    .select(['id', 'name', 'votes'])
+    .select(['id', 'name', 'votes', 'isWinner'])
     .where('constituencyId', '=', constituencyId)
     .execute();
   const items = apart.map(({ stationId, lines }) => ({
@@ -60,7 +57,7 @@ async function compareRace({ db }, directory, constituencyId, tallies) {
   return {
     compared,
     items,
-    race: { id: constituencyId, name, size, winningMargin: winningMargin(candidates, seats ?? 1) },
+    race: { id: constituencyId, name, size, winningMargin: standingOf(countRace(race, candidates)).margin },
   };
 }
 

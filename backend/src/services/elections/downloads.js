@@ -28,6 +28,8 @@ export function racesOf(ctx, electionId, constituencyId) {
   );
 }
 
+export const scheduleOf = (election, race) => (election.schedule === 'scheduled' ? race : election).schedule;
+
 async function* resultRows(election, races) {
   for await (const race of races) {
     yield* race.results.map((result) => ({
@@ -35,7 +37,7 @@ async function* resultRows(election, races) {
       ...result,
       constituency: race.code,
       constituencyName: placeNameOf(race),
-      schedule: election.schedule === 'scheduled' ? race.schedule : election.schedule,
+      schedule: scheduleOf(election, race),
     }));
   }
 }

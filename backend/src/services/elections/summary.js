@@ -1,7 +1,7 @@
 import { electionTag } from '@election-platform/contract/cache-tags';
 import { ballotsOf } from '@election-platform/contract/election-rules';
 import { lendColours, NO_PARTY_COLOUR } from './party-colours.js';
-import { constituenciesOf, countRows, keep, resultsOf } from './queries.js';
+import { constituenciesOf, countRows, keep, resultsOf, standingVotes } from './queries.js';
 
 const sumOf = (rows, field) => rows.reduce((sum, row) => sum + row[field], 0);
 const total = (column, name) => (eb) => eb.fn.coalesce(eb.fn.sum(column), eb.lit(0)).as(name);
@@ -21,9 +21,8 @@ async function partyTotals(q, electionId, { totalVotes, arrivedWhole }) {
       'shortName',
       'colour',
       total('isWinner', 'seats'),
-      total('votes', 'votes'),
     ])
-    .select((eb) => eb.fn.countAll().as('candidates'))
+    .select((eb) => [eb.fn.coalesce(standingVotes(eb), eb.lit(0)).as('votes'), eb.fn.countAll().as('candidates')])
     .groupBy('parties.id')
     .orderBy((eb) => eb.fn.coalesce('parties.sortName', eb.val('')))
     .execute();
@@ -43,6 +42,7 @@ async function racesHeld(q, electionId) {
   const races = await constituenciesOf(q, electionId)
     .leftJoin('results', 'results.constituencyId', 'constituencies.id')
     .select([
+      'constituencies.id',
       'areaId',
       'registeredVoters',
       'ballotsCast',
@@ -72,27 +72,37 @@ function stationsCountedIn(races) {
   return [...byArea.values()].reduce((sum, count) => sum + count, 0);
 }
 
+/** The stations of an election, less those where every race was cancelled. */
+async function stationsInUse(q, electionId, races, standing) {
+  const voting = new Set(standing.map(({ areaId }) => areaId));
+  const closed = races.filter(({ areaId }) => !voting.has(areaId)).map(({ id }) => id);
+  const stations = q.selectFrom('stations');
+  const unused = closed.length && (await countRows(stations.where('constituencyId', 'in', closed)));
+  return (await countRows(stations.where('electionId', '=', electionId))) - unused;
+}
+
 async function summarise(q, electionId) {
   const races = await racesHeld(q, electionId);
-  const reported = races
+  const standing = races.filter(({ schedule }) => schedule !== 'cancelled');
+  const reported = standing
     .map((race) => ({ ...race, ballots: ballotsOf(race, race) }))
     .filter(({ ballots }) => ballots !== null);
-  const count = (test) => races.filter(test).length;
-  const totalVotes = sumOf(races, 'totalVotes');
+  const count = (test) => standing.filter(test).length;
+  const totalVotes = sumOf(standing, 'totalVotes');
   const arrivedWhole = races.every((race) => race.stage === 'final' && !race.hasSteps);
   return {
     totalVotes,
-    otherVotes: sumOf(races, 'otherVotes'),
+    otherVotes: sumOf(standing, 'otherVotes'),
     turnout: reported.length ? sumOf(reported, 'ballots') / sumOf(reported, 'registeredVoters') : null,
     turnoutCount: reported.length,
     constituencyCount: races.length,
     areaCount: new Set(races.map(({ areaId }) => areaId)).size,
-    cancelledCount: count(({ schedule }) => schedule === 'cancelled'),
+    cancelledCount: races.length - standing.length,
     declaredCount: count(({ winnerCount }) => winnerCount > 0),
-    provisionalCount: count(({ stage, schedule }) => stage === 'provisional' && schedule !== 'cancelled'),
+    provisionalCount: count(({ stage }) => stage === 'provisional'),
     candidateCount: sumOf(races, 'candidateCount'),
-    stationCount: await countRows(q.selectFrom('stations').where('electionId', '=', electionId)),
-    stationsCounted: stationsCountedIn(races),
+    stationCount: await stationsInUse(q, electionId, races, standing),
+    stationsCounted: stationsCountedIn(standing),
     hasBoundaries: races.some(({ isDrawn }) => isDrawn),
     parties: await partyTotals(q, electionId, { totalVotes, arrivedWhole }),
   };

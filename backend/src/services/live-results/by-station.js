@@ -2,12 +2,12 @@ import { placeNameOf } from '@election-platform/contract/ballot-rules';
 import { placeIdOf } from '@election-platform/contract/election-rules';
 import { csvFile, everyItem } from '../../platform/csv-export.js';
 import { pageOf } from '../../platform/paging.js';
-import { BY_NAME, racesOf } from '../elections/downloads.js';
+import { BY_NAME, racesOf, scheduleOf } from '../elections/downloads.js';
 import { stationFigures } from '../elections/station-results.js';
 import { electionRow } from '../elections/views.js';
 
 // The importer's field names, and its word for spoilt ballots, so that the file loads into another installation.
-const COLUMNS = 'constituency constituencyName office station stationName name party partyShort votes stage';
+const COLUMNS = 'constituency constituencyName office station stationName name party partyShort votes stage schedule';
 const SPOILT = 'Spoilt ballots';
 
 function countedStations(q, race) {
@@ -27,7 +27,7 @@ function countedStations(q, race) {
   );
 }
 
-async function* rowsOf(q, races) {
+async function* rowsOf(q, election, races) {
   for await (const race of races) {
     if (!race.stationsReported) continue;
     const { code: constituency, office, stage } = race;
@@ -36,9 +36,10 @@ async function* rowsOf(q, races) {
         constituency,
         constituencyName: placeNameOf(race),
         office,
-        station: code,
+        station: code ?? stationName,
         stationName,
         stage,
+        schedule: scheduleOf(election, race),
       };
       for (const { id, name, party, partyShort } of race.results)
         if (id in votes) yield { ...place, name, party, partyShort, votes: votes[id] };
@@ -48,7 +49,7 @@ async function* rowsOf(q, races) {
 }
 
 export async function downloadStationResults(ctx, _visitor, { electionId, constituencyId }) {
-  const { date } = await electionRow(ctx.db.read, electionId);
-  const rows = rowsOf(ctx.db.read, racesOf(ctx, electionId, constituencyId));
-  return csvFile(`station-results-${date}.csv`, COLUMNS.split(' '), rows);
+  const election = await electionRow(ctx.db.read, electionId);
+  const rows = rowsOf(ctx.db.read, election, racesOf(ctx, electionId, constituencyId));
+  return csvFile(`station-results-${election.date}.csv`, COLUMNS.split(' '), rows);
 }

@@ -91,10 +91,16 @@ function settled({ now }, before, { constituency, results }) {
   return { constituency: hasMoved ? { ...race, figuresAt: now } : race, hasMoved };
 }
 
+function isRecountOfAnnulled(before, after) {
+  const votesOf = (results) => results.map(({ id, votes }) => [id, votes].join()).sort().join();
+  return before.some(({ annulledWin }) => annulledWin) && votesOf(before) !== votesOf(after);
+}
+
 function recordMove({ changes, moved, now }, before, { constituency, results }) {
   const { id: constituencyId, stage, stationsCounted, declaredAt } = constituency;
   moved.changed.push(constituencyId);
   if (declaredAt && !before.constituency.declaredAt) moved.declared.push(constituencyId);
+  if (isRecountOfAnnulled(before.results, results)) moved.recounted.push(constituencyId);
   if (stage !== 'provisional') return;
   const votes = JSON.stringify(Object.fromEntries(results.map((result) => [result.id, result.votes])));
   changes.put('countSteps', { id: newId(), constituencyId, stationsCounted, votes, createdAt: now });

@@ -1,4 +1,5 @@
-import { groupBy, newId } from '../../db/rows.js';
+import { chunksOf, groupBy, newId } from '../../db/rows.js';
+import { refuse } from '../../platform/refusal.js';
 import { resultsOf } from '../elections/queries.js';
 import { announceFigures } from './announce.js';
 import { snapshotOf } from './corrections.js';
@@ -16,6 +17,7 @@ export async function settleCancellations(tx, election, reason) {
 
   for (const [constituencyId, results] of races) {
     const isWinner = results[0].annulledWin;
+    if (!isWinner && !reason) refuse('correction_needs_reason', { field: 'reason' });
     const ids = results.map(({ id }) => id);
     await tx
       .updateTable('results')
@@ -36,4 +38,10 @@ export async function settleCancellations(tx, election, reason) {
       .execute();
   }
   if (races.size) await announceFigures(tx, election.id, { changed: [...races.keys()], declared: [] });
+}
+
+/** A win that was set aside does not return once the race has other votes. */
+export async function forgetAnnulledWins(tx, raceIds = []) {
+  for (const ids of chunksOf(raceIds))
+    await tx.updateTable('results').set({ annulledWin: 0 }).where('constituencyId', 'in', ids).execute();
 }

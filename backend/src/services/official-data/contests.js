@@ -6,7 +6,6 @@ import { settleCancellations } from './cancelling.js';
 import { writeChanges } from './changes.js';
 import { refuseStaleForm, viewOfContest } from './contest-view.js';
 import { recordChange } from './elections.js';
-import { winnersOf } from './figures.js';
 import { openContest, saveContest, workspaceToEdit } from './hand-edits.js';
 import { handingOverOffices } from './offices.js';
 import { racesIn, withName } from './races.js';
@@ -63,8 +62,6 @@ export function updateConstituency({ db }, user, { constituencyId, reason, versi
     const constituency = withDetails(before.constituency, details);
     const namesake = racesIn(workspace, ballots).find(constituency, constituency.office);
     if (namesake && namesake.id !== constituencyId) refuse('office_taken', { field: 'office' });
-    if (constituency.schedule === 'cancelled' && winnersOf(before.results).length && !reason)
-      refuse('correction_needs_reason', { field: 'reason' });
 
     for (const race of workspace.constituencies.values())
       if (race.id !== constituencyId)

@@ -7,7 +7,7 @@ import { found } from '../../platform/refusal.js';
 import { refuseStale, versionOfFields } from '../../platform/versions.js';
 import { electionRow, namedElection, viewOfElection } from '../elections/views.js';
 import { announceFigures } from './announce.js';
-import { settleCancellations } from './cancelling.js';
+import { forgetAnnulledWins, settleCancellations } from './cancelling.js';
 import { refuseWhileImporting } from './import-lock.js';
 import { handingOverOffices } from './offices.js';
 import { refuseUnlessWholeElection } from './scope.js';
@@ -34,6 +34,7 @@ export async function recordChange(
     .where('id', '=', electionId)
     .returning('setId')
     .executeTakeFirst();
+  await forgetAnnulledWins(tx, moved?.recounted);
   await audit(tx, user, action, subjectId, reason);
   for (const tag of ['elections', electionTag(electionId), areaSetTag(setId)]) invalidate(tx, tag);
   await announceFigures(tx, electionId, moved);

@@ -1,3 +1,4 @@
+import { sumOf } from '@election-platform/contract/count-rules';
 import { placeIdOf } from '@election-platform/contract/election-rules';
 import { once } from '../../platform/once.js';
 import { pageOf } from '../../platform/paging.js';
@@ -32,6 +33,8 @@ export async function listStationFigures({ db }, user, { constituencyId, q, ...p
     .selectFrom('stations')
     .select(['id', 'code', 'name', 'sortName'])
     .where('constituencyId', '=', placeIdOf(race));
+  // A station's row also keeps the votes of anyone who has since left the ballot.
+  const ballot = await db.read.selectFrom('results').select('id').where('constituencyId', '=', race.id).execute();
   const order = { by: ['sortName', 'id'], direction: 'asc' };
   return pageOf(containingWords(stations, q, 'code'), paging, order, async (rows) => {
     const stored = await stationFigures(
@@ -45,7 +48,7 @@ export async function listStationFigures({ db }, user, { constituencyId, q, ...p
         id,
         code,
         name,
-        totalVotes: votes ? Object.values(votes).reduce((sum, each) => sum + each, 0) : null,
+        totalVotes: votes ? sumOf(ballot.map((result) => votes[result.id])) : null,
       };
     });
   });

@@ -12,7 +12,7 @@ import { refuseIfCounted } from './station-figures.js';
 import { checkedPosition, doubtsAbout, identityOf, STATION_FIELDS } from './station-rules.js';
 
 /** Locks a constituency's election for someone who may edit it. */
-async function placeToEdit(tx, user, constituencyId) {
+export async function placeToEdit(tx, user, constituencyId) {
   const constituency = await constituencyRow(tx, constituencyId);
   await refuseOutsideScope(tx, user, constituency);
   const { id: electionId, setId } = await electionToEdit(tx, constituency.electionId);
@@ -59,7 +59,7 @@ async function checked(tx, { electionId, constituencyId, setId, areaId }, id, de
   };
 }
 
-async function announce(tx, user, { electionId }, action) {
+export async function announceStations(tx, user, { electionId }, action) {
   stationsChanged(tx);
   await recordChange(tx, user, electionId, action);
 }
@@ -70,7 +70,7 @@ export function addStation({ db }, user, { id: clientId, constituencyId, ...deta
       const place = await placeToEdit(tx, user, constituencyId);
       const { station, doubts } = await checked(tx, place, id, details);
       await tx.insertInto('stationRows').values(station).execute();
-      await announce(tx, user, place, 'station.added');
+      await announceStations(tx, user, place, 'station.added');
       return { ...versionedStation(station), doubts };
     }),
   );
@@ -86,7 +86,7 @@ export function updateStation({ db }, user, { stationId, version, ...details }) 
     if (saved.version !== stored.version) {
       refuseStale(version, stored.version);
       await tx.updateTable('stationRows').set(station).where('id', '=', stationId).execute();
-      await announce(tx, user, place, 'station.edited');
+      await announceStations(tx, user, place, 'station.edited');
     }
     return { ...saved, doubts };
   });
@@ -98,6 +98,6 @@ export function deleteStation({ db }, user, { stationId }) {
     const place = await placeToEdit(tx, user, station.constituencyId);
     await refuseIfCounted(tx, station);
     await tx.deleteFrom('stationRows').where('id', '=', stationId).execute();
-    await announce(tx, user, place, 'station.deleted');
+    await announceStations(tx, user, place, 'station.deleted');
   });
 }

@@ -48,7 +48,7 @@ export async function loadWorkspace(q, row, { now, t, areaId, scope }) {
   return {
     election,
     ...{ now, t, areaId, scope },
-    moved: { changed: [], declared: [] },
+    moved: { changed: [], declared: [], recounted: [] },
     constituencies: new Map(constituencies.map((constituency) => [constituency.id, constituency])),
     areas: areasById,
     changes: createChanges(),

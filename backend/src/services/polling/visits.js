@@ -87,6 +87,15 @@ export async function enterStation(tx, user, station, { teamId, rehearsalId, mem
   return { membership, deployment, station, work, visit: await visitOf(tx, deployment, work, seat, user) };
 }
 
+/** The work of a seat that is going, and of those who left from under it, stays in its lead's branch. */
+export function handOverVisits(tx, { id, parentMemberId }) {
+  return tx
+    .updateTable('visits')
+    .set({ leadId: parentMemberId })
+    .where((eb) => eb.or({ memberId: id, leadId: id }))
+    .execute();
+}
+
 export const phoneTime = (tx, { writtenAt }) => (writtenAt ? Date.parse(writtenAt) : tx.now);
 
 const countOfKind = preparedRow(

@@ -7,6 +7,7 @@ import { pageOf } from '../../platform/paging.js';
 import { found } from '../../platform/refusal.js';
 import { wordsOf } from '../../platform/search.js';
 import { refuseStale, versionOf } from '../../platform/versions.js';
+import { standingVotes } from '../elections/queries.js';
 import { replacePicture } from './picture.js';
 
 const parties = (q) => q.selectFrom('parties').selectAll();
@@ -46,13 +47,13 @@ export async function getParty({ db }, _visitor, { partyId }) {
     .selectFrom('results')
     .innerJoin('constituencies', 'constituencies.id', 'results.constituencyId')
     .innerJoin('elections', 'elections.id', 'constituencies.electionId')
+    .select((eb) => standingVotes(eb).filterWhere('elections.schedule', '!=', 'cancelled').as('votes'))
     .select(({ fn }) => [
       'elections.id as electionId',
       'title as electionTitle',
       'date',
       fn.countAll().as('candidates'),
       fn.sum('isWinner').as('seats'),
-      fn.sum('votes').as('votes'),
       fn.countAll().filterWhere('stage', '=', 'provisional').as('provisional'),
     ])
     .where('partyId', '=', partyId)

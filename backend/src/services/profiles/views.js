@@ -72,6 +72,7 @@ async function contestsOf(q, profileIds) {
       'stage',
       'otherVotes',
     ])
+    .select((eb) => eb.or({ 'constituencies.schedule': 'cancelled', 'elections.schedule': 'cancelled' }).as('cancelled'))
     .select((eb) =>
       eb
         .selectFrom('results as race')
@@ -130,6 +131,7 @@ export async function viewsOfProfiles(q, rows, user) {
         ...contest,
         share: total && contest.votes !== null ? contest.votes / (total + otherVotes) : null,
         provisional: stage === 'provisional',
+        cancelled: Boolean(contest.cancelled),
         isWinner: Boolean(contest.isWinner),
       })),
       record: row.userId && candidacies.has(row.id) ? recordOf(row.id) : null,

@@ -3,6 +3,7 @@ import { refuse } from '../../platform/refusal.js';
 import { forgetWords } from '../../platform/search.js';
 import { notifyMany } from '../notifications/fan-out.js';
 import { notify } from '../notifications/notify.js';
+import { handOverVisits } from '../polling/visits.js';
 import { reopenTakenBy } from '../reports/rerouting.js';
 import { handOverTasks } from '../tasks/hand-over.js';
 import { announceSeat, announceTo } from '../teams/announce.js';
@@ -13,12 +14,13 @@ import { branchUserIds, chainAbove } from '../teams/tree.js';
 import { rewritePaths } from './moves.js';
 import { teamNotice, tellOfChange } from './notices.js';
 
-/** Takes a seat out of a locked team. Its members and tasks pass to its lead. */
+/** Takes a seat out of a locked team. Its members, tasks and work at stations pass to its lead. */
 export async function removeSeat(tx, team, seat, actorId = seat.userId) {
   await announceSeat(tx, team, seat);
   announceTo(tx, team, await branchUserIds(tx, seat));
   const [nearestLead] = await chainAbove(tx, team, seat);
   await handOverTasks(tx, seat, nearestLead);
+  await handOverVisits(tx, seat);
 
   const members = await tx
     .updateTable('teamMembers')

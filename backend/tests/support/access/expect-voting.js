@@ -1,5 +1,5 @@
-import { onNew } from './makers.js';
-import { ACTIVE, EVERYONE, SIGNED_IN } from './readers.js';
+import { onNew, REASON } from './makers.js';
+import { ACTIVE, ADMIN, EVERYONE, SIGNED_IN } from './readers.js';
 
 export const expected = {
   getMyStation: [EVERYONE, { district: 'AA' }],
@@ -10,4 +10,6 @@ export const expected = {
   followRace: [ACTIVE, onNew('constituency')],
   unfollowRace: [SIGNED_IN],
   listDistricts: [EVERYONE, { q: 'Mill' }],
+  deleteDistrict: [ADMIN, onNew('constituency', { code: 'AA' })],
+  deleteDistricts: [ADMIN, onNew('election', REASON)],
 };

@@ -63,7 +63,7 @@ function ElectionSetup({ election, onRefresh }) {
           icon="grid"
           label={t('imports:kinds.districts.label')}
           hint={t('imports:kinds.districts.hint')}
-          href={importPath(id, 'districts')}
+          href={`${base}/districts`}
         />
         <Row
           icon="bar-chart-2"

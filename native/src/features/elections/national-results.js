@@ -13,6 +13,7 @@ export function NationalResults({ election: { id, summary }, onList }) {
   const gaps = [
     declaredCount < total && t('national.declared', { count: declaredCount, total }),
     turnoutCount > 0 && turnoutCount < total && t('national.turnoutCovers', { count: turnoutCount, total }),
+    summary.cancelledCount > 0 && t('national.withoutCancelled'),
     otherVotes > 0 && t('results:unlisted', { count: otherVotes }),
   ].filter(Boolean);
   return (

@@ -7,10 +7,11 @@ import { FIGURES, hrefOfFigure } from '@/features/public-records/links';
 import { useCall } from '@/lib/query';
 import { NOTHING, useRecordLines } from './profile-parts';
 
-// An election that is still to come is neither won nor lost.
+// A race that is still to come, being counted or cancelled is neither won nor lost.
+const isOver = ({ isWinner, votes, provisional, cancelled }) => isWinner || (votes !== null && !provisional && !cancelled);
 const winsOf = (contests) => ({
   won: contests.filter(({ isWinner }) => isWinner).length,
-  count: contests.filter(({ isWinner, votes }) => isWinner || votes !== null).length,
+  count: contests.filter(isOver).length,
 });
 
 function Band({ people, children }) {

@@ -61,6 +61,7 @@ export function Contests({ contests }) {
             contest.partyName,
             figures(contest),
             contest.provisional && t('results:stage.provisional'),
+            contest.cancelled && t('elections:schedule.cancelled'),
           ]
             .filter(Boolean)
             .join(' · ')}

@@ -34,7 +34,7 @@ function Districts({ items, onChoose }) {
   );
 }
 
-function Matches({ electionId, q, onChoose }) {
+export function MatchingDistricts({ electionId, q, onChoose }) {
   const { t } = useTranslation('stations');
   const query = usePagedCall('listDistricts', { electionId, q }, { persist: false });
   const none = <Empty compact icon="search" title={t('finder.noMatch')} text={t('finder.noMatchText')} />;
@@ -109,7 +109,7 @@ export function DistrictFinder({ electionId, onChoose }) {
         )}
       </Card>
       <Here located={located} onChoose={onChoose} />
-      {q !== '' && <Matches electionId={electionId} q={q} onChoose={onChoose} />}
+      {q !== '' && <MatchingDistricts electionId={electionId} q={q} onChoose={onChoose} />}
     </>
   );
 }

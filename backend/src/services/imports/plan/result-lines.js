@@ -6,6 +6,9 @@ import { isSamePerson, sumOf } from '../../official-data/figures.js';
 import { namesStations } from './likely-columns.js';
 import { withoutBlanks } from './lookup.js';
 
+// In a smaller race without parties, someone often has exactly half of the votes.
+const SMALL_RACE = 1000;
+
 /** The names on a ballot that a line could mean. A line with a party and no name means that party's candidate. */
 export function resultsMeant(results, line, namesParties) {
   const coded = line.candidateCode && results.find((result) => result.candidateCode === line.candidateCode);
@@ -18,9 +21,19 @@ export function resultsMeant(results, line, namesParties) {
   );
 }
 
-/** Why a row of totals disagrees with the rows that it adds up, if it does. It may count the spoilt ballots. */
-export const totalProblem = (t, total, sum, spoilt) =>
-  ![null, undefined, sum, sum + (spoilt ?? 0)].includes(total) && t('imports:problems.total', { total, sum });
+/** Why a row of totals disagrees with the rows that it adds up, if it does. It may count any one of `spoilt`. */
+export const totalProblem = (t, total, sum, ...spoilt) =>
+  total != null && ![0, ...spoilt].includes(total - sum) && t('imports:problems.total', { total, sum });
+
+/** A race's last row, if it is new, has no party and adds up the rest, as a total in any language does. */
+export function unnamedTotal(before, candidates, spoilt) {
+  const [last, rest] = [candidates.at(-1), candidates.slice(0, -1).filter(({ votes }) => votes)];
+  const hasParty = ({ name, party, partyShort }) => Boolean(partyShort || (party && party !== name));
+  if (rest.length < 2 || last.kind === 'none' || last.isWinner || hasParty(last)) return null;
+  const isChance = last.votes < SMALL_RACE && !rest.some(hasParty);
+  const addsUp = [0, sumOf(spoilt)].includes(last.votes - sumOf(rest));
+  return addsUp && !isChance && !resultsMeant(before.results, last).length ? last : null;
+}
 
 /** What a race's rows say beside its candidates' votes, which add up to `counted`: its `figures`, and `problems`. */
 export function raceFigures(t, lines, counted) {
@@ -31,9 +44,11 @@ export function raceFigures(t, lines, counted) {
   const otherVotes =
     stated('otherVotes') ?? sum('others') ?? (validVotes >= counted ? validVotes - counted : null);
   const all = counted + otherVotes;
+  // Some countries count blank ballots as valid, and spoilt ones not.
+  const eachSpoilt = ofKind('spoilt').map(({ votes }) => votes);
   const problems = [
     totalProblem(t, validVotes, all),
-    ...ofKind('total').map(({ votes }) => totalProblem(t, votes, all, spoiltBallots)),
+    ...ofKind('total').map(({ votes }) => totalProblem(t, votes, all, spoiltBallots, ...eachSpoilt)),
   ];
   return {
     figures: withoutBlanks({ spoiltBallots, otherVotes, stationsCounted: stated('stationsCounted') }),

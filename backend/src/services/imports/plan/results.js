@@ -12,7 +12,7 @@ import {
 import { racesIn } from '../../official-data/races.js';
 import { constituencyLookup } from './lookup.js';
 import { rejectRace } from './report.js';
-import { overlay, raceFigures, resultsMeant } from './result-lines.js';
+import { overlay, raceFigures, resultsMeant, unnamedTotal } from './result-lines.js';
 
 const COMPARED = ['name', 'party', 'votes', 'isWinner', 'candidateCode'];
 const RACE_COMPARED = ['stage', 'office', 'spoiltBallots', 'otherVotes', 'stationsCounted'];
@@ -141,6 +141,8 @@ function planContest(job, ballots, before, lines, isComplete) {
   const stationsCounted = Math.max(figures?.stationsCounted ?? race.stationsCounted, race.stationsReported);
   const after = { constituency: { ...race, ...figures, stage, stationsCounted }, results };
 
+  const total = unnamedTotal(before, candidates, lines.filter(({ kind }) => kind === 'spoilt'));
+  if (total) problems.push(t('imports:problems.likeTotal', { name: total.name }));
   problems.push(...unfinishedProblem(t, before, after, pairs));
   problems.push(...contestProblems(workspace, ballots, { before, after, winnersStated }));
   if (problems.length)

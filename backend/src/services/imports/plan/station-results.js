@@ -13,9 +13,11 @@ const READING_SHARE = 0.6;
 
 /** A sheet laid over what its station has stored. A blank keeps the stored figure. */
 function moveOf({ results }, station, sheet, was) {
-  const votes = { ...was?.votes };
-  for (const [place, { id }] of results.entries())
-    if (sheet.votes[place] != null) votes[id] = sheet.votes[place];
+  const votes = {};
+  for (const [place, { id }] of results.entries()) {
+    const figure = sheet.votes[place] ?? was?.votes[id];
+    if (figure != null) votes[id] = figure;
+  }
   return {
     station,
     sheet,

@@ -92,15 +92,15 @@ function stationWriter(q, { workspace, table, report, t }, { map, places, strays
 const pack = (rows) => deflateSync(JSON.stringify(rows), { level: 1 });
 const unpack = (packed) => JSON.parse(inflateSync(packed));
 
-async function* looselyMatched({ report, t }, matcher, waiting) {
+async function* looselyMatched({ report, t }, matcher, waiting, places) {
   function* everyRow() {
     for (const packed of waiting) yield* unpack(packed);
   }
-  const { ids, besideNamesake } = await matcher.matchLoosely(everyRow());
+  const { ids, remarks } = await matcher.matchLoosely(everyRow(), places);
   let at = 0;
   for (const packed of waiting) {
     yield unpack(packed).map(({ byBoundary, ...values }) => {
-      if (besideNamesake.has(at)) report.warn(t('stations:import.namesakes'), values.name);
+      if (remarks[at]) report.warn(t(`stations:import.${remarks[at]}`), values.name);
       return { id: ids[at++], values };
     });
   }
@@ -121,14 +121,14 @@ export async function* planStations(q, job) {
     const [sure, unsure] = [[], []];
     for (const row of rows) {
       row.id = matcher.claim(row.identity);
-      (row.id || !matcher.knowsName(row.values.name) ? sure : unsure).push(row);
+      (row.id || !matcher.mayBeStored(row.values) ? sure : unsure).push(row);
     }
     if (unsure.length)
       waiting.push(pack(unsure.map(({ values, byBoundary }) => ({ ...values, byBoundary }))));
     yield await chunkOf(sure);
   }
 
-  for await (const rows of looselyMatched(job, matcher, waiting)) yield await chunkOf(rows);
+  for await (const rows of looselyMatched(job, matcher, waiting, places)) yield await chunkOf(rows);
 
   for (const [id, constituency] of places)
     if (!workspace.constituencies.has(id)) putConstituency(workspace, constituency);

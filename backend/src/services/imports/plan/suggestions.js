@@ -7,6 +7,8 @@ import { likelyGroups } from './likely-groups.js';
 
 const PREVIEW_ROWS = 5;
 const SAMPLE_ROWS = 1000;
+// Somebody who stands twice may be spelt in two ways.
+const MOST_NAMES_PER_CODE = 1.2;
 
 /** The column whose cells most often hold a known constituency's code or name, with the one that each row means. */
 function bestColumn(headers, rows, known, matchBy) {
@@ -28,6 +30,14 @@ function constituencyColumn(headers, rows, known) {
   return agreeing > byName.hits / 2 ? byCode : byName;
 }
 
+/** Whether a column gives one code to several people, as numbers on the ballot do by starting again in each race. */
+function isSharedByPeople(headers, rows, { candidateCode, name }) {
+  const distinct = (some, columns) =>
+    new Set(some.map((cells) => columns.map((header) => cells[headers.indexOf(header)]).join())).size;
+  const coded = rows.filter((cells) => cells[headers.indexOf(candidateCode[0])]);
+  return distinct(coded, [...candidateCode, ...name]) > distinct(coded, candidateCode) * MOST_NAMES_PER_CODE;
+}
+
 /** Runs in a worker, and yields what the import screen shows before anything is chosen. */
 export async function* inspectFile({ path, kind, encoding, known }) {
   const expected = Object.entries(IMPORT_FIELDS[kind]).flatMap(([name, field]) => [
@@ -42,6 +52,7 @@ export async function* inspectFile({ path, kind, encoding, known }) {
   }
 
   const columns = likelyColumns(kind, headers);
+  if (columns.candidateCode && columns.name && isSharedByPeople(headers, rows, columns)) columns.candidateCode = null;
   const { matchBy = 'code', header } = constituencyColumn(headers, rows, known.areas) ?? {};
   if (header) columns[kind === 'constituencies' ? matchBy : 'constituency'] = [header];
   const wide = RESULT_KINDS.includes(kind) && !columns.name ? likelyGroups(headers, known) : [];

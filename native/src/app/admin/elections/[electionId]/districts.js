@@ -1,0 +1,1 @@
+export { DistrictsScreen as default } from '@/features/admin/districts-screen';
