@@ -36,7 +36,10 @@ async function translatedElections(server) {
   const assembly = await newElection(server, admin, { date: dayIn(0) });
   await assembly.load('constituencies', boundariesFile([{ code: 'W', name: 'Westfield' }, square(10, 10)]));
   await assembly.load('results', ballot());
-  await assembly.load('stations', 'constituency,code,name,address,opens,closes\nW,1,Mill School,1 Mill Lane,08:00,17:00');
+  await assembly.load(
+    'stations',
+    'constituency,code,name,address,opens,closes\nW,1,Mill School,1 Mill Lane,08:00,17:00',
+  );
   await assembly.load('districts', 'constituency,code,name,station\nW,41,Mill Village,1');
   const electionId = assembly.id;
   await admin.addKeyDate({ electionId, title: 'Polls close', date: dayIn(0), time: '17:00' });
@@ -64,7 +67,9 @@ function unreadable(texts) {
     const hidden = Math.max(text.scrollWidth - text.clientWidth, text.scrollHeight - text.clientHeight);
     return Math.max(hidden, -left, right - innerWidth) < 2;
   };
-  return texts.filter((text) => /(?<![.\w])[a-z]{2}/i.test(text.innerText.replace('UTC', '')) || !fits(text)).map((text) => text.innerText);
+  return texts
+    .filter((text) => /(?<![.\w])[a-z]{2}/i.test(text.innerText.replace('UTC', '')) || !fits(text))
+    .map((text) => text.innerText);
 }
 
 test('a first-time voter who reads only Urdu, with large text and a poor signal, votes and follows the result', async ({
@@ -114,7 +119,9 @@ test('a first-time voter who reads only Urdu, with large text and a poor signal,
   await page.context().setOffline(true);
   await page.goto('/');
   await reads('offline-home', URDU['Assembly election']);
-  await link(page, t('home:modules.day')).filter({ hasText: t('elections:countdown.today') }).click();
+  await link(page, t('home:modules.day'))
+    .filter({ hasText: t('elections:countdown.today') })
+    .click();
   await reads('offline-day', ...myDay);
   await back();
 
@@ -125,6 +132,8 @@ test('a first-time voter who reads only Urdu, with large text and a poor signal,
   await assembly.load('results', ballot(100, 125), MOST_VOTES);
   await reads('win', t('liveResults:race.wonBy', { count: 25 }));
   await link(page, URDU.Westfield).first().click();
-  await expect(page.getByRole('row', { name: URDU['Zofia Pell'] })).toContainText(t('elections:race.elected'));
+  await expect(page.getByRole('row', { name: URDU['Zofia Pell'] })).toContainText(
+    t('elections:race.elected'),
+  );
   await reads('race');
 });

@@ -207,7 +207,10 @@ test('a count stays in its branch’s totals as its sender moves and leaves, and
   await owner.updateMember({ teamId, memberId: worker.memberId, parentMemberId: deputy.memberId });
   for (const { memberId } of [worker, deputy]) {
     await owner.removeMember({ teamId, memberId });
-    assert.deepEqual({ head: await totals(head), former: await totals(lead) }, { head: [120, 80], former: [0, 0] });
+    assert.deepEqual(
+      { head: await totals(head), former: await totals(lead) },
+      { head: [120, 80], former: [0, 0] },
+    );
   }
 });
 
@@ -215,7 +218,10 @@ test('differences stand beside no winning margin where the winner did not have t
   const { election, owner, worker, mill, race, count } = await pollingDay(server);
   await count(worker, mill, [120, 80]);
   await election.load('stationResults', 'constituency,station,name,votes\nW,S1,Amara Joss,100');
-  await election.load('results', 'constituency,name,votes,isWinner\nW,Amara Joss,300,yes\nW,Zofia Pell,310,no');
+  await election.load(
+    'results',
+    'constituency,name,votes,isWinner\nW,Amara Joss,300,yes\nW,Zofia Pell,310,no',
+  );
   assert.equal((await owner.listCountDifferences(race)).races[0].winningMargin, null);
 });
 

@@ -90,7 +90,11 @@ test('a mistaken district is deleted by its own officer, and a wrong file’s by
   await election.load('districts', DISTRICTS);
   const [alder, birch] = (await election.mine('AB')).choices;
   const officer = await office.server.person();
-  await office.admin.appointOfficer({ electionId, userId: officer.id, constituencyIds: [alder.constituencyId] });
+  await office.admin.appointOfficer({
+    electionId,
+    userId: officer.id,
+    constituencyIds: [alder.constituencyId],
+  });
   await refused(officer.deleteDistrict(birch), 'not_allowed');
   await Promise.all([officer.deleteDistrict(alder), officer.deleteDistrict(alder)]);
   assert.deepEqual([await election.servedBy('AB'), await election.search('orchard')], [['Chapel'], []]);
@@ -98,7 +102,10 @@ test('a mistaken district is deleted by its own officer, and a wrong file’s by
   const wrong = Array.from({ length: 600 }, (_, n) => `X${n},Elsewhere,B,9`);
   await election.load('districts', ['code,name,constituency,station', ...wrong].join('\n'));
   await office.admin.deleteDistricts({ electionId, reason: 'Last year’s file' });
-  assert.deepEqual([await election.servedBy('AB'), (await election.ask('getElectionDay')).hasDistricts], [[], false]);
+  assert.deepEqual(
+    [await election.servedBy('AB'), (await election.ask('getElectionDay')).hasDistricts],
+    [[], false],
+  );
   assert.equal((await election.load('districts', DISTRICTS)).changes.added, 3);
 });
 

@@ -138,7 +138,10 @@ test('a cancelled race’s votes leave the totals of its election and of its par
   await reschedule(election, 'Birch', 'cancelled');
   const { totalVotes, turnout, stationCount, parties } = await election.summary();
   assert.deepEqual([totalVotes, turnout, stationCount], [100, 0.1, 1]);
-  assert.deepEqual(parties.map(({ name, votes, share }) => `${name} ${votes} ${share}`), ['Plum 90 0.9', 'Teal 10 0.1']);
+  assert.deepEqual(
+    parties.map(({ name, votes, share }) => `${name} ${votes} ${share}`),
+    ['Plum 90 0.9', 'Teal 10 0.1'],
+  );
   assert.equal((await visitor.getParty({ partyId: parties[0].id })).contests[0].votes, 90);
   const [{ candidateProfileId: profileId, votes }] = (await election.race('Birch')).results;
   assert.deepEqual([votes, (await visitor.getProfile({ profileId })).contests[0].cancelled], [300, true]);

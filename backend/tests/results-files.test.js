@@ -57,7 +57,10 @@ test('a last row that adds up the others is not elected on a guess, whatever it 
   assert.match(problemsByRow(attempt)[4], /“Jumla” has as many votes as all the rows above it/);
   await election.load('results', table('A,Jumla,,200', ...TWO, 'B,Cy,,4', 'B,Di,,6', 'B,Ed,,10'), MOST_VOTES);
   await election.load('results', table(...TWO, 'A,Jumla,,200'), MOST_VOTES);
-  assert.deepEqual([await winnersIn(election, 'Alder'), await winnersIn(election, 'Birch')], [['Jumla'], ['Ed']]);
+  assert.deepEqual(
+    [await winnersIn(election, 'Alder'), await winnersIn(election, 'Birch')],
+    [['Jumla'], ['Ed']],
+  );
 });
 
 test('a party’s candidate whose surname is Blank is not taken for blank ballots', async () => {

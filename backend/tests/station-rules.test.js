@@ -52,7 +52,11 @@ test('a list sent again renames a station without a code, and a supplement says 
   const listed = async () => (await election.stations('Alder')).map(({ id, name }) => [name, id]);
   await election.loadRows(',Hall,,A,50.5,10.5', ',School,1 Mill Lane,A,,', ...unchanged);
   const { Chapel, Hall, School } = Object.fromEntries(await listed());
-  const renamed = await election.loadRows(',Town Hall,,A,50.5,10.5', ',Academy,1 Mill Lane,A,,', ...unchanged);
+  const renamed = await election.loadRows(
+    ',Town Hall,,A,50.5,10.5',
+    ',Academy,1 Mill Lane,A,,',
+    ...unchanged,
+  );
   assert.match(renamed.warnings.join(), /give it a new name: Town Hall, Academy/);
   assert.deepEqual(Object.fromEntries(await listed()), { Academy: School, Chapel, 'Town Hall': Hall });
 

@@ -29,8 +29,7 @@ function formatsOf(language) {
       number: new Intl.NumberFormat(locale).format,
       percent: new Intl.NumberFormat(locale, { style: 'percent', minimumFractionDigits: 1 }).format,
       moment(time, timeZone) {
-        if (!moments.has(timeZone))
-          moments.set(timeZone, dateFormatter(locale, { ...style, timeZone }));
+        if (!moments.has(timeZone)) moments.set(timeZone, dateFormatter(locale, { ...style, timeZone }));
         return moments.get(timeZone).format(new Date(time));
       },
     });

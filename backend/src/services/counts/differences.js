@@ -1,6 +1,6 @@
 import { sumOf } from '@election-platform/contract/count-rules';
 import { countRace } from '@election-platform/contract/election-rules';
-import { standingOf } from '@election-platform/contract/live-rules';
+import { leadersOf } from '@election-platform/contract/live-rules';
 import { chunksOf, findRow, groupBy } from '../../db/rows.js';
 import { stationFigures } from '../elections/station-results.js';
 import { pageOfList } from '../polling/list-page.js';
@@ -57,7 +57,7 @@ async function compareRace({ db }, directory, constituencyId, tallies) {
   return {
     compared,
     items,
-    race: { id: constituencyId, name, size, winningMargin: standingOf(countRace(race, candidates)).margin },
+    race: { id: constituencyId, name, size, winningMargin: leadersOf(countRace(race, candidates)).margin },
   };
 }
 

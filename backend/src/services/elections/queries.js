@@ -48,6 +48,7 @@ export async function countRows(query) {
 }
 
 /** The sum of the votes in races that were not cancelled. */
-export const standingVotes = (eb) => eb.fn.sum('votes').filterWhere('constituencies.schedule', '!=', 'cancelled');
+export const standingVotes = (eb) =>
+  eb.fn.sum('votes').filterWhere('constituencies.schedule', '!=', 'cancelled');
 
 export const isDecided = (eb) => eb.or([eb('results.votes', '>', 0), eb('results.isWinner', '=', 1)]);

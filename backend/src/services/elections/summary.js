@@ -15,14 +15,11 @@ const has = (table, name) => (eb) =>
 async function partyTotals(q, electionId, { totalVotes, arrivedWhole }) {
   const rows = await resultsOf(q, electionId)
     .leftJoin('parties', 'parties.id', 'results.partyId')
-    .select([
-      'parties.id',
-      'parties.name',
-      'shortName',
-      'colour',
-      total('isWinner', 'seats'),
+    .select(['parties.id', 'parties.name', 'shortName', 'colour', total('isWinner', 'seats')])
+    .select((eb) => [
+      eb.fn.coalesce(standingVotes(eb), eb.lit(0)).as('votes'),
+      eb.fn.countAll().as('candidates'),
     ])
-    .select((eb) => [eb.fn.coalesce(standingVotes(eb), eb.lit(0)).as('votes'), eb.fn.countAll().as('candidates')])
     .groupBy('parties.id')
     .orderBy((eb) => eb.fn.coalesce('parties.sortName', eb.val('')))
     .execute();

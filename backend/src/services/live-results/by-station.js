@@ -7,7 +7,8 @@ import { stationFigures } from '../elections/station-results.js';
 import { electionRow } from '../elections/views.js';
 
 // The importer's field names, and its word for spoilt ballots, so that the file loads into another installation.
-const COLUMNS = 'constituency constituencyName office station stationName name party partyShort votes stage schedule';
+const COLUMNS =
+  'constituency constituencyName office station stationName name party partyShort votes stage schedule';
 const SPOILT = 'Spoilt ballots';
 
 function countedStations(q, race) {

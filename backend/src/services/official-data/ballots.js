@@ -92,7 +92,11 @@ function settled({ now }, before, { constituency, results }) {
 }
 
 function isRecountOfAnnulled(before, after) {
-  const votesOf = (results) => results.map(({ id, votes }) => [id, votes].join()).sort().join();
+  const votesOf = (results) =>
+    results
+      .map(({ id, votes }) => [id, votes].join())
+      .sort()
+      .join();
   return before.some(({ annulledWin }) => annulledWin) && votesOf(before) !== votesOf(after);
 }
 

@@ -34,7 +34,11 @@ export async function listStationFigures({ db }, user, { constituencyId, q, ...p
     .select(['id', 'code', 'name', 'sortName'])
     .where('constituencyId', '=', placeIdOf(race));
   // A station's row also keeps the votes of anyone who has since left the ballot.
-  const ballot = await db.read.selectFrom('results').select('id').where('constituencyId', '=', race.id).execute();
+  const ballot = await db.read
+    .selectFrom('results')
+    .select('id')
+    .where('constituencyId', '=', race.id)
+    .execute();
   const order = { by: ['sortName', 'id'], direction: 'asc' };
   return pageOf(containingWords(stations, q, 'code'), paging, order, async (rows) => {
     const stored = await stationFigures(

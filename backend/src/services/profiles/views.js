@@ -72,7 +72,9 @@ async function contestsOf(q, profileIds) {
       'stage',
       'otherVotes',
     ])
-    .select((eb) => eb.or({ 'constituencies.schedule': 'cancelled', 'elections.schedule': 'cancelled' }).as('cancelled'))
+    .select((eb) =>
+      eb.or({ 'constituencies.schedule': 'cancelled', 'elections.schedule': 'cancelled' }).as('cancelled'),
+    )
     .select((eb) =>
       eb
         .selectFrom('results as race')

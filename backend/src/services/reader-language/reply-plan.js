@@ -2,7 +2,16 @@ import { guideSubject } from '@election-platform/contract/translation-rules';
 
 const NAME_FIELDS = ['constituencyName', 'stationName', 'targetName', 'party', 'partyName', 'partyShort'];
 // These hold an official name only in the features and lists below. Elsewhere they are a user's own words.
-const VAGUE_FIELDS = ['name', 'shortName', 'address', 'accessibility', 'office', 'place', 'station', 'sourceName'];
+const VAGUE_FIELDS = [
+  'name',
+  'shortName',
+  'address',
+  'accessibility',
+  'office',
+  'place',
+  'station',
+  'sourceName',
+];
 const OFFICIAL_FEATURES = [
   'areas',
   'counts',

@@ -19,7 +19,8 @@ export function DistrictsScreen() {
   async function remove({ code, constituencyId, constituencyName }) {
     const action = t('districts.delete');
     const text = t('districts.deleteText', { code, constituency: constituencyName });
-    if (await confirm({ title: action, text, action, danger: true })) removal.mutate({ constituencyId, code });
+    if (await confirm({ title: action, text, action, danger: true }))
+      removal.mutate({ constituencyId, code });
   }
 
   return (

@@ -52,7 +52,12 @@ export function Today({ home }) {
           <Row key={key} label={t(key, { count })} {...row} />
         ))}
         {imminent && (
-          <Row icon="sun" label={t('modules.day')} value={countdownText(imminent, now)} href={`/vote/day?electionId=${imminent.id}`} />
+          <Row
+            icon="sun"
+            label={t('modules.day')}
+            value={countdownText(imminent, now)}
+            href={`/vote/day?electionId=${imminent.id}`}
+          />
         )}
         {home?.counting?.map(({ id, title }) => (
           <Row key={id} icon="radio" label={t('liveResults:title')} hint={title} href={`/live/${id}`} />

@@ -8,7 +8,8 @@ import { useCall } from '@/lib/query';
 import { NOTHING, useRecordLines } from './profile-parts';
 
 // A race that is still to come, being counted or cancelled is neither won nor lost.
-const isOver = ({ isWinner, votes, provisional, cancelled }) => isWinner || (votes !== null && !provisional && !cancelled);
+const isOver = ({ isWinner, votes, provisional, cancelled }) =>
+  isWinner || (votes !== null && !provisional && !cancelled);
 const winsOf = (contests) => ({
   won: contests.filter(({ isWinner }) => isWinner).length,
   count: contests.filter(isOver).length,

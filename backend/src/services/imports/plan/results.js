@@ -141,7 +141,11 @@ function planContest(job, ballots, before, lines, isComplete) {
   const stationsCounted = Math.max(figures?.stationsCounted ?? race.stationsCounted, race.stationsReported);
   const after = { constituency: { ...race, ...figures, stage, stationsCounted }, results };
 
-  const total = unnamedTotal(before, candidates, lines.filter(({ kind }) => kind === 'spoilt'));
+  const total = unnamedTotal(
+    before,
+    candidates,
+    lines.filter(({ kind }) => kind === 'spoilt'),
+  );
   if (total) problems.push(t('imports:problems.likeTotal', { name: total.name }));
   problems.push(...unfinishedProblem(t, before, after, pairs));
   problems.push(...contestProblems(workspace, ballots, { before, after, winnersStated }));

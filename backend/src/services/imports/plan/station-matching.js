@@ -21,7 +21,8 @@ const outline = (group, { address, constituencyId, code, lat, lng, id, byBoundar
   JSON.stringify([group, address, constituencyId, code, lat, lng, id, byBoundary, at]);
 
 const printOf = (text) => (text ? fingerprint(plainSpelling(text)) : null);
-const outlineByName = (station, at) => outline(printOf(station.name), { ...station, address: printOf(station.address), at });
+const outlineByName = (station, at) =>
+  outline(printOf(station.name), { ...station, address: printOf(station.address), at });
 
 /** Empties a list of outlines, giving each group's `rows` of the file and its `stored` stations. */
 function* groupsIn(outlines) {

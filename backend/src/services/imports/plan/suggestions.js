@@ -52,7 +52,8 @@ export async function* inspectFile({ path, kind, encoding, known }) {
   }
 
   const columns = likelyColumns(kind, headers);
-  if (columns.candidateCode && columns.name && isSharedByPeople(headers, rows, columns)) columns.candidateCode = null;
+  if (columns.candidateCode && columns.name && isSharedByPeople(headers, rows, columns))
+    columns.candidateCode = null;
   const { matchBy = 'code', header } = constituencyColumn(headers, rows, known.areas) ?? {};
   if (header) columns[kind === 'constituencies' ? matchBy : 'constituency'] = [header];
   const wide = RESULT_KINDS.includes(kind) && !columns.name ? likelyGroups(headers, known) : [];
