@@ -83,11 +83,11 @@ async function twinElections(name) {
 }
 
 test('linking leaves in office a winner who stands again', async () => {
-  const { past, coming, link } = await twinElections('Vetch');
-  await past.load('results', table('Vetch,Ann,Red,9', 'Vetch,Bo,Blue,1'), MOST_VOTES);
-  await coming.load('results', table('Vetch,Ann,Red,', 'Vetch,Bo,Blue,'));
+  const { past, coming, link } = await twinElections('Rue');
+  await past.load('results', table('Rue,Ann,Red,9', 'Rue,Bo,Blue,1'), MOST_VOTES);
+  await coming.load('results', table('Rue,Ann,Red,', 'Rue,Bo,Blue,'));
   await link();
-  assert.deepEqual(await candidaciesIn(coming, 'Vetch'), { Ann: 1, Bo: 0 });
+  assert.deepEqual(await candidaciesIn(coming, 'Rue'), { Ann: 1, Bo: 0 });
 });
 
 test('linking keeps the office and the first link of a candidate who had both areas', async () => {
@@ -103,7 +103,7 @@ test('linking keeps the office and the first link of a candidate who had both ar
 });
 
 test('linking loses no voter and no mark where a list has the same number in both areas', async () => {
-  const { areas, link } = await twinElections('Yarrow');
+  const { areas, link } = await twinElections('Quince');
   const [going, staying] = areas.map(({ id }) => ({ constituencyId: id }));
   const owner = await office.server.candidate({ area: areas[0] });
   for (const entry of [

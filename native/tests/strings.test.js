@@ -80,7 +80,7 @@ test.each(Object.keys(LANGUAGES))(
     // Where a form stands for one number, the number may be a word.
     const significant = (key, text) =>
       gapsOf(text)
-        .filter((gap) => !(gap === 'count' && /_(zero|one|two)$/.test(key)))
+        .filter((gap) => !(['count', 'number'].includes(gap) && /_(zero|one|two)$/.test(key)))
         .join();
     expect({
       missing: [...needed.keys()].filter((key) => !strings.has(key)),

@@ -1,6 +1,7 @@
 import { plainSpelling } from '@election-platform/contract/text';
 import { changeRow, chunksOf, groupBy, insertRows, newId } from '../../db/rows.js';
 import { refuse } from '../../platform/refusal.js';
+import { noteSuccessor } from '../../platform/successors.js';
 import { snapshotOf } from '../official-data/corrections.js';
 import { dropParty } from '../profiles/removal.js';
 import { countOf, inheritedDetails, linesOf, meetingsOf, merge, pairOf } from './merging.js';
@@ -75,6 +76,7 @@ async function join(tx, pair, reason) {
     picture: 'symbolUrl',
   });
   await changeRow(tx, 'parties', staying.id, { ...details, ...namesToKeep(pair) });
+  await noteSuccessor(tx, going.id, staying.id);
   await dropParty(tx, going.id);
 }
 

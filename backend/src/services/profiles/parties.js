@@ -1,11 +1,12 @@
 import { fold } from '@election-platform/contract/text';
-import { lockRow } from '../../db/rows.js';
+import { findRow, lockRow } from '../../db/rows.js';
 import { audit } from '../../platform/audit.js';
 import { invalidate } from '../../platform/cache.js';
 import { once } from '../../platform/once.js';
 import { pageOf } from '../../platform/paging.js';
 import { found } from '../../platform/refusal.js';
 import { wordsOf } from '../../platform/search.js';
+import { findOrSuccessor } from '../../platform/successors.js';
 import { refuseStale, versionOf } from '../../platform/versions.js';
 import { standingVotes } from '../elections/queries.js';
 import { replacePicture } from './picture.js';
@@ -17,7 +18,8 @@ function viewOf({ id, name, shortName, colour, symbolUrl, bio }) {
   return { id, ...shown, version: versionOf(shown) };
 }
 
-const loadView = async (q, id) => viewOf(found(await parties(q).where('id', '=', id).executeTakeFirst()));
+const loadView = async (q, id) =>
+  viewOf(found(await findOrSuccessor(q, id, (each) => findRow(q, 'parties', each))));
 
 // A country has hundreds of parties at most, so they are matched here rather than indexed.
 async function idsMatching(q, text) {
@@ -56,7 +58,7 @@ export async function getParty({ db }, _visitor, { partyId }) {
       fn.sum('isWinner').as('seats'),
       fn.countAll().filterWhere('stage', '=', 'provisional').as('provisional'),
     ])
-    .where('partyId', '=', partyId)
+    .where('partyId', '=', party.id)
     .groupBy(['elections.id', 'title', 'date'])
     .orderBy('date', 'desc')
     .execute();
