@@ -104,7 +104,15 @@ test('a count that was delivered just before the signal went still shows as rece
   await phone.getByRole('radio', { name: 'Booth 1' }).click();
   await button(phone, 'Go on without a photo').click();
   await shot(phone, 'count-small');
-  await typeFigures(phone, [12, 8, '', '']);
+  await typeFigures(phone, [99, 8]);
+  // On a slow phone, a key can come before any timer that the focus started.
+  await phone.getByLabel('Amara Joss', { exact: true }).evaluate(async (field) => {
+    field.focus();
+    field.ownerDocument.execCommand('insertText', false, '1');
+    await new Promise((resolve) => setTimeout(resolve));
+  });
+  await phone.keyboard.type('2');
+  await button(phone, 'Review').click();
   await phone.route('**/api/me/duties*', (route) => route.abort());
   await button(phone, 'Send the count').click();
   await expect(link(phone, /20 votes.*Received/)).toBeVisible();

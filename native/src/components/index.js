@@ -10,7 +10,7 @@ export { ChoiceField, ChoiceRow } from './fields/choice-field';
 export { DateField } from './fields/date-field';
 export { Field, useField } from './fields/field';
 export { FormError } from './fields/form-error';
-export { Input } from './fields/input';
+export { Input, TYPED_OVER } from './fields/input';
 export { LocationField } from './fields/location-field';
 export { PhotosField } from './fields/photos-field';
 export { PickerBox } from './fields/picker-box';

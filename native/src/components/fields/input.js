@@ -1,4 +1,4 @@
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 import { formatNumber } from '@/lib/format';
 import { textStyle } from '@/lib/i18n/layout';
 import { useEnterProps } from './enter-key';
@@ -11,6 +11,15 @@ const KINDS = {
   url: { ...exact, inputMode: 'url' },
   code: { ...exact, autoCapitalize: 'characters', autoComplete: 'off' },
 };
+
+/**
+ * Props of a field whose text is replaced by what is typed next. In a browser, `selectTextOnFocus` selects after a
+ * timer, so on a slow device the second key would replace the first.
+ */
+export const TYPED_OVER = Platform.select({
+  web: { onFocus: ({ target }) => target.select() },
+  default: { selectTextOnFocus: true },
+});
 
 export function Input({ label, hint, error, kind, right, value, multiline, maxLength, ...props }) {
   const enter = useEnterProps();

@@ -1,6 +1,6 @@
 import { fold } from '@election-platform/contract/text';
 import { useTranslation } from 'react-i18next';
-import { ChipGroup, TextField, useField } from '@/components';
+import { ChipGroup, TextField, TYPED_OVER, useField } from '@/components';
 
 const MOST_OFFERED = 6;
 // Hermes cannot list the zones, so a phone offers none and checks what is typed.
@@ -25,7 +25,7 @@ export function TimeZoneField({ control }) {
         hint={t('timeZoneHint')}
         autoCapitalize="none"
         autoCorrect={false}
-        selectTextOnFocus
+        {...TYPED_OVER}
       />
       {options.length > 0 && (
         <ChipGroup label={t('matchingZones')} options={options} value={value} onChange={onChange} />

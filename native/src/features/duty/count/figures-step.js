@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
-import { ChoiceField, MenuGroup, Photo, Text, useField } from '@/components';
+import { ChoiceField, MenuGroup, Photo, Text, TYPED_OVER, useField } from '@/components';
 
 const SYMBOL = 40;
 
@@ -11,7 +11,7 @@ function PartySymbol({ symbolUrl, colour }) {
   return <View style={{ ...edge, width: 8, height: SYMBOL }} />;
 }
 
-function FigureRow({ control, name, label, hint, candidate, ...input }) {
+function FigureRow({ control, name, label, hint, candidate, inputs, ...input }) {
   const { attach, value, onChange, onBlur, error } = useField({ control, name });
   return (
     <View className="flex-row items-center gap-3 px-3 py-2">
@@ -25,7 +25,10 @@ function FigureRow({ control, name, label, hint, candidate, ...input }) {
         ) : null}
       </View>
       <TextInput
-        ref={attach}
+        ref={(element) => {
+          attach(element);
+          inputs.set(name, element);
+        }}
         aria-label={label}
         aria-invalid={Boolean(error)}
         value={String(value ?? '')}
@@ -34,7 +37,7 @@ function FigureRow({ control, name, label, hint, candidate, ...input }) {
         inputMode="numeric"
         enterKeyHint="next"
         blurOnSubmit={false}
-        selectTextOnFocus
+        {...TYPED_OVER}
         autoComplete="off"
         maxLength={7}
         maxFontSizeMultiplier={1.3}
@@ -47,7 +50,7 @@ function FigureRow({ control, name, label, hint, candidate, ...input }) {
 }
 
 /** The keypad's own key moves down the sheet, so a thumb never leaves it. */
-export function FiguresStep({ form: { control, setFocus, getValues }, ballot, onDone }) {
+export function FiguresStep({ form: { control, getValues }, ballot, onDone }) {
   const { t } = useTranslation('counts');
   const votes = ballot.candidates.map((candidate) => ({
     name: `votes.${candidate.id}`,
@@ -61,15 +64,17 @@ export function FiguresStep({ form: { control, setFocus, getValues }, ballot, on
   ];
   const fields = [...votes, ...others];
   const [firstBlank] = useState(() => fields.find(({ name }) => !getValues(name))?.name);
+  // The form's own `setFocus` waits for a timer, and a quick digit would land on the line above.
+  const [inputs] = useState(() => new Map());
   function rowOf(field) {
     const after = fields[fields.indexOf(field) + 1];
     return (
       <FigureRow
         key={field.name}
-        control={control}
+        {...{ control, inputs }}
         {...field}
         autoFocus={field.name === firstBlank}
-        onSubmitEditing={after ? () => setFocus(after.name) : onDone}
+        onSubmitEditing={after ? () => inputs.get(after.name).focus() : onDone}
       />
     );
   }
