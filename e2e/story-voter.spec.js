@@ -68,7 +68,7 @@ function unreadable(texts) {
     return Math.max(hidden, -left, right - innerWidth) < 2;
   };
   return texts
-    .filter((text) => /(?<![.\w])[a-z]{2}/i.test(text.innerText.replace('UTC', '')) || !fits(text))
+    .filter((text) => /(?<![.\w])[a-z]{2}/i.test(text.innerText.replace(/UTC|CSV/, '')) || !fits(text))
     .map((text) => text.innerText);
 }
 

@@ -125,7 +125,9 @@ for (const colorScheme of ['light', 'dark']) {
     await expect(shown(page, '60 people have not joined')).toHaveCount(0);
 
     await page.goto(`${server.url}/teams/${teamId}/settings`);
-    await expect(shown(page, '1 person has not joined')).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Remove everyone' })).toContainText(
+      '1 person has not joined',
+    );
     await shot(page, `team-settings-${colorScheme}`);
     await press(page, 'Remove everyone who has not joined');
     await press(page, 'Remove them');

@@ -215,29 +215,26 @@ test(
 test('the import screen suggests the right columns for the published files', { skip }, async () => {
   const suggested = async (kind, name) =>
     (await office.admin.inspectImport({ electionId: uk.id, kind, file: file(name) })).columns;
-  const chosen = (columns) => Object.values(columns).map((headers) => headers?.join(' + ') ?? '');
-  assert.deepEqual(chosen(await suggested('constituencies', 'uk-2024/boundaries.geojson')), [
-    'PCON24CD',
-    'PCON24NM',
-    '',
-    '',
-    '',
-    '',
-    '',
-  ]);
-  assert.deepEqual(chosen(await suggested('results', 'uk-2024/candidacies.csv')), [
-    'ONS ID',
-    'DC Person ID',
-    'Candidate first name + Candidate surname',
-    'Party name',
-    'Party abbreviation',
-    'Votes',
-    ...Array(5).fill(''),
-  ]);
-  assert.deepEqual(
-    chosen(await suggested('stations', 'trafford/trafford_polling_stations.csv')).slice(0, 6),
-    ['id', 'name', 'address', '', 'lat', 'lon'],
-  );
+  const chosen = (columns) => Object.fromEntries(Object.entries(columns).filter(([, headers]) => headers));
+  assert.deepEqual(chosen(await suggested('constituencies', 'uk-2024/boundaries.geojson')), {
+    code: ['PCON24CD'],
+    name: ['PCON24NM'],
+  });
+  assert.deepEqual(chosen(await suggested('results', 'uk-2024/candidacies.csv')), {
+    constituency: ['ONS ID'],
+    candidateCode: ['DC Person ID'],
+    name: ['Candidate first name', 'Candidate surname'],
+    party: ['Party name'],
+    partyShort: ['Party abbreviation'],
+    votes: ['Votes'],
+  });
+  assert.deepEqual(chosen(await suggested('stations', 'trafford/trafford_polling_stations.csv')), {
+    code: ['id'],
+    name: ['name'],
+    address: ['address'],
+    lat: ['lat'],
+    lng: ['lon'],
+  });
 });
 
 test('Pakistan’s impossible turnouts are refused with their rows', { skip }, async () => {

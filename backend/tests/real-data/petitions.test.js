@@ -12,10 +12,11 @@ test('searching 205 real petition titles finds the known number of each word', {
   const server = await startTestServer();
   t.after(() => server.close());
   const area = await server.area();
-  const author = await server.person({ area });
   const file = path.join(process.env.REAL_DATA_DIR, 'petitions', 'uk-petition-titles.csv');
-  for (const { title } of parse(readFileSync(file), { columns: true }))
+  for (const { title } of parse(readFileSync(file), { columns: true })) {
+    const author = await server.person({ area });
     await author.createComplaint({ title, category: 'other', constituencyId: area.id });
+  }
 
   const found = {};
   for (const q of Object.keys(KNOWN)) found[q] = (await server.visitor.listComplaints({ q })).items.length;
