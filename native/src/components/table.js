@@ -9,7 +9,7 @@ function Cell({ column, header, value }) {
     <Text
       variant={header ? 'tag' : 'body'}
       tone={header ? 'muted' : 'ink'}
-      className={column.numeric ? 'max-w-full text-end' : ''}
+      className={column.numeric ? 'max-w-full text-end web:min-w-min' : ''}
       maxFontSizeMultiplier={header ? 1.2 : 1.5}
       style={column.numeric && { fontVariant: ['tabular-nums'] }}
     >

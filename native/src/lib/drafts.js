@@ -16,6 +16,8 @@ const inTurn = (work) => turn(work).catch(reportCrash);
 // A form can still save while its session is ending.
 const whileOwn = (key, work) => inTurn(async () => isOwn(key) && work());
 const beingSent = new Set();
+// Asking the photo store at every key would leave the saves trailing behind the typing.
+const keptPhotoIds = new Map();
 
 async function read(key) {
   const stored = JSON.parse(await AsyncStorage.getItem(key));
@@ -29,11 +31,15 @@ const store = (key, draft) =>
   AsyncStorage.setItem(key, JSON.stringify({ ...draft, beingSent: beingSent.has(key) }));
 
 async function write(key, { photos, ...values }) {
-  await store(key, { format: FORMAT, values, photoIds: photos?.map(({ id }) => id) });
-  for (const photo of photos ?? []) await keepPhoto(key, photo);
+  const photoIds = photos?.map(({ id }) => id);
+  await store(key, { format: FORMAT, values, photoIds });
+  for (const photo of photos ?? [])
+    if (!keptPhotoIds.get(key)?.includes(photo.id)) await keepPhoto(key, photo);
+  keptPhotoIds.set(key, photoIds);
 }
 
 async function remove(key) {
+  keptPhotoIds.delete(key);
   await AsyncStorage.removeItem(key);
   await dropPhotos(key);
 }

@@ -36,7 +36,7 @@ export function PartyTable({ parties }) {
     {
       key: 'seats',
       title: t(isCounting ? 'liveResults:won' : 'table.seats'),
-      flex: 1.2,
+      flex: 1.7,
       numeric: true,
       render: ({ seats }) => <Text variant="strong">{formatNumber(seats)}</Text>,
     },
