@@ -44,6 +44,7 @@ export async function open({ config, events, log, readOnly }) {
     aside: db,
     lists: db,
     direct: db,
+    readsWaiting: () => pool.waitingCount,
     transact,
     hearsOthers: () => listener.isListening(),
     async broadcast(tx, messages) {

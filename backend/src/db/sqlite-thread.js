@@ -62,6 +62,7 @@ export function connectionsInThreads(file, options, count = 1) {
 
   return {
     executeQuery: (query) => leastBusy().ask(query),
+    waiting: () => [...threads].reduce((sum, thread) => sum + thread.load(), 0),
     close: () => Promise.all([...threads].map((thread) => thread.stop())),
   };
 }

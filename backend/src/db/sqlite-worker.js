@@ -3,6 +3,8 @@ import Database from 'better-sqlite3';
 import { statementRunner } from './sqlite-statements.js';
 
 const database = new Database(workerData.file, workerData.options);
+// Every commit empties it, so a larger one would mostly cost memory.
+database.pragma('cache_size = -4000');
 const run = statementRunner(database);
 
 parentPort.on('message', (query) => {

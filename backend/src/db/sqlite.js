@@ -74,6 +74,8 @@ export function isInUse(config) {
 export function open({ config, events }) {
   const file = fileOf(config);
   const writing = new Database(file);
+  // A write changes a score of scattered pages, so smaller ones commit faster. An existing file keeps its size.
+  writing.pragma('page_size = 2048');
   writing.pragma('journal_mode = WAL');
   writing.pragma('synchronous = FULL');
   writing.pragma('foreign_keys = ON');
@@ -81,12 +83,13 @@ export function open({ config, events }) {
   writing.pragma('temp_store = MEMORY');
   // Erased personal data must not linger in free pages.
   writing.pragma('secure_delete = ON');
-  if (config.sqliteMaxPages) writing.pragma(`max_page_count = ${config.sqliteMaxPages}`);
+  const pagesIn = (bytes) => Math.ceil(bytes / writing.pragma('page_size', { simple: true }));
+  if (config.sqliteMaxPages) writing.pragma(`max_page_count = ${pagesIn(config.sqliteMaxPages * 4096)}`);
   const reading = new Database(file, { readonly: true });
   const aside = connectionsInThreads(file, { readonly: true });
   const lists = connectionsInThreads(file, { readonly: true }, LIST_THREADS);
   const writer = kyselyOn(writing);
-  const copier = checkpoints(writing);
+  const copier = checkpoints(writing, pagesIn);
   const commits = groupCommits(writing, writer, copier.afterCommit);
 
   // The command line can write while a server runs. SQLite counts other connections' commits.
@@ -104,6 +107,7 @@ export function open({ config, events }) {
     aside: kyselyOn(reading, aside.executeQuery),
     lists: kyselyOn(reading, LIST_THREADS > 0 ? lists.executeQuery : undefined),
     direct: writer,
+    readsWaiting: lists.waiting,
     transact: commits.transact,
     hearsOthers: () => true,
     broadcast: async () => {},

@@ -17,7 +17,7 @@ const afterMicrotasks = () => new Promise(process.nextTick);
  * here by priority, since in the loop or in the database's queue nothing could overtake it.
  */
 export function createAdmission({ db, events }) {
-  const canRead = () => (db.pool?.waitingCount ?? 0) < MOST_AWAITING_A_CONNECTION;
+  const canRead = () => db.readsWaiting() < MOST_AWAITING_A_CONNECTION;
   const isFree = {
     nothing: () => true,
     read: canRead,
