@@ -17,11 +17,11 @@ export async function boardRows(q, scope, { stateOf, sample }, stations) {
     stations.map(({ constituencyId }) => constituencyId),
   );
   return stations.map((station) => ({
-    ...viewOfWorkStation(station),
     constituencyName: nameOf(station.constituencyId),
     state: stateOf(station),
     isSampled: sample.has(station.id),
     people: peopleOf(station.id),
+    ...viewOfWorkStation(station),
   }));
 }
 

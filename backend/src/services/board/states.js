@@ -4,7 +4,7 @@ import { holdingWords } from '../polling/directory.js';
 import { postedRanks } from '../polling/postings.js';
 import { sampledIds } from '../polling/samples.js';
 import { amongSeats, JOINED_IDS, keysOfScope, ranksOf, splitIds, stationsOfSeats } from '../polling/scope.js';
-import { summariseSlices } from '../polling/slices.js';
+import { summariseSlice } from '../polling/slices.js';
 
 const alarmedStations = preparedRow((q, { deployment, seats }) => {
   const untaken = q
@@ -23,54 +23,55 @@ export const alarmedIds = async (q, scope) =>
 
 export const withAlarm = (state) => (state === 'disputed' ? state : 'problem');
 
-/** The state of each station that somebody has reported from, by rank. */
-async function reportedStates(ctx, scope) {
-  const { directory } = scope;
-  const groups = await summariseSlices(ctx, scope, 'stationWork', async (rows) =>
-    (await rows.select(['state', JOINED_IDS]).groupBy('state').execute()).map((group) => ({
-      state: group.state,
-      ranks: ranksOf(directory, splitIds(group)),
-    })),
-  );
-  const states = new Array(directory.stations.length).fill(null);
-  for (const { state, ranks } of groups) for (const rank of ranks) states[rank] = state;
-  return states;
+/** Gives a function from each of these stations to its state, if somebody has reported from it. */
+async function reportedStates(ctx, scope, stations) {
+  async function bySlot(rows) {
+    const states = [];
+    for (const group of await rows.select(['state', JOINED_IDS]).groupBy('state').execute())
+      for (const rank of ranksOf(scope.directory, splitIds(group)))
+        states[scope.directory.stations[rank].slot] = group.state;
+    return [...states];
+  }
+  const slices = [];
+  for (const { slice } of stations)
+    slices[slice] ??= summariseSlice(ctx, scope, { table: 'stationWork', slice }, bySlot);
+  const bySlice = [];
+  await Promise.all(Object.entries(slices).map(async ([slice, states]) => (bySlice[slice] = await states)));
+  return ({ slice, slot }) => bySlice[slice][slot];
 }
 
-// The next two give a board's `stations`, largest first, and `silentState(rank)` for one that has not reported.
+// The next two give a board's `stations`, largest first, and `stateOf(station)` apart from any emergency.
 
-async function groundOfTeam(ctx, scope, reported, alarmed) {
+const SILENT_STATES = [undefined, 'empty', 'awaited'];
+const [, EMPTY, AWAITED] = SILENT_STATES.keys();
+
+async function boardOfTeam(ctx, scope, alarmed) {
   const { directory } = scope;
-  const states = new Array(directory.stations.length).fill(null);
+  const reported = await reportedStates(ctx, scope, directory.stations);
+  const silent = new Uint8Array(directory.stations.length);
   for (const placeId of scope.placeIds)
-    for (const { rank } of directory.byPlace.get(placeId) ?? []) states[rank] = 'empty';
-  for (const rank of alarmed) states[rank] = 'empty';
-  for (const rank of await postedRanks(ctx, scope)) states[rank] = 'awaited';
-  return {
-    stations: directory.stations.filter((_station, rank) => states[rank] ?? reported[rank]),
-    silentState: (rank) => states[rank],
-  };
+    for (const { rank } of directory.byPlace.get(placeId) ?? []) silent[rank] = EMPTY;
+  for (const rank of alarmed) silent[rank] = EMPTY;
+  for (const rank of await postedRanks(ctx, scope)) silent[rank] = AWAITED;
+  const stateOf = (station) => reported(station) ?? SILENT_STATES[silent[station.rank]];
+  return { stations: directory.stations.filter(stateOf), stateOf };
 }
 
 /** A branch has no empty stations: those are nobody's. */
-async function groundOfSeats(ctx, scope, _reported, alarmed) {
+async function boardOfSeats(ctx, scope, alarmed) {
   const own = await stationsOfSeats(ctx, scope);
   const others = [...alarmed]
     .map((rank) => scope.directory.stations[rank])
     .filter((each) => !own.includes(each));
-  return {
-    stations: others.length ? [...own, ...others].sort((a, b) => a.rank - b.rank) : own,
-    silentState: () => 'awaited',
-  };
+  const stations = others.length ? [...own, ...others].sort((a, b) => a.rank - b.rank) : own;
+  const reported = await reportedStates(ctx, scope, stations);
+  return { stations, stateOf: (station) => reported(station) ?? 'awaited' };
 }
 
 /** Gives a function from some `seats` to their board, so that many boards share what is read for the round. */
 export async function boardMaker(ctx, scope, { sampled, q }) {
   const { directory, placeId, deployment } = scope;
-  const [reported, sample] = await Promise.all([
-    reportedStates(ctx, scope),
-    sampledIds(ctx.db.read, deployment),
-  ]);
+  const sample = await sampledIds(ctx.db.read, deployment);
   const tests = [
     placeId && (({ constituencyId }) => constituencyId === placeId),
     sampled && (({ id }) => sample.has(id)),
@@ -79,13 +80,11 @@ export async function boardMaker(ctx, scope, { sampled, q }) {
   return async (seats) => {
     const narrowed = { ...scope, seats };
     const alarmed = new Set(ranksOf(directory, await alarmedIds(ctx.db.read, narrowed)));
-    const groundOf = seats ? groundOfSeats : groundOfTeam;
-    const { stations, silentState } = await groundOf(ctx, narrowed, reported, alarmed);
+    const { stations, stateOf } = await (seats ? boardOfSeats : boardOfTeam)(ctx, narrowed, alarmed);
     return {
       stations: tests.reduce((rest, test) => rest.filter(test), stations),
       sample,
-      stateOf: ({ rank }) =>
-        alarmed.has(rank) ? withAlarm(reported[rank]) : (reported[rank] ?? silentState(rank)),
+      stateOf: (station) => (alarmed.has(station.rank) ? withAlarm(stateOf(station)) : stateOf(station)),
     };
   };
 }

@@ -48,7 +48,7 @@ async function buildDirectory(q, electionId) {
   const stations = parts
     .flat()
     .sort(largestFirst)
-    .map((station, rank) => ({ rank, slice: 0, electionId, ...station }));
+    .map((station, rank) => ({ rank, slice: 0, slot: 0, electionId, ...station }));
   const byId = new Map(stations.map((station) => [station.id, station]));
   return {
     id: newId(),
