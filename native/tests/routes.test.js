@@ -24,6 +24,11 @@ const routes = readdirSync(ROUTES, { recursive: true }).filter(
   (file) => file.endsWith('.js') && !/_layout|\+native-intent|\.web\.js$/.test(file),
 );
 
+const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
+
+const matching = (shown, pattern) => shown.map(({ text }) => text).filter((text) => pattern.test(text));
+
+/** Gives the texts that show, each as its `element` and `text`. */
 async function open(file) {
   const errors = jest.spyOn(console, 'error').mockImplementation(() => {});
   const notes = jest.spyOn(console, 'log').mockImplementation(() => {});
@@ -36,10 +41,11 @@ async function open(file) {
 
   expect([...thrown, ...logged]).toEqual([]);
   expect(drawingFaults(screen.toJSON())).toEqual([]);
-  expect(screen.queryAllByText(/[\w\u0600-\u06ff]/)).not.toHaveLength(0);
-  expect(
-    screen.queryAllByText(/undefined|NaN|\[object|Invalid Date|{{/).map(({ children }) => children),
-  ).toEqual([]);
+  const shown = screen
+    .getAllByText(/[\w\u0600-\u06ff]/)
+    .map((element) => ({ element, text: textOf(element) }));
+  expect(matching(shown, /undefined|NaN|\[object|Invalid Date|{{/)).toEqual([]);
+  return shown;
 }
 
 /** A phone that has restarted in this language. */
@@ -54,9 +60,8 @@ afterEach(() => queryClient.clear());
 test.each(routes)('%s shows its data, right to left, to somebody who holds every role', async (file) => {
   await speak('ur');
   await signIn(ROLES);
-  await open(file);
-  for (const text of screen.queryAllByText(/^[\u0600-\u06ff]/))
-    expect(text).toHaveStyle({ writingDirection: 'rtl' });
+  for (const { element } of (await open(file)).filter(({ text }) => /^[\u0600-\u06ff]/.test(text)))
+    expect(element).toHaveStyle({ writingDirection: 'rtl' });
 });
 
 // The platforms read a reply alike, so one of them is enough.
@@ -64,11 +69,12 @@ if (Platform.OS === 'ios')
   test.each(routes)('%s bears a newer server’s fields and values', async (file) => {
     resetStandIn(newerFixtureFor);
     await signIn([...ROLES, NEWER_VALUE]);
-    await open(file);
-    expect(screen.queryAllByText(new RegExp(NEWER_VALUE)).map(({ children }) => children)).toEqual([]);
+    expect(matching(await open(file), new RegExp(NEWER_VALUE))).toEqual([]);
   });
 
-test.each(routes)('%s opens for a visitor', open);
+test.each(routes)('%s opens for a visitor', async (file) => {
+  expect(await open(file)).not.toHaveLength(0);
+});
 
 test('every kind of notification opens a screen that exists', () => {
   const screens = routes.map((file) => urlOf(file, () => ':id'));
