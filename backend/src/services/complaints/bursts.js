@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { sql } from 'kysely';
 import { DAY, MINUTE } from '@election-platform/contract/limits';
 import { changeRow, insertRow, newId } from '../../db/rows.js';
@@ -29,9 +30,9 @@ export async function watchForBurst(tx, complaintId, before, after) {
     await lookLater(tx, complaintId, delay);
 }
 
-function minutesOf(tx, complaintId, isNew, from) {
+function minutesOf(q, complaintId, isNew, from) {
   const minute = sql`"createdAt" / ${sql.lit(MINUTE)}`;
-  return tx
+  return q
     .selectFrom('supports')
     .select(({ fn }) => [
       fn.min('createdAt').as('startsAt'),
@@ -62,16 +63,24 @@ function runsOf(minutes) {
 // A rush of a few seconds can straddle the turn of a minute, which leaves a thin slice on one side.
 const touches = (a, b) => Math.max(a.startsAt - b.endsAt, b.startsAt - a.endsAt) < 2000;
 
-async function findOfKind(tx, complaintId, { isNew, supports }) {
-  const latest = await tx
+const latestBurst = (q, complaintId, isNew) =>
+  q
     .selectFrom('supportBursts')
     .selectAll()
     .where((eb) => eb.and({ complaintId, isNew }))
     .orderBy('endsAt', 'desc')
     .executeTakeFirst();
+
+async function lookAt(q, now, complaintId, isNew) {
+  const latest = await latestBurst(q, complaintId, isNew);
   const open = latest?.status === 'open' && latest;
-  const from = open ? open.startsAt : Math.max(latest?.endsAt ?? 0, tx.now - LOOK_BACK) + 1;
-  const minutes = await minutesOf(tx, complaintId, isNew, from);
+  const from = open ? open.startsAt : Math.max(latest?.endsAt ?? 0, now - LOOK_BACK) + 1;
+  return { latest, open, minutes: await minutesOf(q, complaintId, isNew, from) };
+}
+
+async function findOfKind(tx, complaintId, { isNew, supports }, look) {
+  const stillHolds = look && isDeepStrictEqual(look.latest, await latestBurst(tx, complaintId, isNew));
+  const { open, minutes } = stillHolds ? look : await lookAt(tx, tx.now, complaintId, isNew);
   const isBusy = (minute, index) =>
     minutes
       .slice(Math.max(0, index - 1), index + 2)
@@ -89,7 +98,15 @@ async function findOfKind(tx, complaintId, { isNew, supports }) {
 }
 
 /** Records a complaint's new bursts, and brings the one that is still growing up to date. */
-export async function findSupportBursts(tx, { complaintId }) {
+export async function findSupportBursts(tx, { complaintId, looks = [] }) {
   if (!(await lockAnyComplaint(tx, complaintId))) return;
-  for (const kind of BUSY_MINUTE) await findOfKind(tx, complaintId, kind);
+  for (const [index, kind] of BUSY_MINUTE.entries()) await findOfKind(tx, complaintId, kind, looks[index]);
+}
+
+/** The same as a job. It goes through a large petition's supports first, so that no write waits for that. */
+export async function lookForBursts({ db, clock }, { complaintId }) {
+  const looks = await Promise.all(
+    BUSY_MINUTE.map(({ isNew }) => lookAt(db.aside, clock.now(), complaintId, isNew)),
+  );
+  await db.write((tx) => findSupportBursts(tx, { complaintId, looks }));
 }
