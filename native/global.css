@@ -4,7 +4,8 @@
 
 /* A browser otherwise keeps a flexible text as wide as its longest word, such as an e-mail address. */
 @layer components {
-  .flex-1 {
+  .flex-1,
+  .shrink {
     min-width: 0;
   }
 }

@@ -2,11 +2,13 @@ import { useWindowDimensions, View } from 'react-native';
 import { Card, Icon, Text } from '@/components';
 import { useIsWide } from '@/lib/theme';
 
-const LARGE_TEXT = 1.3;
+// In less room, or with larger text, a word such as "Administration" would break in two.
+const ROOM_FOR_TWO = 350;
 
 /** A grid of links. Each tile is `{ key, icon, label, href }`. */
 export function Tiles({ tiles }) {
-  const onPhone = useWindowDimensions().fontScale > LARGE_TEXT ? 'w-full' : 'w-1/2';
+  const screen = useWindowDimensions();
+  const onPhone = screen.width / screen.fontScale < ROOM_FOR_TWO ? 'w-full' : 'w-1/2';
   const width = useIsWide() ? 'w-1/4' : onPhone;
   return (
     <View className="-m-1 flex-row flex-wrap">
