@@ -12,7 +12,7 @@ import { launch, ROUTES, signIn } from './support/app';
 import { drawingFaults } from './support/drawing-faults';
 import { NEWER_VALUE, newerFixtureFor } from './support/fixtures';
 import { wipePhone } from './support/phone';
-import { resetStandIn } from './support/stand-in';
+import { refusal, resetStandIn } from './support/stand-in';
 
 const urlOf = (file, parameter = randomUUID) =>
   `/${file}`
@@ -64,17 +64,25 @@ test.each(routes)('%s shows its data, right to left, to somebody who holds every
     expect(element).toHaveStyle({ writingDirection: 'rtl' });
 });
 
-// The platforms read a reply alike, so one of them is enough.
-if (Platform.OS === 'ios')
+// What follows does not differ between the platforms, so they share it out.
+if (Platform.OS === 'ios') {
   test.each(routes)('%s bears a newer server’s fields and values', async (file) => {
     resetStandIn(newerFixtureFor);
     await signIn([...ROLES, NEWER_VALUE]);
     expect(matching(await open(file), new RegExp(NEWER_VALUE))).toEqual([]);
   });
+} else {
+  test.each(routes)('%s opens for a visitor', async (file) => {
+    expect(await open(file)).not.toHaveLength(0);
+  });
 
-test.each(routes)('%s opens for a visitor', async (file) => {
-  expect(await open(file)).not.toHaveLength(0);
-});
+  test.each(routes)('%s stops loading when the server fails', async (file) => {
+    resetStandIn(() => Promise.reject(refusal('unavailable', { retryAfter: '60' })));
+    await signIn(ROLES);
+    await open(file);
+    expect(screen.queryAllByLabelText('Loading')).toHaveLength(0);
+  });
+}
 
 test('every kind of notification opens a screen that exists', () => {
   const screens = routes.map((file) => urlOf(file, () => ':id'));
