@@ -23,7 +23,7 @@ test('every call names an allowance that exists', () => {
 test('a day’s queue of complaints is taken at once, replays and mistakes cost nothing, and a loop is stopped', async () => {
   const [area, [author, neighbour]] = [await server.area(), await server.people(2)];
   const complaint = () => ({ ...WATER_MAIN, id: randomUUID(), constituencyId: area.id });
-  const queue = Array.from({ length: 60 }, complaint);
+  const queue = Array.from({ length: 100 }, complaint);
   const mistake = await author.attempt('createComplaint', { ...complaint(), constituencyId: randomUUID() });
   assert.notEqual(mistake.status, 200);
   await repeat(3, () => author.createComplaint(queue[0]));
@@ -31,9 +31,9 @@ test('a day’s queue of complaints is taken at once, replays and mistakes cost 
 
   const stopped = await author.attempt('createComplaint', complaint());
   assert.deepEqual([stopped.status, stopped.body.error.code], [429, 'too_many_today']);
-  assert.match(stopped.body.error.message, /60 a day/);
+  assert.match(stopped.body.error.message, /100 a day/);
   assert.ok(Number(stopped.headers.get('retry-after')) > 3600);
-  assert.equal((await author.createComplaint(queue[59])).id, queue[59].id);
+  assert.equal((await author.createComplaint(queue[99])).id, queue[99].id);
   const { id: complaintId } = await neighbour.createComplaint(complaint());
   await author.supportComplaint({ complaintId });
 });

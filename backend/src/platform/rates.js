@@ -13,7 +13,7 @@ export const RATES = {
   upload: { limit: 200, minutes: 10 },
   emergency: { limit: 60, minutes: 1 },
   export: { limit: 10, minutes: 10 },
-  complaint: { limit: 60, minutes: WHOLE_DAY },
+  complaint: { limit: 100, minutes: WHOLE_DAY },
   contentReport: { limit: 60, minutes: WHOLE_DAY },
   wrongSecret: { limit: 10, minutes: 15 },
   address: { limit: 3000, minutes: 10, byAddress: true },
