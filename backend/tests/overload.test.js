@@ -76,5 +76,5 @@ test('a burst is taken whole, while a flood is cut to what can be served soon', 
     return now - line.takeNext(now).arrivedAt;
   });
   assert.ok(Math.max(...waits) < 1100);
-  assert.ok(waits.at(-1) < 300);
+  assert.ok(waits.at(-1) < 100);
 });

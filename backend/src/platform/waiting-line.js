@@ -1,11 +1,12 @@
 const LATE_MS = 1000;
 const LONGEST_WAIT_MS = 8000;
-const SHEDDING_WAIT_MS = 250;
+// Requests that wait longer outlive the young heap, and collecting them takes time from useful work.
+const SHEDDING_WAIT_MS = 25;
 const ALWAYS_ROOM_FOR = 64;
 
 /**
  * Requests of one kind that wait for the event loop. A burst may fill it freely. Once its first has waited a second and
- * more still come, it holds only what it has lately served in a quarter of a second, until a second passes with room.
+ * more still come, it holds only what it has lately served in 25 ms, until a second passes with room.
  */
 export class WaitingLine {
   #requests = [];
