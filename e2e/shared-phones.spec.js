@@ -87,15 +87,18 @@ test('a sign-out made offline clears other tabs, and reaches the server when the
   await otherTab.goto('/settings/password');
   await box(otherTab, 'Current password').fill(PASSWORD);
 
+  // Chromium's offline mode now and then lets a request through.
+  await page.context().route('**/api/auth/logout*', (route) => route.abort());
   await page.context().setOffline(true);
   await button(page, 'Sign out').click();
   await button(page.getByRole('dialog'), 'Sign out').click();
   await expect(link(page, 'Sign in')).toBeVisible();
   await expect.poll(() => everything(otherTab)).not.toContain(PASSWORD);
-  await page.reload();
   expect((await person.attempt('getMe')).status).toBe(200);
+  await page.reload();
   expect(await stored(page)).not.toContain(person.token);
 
+  await page.context().unrouteAll();
   await page.context().setOffline(false);
   await expect.poll(async () => (await person.attempt('getMe')).status).toBe(401);
 });
