@@ -2,8 +2,7 @@ import { sql } from 'kysely';
 import { CATEGORIES } from '@election-platform/contract/complaint-rules';
 import { DAY, HOUR } from '@election-platform/contract/limits';
 import { isoTime } from '../../db/rows.js';
-import { csvFile } from '../../platform/csv-export.js';
-import { headersOf } from './headers.js';
+import { csvFile, headersFor } from '../../platform/csv-export.js';
 import { entriesBy, shownIn } from './items.js';
 import { countsOf, filtered, selectionOf } from './list.js';
 import { median } from '../../platform/median.js';
@@ -84,6 +83,6 @@ export async function exportInboxTrend({ db, clock }, user, input, req) {
       supports: supports[category],
     })),
   );
-  const columns = headersOf(req, ['start', 'category', 'complaints', 'supports']);
+  const columns = headersFor(req, 'inbox:columns', ['start', 'category', 'complaints', 'supports']);
   return csvFile('complaints-by-week.csv', columns, rows);
 }

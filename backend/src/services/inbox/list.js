@@ -1,11 +1,10 @@
 import { sql } from 'kysely';
 import { preparedRow } from '../../db/prepared.js';
-import { csvFile, everyItem } from '../../platform/csv-export.js';
+import { csvFile, everyItem, headersFor } from '../../platform/csv-export.js';
 import { preparedPage } from '../../platform/paging.js';
 import { whereMatching } from '../../platform/search.js';
 import { planComplaintSearch } from '../complaints/search.js';
 import { readerOf, withoutBlocked } from '../blocks/blocks.js';
-import { headersOf } from './headers.js';
 import { isUnclosed, itemsOf, shownIn, tasksBy, viewpointOf, viewsOf, withWaitingSince } from './items.js';
 import { openInbox } from './offices.js';
 
@@ -120,5 +119,5 @@ export async function exportInbox(ctx, user, input, req) {
       yield { ...item, assignees: assignees.join(', ') };
     }
   }
-  return csvFile('inbox.csv', headersOf(req, COLUMNS), rows());
+  return csvFile('inbox.csv', headersFor(req, 'inbox:columns', COLUMNS), rows());
 }
