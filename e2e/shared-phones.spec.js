@@ -94,8 +94,8 @@ test('a sign-out made offline clears other tabs, and reaches the server when the
   await button(page.getByRole('dialog'), 'Sign out').click();
   await expect(link(page, 'Sign in')).toBeVisible();
   await expect.poll(() => everything(otherTab)).not.toContain(PASSWORD);
-  expect((await person.attempt('getMe')).status).toBe(200);
   await page.reload();
+  expect((await person.attempt('getMe')).status).toBe(200);
   expect(await stored(page)).not.toContain(person.token);
 
   await page.context().unrouteAll();
